@@ -1,0 +1,133 @@
+import type { Dose, DoseLog } from '../types/history.type';
+import type { LocalDate, LocalDateTime } from '../types/primitive.type';
+import type { DoseSlot } from '../types/schedule.type';
+import type { Supplement } from '../types/supplement.type';
+import { addDays, countDaysBetween } from './localDate';
+import {
+  getDayPeriod,
+  MINUTES_PER_DAY,
+  toLocalDateTime,
+  toMinuteOfDay,
+} from './localTime';
+import { getActiveSchedule, getRevisionOnDate } from './revisions';
+import { isDueOnDate } from './schedule';
+
+/** Until this time, yesterday's evening doses can still be taken late. */
+const LATE_DOSE_CUTOFF_TIME = '04:00';
+
+export function listDueSlots(
+  supplement: Supplement,
+  date: LocalDate,
+): DoseSlot[] {
+  const revision = getRevisionOnDate(supplement, date);
+  const schedule = getActiveSchedule(revision);
+  return schedule &&
+    revision.effectiveFrom <= date &&
+    isDueOnDate(schedule, date)
+    ? schedule.doseSlots
+    : [];
+}
+
+/** The local time at which the dose was taken, or at which it was skipped. */
+export function getLogDateTime(doseLog: DoseLog): LocalDateTime {
+  return toLocalDateTime(
+    doseLog.takenAt ?? doseLog.createdAt,
+    doseLog.utcOffsetMinutes,
+  );
+}
+
+function getLogTiming(doseLog: DoseLog): Pick<Dose, 'time' | 'minuteOffset'> {
+  const { date, time } = getLogDateTime(doseLog);
+  const dayOffset = countDaysBetween(doseLog.plannedDate, date);
+  return {
+    time,
+    minuteOffset: dayOffset * MINUTES_PER_DAY + toMinuteOfDay(time),
+  };
+}
+
+function compareByMinuteOffset(left: Dose, right: Dose): number {
+  return left.minuteOffset - right.minuteOffset;
+}
+
+/** Every due slot of `date` as a pending dose, in order of planned time. */
+export function listScheduledDoses(
+  supplements: readonly Supplement[],
+  date: LocalDate,
+): Dose[] {
+  return supplements
+    .flatMap(supplement =>
+      listDueSlots(supplement, date).map((doseSlot): Dose => ({
+        id: doseSlot.id,
+        plannedDate: date,
+        supplement,
+        revision: getRevisionOnDate(supplement, date),
+        doseSlot,
+        doseLog: null,
+        status: 'pending',
+        units: doseSlot.units,
+        time: doseSlot.time,
+        minuteOffset: toMinuteOfDay(doseSlot.time),
+      })),
+    )
+    .sort(compareByMinuteOffset);
+}
+
+function attachLog(dose: Dose, doseLog: DoseLog): Dose {
+  return {
+    ...dose,
+    ...(doseLog.status === 'taken' && getLogTiming(doseLog)),
+    doseLog,
+    status: doseLog.status,
+    units: doseLog.units,
+  };
+}
+
+function createExtraDose(supplement: Supplement, doseLog: DoseLog): Dose {
+  return {
+    id: doseLog.id,
+    plannedDate: doseLog.plannedDate,
+    supplement,
+    revision: getRevisionOnDate(supplement, doseLog.plannedDate),
+    doseSlot: null,
+    doseLog,
+    status: doseLog.status,
+    units: doseLog.units,
+    ...getLogTiming(doseLog),
+  };
+}
+
+/**
+ * The due slots of `date` in order of planned time, then its extra doses in
+ * order of logged time. `doseLogs` are the logs of `date`.
+ */
+export function listDoses(
+  supplements: readonly Supplement[],
+  date: LocalDate,
+  doseLogs: readonly DoseLog[],
+): Dose[] {
+  const unmatchedLogs = new Map(
+    doseLogs.map(doseLog => [doseLog.doseSlotId ?? doseLog.id, doseLog]),
+  );
+  const scheduledDoses = listScheduledDoses(supplements, date).map(dose => {
+    const doseLog = unmatchedLogs.get(dose.id);
+    unmatchedLogs.delete(dose.id);
+    return doseLog ? attachLog(dose, doseLog) : dose;
+  });
+  const extraDoses = [...unmatchedLogs.values()].flatMap(doseLog => {
+    const supplement = supplements.find(
+      ({ id }) => id === doseLog.supplementId,
+    );
+    return supplement ? [createExtraDose(supplement, doseLog)] : [];
+  });
+  return [...scheduledDoses, ...extraDoses.sort(compareByMinuteOffset)];
+}
+
+/** True for a pending slot of yesterday evening, until 04:00. */
+export function isLateEveningDose(dose: Dose, now: LocalDateTime): boolean {
+  return (
+    dose.status === 'pending' &&
+    now.time < LATE_DOSE_CUTOFF_TIME &&
+    dose.plannedDate === addDays(now.date, -1) &&
+    getDayPeriod(dose.time) === 'evening'
+  );
+}

@@ -1,0 +1,50 @@
+import type { LocalDate } from '../types/primitive.type';
+import type { DoseSlot, Schedule } from '../types/schedule.type';
+import { getWeekday, toDayNumber } from './localDate';
+import { toMinuteOfDay } from './localTime';
+
+/** How many days ahead averages, limit checks and the timing planner look. */
+export const PROJECTION_DAY_COUNT = 28;
+
+function matchesPattern(
+  schedule: Schedule,
+  dayNumber: number,
+  daysSinceStart: number,
+): boolean {
+  switch (schedule.type) {
+    case 'daily':
+      return true;
+    case 'weekdays':
+      return schedule.weekdays.includes(getWeekday(dayNumber));
+    case 'interval':
+      return daysSinceStart % schedule.intervalDays === 0;
+    case 'cycle':
+      return (
+        daysSinceStart % (schedule.cycleOnDays + schedule.cycleOffDays) <
+        schedule.cycleOnDays
+      );
+  }
+}
+
+/** Parses the dates of `schedule` once, for loops over many day numbers. */
+export function createDuePredicate(
+  schedule: Schedule,
+): (dayNumber: number) => boolean {
+  const startDayNumber = toDayNumber(schedule.startDate);
+  const endDayNumber =
+    schedule.endDate === null ? Infinity : toDayNumber(schedule.endDate);
+  return dayNumber =>
+    dayNumber >= startDayNumber &&
+    dayNumber <= endDayNumber &&
+    matchesPattern(schedule, dayNumber, dayNumber - startDayNumber);
+}
+
+export function isDueOnDate(schedule: Schedule, date: LocalDate): boolean {
+  return createDuePredicate(schedule)(toDayNumber(date));
+}
+
+export function sortDoseSlots(doseSlots: readonly DoseSlot[]): DoseSlot[] {
+  return [...doseSlots].sort(
+    (left, right) => toMinuteOfDay(left.time) - toMinuteOfDay(right.time),
+  );
+}

@@ -1,0 +1,67 @@
+import { isZero, normalizeDecimal, roundDecimal } from '../domain/decimal';
+import type { Decimal } from '../types/primitive.type';
+import type { LocaleSettings } from '../types/services.type';
+import type { ServingUnitLabel } from '../types/supplement.type';
+
+const DISPLAY_FRACTION_DIGITS = 2;
+
+const IRREGULAR_PLURALS: Partial<Record<ServingUnitLabel, string>> = {
+  gummy: 'gummies',
+  g: 'g',
+  mL: 'mL',
+};
+
+/** Rounds to 2 places, or to 2 significant digits where that would give 0. */
+function roundForDisplay(value: Decimal): Decimal {
+  const rounded = roundDecimal(value, DISPLAY_FRACTION_DIGITS);
+  return isZero(rounded)
+    ? normalizeDecimal(Number(Number(value).toPrecision(2)).toFixed(12))
+    : rounded;
+}
+
+/** "1,234.5", with the separators of `locale`. */
+export function formatNumber(value: Decimal, locale: LocaleSettings): string {
+  const [integerPart = '', fractionDigits] = roundForDisplay(value).split('.');
+  const groupedPart = integerPart.replace(
+    /\B(?=(\d{3})+$)/g,
+    locale.groupingSeparator,
+  );
+  return fractionDigits
+    ? groupedPart + locale.decimalSeparator + fractionDigits
+    : groupedPart;
+}
+
+export function formatAmountUnit(unit: string): string {
+  return unit === 'mcgDFE' ? 'mcg DFE' : unit;
+}
+
+/** "2,000 IU", "400 mcg DFE", "10 billion CFU". */
+export function formatAmount(
+  amount: Decimal,
+  unit: string,
+  locale: LocaleSettings,
+): string {
+  return `${formatNumber(amount, locale)} ${formatAmountUnit(unit)}`.trim();
+}
+
+export function pluralizeUnitLabel(label: ServingUnitLabel): string {
+  return IRREGULAR_PLURALS[label] ?? `${label}s`;
+}
+
+/** Singular for a displayed quantity above 0 and up to 1, otherwise plural. */
+export function formatUnitLabel(
+  units: Decimal,
+  label: ServingUnitLabel,
+): string {
+  const quantity = Number(roundForDisplay(units));
+  return quantity > 0 && quantity <= 1 ? label : pluralizeUnitLabel(label);
+}
+
+/** "1 gummy", "2 gummies", "0.5 scoop". */
+export function formatUnits(
+  units: Decimal,
+  label: ServingUnitLabel,
+  locale: LocaleSettings,
+): string {
+  return `${formatNumber(units, locale)} ${formatUnitLabel(units, label)}`;
+}

@@ -1,0 +1,29 @@
+/** Shown in place of a figure that is undefined, such as 0 of 0 doses. */
+export const NO_VALUE = '—';
+
+/** "1 day", "2 days". */
+export function formatCount(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** "A", "A and B", "A, B and C". Hermes has no `Intl.ListFormat`. */
+export function formatList(items: readonly string[]): string {
+  return items.length > 1
+    ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`
+    : items.join('');
+}
+
+/** Joins the non-empty parts with a middle dot. */
+export function joinDetails(
+  parts: readonly (string | null | undefined | false)[],
+): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

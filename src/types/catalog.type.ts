@@ -1,0 +1,44 @@
+import type { Decimal } from './primitive.type';
+import type {
+  DoseForm,
+  NutrientAmount,
+  OtherIngredient,
+  ServingUnitLabel,
+  Tint,
+} from './supplement.type';
+
+export const CATALOG_CATEGORIES = [
+  'vitamin',
+  'mineral',
+  'herb',
+  'ergogenic',
+  'other',
+] as const;
+
+export type CatalogCategory = (typeof CATALOG_CATEGORIES)[number];
+
+/** A generic product with typical label amounts. */
+export interface CatalogItem {
+  id: string;
+  name: string;
+  aliases: string[];
+  category: CatalogCategory;
+  defaultForm: DoseForm;
+  servingUnitLabel: ServingUnitLabel;
+  servingSize: Decimal;
+  tint: Tint;
+  nutrients: NutrientAmount[];
+  otherIngredients: OtherIngredient[];
+}
+
+export interface CatalogMatch {
+  item: CatalogItem;
+  /** The alias that matched, or null when the name did. */
+  matchedAlias: string | null;
+}
+
+/** What a source says about a herb in pregnancy or lactation. */
+export interface LifeStageCaution {
+  text: string;
+  source: string;
+}

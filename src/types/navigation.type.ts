@@ -1,0 +1,46 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ParsedLabel } from './label.type';
+import type { LocalDate } from './primitive.type';
+import type { Demographics } from './profile.type';
+import type { ExportFile } from './services.type';
+
+/** Where the editor takes its initial values from. */
+export type EditorSource =
+  | { kind: 'custom'; name?: string }
+  | { kind: 'catalog'; catalogId: string }
+  | { kind: 'label'; label: ParsedLabel; name?: string }
+  | { kind: 'existing'; supplementId: string };
+
+export type TabRoutes = {
+  Today: undefined;
+  Nutrients: undefined;
+  Supplements: undefined;
+  History: { date: LocalDate } | undefined;
+};
+
+export type StackRoutes = {
+  Paywall: undefined;
+  Welcome: undefined;
+  OnboardingDisclaimer: undefined;
+  OnboardingProfile: undefined;
+  /** Has no parameters after a restore, which supplies the profile. */
+  OnboardingNotifications: { demographics: Demographics } | undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Catalog: undefined;
+  PasteLabel: { name?: string } | undefined;
+  SupplementEditor: EditorSource;
+  SupplementDetail: { supplementId: string };
+  StockHistory: { supplementId: string };
+  NutrientDetail: { nutrientId: string; basis?: 'taken' | 'planned' };
+  TimingPlanner: undefined;
+  Settings: undefined;
+  EditProfile: undefined;
+  About: undefined;
+  Report: undefined;
+  ReportPreview: { file: ExportFile };
+  Backup: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;

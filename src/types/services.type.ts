@@ -1,0 +1,156 @@
+import type { ComponentType } from 'react';
+import type { LocalDate, LocalTime, Timestamp } from './primitive.type';
+import type { ThemePreference } from './profile.type';
+import type { PurchaseService } from './purchase.type';
+import type {
+  LocalNotification,
+  NotificationEvent,
+  NotificationPermissions,
+  NotificationSubject,
+  ScheduledNotification,
+} from './reminder.type';
+
+export interface Clock {
+  getTimestamp(): Timestamp;
+  /** Minutes east of UTC in the device's current time zone, at `timestamp`. */
+  getUtcOffsetMinutes(timestamp: Timestamp): number;
+}
+
+export type PaperSize = 'A4' | 'Letter';
+
+export interface LocaleSettings {
+  decimalSeparator: string;
+  groupingSeparator: string;
+  uses24HourClock: boolean;
+  /** 0 is Sunday. */
+  firstWeekday: number;
+  paperSize: PaperSize;
+}
+
+export interface LocaleService {
+  getSettings(): LocaleSettings;
+}
+
+export interface KeyValueStorage {
+  /** A missing key has the value null. */
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  /** Atomic: writes every entry or none. */
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+}
+
+export interface NotificationService {
+  getPermissions(): Promise<NotificationPermissions>;
+  requestPermission(): Promise<NotificationPermissions>;
+  openNotificationSettings(): Promise<void>;
+  openExactAlarmSettings(): Promise<void>;
+  /** Makes the pending notifications of the OS equal to `notifications`. */
+  replaceScheduled(notifications: ScheduledNotification[]): Promise<void>;
+  displayNotification(notification: LocalNotification): Promise<void>;
+  /** Removes the delivered notifications for which `isObsolete` returns true. */
+  dismissDelivered(
+    isObsolete: (subject: NotificationSubject) => boolean,
+  ): Promise<void>;
+  /** Removes pending and delivered notifications. */
+  cancelAll(): Promise<void>;
+  /**
+   * Sets the one handler of foreground, background and launch events. An event
+   * may be delivered more than once. A headless task lasts until `handler` resolves.
+   */
+  setEventHandler(handler: (event: NotificationEvent) => Promise<void>): void;
+}
+
+/** A file in the app's export directory. */
+export interface ExportFile {
+  uri: string;
+  /** Includes the extension, and only the characters `[A-Za-z0-9._-]`. */
+  fileName: string;
+  mimeType: string;
+}
+
+export interface PickedFile {
+  fileName: string;
+  byteCount: number;
+  /** Decodes the file as UTF-8. */
+  readText(): Promise<string>;
+}
+
+export interface FileSystem {
+  writeExportFile(
+    file: Omit<ExportFile, 'uri'> & { text: string },
+  ): Promise<ExportFile>;
+  /** Opens the system's "save as" dialog. */
+  saveFile(file: ExportFile): Promise<'saved' | 'cancelled'>;
+  /** Opens the system's file picker. Resolves to null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  /** Deletes exported files, temporary PDFs and copies of picked files. */
+  deleteTemporaryFiles(): Promise<void>;
+}
+
+export interface PdfGenerator {
+  generatePdf(options: {
+    html: string;
+    fileName: string;
+    paperSize: PaperSize;
+  }): Promise<ExportFile>;
+}
+
+export interface ShareSheet {
+  /** Also resolves when the user cancels: the OS does not confirm delivery. */
+  shareFile(file: ExportFile): Promise<void>;
+}
+
+export interface Haptics {
+  triggerFeedback(kind: 'success' | 'selection'): void;
+}
+
+export interface AppLifecycle {
+  /** Returns the unsubscribe function. */
+  addForegroundListener(listener: (isForeground: boolean) => void): () => void;
+}
+
+export interface AppearanceService {
+  /** Makes native dialogs and pickers follow `theme`. */
+  setTheme(theme: ThemePreference): void;
+}
+
+export interface DateTimeInputProps {
+  mode: 'date' | 'time';
+  accessibilityLabel: string;
+  /** A `LocalDate` in date mode and a `LocalTime` in time mode. */
+  value: LocalDate | LocalTime;
+  minimumDate?: LocalDate;
+  maximumDate?: LocalDate;
+  colorScheme: 'light' | 'dark';
+  onChange: (value: LocalDate | LocalTime) => void;
+  /** Called when a dialog closes without a value. */
+  onDismiss: () => void;
+}
+
+export interface PdfViewerProps {
+  file: ExportFile;
+  onError: (error: unknown) => void;
+}
+
+/** Everything that the app needs from the device. An entry point supplies it. */
+export interface Services {
+  clock: Clock;
+  locale: LocaleService;
+  keyValueStorage: KeyValueStorage;
+  notifications: NotificationService;
+  purchase: PurchaseService;
+  pdfGenerator: PdfGenerator;
+  fileSystem: FileSystem;
+  shareSheet: ShareSheet;
+  haptics: Haptics;
+  appLifecycle: AppLifecycle;
+  appearance: AppearanceService;
+  /**
+   * `inline`: `DateTimeInput` draws a picker and reports every change.
+   * `dialog`: mounting it opens a system dialog, which reports once.
+   */
+  dateTimeInputPresentation: 'inline' | 'dialog';
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+  PdfViewer: ComponentType<PdfViewerProps>;
+}

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import {
+  decimalSchema,
+  idSchema,
+  localDateSchema,
+  signedDecimalSchema,
+  timestampSchema,
+  type LocalDate,
+} from './primitive.type';
+
+export const stockSchema = z.object({
+  /** Null when the user does not count this supplement. */
+  stockUnits: decimalSchema.nullable(),
+  lowStockDays: z.int().nonnegative(),
+  lastRefill: z
+    .object({ date: localDateSchema, units: decimalSchema })
+    .nullable(),
+  /** The count of this date already reflects every dose of earlier dates. */
+  lastCountDate: localDateSchema.nullable(),
+});
+
+export const stockEventSchema = z.object({
+  id: idSchema,
+  supplementId: idSchema,
+  delta: signedDecimalSchema,
+  reason: z.enum(['refill', 'dose', 'undo', 'adjust']),
+  at: timestampSchema,
+});
+
+export type Stock = z.infer<typeof stockSchema>;
+export type StockEvent = z.infer<typeof stockEventSchema>;
+
+export interface StockForecast {
+  /** Null when nothing is due in the next 28 days. */
+  daysRemaining: number | null;
+  /** The date of the first dose that stock cannot cover, within a year. */
+  depletionDate: LocalDate | null;
+  isLow: boolean;
+  /** True when stock is low and `depletionDate` comes before `daysRemaining` ends. */
+  isDepletionSooner: boolean;
+}

@@ -1,0 +1,129 @@
+import { z } from 'zod';
+import {
+  decimalSchema,
+  idSchema,
+  localDateSchema,
+  localDateTimeSchema,
+  timestampSchema,
+} from './primitive.type';
+import { scheduleSchema } from './schedule.type';
+import { stockSchema, type Stock } from './stock.type';
+
+export const DOSE_FORMS = [
+  'tablet',
+  'capsule',
+  'softgel',
+  'gummy',
+  'powder',
+  'liquid',
+] as const;
+
+/** The physical units in which servings, doses and stock are counted. */
+export const SERVING_UNIT_LABELS = [
+  'tablet',
+  'lozenge',
+  'capsule',
+  'softgel',
+  'gummy',
+  'scoop',
+  'packet',
+  'g',
+  'mL',
+  'drop',
+  'spray',
+  'teaspoon',
+  'tablespoon',
+] as const;
+
+export const TINTS = [
+  'green',
+  'amber',
+  'rose',
+  'blue',
+  'violet',
+  'teal',
+  'orange',
+  'slate',
+] as const;
+
+/** One label row of a nutrient that is summed. `amount` is per serving. */
+export const nutrientAmountSchema = z.object({
+  nutrientId: idSchema,
+  amount: decimalSchema,
+  /** For folate, a mass unit means folic acid. */
+  unit: z.enum(['g', 'mg', 'mcg', 'IU', 'mcgDFE']),
+  /** Required for vitamin E, otherwise null. */
+  eForm: z.enum(['natural', 'synthetic']).nullable(),
+  /** Vitamin A only: 0 to 100. Absent means 0. */
+  betaCarotenePercent: decimalSchema.optional(),
+});
+
+/** One label row that is shown but not summed, such as a herb or a CFU count. */
+export const otherIngredientSchema = z.object({
+  name: z.string(),
+  amount: decimalSchema.nullable(),
+  /** Free text such as `mg` or `billion CFU`. May be empty. */
+  unit: z.string(),
+});
+
+const supplementRevisionSchema = z.object({
+  effectiveFrom: localDateSchema,
+  status: z.enum(['active', 'paused', 'deleted']),
+  form: z.enum(DOSE_FORMS),
+  servingUnitLabel: z.enum(SERVING_UNIT_LABELS),
+  /** Units per serving. It is a divisor, so it is not zero within 12 places. */
+  servingSize: decimalSchema.regex(/^(\d*[1-9]|0+\.\d{0,11}[1-9])/),
+  nutrients: z.array(nutrientAmountSchema),
+  otherIngredients: z.array(otherIngredientSchema),
+  /** Null means "as needed". */
+  schedule: scheduleSchema.nullable(),
+});
+
+export const supplementSchema = z.object({
+  id: idSchema,
+  catalogId: idSchema.nullable(),
+  name: z.string(),
+  notes: z.string(),
+  tint: z.enum(TINTS),
+  remindersOn: z.boolean(),
+  /** At least one, in ascending order of `effectiveFrom`. */
+  revisions: z.array(supplementRevisionSchema).min(1),
+  /** When it was added or resumed. Earlier slots of those dates are optional. */
+  activations: z.array(localDateTimeSchema),
+  archivedAt: timestampSchema.nullable(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+export const supplementWithStockSchema = supplementSchema.extend(
+  stockSchema.shape,
+);
+
+export type DoseForm = (typeof DOSE_FORMS)[number];
+export type ServingUnitLabel = (typeof SERVING_UNIT_LABELS)[number];
+export type Tint = (typeof TINTS)[number];
+export type NutrientAmount = z.infer<typeof nutrientAmountSchema>;
+export type AmountUnit = NutrientAmount['unit'];
+export type OtherIngredient = z.infer<typeof otherIngredientSchema>;
+export type SupplementRevision = z.infer<typeof supplementRevisionSchema>;
+export type SupplementStatus = SupplementRevision['status'];
+
+/** Holds no stock, so that logging a dose leaves this object's identity alone. */
+export type Supplement = z.infer<typeof supplementSchema>;
+export type SupplementWithStock = z.infer<typeof supplementWithStockSchema>;
+
+/** The label and schedule of a revision. */
+export type RevisionContent = Omit<
+  SupplementRevision,
+  'effectiveFrom' | 'status'
+>;
+
+/** The validated output of the editor. */
+export interface SupplementDraft
+  extends
+    Pick<Supplement, 'catalogId' | 'name' | 'notes' | 'tint' | 'remindersOn'>,
+    Pick<Stock, 'lowStockDays'> {
+  content: RevisionContent;
+  /** A new count. Null stops counting; absent leaves the current count alone. */
+  stockUnits?: Stock['stockUnits'];
+}

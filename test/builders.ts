@@ -1,0 +1,179 @@
+import { getMonth } from '../src/domain/localDate';
+import type { DoseLog, History } from '../src/types/history.type';
+import type { Profile } from '../src/types/profile.type';
+import type { DoseSlot, Schedule } from '../src/types/schedule.type';
+import type {
+  NutrientAmount,
+  SupplementRevision,
+  SupplementWithStock,
+} from '../src/types/supplement.type';
+import type { UserData } from '../src/types/userData.type';
+
+/** A Monday. Tests run on this date unless they pass another. */
+export const DEFAULT_DATE = '2027-01-11';
+
+let idCount = 0;
+
+function createId(prefix: string) {
+  idCount += 1;
+  return `${prefix}-${idCount}`;
+}
+
+/** Female and 30 years old throughout 2027 until 31 December. */
+export function buildProfile(overrides: Partial<Profile> = {}): Profile {
+  return {
+    id: 'profile',
+    birthDate: '1996-12-31',
+    sex: 'female',
+    lifeStage: 'none',
+    theme: 'system',
+    disclaimerAcceptedAt: Date.parse('2026-01-01'),
+    remindersOn: true,
+    lowStockAlertsOn: true,
+    namesInNotificationsOn: false,
+    acceptedTotals: {},
+    lastBackupDate: null,
+    ...overrides,
+  };
+}
+
+export function buildNutrientAmount(
+  nutrientId: string,
+  amount: string,
+  unit: NutrientAmount['unit'],
+  overrides: Partial<NutrientAmount> = {},
+): NutrientAmount {
+  return { nutrientId, amount, unit, eForm: null, ...overrides };
+}
+
+export function buildDoseSlot(overrides: Partial<DoseSlot> = {}): DoseSlot {
+  return {
+    id: createId('slot'),
+    time: '08:00',
+    units: '1',
+    withFood: false,
+    ...overrides,
+  };
+}
+
+export function buildSchedule(overrides: Partial<Schedule> = {}): Schedule {
+  return {
+    type: 'daily',
+    startDate: DEFAULT_DATE,
+    endDate: null,
+    doseSlots: [buildDoseSlot()],
+    ...overrides,
+  } as Schedule;
+}
+
+export interface SupplementOptions
+  extends
+    Partial<SupplementWithStock>,
+    Partial<Omit<SupplementRevision, 'schedule' | 'effectiveFrom'>> {
+  /** The date of the first revision, and the default start of its schedule. */
+  startDate?: string;
+  /** Null builds an as-needed supplement. */
+  schedule?: Partial<Schedule> | null;
+  times?: string[];
+  doseUnits?: string;
+  withFood?: boolean;
+}
+
+/** By default: one capsule daily at 08:00 from `DEFAULT_DATE`, stock not counted. */
+export function buildSupplement({
+  startDate = DEFAULT_DATE,
+  schedule = {},
+  times = ['08:00'],
+  doseUnits = '1',
+  withFood = false,
+  status = 'active',
+  form = 'capsule',
+  servingUnitLabel = 'capsule',
+  servingSize = '1',
+  nutrients = [],
+  otherIngredients = [],
+  ...overrides
+}: SupplementOptions = {}): SupplementWithStock {
+  const doseSlots = times.map(time =>
+    buildDoseSlot({ time, units: doseUnits, withFood }),
+  );
+  const revision = {
+    effectiveFrom: startDate,
+    status,
+    form,
+    servingUnitLabel,
+    servingSize,
+    nutrients,
+    otherIngredients,
+    schedule: schedule && buildSchedule({ startDate, doseSlots, ...schedule }),
+  };
+  return {
+    id: createId('supplement'),
+    catalogId: null,
+    name: 'Test supplement',
+    notes: '',
+    tint: 'green',
+    remindersOn: true,
+    revisions: [revision],
+    activations: [],
+    archivedAt: null,
+    createdAt: Date.parse(startDate),
+    updatedAt: Date.parse(startDate),
+    stockUnits: null,
+    lowStockDays: 7,
+    lastRefill: null,
+    lastCountDate: null,
+    ...overrides,
+  };
+}
+
+/** By default: the supplement's first slot, taken as planned, in UTC. */
+export function buildDoseLog(
+  supplement: SupplementWithStock,
+  plannedDate: string,
+  overrides: Partial<DoseLog> = {},
+): DoseLog {
+  const doseSlot = supplement.revisions[0]?.schedule?.doseSlots[0];
+  const timestamp = Date.parse(`${plannedDate}T${doseSlot?.time ?? '12:00'}Z`);
+  return {
+    id: createId('log'),
+    supplementId: supplement.id,
+    doseSlotId: doseSlot?.id ?? null,
+    plannedDate,
+    status: 'taken',
+    takenAt: overrides.status === 'skipped' ? null : timestamp,
+    utcOffsetMinutes: 0,
+    units: doseSlot?.units ?? '1',
+    deductedUnits: '0',
+    createdAt: timestamp,
+    ...overrides,
+  };
+}
+
+export function buildHistory(doseLogs: DoseLog[]): History {
+  const history: History = {};
+  for (const doseLog of doseLogs) {
+    const historyMonth = (history[getMonth(doseLog.plannedDate)] ??= {});
+    historyMonth[doseLog.plannedDate] ??= { doseLogs: [], stockEvents: [] };
+    historyMonth[doseLog.plannedDate]!.doseLogs.push(doseLog);
+  }
+  return history;
+}
+
+export interface UserDataOptions {
+  profile?: Partial<Profile>;
+  supplements?: SupplementWithStock[];
+  doseLogs?: DoseLog[];
+}
+
+export function buildUserData({
+  profile,
+  supplements = [],
+  doseLogs = [],
+}: UserDataOptions = {}): UserData {
+  return {
+    profile: buildProfile(profile),
+    supplements,
+    history: buildHistory(doseLogs),
+  };
+}
