@@ -1,32 +1,25 @@
 import type { Dose, DoseLog } from '../types/history.type';
 import type { LocalDate, LocalDateTime } from '../types/primitive.type';
-import type { DoseSlot } from '../types/schedule.type';
 import type { Supplement } from '../types/supplement.type';
-import { addDays, countDaysBetween } from './localDate';
+import { listDueSlots } from './dueDays';
+import {
+  addDays,
+  countDaysBetween,
+  fromDayNumber,
+  toDayNumber,
+} from './localDate';
 import {
   getDayPeriod,
   MINUTES_PER_DAY,
   toLocalDateTime,
   toMinuteOfDay,
 } from './localTime';
-import { getActiveSchedule, getRevisionOnDate } from './revisions';
-import { isDueOnDate } from './schedule';
+import { getRevisionOnDate } from './revisions';
 
 /** Until this time, yesterday's evening doses can still be taken late. */
 const LATE_DOSE_CUTOFF_TIME = '04:00';
-
-export function listDueSlots(
-  supplement: Supplement,
-  date: LocalDate,
-): DoseSlot[] {
-  const revision = getRevisionOnDate(supplement, date);
-  const schedule = getActiveSchedule(revision);
-  return schedule &&
-    revision.effectiveFrom <= date &&
-    isDueOnDate(schedule, date)
-    ? schedule.doseSlots
-    : [];
-}
+/** Long enough to hold two doses of a 365-day interval. */
+const LOOKAHEAD_DAY_COUNT = 732;
 
 /** The local time at which the dose was taken, or at which it was skipped. */
 export function getLogDateTime(doseLog: DoseLog): LocalDateTime {
@@ -54,9 +47,10 @@ export function listScheduledDoses(
   supplements: readonly Supplement[],
   date: LocalDate,
 ): Dose[] {
+  const dayNumber = toDayNumber(date);
   return supplements
     .flatMap(supplement =>
-      listDueSlots(supplement, date).map((doseSlot): Dose => ({
+      listDueSlots(supplement, dayNumber).map((doseSlot): Dose => ({
         id: doseSlot.id,
         plannedDate: date,
         supplement,
@@ -130,4 +124,33 @@ export function isLateEveningDose(dose: Dose, now: LocalDateTime): boolean {
     dose.plannedDate === addDays(now.date, -1) &&
     getDayPeriod(dose.time) === 'evening'
   );
+}
+
+/** The dates from `startDate` on which any of `supplements` is due, for two years. */
+export function* iterateDueDates(
+  supplements: readonly Supplement[],
+  startDate: LocalDate,
+): Generator<LocalDate, undefined> {
+  const startDayNumber = toDayNumber(startDate);
+  for (let offset = 0; offset < LOOKAHEAD_DAY_COUNT; offset += 1) {
+    const dayNumber = startDayNumber + offset;
+    if (
+      supplements.some(
+        supplement => listDueSlots(supplement, dayNumber).length > 0,
+      )
+    ) {
+      yield fromDayNumber(dayNumber);
+    }
+  }
+}
+
+/** The first scheduled dose on or after `startDate`. */
+export function findNextScheduledDose(
+  supplements: readonly Supplement[],
+  startDate: LocalDate,
+): Dose | undefined {
+  const [date] = iterateDueDates(supplements, startDate);
+  return date === undefined
+    ? undefined
+    : listScheduledDoses(supplements, date)[0];
 }

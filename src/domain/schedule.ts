@@ -1,6 +1,7 @@
 import type { LocalDate } from '../types/primitive.type';
 import type { DoseSlot, Schedule } from '../types/schedule.type';
-import { getWeekday, toDayNumber } from './localDate';
+import { sortBy } from './collections';
+import { countDaysBetween, getWeekday, toDayNumber } from './localDate';
 import { toMinuteOfDay } from './localTime';
 
 /** How many days ahead averages, limit checks and the timing planner look. */
@@ -44,7 +45,38 @@ export function isDueOnDate(schedule: Schedule, date: LocalDate): boolean {
 }
 
 export function sortDoseSlots(doseSlots: readonly DoseSlot[]): DoseSlot[] {
-  return [...doseSlots].sort(
-    (left, right) => toMinuteOfDay(left.time) - toMinuteOfDay(right.time),
-  );
+  return sortBy(doseSlots, ({ time }) => toMinuteOfDay(time));
+}
+
+export interface CyclePosition {
+  phase: 'on' | 'off';
+  /** From 1 to `phaseDayCount`. */
+  dayOfPhase: number;
+  phaseDayCount: number;
+}
+
+/** Null unless `schedule` is a cycle that runs on `date`. */
+export function getCyclePosition(
+  schedule: Schedule,
+  date: LocalDate,
+): CyclePosition | null {
+  if (
+    schedule.type !== 'cycle' ||
+    date < schedule.startDate ||
+    date > (schedule.endDate ?? date)
+  ) {
+    return null;
+  }
+  const { cycleOnDays, cycleOffDays } = schedule;
+  const dayOfCycle =
+    (countDaysBetween(schedule.startDate, date) %
+      (cycleOnDays + cycleOffDays)) +
+    1;
+  return dayOfCycle <= cycleOnDays
+    ? { phase: 'on', dayOfPhase: dayOfCycle, phaseDayCount: cycleOnDays }
+    : {
+        phase: 'off',
+        dayOfPhase: dayOfCycle - cycleOnDays,
+        phaseDayCount: cycleOffDays,
+      };
 }

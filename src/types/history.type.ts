@@ -50,9 +50,12 @@ export type HistoryDay = z.infer<typeof historyDaySchema>;
 export type HistoryMonth = Record<LocalDate, HistoryDay>;
 export type History = Record<LocalMonth, HistoryMonth>;
 
+/** Returns the logs of a date. */
+export type DoseLogLookup = (date: LocalDate) => readonly DoseLog[];
+
 /** A set of days of one month. Bit 0 is the first day. */
 export type DayMask = number;
-/** Per dose slot id, the days on which it was taken. */
+/** The days on which a dose was taken, per slot id, or per supplement id for extra doses. */
 export type MonthIndex = Record<string, DayMask>;
 export type AdherenceIndex = Record<LocalMonth, MonthIndex>;
 

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ParsedLabel } from './label.type';
+import type { IntakeBasis } from './nutrient.type';
 import type { LocalDate } from './primitive.type';
 import type { Demographics } from './profile.type';
 import type { ExportFile } from './services.type';
@@ -32,7 +33,7 @@ export type StackRoutes = {
   SupplementEditor: EditorSource;
   SupplementDetail: { supplementId: string };
   StockHistory: { supplementId: string };
-  NutrientDetail: { nutrientId: string; basis?: 'taken' | 'planned' };
+  NutrientDetail: { nutrientId: string; basis?: IntakeBasis };
   TimingPlanner: undefined;
   Settings: undefined;
   EditProfile: undefined;

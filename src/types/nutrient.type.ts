@@ -1,3 +1,6 @@
+import type { Decimal } from './primitive.type';
+import type { LifeStage, Sex } from './profile.type';
+
 export type MassUnit = 'g' | 'mg' | 'mcg';
 
 export interface Nutrient {
@@ -12,4 +15,50 @@ export interface Nutrient {
   fatSoluble: boolean;
   /** Other names by which people search for it. */
   aliases: string[];
+}
+
+/** One cell of the Dietary Reference Intake tables. Age bounds are inclusive. */
+export interface ReferenceValue {
+  nutrientId: string;
+  sex: Sex | 'any';
+  ageMinMonths: number;
+  ageMaxMonths: number | null;
+  lifeStage: LifeStage;
+  kind: 'RDA' | 'AI' | 'UL';
+  /** Null for a UL that could not be determined. */
+  amount: number | null;
+}
+
+export interface NutrientLimit {
+  /** `guidance` is EFSA's figure, and is never labeled as a UL. */
+  kind: 'UL' | 'guidance';
+  amount: Decimal;
+}
+
+/** The daily target and limit of one nutrient for one person. */
+export interface NutrientReference {
+  nutrient: Nutrient;
+  target: { kind: 'RDA' | 'AI'; amount: Decimal } | null;
+  limit: NutrientLimit | null;
+  /** True when other adults have a limit but this person's group has none. */
+  hasLimitForOthers: boolean;
+}
+
+/** The two differ for vitamin A, vitamin E and folate. Both are in the nutrient's unit. */
+export interface Intake {
+  intakeTowardTarget: Decimal;
+  intakeTowardUpperLimit: Decimal;
+}
+
+/** `planned` is what was taken plus the slots that are not yet logged. */
+export type IntakeBasis = 'taken' | 'planned';
+export type NutrientStatus = 'over' | 'met' | 'under' | 'noTarget';
+
+export interface NutrientTotal extends NutrientReference, Intake {
+  status: NutrientStatus;
+}
+
+/** A total that is above its limit. */
+export interface LimitExcess extends NutrientTotal {
+  limit: NutrientLimit;
 }

@@ -4,7 +4,6 @@ import {
   idSchema,
   localDateSchema,
   localTimeSchema,
-  type LocalTime,
 } from './primitive.type';
 
 const doseSlotSchema = z.object({
@@ -44,10 +43,3 @@ export const scheduleSchema = z.discriminatedUnion('type', [
 
 export type DoseSlot = z.infer<typeof doseSlotSchema>;
 export type Schedule = z.infer<typeof scheduleSchema>;
-
-/** A request to give one dose slot another time. */
-export interface DoseSlotMove {
-  supplementId: string;
-  doseSlotId: string;
-  toTime: LocalTime;
-}

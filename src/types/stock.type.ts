@@ -33,9 +33,7 @@ export type StockEvent = z.infer<typeof stockEventSchema>;
 export interface StockForecast {
   /** Null when nothing is due in the next 28 days. */
   daysRemaining: number | null;
-  /** The date of the first dose that stock cannot cover, within a year. */
-  depletionDate: LocalDate | null;
   isLow: boolean;
-  /** True when stock is low and `depletionDate` comes before `daysRemaining` ends. */
-  isDepletionSooner: boolean;
+  /** The depletion date, when stock is low and it precedes `daysRemaining`. */
+  earlyDepletionDate: LocalDate | null;
 }

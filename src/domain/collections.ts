@@ -1,0 +1,53 @@
+interface Cache<Key, Value> {
+  get(key: Key): Value | undefined;
+  set(key: Key, value: Value): unknown;
+}
+
+/** Returns the value of `key`, first storing `createValue()` if there is none. */
+export function getOrCreate<Key, Value>(
+  cache: Cache<Key, Value>,
+  key: Key,
+  createValue: () => NoInfer<Value>,
+): Value {
+  let value = cache.get(key);
+  if (value === undefined) {
+    value = createValue();
+    cache.set(key, value);
+  }
+  return value;
+}
+
+/** Caches results for as long as `owner`, which must be immutable, is reachable. */
+export function memoizeByIdentity<Owner extends object, Key, Result>(
+  computeResult: (owner: Owner, key: Key) => Result,
+): (owner: Owner, key: Key) => Result {
+  const caches = new WeakMap<Owner, Map<Key, Result>>();
+  return (owner, key) => {
+    const cache = getOrCreate(caches, owner, () => new Map());
+    return getOrCreate(cache, key, () => computeResult(owner, key));
+  };
+}
+
+/** Groups and their items keep the order of `items`. */
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    getOrCreate(groups, getKey(item), () => []).push(item);
+  }
+  return groups;
+}
+
+export function removeDuplicates<Item>(items: readonly Item[]): Item[] {
+  return [...new Set(items)];
+}
+
+/** A stable ascending sort that leaves `items` unchanged. */
+export function sortBy<Item>(
+  items: readonly Item[],
+  getRank: (item: Item) => number,
+): Item[] {
+  return [...items].sort((left, right) => getRank(left) - getRank(right));
+}

@@ -1,0 +1,46 @@
+import type { DayMask } from '../types/history.type';
+import type { DateRange, LocalDate, LocalMonth } from '../types/primitive.type';
+import { getDayOfMonth, getMonth } from './localDate';
+
+const MAX_DAY_OF_MONTH = 31;
+
+export function getDayBit(date: LocalDate): DayMask {
+  return 1 << (getDayOfMonth(date) - 1);
+}
+
+/** The days from `firstDay` to `lastDay` inclusive, each from 1 to 31. */
+export function createDayMask(firstDay: number, lastDay: number): DayMask {
+  return firstDay > lastDay ? 0 : 2 ** lastDay - 2 ** (firstDay - 1);
+}
+
+/** The days of `month` within `range`. `range` must touch `month`. */
+export function getRangeMask(
+  month: LocalMonth,
+  { startDate, endDate }: DateRange,
+): DayMask {
+  return createDayMask(
+    getMonth(startDate) === month ? getDayOfMonth(startDate) : 1,
+    getMonth(endDate) === month ? getDayOfMonth(endDate) : MAX_DAY_OF_MONTH,
+  );
+}
+
+/** The days after the last day of `mask`: every day when `mask` is empty. */
+export function getDaysAfter(mask: DayMask): DayMask {
+  const lastDay = 32 - Math.clz32(mask);
+  return createDayMask(lastDay + 1, MAX_DAY_OF_MONTH);
+}
+
+export function countDays(mask: DayMask): number {
+  let dayCount = 0;
+  // Each step clears the lowest set bit.
+  for (let rest = mask; rest !== 0; rest &= rest - 1) {
+    dayCount += 1;
+  }
+  return dayCount;
+}
+
+/** One single-day mask per possible day of a month, in ascending order. */
+export const DAY_BITS: readonly DayMask[] = Array.from(
+  { length: MAX_DAY_OF_MONTH },
+  (_, index) => 1 << index,
+);

@@ -1,0 +1,91 @@
+import type { Decimal, LocalDate } from '../types/primitive.type';
+import type { StockForecast } from '../types/stock.type';
+import type { Supplement } from '../types/supplement.type';
+import {
+  divideDecimals,
+  isGreaterThan,
+  isZero,
+  multiplyDecimals,
+  subtractDecimals,
+  sumDecimals,
+} from './decimal';
+import { listDueDays } from './dueDays';
+import {
+  countDaysBetween,
+  fromDayNumber,
+  getRangeStartingOn,
+  toDayNumber,
+} from './localDate';
+import { PROJECTION_DAY_COUNT } from './schedule';
+
+const DEPLETION_HORIZON_DAY_COUNT = 366;
+
+export interface StockPosition {
+  supplement: Supplement;
+  stockUnits: Decimal;
+  today: LocalDate;
+  /** Today's slots that are already logged, and so need no more stock. */
+  loggedSlotIds: readonly string[];
+}
+
+/** Stock ÷ average daily units of the next 28 days, rounded down. Null when that average is 0. */
+function getDaysRemaining({
+  supplement,
+  stockUnits,
+  today,
+}: StockPosition): number | null {
+  const dueDays = listDueDays(
+    supplement,
+    getRangeStartingOn(today, PROJECTION_DAY_COUNT),
+  );
+  const projectedUnits = sumDecimals(
+    dueDays.flatMap(({ doseSlots }) => doseSlots.map(({ units }) => units)),
+  );
+  if (isZero(projectedUnits)) {
+    return null;
+  }
+  const product = multiplyDecimals(stockUnits, String(PROJECTION_DAY_COUNT));
+  return Number.parseInt(divideDecimals(product, projectedUnits), 10);
+}
+
+/** The date of the first unlogged slot that stock cannot cover, within `dayCount` days. */
+export function getStockDepletionDate(
+  { supplement, stockUnits, today, loggedSlotIds }: StockPosition,
+  dayCount = DEPLETION_HORIZON_DAY_COUNT,
+): LocalDate | null {
+  const todayNumber = toDayNumber(today);
+  const dueDays = listDueDays(supplement, getRangeStartingOn(today, dayCount));
+  let remainingUnits = stockUnits;
+  for (const { dayNumber, doseSlots } of dueDays) {
+    const unloggedSlots = doseSlots.filter(
+      ({ id }) => dayNumber > todayNumber || !loggedSlotIds.includes(id),
+    );
+    const dueUnits = sumDecimals(unloggedSlots.map(({ units }) => units));
+    if (isGreaterThan(dueUnits, remainingUnits)) {
+      return fromDayNumber(dayNumber);
+    }
+    remainingUnits = subtractDecimals(remainingUnits, dueUnits);
+  }
+  return null;
+}
+
+/**
+ * Stock is low when either the days remaining or the depletion date is within
+ * `lowStockDays`. The average alone would miss a run-out during a cycle.
+ */
+export function getStockForecast(
+  position: StockPosition,
+  lowStockDays: number,
+): StockForecast {
+  const daysRemaining = getDaysRemaining(position);
+  const averageDayCount = daysRemaining ?? Infinity;
+  const depletionDate = getStockDepletionDate(position, lowStockDays + 1);
+  const isDepletionEarly =
+    depletionDate !== null &&
+    countDaysBetween(position.today, depletionDate) < averageDayCount;
+  return {
+    daysRemaining,
+    isLow: depletionDate !== null || averageDayCount <= lowStockDays,
+    earlyDepletionDate: isDepletionEarly ? depletionDate : null,
+  };
+}
