@@ -7,6 +7,7 @@ import type {
 import type { LocalDate } from '../types/primitive.type';
 import type { Supplement } from '../types/supplement.type';
 import { getDayBit } from './dayMask';
+import { listSlotIds } from './revisions';
 
 /** Replaces what `monthIndex` says about `date` with the taken logs of `day`. */
 export function updateMonthIndex(
@@ -41,10 +42,7 @@ export function hasTakenDoses(
   supplement: Supplement,
   index: AdherenceIndex,
 ): boolean {
-  const slotIds = supplement.revisions.flatMap(
-    ({ schedule }) => schedule?.doseSlots.map(({ id }) => id) ?? [],
-  );
-  const keys = [supplement.id, ...slotIds];
+  const keys = [supplement.id, ...listSlotIds(supplement)];
   return Object.values(index).some(monthIndex =>
     keys.some(key => key in monthIndex),
   );

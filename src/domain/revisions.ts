@@ -1,6 +1,7 @@
 import type { LocalDate } from '../types/primitive.type';
 import type { Schedule } from '../types/schedule.type';
 import type { Supplement, SupplementRevision } from '../types/supplement.type';
+import { removeDuplicates } from './collections';
 
 function getRevisionAt(
   supplement: Supplement,
@@ -44,6 +45,15 @@ export function getActiveSchedule(
   revision: SupplementRevision,
 ): Schedule | null {
   return revision.status === 'active' ? revision.schedule : null;
+}
+
+/** The id of every slot of every revision. */
+export function listSlotIds({ revisions }: Supplement): string[] {
+  return removeDuplicates(
+    revisions.flatMap(
+      ({ schedule }) => schedule?.doseSlots.map(({ id }) => id) ?? [],
+    ),
+  );
 }
 
 /** Appends `revision`, replacing those effective on or after its date. */

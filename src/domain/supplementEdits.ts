@@ -1,8 +1,8 @@
 import isDeepEqual from 'fast-deep-equal';
 import type {
+  ClockReading,
   LocalDate,
   LocalDateTime,
-  Timestamp,
 } from '../types/primitive.type';
 import type {
   RevisionContent,
@@ -14,11 +14,6 @@ import type {
 import { listDueSlots } from './dueDays';
 import { toDayNumber } from './localDate';
 import { addRevision, getLatestRevision, getRevisionOnDate } from './revisions';
-
-export interface EditContext {
-  now: LocalDateTime;
-  timestamp: Timestamp;
-}
 
 export interface RevisionOptions {
   /** Today, or the day after the supplement's last log if that is later. */
@@ -46,7 +41,7 @@ function getDetails({
 export function createSupplement(
   id: string,
   draft: SupplementDraft,
-  { now, timestamp }: EditContext,
+  { now, timestamp }: ClockReading,
 ): Supplement {
   const startDate = draft.content.schedule?.startDate ?? now.date;
   const effectiveFrom = startDate < now.date ? startDate : now.date;
@@ -115,7 +110,7 @@ export function editSupplement(
     isCorrection,
     now,
     timestamp,
-  }: RevisionOptions & EditContext,
+  }: RevisionOptions & ClockReading,
 ): Supplement {
   const edited = {
     ...supplement,
@@ -140,7 +135,7 @@ export function editSupplement(
 export function changeSupplementStatus(
   supplement: Supplement,
   status: SupplementStatus,
-  { now, timestamp }: EditContext,
+  { now, timestamp }: ClockReading,
 ): Supplement {
   const todayRevision = {
     ...getRevisionOnDate(supplement, now.date),

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { countDaysBetween } from '../domain/localDate';
-import type { LocalDate, LocalTime } from '../types/primitive.type';
+import type { DateRange, LocalDate, LocalTime } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
 
 const DATE_PATTERNS = {
@@ -46,6 +46,24 @@ export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
     RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ??
     formatDate(date, 'short', today)
   );
+}
+
+/** "yesterday", "today", "tomorrow", else the short date. */
+export function formatDateInSentence(
+  date: LocalDate,
+  today: LocalDate,
+): string {
+  return (
+    RELATIVE_DAY_NAMES[countDaysBetween(today, date)]?.toLowerCase() ??
+    formatDate(date, 'short', today)
+  );
+}
+
+/** "December 10, 2026 to January 8, 2027". */
+export function formatDateRange({ startDate, endDate }: DateRange): string {
+  return startDate === endDate
+    ? formatDate(endDate, 'long')
+    : `${formatDate(startDate, 'long')} to ${formatDate(endDate, 'long')}`;
 }
 
 /** "January 2027", for any date of that month. */

@@ -27,3 +27,17 @@ export function joinDetails(
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** "93%", or a dash for null. */
+export function formatPercent(percent: number | null): string {
+  return percent === null ? NO_VALUE : `${percent}%`;
+}
+
+export function escapeHtml(text: string): string {
+  return text
+    .replaceAll('&', '&amp;')
+    .replaceAll('<', '&lt;')
+    .replaceAll('>', '&gt;')
+    .replaceAll('"', '&quot;')
+    .replaceAll("'", '&#39;');
+}

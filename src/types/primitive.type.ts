@@ -16,6 +16,12 @@ export interface LocalDateTime {
   time: LocalTime;
 }
 
+/** One reading of the clock, as an instant and in local terms. */
+export interface ClockReading {
+  timestamp: Timestamp;
+  now: LocalDateTime;
+}
+
 /** Both bounds are inclusive. */
 export interface DateRange {
   startDate: LocalDate;

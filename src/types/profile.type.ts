@@ -28,8 +28,3 @@ export type ThemePreference = Profile['theme'];
 
 /** The part of the profile that selects targets and limits. */
 export type Demographics = Pick<Profile, 'birthDate' | 'sex' | 'lifeStage'>;
-
-export type Settings = Pick<
-  Profile,
-  'theme' | 'remindersOn' | 'lowStockAlertsOn' | 'namesInNotificationsOn'
->;

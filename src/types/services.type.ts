@@ -76,12 +76,16 @@ export interface PickedFile {
   readText(): Promise<string>;
 }
 
+export interface TextFile extends Omit<ExportFile, 'uri'> {
+  text: string;
+}
+
+export type SaveResult = 'saved' | 'cancelled';
+
 export interface FileSystem {
-  writeExportFile(
-    file: Omit<ExportFile, 'uri'> & { text: string },
-  ): Promise<ExportFile>;
+  writeExportFile(file: TextFile): Promise<ExportFile>;
   /** Opens the system's "save as" dialog. */
-  saveFile(file: ExportFile): Promise<'saved' | 'cancelled'>;
+  saveFile(file: ExportFile): Promise<SaveResult>;
   /** Opens the system's file picker. Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
   /** Deletes exported files, temporary PDFs and copies of picked files. */
@@ -133,8 +137,8 @@ export interface PdfViewerProps {
   onError: (error: unknown) => void;
 }
 
-/** Everything that the app needs from the device. An entry point supplies it. */
-export interface Services {
+/** The services without a view, which are all that the store needs. */
+export interface DeviceServices {
   clock: Clock;
   locale: LocaleService;
   keyValueStorage: KeyValueStorage;
@@ -146,6 +150,10 @@ export interface Services {
   haptics: Haptics;
   appLifecycle: AppLifecycle;
   appearance: AppearanceService;
+}
+
+/** Everything that the app needs from the device. An entry point supplies it. */
+export interface Services extends DeviceServices {
   /**
    * `inline`: `DateTimeInput` draws a picker and reports every change.
    * `dialog`: mounting it opens a system dialog, which reports once.

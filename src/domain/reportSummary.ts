@@ -1,0 +1,229 @@
+import type { AdherenceSource, Completion } from '../types/adherence.type';
+import type { Dose, HistoryMonth } from '../types/history.type';
+import type {
+  LimitExcess,
+  NutrientReference,
+  NutrientTotal,
+} from '../types/nutrient.type';
+import type {
+  DateRange,
+  Decimal,
+  LocalDate,
+  LocalDateTime,
+} from '../types/primitive.type';
+import type { Supplement, SupplementRevision } from '../types/supplement.type';
+import {
+  getCompletionBySupplement,
+  getCurrentStreak,
+  getLongestStreak,
+  getTrackedRange,
+  sumCompletions,
+} from './adherence';
+import { groupBy } from './collections';
+import { getMaxDecimal } from './decimal';
+import { listDoses } from './doses';
+import { countDaysBetween } from './localDate';
+import {
+  filterDosesByBasis,
+  getDailyAverage,
+  hasIntake,
+  isOverLimit,
+  listNutrientTotals,
+} from './nutrientTotals';
+import { getRevisionOnDate } from './revisions';
+
+interface ReportScope {
+  source: AdherenceSource;
+  references: readonly NutrientReference[];
+  /** Ends no later than today. */
+  range: DateRange;
+}
+
+interface ReportContext extends ReportScope {
+  now: LocalDateTime;
+  todayDoses: readonly Dose[];
+}
+
+/** What was taken on one date that has logs. */
+export interface DailyTotals {
+  date: LocalDate;
+  totals: NutrientTotal[];
+  /** One supplement id per extra dose. */
+  extraDoseSupplementIds: string[];
+}
+
+export interface SupplementSummary {
+  supplement: Supplement;
+  /** The revisions in force within the range, oldest first. */
+  revisions: SupplementRevision[];
+  /** The last active one of `revisions`, else the last. */
+  displayedRevision: SupplementRevision;
+  completion: Completion;
+  extraDoseCount: number;
+}
+
+export interface NutrientSummary {
+  average: NutrientTotal;
+  highestIntake: Decimal;
+  highestLimitIntake: Decimal;
+  overLimitDayCount: number;
+}
+
+export interface ReportSummary {
+  range: DateRange;
+  hasRecords: boolean;
+  /** The days of the range since tracking began, over which averages are taken. */
+  trackedDayCount: number;
+  completion: Completion;
+  endingStreak: number;
+  longestStreak: number;
+  supplements: SupplementSummary[];
+  nutrients: NutrientSummary[];
+  /** Today's planned excesses, when the range ends today. */
+  plannedExcesses: LimitExcess[];
+}
+
+export function listDailyTotals(
+  historyMonth: HistoryMonth,
+  { source, references, range }: ReportScope,
+): DailyTotals[] {
+  return Object.entries(historyMonth)
+    .filter(
+      ([date, day]) =>
+        date >= range.startDate &&
+        date <= range.endDate &&
+        day.doseLogs.length > 0,
+    )
+    .map(([date, { doseLogs }]) => {
+      const doses = filterDosesByBasis(
+        listDoses(source.supplements, date, doseLogs),
+        'taken',
+      );
+      return {
+        date,
+        totals: listNutrientTotals(doses, references).filter(hasIntake),
+        extraDoseSupplementIds: doses
+          .filter(({ doseSlot }) => doseSlot === null)
+          .map(({ supplement }) => supplement.id),
+      };
+    });
+}
+
+function listRevisionsInRange(
+  { revisions }: Supplement,
+  range: DateRange,
+): SupplementRevision[] {
+  return revisions.filter((revision, index) => {
+    const nextRevision = revisions[index + 1];
+    return (
+      revision.effectiveFrom <= range.endDate &&
+      (!nextRevision || nextRevision.effectiveFrom > range.startDate)
+    );
+  });
+}
+
+function isActiveInRange(
+  { status, schedule }: SupplementRevision,
+  range: DateRange,
+): boolean {
+  return (
+    status === 'active' &&
+    (schedule === null ||
+      (schedule.startDate <= range.endDate &&
+        (schedule.endDate ?? range.endDate) >= range.startDate))
+  );
+}
+
+function summarizeSupplements(
+  days: readonly DailyTotals[],
+  context: ReportContext,
+): SupplementSummary[] {
+  const { source, range } = context;
+  const completions = getCompletionBySupplement(source, range, context);
+  const extraDoses = groupBy(
+    days.flatMap(day => day.extraDoseSupplementIds),
+    id => id,
+  );
+  return source.supplements.flatMap(supplement => {
+    const revisions = listRevisionsInRange(supplement, range);
+    const lastActiveRevision = revisions
+      .filter(revision => isActiveInRange(revision, range))
+      .at(-1);
+    const extraDoseCount = extraDoses.get(supplement.id)?.length ?? 0;
+    if (!lastActiveRevision && extraDoseCount === 0) {
+      return [];
+    }
+    return {
+      supplement,
+      revisions,
+      displayedRevision:
+        lastActiveRevision ?? getRevisionOnDate(supplement, range.endDate),
+      completion: completions.get(supplement.id) ?? {
+        takenCount: 0,
+        dueCount: 0,
+      },
+      extraDoseCount,
+    };
+  });
+}
+
+function summarizeNutrients(
+  days: readonly DailyTotals[],
+  references: readonly NutrientReference[],
+  dayCount: number,
+): NutrientSummary[] {
+  const totalsByNutrient = groupBy(
+    days.flatMap(day => day.totals),
+    total => total.nutrient.id,
+  );
+  return references.flatMap(reference => {
+    const totals = totalsByNutrient.get(reference.nutrient.id);
+    if (!totals) {
+      return [];
+    }
+    return {
+      average: getDailyAverage(reference, totals, dayCount),
+      highestIntake: totals
+        .map(total => total.intakeTowardTarget)
+        .reduce(getMaxDecimal),
+      highestLimitIntake: totals
+        .map(total => total.intakeTowardUpperLimit)
+        .reduce(getMaxDecimal),
+      overLimitDayCount: totals.filter(isOverLimit).length,
+    };
+  });
+}
+
+/** `days` holds the `listDailyTotals` of every month of the range. */
+export function summarizeRange(
+  days: readonly DailyTotals[],
+  context: ReportContext,
+): ReportSummary {
+  const { source, references, range, now, todayDoses } = context;
+  const trackedSince = getTrackedRange(
+    source.supplements,
+    range.endDate,
+  ).startDate;
+  const firstDate =
+    trackedSince > range.startDate ? trackedSince : range.startDate;
+  const trackedDayCount = Math.max(
+    countDaysBetween(firstDate, range.endDate) + 1,
+    days.length,
+  );
+  const supplements = summarizeSupplements(days, context);
+  const plannedDoses =
+    range.endDate === now.date ? filterDosesByBasis(todayDoses, 'planned') : [];
+  return {
+    range,
+    hasRecords: days.length > 0,
+    trackedDayCount,
+    completion: sumCompletions(supplements.map(({ completion }) => completion)),
+    endingStreak: getCurrentStreak(source, range, now.date),
+    longestStreak: getLongestStreak(source, range),
+    supplements,
+    nutrients: summarizeNutrients(days, references, trackedDayCount),
+    plannedExcesses: listNutrientTotals(plannedDoses, references).filter(
+      isOverLimit,
+    ),
+  };
+}

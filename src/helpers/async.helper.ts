@@ -1,0 +1,44 @@
+import type { ProgressListener } from '../types/userData.type';
+
+export type SerialQueue = <Result>(
+  task: () => Promise<Result>,
+) => Promise<Result>;
+
+/** Runs tasks one at a time, in order. A rejected task does not block the next. */
+export function createSerialQueue(): SerialQueue {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return task => {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => undefined);
+    return result;
+  };
+}
+
+/** Maps `items` in sequence, yielding after each so that progress can render. */
+export async function mapWithProgress<Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item) => Result | Promise<Result>,
+  onProgress?: ProgressListener,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const item of items) {
+    results.push(await mapItem(item));
+    if (onProgress) {
+      onProgress(results.length / items.length);
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
+    }
+  }
+  return results;
+}
+
+/** Two listeners for two consecutive steps, each covering half of `onProgress`. */
+export function splitProgress(
+  onProgress: ProgressListener | undefined,
+): [ProgressListener?, ProgressListener?] {
+  return onProgress
+    ? [
+        fraction => onProgress(fraction / 2),
+        fraction => onProgress((1 + fraction) / 2),
+      ]
+    : [];
+}

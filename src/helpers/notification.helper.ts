@@ -1,0 +1,80 @@
+import type { Reminder, ReminderPlan } from '../domain/reminderPlan';
+import type { LocalDate } from '../types/primitive.type';
+import type {
+  LocalNotification,
+  ScheduledNotification,
+} from '../types/reminder.type';
+import type { LocaleSettings } from '../types/services.type';
+import type { StockForecast } from '../types/stock.type';
+import type { Supplement } from '../types/supplement.type';
+import { formatTime } from './date.helper';
+import { formatUnits } from './number.helper';
+import { formatStockForecast } from './stock.helper';
+import { formatCount, formatList } from './text.helper';
+
+interface ReminderTextOptions {
+  /** False keeps supplement names off the lock screen. */
+  showsNames: boolean;
+  locale: LocaleSettings;
+}
+
+export const ACTION_FAILED_NOTIFICATION: LocalNotification = {
+  id: 'actionFailed',
+  title: 'That wasn’t saved',
+  body: 'Open Vitasprig to check today’s doses.',
+  subject: { kind: 'openApp' },
+};
+
+function describeDoses(
+  { doses }: Reminder,
+  { showsNames, locale }: ReminderTextOptions,
+): string {
+  if (showsNames) {
+    return formatList(
+      doses.map(
+        ({ supplement, revision, units }) =>
+          `${supplement.name} (${formatUnits(units, revision.servingUnitLabel, locale)})`,
+      ),
+    );
+  }
+  const times = new Set(doses.map(({ time }) => formatTime(time, locale)));
+  return `${formatCount(doses.length, 'dose')} planned for ${formatList([...times])}`;
+}
+
+/** The last notification of a truncated plan asks the user to open the app. */
+export function createReminderNotifications(
+  { reminders, isTruncated }: ReminderPlan,
+  options: ReminderTextOptions,
+): ScheduledNotification[] {
+  return reminders.map(reminder => {
+    const { id, triggerAt, plannedDate, doses } = reminder;
+    const notification = { id, triggerAt, title: 'Time for your supplements' };
+    const body = describeDoses(reminder, options);
+    if (isTruncated && reminder === reminders.at(-1)) {
+      return {
+        ...notification,
+        body: `${body}. Open Vitasprig to keep your reminders coming.`,
+        subject: { kind: 'openApp' },
+      };
+    }
+    const doseSlotIds = doses.map(dose => dose.id);
+    return {
+      ...notification,
+      body,
+      subject: { kind: 'dose', plannedDate, doseSlotIds },
+    };
+  });
+}
+
+export function createLowStockNotification(
+  supplement: Supplement,
+  forecast: StockForecast,
+  { showsNames, today }: { showsNames: boolean; today: LocalDate },
+): LocalNotification {
+  return {
+    id: `lowStock:${supplement.id}`,
+    title: `${showsNames ? supplement.name : 'A supplement'} is running low`,
+    body: formatStockForecast(forecast, today),
+    subject: { kind: 'lowStock', supplementId: supplement.id },
+  };
+}

@@ -1,0 +1,12 @@
+import type { PersistedState } from '../types/persistedState.type';
+
+/** The state of a fresh install. */
+export const EMPTY_STATE: PersistedState = {
+  profile: null,
+  supplements: {},
+  stocks: {},
+  history: {},
+  adherenceIndex: {},
+  reminders: { snoozes: [], alertedSupplementIds: [] },
+  purchase: { lifetimeUnlocked: false, verifiedAt: null },
+};
