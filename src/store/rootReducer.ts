@@ -1,0 +1,49 @@
+import {
+  combineSlices,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { SerialQueue } from '../helpers/async.helper';
+import type { Repository } from '../storage/repository';
+import type { DeviceServices } from '../types/services.type';
+import { clockSlice } from './slices/clockSlice';
+import { reduceAdherenceIndex, reduceHistory } from './slices/historyReducers';
+import { profileSlice } from './slices/profileSlice';
+import { purchaseSlice } from './slices/purchaseSlice';
+import { remindersSlice } from './slices/remindersSlice';
+import { sessionSlice } from './slices/sessionSlice';
+import { stocksSlice } from './slices/stocksSlice';
+import { supplementsSlice } from './slices/supplementsSlice';
+
+export const rootReducer = combineSlices(
+  sessionSlice,
+  clockSlice,
+  profileSlice,
+  supplementsSlice,
+  stocksSlice,
+  remindersSlice,
+  purchaseSlice,
+  { history: reduceHistory, adherenceIndex: reduceAdherenceIndex },
+);
+
+export interface ThunkDependencies extends DeviceServices {
+  repository: Repository;
+  /** Serializes loading, restoring and erasing. */
+  enqueueDataTask: SerialQueue;
+  /** Serializes the calls that change the OS's notifications. */
+  enqueueNotificationTask: SerialQueue;
+}
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<
+  RootState,
+  ThunkDependencies,
+  UnknownAction
+>;
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  ThunkDependencies,
+  UnknownAction
+>;

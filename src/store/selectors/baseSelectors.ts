@@ -1,0 +1,72 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { getLatestRevision } from '../../domain/revisions';
+import type { LocalDate, LocalDateTime } from '../../types/primitive.type';
+import type { Profile } from '../../types/profile.type';
+import type { Stock } from '../../types/stock.type';
+import type { Supplement } from '../../types/supplement.type';
+import type { RootState } from '../rootReducer';
+
+export const createAppSelector = createSelector.withTypes<RootState>();
+
+export const selectNow = (state: RootState): LocalDateTime => state.clock;
+
+export const selectToday = (state: RootState): LocalDate => state.clock.date;
+
+export const selectProfile = (state: RootState): Profile | null =>
+  state.profile;
+
+export const selectIsDataReady = (state: RootState): boolean =>
+  state.session.dataStatus === 'ready';
+
+export const selectIsUnlocked = (state: RootState): boolean =>
+  state.purchase.lifetimeUnlocked;
+
+export const selectSupplement = (
+  state: RootState,
+  supplementId: string,
+): Supplement | undefined => state.supplements[supplementId];
+
+export const selectStock = (
+  state: RootState,
+  supplementId: string,
+): Stock | undefined => state.stocks[supplementId];
+
+/** Includes deleted supplements, whose past still counts. */
+export const selectAllSupplements = createAppSelector(
+  [state => state.supplements],
+  supplements => Object.values(supplements),
+);
+
+/** Active and paused supplements. */
+export const selectListedSupplements = createAppSelector(
+  [selectAllSupplements],
+  supplements => supplements.filter(({ archivedAt }) => archivedAt === null),
+);
+
+export const selectActiveSupplements = createAppSelector(
+  [selectAllSupplements],
+  supplements =>
+    supplements.filter(
+      supplement => getLatestRevision(supplement).status === 'active',
+    ),
+);
+
+/** For thunks, which are only dispatched for a supplement that exists. */
+export function requireSupplement(
+  state: RootState,
+  supplementId: string,
+): Supplement {
+  const supplement = selectSupplement(state, supplementId);
+  if (!supplement) {
+    throw new Error(`Unknown supplementId "${supplementId}"`);
+  }
+  return supplement;
+}
+
+/** For thunks that are only dispatched after onboarding. */
+export function requireProfile({ profile }: RootState): Profile {
+  if (!profile) {
+    throw new Error('state.profile is null: onboarding is incomplete');
+  }
+  return profile;
+}

@@ -1,0 +1,106 @@
+import {
+  findNextScheduledDose,
+  isLateEveningDose,
+  listDoses,
+} from '../../domain/doses';
+import { addDays, getMonth } from '../../domain/localDate';
+import { getRevisionOnDate } from '../../domain/revisions';
+import type {
+  Dose,
+  DoseLog,
+  DoseLogLookup,
+  History,
+} from '../../types/history.type';
+import type { LocalDate, LocalMonth } from '../../types/primitive.type';
+import type { RootState } from '../rootReducer';
+import {
+  createAppSelector,
+  selectActiveSupplements,
+  selectAllSupplements,
+  selectNow,
+  selectToday,
+} from './baseSelectors';
+
+const NO_LOGS: readonly DoseLog[] = [];
+
+function getDoseLogs(history: History, date: LocalDate): readonly DoseLog[] {
+  return history[getMonth(date)]?.[date]?.doseLogs ?? NO_LOGS;
+}
+
+/** A month that was never stored has nothing to load. */
+export const selectIsMonthLoaded = (
+  state: RootState,
+  month: LocalMonth,
+): boolean => month in state.history || !(month in state.adherenceIndex);
+
+export const selectDoseLogs = (
+  state: RootState,
+  date: LocalDate,
+): readonly DoseLog[] => getDoseLogs(state.history, date);
+
+export const selectDoseLogLookup = createAppSelector(
+  [state => state.history],
+  (history): DoseLogLookup =>
+    date =>
+      getDoseLogs(history, date),
+);
+
+export const selectDoses = createAppSelector(
+  [selectAllSupplements, (_state, date: LocalDate) => date, selectDoseLogs],
+  listDoses,
+);
+
+export const selectYesterday = createAppSelector([selectToday], today =>
+  addDays(today, -1),
+);
+
+export const selectTomorrow = createAppSelector([selectToday], today =>
+  addDays(today, 1),
+);
+
+export const selectTodayDoses = (state: RootState): Dose[] =>
+  selectDoses(state, selectToday(state));
+
+const selectFirstDoseAfterToday = createAppSelector(
+  [selectActiveSupplements, selectTomorrow],
+  findNextScheduledDose,
+);
+
+/** Today's next upcoming slot, else its first overdue one, else the first of a later date. */
+export function selectNextDose(state: RootState): Dose | undefined {
+  const pendingDoses = selectTodayDoses(state).filter(
+    ({ status }) => status === 'pending',
+  );
+  return (
+    pendingDoses.find(({ time }) => time >= selectNow(state).time) ??
+    pendingDoses[0] ??
+    selectFirstDoseAfterToday(state)
+  );
+}
+
+export const selectLateEveningDoseCount = createAppSelector(
+  [state => selectDoses(state, selectYesterday(state)), selectNow],
+  (doses, now) => doses.filter(dose => isLateEveningDose(dose, now)).length,
+);
+
+export const selectAsNeededSupplements = createAppSelector(
+  [selectActiveSupplements, selectToday],
+  (supplements, today) =>
+    supplements.filter(
+      supplement => getRevisionOnDate(supplement, today).schedule === null,
+    ),
+);
+
+/** Today, or the day after the supplement's last log, which travel can date tomorrow. */
+export function selectEditDate(
+  state: RootState,
+  supplementId: string,
+): LocalDate {
+  const lastLoggedDate = [selectTomorrow(state), selectToday(state)].find(
+    date =>
+      selectDoseLogs(state, date).some(
+        doseLog => doseLog.supplementId === supplementId,
+      ),
+  );
+  return lastLoggedDate ? addDays(lastLoggedDate, 1) : selectToday(state);
+}

@@ -1,0 +1,98 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type {
+  NotificationPermissions,
+  NotificationSubject,
+} from '../../types/reminder.type';
+import { stateHydrated } from '../actions';
+import { unlockStateReceived } from './purchaseSlice';
+
+export type ReadFailure = 'unreadable' | 'newerFormat';
+
+/** State that lasts for one run of the app. */
+interface SessionState {
+  dataStatus: 'loading' | 'ready' | ReadFailure;
+  /** Failed writes since the last successful one. */
+  writeFailureCount: number;
+  isPurchasePending: boolean;
+  /** True between a restore on a phone without a profile and the permission step. */
+  isPermissionStepPending: boolean;
+  /** Null until they are first read. */
+  notificationPermissions: NotificationPermissions | null;
+  hasNotificationSyncFailed: boolean;
+  /** The subject of a tapped notification, until navigation has shown it. */
+  openedSubject: NotificationSubject | null;
+}
+
+const initialState: SessionState = {
+  dataStatus: 'loading',
+  writeFailureCount: 0,
+  isPurchasePending: false,
+  isPermissionStepPending: false,
+  notificationPermissions: null,
+  hasNotificationSyncFailed: false,
+  openedSubject: null,
+};
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    readFailed(state, action: PayloadAction<ReadFailure>) {
+      state.dataStatus = action.payload;
+    },
+    writeFailed(state) {
+      state.writeFailureCount += 1;
+    },
+    writeRecovered(state) {
+      state.writeFailureCount = 0;
+    },
+    permissionStepRequired(state) {
+      state.isPermissionStepPending = true;
+    },
+    permissionStepCompleted(state) {
+      state.isPermissionStepPending = false;
+    },
+    notificationPermissionsRead(
+      state,
+      action: PayloadAction<NotificationPermissions>,
+    ) {
+      // Assigning field by field keeps the state's identity when nothing changed.
+      state.notificationPermissions = Object.assign(
+        state.notificationPermissions ?? {},
+        action.payload,
+      );
+    },
+    notificationSyncEnded(
+      state,
+      action: PayloadAction<{ hasFailed: boolean }>,
+    ) {
+      state.hasNotificationSyncFailed = action.payload.hasFailed;
+    },
+    notificationOpened(state, action: PayloadAction<NotificationSubject>) {
+      state.openedSubject = action.payload;
+    },
+    openedSubjectShown(state) {
+      state.openedSubject = null;
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(stateHydrated, state => {
+        state.dataStatus = 'ready';
+      })
+      .addCase(unlockStateReceived, (state, { payload }) => {
+        state.isPurchasePending = payload.unlockState === 'pending';
+      }),
+});
+
+export const {
+  readFailed,
+  writeFailed,
+  writeRecovered,
+  permissionStepRequired,
+  permissionStepCompleted,
+  notificationPermissionsRead,
+  notificationSyncEnded,
+  notificationOpened,
+  openedSubjectShown,
+} = sessionSlice.actions;

@@ -1,0 +1,34 @@
+import { addDays, listMonths } from '../../domain/localDate';
+import { toLocalDateTime } from '../../domain/localTime';
+import type {
+  ClockReading,
+  LocalDate,
+  LocalMonth,
+} from '../../types/primitive.type';
+import type { Clock } from '../../types/services.type';
+import type { AppThunk } from '../rootReducer';
+import { clockRefreshed } from '../slices/clockSlice';
+
+export function readClock(clock: Clock): ClockReading {
+  const timestamp = clock.getTimestamp();
+  return {
+    timestamp,
+    now: toLocalDateTime(timestamp, clock.getUtcOffsetMinutes(timestamp)),
+  };
+}
+
+/** The months of yesterday, today and tomorrow: all the history that Today reads. */
+export function listCurrentMonths(today: LocalDate): LocalMonth[] {
+  return listMonths({
+    startDate: addDays(today, -1),
+    endDate: addDays(today, 1),
+  });
+}
+
+export const refreshClock =
+  (): AppThunk<ClockReading> =>
+  (dispatch, _getState, { clock }) => {
+    const reading = readClock(clock);
+    dispatch(clockRefreshed(reading.now));
+    return reading;
+  };

@@ -1,0 +1,89 @@
+import { NewerFormatError } from '../../storage/rows';
+import { serializeUserData } from '../../storage/serialization';
+import type { ProgressListener, UserData } from '../../types/userData.type';
+import { stateHydrated } from '../actions';
+import type { AppThunk } from '../rootReducer';
+import { selectIsDataReady } from '../selectors/baseSelectors';
+import {
+  permissionStepRequired,
+  readFailed,
+  writeFailed,
+  writeRecovered,
+} from '../slices/sessionSlice';
+import { listCurrentMonths, refreshClock } from './clockThunks';
+
+const hydrateState =
+  (): AppThunk =>
+  async (dispatch, _getState, { repository }) => {
+    const { now } = dispatch(refreshClock());
+    try {
+      await repository.loadState(listCurrentMonths(now.date), state =>
+        dispatch(stateHydrated(state)),
+      );
+    } catch (error) {
+      dispatch(
+        readFailed(
+          error instanceof NewerFormatError ? 'newerFormat' : 'unreadable',
+        ),
+      );
+    }
+  };
+
+/** Reads storage unless that has already succeeded. Resolves to whether the data is ready. */
+export const loadData =
+  (): AppThunk<Promise<boolean>> =>
+  (dispatch, getState, { enqueueDataTask }) =>
+    enqueueDataTask(async () => {
+      if (!selectIsDataReady(getState())) {
+        await dispatch(hydrateState());
+      }
+      return selectIsDataReady(getState());
+    });
+
+/** Writes what is unsaved. Resolves to whether storage now holds the state. */
+export const saveState =
+  (): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, { repository }) => {
+    try {
+      await repository.saveChanges(getState);
+    } catch {
+      dispatch(writeFailed());
+      return false;
+    }
+    if (getState().session.writeFailureCount > 0) {
+      dispatch(writeRecovered());
+    }
+    return true;
+  };
+
+/** Rejects, with nothing changed, when the write fails. */
+export const restoreUserData =
+  (userData: UserData, onProgress?: ProgressListener): AppThunk =>
+  (dispatch, getState, { repository, enqueueDataTask }) =>
+    enqueueDataTask(async () => {
+      await repository.replaceUserData(
+        await serializeUserData(userData, onProgress),
+      );
+      if (getState().profile === null) {
+        dispatch(permissionStepRequired());
+      }
+      await dispatch(hydrateState());
+    });
+
+/**
+ * Removes everything but the purchase. The rows go last, so that after any
+ * failure the user is still offered the deletion.
+ */
+export const deleteAllData =
+  (): AppThunk => (dispatch, _getState, dependencies) => {
+    const { repository, notifications, fileSystem } = dependencies;
+    // Holding the notification queue stops a pending sync from rescheduling the old data.
+    return dependencies.enqueueNotificationTask(() =>
+      dependencies.enqueueDataTask(async () => {
+        await fileSystem.deleteTemporaryFiles();
+        await notifications.cancelAll();
+        await repository.eraseUserData();
+        await dispatch(hydrateState());
+      }),
+    );
+  };
