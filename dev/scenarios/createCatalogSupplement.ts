@@ -1,0 +1,73 @@
+import { getCatalogItem } from '../../src/domain/catalog';
+import { createId } from '../../src/helpers/id.helper';
+import type {
+  Decimal,
+  LocalDate,
+  LocalTime,
+} from '../../src/types/primitive.type';
+import type { SupplementWithStock } from '../../src/types/supplement.type';
+
+export interface SupplementRecipe {
+  catalogId: string;
+  /** Empty for an as-needed supplement. */
+  times: LocalTime[];
+  pattern?:
+    | { type: 'daily' }
+    | { type: 'weekdays'; weekdays: number[] }
+    | { type: 'interval'; intervalDays: number }
+    | { type: 'cycle'; cycleOnDays: number; cycleOffDays: number };
+  withFood?: boolean;
+  notes?: string;
+}
+
+/** One serving of a catalog item per time, from `startDate`, with 0 in stock. */
+export function createCatalogSupplement(
+  {
+    catalogId,
+    times,
+    pattern = { type: 'daily' },
+    withFood = false,
+    notes = '',
+  }: SupplementRecipe,
+  startDate: LocalDate,
+): SupplementWithStock {
+  const item = getCatalogItem(catalogId);
+  const { servingUnitLabel, servingSize, nutrients, otherIngredients } = item;
+  const doseSlots = times.map(time => ({
+    id: createId(),
+    time,
+    units: servingSize,
+    withFood,
+  }));
+  return {
+    id: createId(),
+    catalogId,
+    name: item.name,
+    notes,
+    tint: item.tint,
+    remindersOn: true,
+    revisions: [
+      {
+        effectiveFrom: startDate,
+        status: 'active',
+        form: item.defaultForm,
+        servingUnitLabel,
+        servingSize,
+        nutrients,
+        otherIngredients,
+        schedule:
+          times.length > 0
+            ? { ...pattern, startDate, endDate: null, doseSlots }
+            : null,
+      },
+    ],
+    activations: [{ date: startDate, time: '00:00' }],
+    archivedAt: null,
+    createdAt: Date.parse(startDate),
+    updatedAt: Date.parse(startDate),
+    stockUnits: '0',
+    lowStockDays: 7,
+    lastRefill: null,
+    lastCountDate: startDate,
+  };
+}
