@@ -16,9 +16,9 @@ import {
   DAY_BITS,
   getDayBit,
   getDaysAfter,
-  getRangeMask,
+  listMonthMasks,
 } from './dayMask';
-import { addDays, addMonths, getMonth, listMonths } from './localDate';
+import { addDays, getMonth } from './localDate';
 import { getMonthAdherence, listOptionalDates } from './monthAdherence';
 import { getFirstRevision } from './revisions';
 
@@ -59,16 +59,11 @@ export function getCurrentStreak(
   range: DateRange,
   today: LocalDate,
 ): number {
-  const firstMonth = getMonth(range.startDate);
+  const currentMonth = getMonth(today);
   let streak = 0;
-  for (
-    let month = getMonth(range.endDate);
-    month >= firstMonth;
-    month = addMonths(month, -1)
-  ) {
+  for (const { month, rangeMask } of [...listMonthMasks(range)].reverse()) {
     const { takenDays, incompleteDays } = getMonthAdherence(source, month);
-    const rangeMask = getRangeMask(month, range);
-    const todayBit = month === getMonth(today) ? getDayBit(today) : 0;
+    const todayBit = month === currentMonth ? getDayBit(today) : 0;
     const breakingDays = incompleteDays & rangeMask & ~todayBit;
     const completeDays = takenDays & rangeMask & ~incompleteDays;
     streak += countDays(completeDays & getDaysAfter(breakingDays));
@@ -86,9 +81,8 @@ export function getLongestStreak(
 ): number {
   let longestStreak = 0;
   let streak = 0;
-  for (const month of listMonths(range)) {
+  for (const { month, rangeMask } of listMonthMasks(range)) {
     const { takenDays, incompleteDays } = getMonthAdherence(source, month);
-    const rangeMask = getRangeMask(month, range);
     for (const dayBit of DAY_BITS) {
       if (dayBit & rangeMask & incompleteDays) {
         streak = 0;
@@ -136,8 +130,7 @@ export function getCompletionBySupplement(
     range.endDate < now.date
       ? range
       : { ...range, endDate: addDays(now.date, -1) };
-  for (const month of listMonths(pastRange)) {
-    const rangeMask = getRangeMask(month, pastRange);
+  for (const { month, rangeMask } of listMonthMasks(pastRange)) {
     for (const slot of getMonthAdherence(source, month).slots) {
       addCounts(slot.supplementId, {
         takenCount: countDays(slot.takenDays & rangeMask),

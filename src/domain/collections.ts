@@ -22,10 +22,13 @@ export function memoizeByIdentity<Owner extends object, Key, Result>(
   computeResult: (owner: Owner, key: Key) => Result,
 ): (owner: Owner, key: Key) => Result {
   const caches = new WeakMap<Owner, Map<Key, Result>>();
-  return (owner, key) => {
-    const cache = getOrCreate(caches, owner, () => new Map());
-    return getOrCreate(cache, key, () => computeResult(owner, key));
+  const computeAndStore = (owner: Owner, key: Key): Result => {
+    const result = computeResult(owner, key);
+    getOrCreate(caches, owner, () => new Map()).set(key, result);
+    return result;
   };
+  return (owner, key) =>
+    caches.get(owner)?.get(key) ?? computeAndStore(owner, key);
 }
 
 /** Groups and their items keep the order of `items`. */

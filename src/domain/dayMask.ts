@@ -1,6 +1,7 @@
 import type { DayMask } from '../types/history.type';
 import type { DateRange, LocalDate, LocalMonth } from '../types/primitive.type';
-import { getDayOfMonth, getMonth } from './localDate';
+import { getOrCreate } from './collections';
+import { getDayOfMonth, getMonth, listMonths } from './localDate';
 
 const MAX_DAY_OF_MONTH = 31;
 
@@ -24,19 +25,34 @@ export function getRangeMask(
   );
 }
 
+interface MonthMask {
+  month: LocalMonth;
+  rangeMask: DayMask;
+}
+
+const monthMaskCache = new WeakMap<DateRange, readonly MonthMask[]>();
+
+/** Every month that `range` touches, in ascending order, with its days within `range`. */
+export function listMonthMasks(range: DateRange): readonly MonthMask[] {
+  return getOrCreate(monthMaskCache, range, () =>
+    listMonths(range).map(month => ({
+      month,
+      rangeMask: getRangeMask(month, range),
+    })),
+  );
+}
+
 /** The days after the last day of `mask`: every day when `mask` is empty. */
 export function getDaysAfter(mask: DayMask): DayMask {
   const lastDay = 32 - Math.clz32(mask);
   return createDayMask(lastDay + 1, MAX_DAY_OF_MONTH);
 }
 
+/** The population count: adds the bits in pairs, then in nibbles, then in bytes. */
 export function countDays(mask: DayMask): number {
-  let dayCount = 0;
-  // Each step clears the lowest set bit.
-  for (let rest = mask; rest !== 0; rest &= rest - 1) {
-    dayCount += 1;
-  }
-  return dayCount;
+  const pairs = mask - ((mask >>> 1) & 0x55555555);
+  const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+  return ((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f) % 0xff;
 }
 
 /** One single-day mask per possible day of a month, in ascending order. */

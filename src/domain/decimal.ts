@@ -5,13 +5,18 @@ const SCALE = 12;
 const SCALE_FACTOR = BigInt('1'.padEnd(SCALE + 1, '0'));
 
 function toScaledInteger(value: Decimal): bigint {
-  const [integerDigits, fractionDigits = ''] = value.split('.');
-  return BigInt(
-    integerDigits + fractionDigits.slice(0, SCALE).padEnd(SCALE, '0'),
-  );
+  const pointIndex = value.indexOf('.');
+  if (pointIndex === -1) {
+    return BigInt(value) * SCALE_FACTOR;
+  }
+  const fractionDigits = value.slice(pointIndex + 1, pointIndex + 1 + SCALE);
+  return BigInt(value.slice(0, pointIndex) + fractionDigits.padEnd(SCALE, '0'));
 }
 
 function fromScaledInteger(scaled: bigint): Decimal {
+  if (scaled % SCALE_FACTOR === 0n) {
+    return String(scaled / SCALE_FACTOR);
+  }
   const isNegative = scaled < 0n;
   const digits = String(isNegative ? -scaled : scaled).padStart(SCALE + 1, '0');
   const integerPart = (isNegative ? '-' : '') + digits.slice(0, -SCALE);

@@ -66,14 +66,22 @@ export function listScheduledDoses(
     .sort(compareByMinuteOffset);
 }
 
+/** By pending dose. */
+const loggedDoses = new WeakMap<Dose, Dose>();
+
 function attachLog(dose: Dose, doseLog: DoseLog): Dose {
-  return {
-    ...dose,
-    ...(doseLog.status === 'taken' && getLogTiming(doseLog)),
-    doseLog,
-    status: doseLog.status,
-    units: doseLog.units,
-  };
+  let loggedDose = loggedDoses.get(dose);
+  if (loggedDose?.doseLog !== doseLog) {
+    loggedDose = {
+      ...dose,
+      ...(doseLog.status === 'taken' && getLogTiming(doseLog)),
+      doseLog,
+      status: doseLog.status,
+      units: doseLog.units,
+    };
+    loggedDoses.set(dose, loggedDose);
+  }
+  return loggedDose;
 }
 
 function createExtraDose(supplement: Supplement, doseLog: DoseLog): Dose {
@@ -92,17 +100,19 @@ function createExtraDose(supplement: Supplement, doseLog: DoseLog): Dose {
 
 /**
  * The due slots of `date` in order of planned time, then its extra doses in
- * order of logged time. `doseLogs` are the logs of `date`.
+ * order of logged time. `doseLogs` are the logs of `date`. A caller that passes
+ * the same `pendingDoses` again gets the same object for each unchanged slot.
  */
 export function listDoses(
   supplements: readonly Supplement[],
   date: LocalDate,
   doseLogs: readonly DoseLog[],
+  pendingDoses: readonly Dose[] = listScheduledDoses(supplements, date),
 ): Dose[] {
   const unmatchedLogs = new Map(
     doseLogs.map(doseLog => [doseLog.doseSlotId ?? doseLog.id, doseLog]),
   );
-  const scheduledDoses = listScheduledDoses(supplements, date).map(dose => {
+  const scheduledDoses = pendingDoses.map(dose => {
     const doseLog = unmatchedLogs.get(dose.id);
     unmatchedLogs.delete(dose.id);
     return doseLog ? attachLog(dose, doseLog) : dose;

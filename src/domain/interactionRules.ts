@@ -1,5 +1,6 @@
 import ruleRows from '../data/interactionRules.json';
 import type { InteractionRule, Portion } from '../types/timing.type';
+import { memoizeByIdentity } from './collections';
 import { isGreaterThan } from './decimal';
 import { isNutrientId } from './nutrients';
 import { containsNutrient, getNutrientIntake } from './nutrientTotals';
@@ -28,30 +29,25 @@ function containsSubject(portion: Portion, nutrientOrItemId: string): boolean {
     : portion.supplement.catalogId === nutrientOrItemId;
 }
 
-export function matchesSubjectA(
-  portion: Portion,
-  rule: InteractionRule,
-): boolean {
-  const { aNutrientOrItemId, aMinAmount } = rule;
-  if (!containsSubject(portion, aNutrientOrItemId)) {
-    return false;
-  }
-  if (aMinAmount === null) {
-    return true;
-  }
-  const intake = getNutrientIntake([portion], aNutrientOrItemId);
-  return !isGreaterThan(aMinAmount, intake.intakeTowardTarget);
-}
+export const matchesSubjectA = memoizeByIdentity(
+  (portion: Portion, rule: InteractionRule): boolean => {
+    const { aNutrientOrItemId, aMinAmount } = rule;
+    if (!containsSubject(portion, aNutrientOrItemId)) {
+      return false;
+    }
+    if (aMinAmount === null) {
+      return true;
+    }
+    const intake = getNutrientIntake([portion], aNutrientOrItemId);
+    return !isGreaterThan(aMinAmount, intake.intakeTowardTarget);
+  },
+);
 
-export function matchesSubjectB(
-  portion: Portion,
-  rule: InteractionRule,
-): boolean {
-  return (
+export const matchesSubjectB = memoizeByIdentity(
+  (portion: Portion, rule: InteractionRule): boolean =>
     rule.bNutrientOrItemId !== null &&
-    containsSubject(portion, rule.bNutrientOrItemId)
-  );
-}
+    containsSubject(portion, rule.bNutrientOrItemId),
+);
 
 /** Every unordered pair of different products to which `rule` applies. */
 export function listMatchingPairs<Item extends Portion>(

@@ -91,9 +91,15 @@ export function getNutrientIntake(
   portions: readonly Portion[],
   nutrientId: string,
 ): Intake {
-  return sumIntakes(
-    listIntakes(portions).filter(intake => intake.nutrientId === nutrientId),
-  );
+  const intakes: Intake[] = [];
+  for (const { revision, units } of portions) {
+    for (const intake of listDoseIntakes(revision, units)) {
+      if (intake.nutrientId === nutrientId) {
+        intakes.push(intake);
+      }
+    }
+  }
+  return sumIntakes(intakes);
 }
 
 export function getNutrientTotal(

@@ -1,6 +1,8 @@
 import type { Decimal, LocalDate } from '../types/primitive.type';
+import type { DoseSlot } from '../types/schedule.type';
 import type { StockForecast } from '../types/stock.type';
 import type { Supplement } from '../types/supplement.type';
+import { groupBy } from './collections';
 import {
   divideDecimals,
   isGreaterThan,
@@ -9,7 +11,7 @@ import {
   subtractDecimals,
   sumDecimals,
 } from './decimal';
-import { listDueDays } from './dueDays';
+import { listDueDays, type DueDay } from './dueDays';
 import {
   countDaysBetween,
   fromDayNumber,
@@ -28,6 +30,20 @@ export interface StockPosition {
   loggedSlotIds: readonly string[];
 }
 
+function sumSlotUnits(doseSlots: readonly DoseSlot[]): Decimal {
+  return sumDecimals(doseSlots.map(({ units }) => units));
+}
+
+/** The days of one revision share their slots, so each revision is summed once. */
+function sumDueUnits(dueDays: readonly DueDay[]): Decimal {
+  return sumDecimals(
+    [...groupBy(dueDays, ({ doseSlots }) => doseSlots)].map(
+      ([doseSlots, days]) =>
+        multiplyDecimals(sumSlotUnits(doseSlots), String(days.length)),
+    ),
+  );
+}
+
 /** Stock ÷ average daily units of the next 28 days, rounded down. Null when that average is 0. */
 function getDaysRemaining({
   supplement,
@@ -38,9 +54,7 @@ function getDaysRemaining({
     supplement,
     getRangeStartingOn(today, PROJECTION_DAY_COUNT),
   );
-  const projectedUnits = sumDecimals(
-    dueDays.flatMap(({ doseSlots }) => doseSlots.map(({ units }) => units)),
-  );
+  const projectedUnits = sumDueUnits(dueDays);
   if (isZero(projectedUnits)) {
     return null;
   }
@@ -55,12 +69,15 @@ export function getStockDepletionDate(
 ): LocalDate | null {
   const todayNumber = toDayNumber(today);
   const dueDays = listDueDays(supplement, getRangeStartingOn(today, dayCount));
+  if (!isGreaterThan(sumDueUnits(dueDays), stockUnits)) {
+    return null;
+  }
   let remainingUnits = stockUnits;
   for (const { dayNumber, doseSlots } of dueDays) {
     const unloggedSlots = doseSlots.filter(
       ({ id }) => dayNumber > todayNumber || !loggedSlotIds.includes(id),
     );
-    const dueUnits = sumDecimals(unloggedSlots.map(({ units }) => units));
+    const dueUnits = sumSlotUnits(unloggedSlots);
     if (isGreaterThan(dueUnits, remainingUnits)) {
       return fromDayNumber(dayNumber);
     }

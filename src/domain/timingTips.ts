@@ -20,6 +20,31 @@ export interface DoseConflict {
   doses: [Dose, Dose];
 }
 
+const MAX_GAP_MINUTES =
+  60 * Math.max(...GAP_RULES.map(({ minGapHours }) => minGapHours));
+
+/** `doses` of one date, with those of the adjacent dates that are near enough to conflict. */
+export function addNearbyDoses(
+  doses: readonly Dose[],
+  {
+    previousDoses,
+    nextDoses,
+  }: { previousDoses: readonly Dose[]; nextDoses: readonly Dose[] },
+): Dose[] {
+  const minuteOffsets = doses.map(({ minuteOffset }) => minuteOffset);
+  const lowerBound = Math.min(...minuteOffsets) - MAX_GAP_MINUTES;
+  const upperBound = Math.max(...minuteOffsets) + MAX_GAP_MINUTES;
+  return [
+    ...previousDoses.filter(
+      ({ minuteOffset }) => minuteOffset - MINUTES_PER_DAY > lowerBound,
+    ),
+    ...doses,
+    ...nextDoses.filter(
+      ({ minuteOffset }) => minuteOffset + MINUTES_PER_DAY < upperBound,
+    ),
+  ];
+}
+
 function getGapMinutes([first, second]: [Dose, Dose]): number {
   const dayOffset = countDaysBetween(first.plannedDate, second.plannedDate);
   return Math.abs(
