@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelectorCreator, weakMapMemoize } from '@reduxjs/toolkit';
 import { getLatestRevision } from '../../domain/revisions';
 import type { LocalDate, LocalDateTime } from '../../types/primitive.type';
 import type { Profile } from '../../types/profile.type';
@@ -6,7 +6,13 @@ import type { Stock } from '../../types/stock.type';
 import type { Supplement } from '../../types/supplement.type';
 import type { RootState } from '../rootReducer';
 
-export const createAppSelector = createSelector.withTypes<RootState>();
+/** Results keyed by a date would otherwise stay for as long as the process runs. */
+const MAX_CACHED_RESULT_COUNT = 256;
+
+export const createAppSelector = createSelectorCreator({
+  memoize: weakMapMemoize,
+  memoizeOptions: { maxSize: MAX_CACHED_RESULT_COUNT },
+}).withTypes<RootState>();
 
 export const selectNow = (state: RootState): LocalDateTime => state.clock;
 

@@ -2,6 +2,7 @@ import {
   findNextScheduledDose,
   isLateEveningDose,
   listDoses,
+  listScheduledDoses,
 } from '../../domain/doses';
 import { addDays, getMonth } from '../../domain/localDate';
 import { getRevisionOnDate } from '../../domain/revisions';
@@ -45,8 +46,22 @@ export const selectDoseLogLookup = createAppSelector(
       getDoseLogs(history, date),
 );
 
+const selectDateArgument = (_state: RootState, date: LocalDate): LocalDate =>
+  date;
+
+const selectScheduledDoses = createAppSelector(
+  [selectAllSupplements, selectDateArgument],
+  listScheduledDoses,
+);
+
+/** Logging one slot keeps the identity of the other slots' doses. */
 export const selectDoses = createAppSelector(
-  [selectAllSupplements, (_state, date: LocalDate) => date, selectDoseLogs],
+  [
+    selectAllSupplements,
+    selectDateArgument,
+    selectDoseLogs,
+    selectScheduledDoses,
+  ],
   listDoses,
 );
 

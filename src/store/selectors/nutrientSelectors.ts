@@ -8,6 +8,7 @@ import {
 } from '../../domain/nutrientTotals';
 import { listNutrientReferences } from '../../domain/referenceValues';
 import type { IntakeBasis, NutrientTotal } from '../../types/nutrient.type';
+import type { Portion } from '../../types/timing.type';
 import type { RootState } from '../rootReducer';
 import { createAppSelector, selectProfile, selectToday } from './baseSelectors';
 import { selectTodayDoses } from './doseSelectors';
@@ -32,14 +33,29 @@ export const selectLimitContext = createAppSelector(
   }),
 );
 
+function hasSameAmounts(
+  left: readonly Portion[],
+  right: readonly Portion[],
+): boolean {
+  return (
+    left.length === right.length &&
+    left.every(
+      ({ revision, units }, index) =>
+        revision === right[index]?.revision && units === right[index].units,
+    )
+  );
+}
+
+/** Keeps its identity when a dose is taken as planned, so planned totals are not summed again. */
+const selectPortions = createAppSelector(
+  [selectTodayDoses, (_state, basis: IntakeBasis) => basis],
+  (doses, basis): Portion[] => filterDosesByBasis(doses, basis),
+  { memoizeOptions: { resultEqualityCheck: hasSameAmounts } },
+);
+
 export const selectNutrientTotals = createAppSelector(
-  [
-    selectTodayDoses,
-    selectNutrientReferences,
-    (_state, basis: IntakeBasis) => basis,
-  ],
-  (doses, references, basis) =>
-    listNutrientTotals(filterDosesByBasis(doses, basis), references),
+  [selectPortions, selectNutrientReferences],
+  listNutrientTotals,
 );
 
 const selectPlannedTotals = (state: RootState): NutrientTotal[] =>
@@ -61,16 +77,17 @@ export const selectTodayExcesses = createAppSelector(
   },
 );
 
+const selectHighlightedTotals = createAppSelector(
+  [selectPlannedTotals],
+  totals => sortByLimitShare(totals).slice(0, HIGHLIGHT_COUNT),
+);
+
 /** The planned nutrients nearest their limit. */
 export const selectNutrientHighlights = createAppSelector(
-  [selectPlannedTotals, selectTodayDoses],
-  (totals, doses): NutrientHighlight[] => {
-    const takenDoses = filterDosesByBasis(doses, 'taken');
-    return sortByLimitShare(totals)
-      .slice(0, HIGHLIGHT_COUNT)
-      .map(planned => ({
-        planned,
-        taken: getNutrientTotal(takenDoses, planned),
-      }));
-  },
+  [selectHighlightedTotals, state => selectPortions(state, 'taken')],
+  (totals, takenPortions): NutrientHighlight[] =>
+    totals.map(planned => ({
+      planned,
+      taken: getNutrientTotal(takenPortions, planned),
+    })),
 );

@@ -1,3 +1,4 @@
+import { groupBy } from '../../domain/collections';
 import {
   getStockForecast,
   type StockPosition,
@@ -11,18 +12,22 @@ import {
 } from './baseSelectors';
 import { selectDoseLogs } from './doseSelectors';
 
+const selectSlotLogsBySupplement = createAppSelector(
+  [state => selectDoseLogs(state, selectToday(state))],
+  doseLogs =>
+    groupBy(
+      doseLogs.filter(({ doseSlotId }) => doseSlotId !== null),
+      ({ supplementId }) => supplementId,
+    ),
+);
+
 /** A string, so that another supplement's log does not invalidate this one's forecast. */
 function selectLoggedSlotIdsJson(
   state: RootState,
   supplementId: string,
 ): string {
-  const slotIds = selectDoseLogs(state, selectToday(state))
-    .filter(
-      doseLog =>
-        doseLog.supplementId === supplementId && doseLog.doseSlotId !== null,
-    )
-    .map(({ doseSlotId }) => doseSlotId);
-  return JSON.stringify(slotIds);
+  const doseLogs = selectSlotLogsBySupplement(state).get(supplementId) ?? [];
+  return JSON.stringify(doseLogs.map(({ doseSlotId }) => doseSlotId));
 }
 
 /** Null when stock is not counted. */

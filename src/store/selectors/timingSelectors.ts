@@ -1,7 +1,11 @@
 import { addDays } from '../../domain/localDate';
 import { buildTimingPlan } from '../../domain/timingPlanner';
 import { getTimingPlanStartDate } from '../../domain/timingPlanRevisions';
-import { listDoseConflicts, listDoseTips } from '../../domain/timingTips';
+import {
+  addNearbyDoses,
+  listDoseConflicts,
+  listDoseTips,
+} from '../../domain/timingTips';
 import type { LocalDate } from '../../types/primitive.type';
 import type { RootState } from '../rootReducer';
 import {
@@ -21,11 +25,9 @@ export const selectDoseTips = createAppSelector(
     (state, date: LocalDate) => selectDoses(state, addDays(date, 1)),
   ],
   (previousDoses, doses, nextDoses) => {
-    const conflicts = listDoseConflicts([
-      ...previousDoses,
-      ...doses,
-      ...nextDoses,
-    ]);
+    const conflicts = listDoseConflicts(
+      addNearbyDoses(doses, { previousDoses, nextDoses }),
+    );
     return new Map(doses.map(dose => [dose.id, listDoseTips(dose, conflicts)]));
   },
 );
