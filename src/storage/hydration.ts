@@ -1,5 +1,9 @@
 import type { z } from 'zod';
-import { historyMonthSchema, monthIndexSchema } from '../types/history.type';
+import {
+  historyMonthSchema,
+  monthIndexSchema,
+  type HistoryMonth,
+} from '../types/history.type';
 import type { PersistedState } from '../types/persistedState.type';
 import type { LocalMonth } from '../types/primitive.type';
 import { profileSchema } from '../types/profile.type';
@@ -62,6 +66,14 @@ async function readCollection<Value>(
   return Object.fromEntries(
     ids.map(id => [id, parseRow(rows, getKey(id), schema)]),
   );
+}
+
+export async function readHistoryRow(
+  storage: KeyValueStorage,
+  month: LocalMonth,
+): Promise<HistoryMonth> {
+  const key = getHistoryKey(month);
+  return parseRow(await storage.getMany([key]), key, historyMonthSchema);
 }
 
 /**

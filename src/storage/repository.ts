@@ -1,10 +1,10 @@
 import { createSerialQueue } from '../helpers/async.helper';
-import { historyMonthSchema, type HistoryMonth } from '../types/history.type';
+import type { HistoryMonth } from '../types/history.type';
 import type { PersistedState } from '../types/persistedState.type';
 import type { LocalMonth } from '../types/primitive.type';
 import type { KeyValueStorage } from '../types/services.type';
-import { listUserDataKeys, readState } from './hydration';
-import { getHistoryKey, parseRow, type ReadRows, type Rows } from './rows';
+import { listUserDataKeys, readHistoryRow, readState } from './hydration';
+import type { ReadRows, Rows } from './rows';
 import { getChangedRows } from './serialization';
 
 /** The only access to storage. Its operations run one at a time, in call order. */
@@ -32,11 +32,31 @@ export class Repository {
     });
   }
 
+  /** Reads a month that the store will not keep. */
   readHistoryMonth(month: LocalMonth): Promise<HistoryMonth> {
-    const key = getHistoryKey(month);
-    return this.enqueueTask(async () =>
-      parseRow(await this.storage.getMany([key]), key, historyMonthSchema),
-    );
+    return this.enqueueTask(() => readHistoryRow(this.storage, month));
+  }
+
+  /** Counts the month as saved, so that adding it to the state causes no write. */
+  loadHistoryMonth(
+    month: LocalMonth,
+    applyMonth: (historyMonth: HistoryMonth) => void,
+  ): Promise<void> {
+    return this.enqueueTask(async () => {
+      const { savedState } = this;
+      // An earlier operation may have loaded, replaced or erased the month.
+      if (
+        savedState === null ||
+        month in savedState.history ||
+        !(month in savedState.adherenceIndex)
+      ) {
+        return;
+      }
+      const historyMonth = await readHistoryRow(this.storage, month);
+      const history = { ...savedState.history, [month]: historyMonth };
+      this.savedState = { ...savedState, history };
+      applyMonth(historyMonth);
+    });
   }
 
   /** Writes the changed rows atomically. After a failure, the next call includes them again. */

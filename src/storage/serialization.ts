@@ -25,11 +25,14 @@ const serializedDays = new WeakMap<HistoryDay, string>();
 
 /** Equals `JSON.stringify(historyMonth)`, but serializes only the days that changed. */
 function serializeHistoryMonth(historyMonth: HistoryMonth): string {
-  const members = Object.entries(historyMonth).map(
-    ([date, day]) =>
-      `"${date}":${getOrCreate(serializedDays, day, () => JSON.stringify(day))}`,
-  );
-  return `{${members.join(',')}}`;
+  // `join` would copy the whole text a second time.
+  let members = '';
+  for (const [date, day] of Object.entries(historyMonth)) {
+    const separator = members === '' ? '' : ',';
+    const dayText = getOrCreate(serializedDays, day, () => JSON.stringify(day));
+    members += `${separator}"${date}":${dayText}`;
+  }
+  return `{${members}}`;
 }
 
 function serializeManifest(supplementIds: string[], months: string[]): string {
@@ -41,55 +44,47 @@ function serializeManifest(supplementIds: string[], months: string[]): string {
   return JSON.stringify(manifest);
 }
 
-function serializeStateManifest(state: PersistedState): string {
-  return serializeManifest(
-    Object.keys(state.supplements),
-    Object.keys(state.adherenceIndex),
-  );
-}
-
-function getChangedCollectionRows<Value>(
+function listChangedEntries<Value>(
   saved: Record<string, Value>,
   current: Record<string, Value>,
-  getKey: (id: string) => string,
-  serializeValue: (value: Value) => string = JSON.stringify,
-): Rows {
-  const rows: Rows = {};
-  for (const [id, value] of saved === current ? [] : Object.entries(current)) {
-    if (value !== saved[id]) {
-      rows[getKey(id)] = serializeValue(value);
-    }
-  }
-  return rows;
+): [string, Value][] {
+  return saved === current
+    ? []
+    : Object.entries(current).filter(([key, value]) => value !== saved[key]);
 }
 
 function getChangedUserRows(
   saved: PersistedState,
   current: PersistedState,
 ): Rows {
-  const rows = {
-    ...getChangedCollectionRows(
-      saved.supplements,
-      current.supplements,
-      getSupplementKey,
-    ),
-    ...getChangedCollectionRows(saved.stocks, current.stocks, getStockKey),
-    ...getChangedCollectionRows(
-      saved.history,
-      current.history,
-      getHistoryKey,
-      serializeHistoryMonth,
-    ),
-    ...getChangedCollectionRows(
-      saved.adherenceIndex,
-      current.adherenceIndex,
-      getIndexKey,
-    ),
-  };
+  const rows: Rows = {};
+  const changedSupplements = listChangedEntries(
+    saved.supplements,
+    current.supplements,
+  );
+  for (const [id, supplement] of changedSupplements) {
+    rows[getSupplementKey(id)] = JSON.stringify(supplement);
+  }
+  for (const [id, stock] of listChangedEntries(saved.stocks, current.stocks)) {
+    rows[getStockKey(id)] = JSON.stringify(stock);
+  }
+  // A month's index changes only together with its history.
+  const changedMonths = listChangedEntries(saved.history, current.history);
+  for (const [month, historyMonth] of changedMonths) {
+    rows[getHistoryKey(month)] = serializeHistoryMonth(historyMonth);
+    rows[getIndexKey(month)] = JSON.stringify(current.adherenceIndex[month]);
+  }
+
   const isFirstWrite = saved.profile === null;
-  const manifest = serializeStateManifest(current);
-  if (isFirstWrite || manifest !== serializeStateManifest(saved)) {
-    rows[MANIFEST_KEY] = manifest;
+  if (
+    isFirstWrite ||
+    changedSupplements.some(([id]) => !(id in saved.supplements)) ||
+    changedMonths.some(([month]) => !(month in saved.adherenceIndex))
+  ) {
+    rows[MANIFEST_KEY] = serializeManifest(
+      Object.keys(current.supplements),
+      Object.keys(current.adherenceIndex),
+    );
   }
   if (isFirstWrite || current.reminders !== saved.reminders) {
     rows[REMINDERS_KEY] = JSON.stringify(current.reminders);
@@ -105,8 +100,10 @@ export function getChangedRows(
   saved: PersistedState,
   current: PersistedState,
 ): Rows {
+  // No user row is written without a profile, so the first write includes them all.
+  const savedUserState = saved.profile === null ? EMPTY_STATE : saved;
   const rows =
-    current.profile === null ? {} : getChangedUserRows(saved, current);
+    current.profile === null ? {} : getChangedUserRows(savedUserState, current);
   if (current.purchase !== saved.purchase) {
     rows[PURCHASE_KEY] = JSON.stringify(current.purchase);
   }

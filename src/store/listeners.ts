@@ -1,7 +1,11 @@
-import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
+import type { Middleware } from '@reduxjs/toolkit';
 import { EMPTY_STATE } from '../storage/emptyState';
 import type { PersistedState } from '../types/persistedState.type';
+import { stateHydrated } from './actions';
 import type { AppDispatch, RootState } from './rootReducer';
+import { historyMonthLoaded } from './slices/historyReducers';
+import { listCurrentMonths } from './thunks/clockThunks';
+import { loadHistoryMonths } from './thunks/historyThunks';
 import { syncNotifications } from './thunks/notificationSyncThunks';
 import { saveState } from './thunks/persistenceThunks';
 
@@ -9,37 +13,49 @@ import { saveState } from './thunks/persistenceThunks';
 const NOTIFICATION_SYNC_DELAY_MS = 400;
 const PERSISTED_KEYS = Object.keys(EMPTY_STATE) as (keyof PersistedState)[];
 
-function hasPersistedChange(
+function needsSave(
+  action: unknown,
   state: RootState,
   previousState: RootState,
 ): boolean {
-  return PERSISTED_KEYS.some(key => state[key] !== previousState[key]);
+  if (historyMonthLoaded.match(action)) {
+    return false;
+  }
+  // An unlock that arrived before hydration could not be written until now.
+  return (
+    stateHydrated.match(action) ||
+    PERSISTED_KEYS.some(key => state[key] !== previousState[key])
+  );
 }
 
-export function createListeners(): Middleware {
-  const { middleware, startListening } = createListenerMiddleware<
-    RootState,
-    AppDispatch
-  >();
+/** Keeps storage, notifications and the loaded months in step with the state. */
+export function createListeners(): Middleware<object, RootState, AppDispatch> {
+  let syncTimer: ReturnType<typeof setTimeout> | undefined;
 
-  startListening({
-    predicate: (_action, state, previousState) =>
-      hasPersistedChange(state, previousState),
-    effect: async (_action, { dispatch }) => {
-      await dispatch(saveState());
-    },
-  });
+  return ({ dispatch, getState }) =>
+    next =>
+    action => {
+      const previousState = getState();
+      const result = next(action);
+      const state = getState();
 
-  startListening({
-    predicate: (_action, state, previousState) =>
-      hasPersistedChange(state, previousState) ||
-      state.clock.date !== previousState.clock.date,
-    effect: async (_action, { cancelActiveListeners, delay, dispatch }) => {
-      cancelActiveListeners();
-      await delay(NOTIFICATION_SYNC_DELAY_MS);
-      await dispatch(syncNotifications());
-    },
-  });
-
-  return middleware;
+      const isSaveNeeded = needsSave(action, state, previousState);
+      if (isSaveNeeded) {
+        void dispatch(saveState());
+      }
+      if (state.clock !== previousState.clock) {
+        // A failed read is repeated at the next minute.
+        dispatch(loadHistoryMonths(listCurrentMonths(state.clock.date))).catch(
+          () => undefined,
+        );
+      }
+      if (isSaveNeeded || state.clock.date !== previousState.clock.date) {
+        clearTimeout(syncTimer);
+        syncTimer = setTimeout(
+          () => dispatch(syncNotifications()),
+          NOTIFICATION_SYNC_DELAY_MS,
+        );
+      }
+      return result;
+    };
 }

@@ -26,8 +26,7 @@ export function reduceHistory(
   }
   if (historyMonthLoaded.match(action)) {
     const { month, historyMonth } = action.payload;
-    // A month that a concurrent read loaded first may have changed since.
-    return month in state ? state : { ...state, [month]: historyMonth };
+    return { ...state, [month]: historyMonth };
   }
   if (dayChanged.match(action)) {
     const { date, doseLogs, stockEvents } = action.payload;

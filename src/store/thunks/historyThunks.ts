@@ -18,8 +18,9 @@ export const loadHistoryMonths =
   async (dispatch, getState, { repository }) => {
     for (const month of months) {
       if (!selectIsMonthLoaded(getState(), month)) {
-        const historyMonth = await repository.readHistoryMonth(month);
-        dispatch(historyMonthLoaded({ month, historyMonth }));
+        await repository.loadHistoryMonth(month, historyMonth =>
+          dispatch(historyMonthLoaded({ month, historyMonth })),
+        );
       }
     }
   };
@@ -37,10 +38,11 @@ function getDayState(state: RootState, date: LocalDate): DayState {
 
 /**
  * The only way to change logs or stock. It loads the month of `date` first, then
- * runs `changeDay` synchronously on the latest state.
+ * runs `changeDay` synchronously on the latest state. What `afterChange`
+ * dispatches reaches storage in the same write.
  */
 export const updateHistoryMonth =
-  (date: LocalDate, changeDay: DayChange): AppThunk =>
+  (date: LocalDate, changeDay: DayChange, afterChange?: () => void): AppThunk =>
   async (dispatch, getState, { clock }) => {
     if (!selectIsMonthLoaded(getState(), getMonth(date))) {
       await dispatch(loadHistoryMonths([getMonth(date)]));
@@ -53,5 +55,6 @@ export const updateHistoryMonth =
     }));
     if (changedDay !== day) {
       dispatch(dayChanged(changedDay));
+      afterChange?.();
     }
   };

@@ -27,14 +27,15 @@ const changeStockToday =
     supplementId: string,
     changeDay: (day: DayState, context: ChangeContext) => DayState,
   ): AppThunk =>
-  async dispatch => {
+  dispatch => {
     const { now } = dispatch(refreshClock());
-    await dispatch(
-      updateHistoryMonth(now.date, (day, createContext) =>
-        changeDay(day, createContext(supplementId)),
+    return dispatch(
+      updateHistoryMonth(
+        now.date,
+        (day, createContext) => changeDay(day, createContext(supplementId)),
+        () => dispatch(rearmLowStockAlert(supplementId)),
       ),
     );
-    dispatch(rearmLowStockAlert(supplementId));
   };
 
 export const refillStock = (supplementId: string, units: Decimal): AppThunk =>

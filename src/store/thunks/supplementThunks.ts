@@ -38,10 +38,11 @@ const saveDraft =
     await dispatch(loadHistoryMonths(listCurrentMonths(reading.now.date)));
     const supplement = buildSupplement(reading);
     dispatch(supplementSaved({ supplement, lowStockDays: draft.lowStockDays }));
-    if (draft.stockUnits !== undefined) {
+    if (draft.stockUnits === undefined) {
+      dispatch(rearmLowStockAlert(supplement.id));
+    } else {
       await dispatch(recountStock(supplement.id, draft.stockUnits));
     }
-    dispatch(rearmLowStockAlert(supplement.id));
     return supplement;
   };
 
