@@ -5,7 +5,7 @@ import { serializeDoseHistory } from '../../export/doseHistoryCsv';
 import { renderReportHtml } from '../../export/reportHtml';
 import { mapWithProgress, splitProgress } from '../../helpers/async.helper';
 import type { History } from '../../types/history.type';
-import type { DateRange } from '../../types/primitive.type';
+import type { DateRange, LocalMonth } from '../../types/primitive.type';
 import type {
   ExportFile,
   SaveResult,
@@ -13,50 +13,70 @@ import type {
 } from '../../types/services.type';
 import { supplementWithStockSchema } from '../../types/supplement.type';
 import type { ProgressListener, UserData } from '../../types/userData.type';
-import type { AppThunk } from '../rootReducer';
+import type { AppThunk, RootState } from '../rootReducer';
 import { selectAdherenceSource } from '../selectors/adherenceSelectors';
 import {
   requireProfile,
   selectAllSupplements,
+  selectNow,
 } from '../selectors/baseSelectors';
-import { selectTodayDoses } from '../selectors/doseSelectors';
+import {
+  selectIsMonthLoaded,
+  selectTodayDoses,
+} from '../selectors/doseSelectors';
 import { selectNutrientReferences } from '../selectors/nutrientSelectors';
 import { profileChanged } from '../slices/profileSlice';
 import { refreshClock } from './clockThunks';
 import { saveState } from './persistenceThunks';
 
-/** Reads the months that `range` touches, or all, without keeping them in the store. */
-const readHistory =
+function listStoredMonths(
+  state: RootState,
+  range: DateRange | null,
+): LocalMonth[] {
+  return Object.keys(state.adherenceIndex)
+    .filter(
+      month =>
+        !range ||
+        (month >= getMonth(range.startDate) &&
+          month <= getMonth(range.endDate)),
+    )
+    .sort();
+}
+
+/**
+ * The state and the months that `range` touches, or all, as of one moment. The
+ * months that it reads are not kept in the store.
+ */
+const readSnapshot =
   (
     range: DateRange | null,
     onProgress?: ProgressListener,
-  ): AppThunk<Promise<History>> =>
-  async (_dispatch, getState, { repository }) => {
-    const { history, adherenceIndex } = getState();
-    const months = Object.keys(adherenceIndex)
-      .filter(
-        month =>
-          !range ||
-          (month >= getMonth(range.startDate) &&
-            month <= getMonth(range.endDate)),
-      )
-      .sort();
-    const entries = await mapWithProgress(
-      months,
-      async month =>
-        [
-          month,
-          history[month] ?? (await repository.readHistoryMonth(month)),
-        ] as const,
-      onProgress,
-    );
-    return Object.fromEntries(entries);
-  };
+  ): AppThunk<Promise<{ state: RootState; history: History }>> =>
+  (_dispatch, getState, { repository, enqueueDataTask }) =>
+    enqueueDataTask(async () => {
+      const readMonths: History = {};
+      await mapWithProgress(
+        listStoredMonths(getState(), range),
+        async month => {
+          if (!selectIsMonthLoaded(getState(), month)) {
+            readMonths[month] = await repository.readHistoryMonth(month);
+          }
+        },
+        onProgress,
+      );
+      // A month that changed during the reads is in the store, which takes precedence.
+      const state = getState();
+      const entries = listStoredMonths(state, range).map(month => [
+        month,
+        state.history[month] ?? readMonths[month],
+      ]);
+      return { state, history: Object.fromEntries(entries) };
+    });
 
 export const readUserData =
   (onProgress?: ProgressListener): AppThunk<Promise<UserData>> =>
-  async (dispatch, getState) => {
-    const state = getState();
+  async dispatch => {
+    const { state, history } = await dispatch(readSnapshot(null, onProgress));
     return {
       profile: requireProfile(state),
       supplements: selectAllSupplements(state).map(supplement =>
@@ -65,7 +85,7 @@ export const readUserData =
           ...state.stocks[supplement.id],
         }),
       ),
-      history: await dispatch(readHistory(null, onProgress)),
+      history,
     };
   };
 
@@ -131,16 +151,17 @@ export const generateReport =
     range: DateRange,
     onProgress?: ProgressListener,
   ): AppThunk<Promise<ExportFile>> =>
-  async (dispatch, getState, { locale, pdfGenerator }) => {
+  async (dispatch, _getState, { locale, pdfGenerator }) => {
     // The native PDF viewer can crash the process, so pending changes are written first.
     await dispatch(saveState());
-    const { now } = dispatch(refreshClock());
-    const state = getState();
+    dispatch(refreshClock());
+    const [onReadProgress, onSumProgress] = splitProgress(onProgress);
+    const { state, history } = await dispatch(
+      readSnapshot(range, onReadProgress),
+    );
+    const now = selectNow(state);
     const source = selectAdherenceSource(state);
     const references = selectNutrientReferences(state);
-
-    const [onReadProgress, onSumProgress] = splitProgress(onProgress);
-    const history = await dispatch(readHistory(range, onReadProgress));
     const monthlyTotals = await mapWithProgress(
       Object.values(history),
       historyMonth =>
