@@ -14,7 +14,11 @@ export const verifyPurchase =
   (): AppThunk =>
   async (dispatch, _getState, { purchase }) => {
     try {
-      dispatch(applyUnlockState(await purchase.getUnlockState()));
+      const unlockState = await purchase.getUnlockState();
+      // StoreKit also answers `notPurchased` while a purchase awaits approval.
+      if (unlockState !== 'notPurchased') {
+        dispatch(applyUnlockState(unlockState));
+      }
     } catch {
       // An unreachable app store leaves the cached unlock as it is.
     }
