@@ -1,6 +1,9 @@
 import type { AppThunk } from '../rootReducer';
 import { refreshClock } from './clockThunks';
-import { syncNotifications } from './notificationSyncThunks';
+import {
+  dismissOpenAppNotifications,
+  syncNotifications,
+} from './notificationSyncThunks';
 import { saveState } from './persistenceThunks';
 import { verifyPurchase } from './purchaseThunks';
 
@@ -10,6 +13,7 @@ export const startSession =
   async (dispatch, _getState, { fileSystem }) => {
     await Promise.all([
       dispatch(verifyPurchase()),
+      dispatch(dismissOpenAppNotifications()),
       // The OS does not say when a share has finished, so exports stay until the
       // next launch. A failed deletion is repeated then.
       fileSystem.deleteTemporaryFiles().catch(() => undefined),
@@ -25,5 +29,6 @@ export const handleForegroundChange =
       dispatch(saveState()),
       dispatch(syncNotifications()),
       isForeground && dispatch(verifyPurchase()),
+      isForeground && dispatch(dismissOpenAppNotifications()),
     ]);
   };

@@ -47,7 +47,10 @@ export const handleNotificationEvent =
       () => false,
     );
     await dispatch(syncNotifications());
-    if (!isSaved) {
+    if (isSaved) {
+      // The sync may have recorded a low-stock alert.
+      await dispatch(saveState());
+    } else {
       await notifications.displayNotification(ACTION_FAILED_NOTIFICATION);
     }
   };

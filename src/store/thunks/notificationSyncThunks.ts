@@ -5,6 +5,7 @@ import {
   createReminderNotifications,
 } from '../../helpers/notification.helper';
 import type { NotificationSubject } from '../../types/reminder.type';
+import type { Supplement } from '../../types/supplement.type';
 import type { AppThunk, RootState } from '../rootReducer';
 import {
   selectActiveSupplements,
@@ -20,7 +21,10 @@ import {
   selectIsStockLow,
   selectStockForecast,
 } from '../selectors/stockSelectors';
-import { lowStockAlerted } from '../slices/remindersSlice';
+import {
+  lowStockAlerted,
+  lowStockAlertRearmed,
+} from '../slices/remindersSlice';
 import {
   notificationPermissionsRead,
   notificationSyncEnded,
@@ -48,9 +52,21 @@ function isObsolete(state: RootState, subject: NotificationSubject): boolean {
     case 'lowStock':
       return !selectIsStockLow(state, subject.supplementId);
     case 'openApp':
-      return true;
+      // A sync also runs in the background, before the user has seen the request.
+      return false;
   }
 }
+
+/** A snoozed reminder can be of any earlier date. */
+const loadReminderMonths = (): AppThunk => (dispatch, getState) => {
+  const { now, timestamp } = dispatch(refreshClock());
+  const snoozedMonths = getState()
+    .reminders.snoozes.filter(({ triggerAt }) => triggerAt > timestamp)
+    .map(({ plannedDate }) => getMonth(plannedDate));
+  return dispatch(
+    loadHistoryMonths([...listCurrentMonths(now.date), ...snoozedMonths]),
+  );
+};
 
 const scheduleReminders =
   (): AppThunk =>
@@ -76,28 +92,31 @@ const scheduleReminders =
     );
   };
 
-const sendLowStockAlerts =
-  (): AppThunk =>
+const sendAlertIfStockLow =
+  (supplement: Supplement): AppThunk =>
   async (dispatch, getState, { notifications }) => {
     const state = getState();
-    if (!state.profile?.lowStockAlertsOn || !canNotify(state)) {
+    const forecast = selectStockForecast(state, supplement.id);
+    if (
+      !state.profile?.lowStockAlertsOn ||
+      !canNotify(state) ||
+      !forecast?.isLow ||
+      state.reminders.alertedSupplementIds.includes(supplement.id)
+    ) {
       return;
     }
-    const options = {
-      showsNames: state.profile.namesInNotificationsOn,
-      today: state.clock.date,
-    };
-    for (const supplement of selectActiveSupplements(state)) {
-      const forecast = selectStockForecast(state, supplement.id);
-      if (
-        forecast?.isLow &&
-        !state.reminders.alertedSupplementIds.includes(supplement.id)
-      ) {
-        await notifications.displayNotification(
-          createLowStockNotification(supplement, forecast, options),
-        );
-        dispatch(lowStockAlerted(supplement.id));
-      }
+    // Recorded first, so that a refill during the native call re-arms the alert.
+    dispatch(lowStockAlerted(supplement.id));
+    try {
+      await notifications.displayNotification(
+        createLowStockNotification(supplement, forecast, {
+          showsNames: state.profile.namesInNotificationsOn,
+          today: state.clock.date,
+        }),
+      );
+    } catch (error) {
+      dispatch(lowStockAlertRearmed(supplement.id));
+      throw error;
     }
   };
 
@@ -113,18 +132,27 @@ export const syncNotifications =
         dispatch(
           notificationPermissionsRead(await notifications.getPermissions()),
         );
-        const { now } = dispatch(refreshClock());
-        await dispatch(loadHistoryMonths(listCurrentMonths(now.date)));
+        await dispatch(loadReminderMonths());
         await dispatch(scheduleReminders());
         await notifications.dismissDelivered(subject =>
           isObsolete(getState(), subject),
         );
-        await dispatch(sendLowStockAlerts());
+        for (const supplement of selectActiveSupplements(getState())) {
+          await dispatch(sendAlertIfStockLow(supplement));
+        }
         dispatch(notificationSyncEnded({ hasFailed: false }));
       } catch {
         dispatch(notificationSyncEnded({ hasFailed: true }));
       }
     });
+
+/** Removes the requests to open the app. A failure is repeated on the next foreground. */
+export const dismissOpenAppNotifications =
+  (): AppThunk =>
+  (_dispatch, _getState, { notifications }) =>
+    notifications
+      .dismissDelivered(({ kind }) => kind === 'openApp')
+      .catch(() => undefined);
 
 /** Shows the system prompt where the OS still allows it. Resolves to the answer. */
 export const requestNotificationPermission =

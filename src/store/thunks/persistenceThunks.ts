@@ -11,6 +11,7 @@ import {
   writeRecovered,
 } from '../slices/sessionSlice';
 import { listCurrentMonths, refreshClock } from './clockThunks';
+import { syncNotifications } from './notificationSyncThunks';
 
 const hydrateState =
   (): AppThunk =>
@@ -75,15 +76,21 @@ export const restoreUserData =
  * failure the user is still offered the deletion.
  */
 export const deleteAllData =
-  (): AppThunk => (dispatch, _getState, dependencies) => {
+  (): AppThunk => async (dispatch, _getState, dependencies) => {
     const { repository, notifications, fileSystem } = dependencies;
-    // Holding the notification queue stops a pending sync from rescheduling the old data.
-    return dependencies.enqueueNotificationTask(() =>
-      dependencies.enqueueDataTask(async () => {
-        await fileSystem.deleteTemporaryFiles();
-        await notifications.cancelAll();
-        await repository.eraseUserData();
-        await dispatch(hydrateState());
-      }),
-    );
+    try {
+      // Holding the notification queue stops a pending sync from rescheduling the old data.
+      await dependencies.enqueueNotificationTask(() =>
+        dependencies.enqueueDataTask(async () => {
+          await fileSystem.deleteTemporaryFiles();
+          await notifications.cancelAll();
+          await repository.eraseUserData();
+          await dispatch(hydrateState());
+        }),
+      );
+    } catch (error) {
+      // The data is still there, so it needs its cancelled reminders back.
+      await dispatch(syncNotifications());
+      throw error;
+    }
   };
