@@ -1,4 +1,6 @@
-import { getMonth } from '../src/domain/localDate';
+import { buildMonthIndex } from '../src/domain/adherenceIndex';
+import { getMonth, listDates } from '../src/domain/localDate';
+import type { AdherenceSource } from '../src/types/adherence.type';
 import type { DoseLog, History } from '../src/types/history.type';
 import type { Profile } from '../src/types/profile.type';
 import type { DoseSlot, Schedule } from '../src/types/schedule.type';
@@ -127,6 +129,33 @@ export function buildSupplement({
   };
 }
 
+/** Appends a revision that differs from the latest one by `changes`. */
+export function appendRevision(
+  supplement: SupplementWithStock,
+  effectiveFrom: string,
+  changes: Partial<SupplementRevision>,
+): SupplementWithStock {
+  const revision = {
+    ...supplement.revisions.at(-1)!,
+    ...changes,
+    effectiveFrom,
+  };
+  return { ...supplement, revisions: [...supplement.revisions, revision] };
+}
+
+/** A supplement with one nutrient, whose id is also its default name. */
+export function buildSingleNutrientSupplement(
+  nutrientId: string,
+  milligrams: string,
+  options: SupplementOptions = {},
+): SupplementWithStock {
+  return buildSupplement({
+    name: nutrientId,
+    nutrients: [buildNutrientAmount(nutrientId, milligrams, 'mg')],
+    ...options,
+  });
+}
+
 /** By default: the supplement's first slot, taken as planned, in UTC. */
 export function buildDoseLog(
   supplement: SupplementWithStock,
@@ -150,6 +179,17 @@ export function buildDoseLog(
   };
 }
 
+/** One taken log of the supplement's first slot per date. Both bounds are inclusive. */
+export function buildDailyDoseLogs(
+  supplement: SupplementWithStock,
+  startDate: string,
+  endDate: string,
+): DoseLog[] {
+  return listDates({ startDate, endDate }).map(date =>
+    buildDoseLog(supplement, date),
+  );
+}
+
 export function buildHistory(doseLogs: DoseLog[]): History {
   const history: History = {};
   for (const doseLog of doseLogs) {
@@ -158,6 +198,16 @@ export function buildHistory(doseLogs: DoseLog[]): History {
     historyMonth[doseLog.plannedDate]!.doseLogs.push(doseLog);
   }
   return history;
+}
+
+export function buildAdherenceSource(
+  supplements: SupplementWithStock[],
+  doseLogs: DoseLog[] = [],
+): AdherenceSource {
+  const monthEntries = Object.entries(buildHistory(doseLogs)).map(
+    ([month, historyMonth]) => [month, buildMonthIndex(historyMonth)],
+  );
+  return { supplements, index: Object.fromEntries(monthEntries) };
 }
 
 export interface UserDataOptions {

@@ -116,7 +116,7 @@ function isCountedToday(
   return !isOptional && (status === 'skipped' || doseSlot.time < now.time);
 }
 
-/** Taken and due slots within `range`, per supplement id. Future days never count. */
+/** Taken and due slots within `range`, per id of a supplement that had any. Future days never count. */
 export function getCompletionBySupplement(
   source: AdherenceSource,
   range: DateRange,
@@ -124,6 +124,9 @@ export function getCompletionBySupplement(
 ): Map<string, Completion> {
   const completions = new Map<string, Completion>();
   const addCounts = (supplementId: string, counts: Completion): void => {
+    if (counts.dueCount === 0) {
+      return;
+    }
     const completion = getOrCreate(completions, supplementId, () => ({
       takenCount: 0,
       dueCount: 0,

@@ -9,7 +9,7 @@ import {
   isZero,
   subtractDecimals,
 } from './decimal';
-import { getLatestRevision, getRevisionOnDate } from './revisions';
+import { isInStockUnit } from './revisions';
 
 /** One date's history together with all stock, so that the two change atomically. */
 export interface DayState extends HistoryDay {
@@ -71,10 +71,9 @@ export function getAffectedStockUnits(
   { stockUnits, lastCountDate }: Stock,
   date: LocalDate,
 ): Decimal | null {
-  const isSameUnit =
-    getRevisionOnDate(supplement, date).servingUnitLabel ===
-    getLatestRevision(supplement).servingUnitLabel;
-  return isSameUnit && date >= (lastCountDate ?? date) ? stockUnits : null;
+  return isInStockUnit(supplement, date) && date >= (lastCountDate ?? date)
+    ? stockUnits
+    : null;
 }
 
 function getTakenUnits(doseLog: DoseLogInput | undefined): Decimal {

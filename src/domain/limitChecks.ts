@@ -9,7 +9,7 @@ import type { Profile } from '../types/profile.type';
 import type { Supplement } from '../types/supplement.type';
 import type { Portion } from '../types/timing.type';
 import { removeDuplicates } from './collections';
-import { isGreaterThan, isZero } from './decimal';
+import { isGreaterThan } from './decimal';
 import { listDoses, listScheduledDoses } from './doses';
 import { getRangeStartingOn, listDates } from './localDate';
 import {
@@ -18,6 +18,7 @@ import {
   getDailyAverage,
   getNutrientIntake,
   isOverLimit,
+  listLimitContributors,
   listNutrientTotals,
 } from './nutrientTotals';
 import { getActiveSchedule, getLatestRevision } from './revisions';
@@ -57,12 +58,7 @@ function listDayWarnings(
     .filter(isOverLimit)
     .filter(excess => !isExcessAccepted(excess, acceptedTotals))
     .flatMap(excess => {
-      const contributors = portions
-        .filter(portion => {
-          const intake = getNutrientIntake([portion], excess.nutrient.id);
-          return !isZero(intake.intakeTowardUpperLimit);
-        })
-        .map(({ supplement }) => supplement);
+      const contributors = listLimitContributors(portions, excess.nutrient.id);
       const others = contributors.filter(({ id }) => id !== supplementId);
       const otherNames = removeDuplicates(others.map(({ name }) => name));
       return others.length < contributors.length

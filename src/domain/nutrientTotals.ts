@@ -8,8 +8,9 @@ import type {
   NutrientTotal,
 } from '../types/nutrient.type';
 import type { Decimal } from '../types/primitive.type';
+import type { Supplement } from '../types/supplement.type';
 import type { Portion } from '../types/timing.type';
-import { groupBy, sortBy } from './collections';
+import { groupBy, removeDuplicates, sortBy } from './collections';
 import {
   divideDecimals,
   isGreaterThan,
@@ -93,6 +94,23 @@ export function getNutrientIntake(
 ): Intake {
   return sumIntakes(
     listIntakes(portions).filter(intake => intake.nutrientId === nutrientId),
+  );
+}
+
+/** The products of `portions` that count toward the nutrient's limit, each once. */
+export function listLimitContributors(
+  portions: readonly Portion[],
+  nutrientId: string,
+): Supplement[] {
+  const contributingPortions = portions.filter(({ revision, units }) =>
+    listDoseIntakes(revision, units).some(
+      intake =>
+        intake.nutrientId === nutrientId &&
+        intake.intakeTowardUpperLimit !== '0',
+    ),
+  );
+  return removeDuplicates(
+    contributingPortions.map(({ supplement }) => supplement),
   );
 }
 

@@ -40,6 +40,17 @@ export function getRevisionOnDate(
   return getRevisionAt(supplement, index);
 }
 
+/** True when the doses of `date` are in the unit of the stock: that of the latest revision. */
+export function isInStockUnit(
+  supplement: Supplement,
+  date: LocalDate,
+): boolean {
+  return (
+    getRevisionOnDate(supplement, date).servingUnitLabel ===
+    getLatestRevision(supplement).servingUnitLabel
+  );
+}
+
 /** Null when the revision is paused, deleted or "as needed". */
 export function getActiveSchedule(
   revision: SupplementRevision,

@@ -9,13 +9,14 @@ import {
   subtractDecimals,
   sumDecimals,
 } from './decimal';
-import { listDueDays } from './dueDays';
+import { listDueDays, type DueDay } from './dueDays';
 import {
   countDaysBetween,
   fromDayNumber,
   getRangeStartingOn,
   toDayNumber,
 } from './localDate';
+import { getLatestRevision, isInStockUnit } from './revisions';
 import { PROJECTION_DAY_COUNT } from './schedule';
 
 const DEPLETION_HORIZON_DAY_COUNT = 366;
@@ -28,33 +29,41 @@ export interface StockPosition {
   loggedSlotIds: readonly string[];
 }
 
+/** Starts today, or on the date of a pending change of unit, in which stock is already counted. */
+function listUpcomingDueDays(
+  { supplement, today }: StockPosition,
+  dayCount: number,
+): DueDay[] {
+  const startDate = isInStockUnit(supplement, today)
+    ? today
+    : getLatestRevision(supplement).effectiveFrom;
+  return listDueDays(supplement, getRangeStartingOn(startDate, dayCount));
+}
+
 /** Stock ÷ average daily units of the next 28 days, rounded down. Null when that average is 0. */
-function getDaysRemaining({
-  supplement,
-  stockUnits,
-  today,
-}: StockPosition): number | null {
-  const dueDays = listDueDays(
-    supplement,
-    getRangeStartingOn(today, PROJECTION_DAY_COUNT),
-  );
+function getDaysRemaining(position: StockPosition): number | null {
+  const dueDays = listUpcomingDueDays(position, PROJECTION_DAY_COUNT);
   const projectedUnits = sumDecimals(
     dueDays.flatMap(({ doseSlots }) => doseSlots.map(({ units }) => units)),
   );
   if (isZero(projectedUnits)) {
     return null;
   }
-  const product = multiplyDecimals(stockUnits, String(PROJECTION_DAY_COUNT));
+  const product = multiplyDecimals(
+    position.stockUnits,
+    String(PROJECTION_DAY_COUNT),
+  );
   return Number.parseInt(divideDecimals(product, projectedUnits), 10);
 }
 
 /** The date of the first unlogged slot that stock cannot cover, within `dayCount` days. */
 export function getStockDepletionDate(
-  { supplement, stockUnits, today, loggedSlotIds }: StockPosition,
+  position: StockPosition,
   dayCount = DEPLETION_HORIZON_DAY_COUNT,
 ): LocalDate | null {
+  const { stockUnits, today, loggedSlotIds } = position;
   const todayNumber = toDayNumber(today);
-  const dueDays = listDueDays(supplement, getRangeStartingOn(today, dayCount));
+  const dueDays = listUpcomingDueDays(position, dayCount);
   let remainingUnits = stockUnits;
   for (const { dayNumber, doseSlots } of dueDays) {
     const unloggedSlots = doseSlots.filter(
@@ -79,7 +88,10 @@ export function getStockForecast(
 ): StockForecast {
   const daysRemaining = getDaysRemaining(position);
   const averageDayCount = daysRemaining ?? Infinity;
-  const depletionDate = getStockDepletionDate(position, lowStockDays + 1);
+  const depletionDate = getStockDepletionDate(
+    position,
+    Math.min(lowStockDays + 1, DEPLETION_HORIZON_DAY_COUNT),
+  );
   const isDepletionEarly =
     depletionDate !== null &&
     countDaysBetween(position.today, depletionDate) < averageDayCount;

@@ -2,7 +2,7 @@ import type { History } from '../types/history.type';
 import type { DateRange, Decimal, LocalDate } from '../types/primitive.type';
 import type { StockEvent } from '../types/stock.type';
 import { groupBy, sortBy } from './collections';
-import { subtractDecimals, sumDecimals } from './decimal';
+import { getMaxDecimal, subtractDecimals, sumDecimals } from './decimal';
 import { listDates, toDayNumber } from './localDate';
 
 export interface DatedStockEvent extends StockEvent {
@@ -47,9 +47,11 @@ export function listStockLevels(
 ): StockLevel[] {
   const eventsByDate = groupBy(events, ({ date }) => date);
   const levels: StockLevel[] = [];
-  let units = stockUnits;
+  const laterEvents = events.filter(({ date }) => date > range.endDate);
+  let units = subtractDecimals(stockUnits, sumDeltas(laterEvents));
   for (const date of listDates(range).reverse()) {
-    levels.push({ date, units });
+    // A forgotten dose is deducted from stock that a later refill may have added.
+    levels.push({ date, units: getMaxDecimal(units, '0') });
     units = subtractDecimals(units, sumDeltas(eventsByDate.get(date)));
   }
   return levels.reverse();

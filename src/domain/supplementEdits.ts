@@ -5,6 +5,7 @@ import type {
   LocalDateTime,
 } from '../types/primitive.type';
 import type {
+  NutrientAmount,
   RevisionContent,
   Supplement,
   SupplementDraft,
@@ -56,13 +57,31 @@ export function createSupplement(
   };
 }
 
+/** An absent, undefined or zero `betaCarotenePercent` all describe the same label. */
+function normalizeNutrients({ nutrients }: RevisionContent): NutrientAmount[] {
+  return nutrients.map(row => ({
+    ...row,
+    betaCarotenePercent: row.betaCarotenePercent ?? '0',
+  }));
+}
+
+function isSameRevision(
+  left: SupplementRevision,
+  right: SupplementRevision,
+): boolean {
+  return isDeepEqual(
+    { ...left, nutrients: normalizeNutrients(left) },
+    { ...right, nutrients: normalizeNutrients(right) },
+  );
+}
+
 /** Serving sizes are comparable only in the same unit. */
 export function hasSameLabelAmounts(
   left: RevisionContent,
   right: RevisionContent,
 ): boolean {
   return (
-    isDeepEqual(left.nutrients, right.nutrients) &&
+    isDeepEqual(normalizeNutrients(left), normalizeNutrients(right)) &&
     isDeepEqual(left.otherIngredients, right.otherIngredients) &&
     (left.servingSize === right.servingSize ||
       left.servingUnitLabel !== right.servingUnitLabel)
@@ -122,7 +141,7 @@ export function editSupplement(
   };
   const latestRevision = getLatestRevision(edited);
   const revision = { ...latestRevision, ...draft.content };
-  return isDeepEqual(revision, latestRevision)
+  return isSameRevision(revision, latestRevision)
     ? edited
     : recordActivation(
         supplement,

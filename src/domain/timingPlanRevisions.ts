@@ -47,7 +47,8 @@ function listConflictKeys(
 /**
  * The whole plan starts on one date, since half of it could conflict with the
  * rest. That date is tomorrow when starting today would change a product that is
- * already logged, make an upcoming dose overdue, or conflict with a taken dose.
+ * already logged or has a pending edit, make an upcoming dose overdue, or
+ * conflict with a taken dose.
  */
 export function getTimingPlanStartDate(
   supplements: readonly Supplement[],
@@ -56,6 +57,7 @@ export function getTimingPlanStartDate(
 ): LocalDate {
   const isAnyMoveBlocked = plan.moves.some(
     ({ slot, toTime }) =>
+      slot.revision.effectiveFrom > now.date ||
       todayLogs.some(
         ({ supplementId }) => supplementId === slot.supplement.id,
       ) ||

@@ -5,7 +5,7 @@ import type { Portion } from '../types/timing.type';
 import { sortBy } from './collections';
 import { listDueDays } from './dueDays';
 import { GAP_RULES, listMatchingPairs, type GapRule } from './interactionRules';
-import { getRangeStartingOn } from './localDate';
+import { getRangeStartingOn, toDayNumber } from './localDate';
 import { fromMinuteOfDay, MINUTES_PER_DAY, toMinuteOfDay } from './localTime';
 import { getActiveSchedule, getLatestRevision } from './revisions';
 import { PROJECTION_DAY_COUNT } from './schedule';
@@ -24,6 +24,7 @@ export interface PlannedSlot extends Portion {
   doseSlot: DoseSlot;
   /** The minute of the day under the plan. */
   plannedMinute: number;
+  /** Includes the 29th day, whose early slots can conflict with late ones of the 28th. */
   dueDayNumbers: number[];
 }
 
@@ -50,7 +51,7 @@ function listPlannedSlots(
   const revision = getLatestRevision(supplement);
   const dueDays = listDueDays(
     supplement,
-    getRangeStartingOn(today, PROJECTION_DAY_COUNT),
+    getRangeStartingOn(today, PROJECTION_DAY_COUNT + 1),
   );
   return (getActiveSchedule(revision)?.doseSlots ?? [])
     .map(doseSlot => ({
@@ -66,12 +67,17 @@ function listPlannedSlots(
     .filter(({ dueDayNumbers }) => dueDayNumbers.length > 0);
 }
 
-function listConstraints(slots: PlannedSlot[]): SlotConstraint[] {
+function listConstraints(
+  slots: PlannedSlot[],
+  lastDayNumber: number,
+): SlotConstraint[] {
   return GAP_RULES.flatMap(rule =>
     listMatchingPairs(slots, rule).map(([first, second]): SlotConstraint => {
       const dayOffsets = [-1, 0, 1].filter(offset =>
-        first.dueDayNumbers.some(dayNumber =>
-          second.dueDayNumbers.includes(dayNumber + offset),
+        first.dueDayNumbers.some(
+          dayNumber =>
+            Math.min(dayNumber, dayNumber + offset) <= lastDayNumber &&
+            second.dueDayNumbers.includes(dayNumber + offset),
         ),
       );
       return { rule, slots: [first, second], dayOffsets };
@@ -164,7 +170,8 @@ export function buildTimingPlan(
   const slots = supplements.flatMap(supplement =>
     listPlannedSlots(supplement, today),
   );
-  const constraints = listConstraints(slots);
+  const lastDayNumber = toDayNumber(today) + PROJECTION_DAY_COUNT - 1;
+  const constraints = listConstraints(slots, lastDayNumber);
   const initialConflicts = listConflicts(constraints);
 
   const moves: TimingPlan['moves'] = [];
@@ -175,7 +182,9 @@ export function buildTimingPlan(
     move = findNextMove(slots, constraints);
   }
   return {
-    slots,
+    slots: slots.filter(({ dueDayNumbers }) =>
+      dueDayNumbers.some(dayNumber => dayNumber <= lastDayNumber),
+    ),
     moves,
     resolvedConflicts: initialConflicts.filter(
       conflict => !isViolated(conflict),

@@ -13,6 +13,10 @@ export type TypedNumber =
 
 /** Arabic-Indic, Persian and full-width digits. Each block starts at a multiple of 16. */
 const NON_ASCII_DIGIT = /[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g;
+/** Arabic and full-width. */
+const NON_ASCII_DECIMAL_POINT = /[\u066B\uFF0E]/;
+/** Typing after a prefilled 0 gives `01,000`, which must read as `1,000` does. */
+const LEADING_ZEROS = /^0+(?=\d)/;
 /** Single-character fractions such as ½. */
 const VULGAR_FRACTION = /[\u00BC-\u00BE\u2150-\u215E]/g;
 /** `1/2` or `1 1/2`. */
@@ -31,7 +35,7 @@ function normalizeCharacters(text: string): string {
   return text
     .replace(NON_ASCII_DIGIT, digit => String(digit.charCodeAt(0) % 16))
     .replace(VULGAR_FRACTION, fraction => ` ${fraction.normalize('NFKC')}`)
-    .replace('\u066B', '.')
+    .replace(NON_ASCII_DECIMAL_POINT, '.')
     .replace(/\s+/g, ' ')
     .trim();
 }
@@ -68,7 +72,7 @@ export function parseTypedNumber(
   typedText: string,
   decimalSeparator: string,
 ): TypedNumber {
-  const text = normalizeCharacters(typedText);
+  const text = normalizeCharacters(typedText).replace(LEADING_ZEROS, '');
   if (isAmbiguous(text, decimalSeparator)) {
     return {
       kind: 'ambiguous',
