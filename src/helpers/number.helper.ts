@@ -4,6 +4,8 @@ import type { LocaleSettings } from '../types/services.type';
 import type { ServingUnitLabel } from '../types/supplement.type';
 
 const DISPLAY_FRACTION_DIGITS = 2;
+/** Digits beyond these are truncation error: three doses of ⅓ leave 0.000000000001. */
+const MAX_FRACTION_DIGITS = 7;
 
 const IRREGULAR_PLURALS: Partial<Record<ServingUnitLabel, string>> = {
   gummy: 'gummies',
@@ -15,13 +17,14 @@ const IRREGULAR_PLURALS: Partial<Record<ServingUnitLabel, string>> = {
 function roundForDisplay(value: Decimal): Decimal {
   const rounded = roundDecimal(value, DISPLAY_FRACTION_DIGITS);
   return isZero(rounded)
-    ? normalizeDecimal(Number(Number(value).toPrecision(2)).toFixed(12))
+    ? normalizeDecimal(
+        Number(Number(value).toPrecision(2)).toFixed(MAX_FRACTION_DIGITS),
+      )
     : rounded;
 }
 
-/** "1,234.5", with the separators of `locale`. */
-export function formatNumber(value: Decimal, locale: LocaleSettings): string {
-  const [integerPart = '', fractionDigits] = roundForDisplay(value).split('.');
+function applySeparators(value: Decimal, locale: LocaleSettings): string {
+  const [integerPart = '', fractionDigits] = value.split('.');
   const groupedPart = integerPart.replace(
     /\B(?=(\d{3})+$)/g,
     locale.groupingSeparator,
@@ -29,6 +32,11 @@ export function formatNumber(value: Decimal, locale: LocaleSettings): string {
   return fractionDigits
     ? groupedPart + locale.decimalSeparator + fractionDigits
     : groupedPart;
+}
+
+/** "1,234.5", with the separators of `locale`. */
+export function formatNumber(value: Decimal, locale: LocaleSettings): string {
+  return applySeparators(roundForDisplay(value), locale);
 }
 
 export function formatAmountUnit(unit: string): string {
@@ -44,16 +52,28 @@ export function formatAmount(
   return `${formatNumber(amount, locale)} ${formatAmountUnit(unit)}`.trim();
 }
 
+/** Like `formatAmount`, but rounds only a recurring fraction: a label's 0.025 mg is not 0.03 mg. */
+export function formatLabelAmount(
+  amount: Decimal,
+  unit: string,
+  locale: LocaleSettings,
+): string {
+  const exactAmount = normalizeDecimal(amount);
+  return exactAmount === roundDecimal(amount, MAX_FRACTION_DIGITS)
+    ? `${applySeparators(exactAmount, locale)} ${formatAmountUnit(unit)}`.trim()
+    : formatAmount(amount, unit, locale);
+}
+
 export function pluralizeUnitLabel(label: ServingUnitLabel): string {
   return IRREGULAR_PLURALS[label] ?? `${label}s`;
 }
 
-/** Singular for a displayed quantity above 0 and up to 1, otherwise plural. */
+/** Singular for a displayed magnitude above 0 and up to 1, otherwise plural. */
 export function formatUnitLabel(
   units: Decimal,
   label: ServingUnitLabel,
 ): string {
-  const quantity = Number(roundForDisplay(units));
+  const quantity = Math.abs(Number(roundForDisplay(units)));
   return quantity > 0 && quantity <= 1 ? label : pluralizeUnitLabel(label);
 }
 

@@ -44,6 +44,8 @@ export function formatReferenceGroup(
   today: LocalDate,
 ): string {
   const groupName =
-    lifeStage === 'none' ? SEX_NAMES[sex] : LIFE_STAGE_NAMES[lifeStage];
+    sex === 'male' || lifeStage === 'none'
+      ? SEX_NAMES[sex]
+      : LIFE_STAGE_NAMES[lifeStage];
   return `${groupName}, ${formatAgeBand(birthDate, today)}`;
 }

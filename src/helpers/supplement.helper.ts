@@ -3,7 +3,7 @@ import { getNutrient } from '../domain/nutrients';
 import type { Decimal } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
 import type { NutrientAmount, RevisionContent } from '../types/supplement.type';
-import { formatAmount, formatNumber, formatUnits } from './number.helper';
+import { formatLabelAmount, formatNumber, formatUnits } from './number.helper';
 import { joinDetails } from './text.helper';
 
 type Label = Omit<RevisionContent, 'form' | 'schedule'>;
@@ -22,7 +22,7 @@ export function formatStrength(
     multiplyDecimals(row.amount, units),
     label.servingSize,
   );
-  return formatAmount(amount, row.unit, locale);
+  return formatLabelAmount(amount, row.unit, locale);
 }
 
 /** "2 capsules · 200 mg". */
@@ -57,12 +57,14 @@ export function describeLabelRows(
 ): string[] {
   return [
     ...nutrients.map(row => {
-      const text = `${getNutrient(row.nutrientId).name} ${formatAmount(row.amount, row.unit, locale)}`;
+      const text = `${getNutrient(row.nutrientId).name} ${formatLabelAmount(row.amount, row.unit, locale)}`;
       const form = describeNutrientForm(row, locale);
       return form ? `${text} (${form})` : text;
     }),
     ...otherIngredients.map(({ name, amount, unit }) =>
-      amount === null ? name : `${name} ${formatAmount(amount, unit, locale)}`,
+      amount === null
+        ? name
+        : `${name} ${formatLabelAmount(amount, unit, locale)}`,
     ),
   ];
 }
