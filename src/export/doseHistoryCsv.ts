@@ -48,7 +48,7 @@ function listMonthRows(
     .flatMap(dose => (dose.doseLog ? [toRow(dose, dose.doseLog, locale)] : []));
 }
 
-/** One row per log. Spreadsheets with a decimal comma expect semicolons between cells. */
+/** One row per log, oldest first. Spreadsheets with a decimal comma expect semicolons between cells. */
 export async function serializeDoseHistory(
   { supplements, history }: UserData,
   locale: LocaleSettings,
@@ -61,8 +61,8 @@ export async function serializeDoseHistory(
       escapeFormulae: FORMULA_START,
     });
   const monthChunks = await mapWithProgress(
-    Object.values(history),
-    historyMonth =>
+    sortBy(Object.entries(history), ([month]) => toDayNumber(`${month}-01`)),
+    ([, historyMonth]) =>
       serializeRows(listMonthRows(historyMonth, supplements, locale)),
     onProgress,
   );
