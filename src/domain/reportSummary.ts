@@ -22,14 +22,16 @@ import {
 import { groupBy } from './collections';
 import { getMaxDecimal } from './decimal';
 import { listDoses } from './doses';
-import { countDaysBetween } from './localDate';
+import { countDaysBetween, getRangeEndingOn } from './localDate';
 import {
   filterDosesByBasis,
   getDailyAverage,
   hasIntake,
   isOverLimit,
+  listLimitContributors,
   listNutrientTotals,
 } from './nutrientTotals';
+import { listRevisionsInRange, listRevisionsInUse } from './revisionPeriods';
 import { getRevisionOnDate } from './revisions';
 
 interface ReportScope {
@@ -44,10 +46,17 @@ interface ReportContext extends ReportScope {
   todayDoses: readonly Dose[];
 }
 
+/** A product that counted toward a limit on a day when that limit was passed. */
+interface ExcessSource {
+  nutrientId: string;
+  supplementName: string;
+}
+
 /** What was taken on one date that has logs. */
 export interface DailyTotals {
   date: LocalDate;
   totals: NutrientTotal[];
+  excessSources: ExcessSource[];
   /** One supplement id per extra dose. */
   extraDoseSupplementIds: string[];
 }
@@ -58,6 +67,8 @@ export interface SupplementSummary {
   revisions: SupplementRevision[];
   /** The last active one of `revisions`, else the last. */
   displayedRevision: SupplementRevision;
+  /** False when it was paused, finished or deleted by the range's last day. */
+  isOngoing: boolean;
   completion: Completion;
   extraDoseCount: number;
 }
@@ -81,6 +92,20 @@ export interface ReportSummary {
   nutrients: NutrientSummary[];
   /** Today's planned excesses, when the range ends today. */
   plannedExcesses: LimitExcess[];
+  /** Those of every day, and of `plannedExcesses`. */
+  excessSources: ExcessSource[];
+}
+
+function listExcessSources(
+  doses: readonly Dose[],
+  totals: readonly NutrientTotal[],
+): ExcessSource[] {
+  return totals.filter(isOverLimit).flatMap(({ nutrient }) =>
+    listLimitContributors(doses, nutrient.id).map(({ name }) => ({
+      nutrientId: nutrient.id,
+      supplementName: name,
+    })),
+  );
 }
 
 export function listDailyTotals(
@@ -99,9 +124,11 @@ export function listDailyTotals(
         listDoses(source.supplements, date, doseLogs),
         'taken',
       );
+      const totals = listNutrientTotals(doses, references).filter(hasIntake);
       return {
         date,
-        totals: listNutrientTotals(doses, references).filter(hasIntake),
+        totals,
+        excessSources: listExcessSources(doses, totals),
         extraDoseSupplementIds: doses
           .filter(({ doseSlot }) => doseSlot === null)
           .map(({ supplement }) => supplement.id),
@@ -109,53 +136,27 @@ export function listDailyTotals(
     });
 }
 
-function listRevisionsInRange(
-  { revisions }: Supplement,
-  range: DateRange,
-): SupplementRevision[] {
-  return revisions.filter((revision, index) => {
-    const nextRevision = revisions[index + 1];
-    return (
-      revision.effectiveFrom <= range.endDate &&
-      (!nextRevision || nextRevision.effectiveFrom > range.startDate)
-    );
-  });
-}
-
-function isActiveInRange(
-  { status, schedule }: SupplementRevision,
-  range: DateRange,
-): boolean {
-  return (
-    status === 'active' &&
-    (schedule === null ||
-      (schedule.startDate <= range.endDate &&
-        (schedule.endDate ?? range.endDate) >= range.startDate))
-  );
-}
-
 function summarizeSupplements(
   days: readonly DailyTotals[],
   context: ReportContext,
 ): SupplementSummary[] {
   const { source, range } = context;
+  const lastDay = getRangeEndingOn(range.endDate, 1);
   const completions = getCompletionBySupplement(source, range, context);
   const extraDoses = groupBy(
     days.flatMap(day => day.extraDoseSupplementIds),
     id => id,
   );
   return source.supplements.flatMap(supplement => {
-    const revisions = listRevisionsInRange(supplement, range);
-    const lastActiveRevision = revisions
-      .filter(revision => isActiveInRange(revision, range))
-      .at(-1);
+    const lastActiveRevision = listRevisionsInUse(supplement, range).at(-1);
     const extraDoseCount = extraDoses.get(supplement.id)?.length ?? 0;
     if (!lastActiveRevision && extraDoseCount === 0) {
       return [];
     }
     return {
       supplement,
-      revisions,
+      revisions: listRevisionsInRange(supplement, range),
+      isOngoing: listRevisionsInUse(supplement, lastDay).length > 0,
       displayedRevision:
         lastActiveRevision ?? getRevisionOnDate(supplement, range.endDate),
       completion: completions.get(supplement.id) ?? {
@@ -213,6 +214,7 @@ export function summarizeRange(
   const supplements = summarizeSupplements(days, context);
   const plannedDoses =
     range.endDate === now.date ? filterDosesByBasis(todayDoses, 'planned') : [];
+  const plannedTotals = listNutrientTotals(plannedDoses, references);
   return {
     range,
     hasRecords: days.length > 0,
@@ -222,8 +224,10 @@ export function summarizeRange(
     longestStreak: getLongestStreak(source, range),
     supplements,
     nutrients: summarizeNutrients(days, references, trackedDayCount),
-    plannedExcesses: listNutrientTotals(plannedDoses, references).filter(
-      isOverLimit,
-    ),
+    plannedExcesses: plannedTotals.filter(isOverLimit),
+    excessSources: [
+      ...days.flatMap(day => day.excessSources),
+      ...listExcessSources(plannedDoses, plannedTotals),
+    ],
   };
 }

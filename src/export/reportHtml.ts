@@ -1,6 +1,6 @@
 import { REFERENCE_SOURCE } from '../constants/legalText';
 import { getCompletionPercent } from '../domain/adherence';
-import type { ReportSummary } from '../domain/reportSummary';
+import type { ReportSummary, SupplementSummary } from '../domain/reportSummary';
 import { formatDate, formatDateRange } from '../helpers/date.helper';
 import {
   formatAgeBand,
@@ -13,7 +13,7 @@ import {
   joinDetails,
 } from '../helpers/text.helper';
 import { markup, type Markup } from './markup';
-import type { ReportFormat } from './reportFormat';
+import { formatCompletionCounts, type ReportFormat } from './reportFormat';
 import { renderExcesses, renderNutrientTable } from './reportNutrients';
 import { REPORT_STYLES } from './reportStyles';
 import { renderSupplementTable } from './reportSupplements';
@@ -29,26 +29,45 @@ function renderHeader(
     `Age ${formatAgeBand(profile.birthDate, today)}`,
     profile.sex === 'female' && LIFE_STAGE_NAMES[profile.lifeStage],
   ]);
+  // The app stores no name, and a clinician needs one to file the report.
   return markup`<header>
-    <h1>Supplement report</h1>
-    <p><b>${formatDateRange(range)}</b></p>
-    <p>${person}</p>
+    <div><h1>Supplement report</h1><p><b>${formatDateRange(range)}</b></p></div>
+    <div><p class="name-field">Name</p><p>${person}</p></div>
   </header>`;
 }
 
-function renderAdherence({
-  completion,
-  endingStreak,
-  longestStreak,
-}: ReportSummary): Markup {
-  const percent = formatPercent(getCompletionPercent(completion));
-  const doses = `${completion.takenCount} of ${formatCount(completion.dueCount, 'dose')}`;
-  return markup`<h2>Adherence</h2>
-    <table class="figures"><tr>
-      <td>${percent}<small>Completion: ${doses}</small></td>
-      <td>${formatCount(endingStreak, 'day')}<small>Streak at the end of the period</small></td>
-      <td>${formatCount(longestStreak, 'day')}<small>Longest streak in the period</small></td>
-    </tr></table>`;
+/** Omitted when no dose was scheduled, since a streak of 0 would mislead. */
+function renderAdherence(
+  { completion, endingStreak, longestStreak }: ReportSummary,
+  format: ReportFormat,
+): Markup | false {
+  const percent = getCompletionPercent(completion);
+  return (
+    percent !== null &&
+    markup`<section class="figures">
+      <p>${formatPercent(percent)}<small>Completion: ${formatCompletionCounts(completion, format)} scheduled doses</small></p>
+      <p>${formatCount(endingStreak, 'day')}<small>Streak at the end of the period</small></p>
+      <p>${formatCount(longestStreak, 'day')}<small>Longest streak in the period</small></p>
+    </section>`
+  );
+}
+
+function renderSupplementSections(
+  { supplements, range }: ReportSummary,
+  format: ReportFormat,
+): Markup {
+  const renderSection = (
+    title: string,
+    summaries: SupplementSummary[],
+  ): Markup =>
+    markup`<h2>${title}</h2>${renderSupplementTable(summaries, range, format)}`;
+  if (supplements.length === 0) {
+    return renderSection('Supplements', []);
+  }
+  const ongoing = supplements.filter(({ isOngoing }) => isOngoing);
+  const ended = supplements.filter(({ isOngoing }) => !isOngoing);
+  return markup`${ongoing.length > 0 && renderSection(`Supplements in use (${ongoing.length})`, ongoing)}
+    ${ended.length > 0 && renderSection(`Paused or ended in this period (${ended.length})`, ended)}`;
 }
 
 /** A self-contained document. Its policy blocks scripts and every request. */
@@ -58,7 +77,7 @@ export function renderReportHtml(
 ): string {
   const nutrientSection =
     summary.nutrients.length > 0 &&
-    markup`<h2>Nutrients taken from supplements</h2>${renderNutrientTable(summary, format)}`;
+    markup`<section><h2>Nutrients taken from supplements</h2>${renderNutrientTable(summary, format)}</section>`;
   return markup`<!DOCTYPE html>
     <html lang="en">
       <head>
@@ -70,12 +89,11 @@ export function renderReportHtml(
       <body>
         ${renderHeader(summary, format)}
         ${renderExcesses(summary, format)}
-        ${summary.hasRecords ? renderAdherence(summary) : NO_RECORDS_NOTICE}
-        <h2>Supplements</h2>
-        ${renderSupplementTable(summary.supplements, summary.range, format)}
+        ${summary.hasRecords ? renderAdherence(summary, format) : NO_RECORDS_NOTICE}
+        ${renderSupplementSections(summary, format)}
         ${nutrientSection}
         <footer>
-          <p>Self-reported. Food, drink and medicines are not counted. Targets and limits are those of the current profile. ${REFERENCE_SOURCE}</p>
+          <p>Self-reported: a dose that was not logged counts as not taken. A streak counts days on which every scheduled dose was taken. Food, drink and medicines are not counted. Targets and limits are those of the current profile. ${REFERENCE_SOURCE}</p>
           <p>Made with Vitasprig on ${formatDate(format.today, 'long')}. For information only, not for diagnosis or treatment.</p>
         </footer>
       </body>

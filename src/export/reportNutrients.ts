@@ -2,120 +2,95 @@ import type { NutrientSummary, ReportSummary } from '../domain/reportSummary';
 import { formatAmount } from '../helpers/number.helper';
 import {
   formatIntake,
-  formatLimitIntake,
-  formatTarget,
+  formatNameInSentence,
   formatTargetAmount,
-  LIMIT_NAMES,
 } from '../helpers/nutrient.helper';
 import { formatCount, NO_VALUE } from '../helpers/text.helper';
 import type { NutrientReference } from '../types/nutrient.type';
 import { markup, type Markup } from './markup';
 import type { ReportFormat } from './reportFormat';
 
-function renderExcess(
-  { nutrient, limit }: NutrientReference,
-  finding: string,
-  { profile, locale }: ReportFormat,
-): Markup {
-  const limitText =
-    limit &&
-    `${LIMIT_NAMES[limit.kind]} ${formatAmount(limit.amount, nutrient.unit, locale)}`;
-  const acceptedTotal = profile.acceptedTotals[nutrient.id];
-  const advice =
-    acceptedTotal !== undefined &&
-    ` Marked as advised by a clinician up to ${formatAmount(acceptedTotal, nutrient.unit, locale)}.`;
-  return markup`<li><b>${nutrient.name}</b> (${limitText}): ${finding}.${advice}</li>`;
+export { renderExcesses } from './reportExcesses';
+
+function hasLimitNote({
+  average,
+  highestIntake,
+  highestLimitIntake,
+}: NutrientSummary): boolean {
+  return average.limit !== null && highestLimitIntake !== highestIntake;
 }
 
-/** Every nutrient that was taken above its limit, or is planned above it today. */
-export function renderExcesses(
-  summary: ReportSummary,
-  format: ReportFormat,
-): Markup | false {
-  const takenExcesses = summary.nutrients.filter(
-    ({ overLimitDayCount }) => overLimitDayCount > 0,
-  );
-  const takenItems = takenExcesses.map(
-    ({ average, highestLimitIntake, overLimitDayCount }) => {
-      const highest = formatAmount(
-        highestLimitIntake,
-        average.nutrient.unit,
-        format.locale,
-      );
-      const days = `${overLimitDayCount} of ${formatCount(summary.trackedDayCount, 'day')}`;
-      return renderExcess(average, `over on ${days}, up to ${highest}`, format);
-    },
-  );
-  const plannedItems = summary.plannedExcesses
-    .filter(
-      ({ nutrient }) =>
-        !takenExcesses.some(({ average }) => average.nutrient === nutrient),
-    )
-    .map(excess =>
-      renderExcess(
-        excess,
-        `${formatLimitIntake(excess, format.locale)} planned for today`,
-        format,
-      ),
-    );
-
-  const items = [...takenItems, ...plannedItems];
-  if (items.length === 0) {
-    return (
-      summary.hasRecords &&
-      markup`<h2>Limits</h2><p>No nutrient was over its limit on any day.</p>`
-    );
-  }
-  return markup`<section class="notice"><h2>Over a limit</h2><ul>${items}</ul></section>`;
+function renderTarget(
+  { nutrient, target }: NutrientReference,
+  { locale }: ReportFormat,
+): Markup {
+  const amount = target
+    ? formatTargetAmount(target.amount, nutrient, locale)
+    : NO_VALUE;
+  return markup`${amount}<span class="kind">${target && target.kind}</span>`;
 }
 
 function renderLimit(
   { nutrient, limit }: NutrientReference,
   { locale }: ReportFormat,
 ): Markup {
-  if (!limit) {
-    return markup`None set`;
-  }
-  const note =
-    limit.kind === 'guidance' && markup`<small>EFSA guidance, not a UL</small>`;
-  return markup`${formatAmount(limit.amount, nutrient.unit, locale)}${note}`;
+  const amount = limit
+    ? formatAmount(limit.amount, nutrient.unit, locale)
+    : 'None set';
+  const kind = limit && (limit.kind === 'UL' ? 'UL' : 'EFSA');
+  return markup`${amount}<span class="kind">${kind}</span>`;
 }
 
 function renderNutrientRow(
-  {
-    average,
-    highestIntake,
-    highestLimitIntake,
-    overLimitDayCount,
-  }: NutrientSummary,
+  summary: NutrientSummary,
   format: ReportFormat,
 ): Markup {
-  const { nutrient, target, limit } = average;
-  const { locale } = format;
-  const limitNote =
-    limit &&
-    highestLimitIntake !== highestIntake &&
-    markup`<small>${formatAmount(highestLimitIntake, nutrient.unit, locale)} toward UL</small>`;
+  const { average, highestIntake, overLimitDayCount } = summary;
+  const { nutrient, limit } = average;
   return markup`<tr class="${overLimitDayCount > 0 && 'over'}">
-    <td>${nutrient.name}</td>
-    <td>${formatIntake(average, locale)}</td>
-    <td>${formatTargetAmount(highestIntake, nutrient, locale)}${limitNote}</td>
-    <td>${target ? formatTarget(average, locale) : NO_VALUE}</td>
+    <td>${nutrient.name}${hasLimitNote(summary) && '*'}${overLimitDayCount > 0 && markup`<span class="badge">Over</span>`}</td>
+    <td>${formatIntake(average, format.locale)}</td>
+    <td>${formatTargetAmount(highestIntake, nutrient, format.locale)}</td>
+    <td>${renderTarget(average, format)}</td>
     <td>${renderLimit(average, format)}</td>
     <td>${limit ? overLimitDayCount : NO_VALUE}</td>
   </tr>`;
 }
 
+function renderLimitNote(
+  nutrients: readonly NutrientSummary[],
+  { locale }: ReportFormat,
+): Markup | false {
+  const amounts = nutrients
+    .filter(hasLimitNote)
+    .map(
+      ({ average: { nutrient }, highestLimitIntake }) =>
+        `${formatNameInSentence(nutrient)} ${formatAmount(highestLimitIntake, nutrient.unit, locale)}`,
+    );
+  return (
+    amounts.length > 0 &&
+    markup`<p class="note">* The limit counts the forms of this nutrient differently. Highest day toward the limit: ${amounts.join('; ')}.</p>`
+  );
+}
+
+/** The nutrients that were over their limit come first. */
 export function renderNutrientTable(
   { nutrients, trackedDayCount }: ReportSummary,
   format: ReportFormat,
 ): Markup {
+  const rows = [
+    ...nutrients.filter(({ overLimitDayCount }) => overLimitDayCount > 0),
+    ...nutrients.filter(({ overLimitDayCount }) => overLimitDayCount === 0),
+  ].map(summary => renderNutrientRow(summary, format));
   return markup`<table class="nutrients">
     <thead><tr>
       <th>Nutrient</th>
-      <th>Daily average<small>over ${formatCount(trackedDayCount, 'day')}</small></th>
-      <th>Highest day</th><th>Target</th><th>Upper limit (UL)</th><th>Days over limit</th>
+      <th>Daily average, ${formatCount(trackedDayCount, 'day')}</th>
+      <th>Highest day</th>
+      <th>Target<span class="kind"></span></th>
+      <th>Limit<span class="kind"></span></th>
+      <th>Days over</th>
     </tr></thead>
-    <tbody>${nutrients.map(summary => renderNutrientRow(summary, format))}</tbody>
-  </table>`;
+    <tbody>${rows}</tbody>
+  </table>${renderLimitNote(nutrients, format)}`;
 }

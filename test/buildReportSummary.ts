@@ -1,0 +1,39 @@
+import { listDoses } from '../src/domain/doses';
+import { listNutrientReferences } from '../src/domain/referenceValues';
+import {
+  listDailyTotals,
+  summarizeRange,
+  type ReportSummary,
+} from '../src/domain/reportSummary';
+import type { DateRange } from '../src/types/primitive.type';
+import {
+  buildAdherenceSource,
+  buildHistory,
+  buildProfile,
+  DEFAULT_DATE,
+  type UserDataOptions,
+} from './builders';
+
+/** Summarizes at noon on `DEFAULT_DATE`. By default the range is that date alone. */
+export function buildReportSummary({
+  profile,
+  supplements = [],
+  doseLogs = [],
+  startDate = DEFAULT_DATE,
+  endDate = DEFAULT_DATE,
+}: UserDataOptions & Partial<DateRange>): ReportSummary {
+  const todayLogs = doseLogs.filter(
+    ({ plannedDate }) => plannedDate === DEFAULT_DATE,
+  );
+  const context = {
+    source: buildAdherenceSource(supplements, doseLogs),
+    references: listNutrientReferences(buildProfile(profile), DEFAULT_DATE),
+    range: { startDate, endDate },
+    now: { date: DEFAULT_DATE, time: '12:00' },
+    todayDoses: listDoses(supplements, DEFAULT_DATE, todayLogs),
+  };
+  const days = Object.values(buildHistory(doseLogs)).flatMap(historyMonth =>
+    listDailyTotals(historyMonth, context),
+  );
+  return summarizeRange(days, context);
+}
