@@ -21,10 +21,7 @@ import {
   selectIsStockLow,
   selectStockForecast,
 } from '../selectors/stockSelectors';
-import {
-  lowStockAlerted,
-  lowStockAlertRearmed,
-} from '../slices/remindersSlice';
+import { lowStockAlerted } from '../slices/remindersSlice';
 import {
   notificationPermissionsRead,
   notificationSyncEnded,
@@ -105,18 +102,15 @@ const sendAlertIfStockLow =
     ) {
       return;
     }
-    // Recorded first, so that a refill during the native call re-arms the alert.
-    dispatch(lowStockAlerted(supplement.id));
-    try {
-      await notifications.displayNotification(
-        createLowStockNotification(supplement, forecast, {
-          showsNames: state.profile.namesInNotificationsOn,
-          today: state.clock.date,
-        }),
-      );
-    } catch (error) {
-      dispatch(lowStockAlertRearmed(supplement.id));
-      throw error;
+    await notifications.displayNotification(
+      createLowStockNotification(supplement, forecast, {
+        showsNames: state.profile.namesInNotificationsOn,
+        today: state.clock.date,
+      }),
+    );
+    // A refill during the native call has already ended this crossing.
+    if (selectIsStockLow(getState(), supplement.id)) {
+      dispatch(lowStockAlerted(supplement.id));
     }
   };
 
