@@ -2,13 +2,27 @@ import {
   createFakeServices,
   type FakeServices,
 } from '../dev/fakes/createFakeServices';
+import { FakeAppLifecycle } from '../dev/fakes/FakeAppLifecycle';
 import { FakeClock } from '../dev/fakes/FakeClock';
+import { createPickedFile } from '../dev/fakes/FakeFileServices';
 import { FakePurchase, type PurchaseOutcome } from '../dev/fakes/FakePurchase';
+import { getLatestRevision, listSlotIds } from '../src/domain/revisions';
+import { readBackup } from '../src/export/backupParser';
 import { PURCHASE_KEY } from '../src/storage/rows';
 import { serializeUserData } from '../src/storage/serialization';
-import { createAppStore } from '../src/store/createAppStore';
+import { createAppStore, type AppStore } from '../src/store/createAppStore';
+import {
+  logScheduledDoses,
+  type DoseEntry,
+} from '../src/store/thunks/doseThunks';
+import { exportBackup } from '../src/store/thunks/exportThunks';
 import { loadData } from '../src/store/thunks/persistenceThunks';
 import type { LocaleSettings } from '../src/types/services.type';
+import type {
+  RevisionContent,
+  Supplement,
+  SupplementDraft,
+} from '../src/types/supplement.type';
 import { buildUserData, DEFAULT_DATE, type UserDataOptions } from './builders';
 
 export interface DeviceOptions extends UserDataOptions {
@@ -62,4 +76,82 @@ export async function launchStore(services: FakeServices) {
 export async function createTestStore(options?: DeviceOptions) {
   const services = await createTestServices(options);
   return { store: await launchStore(services), services };
+}
+
+/** Runs queued writes and the debounced notification sync. Needs fake timers. */
+export function flushPendingWork() {
+  return jest.runAllTimersAsync();
+}
+
+/** Disconnects the running store from timers and lifecycle, and launches another. Needs fake timers. */
+export function relaunchStore(services: FakeServices) {
+  jest.clearAllTimers();
+  services.appLifecycle = new FakeAppLifecycle();
+  return launchStore(services);
+}
+
+/** Logs the supplement's first slot, and resolves to the new log. */
+export async function logFirstSlot(
+  store: AppStore,
+  supplement: Supplement,
+  plannedDate: string,
+  entry?: DoseEntry,
+) {
+  const slotIds = listSlotIds(supplement).slice(0, 1);
+  const [doseLog] = await store.dispatch(
+    logScheduledDoses(plannedDate, slotIds, entry),
+  );
+  return doseLog!;
+}
+
+export function getStockUnits(store: AppStore, { id }: Supplement) {
+  return store.getState().stocks[id]?.stockUnits;
+}
+
+export function getStoredRows({ keyValueStorage }: FakeServices) {
+  return Object.fromEntries(keyValueStorage.rows);
+}
+
+/** What the editor submits for `supplement` after `contentChanges`, without a recount. */
+export function buildDraft(
+  supplement: Supplement,
+  contentChanges: Partial<RevisionContent> = {},
+): SupplementDraft {
+  const { catalogId, name, notes, tint, remindersOn } = supplement;
+  const { effectiveFrom, status, ...content } = getLatestRevision(supplement);
+  return {
+    catalogId,
+    name,
+    notes,
+    tint,
+    remindersOn,
+    lowStockDays: 7,
+    content: { ...content, ...contentChanges },
+  };
+}
+
+export async function exportAndReadBackup({
+  store,
+  services,
+}: {
+  store: AppStore;
+  services: FakeServices;
+}) {
+  await store.dispatch(exportBackup());
+  const { text } = services.fileSystem.savedFiles.at(-1)!;
+  return readBackup(createPickedFile(text));
+}
+
+/** Makes each write take `delayMs`. Returns the spy on `setMany`. */
+export function delayWrites(
+  { keyValueStorage }: FakeServices,
+  delayMs: number,
+) {
+  const setMany = keyValueStorage.setMany.bind(keyValueStorage);
+  return jest
+    .spyOn(keyValueStorage, 'setMany')
+    .mockImplementation(async rows => {
+      await new Promise<void>(resolve => setTimeout(resolve, delayMs));
+      await setMany(rows);
+    });
 }

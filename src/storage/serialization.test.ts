@@ -1,0 +1,76 @@
+import { FakeStorage } from '../../dev/fakes/FakeStorage';
+import {
+  buildDoseLog,
+  buildProfile,
+  buildSupplement,
+} from '../../test/builders';
+import { createTestStore, logFirstSlot } from '../../test/createTestStore';
+import { EMPTY_STATE } from './emptyState';
+import { readState } from './hydration';
+import { getChangedRows } from './serialization';
+
+jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
+
+const zinc = buildSupplement({
+  id: 'zinc',
+  startDate: '2026-12-01',
+  stockUnits: '30',
+});
+
+/** Logs a dose of `date` when only January is stored. */
+async function getRowsOfDose(date: string) {
+  const { store } = await createTestStore({
+    supplements: [zinc, buildSupplement({ stockUnits: '30' })],
+    doseLogs: [buildDoseLog(zinc, '2027-01-10')],
+  });
+  const savedState = store.getState();
+  await logFirstSlot(store, zinc, date);
+  return {
+    rows: getChangedRows(savedState, store.getState()),
+    state: store.getState(),
+  };
+}
+
+it('writes only the stock, the month and its index for a dose', async () => {
+  const { rows } = await getRowsOfDose('2027-01-11');
+
+  expect(Object.keys(rows).sort()).toEqual([
+    'adherenceIndex:2027-01',
+    'history:2027-01',
+    'stock:zinc',
+  ]);
+});
+
+it('serializes a month exactly as JSON.stringify does', async () => {
+  const { rows, state } = await getRowsOfDose('2027-01-11');
+
+  expect(rows['history:2027-01']).toBe(
+    JSON.stringify(state.history['2027-01']),
+  );
+});
+
+it('lists a new month in the manifest in the same write', async () => {
+  const { rows } = await getRowsOfDose('2026-12-15');
+
+  expect(JSON.parse(rows.manifest!).months.sort()).toEqual([
+    '2026-12',
+    '2027-01',
+  ]);
+});
+
+describe('a supplement in a state without a profile', () => {
+  const state = { ...EMPTY_STATE, supplements: { zinc }, stocks: { zinc } };
+
+  it('is not written', () => {
+    expect(getChangedRows(EMPTY_STATE, state)).toEqual({});
+  });
+
+  it('is written with the first profile, so that the manifest lists no missing row', async () => {
+    const rows = getChangedRows(state, { ...state, profile: buildProfile() });
+
+    const { supplements } = await readState(new FakeStorage(rows), []);
+
+    expect(Object.keys(supplements)).toEqual(['zinc']);
+  });
+});

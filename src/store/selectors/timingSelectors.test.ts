@@ -1,0 +1,53 @@
+import { buildSingleNutrientSupplement } from '../../../test/builders';
+import { createTestStore, logFirstSlot } from '../../../test/createTestStore';
+import { selectDoseTips } from './timingSelectors';
+import type { RootState } from '../rootReducer';
+
+jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
+
+function listConflictingNames(state: RootState) {
+  return [...selectDoseTips(state, '2027-01-11').values()]
+    .flat()
+    .flatMap(({ otherNames }) => otherNames);
+}
+
+function buildCalciumAndIron(calciumTime: string, ironTime: string) {
+  const startDate = '2027-01-01';
+  return [
+    buildSingleNutrientSupplement('calcium', '500', {
+      startDate,
+      times: [calciumTime],
+    }),
+    buildSingleNutrientSupplement('iron', '18', {
+      startDate,
+      times: [ironTime],
+    }),
+  ];
+}
+
+it.each([
+  { calciumTime: '08:00', ironTime: '08:30', names: ['iron', 'calcium'] },
+  { calciumTime: '00:59', ironTime: '23:00', names: ['iron', 'calcium'] },
+  { calciumTime: '01:00', ironTime: '23:00', names: [] },
+])(
+  'names $names for calcium at $calciumTime and iron at $ironTime',
+  async ({ calciumTime, ironTime, names }) => {
+    const { store } = await createTestStore({
+      supplements: buildCalciumAndIron(calciumTime, ironTime),
+    });
+
+    expect(listConflictingNames(store.getState())).toEqual(names);
+  },
+);
+
+it('uses the actual time of yesterday’s dose that was taken this morning', async () => {
+  const supplements = buildCalciumAndIron('08:00', '12:00');
+  const { store } = await createTestStore({ supplements });
+
+  await logFirstSlot(store, supplements[1]!, '2027-01-10', {
+    takenAt: { date: '2027-01-11', time: '07:00' },
+  });
+
+  expect(listConflictingNames(store.getState())).toEqual(['iron']);
+});

@@ -1,0 +1,113 @@
+import {
+  createTestServices,
+  createTestStore,
+  flushPendingWork,
+  launchStore,
+  relaunchStore,
+} from '../../../test/createTestStore';
+import { createAppStore } from '../createAppStore';
+import { selectIsUnlocked } from '../selectors/baseSelectors';
+import { startSession } from './lifecycleThunks';
+import { deleteAllData } from './persistenceThunks';
+import { requestUnlock } from './purchaseThunks';
+import type { FakeServices } from '../../../dev/fakes/createFakeServices';
+
+jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
+
+async function isUnlockedAfterOfflineRelaunch(services: FakeServices) {
+  await flushPendingWork();
+  services.purchase.isReachable = false;
+  const store = await relaunchStore(services);
+  await store.dispatch(startSession());
+  return selectIsUnlocked(store.getState());
+}
+
+it.each([
+  { purchaseOutcome: 'unlocked', isUnlocked: true },
+  { purchaseOutcome: 'cancelled', isUnlocked: false },
+  { purchaseOutcome: 'pending', isUnlocked: false },
+] as const)(
+  'caches $isUnlocked for a purchase that is $purchaseOutcome before onboarding',
+  async ({ purchaseOutcome, isUnlocked }) => {
+    const { store, services } = await createTestStore({
+      isFirstLaunch: true,
+      purchaseOutcome,
+    });
+
+    await store.dispatch(requestUnlock('purchaseUnlock'));
+
+    expect(await isUnlockedAfterOfflineRelaunch(services)).toBe(isUnlocked);
+  },
+);
+
+it.each([
+  { unlockState: 'notPurchased', isUnlocked: true },
+  { unlockState: 'pending', isUnlocked: true },
+  { unlockState: 'revoked', isUnlocked: false },
+] as const)(
+  'leaves a cached unlock $isUnlocked when the app store reports $unlockState',
+  async ({ unlockState, isUnlocked }) => {
+    const { services } = await createTestStore();
+
+    services.purchase.emitUnlockState(unlockState);
+
+    expect(await isUnlockedAfterOfflineRelaunch(services)).toBe(isUnlocked);
+  },
+);
+
+it('stays locked and rejects with the message of a refusal', async () => {
+  const { store } = await createTestStore({ purchaseOutcome: 'error' });
+
+  await expect(store.dispatch(requestUnlock('purchaseUnlock'))).rejects.toThrow(
+    'Your payment method was declined.',
+  );
+
+  expect(selectIsUnlocked(store.getState())).toBe(false);
+});
+
+it('unlocks on a success that takes longer than 30 s', async () => {
+  const { store } = await createTestStore({ purchaseOutcome: 'delayed' });
+  void store.dispatch(requestUnlock('purchaseUnlock'));
+
+  await jest.advanceTimersByTimeAsync(30_000);
+  expect(selectIsUnlocked(store.getState())).toBe(false);
+
+  await flushPendingWork();
+  expect(selectIsUnlocked(store.getState())).toBe(true);
+});
+
+it('keeps a purchase pending through a foreground check, until it is approved', async () => {
+  const { store, services } = await createTestStore({
+    purchaseOutcome: 'pending',
+  });
+  await store.dispatch(requestUnlock('purchaseUnlock'));
+
+  services.purchase.unlockState = 'notPurchased';
+  await services.appLifecycle.emitForegroundChange(true);
+  expect(store.getState().session.isPurchasePending).toBe(true);
+
+  services.purchase.emitUnlockState('unlocked');
+  expect(store.getState().session.isPurchasePending).toBe(false);
+  expect(selectIsUnlocked(store.getState())).toBe(true);
+});
+
+it('prefers a revocation that arrives during launch to the cached unlock', async () => {
+  const services = await createTestServices();
+  createAppStore(services);
+
+  services.purchase.emitUnlockState('revoked');
+
+  expect(await isUnlockedAfterOfflineRelaunch(services)).toBe(false);
+});
+
+it('caches an unlock that arrived on the recovery screen once the data is erased', async () => {
+  const services = await createTestServices({ purchaseOutcome: 'unlocked' });
+  services.keyValueStorage.rows.set('profile', '{');
+  const store = await launchStore(services);
+  await store.dispatch(requestUnlock('purchaseUnlock'));
+
+  await store.dispatch(deleteAllData());
+
+  expect(await isUnlockedAfterOfflineRelaunch(services)).toBe(true);
+});

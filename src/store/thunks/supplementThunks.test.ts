@@ -1,0 +1,250 @@
+import {
+  buildDailyDoseLogs,
+  buildDoseLog,
+  buildNutrientAmount,
+  buildSchedule,
+  buildSingleNutrientSupplement,
+  buildSupplement,
+} from '../../../test/builders';
+import {
+  buildDraft,
+  createTestStore,
+  flushPendingWork,
+  getStockUnits,
+  logFirstSlot,
+  relaunchStore,
+} from '../../../test/createTestStore';
+import {
+  selectCurrentStreak,
+  selectRecentCompletionPercent,
+  selectRecentCompletions,
+} from '../selectors/adherenceSelectors';
+import { selectListedSupplements } from '../selectors/baseSelectors';
+import { selectDoses, selectTodayDoses } from '../selectors/doseSelectors';
+import { deleteDoseLogs } from './doseThunks';
+import {
+  acceptTimingPlan,
+  addSupplement,
+  setSupplementStatus,
+  updateSupplement,
+} from './supplementThunks';
+import type { RootState } from '../rootReducer';
+
+jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
+
+describe('addSupplement', () => {
+  it('writes the supplement and its count together', async () => {
+    const { store, services } = await createTestStore();
+    const setMany = jest.spyOn(services.keyValueStorage, 'setMany');
+
+    const supplement = await store.dispatch(
+      addSupplement({ ...buildDraft(buildSupplement()), stockUnits: '60' }),
+    );
+    await flushPendingWork();
+
+    expect(setMany).toHaveBeenCalledTimes(1);
+    expect(getStockUnits(await relaunchStore(services), supplement)).toBe('60');
+  });
+
+  it('keeps the streak when a morning supplement is added in the evening', async () => {
+    const existing = buildSupplement({ startDate: '2027-01-09' });
+    const { store } = await createTestStore({
+      supplements: [existing],
+      doseLogs: buildDailyDoseLogs(existing, '2027-01-09', '2027-01-11'),
+      time: '20:00',
+    });
+
+    await store.dispatch(
+      addSupplement(buildDraft(buildSupplement({ times: ['08:00'] }))),
+    );
+
+    expect(selectTodayDoses(store.getState())).toHaveLength(2);
+    expect(selectCurrentStreak(store.getState())).toBe(3);
+  });
+});
+
+describe('changing zinc from 15 mg to 30 mg on 11 January', () => {
+  const zinc = buildSingleNutrientSupplement('zinc', '15', {
+    startDate: '2027-01-04',
+  });
+  const draft = buildDraft(zinc, {
+    nutrients: [buildNutrientAmount('zinc', '30', 'mg')],
+  });
+
+  /** Undefined for a date on which nothing is listed. */
+  function getAmountsByDay(state: RootState) {
+    return Object.fromEntries(
+      [10, 11, 12].map(day => [
+        day,
+        selectDoses(state, `2027-01-${day}`)[0]?.revision.nutrients[0]?.amount,
+      ]),
+    );
+  }
+
+  it('takes effect today when nothing is logged today', async () => {
+    const { store } = await createTestStore({ supplements: [zinc] });
+
+    await store.dispatch(updateSupplement(zinc.id, draft));
+
+    expect(getAmountsByDay(store.getState())).toEqual({
+      10: '15',
+      11: '30',
+      12: '30',
+    });
+  });
+
+  it.each(['taken', 'skipped'] as const)(
+    'takes effect tomorrow after a %s dose',
+    async status => {
+      const { store } = await createTestStore({ supplements: [zinc] });
+      await logFirstSlot(store, zinc, '2027-01-11', { status });
+
+      await store.dispatch(updateSupplement(zinc.id, draft));
+
+      expect(getAmountsByDay(store.getState())).toEqual({
+        10: '15',
+        11: '15',
+        12: '30',
+      });
+    },
+  );
+
+  it('changes the past too when it is a correction', async () => {
+    const { store } = await createTestStore({
+      supplements: [zinc],
+      doseLogs: [buildDoseLog(zinc, '2027-01-11')],
+    });
+
+    await store.dispatch(
+      updateSupplement(zinc.id, draft, { isCorrection: true }),
+    );
+
+    expect(getAmountsByDay(store.getState())).toEqual({
+      10: '30',
+      11: '30',
+      12: '30',
+    });
+  });
+
+  it('keeps tomorrow’s edit through a pause and a resume', async () => {
+    const { store } = await createTestStore({ supplements: [zinc] });
+    await logFirstSlot(store, zinc, '2027-01-11');
+    await store.dispatch(updateSupplement(zinc.id, draft));
+
+    store.dispatch(setSupplementStatus(zinc.id, 'paused'));
+    expect(selectDoses(store.getState(), '2027-01-12')).toEqual([]);
+
+    store.dispatch(setSupplementStatus(zinc.id, 'active'));
+    expect(getAmountsByDay(store.getState())).toMatchObject({
+      11: '15',
+      12: '30',
+    });
+  });
+});
+
+describe('updateSupplement', () => {
+  it('keeps past adherence when Mon/Wed/Fri becomes daily', async () => {
+    const supplement = buildSupplement({
+      startDate: '2027-01-04',
+      schedule: { type: 'weekdays', weekdays: [1, 3, 5] },
+    });
+    const { store } = await createTestStore({
+      supplements: [supplement],
+      doseLogs: ['04', '06', '08', '11', '13', '15'].map(day =>
+        buildDoseLog(supplement, `2027-01-${day}`),
+      ),
+      date: '2027-01-18',
+    });
+    const schedule = buildSchedule({ type: 'daily', startDate: '2027-01-04' });
+
+    await store.dispatch(
+      updateSupplement(supplement.id, buildDraft(supplement, { schedule })),
+    );
+
+    expect(
+      selectRecentCompletions(store.getState(), 30).get(supplement.id),
+    ).toEqual({ takenCount: 6, dueCount: 6 });
+    expect(selectCurrentStreak(store.getState())).toBe(6);
+  });
+
+  it('keeps the deduction of a dose that was logged while the editor was open', async () => {
+    const supplement = buildSupplement({ stockUnits: '30' });
+    const { store } = await createTestStore({ supplements: [supplement] });
+    const draft = { ...buildDraft(supplement), name: 'Renamed' };
+    await logFirstSlot(store, supplement, '2027-01-11');
+
+    await store.dispatch(updateSupplement(supplement.id, draft));
+
+    expect(getStockUnits(store, supplement)).toBe('29');
+  });
+
+  it('does not return capsules to a stock that is now counted in mL', async () => {
+    const supplement = buildSupplement({
+      stockUnits: '30',
+      servingUnitLabel: 'capsule',
+    });
+    const { store } = await createTestStore({ supplements: [supplement] });
+    const doseLog = await logFirstSlot(store, supplement, '2027-01-11');
+    const draft = buildDraft(supplement, { servingUnitLabel: 'mL' });
+    await store.dispatch(
+      updateSupplement(supplement.id, { ...draft, stockUnits: '200' }),
+    );
+
+    await store.dispatch(deleteDoseLogs('2027-01-11', [doseLog]));
+
+    expect(getStockUnits(store, supplement)).toBe('200');
+  });
+});
+
+describe('setSupplementStatus', () => {
+  it('shows today’s log as an extra dose after a pause', async () => {
+    const supplement = buildSupplement({ times: ['06:00', '20:00'] });
+    const { store } = await createTestStore({ supplements: [supplement] });
+    await logFirstSlot(store, supplement, '2027-01-11');
+
+    store.dispatch(setSupplementStatus(supplement.id, 'paused'));
+
+    expect(selectTodayDoses(store.getState())).toMatchObject([
+      { status: 'taken', doseSlot: null },
+    ]);
+  });
+
+  it('keeps 90 of 90 and 45 of 90 at 75% when the second supplement is deleted', async () => {
+    const kept = buildSupplement({ startDate: '2026-10-13' });
+    const deleted = buildSupplement({ startDate: '2026-10-13' });
+    const { store } = await createTestStore({
+      supplements: [kept, deleted],
+      doseLogs: [
+        ...buildDailyDoseLogs(kept, '2026-10-13', '2027-01-10'),
+        ...buildDailyDoseLogs(deleted, '2026-10-13', '2026-11-26'),
+      ],
+    });
+
+    store.dispatch(setSupplementStatus(deleted.id, 'deleted'));
+
+    expect(selectListedSupplements(store.getState())).toMatchObject([
+      { id: kept.id },
+    ]);
+    expect(selectRecentCompletionPercent(store.getState(), 91)).toBe(75);
+  });
+});
+
+describe('acceptTimingPlan', () => {
+  it('moves iron once when it is tapped twice', async () => {
+    const { store } = await createTestStore({
+      supplements: [
+        buildSingleNutrientSupplement('calcium', '500', { times: ['08:00'] }),
+        buildSingleNutrientSupplement('iron', '18', { times: ['08:30'] }),
+      ],
+    });
+
+    store.dispatch(acceptTimingPlan());
+    store.dispatch(acceptTimingPlan());
+
+    expect(selectTodayDoses(store.getState()).map(({ time }) => time)).toEqual([
+      '08:00',
+      '10:00',
+    ]);
+  });
+});
