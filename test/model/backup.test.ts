@@ -1,0 +1,27 @@
+import fc from 'fast-check';
+import { readUserData } from '../../src/store/thunks/exportThunks';
+import { restoreUserData } from '../../src/store/thunks/persistenceThunks';
+import { createTestStore, exportAndReadBackup } from '../createTestStore';
+import { editSessionsArbitrary, runEditSessions } from './editSessions';
+import { MODEL_PARAMETERS } from './modelApp';
+
+jest.useFakeTimers();
+
+it('restores on a new phone exactly the data that was backed up', () =>
+  fc.assert(
+    fc.asyncProperty(editSessionsArbitrary, async sessions => {
+      const oldPhone = await runEditSessions(sessions);
+      const userData = await oldPhone.store.dispatch(readUserData());
+      const { store } = await createTestStore({ isFirstLaunch: true });
+
+      await store.dispatch(
+        restoreUserData(await exportAndReadBackup(oldPhone)),
+      );
+
+      expect(await store.dispatch(readUserData())).toEqual(userData);
+      expect(store.getState().adherenceIndex).toEqual(
+        oldPhone.store.getState().adherenceIndex,
+      );
+    }),
+    MODEL_PARAMETERS,
+  ));

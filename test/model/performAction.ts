@@ -1,0 +1,166 @@
+import { addDays, getMonth } from '../../src/domain/localDate';
+import { getLatestRevision, listSlotIds } from '../../src/domain/revisions';
+import type { RootState } from '../../src/store/rootReducer';
+import {
+  selectAllSupplements,
+  selectIsDataReady,
+  selectListedSupplements,
+} from '../../src/store/selectors/baseSelectors';
+import { profileChanged } from '../../src/store/slices/profileSlice';
+import {
+  deleteDoseLogs,
+  editDoseLog,
+  logExtraDose,
+  logScheduledDoses,
+} from '../../src/store/thunks/doseThunks';
+import { exportBackup } from '../../src/store/thunks/exportThunks';
+import { loadHistoryMonths } from '../../src/store/thunks/historyThunks';
+import { handleNotificationEvent } from '../../src/store/thunks/notificationEventThunks';
+import {
+  deleteAllData,
+  loadData,
+  restoreUserData,
+} from '../../src/store/thunks/persistenceThunks';
+import { createProfile } from '../../src/store/thunks/profileThunks';
+import { recountStock, refillStock } from '../../src/store/thunks/stockThunks';
+import {
+  acceptTimingPlan,
+  addSupplement,
+  setSupplementStatus,
+  updateSupplement,
+} from '../../src/store/thunks/supplementThunks';
+import type { Supplement } from '../../src/types/supplement.type';
+import { buildDoseSlot, buildSingleNutrientSupplement } from '../builders';
+import { buildDraft } from '../createTestStore';
+import { INITIAL_USER_DATA, listDoseLogs, type ModelApp } from './modelApp';
+import type { DraftOptions, UserAction } from './userActions';
+
+function pickItem<Item>(items: Item[], index: number): Item | undefined {
+  return items[index % items.length];
+}
+
+/** As in the editor, an existing slot keeps its id when its time changes. */
+function createDraft(
+  options: DraftOptions,
+  today: string,
+  edited?: Supplement,
+) {
+  const { name, pattern, units, servingUnitLabel, endOffset } = options;
+  const previousSlots = edited && getLatestRevision(edited).schedule?.doseSlots;
+  const supplement = buildSingleNutrientSupplement(
+    'zinc',
+    options.zincMilligrams,
+    {
+      name,
+      servingUnitLabel,
+      schedule: pattern && {
+        ...pattern,
+        startDate: addDays(today, options.startOffset),
+        endDate: endOffset === null ? null : addDays(today, endOffset),
+        doseSlots: options.times.map((time, index) =>
+          buildDoseSlot({ ...previousSlots?.[index], time, units }),
+        ),
+      },
+    },
+  );
+  return { ...buildDraft(supplement), stockUnits: options.stockUnits };
+}
+
+function getTargets(state: RootState, action: UserAction) {
+  const index = 'index' in action ? action.index : 0;
+  const slotIds = selectAllSupplements(state).flatMap(listSlotIds);
+  return {
+    date: addDays(
+      state.clock.date,
+      'dayOffset' in action ? action.dayOffset : 0,
+    ),
+    slotIds,
+    slotId: pickItem(slotIds, index),
+    supplement: pickItem(selectListedSupplements(state), index),
+    doseLog: pickItem(listDoseLogs(state.history).reverse(), index),
+  };
+}
+
+/** Dispatches what a screen would. On the recovery and welcome screens, that is their main action. */
+export async function performAction(app: ModelApp, action: UserAction) {
+  const {
+    store: { dispatch, getState },
+    services,
+  } = app;
+  if (!selectIsDataReady(getState())) {
+    return dispatch(loadData());
+  }
+  if (getState().profile === null) {
+    return dispatch(
+      createProfile({
+        birthDate: '1990-05-01',
+        sex: 'male',
+        lifeStage: 'none',
+      }),
+    );
+  }
+  const { date, slotIds, slotId, supplement, doseLog } = getTargets(
+    getState(),
+    action,
+  );
+  if (doseLog && (action.type === 'editLog' || action.type === 'deleteLog')) {
+    app.changedLogIds.add(doseLog.id);
+  }
+
+  switch (action.type) {
+    case 'logDose':
+      return slotId && dispatch(logScheduledDoses(date, [slotId], action));
+    case 'takeAll':
+      return dispatch(logScheduledDoses(date, slotIds));
+    case 'logExtraDose':
+      return supplement && dispatch(logExtraDose(date, supplement.id, action));
+    case 'editLog':
+      return doseLog && dispatch(editDoseLog(doseLog, action));
+    case 'deleteLog':
+      return (
+        doseLog && dispatch(deleteDoseLogs(doseLog.plannedDate, [doseLog]))
+      );
+    case 'refill':
+      return supplement && dispatch(refillStock(supplement.id, action.units));
+    case 'recount':
+      return (
+        supplement && dispatch(recountStock(supplement.id, action.stockUnits))
+      );
+    case 'addSupplement':
+      return dispatch(addSupplement(createDraft(action.draftOptions, date)));
+    case 'editSupplement': {
+      const draft = createDraft(action.draftOptions, date, supplement);
+      return (
+        supplement && dispatch(updateSupplement(supplement.id, draft, action))
+      );
+    }
+    case 'setStatus':
+      return (
+        supplement &&
+        dispatch(setSupplementStatus(supplement.id, action.status))
+      );
+    case 'acceptTimingPlan':
+      return dispatch(acceptTimingPlan());
+    case 'setTheme':
+      return dispatch(profileChanged({ theme: action.theme }));
+    case 'openMonth':
+      return dispatch(loadHistoryMonths([getMonth(date)]));
+    case 'answerReminder':
+      return dispatch(
+        handleNotificationEvent({
+          action: action.action,
+          subject: { kind: 'dose', plannedDate: date, doseSlotIds: slotIds },
+        }),
+      );
+    case 'changeClock':
+      services.clock.setTimeZone(action.timeZone);
+      services.clock.advanceMinutes(action.hourCount * 60);
+      return services.appLifecycle.emitForegroundChange(true);
+    case 'exportBackup':
+      return dispatch(exportBackup());
+    case 'restoreBackup':
+      return dispatch(restoreUserData(INITIAL_USER_DATA));
+    case 'deleteAll':
+      return dispatch(deleteAllData());
+  }
+}
