@@ -11,6 +11,7 @@ const LAYERS = [
   'components',
   'hooks',
   'store',
+  'forms',
   'export',
   'storage',
   'helpers',
@@ -97,7 +98,7 @@ export default defineConfig(
     [...LAYERS.slice(0, LAYERS.indexOf('helpers')), ...UNSHIPPED_DIRECTORIES],
   ),
   forbidImports(
-    ['App.tsx'],
+    ['App.tsx', 'registerApp.tsx'],
     [...ADAPTER_DIRECTORIES, ...UNSHIPPED_DIRECTORIES],
   ),
   forbidImports(['index.js'], UNSHIPPED_DIRECTORIES),

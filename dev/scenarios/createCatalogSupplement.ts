@@ -1,7 +1,6 @@
 import { getCatalogItem } from '../../src/domain/catalog';
 import { createId } from '../../src/helpers/id.helper';
 import type {
-  Decimal,
   LocalDate,
   LocalTime,
 } from '../../src/types/primitive.type';

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import { TextField, type TextFieldProps } from './TextField';
+
+export interface ControlledTextFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends TextFieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+export function ControlledTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: ControlledTextFieldProps<Values, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      value={field.value}
+      onChangeText={field.onChange}
+      error={fieldState.error?.message}
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/dimensions';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { TextField } from './TextField';
+
+interface SearchFieldProps {
+  label: string;
+  query: string;
+  onChange: (query: string) => void;
+}
+
+export function SearchField({
+  label,
+  query,
+  onChange,
+}: SearchFieldProps): ReactElement {
+  return (
+    <TextField
+      label={label}
+      isLabelHidden
+      placeholder={label}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      value={query}
+      onChangeText={onChange}
+      leading={
+        <View style={styles.icon}>
+          <Icon name="magnify" color="textSecondary" />
+        </View>
+      }
+      trailing={
+        query !== '' && (
+          <IconButton
+            icon="close-circle"
+            color="textSecondary"
+            accessibilityLabel="Clear"
+            onPress={() => onChange('')}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { marginLeft: SPACING.card, marginRight: -4 },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { RADII } from '../../constants/dimensions';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { createStylesHook } from '../../hooks/useTheme';
+import { AppText, Caption } from '../AppText';
+import { Logo } from '../Artwork/Logo';
+import { IconButton } from '../IconButton';
+import { Column, Row } from './Flex';
+
+/** A fixed header grows less than the content, so that it leaves room for it. */
+const MAX_FONT_SCALE = 1.15;
+
+export function TabHeader({
+  title,
+  subtitle,
+}: {
+  title: string;
+  subtitle: string;
+}): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  return (
+    <Row>
+      <Column align="center" justify="center" style={styles.logo}>
+        <Logo size={30} />
+      </Column>
+      <Column fills>
+        <Caption maxFontSizeMultiplier={MAX_FONT_SCALE}>{subtitle}</Caption>
+        <AppText
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {title}
+        </AppText>
+      </Column>
+      <IconButton
+        isOutlined
+        icon="cog-outline"
+        accessibilityLabel="Settings"
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  logo: {
+    width: 48,
+    height: 48,
+    borderRadius: RADII.full,
+    borderWidth: 2,
+    borderColor: colors.brand,
+    backgroundColor: colors.surface,
+  },
+}));

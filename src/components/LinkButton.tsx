@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ColorName } from '../constants/colors';
+import { SIZES } from '../constants/dimensions';
+import { AppText } from './AppText';
+import { PressableArea } from './PressableArea';
+
+export interface LinkAction {
+  label: string;
+  /** Adds context to `label`, and must start with it. */
+  accessibilityLabel?: string;
+  onPress: () => unknown;
+}
+
+/** An action in running layout: text only, with a full-size touch target. */
+export function LinkButton({
+  label,
+  accessibilityLabel,
+  color = 'action',
+  onPress,
+}: LinkAction & { color?: ColorName }): ReactElement {
+  return (
+    <PressableArea
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={styles.link}
+    >
+      <AppText variant="bodyStrong" color={color}>
+        {label}
+      </AppText>
+    </PressableArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    minHeight: SIZES.touchTarget,
+    minWidth: SIZES.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
+});

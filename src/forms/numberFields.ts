@@ -1,0 +1,98 @@
+import { z } from 'zod';
+import { addDecimals, isGreaterThan, isZero } from '../domain/decimal';
+import { formatTypedNumber, parseTypedNumber } from '../domain/typedNumber';
+import { formatNumber } from '../helpers/number.helper';
+import type { Decimal } from '../types/primitive.type';
+import type { LocaleSettings } from '../types/services.type';
+
+const MAX_AMOUNT = '1000000';
+const MAX_DAY_COUNT = 365;
+export const MAX_STOCK_UNITS = '100000';
+
+type TextSchema<Output> = z.ZodType<Output, string>;
+
+/** Typed text as a number from 0 to `maximum`. */
+export function createNumberSchema(
+  locale: LocaleSettings,
+  maximum: Decimal,
+): TextSchema<Decimal> {
+  const { decimalSeparator } = locale;
+  return z.string().transform((text, context) => {
+    const rejectText = (message: string): never => {
+      context.addIssue({ code: 'custom', message });
+      return z.NEVER;
+    };
+    const parsed = parseTypedNumber(text, decimalSeparator);
+    if (parsed.kind === 'ambiguous') {
+      const fraction = formatTypedNumber(parsed.asFraction, decimalSeparator);
+      return rejectText(
+        `This can be read two ways. Type ${parsed.asInteger} or ${fraction}.`,
+      );
+    }
+    if (parsed.kind === 'invalid') {
+      return rejectText(
+        /^\s*[-−]/.test(text)
+          ? 'This can’t be negative.'
+          : `Enter just a number, like 2 or 0${decimalSeparator}5.`,
+      );
+    }
+    return isGreaterThan(parsed.value, maximum)
+      ? rejectText(`Enter ${formatNumber(maximum, locale)} or less.`)
+      : parsed.value;
+  });
+}
+
+/** A label amount, serving size or dose: above 0 and at most 1,000,000. */
+export function createAmountSchema(
+  locale: LocaleSettings,
+): TextSchema<Decimal> {
+  return createNumberSchema(locale, MAX_AMOUNT).pipe(
+    z.string().refine(value => !isZero(value), 'Enter more than 0.'),
+  );
+}
+
+export function createDayCountSchema(
+  locale: LocaleSettings,
+  minimum: number,
+): TextSchema<number> {
+  const message = `Enter a whole number from ${minimum} to ${MAX_DAY_COUNT}.`;
+  return z
+    .string()
+    .transform(text => {
+      const parsed = parseTypedNumber(text, locale.decimalSeparator);
+      return parsed.kind === 'number' ? Number(parsed.value) : Number.NaN;
+    })
+    .pipe(z.int(message).min(minimum, message).max(MAX_DAY_COUNT, message));
+}
+
+/** Reads blank text as null. */
+export function allowBlank<Output>(
+  schema: TextSchema<Output>,
+): TextSchema<Output | null> {
+  return z
+    .string()
+    .transform(text => (text.trim() === '' ? null : text))
+    .pipe(schema.nullable());
+}
+
+/** The text of a field that holds `value`. */
+export function toFieldText(
+  value: Decimal | null | undefined,
+  locale: LocaleSettings,
+): string {
+  return value ? formatTypedNumber(value, locale.decimalSeparator) : '';
+}
+
+/** `text` plus `step`, or null when that is not above 0. Unreadable text counts as 0. */
+export function stepTypedNumber(
+  text: string,
+  step: Decimal,
+  locale: LocaleSettings,
+): string | null {
+  const parsed = parseTypedNumber(text, locale.decimalSeparator);
+  const value = addDecimals(
+    parsed.kind === 'number' ? parsed.value : '0',
+    step,
+  );
+  return isGreaterThan(value, '0') ? toFieldText(value, locale) : null;
+}
