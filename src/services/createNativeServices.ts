@@ -1,0 +1,39 @@
+import { Platform } from 'react-native';
+import { notifications } from '../notifications/notifications.service';
+import type { Services } from '../types/services.type';
+import { appearance } from './appearance.service';
+import { appLifecycle } from './appLifecycle.service';
+import { clock } from './clock.service';
+import {
+  DialogDateTimeInput,
+  InlineDateTimeInput,
+} from './dateTimeInput.service';
+import { fileSystem } from './fileSystem.service';
+import { haptics } from './haptics.service';
+import { createKeyValueStorage } from './keyValueStorage.service';
+import { locale } from './locale.service';
+import { createPdfGenerator } from './pdfGenerator.service';
+import { PdfViewer } from './pdfViewer.service';
+import { createPurchaseService } from './purchase.service';
+import { shareSheet } from './shareSheet.service';
+
+/** Call it once per launch. It needs no UI, so a headless start can call it too. */
+export function createNativeServices(): Services {
+  const isIos = Platform.OS === 'ios';
+  return {
+    clock,
+    locale,
+    keyValueStorage: createKeyValueStorage(),
+    notifications,
+    purchase: createPurchaseService(),
+    pdfGenerator: createPdfGenerator(),
+    fileSystem,
+    shareSheet,
+    haptics,
+    appLifecycle,
+    appearance,
+    dateTimeInputPresentation: isIos ? 'inline' : 'dialog',
+    DateTimeInput: isIos ? InlineDateTimeInput : DialogDateTimeInput,
+    PdfViewer,
+  };
+}

@@ -1,0 +1,8 @@
+import Share from 'react-native-share';
+import type { ShareSheet } from '../types/services.type';
+
+export const shareSheet: ShareSheet = {
+  shareFile: async ({ uri, mimeType }) => {
+    await Share.open({ url: uri, type: mimeType, failOnCancel: false });
+  },
+};
