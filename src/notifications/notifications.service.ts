@@ -12,6 +12,7 @@ import notifee, {
   type NotificationSettings,
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
+import { escapeHtml } from '../helpers/text.helper';
 import type {
   LocalNotification,
   NotificationEvent,
@@ -53,11 +54,7 @@ const ACTIONS_BY_PRESS_ID: Record<string, NotificationEvent['action']> = {
 const MINIMUM_LEAD_MILLISECONDS = 1000;
 
 function toHtml(text: string): string {
-  return text
-    .replaceAll('&', '&amp;')
-    .replaceAll('<', '&lt;')
-    .replaceAll('>', '&gt;')
-    .replaceAll('\n', '<br>');
+  return escapeHtml(text).replaceAll('\n', '<br>');
 }
 
 /** On Android, Notifee parses `title` and `body` as HTML. */

@@ -18,6 +18,8 @@ import type {
   ExportFile,
   FileSystem,
   PickedFile,
+  SaveResult,
+  TextFile,
 } from '../types/services.type';
 import { EXPORT_DIRECTORY_NAME, prepareExportPath } from './exportDirectory';
 
@@ -38,13 +40,13 @@ function recoverFromCancellation(error: unknown): null {
 async function writeExportFile({
   text,
   ...file
-}: Omit<ExportFile, 'uri'> & { text: string }): Promise<ExportFile> {
+}: TextFile): Promise<ExportFile> {
   const path = await prepareExportPath(file.fileName);
   await writeFile(path, text, 'utf8');
   return { ...file, uri: `file://${path}` };
 }
 
-async function saveFile(file: ExportFile): Promise<'saved' | 'cancelled'> {
+async function saveFile(file: ExportFile): Promise<SaveResult> {
   const results = await saveDocuments({
     sourceUris: [file.uri],
     fileName: file.fileName,
