@@ -1,0 +1,45 @@
+import { hasQuantity } from './quantities';
+
+/** The title of the panel. */
+const PANEL_TITLE = /(?:supplement|nutrition)(?:al)?\s{1,2}facts:?/i;
+
+/** `Percent Daily Values (DV)`, `% Daily Value` or `%DV`, without the `%` of a row's percentage. */
+const DAILY_VALUE_TERM =
+  '(?:the )?(?:percent |(?<!\\d\\x20?)% ?)?\\b(?:daily values?|dv\\b)(?: \\(%? ?dv\\))?';
+/** Words of a column's population: `for adults and children 4 or more years of age`. */
+const POPULATION =
+  '[*†‡]{0,3} (?:for )?(?=adults|children|infants|pregnant)(?:(?:adults|children|infants|pregnant|lactating|women|and|or|more|older|over|under|up|to|through|years?|months|of|ages?|\\d{1,2}(?![\\d.,]* ?(?:%|m?c?g|iu)))\\b[\\x20&+/,-]{0,3}){1,14}';
+
+/** Headings and footnotes. A space in these patterns also matches a line break. */
+const BOILERPLATE_PHRASES = [
+  PANEL_TITLE.source,
+  'amounts? ?(?:per |/ ?)(?:\\d{1,2} )?(?:serving|tablet|caplet|capsule|soft ?gel|gumm(?:y|ie)|scoop|packet)s?',
+  'each (?:serving|tablet|caplet|capsule|soft ?gel|gummy) contains(?!:? \\d)',
+  `${DAILY_VALUE_TERM} (?:are |is )?based (?:up)?on a 2[,.]?000[\\s-]calorie diet`,
+  `${DAILY_VALUE_TERM} (?:has |have |is |are )?not (?:yet )?(?:been )?(?:established|determined)`,
+  `no ${DAILY_VALUE_TERM} (?:has been )?established`,
+  `(?<!\\d\\x20?%\\x20?)${DAILY_VALUE_TERM}(?:${POPULATION})?`,
+  'th(?:is|ese) statements? ha(?:s|ve) not been evaluated by the (?:fda|food (?:and|&) drug administration)',
+  'this product is not intended to diagnose, treat, cure,? or prevent any disease',
+];
+const BOILERPLATE = new RegExp(
+  `(?:${BOILERPLATE_PHRASES.join('|').replaceAll(' ', '\\s')})[.:]?[*†‡]{0,3}[ \\t]?`,
+  'gi',
+);
+/** A line that holds only one-word column headings. */
+const COLUMN_HEADING_LINE =
+  /^(?:[ \t]?(?:ingredients?|nutrients?|amounts?|per serving|vitamins|minerals)){1,4}[ \t]?$/gim;
+
+/** Replaces each heading and %DV footnote by an empty line. */
+export function removeBoilerplate(text: string): string {
+  return text.replace(BOILERPLATE, '\n\n').replace(COLUMN_HEADING_LINE, '');
+}
+
+/**
+ * The index of the panel's title, or 0 when no amount follows a title. Text
+ * before it, such as a product name, has amounts that may not be per serving.
+ */
+export function findPanelStartIndex(text: string): number {
+  const titleIndex = text.search(PANEL_TITLE);
+  return titleIndex > 0 && hasQuantity(text.slice(titleIndex)) ? titleIndex : 0;
+}

@@ -1,0 +1,68 @@
+import { DAILY_VALUE, QUANTITY } from './quantities';
+
+/** `startIndex` is that of the opening bracket; `endIndex` is one past the closing one. */
+interface BracketSpan {
+  startIndex: number;
+  endIndex: number;
+}
+
+const OPENING_BRACKETS = ['(', '[', '{'];
+const CLOSING_BRACKETS = [')', ']', '}'];
+
+/** An amount cell: a quantity after a tab or before a %DV. No bracket stays open across it. */
+const AMOUNT_CELL = `\\t${QUANTITY}|${QUANTITY}\\s${DAILY_VALUE}(?![*†‡]? ?(?:[)\\],;]|as\\b|from\\b))`;
+/** Any bracket, or an amount cell. */
+const BRACKET_OR_AMOUNT_CELL = new RegExp(`[()[\\]{}]|${AMOUNT_CELL}`, 'gi');
+/** Any closing bracket. */
+export const CLOSING_BRACKET = /[)\]}]/;
+
+/** The outermost bracket pairs in order. Real labels have unpaired brackets, which are skipped. */
+function listBracketSpans(text: string): BracketSpan[] {
+  if (!CLOSING_BRACKET.test(text)) {
+    return [];
+  }
+  const spans: BracketSpan[] = [];
+  let openIndexes: number[] = [];
+  for (const { 0: token, index } of text.matchAll(BRACKET_OR_AMOUNT_CELL)) {
+    if (OPENING_BRACKETS.includes(token)) {
+      openIndexes.push(index);
+      continue;
+    }
+    const startIndex = openIndexes.pop();
+    if (startIndex === undefined || !CLOSING_BRACKETS.includes(token)) {
+      openIndexes = [];
+      continue;
+    }
+    while ((spans.at(-1)?.startIndex ?? -1) > startIndex) {
+      spans.pop();
+    }
+    spans.push({ startIndex, endIndex: index + 1 });
+  }
+  return spans;
+}
+
+/** Replaces each outermost pair, brackets included, by `getReplacement(content)`. */
+export function replaceBrackets(
+  text: string,
+  getReplacement: (content: string) => string,
+): string {
+  let result = '';
+  let offset = 0;
+  for (const { startIndex, endIndex } of listBracketSpans(text)) {
+    result += text.slice(offset, startIndex);
+    result += getReplacement(text.slice(startIndex + 1, endIndex - 1));
+    offset = endIndex;
+  }
+  return result + text.slice(offset);
+}
+
+/** Overwrites bracket pairs with underscores, so that a match index also applies to `text`. */
+export function maskBrackets(text: string): string {
+  return replaceBrackets(text, content => '_'.repeat(content.length + 2));
+}
+
+export function listBracketContents(text: string): string[] {
+  return listBracketSpans(text).map(({ startIndex, endIndex }) =>
+    text.slice(startIndex + 1, endIndex - 1),
+  );
+}

@@ -1,0 +1,68 @@
+import type { ParsedLabel } from '../../types/label.type';
+import { mergeNutrientRows } from './mergeRows';
+import { listNutrientRows, type NutrientRow } from './nutrientRows';
+import {
+  listContainedNutrientIds,
+  parseOtherIngredients,
+} from './otherIngredients';
+import { identifyNutrient, isMacronutrientName } from './nutrientNames';
+import type { LabelRow } from './rows';
+
+/** True for `Sodium 0 mg`, which adds nothing to a supplement. */
+function isZeroRow({ baseName, quantities }: LabelRow): boolean {
+  return (
+    quantities.length > 0 &&
+    quantities.every(({ amount }) => amount === '0') &&
+    (isMacronutrientName(baseName) || identifyNutrient(baseName) !== null)
+  );
+}
+
+function groupByNutrient(rows: readonly NutrientRow[]): NutrientRow[][] {
+  const groups = new Map<string, NutrientRow[]>();
+  for (const row of rows) {
+    const group = groups.get(row.nutrientId) ?? [];
+    group.push(row);
+    groups.set(row.nutrientId, group);
+  }
+  return [...groups.values()];
+}
+
+/**
+ * Sorts `allRows` into nutrients, other ingredients and unparsed lines. An
+ * ingredient that contains a nutrient without a row of its own, such as
+ * `Zinc picolinate 50 mg`, is also unparsed: that nutrient's amount is missing.
+ */
+export function classifyRows(
+  allRows: readonly LabelRow[],
+): Pick<ParsedLabel, 'nutrients' | 'otherIngredients' | 'unparsedLines'> {
+  const rows = allRows.filter(row => !isZeroRow(row));
+  const nutrientRows = rows.flatMap(listNutrientRows);
+  const results = groupByNutrient(nutrientRows).map(mergeNutrientRows);
+  const nutrients = results.flatMap(({ nutrient }) => nutrient ?? []);
+  const nutrientIds = new Set(nutrients.map(({ nutrientId }) => nutrientId));
+  const unparsedIndexes = new Set(
+    results.flatMap(({ unparsedRows }) => unparsedRows.map(row => row.index)),
+  );
+
+  const nutrientIndexes = new Set(
+    nutrientRows.filter(row => !row.isEmbedded).map(row => row.index),
+  );
+  const otherRows = rows.filter(row => !nutrientIndexes.has(row.index));
+  const ingredientsByIndex = parseOtherIngredients(otherRows);
+  for (const row of otherRows) {
+    if (
+      !ingredientsByIndex.has(row.index) ||
+      listContainedNutrientIds(row).some(id => !nutrientIds.has(id))
+    ) {
+      unparsedIndexes.add(row.index);
+    }
+  }
+
+  return {
+    nutrients,
+    otherIngredients: [...ingredientsByIndex.values()],
+    unparsedLines: rows
+      .filter(row => unparsedIndexes.has(row.index))
+      .map(row => row.text),
+  };
+}

@@ -1,0 +1,85 @@
+import { maskBrackets, replaceBrackets } from './brackets';
+import { collapseWhitespace } from './normalizeText';
+import { DAILY_VALUE, EQUIVALENT, hasQuantity, QUANTITY } from './quantities';
+
+/** A line of the label, with the lines that it wrapped onto. */
+export interface LabelLine {
+  text: string;
+  indentWidth: number;
+  /** True after an empty line, a heading or a footnote. */
+  startsParagraph: boolean;
+}
+
+/** A line break between a number and its unit, or a unit and its suffix. */
+const BREAK_INSIDE_QUANTITY = new RegExp(
+  `(\\d)\\n *(?=(?:mc?g|[\\u00b5u]?g|iu|[bm]illion)\\b)|(g|illion)\\n *(?=(?:${EQUIVALENT}|cfu)\\b)`,
+  'gi',
+);
+/** Cells that end a line (group 1), before lines that only close its bracket (last group). */
+const CELLS_INSIDE_BRACKET = new RegExp(
+  `([ \\t]${QUANTITY}(?: \\([^()\\n]{1,30}\\))?[ \\t]${DAILY_VALUE}{1,3})\\n(?:(?!${QUANTITY})[^()]|\\([^()]{1,40}\\)){1,120}\\)$`,
+  'gim',
+);
+/** `Calories 10`, the only row without a unit. */
+const CALORIES_ROW =
+  /\b(calories(?: from (?:saturated )?fat)?)[\s:]{1,4}(\d{1,4})(?![\d.,]| ?(?:kcal|m?c?g\b))(?: calories?\b(?! from))?/gi;
+/** `Includes 2 g Added Sugars`, the only row with its amount inside the name. */
+const ADDED_SUGARS_ROW =
+  /\bincl(?:udes|\.)\s(<?[\d.]{1,5} ?g)\s(added\ssugars?)/gi;
+/** The end of a line that cannot be the end of a name. */
+const INCOMPLETE_ENDING =
+  /(?:[,&/]|[a-z]-|\b(?:and|as|from|with|of|vitamin|pantothenic|folic|ascorbic|lipoic|phosphatidyl|coenzyme|alpha|beta))$/i;
+/** The start of a masked line that cannot be the start of a name. */
+const CONTINUATION_START = /^(?:[_(&]|(?:as|from|and)\b)/i;
+/** A masked sub-row whose name is in brackets: `(as beta-carotene) 450 mcg`. */
+const BRACKETED_SUB_ROW = new RegExp(`^_+[ \\t]${QUANTITY}`, 'i');
+
+/** Rewrites `text` so that each quantity and bracket pair is on one line, after its name. */
+function unwrapText(text: string): string {
+  const reorderedText = text
+    .replace(BREAK_INSIDE_QUANTITY, '$1$2 ')
+    .replace(
+      CELLS_INSIDE_BRACKET,
+      (match, cells: string) => match.slice(cells.length) + cells,
+    )
+    .replace(CALORIES_ROW, '$1 $2 kcal')
+    .replace(ADDED_SUGARS_ROW, '$2 $1');
+  return replaceBrackets(
+    reorderedText,
+    content => `(${collapseWhitespace(content)})`,
+  );
+}
+
+function isContinuation(previousText: string, text: string): boolean {
+  const maskedText = maskBrackets(text);
+  if (BRACKETED_SUB_ROW.test(maskedText)) {
+    return !hasQuantity(maskBrackets(previousText));
+  }
+  return (
+    INCOMPLETE_ENDING.test(previousText) || CONTINUATION_START.test(maskedText)
+  );
+}
+
+/** Splits normalized `text` into non-empty lines and joins the wrapped ones. */
+export function splitLines(text: string): LabelLine[] {
+  const lines: LabelLine[] = [];
+  let previousText = '';
+  let startsParagraph = true;
+  for (const rawLine of unwrapText(text).split('\n')) {
+    const lineText = rawLine.trim();
+    if (lineText === '') {
+      startsParagraph = true;
+      continue;
+    }
+    const lastLine = lines.at(-1);
+    if (lastLine && isContinuation(previousText, lineText)) {
+      lastLine.text += ` ${lineText}`;
+    } else {
+      const indentWidth = rawLine.length - rawLine.trimStart().length;
+      lines.push({ text: lineText, indentWidth, startsParagraph });
+    }
+    previousText = lineText;
+    startsParagraph = false;
+  }
+  return lines;
+}

@@ -1,0 +1,119 @@
+import {
+  CLOSING_BRACKET,
+  listBracketContents,
+  maskBrackets,
+  replaceBrackets,
+} from './brackets';
+import type { Fragment } from './fragments';
+import type { LabelLine } from './lines';
+import { collapseWhitespace } from './normalizeText';
+import {
+  listQuantities,
+  PERCENTAGE,
+  QUANTITY,
+  type Quantity,
+} from './quantities';
+
+/** One row of the table, such as `Zinc (as zinc oxide) 11 mg 100%`. */
+export interface LabelRow extends LabelLine {
+  /** Position among the rows of the label. */
+  index: number;
+  /** As printed: `Zinc (as zinc oxide)`. Empty for prose and for a damaged name. */
+  name: string;
+  /** Without brackets and source: `Zinc`. */
+  baseName: string;
+  /** The source phrase and the content of each bracket pair: `as zinc oxide`. */
+  notes: string[];
+  /** The quantities outside brackets, one for each amount column. */
+  quantities: Quantity[];
+  /** True when the row has a numeric %DV. */
+  hasDailyValue: boolean;
+  /** True when the row names only a source: `as beta-carotene 450 mcg`. */
+  isSourceOnly: boolean;
+}
+
+/** Footnote marks. */
+const FOOTNOTE_MARK = /[*†‡]/g;
+/** Punctuation, a list number or the previous row's %DV before a name. */
+const NAME_PREFIX = new RegExp(
+  `^(?:[ ,;:.>#+/-]|\\d{1,2}[.)] |${PERCENTAGE} (?!as\\b))+`,
+  'i',
+);
+/** Punctuation or a %DV after a name. */
+const NAME_SUFFIX = new RegExp(`(?: ${PERCENTAGE})?[ ,;:.=~/-]{0,6}$`);
+/** The start of a source phrase, or of a bracket that is never closed. */
+const SOURCE_START = /\b(?:as|from)\b|[([{]/i;
+/** `as` or `from` at the start of a name. */
+const LEADING_SOURCE_WORD = /^\(?(?:as|from)\b/i;
+/** A name that includes the misread cells of an earlier row: `Iron 18 rng 100% Zinc`. */
+const MISREAD_CELLS = new RegExp(
+  `\\d[a-z]{0,2} ?[a-z]{1,3} ${PERCENTAGE} (?!as\\b)`,
+  'i',
+);
+/** A name that ends with an opening bracket, so that the amount after it is a sub-amount. */
+const TRAILING_OPENING_BRACKET = /[([{]$/;
+/** A name that ends with its only amount in brackets: `Vitamin D3 (1,000 IU)`. */
+const BRACKETED_AMOUNT = new RegExp(` ?\\((${QUANTITY})\\)$`, 'i');
+/** A note that holds only a %DV. */
+const DAILY_VALUE_NOTE = new RegExp(
+  `^${PERCENTAGE} ?(?:dv|daily value)?[*†‡]*$`,
+  'i',
+);
+/** Any percentage. */
+const ANY_PERCENTAGE = new RegExp(PERCENTAGE);
+
+function cleanName(nameText: string): string {
+  return collapseWhitespace(nameText.replace(FOOTNOTE_MARK, ' '))
+    .replace(NAME_PREFIX, '')
+    .replace(NAME_SUFFIX, '');
+}
+
+export function parseName(
+  nameText: string,
+): Pick<LabelRow, 'name' | 'baseName' | 'notes'> {
+  const name = cleanName(nameText);
+  const unbracketedText = replaceBrackets(name, () => ' ');
+  const [leadingText = ''] = unbracketedText.split(SOURCE_START, 1);
+  const isDamaged =
+    CLOSING_BRACKET.test(leadingText) ||
+    MISREAD_CELLS.test(unbracketedText) ||
+    TRAILING_OPENING_BRACKET.test(name);
+  if (isDamaged) {
+    return { name: '', baseName: '', notes: [] };
+  }
+  const sourcePhrase = unbracketedText.slice(leadingText.length);
+  const notes = [sourcePhrase, ...listBracketContents(name)].filter(Boolean);
+  const baseName =
+    leadingText.trim() || (notes[0] ?? '').replace(LEADING_SOURCE_WORD, '');
+  return { name, baseName: collapseWhitespace(baseName), notes };
+}
+
+export function createRow(fragment: Fragment, index: number): LabelRow {
+  const { text, indentWidth, startsParagraph } = fragment;
+  const bracketedAmount = fragment.cellText
+    ? null
+    : BRACKETED_AMOUNT.exec(fragment.nameText);
+  const cellText = bracketedAmount?.[1] ?? fragment.cellText;
+  const { name, baseName, notes } = parseName(
+    fragment.nameText.slice(0, bracketedAmount?.index),
+  );
+  const maskedCells = maskBrackets(cellText);
+  const cellNotes = listBracketContents(cellText);
+  return {
+    text,
+    indentWidth,
+    startsParagraph,
+    index,
+    name,
+    baseName,
+    notes: [
+      ...notes,
+      ...cellNotes.filter(note => !DAILY_VALUE_NOTE.test(note)),
+    ],
+    quantities: listQuantities(maskedCells),
+    hasDailyValue:
+      ANY_PERCENTAGE.test(maskedCells) ||
+      cellNotes.some(note => DAILY_VALUE_NOTE.test(note)),
+    isSourceOnly: LEADING_SOURCE_WORD.test(name),
+  };
+}
