@@ -6,13 +6,12 @@ interface BracketSpan {
   endIndex: number;
 }
 
-const OPENING_BRACKETS = ['(', '[', '{'];
-const CLOSING_BRACKETS = [')', ']', '}'];
-
 /** An amount cell: a quantity after a tab or before a %DV. No bracket stays open across it. */
-const AMOUNT_CELL = `\\t${QUANTITY}|${QUANTITY}\\s${DAILY_VALUE}(?![*†‡]? ?(?:[)\\],;]|as\\b|from\\b))`;
+export const AMOUNT_CELL = `\\t${QUANTITY}|${QUANTITY}\\s${DAILY_VALUE}(?![*†‡]? ?(?:[)\\],;]|as\\b|from\\b))`;
 /** Any bracket, or an amount cell. */
 const BRACKET_OR_AMOUNT_CELL = new RegExp(`[()[\\]{}]|${AMOUNT_CELL}`, 'gi');
+/** Any opening bracket. */
+const OPENING_BRACKET = /[([{]/;
 /** Any closing bracket. */
 export const CLOSING_BRACKET = /[)\]}]/;
 
@@ -24,12 +23,12 @@ function listBracketSpans(text: string): BracketSpan[] {
   const spans: BracketSpan[] = [];
   let openIndexes: number[] = [];
   for (const { 0: token, index } of text.matchAll(BRACKET_OR_AMOUNT_CELL)) {
-    if (OPENING_BRACKETS.includes(token)) {
+    if (OPENING_BRACKET.test(token)) {
       openIndexes.push(index);
       continue;
     }
     const startIndex = openIndexes.pop();
-    if (startIndex === undefined || !CLOSING_BRACKETS.includes(token)) {
+    if (startIndex === undefined || !CLOSING_BRACKET.test(token)) {
       openIndexes = [];
       continue;
     }
@@ -59,6 +58,10 @@ export function replaceBrackets(
 /** Overwrites bracket pairs with underscores, so that a match index also applies to `text`. */
 export function maskBrackets(text: string): string {
   return replaceBrackets(text, content => '_'.repeat(content.length + 2));
+}
+
+export function hasUnclosedBracket(text: string): boolean {
+  return OPENING_BRACKET.test(maskBrackets(text));
 }
 
 export function listBracketContents(text: string): string[] {

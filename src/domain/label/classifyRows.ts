@@ -5,7 +5,11 @@ import {
   listContainedNutrientIds,
   parseOtherIngredients,
 } from './otherIngredients';
-import { identifyNutrient, isMacronutrientName } from './nutrientNames';
+import {
+  identifyNutrient,
+  isMacronutrientName,
+  isSubstance,
+} from './nutrientNames';
 import type { LabelRow } from './rows';
 
 /** True for `Sodium 0 mg`, which adds nothing to a supplement. */
@@ -28,6 +32,23 @@ function groupByNutrient(rows: readonly NutrientRow[]): NutrientRow[][] {
 }
 
 /**
+ * The row of a vitamin or mineral covers every ingredient of the label. The row
+ * of a substance covers only the ingredients before it, such as its fish oil.
+ */
+function containsUncountedNutrient(
+  row: LabelRow,
+  lastIndexByNutrientId: ReadonlyMap<string, number>,
+): boolean {
+  return listContainedNutrientIds(row).some(nutrientId => {
+    const lastIndex = lastIndexByNutrientId.get(nutrientId);
+    return (
+      lastIndex === undefined ||
+      (isSubstance(nutrientId) && lastIndex < row.index)
+    );
+  });
+}
+
+/**
  * Sorts `allRows` into nutrients, other ingredients and unparsed lines. An
  * ingredient that contains a nutrient without a row of its own, such as
  * `Zinc picolinate 50 mg`, is also unparsed: that nutrient's amount is missing.
@@ -39,7 +60,9 @@ export function classifyRows(
   const nutrientRows = rows.flatMap(listNutrientRows);
   const results = groupByNutrient(nutrientRows).map(mergeNutrientRows);
   const nutrients = results.flatMap(({ nutrient }) => nutrient ?? []);
-  const nutrientIds = new Set(nutrients.map(({ nutrientId }) => nutrientId));
+  const lastIndexByNutrientId = new Map(
+    nutrientRows.map(row => [row.nutrientId, row.index]),
+  );
   const unparsedIndexes = new Set(
     results.flatMap(({ unparsedRows }) => unparsedRows.map(row => row.index)),
   );
@@ -52,7 +75,7 @@ export function classifyRows(
   for (const row of otherRows) {
     if (
       !ingredientsByIndex.has(row.index) ||
-      listContainedNutrientIds(row).some(id => !nutrientIds.has(id))
+      containsUncountedNutrient(row, lastIndexByNutrientId)
     ) {
       unparsedIndexes.add(row.index);
     }

@@ -1,4 +1,4 @@
-import { maskBrackets } from './brackets';
+import { hasUnclosedBracket, maskBrackets } from './brackets';
 import type { LabelLine } from './lines';
 import { identifyNutrient } from './nutrientNames';
 import { DAILY_VALUE, QUANTITY } from './quantities';
@@ -9,11 +9,15 @@ export interface Fragment extends LabelLine {
   cellText: string;
 }
 
+/** A percentage that is a share of vitamin A and not a %DV: `50% as beta-carotene`. */
+const CAROTENE_SHARE = '\\d{1,3}% (?:as|from) \\D{0,30}carotene$';
+/** Cells with an unknown or misread unit, which still end a row: `18 rng 100%`. */
+const UNREADABLE_CELLS = `(?<=\\s)\\d[\\d.,]{0,8}[a-z. ]{1,9}[ \\t]${DAILY_VALUE}(?![ \\t](?:\\d|as\\b))`;
 /** What may follow an amount: another amount, a %DV with or without its sign, or a masked bracket. */
-const FURTHER_CELL = `${QUANTITY}|${DAILY_VALUE}|_|per (?:serving|tablet|capsule|softgel)\\b|(?:\\d[\\d,]{0,6}|[+t-]{1,2}|n/a)(?=\\t|$)`;
+const FURTHER_CELL = `${QUANTITY}|(?!${CAROTENE_SHARE})${DAILY_VALUE}|_|per (?:serving|tablet|capsule|softgel)\\b|(?:\\d[\\d,]{0,6}|[+t-]{1,2}|n/a)(?=\\t|$)`;
 /** The cells of one row in a masked line. `from 2,000 mg` is the weight of a source, not a cell. */
 const CELLS = new RegExp(
-  `(?<!\\b(?:from|as) )${QUANTITY}(?:[ \\t.,;/-]{0,3}(?:${FURTHER_CELL}))*`,
+  `(?<!\\b(?:from|as) )${QUANTITY}(?:[ \\t.,;/-]{0,3}(?:${FURTHER_CELL}))*|${UNREADABLE_CELLS}`,
   'gi',
 );
 /** The caption of a section that is not part of the table. */
@@ -23,7 +27,7 @@ const PROSE_CAPTION =
 const AMOUNT_INTRODUCTION =
   /\b(?:provid|yield|contain|includ|supply|deliver)(?:ing|e?s)[: ]{0,2}$/i;
 /** Text that names the source of the preceding row. */
-const SOURCE_PHRASE = /^[ \t,]*(?:as|from)\b/i;
+const SOURCE_PHRASE = /^[ \t,]*(?:\d{1,3}% )?(?:as|from)\b/i;
 /** Any %DV cell. */
 const EVERY_DAILY_VALUE = new RegExp(DAILY_VALUE, 'gi');
 /** A character other than white space and punctuation. */
@@ -76,11 +80,16 @@ function splitAfterCells(line: LabelLine): Fragment[] {
   const lastFragment = fragments.at(-1);
   if (lastFragment && SOURCE_PHRASE.test(remainder)) {
     lastFragment.text += remainder;
-    lastFragment.cellText += ` (${remainder})`;
+    lastFragment.cellText += ` (${remainder.trim()})`;
   } else if (hasContent(remainder)) {
     addFragment(remainder, '');
   }
   return fragments;
+}
+
+/** True when the amount may be inside a bracket that the label never closes. */
+function isPossibleSubAmount(fragment: Fragment): boolean {
+  return !hasDailyValueCell(fragment) && hasUnclosedBracket(fragment.nameText);
 }
 
 /** Gives each amount the name that follows it: `180 mg EPA, 120 mg DHA`. */
@@ -95,7 +104,11 @@ function assignFollowingNames(fragments: readonly Fragment[]): Fragment[] {
 
 /** `followsName` is true when the previous line ends with a name that has no amount yet. */
 function splitTableLine(line: LabelLine, followsName: boolean): Fragment[] {
-  const fragments = splitAfterCells(line);
+  const fragments = splitAfterCells(line).map((fragment, index, { length }) =>
+    index < length - 1 && isPossibleSubAmount(fragment)
+      ? createProse(fragment)
+      : fragment,
+  );
   const amountFirstIndex = fragments
     .slice(0, -1)
     .findIndex(

@@ -1,4 +1,4 @@
-import { maskBrackets, replaceBrackets } from './brackets';
+import { AMOUNT_CELL, maskBrackets, replaceBrackets } from './brackets';
 import { collapseWhitespace } from './normalizeText';
 import { DAILY_VALUE, EQUIVALENT, hasQuantity, QUANTITY } from './quantities';
 
@@ -12,17 +12,17 @@ export interface LabelLine {
 
 /** A line break between a number and its unit, or a unit and its suffix. */
 const BREAK_INSIDE_QUANTITY = new RegExp(
-  `(\\d)\\n *(?=(?:mc?g|[\\u00b5u]?g|iu|[bm]illion)\\b)|(g|illion)\\n *(?=(?:${EQUIVALENT}|cfu)\\b)`,
+  `(\\d)\\n *(?=(?:mc?g|[\\u00b5u]?g|i\\.?u|[bm]illion)\\b)|(g|illion)\\n *(?=(?:${EQUIVALENT}|cfu)\\b)`,
   'gi',
 );
-/** Cells that end a line (group 1), before lines that only close its bracket (last group). */
+/** Cells that end a line (group 1), before lines that only close its bracket. */
 const CELLS_INSIDE_BRACKET = new RegExp(
-  `([ \\t]${QUANTITY}(?: \\([^()\\n]{1,30}\\))?[ \\t]${DAILY_VALUE}{1,3})\\n(?:(?!${QUANTITY})[^()]|\\([^()]{1,40}\\)){1,120}\\)$`,
+  `([ \\t]${QUANTITY}(?: \\([^()\\n]{1,30}\\))?[ \\t]${DAILY_VALUE}{1,3})\\n(?:(?!${AMOUNT_CELL})[^()]|\\([^()]{1,40}\\)){1,120}\\)$`,
   'gim',
 );
 /** `Calories 10`, the only row without a unit. */
 const CALORIES_ROW =
-  /\b(calories(?: from (?:saturated )?fat)?)[\s:]{1,4}(\d{1,4})(?![\d.,]| ?(?:kcal|m?c?g\b))(?: calories?\b(?! from))?/gi;
+  /\b(calories(?: from (?:saturated )?fat)?)[\s:]{1,4}(<?\d{1,4})(?![\d.,]| ?(?:kcal|m?c?g\b))(?: calories?\b(?! from))?/gi;
 /** `Includes 2 g Added Sugars`, the only row with its amount inside the name. */
 const ADDED_SUGARS_ROW =
   /\bincl(?:udes|\.)\s(<?[\d.]{1,5} ?g)\s(added\ssugars?)/gi;
@@ -30,7 +30,7 @@ const ADDED_SUGARS_ROW =
 const INCOMPLETE_ENDING =
   /(?:[,&/]|[a-z]-|\b(?:and|as|from|with|of|vitamin|pantothenic|folic|ascorbic|lipoic|phosphatidyl|coenzyme|alpha|beta))$/i;
 /** The start of a masked line that cannot be the start of a name. */
-const CONTINUATION_START = /^(?:[_(&]|(?:as|from|and)\b)/i;
+const CONTINUATION_START = /^(?:[_(&]|(?:\d{1,3}% )?(?:as|from|and)\b)/i;
 /** A masked sub-row whose name is in brackets: `(as beta-carotene) 450 mcg`. */
 const BRACKETED_SUB_ROW = new RegExp(`^_+[ \\t]${QUANTITY}`, 'i');
 

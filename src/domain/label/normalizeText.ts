@@ -15,7 +15,7 @@ const COLUMN_SEPARATOR = /[|…]|\.{2,}|_+/g;
 /** Two or more spaces or tabs that are not indentation. */
 const INNER_WHITESPACE = /(\S)([ \t]{2,})/g;
 /** A name whose number could be read as part of the amount: `B 12 500 mcg`. */
-const SPACED_NAME_NUMBER = /\b(b|mk|omega|q|coq) (\d{1,2})(?= \d)/gi;
+const SPACED_NAME_NUMBER = /\b(b|mk|omega|q|coq) (\d{1,2})(?=,? [\d-])/gi;
 
 /** Reduces typographic variants to one spelling. Keeps indentation and letter case. */
 export function normalizeText(text: string): string {
@@ -32,6 +32,7 @@ export function normalizeText(text: string): string {
       (_match, character: string, whitespace: string) =>
         character + (whitespace.includes('\t') ? '\t' : ' '),
     )
+    .replace(SPACED_NAME_NUMBER, '$1-$2')
     .split('\n')
     .map(line => line.trimEnd())
     .join('\n');

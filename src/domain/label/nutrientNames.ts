@@ -10,6 +10,8 @@ const NEUTRAL_SUFFIX =
 /** Marks a name as that of a mixture or a carrier, which weighs more than the substance in it. */
 const MIXTURE_MARKER =
   /[,&+/%:]|\b(?:and|plus|with|blend|complex|matrix|extract|oil|conjugated|no|non|other|than)\b/i;
+/** Marks a substance's row as one of its sources: `Natural caffeine`. */
+const ORIGIN_WORD = /\b(?:natural|organic)\b/i;
 /** The most words of a brand or adjective before a substance: `Lutemax 2020 Lutein`. */
 const MAX_QUALIFIER_WORD_COUNT = 3;
 /** Rows that may have a %DV and are not summed. */
@@ -48,7 +50,9 @@ export function identifyNutrient(baseName: string): NutrientTerm | null {
     return null;
   }
   if (qualifierWordCount === 0) {
-    return firstTerm;
+    return isSubstance(nutrientId) && ORIGIN_WORD.test(baseName)
+      ? { nutrientId, kind: 'form' }
+      : firstTerm;
   }
   return isSubstance(nutrientId) &&
     qualifierWordCount <= MAX_QUALIFIER_WORD_COUNT &&

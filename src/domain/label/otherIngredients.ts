@@ -6,7 +6,7 @@ import {
   isSubstance,
   listMentionedNutrientIds,
 } from './nutrientNames';
-import type { LabelRow } from './rows';
+import { LEADING_SOURCE_WORD, type LabelRow } from './rows';
 
 const MILLION = '1000000';
 
@@ -14,10 +14,15 @@ const MILLION = '1000000';
 const BLEND_NAME = /\b(?:blend|complex|matrix|formula|proprietary)\b/i;
 /** Two consecutive letters, which every ingredient name has. */
 const WORD = /[a-z]{2}/i;
-/** An unknown vitamin, or a name that ends with a part of its amount: `Inositol 10 to`. */
-const MISREAD_NAME = /^vit(?:amin)?\.? ?\S{0,4}$| \d{1,3}(?: to)?$/i;
+/** A vitamin whose letter or number was misread: `Vitamin 812`. */
+const UNKNOWN_VITAMIN = /^vit(?:amin)?\.? ?\S{0,4}$/i;
 /** A separate number in a name without an amount, whose unit was not recognized. */
 const STANDALONE_NUMBER = /(?:^| )\d[\d.,]{0,12}(?: |$)/;
+
+/** The name with the notes that follow the amount: `Probiotic blend (10 billion CFU)`. */
+function formatName({ name, cellNotes }: LabelRow): string {
+  return [name, ...cellNotes.map(note => `(${note})`)].join(' ');
+}
 
 function parseMeasuredIngredient(row: LabelRow): OtherIngredient | null {
   const quantity = getSingleQuantity(row);
@@ -27,7 +32,7 @@ function parseMeasuredIngredient(row: LabelRow): OtherIngredient | null {
   if (
     !quantity?.amount ||
     isUnknownNutrient ||
-    MISREAD_NAME.test(row.baseName)
+    UNKNOWN_VITAMIN.test(row.baseName)
   ) {
     return null;
   }
@@ -38,7 +43,7 @@ function parseMeasuredIngredient(row: LabelRow): OtherIngredient | null {
           unit: 'million CFU',
         }
       : { amount: quantity.amount, unit: quantity.unit };
-  return isValidAmount(amount) ? { name: row.name, amount, unit } : null;
+  return isValidAmount(amount) ? { name: formatName(row), amount, unit } : null;
 }
 
 /** Maps `LabelRow.index` to an ingredient, for each row with an amount and each member of a blend. */
@@ -67,13 +72,14 @@ export function parseOtherIngredients(
   return ingredientsByIndex;
 }
 
-/** The nutrients that an ingredient contains by its name, and the substances in its notes. */
+/** The nutrients that an ingredient names. A mineral in its source is only a carrier. */
 export function listContainedNutrientIds({
   baseName,
   notes,
 }: LabelRow): string[] {
-  return [
-    ...listMentionedNutrientIds(baseName),
-    ...notes.flatMap(listMentionedNutrientIds).filter(isSubstance),
-  ];
+  return [baseName, ...notes].flatMap(text =>
+    listMentionedNutrientIds(text).filter(
+      nutrientId => isSubstance(nutrientId) || !LEADING_SOURCE_WORD.test(text),
+    ),
+  );
 }

@@ -2,7 +2,10 @@ import { isCellsOnly, isNameOnly, type Fragment } from './fragments';
 import { identifyNutrient, isMacronutrientName } from './nutrientNames';
 import { parseName } from './rows';
 
-/** Consecutive names without amounts, and the amounts without names that follow them. */
+/**
+ * Consecutive names without amounts, and the amounts without names that follow
+ * them. Amounts that follow a complete row are further columns of that row.
+ */
 interface Block {
   names: Fragment[];
   cells: Fragment[];
@@ -13,14 +16,35 @@ function isKnownName({ nameText }: Fragment): boolean {
   return isMacronutrientName(baseName) || identifyNutrient(baseName) !== null;
 }
 
-function attachCells(name: Fragment, cells: readonly Fragment[]): Fragment {
-  const cellText = cells.map(fragment => fragment.cellText).join('\t');
-  return { ...name, cellText, text: `${name.text} ${cellText}` };
+function attachCells(fragment: Fragment, cells: readonly Fragment[]): Fragment {
+  const addedText = cells.map(({ cellText }) => `\t${cellText}`).join('');
+  return {
+    ...fragment,
+    cellText: fragment.cellText + addedText,
+    text: fragment.text + addedText,
+  };
+}
+
+function groupBlocks(fragments: readonly Fragment[]): Block[] {
+  const blocks: Block[] = [];
+  let followsName = false;
+  for (const fragment of fragments) {
+    const block = blocks.at(-1);
+    if (block && isCellsOnly(fragment)) {
+      block.cells.push(fragment);
+    } else if (block && followsName && isNameOnly(fragment)) {
+      block.names.push(fragment);
+    } else {
+      blocks.push({ names: [fragment], cells: [] });
+    }
+    followsName = isNameOnly(fragment);
+  }
+  return blocks;
 }
 
 /** Returns the fragments unpaired when the counts of names and amounts differ. */
 function pairBlock({ names, cells }: Block): Fragment[] {
-  if (names.length === 0 || cells.length === 0) {
+  if (cells.length === 0) {
     return [...names, ...cells];
   }
   // Lines before the first known name are titles or the members of a blend.
@@ -43,18 +67,5 @@ function pairBlock({ names, cells }: Block): Fragment[] {
 
 /** Joins names with amounts on later lines: the next line, or a column copied as a block. */
 export function pairFragments(fragments: readonly Fragment[]): Fragment[] {
-  const paired: Fragment[] = [];
-  let block: Block = { names: [], cells: [] };
-  for (const fragment of fragments) {
-    if (isCellsOnly(fragment)) {
-      block.cells.push(fragment);
-      continue;
-    }
-    if (block.cells.length > 0 || !isNameOnly(fragment)) {
-      paired.push(...pairBlock(block));
-      block = { names: [], cells: [] };
-    }
-    (isNameOnly(fragment) ? block.names : paired).push(fragment);
-  }
-  return [...paired, ...pairBlock(block)];
+  return groupBlocks(fragments).flatMap(pairBlock);
 }

@@ -17,7 +17,7 @@ const UNIT_SPELLINGS = {
   mcg: 'mcgs?|meg|[\\u00b5\\u03bcu]g|micrograms?',
   mg: 'mgs?|milligrams?',
   g: 'g|gm|grams?',
-  IU: '[il]\\.?u|\\b1u|international units?',
+  IU: '(?:[il]|\\b1)(?:u|\\.u\\.?)|international units?',
   mL: 'ml',
 };
 const UNIT_MATCHERS = Object.entries(UNIT_SPELLINGS).map(
@@ -38,8 +38,12 @@ const UNIT = [...Object.values(UNIT_SPELLINGS), COUNT_UNIT, ACTIVITY_UNIT].join(
 );
 /** A suffix that marks a mass as vitamin activity. */
 export const EQUIVALENT = 'rae|re|dfe|ne|ate?|[aα]-te|alpha-tocopherol';
-/** A bound, or the letter of a vitamin whose number runs into the amount: `D325 mcg`. */
-const UNCERTAIN_PREFIX = '[<>≤≥] ?|(?:less than|up to) |\\b[bdkq]-?(?=\\d)';
+/**
+ * Makes the number after it uncertain: a bound (`<1 mg`), a split number or a range
+ * (`1, 200 mg`), a power of ten, or a name that runs into it (`D325 mcg`).
+ */
+const UNCERTAIN_PREFIX =
+  '[<>≤≥] ?|(?:less than|up to) |(?<![\\w-])\\d{1,4}(?:[.,]| -| to) |10\\*|\\b[bdkq]-?(?=\\d)';
 /** Digits with any separators, never starting inside another number. `parseNumber` validates them. */
 const NUMBER =
   '(?<![\\w.,-])\\d{1,3}(?: \\d{3}){1,3}|(?<![\\w)])\\.\\d{1,12}|(?<!\\d[.,/-]?)\\d[\\d.,/-]{0,18}';

@@ -24,6 +24,8 @@ export interface LabelRow extends LabelLine {
   baseName: string;
   /** The source phrase and the content of each bracket pair: `as zinc oxide`. */
   notes: string[];
+  /** The part of `notes` that follows the amount. */
+  cellNotes: string[];
   /** The quantities outside brackets, one for each amount column. */
   quantities: Quantity[];
   /** True when the row has a numeric %DV. */
@@ -39,17 +41,15 @@ const NAME_PREFIX = new RegExp(
   `^(?:[ ,;:.>#+/-]|\\d{1,2}[.)] |${PERCENTAGE} (?!as\\b))+`,
   'i',
 );
-/** Punctuation or a %DV after a name. */
-const NAME_SUFFIX = new RegExp(`(?: ${PERCENTAGE})?[ ,;:.=~/-]{0,6}$`);
+/** Punctuation, a conjunction or a %DV after a name. */
+const NAME_SUFFIX = new RegExp(
+  `(?: ${PERCENTAGE}| and| &)?[ ,;:.=~/-]{0,6}$`,
+  'i',
+);
 /** The start of a source phrase, or of a bracket that is never closed. */
 const SOURCE_START = /\b(?:as|from)\b|[([{]/i;
 /** `as` or `from` at the start of a name. */
-const LEADING_SOURCE_WORD = /^\(?(?:as|from)\b/i;
-/** A name that includes the misread cells of an earlier row: `Iron 18 rng 100% Zinc`. */
-const MISREAD_CELLS = new RegExp(
-  `\\d[a-z]{0,2} ?[a-z]{1,3} ${PERCENTAGE} (?!as\\b)`,
-  'i',
-);
+export const LEADING_SOURCE_WORD = /^\(?(?:as|from)\b/i;
 /** A name that ends with an opening bracket, so that the amount after it is a sub-amount. */
 const TRAILING_OPENING_BRACKET = /[([{]$/;
 /** A name that ends with its only amount in brackets: `Vitamin D3 (1,000 IU)`. */
@@ -75,9 +75,7 @@ export function parseName(
   const unbracketedText = replaceBrackets(name, () => ' ');
   const [leadingText = ''] = unbracketedText.split(SOURCE_START, 1);
   const isDamaged =
-    CLOSING_BRACKET.test(leadingText) ||
-    MISREAD_CELLS.test(unbracketedText) ||
-    TRAILING_OPENING_BRACKET.test(name);
+    CLOSING_BRACKET.test(leadingText) || TRAILING_OPENING_BRACKET.test(name);
   if (isDamaged) {
     return { name: '', baseName: '', notes: [] };
   }
@@ -98,7 +96,10 @@ export function createRow(fragment: Fragment, index: number): LabelRow {
     fragment.nameText.slice(0, bracketedAmount?.index),
   );
   const maskedCells = maskBrackets(cellText);
-  const cellNotes = listBracketContents(cellText);
+  const cellBracketContents = listBracketContents(cellText);
+  const cellNotes = cellBracketContents.filter(
+    note => !DAILY_VALUE_NOTE.test(note),
+  );
   return {
     text,
     indentWidth,
@@ -106,14 +107,12 @@ export function createRow(fragment: Fragment, index: number): LabelRow {
     index,
     name,
     baseName,
-    notes: [
-      ...notes,
-      ...cellNotes.filter(note => !DAILY_VALUE_NOTE.test(note)),
-    ],
+    notes: [...notes, ...cellNotes],
+    cellNotes,
     quantities: listQuantities(maskedCells),
     hasDailyValue:
       ANY_PERCENTAGE.test(maskedCells) ||
-      cellNotes.some(note => DAILY_VALUE_NOTE.test(note)),
+      cellNotes.length < cellBracketContents.length,
     isSourceOnly: LEADING_SOURCE_WORD.test(name),
   };
 }
