@@ -13,8 +13,8 @@ const POPULATION =
 /** Headings and footnotes. A space in these patterns also matches a line break. */
 const BOILERPLATE_PHRASES = [
   PANEL_TITLE.source,
-  'amounts? ?(?:per |/ ?)(?:\\d{1,2} )?(?:serving|tablet|caplet|capsule|soft ?gel|gumm(?:y|ie)|scoop|packet)s?',
-  'each (?:serving|tablet|caplet|capsule|soft ?gel|gummy) contains(?!:? \\d)',
+  'amounts? ?(?:per |/ ?)serving',
+  'each serving contains(?!:? \\d)',
   `${DAILY_VALUE_TERM} (?:are |is )?based (?:up)?on a 2[,.]?000[\\s-]calorie diet`,
   `${DAILY_VALUE_TERM} (?:has |have |is |are )?not (?:yet )?(?:been )?(?:established|determined)`,
   `no ${DAILY_VALUE_TERM} (?:has been )?established`,
@@ -22,6 +22,7 @@ const BOILERPLATE_PHRASES = [
   'th(?:is|ese) statements? ha(?:s|ve) not been evaluated by the (?:fda|food (?:and|&) drug administration)',
   'this product is not intended to diagnose, treat, cure,? or prevent any disease',
 ];
+/** Any of `BOILERPLATE_PHRASES` with its trailing punctuation. */
 const BOILERPLATE = new RegExp(
   `(?:${BOILERPLATE_PHRASES.join('|').replaceAll(' ', '\\s')})[.:]?[*†‡]{0,3}[ \\t]?`,
   'gi',

@@ -41,7 +41,7 @@ function hasDailyValueCell({ cellText }: Fragment): boolean {
   return cellText.search(EVERY_DAILY_VALUE) >= 0;
 }
 
-function createProse(line: LabelLine): Fragment {
+export function createProse(line: LabelLine): Fragment {
   return { ...line, nameText: '', cellText: '' };
 }
 

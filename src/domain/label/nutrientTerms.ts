@@ -18,6 +18,7 @@ const ADDITIONAL_NAMES = {
   folate: ['Folacin'],
   biotin: ['Vitamin H'],
   'pantothenic-acid': ['Pantothenate'],
+  chromium: ['GTF chromium', 'Chromium GTF'],
   iodine: ['lodine'],
   iron: ['lron'],
   phosphorus: ['Phosphorous'],

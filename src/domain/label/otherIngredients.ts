@@ -14,8 +14,8 @@ const MILLION = '1000000';
 const BLEND_NAME = /\b(?:blend|complex|matrix|formula|proprietary)\b/i;
 /** Two consecutive letters, which every ingredient name has. */
 const WORD = /[a-z]{2}/i;
-/** A vitamin whose letter or number was misread: `Vitamin 812`. */
-const UNKNOWN_VITAMIN = /^vit(?:amin)?\.? ?\S{0,4}$/i;
+/** A misread vitamin (`Vitamin 812`) or serving statement, which is no ingredient. */
+const MISREAD_NAME = /^vit(?:amin)?\.? ?\S{0,4}$|^servings?\b/i;
 /** A separate number in a name without an amount, whose unit was not recognized. */
 const STANDALONE_NUMBER = /(?:^| )\d[\d.,]{0,12}(?: |$)/;
 
@@ -32,7 +32,7 @@ function parseMeasuredIngredient(row: LabelRow): OtherIngredient | null {
   if (
     !quantity?.amount ||
     isUnknownNutrient ||
-    UNKNOWN_VITAMIN.test(row.baseName)
+    MISREAD_NAME.test(row.baseName)
   ) {
     return null;
   }

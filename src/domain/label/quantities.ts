@@ -33,6 +33,7 @@ const COUNT_UNIT =
 /** Energy, and the activity units of enzymes. */
 const ACTIVITY_UNIT =
   'kcal|hut|fip|gdu|mcu|alu|agu|bgu|hcu|ftu|skb|sapu|spu|galu|lacu|dp|[cdfhpsx]u|(?:usp |fcc )?units';
+/** Any unit of an amount. */
 const UNIT = [...Object.values(UNIT_SPELLINGS), COUNT_UNIT, ACTIVITY_UNIT].join(
   '|',
 );
@@ -55,6 +56,7 @@ export const PERCENTAGE = '(?:< ?)?\\d[\\d.,]{0,8} ?%';
 /** Pattern source of a %DV cell: a percentage or a footnote mark. */
 export const DAILY_VALUE = `(?:${PERCENTAGE}(?: ?(?:dv|daily value))?|[*†‡])`;
 
+/** `QUANTITY`, compiled for one match and for all matches. */
 const FIRST_QUANTITY = new RegExp(QUANTITY, 'i');
 const EVERY_QUANTITY = new RegExp(QUANTITY, 'gi');
 

@@ -4,7 +4,7 @@ import {
   maskBrackets,
   replaceBrackets,
 } from './brackets';
-import type { Fragment } from './fragments';
+import { createProse, type Fragment } from './fragments';
 import type { LabelLine } from './lines';
 import { collapseWhitespace } from './normalizeText';
 import {
@@ -33,6 +33,9 @@ export interface LabelRow extends LabelLine {
   /** True when the row names only a source: `as beta-carotene 450 mcg`. */
   isSourceOnly: boolean;
 }
+
+/** Longer text is prose. The bound keeps the comparison of a row with its sub-rows linear. */
+const MAX_ROW_LENGTH = 1000;
 
 /** Footnote marks. */
 const FOOTNOTE_MARK = /[*†‡]/g;
@@ -86,7 +89,9 @@ export function parseName(
   return { name, baseName: collapseWhitespace(baseName), notes };
 }
 
-export function createRow(fragment: Fragment, index: number): LabelRow {
+export function createRow(source: Fragment, index: number): LabelRow {
+  const fragment =
+    source.text.length > MAX_ROW_LENGTH ? createProse(source) : source;
   const { text, indentWidth, startsParagraph } = fragment;
   const bracketedAmount = fragment.cellText
     ? null

@@ -44,6 +44,8 @@ const FRACTIONS = { '½': ' 1/2', '¼': ' 1/4', '¾': ' 3/4' };
 
 /** `2`, `two`, `1 1/2` or `½`, and ranges such as `1-2`, which `parseCount` rejects. */
 const COUNT = `(?:(?:\\d ?)?[½¼¾]|(?:\\d )?\\d/\\d|\\.?\\d{1,6}(?:[.,]\\d{1,4})?|\\b(?:${NUMBER_WORDS.join('|')})\\b)(?:(?: ?[-/] ?| to | or )(?:\\d{1,4}|two|three|four)|[ -]half)?`;
+/** The punctuation between a caption and its count, and an optional `about`. */
+const CAPTION_END = '[\\s:,;*-]{0,6}(?:(?:about|approx[a-z.]{0,7}|~) ?)?';
 /** Any serving unit, with one group for each of `SERVING_UNIT_LABELS`. */
 const UNIT = SERVING_UNIT_LABELS.map(
   label => `(${UNIT_SPELLINGS[label]})`,
@@ -54,16 +56,23 @@ const MEASURE = `(${COUNT})(?: ?\\(\\d\\))? ?(?:[a-z][a-z.-]{0,19} ){0,3}?(?:${U
 const LINE_REMAINDER =
   '(?:(?!servings?\\b|amount|\\d ?(?:m[ce]?g|[\\u00b5u]g|iu))[^\\n]){0,120}(?=\\n|$|servings?\\b|amount)';
 
+/** All measures of a serving statement. */
 const EVERY_MEASURE = new RegExp(MEASURE, 'gi');
+/** The count of a statement whose unit is unknown. */
 const LEADING_COUNT = new RegExp(`^${COUNT}`, 'i');
 /** `Serving Size: 1 Scoop (5 g)`. Group 1 is the text after the caption. */
 const SERVING_SIZE_STATEMENT = new RegExp(
-  `serving\\ssize[\\s:,;*-]{0,6}(?=${COUNT})(${MEASURE}(?: ?\\([^()\\n]{1,40}\\)){0,3}(?:(?= ?(?:[\\d(/,;\\t]|(?:or|for|per|daily)\\b))${LINE_REMAINDER})?|${LINE_REMAINDER}|${COUNT})`,
+  `serving\\ssize${CAPTION_END}(?=${COUNT})(${MEASURE}(?: ?\\([^()\\n]{1,40}\\)){0,3}(?:(?= ?(?:[\\d(/,;\\t]|(?:or|for|per|daily)\\b))${LINE_REMAINDER})?|${LINE_REMAINDER}|${COUNT})`,
+  'gi',
+);
+/** A heading that also states the serving: `Amount per 2 Gummies`, `Each Tablet Contains`. Its groups are count and unit. */
+const PER_UNIT_HEADING = new RegExp(
+  `(?:amounts?\\sper|each(?= \\w{1,12} contains))\\s(?:(${COUNT}) )?(${UNIT})s?\\b(?: contains(?!:? \\d):?)?`,
   'gi',
 );
 /** `Servings Per Container: About 30` (group 1) or `30 servings per container` (group 2). */
 const SERVING_COUNT_STATEMENT = new RegExp(
-  `servings?\\sper\\s(?:container|bottle|package|bag|box|jar)[\\s:,;*-]{0,6}(?:(?:about|approx[a-z.]{0,7}|~) ?)?(${COUNT})(?: servings)?|(?:about )?(${COUNT}) servings per container`,
+  `servings?\\sper\\s(?:container|bottle|package|bag|box|jar)${CAPTION_END}(${COUNT})(?: servings)?|(?:about )?(${COUNT}) servings per container`,
   'gi',
 );
 /** Volumes that are not serving units. The label's equivalent in mL or spoons is used. */
@@ -120,13 +129,19 @@ function getCommonMeasure(measures: readonly Measure[]): Measure | null {
 
 export function extractServing(text: string): ServingExtraction {
   const sizeMatches = Array.from(text.matchAll(SERVING_SIZE_STATEMENT));
-  const textWithoutSize = text.replace(SERVING_SIZE_STATEMENT, '\n\n');
+  const headingMatches = Array.from(text.matchAll(PER_UNIT_HEADING));
+  const textWithoutSize = text
+    .replace(SERVING_SIZE_STATEMENT, '\n\n')
+    .replace(PER_UNIT_HEADING, '\n\n');
   const countMatches = Array.from(
     textWithoutSize.matchAll(SERVING_COUNT_STATEMENT),
   );
 
   const size = getCommonMeasure(
-    sizeMatches.flatMap(([, sizeText = '']) => listServingSizes(sizeText)),
+    [
+      ...sizeMatches.map(([, sizeText = '']) => sizeText),
+      ...headingMatches.map(([, count = '1', unit]) => `${count} ${unit}`),
+    ].flatMap(listServingSizes),
   );
   const servingCount = getCommonMeasure(
     countMatches.map(([, countAfter, countBefore = '']) => ({
@@ -141,7 +156,7 @@ export function extractServing(text: string): ServingExtraction {
       servingsPerContainer: servingCount?.count ?? null,
     },
     unparsedLines: [
-      ...(size?.unitLabel ? [] : sizeMatches),
+      ...(size?.unitLabel ? [] : [...sizeMatches, ...headingMatches]),
       ...(servingCount ? [] : countMatches),
     ].map(([statement]) => statement),
     remainingText: textWithoutSize.replace(SERVING_COUNT_STATEMENT, '\n\n'),
