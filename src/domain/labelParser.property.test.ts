@@ -161,6 +161,10 @@ describe('parseLabelText on a generated panel', () => {
     ],
     ['wrapped rows', panel => panel.replace(/(.{24,}?) /g, '$1\n')],
     ['one line', joinLines],
+    [
+      'a wrapped paragraph',
+      panel => joinLines(panel).replace(/(.{50,}?) /g, '$1\n'),
+    ],
     ['one line in upper case', panel => joinLines(panel).toUpperCase()],
     ['lower case', panel => panel.toLowerCase()],
   ])('returns every row of a layout with %s', (_description, applyLayout) => {

@@ -68,6 +68,7 @@ describe('parseLabelText', () => {
     ],
     ['two names before one amount', ['Iron', 'Zinc', '18 mg']],
     ['an amount between two names', ['Inositol', '50 mg Boron']],
+    ['a list of bracketed amounts', ['Amylase (900 DU), lipase (50 FIP)']],
     ['a sentence', ['Stay below 400 mg caffeine, 40 mg zinc']],
     [
       'the list of inactive ingredients',

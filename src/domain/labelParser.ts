@@ -1,12 +1,12 @@
 import type { ParsedLabel } from '../types/label.type';
 import { findPanelStartIndex, removeBoilerplate } from './label/boilerplate';
 import { classifyRows } from './label/classifyRows';
-import { splitFragments } from './label/fragments';
 import { splitLines } from './label/lines';
 import { collapseWhitespace, normalizeText } from './label/normalizeText';
 import { pairFragments } from './label/pairFragments';
 import { createRow } from './label/rows';
 import { extractServing } from './label/serving';
+import { splitFragments } from './label/splitFragments';
 
 export const MAX_LABEL_TEXT_LENGTH = 20_000;
 

@@ -5,11 +5,7 @@ import {
   listContainedNutrientIds,
   parseOtherIngredients,
 } from './otherIngredients';
-import {
-  identifyNutrient,
-  isMacronutrientName,
-  isSubstance,
-} from './nutrientNames';
+import { isKnownName, isSubstance } from './nutrientNames';
 import type { LabelRow } from './rows';
 
 /** True for `Sodium 0 mg`, which adds nothing to a supplement. */
@@ -17,7 +13,7 @@ function isZeroRow({ baseName, quantities }: LabelRow): boolean {
   return (
     quantities.length > 0 &&
     quantities.every(({ amount }) => amount === '0') &&
-    (isMacronutrientName(baseName) || identifyNutrient(baseName) !== null)
+    isKnownName(baseName)
   );
 }
 

@@ -1,6 +1,5 @@
-import { hasUnclosedBracket, maskBrackets } from './brackets';
+import { maskBrackets } from './brackets';
 import type { LabelLine } from './lines';
-import { identifyNutrient } from './nutrientNames';
 import { DAILY_VALUE, QUANTITY } from './quantities';
 
 /** A part of a line: a name, its amount and %DV cells, or both. Prose has neither. */
@@ -20,12 +19,6 @@ const CELLS = new RegExp(
   `(?<!\\b(?:from|as) )${QUANTITY}(?:[ \\t.,;/-]{0,3}(?:${FURTHER_CELL}))*|${UNREADABLE_CELLS}`,
   'gi',
 );
-/** The caption of a section that is not part of the table. */
-const PROSE_CAPTION =
-  /\b(?:(?:other|inactive) ingredients?\b|(?:suggested|recommended) (?:use|usage)\b|(?:directions|warnings?|caution)(?::|$))/i;
-/** Text that introduces an amount before its name: `providing 180 mg EPA`. */
-const AMOUNT_INTRODUCTION =
-  /\b(?:provid|yield|contain|includ|supply|deliver)(?:ing|e?s)[: ]{0,2}$/i;
 /** Text that names the source of the preceding row. */
 const SOURCE_PHRASE = /^[ \t,]*(?:\d{1,3}% )?(?:as|from)\b/i;
 /** Any %DV cell. */
@@ -33,11 +26,11 @@ const EVERY_DAILY_VALUE = new RegExp(DAILY_VALUE, 'gi');
 /** A character other than white space and punctuation. */
 const CONTENT_CHARACTER = /[^\s!-/:-@[-`{-~]/;
 
-function hasContent(text: string): boolean {
+export function hasContent(text: string): boolean {
   return CONTENT_CHARACTER.test(text.replace(EVERY_DAILY_VALUE, ''));
 }
 
-function hasDailyValueCell({ cellText }: Fragment): boolean {
+export function hasDailyValueCell({ cellText }: Fragment): boolean {
   return cellText.search(EVERY_DAILY_VALUE) >= 0;
 }
 
@@ -54,7 +47,7 @@ export function isCellsOnly({ nameText, cellText }: Fragment): boolean {
 }
 
 /** Cuts `line` after each run of cells. */
-function splitAfterCells(line: LabelLine): Fragment[] {
+export function splitAfterCells(line: LabelLine): Fragment[] {
   const fragments: Fragment[] = [];
   const addFragment = (nameText: string, cellText: string): void => {
     fragments.push({
@@ -83,85 +76,6 @@ function splitAfterCells(line: LabelLine): Fragment[] {
     lastFragment.cellText += ` (${remainder.trim()})`;
   } else if (hasContent(remainder)) {
     addFragment(remainder, '');
-  }
-  return fragments;
-}
-
-/** True when the amount may be inside a bracket that the label never closes. */
-function isPossibleSubAmount(fragment: Fragment): boolean {
-  return !hasDailyValueCell(fragment) && hasUnclosedBracket(fragment.nameText);
-}
-
-/** Gives each amount the name that follows it: `180 mg EPA, 120 mg DHA`. */
-function assignFollowingNames(fragments: readonly Fragment[]): Fragment[] {
-  return fragments.flatMap((fragment, index) => {
-    const nameText = fragments[index + 1]?.nameText ?? '';
-    return fragment.cellText
-      ? [{ ...fragment, nameText, text: fragment.cellText + nameText }]
-      : [];
-  });
-}
-
-/** `followsName` is true when the previous line ends with a name that has no amount yet. */
-function splitTableLine(line: LabelLine, followsName: boolean): Fragment[] {
-  const fragments = splitAfterCells(line).map((fragment, index, { length }) =>
-    index < length - 1 && isPossibleSubAmount(fragment)
-      ? createProse(fragment)
-      : fragment,
-  );
-  const amountFirstIndex = fragments
-    .slice(0, -1)
-    .findIndex(
-      fragment =>
-        !hasDailyValueCell(fragment) &&
-        (isCellsOnly(fragment) || AMOUNT_INTRODUCTION.test(fragment.nameText)),
-    );
-  const amountFirstFragment = fragments[amountFirstIndex];
-  if (amountFirstFragment) {
-    const introduction = amountFirstFragment.nameText;
-    // An amount between two names could belong to either.
-    return followsName && introduction === ''
-      ? [createProse(line)]
-      : [
-          ...fragments.slice(0, amountFirstIndex),
-          ...(hasContent(introduction.replace(AMOUNT_INTRODUCTION, ''))
-            ? [createProse(amountFirstFragment)]
-            : []),
-          ...assignFollowingNames(fragments.slice(amountFirstIndex)),
-        ];
-  }
-  return endsWithAmountAndNutrient(fragments) ? [createProse(line)] : fragments;
-}
-
-/** True for a sentence such as `Limit intake to 400 mg caffeine, 40 mg zinc`. */
-function endsWithAmountAndNutrient(fragments: readonly Fragment[]): boolean {
-  const [amountFragment, lastFragment] = fragments.slice(-2);
-  return (
-    amountFragment !== undefined &&
-    lastFragment !== undefined &&
-    !hasDailyValueCell(amountFragment) &&
-    isNameOnly(lastFragment) &&
-    identifyNutrient(lastFragment.nameText) !== null
-  );
-}
-
-/** Splits each line into its rows, since a whole panel may be on one line. */
-export function splitFragments(lines: readonly LabelLine[]): Fragment[] {
-  const fragments: Fragment[] = [];
-  for (const line of lines) {
-    const previous = fragments.at(-1);
-    const followsName = previous !== undefined && isNameOnly(previous);
-    const proseIndex = maskBrackets(line.text).search(PROSE_CAPTION);
-    const tableText =
-      proseIndex < 0 ? line.text : line.text.slice(0, proseIndex);
-    fragments.push(
-      ...splitTableLine({ ...line, text: tableText }, followsName),
-    );
-    if (proseIndex >= 0) {
-      fragments.push(
-        createProse({ ...line, text: line.text.slice(proseIndex) }),
-      );
-    }
   }
   return fragments;
 }

@@ -1,6 +1,6 @@
 import { AMOUNT_CELL, maskBrackets, replaceBrackets } from './brackets';
 import { collapseWhitespace } from './normalizeText';
-import { DAILY_VALUE, EQUIVALENT, hasQuantity, QUANTITY } from './quantities';
+import { DAILY_VALUE, EQUIVALENT, QUANTITY } from './quantities';
 
 /** A line of the label, with the lines that it wrapped onto. */
 export interface LabelLine {
@@ -33,6 +33,8 @@ const INCOMPLETE_ENDING =
 const CONTINUATION_START = /^(?:[_(&]|(?:\d{1,3}% )?(?:as|from|and)\b)/i;
 /** A masked sub-row whose name is in brackets: `(as beta-carotene) 450 mcg`. */
 const BRACKETED_SUB_ROW = new RegExp(`^_+[ \\t]${QUANTITY}`, 'i');
+/** An amount that ends a masked line, with only a %DV or a bracket after it. */
+const ROW_ENDING = new RegExp(`${QUANTITY}[^a-z]*$`, 'i');
 
 /** Rewrites `text` so that each quantity and bracket pair is on one line, after its name. */
 function unwrapText(text: string): string {
@@ -53,7 +55,7 @@ function unwrapText(text: string): string {
 function isContinuation(previousText: string, text: string): boolean {
   const maskedText = maskBrackets(text);
   if (BRACKETED_SUB_ROW.test(maskedText)) {
-    return !hasQuantity(maskBrackets(previousText));
+    return !ROW_ENDING.test(maskBrackets(previousText));
   }
   return (
     INCOMPLETE_ENDING.test(previousText) || CONTINUATION_START.test(maskedText)

@@ -14,7 +14,7 @@ describe('several rows of one nutrient', () => {
     ],
     [
       'a note that restates a row',
-      'Fish oil (120 mg EPA) 1 g\nOmega-3 EPA 120 mg',
+      'Fish oil (120 mg EPA) 1 g\nEPA (from fish oil) 120 mg',
     ],
     [
       'a description that restates a row',

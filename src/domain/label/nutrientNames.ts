@@ -61,6 +61,10 @@ export function identifyNutrient(baseName: string): NutrientTerm | null {
     : null;
 }
 
+export function isKnownName(baseName: string): boolean {
+  return isMacronutrientName(baseName) || identifyNutrient(baseName) !== null;
+}
+
 export function listMentionedNutrientIds(text: string): string[] {
   return matchTerms(splitWords(text)).flatMap(term =>
     term ? [term.nutrientId] : [],

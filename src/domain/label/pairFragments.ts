@@ -1,6 +1,5 @@
 import { isCellsOnly, isNameOnly, type Fragment } from './fragments';
-import { identifyNutrient, isMacronutrientName } from './nutrientNames';
-import { parseName } from './rows';
+import { hasKnownName } from './rows';
 
 /**
  * Consecutive names without amounts, and the amounts without names that follow
@@ -9,11 +8,6 @@ import { parseName } from './rows';
 interface Block {
   names: Fragment[];
   cells: Fragment[];
-}
-
-function isKnownName({ nameText }: Fragment): boolean {
-  const { baseName } = parseName(nameText);
-  return isMacronutrientName(baseName) || identifyNutrient(baseName) !== null;
 }
 
 function attachCells(fragment: Fragment, cells: readonly Fragment[]): Fragment {
@@ -48,7 +42,7 @@ function pairBlock({ names, cells }: Block): Fragment[] {
     return [...names, ...cells];
   }
   // Lines before the first known name are titles or the members of a blend.
-  const knownIndex = names.findIndex(isKnownName);
+  const knownIndex = names.findIndex(hasKnownName);
   const startIndex = knownIndex < 0 ? names.length - 1 : knownIndex;
   const rowNames = names.slice(startIndex);
   if (rowNames.length > 1 && rowNames.length !== cells.length) {

@@ -7,6 +7,7 @@ import {
 import { createProse, type Fragment } from './fragments';
 import type { LabelLine } from './lines';
 import { collapseWhitespace } from './normalizeText';
+import { isKnownName } from './nutrientNames';
 import {
   listQuantities,
   PERCENTAGE,
@@ -89,13 +90,18 @@ export function parseName(
   return { name, baseName: collapseWhitespace(baseName), notes };
 }
 
+export function hasKnownName({ nameText }: Fragment): boolean {
+  return isKnownName(parseName(nameText).baseName);
+}
+
 export function createRow(source: Fragment, index: number): LabelRow {
   const fragment =
     source.text.length > MAX_ROW_LENGTH ? createProse(source) : source;
   const { text, indentWidth, startsParagraph } = fragment;
-  const bracketedAmount = fragment.cellText
-    ? null
-    : BRACKETED_AMOUNT.exec(fragment.nameText);
+  const bracketedAmount =
+    fragment.cellText || listQuantities(fragment.nameText).length !== 1
+      ? null
+      : BRACKETED_AMOUNT.exec(fragment.nameText);
   const cellText = bracketedAmount?.[1] ?? fragment.cellText;
   const { name, baseName, notes } = parseName(
     fragment.nameText.slice(0, bracketedAmount?.index),
