@@ -3,7 +3,7 @@ import { MAX_LABEL_TEXT_LENGTH, parseLabelText } from './labelParser';
 describe('parseLabelText', () => {
   it('reads a panel and omits its headings and footnotes', () => {
     const text = [
-      'Supplement Facts',
+      '**Supplement Facts**',
       'Serving Size: 2 Capsules',
       'Servings Per Container: 45',
       '\tAmount Per Serving\t% Daily Value for Adults and Children 4 or More Years of Age',
@@ -69,6 +69,10 @@ describe('parseLabelText', () => {
     ['two names before one amount', ['Iron', 'Zinc', '18 mg']],
     ['an amount between two names', ['Inositol', '50 mg Boron']],
     ['a list of bracketed amounts', ['Amylase (900 DU), lipase (50 FIP)']],
+    [
+      'rows between two unpaired brackets',
+      ['Iron (as fumarate 18 mg Zinc 11 mg Boron as citrate) 1 mg'],
+    ],
     ['a sentence', ['Stay below 400 mg caffeine, 40 mg zinc']],
     [
       'the list of inactive ingredients',

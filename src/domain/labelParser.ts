@@ -1,6 +1,7 @@
 import type { ParsedLabel } from '../types/label.type';
 import { findPanelStartIndex, removeBoilerplate } from './label/boilerplate';
 import { classifyRows } from './label/classifyRows';
+import { hasContent } from './label/fragments';
 import { splitLines } from './label/lines';
 import { collapseWhitespace, normalizeText } from './label/normalizeText';
 import { pairFragments } from './label/pairFragments';
@@ -46,6 +47,6 @@ export function parseLabelText(text: string): ParsedLabel {
       ...unparsedLines,
     ]
       .map(collapseWhitespace)
-      .filter(Boolean),
+      .filter(hasContent),
   };
 }

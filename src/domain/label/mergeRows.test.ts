@@ -57,6 +57,10 @@ describe('several rows of one nutrient', () => {
   });
 
   it.each([
+    [
+      'a part and an unreadable total',
+      ['Niacinamide 30 mg', 'Niacin 10 mg 40 mg 250%'],
+    ],
     ['rows that disagree', ['Zinc 5 mg', 'Zinc 10 mg']],
     [
       'two forms of vitamin E',

@@ -71,22 +71,14 @@ function selectTotal(rows: ParsedRow[]): MergeResult {
 
 /** Reduces the rows of one nutrient, in label order, to at most one amount. */
 export function mergeNutrientRows(rows: NutrientRow[]): MergeResult {
-  const parsedRows: ParsedRow[] = [];
-  const unreadableRows: NutrientRow[] = [];
-  for (const row of rows) {
+  const parsedRows = rows.flatMap(row => {
     const nutrient = parseNutrientAmount(row, row.nutrientId);
-    if (nutrient) {
-      parsedRows.push({ ...row, nutrient });
-    } else if (row === rows[0]) {
-      // The later rows may be its sub-rows, which must not stand in for it.
-      return { nutrient: null, unparsedRows: rows };
-    } else {
-      unreadableRows.push(row);
-    }
+    return nutrient ? [{ ...row, nutrient }] : [];
+  });
+  // An unreadable row may be the total, and its parts must not be taken for it.
+  if (parsedRows.length < rows.length) {
+    return { nutrient: null, unparsedRows: rows };
   }
   const sum = areSeparateSources(parsedRows) && sumRows(parsedRows);
-  const { nutrient, unparsedRows } = sum
-    ? { nutrient: sum, unparsedRows: [] }
-    : selectTotal(parsedRows);
-  return { nutrient, unparsedRows: [...unreadableRows, ...unparsedRows] };
+  return sum ? { nutrient: sum, unparsedRows: [] } : selectTotal(parsedRows);
 }

@@ -39,6 +39,7 @@ describe('the beta-carotene share of vitamin A', () => {
     ['(as acetate and 40% as beta-carotene) 1000 mcg', '40'],
     ['(as beta-carotene and 30% as palmitate) 1000 mcg', '70'],
     ['(250 IU as palmitate, 750 IU as beta carotene) 1000 IU', '75'],
+    ['60% as beta carotene 1000 IU 20%', '60'],
     ['1000 mcg 25% as beta-carotene', '25'],
     ['1000 mcg 111%\n(25% as beta-carotene)', '25'],
     ['1000 mcg 111%\n  Beta-carotene 0.2 mg 22%', '20'],

@@ -116,6 +116,11 @@ export function removeQuantities(text: string): string {
   return text.replace(EVERY_QUANTITY, ' ');
 }
 
+/** The text between each two consecutive quantities of the single line `text`. */
+export function listTextsBetweenQuantities(text: string): string[] {
+  return text.replace(EVERY_QUANTITY, '\n').split('\n').slice(1, -1);
+}
+
 export function isMassUnit(unit: string): unit is MassUnit {
   return unit === 'g' || unit === 'mg' || unit === 'mcg';
 }

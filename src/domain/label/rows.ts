@@ -7,9 +7,10 @@ import {
 import { createProse, type Fragment } from './fragments';
 import type { LabelLine } from './lines';
 import { collapseWhitespace } from './normalizeText';
-import { isKnownName } from './nutrientNames';
+import { identifyNutrient, isKnownName, isSubstance } from './nutrientNames';
 import {
   listQuantities,
+  listTextsBetweenQuantities,
   PERCENTAGE,
   QUANTITY,
   type Quantity,
@@ -51,7 +52,8 @@ const NAME_SUFFIX = new RegExp(
   'i',
 );
 /** The start of a source phrase, or of a bracket that is never closed. */
-const SOURCE_START = /\b(?:as|from)\b|[([{]/i;
+const SOURCE_START =
+  /\b(?:\d{1,3}% )?(?:as|from)\b|\b\d{1,3}% beta.?carotene|[([{]/i;
 /** `as` or `from` at the start of a name. */
 export const LEADING_SOURCE_WORD = /^\(?(?:as|from)\b/i;
 /** A name that ends with an opening bracket, so that the amount after it is a sub-amount. */
@@ -94,9 +96,25 @@ export function hasKnownName({ nameText }: Fragment): boolean {
   return isKnownName(parseName(nameText).baseName);
 }
 
+function isVitaminOrMineralName(nameText: string): boolean {
+  const term = identifyNutrient(parseName(nameText).baseName);
+  return term?.kind === 'name' && !isSubstance(term.nutrientId);
+}
+
+/** True when an unclosed bracket was paired with a stray one, around other rows. */
+function enclosesOtherRows({ nameText }: Fragment): boolean {
+  return (
+    listBracketContents(nameText)
+      .flatMap(listTextsBetweenQuantities)
+      .some(isVitaminOrMineralName) && isVitaminOrMineralName(nameText)
+  );
+}
+
 export function createRow(source: Fragment, index: number): LabelRow {
   const fragment =
-    source.text.length > MAX_ROW_LENGTH ? createProse(source) : source;
+    source.text.length > MAX_ROW_LENGTH || enclosesOtherRows(source)
+      ? createProse(source)
+      : source;
   const { text, indentWidth, startsParagraph } = fragment;
   const bracketedAmount =
     fragment.cellText || listQuantities(fragment.nameText).length !== 1
