@@ -1,9 +1,4 @@
-/**
- * @format
- */
+import { registerApp } from './registerApp';
+import { createNativeServices } from './src/services/createNativeServices';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+registerApp(createNativeServices());

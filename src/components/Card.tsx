@@ -28,11 +28,11 @@ export function Card({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-/** A card whose children are rows, with a divider between them. */
-export function CardList({ children }: PropsWithChildren): ReactElement {
+/** Rows with a divider between them. */
+export function DividedList({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.sides, styles.top, styles.bottom, styles.shadow]}>
+    <View>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((row, index) => (
@@ -41,6 +41,16 @@ export function CardList({ children }: PropsWithChildren): ReactElement {
             {row}
           </Fragment>
         ))}
+    </View>
+  );
+}
+
+/** A card whose children are rows. */
+export function CardList({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.sides, styles.top, styles.bottom, styles.shadow]}>
+      <DividedList>{children}</DividedList>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../constants/dimensions';
 import { AppText } from './AppText';
-import { Column } from './Layout/Flex';
+import { CenteredColumn, Column } from './Layout/Flex';
 
 interface EmptyStateProps extends PropsWithChildren {
   illustration: ReactNode;
@@ -18,7 +18,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   return (
-    <Column gap="md" align="center" justify="center" style={styles.container}>
+    <CenteredColumn gap="md" align="center" style={styles.container}>
       {illustration}
       <Column gap="xs" style={styles.text}>
         <AppText role="heading" variant="heading" align="center">
@@ -29,11 +29,11 @@ export function EmptyState({
         </AppText>
       </Column>
       {children}
-    </Column>
+    </CenteredColumn>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, padding: SPACING.md },
+  container: { padding: SPACING.md },
   text: { alignSelf: 'stretch' },
 });

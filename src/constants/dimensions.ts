@@ -1,4 +1,5 @@
 export const SPACING = {
+  none: 0,
   xs: 6,
   sm: 10,
   card: 12,

@@ -7,9 +7,8 @@ import type { LocaleSettings } from '../types/services.type';
 
 const MAX_AMOUNT = '1000000';
 const MAX_DAY_COUNT = 365;
-export const MAX_STOCK_UNITS = '100000';
 
-type TextSchema<Output> = z.ZodType<Output, string>;
+export type TextSchema<Output> = z.ZodType<Output, string>;
 
 /** Typed text as a number from 0 to `maximum`. */
 export function createNumberSchema(

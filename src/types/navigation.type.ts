@@ -1,3 +1,4 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ParsedLabel } from './label.type';
@@ -8,19 +9,21 @@ import type { ExportFile } from './services.type';
 
 /** Where the editor takes its initial values from. */
 export type EditorSource =
-  | { kind: 'custom'; name?: string }
+  | { kind: 'custom'; name: string }
   | { kind: 'catalog'; catalogId: string }
-  | { kind: 'label'; label: ParsedLabel; name?: string }
+  | { kind: 'label'; label: ParsedLabel; name: string }
   | { kind: 'existing'; supplementId: string };
 
 export type TabRoutes = {
   Today: undefined;
-  Nutrients: undefined;
+  Nutrients: { basis: IntakeBasis } | undefined;
   Supplements: undefined;
   History: { date: LocalDate } | undefined;
 };
 
 export type StackRoutes = {
+  Launch: undefined;
+  Recovery: undefined;
   Paywall: undefined;
   Welcome: undefined;
   OnboardingDisclaimer: undefined;
@@ -29,7 +32,7 @@ export type StackRoutes = {
   OnboardingNotifications: { demographics: Demographics } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Catalog: undefined;
-  PasteLabel: { name?: string } | undefined;
+  PasteLabel: { name: string };
   SupplementEditor: EditorSource;
   SupplementDetail: { supplementId: string };
   StockHistory: { supplementId: string };
@@ -45,3 +48,8 @@ export type StackRoutes = {
 
 export type ScreenProps<Name extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, Name>;
+
+export type TabScreenProps<Name extends keyof TabRoutes> = BottomTabScreenProps<
+  TabRoutes,
+  Name
+>;

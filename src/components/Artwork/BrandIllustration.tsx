@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { RADII, SHADOWS } from '../../constants/dimensions';
 import { createStylesHook } from '../../hooks/useTheme';
 import { DoseFormArtwork, type DoseFormArtworkProps } from './DoseFormArtwork';
@@ -14,11 +14,20 @@ const FORMS: DoseFormArtworkProps[] = [
   { form: 'capsule', tint: 'rose' },
   { form: 'softgel', tint: 'amber' },
 ];
+const FULL_SIZE_WINDOW_HEIGHT = 840;
 const START_ANGLE_RADIANS = 0.09;
 
 /** The logo within a circle of the six dose forms. */
-export function BrandIllustration({ size }: { size: number }): ReactElement {
+export function BrandIllustration({
+  maxSize,
+}: {
+  maxSize: number;
+}): ReactElement {
   const styles = useStyles();
+  // Text and buttons keep their size on a short phone, so the picture shrinks faster than the window.
+  const size =
+    maxSize *
+    Math.min(1, useWindowDimensions().height / FULL_SIZE_WINDOW_HEIGHT) ** 2;
   const ringRadius = size * 0.4;
   const getCircleStyle = (diameter: number): ViewStyle => ({
     ...styles.circle,

@@ -1,20 +1,34 @@
 import type { ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
 import { formatTime } from '../../helpers/date.helper';
 import { useLocale } from '../../hooks/useLocale';
 import type { ControlledTextFieldProps } from './ControlledTextField';
 import { DateTimeField } from './DateTimeField';
 
+interface TimeFieldProps<Values extends FieldValues, Output> extends Pick<
+  ControlledTextFieldProps<Values, Output>,
+  'control' | 'name' | 'hint'
+> {
+  /** A field that is validated again whenever this one changes. */
+  dependentName?: FieldPath<Values>;
+}
+
 export function TimeField<Values extends FieldValues, Output>({
   control,
   name,
   hint,
-}: Pick<
-  ControlledTextFieldProps<Values, Output>,
-  'control' | 'name' | 'hint'
->): ReactElement {
+  dependentName,
+}: TimeFieldProps<Values, Output>): ReactElement {
   const locale = useLocale();
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { deps: dependentName },
+  });
   return (
     <DateTimeField
       mode="time"

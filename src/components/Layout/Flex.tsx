@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
+import { useFontScale } from '../../hooks/useFontScale';
 
 interface FlexProps extends ViewProps {
   gap?: keyof typeof SPACING;
@@ -8,22 +9,57 @@ interface FlexProps extends ViewProps {
   justify?: ViewStyle['justifyContent'];
   /** Takes the space that its siblings leave. */
   fills?: boolean;
+  /**
+   * In a wrapping row: shares the line while it gets this width, which grows
+   * with the text size, and otherwise takes a line of its own.
+   */
+  minWidth?: number;
+}
+
+function WrappingColumn({
+  minWidth,
+  style,
+  ...viewProps
+}: ViewProps & { minWidth: number }): ReactElement {
+  const flexBasis = minWidth * useFontScale();
+  return (
+    <View
+      style={[style, { flexBasis, flexGrow: 1, flexShrink: 1 }]}
+      {...viewProps}
+    />
+  );
 }
 
 export function Column({
-  gap,
+  gap = 'none',
   align,
   justify,
   fills,
+  minWidth,
   style,
   ...viewProps
 }: FlexProps): ReactElement {
   const layout = {
-    gap: gap && SPACING[gap],
+    gap: SPACING[gap],
     alignItems: align,
     justifyContent: justify,
   };
-  return <View style={[layout, fills && styles.fill, style]} {...viewProps} />;
+  const fullStyle = [layout, fills && styles.fill, style];
+  return minWidth === undefined ? (
+    <View style={fullStyle} {...viewProps} />
+  ) : (
+    <WrappingColumn minWidth={minWidth} style={fullStyle} {...viewProps} />
+  );
+}
+
+/** Centered in the height that a scrolling screen leaves. */
+export function CenteredColumn({
+  style,
+  ...flexProps
+}: FlexProps): ReactElement {
+  return (
+    <Column justify="center" style={[styles.grow, style]} {...flexProps} />
+  );
 }
 
 export function Row({
@@ -55,6 +91,7 @@ export function SpacedRow({ style, ...flexProps }: FlexProps): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   noRowGap: { rowGap: 0 },

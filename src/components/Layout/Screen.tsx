@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/dimensions';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -24,6 +24,18 @@ export function Screen({
   );
 }
 
+/** The main actions of a screen, above the home bar. */
+export function ScreenFooter(viewProps: ViewProps): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View
+      style={[styles.footer, { paddingBottom: bottom + SPACING.xs }]}
+      {...viewProps}
+    />
+  );
+}
+
 /** Pads scrolling content so that its end clears the home bar and the raised Add button. */
 export function useScrollContentStyle(): ViewStyle {
   const { bottom } = useSafeAreaInsets();
@@ -37,6 +49,12 @@ export function useScrollContentStyle(): ViewStyle {
 
 const useStyles = createStylesHook(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  footer: {
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.sm,
+    backgroundColor: colors.background,
+  },
   header: {
     paddingHorizontal: SPACING.md,
     paddingTop: SPACING.xs,

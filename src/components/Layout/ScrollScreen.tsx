@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -11,8 +11,7 @@ import {
   useScrollToFirstError,
 } from '../../hooks/useScrollToFirstError';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { createStylesHook } from '../../hooks/useTheme';
-import { Screen, useScrollContentStyle } from './Screen';
+import { Screen, ScreenFooter, useScrollContentStyle } from './Screen';
 
 export interface ScrollScreenProps extends PropsWithChildren {
   header?: ReactNode;
@@ -29,7 +28,6 @@ export function ScrollScreen({
   submitCount = 0,
   children,
 }: ScrollScreenProps): ReactElement {
-  const styles = useStyles();
   const contentStyle = useScrollContentStyle();
   const { bottom } = useSafeAreaInsets();
   const { height: footerHeight, onLayout: onFooterLayout } = useLayoutSize();
@@ -50,25 +48,14 @@ export function ScrollScreen({
       </KeyboardAwareScrollView>
       {hasFooter && (
         <KeyboardStickyView offset={{ opened: bottom }}>
-          <View
-            onLayout={onFooterLayout}
-            style={[styles.footer, { paddingBottom: bottom + SPACING.sm }]}
-          >
-            {footer}
-          </View>
+          <ScreenFooter onLayout={onFooterLayout}>{footer}</ScreenFooter>
         </KeyboardStickyView>
       )}
     </Screen>
   );
 }
 
-const useStyles = createStylesHook(colors => ({
+const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.card },
   aboveFooter: { paddingBottom: SPACING.md },
-  footer: {
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
-    paddingTop: SPACING.sm,
-    backgroundColor: colors.background,
-  },
-}));
+});

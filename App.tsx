@@ -1,0 +1,55 @@
+import { useEffect, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { Provider } from 'react-redux';
+import { ToastHost } from './src/components/Toast/ToastHost';
+import { useAppDispatch } from './src/hooks/useAppStore';
+import { useClockRefresh } from './src/hooks/useClockRefresh';
+import { LocaleContext, useDeviceLocale } from './src/hooks/useLocale';
+import { ServicesContext } from './src/hooks/useServices';
+import { ColorSchemeContext } from './src/hooks/useTheme';
+import { useThemePreference } from './src/hooks/useThemePreference';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { CrashScreen } from './src/screens/CrashScreen';
+import type { AppStore } from './src/store/createAppStore';
+import { startSession } from './src/store/thunks/lifecycleThunks';
+import type { Services } from './src/types/services.type';
+
+interface AppProps {
+  services: Services;
+  store: AppStore;
+}
+
+function AppContent(): ReactElement {
+  const dispatch = useAppDispatch();
+  const colorScheme = useThemePreference();
+  useClockRefresh();
+  useEffect(() => void dispatch(startSession()), [dispatch]);
+  return (
+    <ColorSchemeContext value={colorScheme}>
+      <ErrorBoundary FallbackComponent={CrashScreen}>
+        <RootNavigator />
+      </ErrorBoundary>
+      <ToastHost />
+    </ColorSchemeContext>
+  );
+}
+
+/** The entry point supplies the services, the store and the safe-area insets. */
+export function App({ services, store }: AppProps): ReactElement {
+  const locale = useDeviceLocale(services);
+  return (
+    <Provider store={store}>
+      <ServicesContext value={services}>
+        <LocaleContext value={locale}>
+          <GestureHandlerRootView>
+            <KeyboardProvider preload={false}>
+              <AppContent />
+            </KeyboardProvider>
+          </GestureHandlerRootView>
+        </LocaleContext>
+      </ServicesContext>
+    </Provider>
+  );
+}

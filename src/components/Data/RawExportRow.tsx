@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import type { FileExport } from '../../hooks/useFileExport';
+import { exportRawData } from '../../store/thunks/exportThunks';
+import { IconTile } from '../IconTile';
+import { ListRow } from '../ListRow';
+
+export function RawExportRow({
+  exportFile,
+}: Pick<FileExport, 'exportFile'>): ReactElement {
+  return (
+    <ListRow
+      leading={<IconTile icon="file-export-outline" />}
+      title="Export the raw data"
+      subtitle="Keeps a copy of whatever can still be read"
+      onPress={() => exportFile(exportRawData, 'Raw data saved')}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useRestore } from '../../hooks/useRestore';
+import { IconTile } from '../IconTile';
+import { ListRow } from '../ListRow';
+import { RestoreSheet } from './RestoreSheet';
+
+export function RestoreRow(): ReactElement {
+  const restore = useRestore();
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon="tray-arrow-down" />}
+        title="Restore from a backup"
+        subtitle="You see what it holds before anything changes"
+        onPress={restore.pickBackup}
+      />
+      <RestoreSheet restore={restore} />
+    </>
+  );
+}

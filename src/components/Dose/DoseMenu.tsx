@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useDoseActions } from '../../hooks/useDoseActions';
+import { selectToday } from '../../store/selectors/baseSelectors';
+import { selectDoseTips } from '../../store/selectors/timingSelectors';
+import type { Dose } from '../../types/history.type';
+import { Button } from '../Button';
+import { DividedList } from '../Card';
+import type { IconName } from '../Icon';
+import { IconTile } from '../IconTile';
+import { ListRow } from '../ListRow';
+import { TipBanner } from './TipBanner';
+
+interface DoseMenuProps {
+  dose: Dose;
+  onEdit: () => void;
+  onClose: () => void;
+}
+
+function MenuRow({
+  icon,
+  ...rowProps
+}: {
+  icon: IconName;
+  title: string;
+  onPress: () => void;
+}): ReactElement {
+  return <ListRow leading={<IconTile icon={icon} />} {...rowProps} />;
+}
+
+/** The tips of a dose in full, and everything that can be done with it. */
+export function DoseMenu({
+  dose,
+  onEdit,
+  onClose,
+}: DoseMenuProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { saveDose, deleteLog } = useDoseActions();
+  const isToday = useAppSelector(selectToday) === dose.plannedDate;
+  const tips = useAppSelector(state =>
+    isToday ? selectDoseTips(state, dose.plannedDate).get(dose.id) : undefined,
+  );
+
+  const { supplement, doseSlot, doseLog, status } = dose;
+  const closeAndRun = (action: () => void) => (): void => {
+    onClose();
+    action();
+  };
+  const takeDose = closeAndRun(() => saveDose(dose, { status: 'taken' }));
+  const skipDose = closeAndRun(() => saveDose(dose, { status: 'skipped' }));
+  const openSupplement = closeAndRun(() =>
+    navigation.navigate('SupplementDetail', { supplementId: supplement.id }),
+  );
+  return (
+    <>
+      {tips?.map(tip => (
+        <TipBanner key={tip.rule.id} tip={tip} />
+      ))}
+      <DividedList>
+        {status === 'skipped' && (
+          <MenuRow icon="check" title="Mark as taken" onPress={takeDose} />
+        )}
+        <MenuRow
+          icon="clock-edit-outline"
+          title="Taken at a different time"
+          onPress={onEdit}
+        />
+        <MenuRow
+          icon="plus-minus-variant"
+          title="Taken in a different amount"
+          onPress={onEdit}
+        />
+        {doseSlot && status !== 'skipped' && (
+          <MenuRow
+            icon="debug-step-over"
+            title={doseLog ? 'Mark as skipped' : 'Skip this dose'}
+            onPress={skipDose}
+          />
+        )}
+        {supplement.archivedAt === null && (
+          <MenuRow
+            icon="information-outline"
+            title="View supplement"
+            onPress={openSupplement}
+          />
+        )}
+      </DividedList>
+      {doseLog ? (
+        <Button
+          variant={isToday ? 'primary' : 'danger'}
+          label={isToday ? 'Undo' : 'Delete this log'}
+          onPress={closeAndRun(() => deleteLog(doseLog))}
+        />
+      ) : (
+        <Button
+          label={isToday ? 'Take now' : 'Mark as taken'}
+          onPress={takeDose}
+        />
+      )}
+    </>
+  );
+}

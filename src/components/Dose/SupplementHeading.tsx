@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import type { DoseForm, Supplement } from '../../types/supplement.type';
+import { AppText } from '../AppText';
+import { SupplementAvatar } from '../Artwork/SupplementAvatar';
+import { Column, Row } from '../Layout/Flex';
+
+interface SupplementHeadingProps {
+  supplement: Supplement;
+  form: DoseForm;
+  subtitle: string;
+  isLarge?: boolean;
+}
+
+export function SupplementHeading({
+  supplement,
+  form,
+  subtitle,
+  isLarge = false,
+}: SupplementHeadingProps): ReactElement {
+  return (
+    <Row gap="card">
+      <SupplementAvatar
+        form={form}
+        tint={supplement.tint}
+        size={isLarge ? 72 : 52}
+      />
+      <Column fills>
+        <AppText
+          role="heading"
+          variant={isLarge ? 'heading' : 'section'}
+          maxFontSizeMultiplier={1.3}
+        >
+          {supplement.name}
+        </AppText>
+        <AppText variant={isLarge ? 'body' : 'caption'} color="textSecondary">
+          {subtitle}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}

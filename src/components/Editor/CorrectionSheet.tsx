@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { DividedList } from '../Card';
+import { IconTile } from '../IconTile';
+import { ListRow } from '../ListRow';
+import { PromptSheet } from '../Sheet/PromptSheet';
+
+interface CorrectionSheetProps {
+  onAnswer: (answer: { isCorrection: boolean }) => void;
+  onClose: () => void;
+}
+
+export function CorrectionSheet({
+  onAnswer,
+  onClose,
+}: CorrectionSheetProps): ReactElement {
+  return (
+    <PromptSheet
+      icon="history"
+      title="Why did the amounts change?"
+      message="This decides how the doses you already logged are counted."
+      onClose={onClose}
+    >
+      <DividedList>
+        <ListRow
+          leading={<IconTile icon="swap-horizontal" />}
+          title="The product changed"
+          subtitle="Earlier doses keep the old amounts"
+          onPress={() => onAnswer({ isCorrection: false })}
+        />
+        <ListRow
+          leading={<IconTile icon="eraser" />}
+          title="I entered it wrong"
+          subtitle="Earlier doses are corrected too"
+          onPress={() => onAnswer({ isCorrection: true })}
+        />
+      </DividedList>
+    </PromptSheet>
+  );
+}

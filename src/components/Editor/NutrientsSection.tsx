@@ -1,0 +1,59 @@
+import { memo, useState, type ReactElement } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import type { EditorControl } from '../../forms/editorForm';
+import { createNutrientValues } from '../../forms/editorValues';
+import { Caption } from '../AppText';
+import { Card, CardList } from '../Card';
+import { Section } from '../Section';
+import { NutrientFields } from './NutrientFields';
+import { NutrientPicker } from './NutrientPicker';
+
+export const NutrientsSection = memo(function NutrientsSection({
+  control,
+}: {
+  control: EditorControl;
+}): ReactElement {
+  const { fields, append, remove } = useFieldArray({
+    control,
+    name: 'content.nutrients',
+  });
+  const [isPicking, setIsPicking] = useState(false);
+  const addNutrient = (nutrientId: string): void => {
+    setIsPicking(false);
+    append(createNutrientValues(nutrientId));
+  };
+  return (
+    <Section
+      title="In each serving"
+      action={{ label: 'Add nutrient', onPress: () => setIsPicking(true) }}
+    >
+      {fields.length === 0 ? (
+        <Card>
+          <Caption>
+            Add the vitamins and minerals on the label, so that they count
+            toward your totals and limits.
+          </Caption>
+        </Card>
+      ) : (
+        <CardList>
+          {fields.map(({ id, nutrientId }, index) => (
+            <NutrientFields
+              key={id}
+              control={control}
+              index={index}
+              nutrientId={nutrientId}
+              onRemove={remove}
+            />
+          ))}
+        </CardList>
+      )}
+      {isPicking && (
+        <NutrientPicker
+          usedIds={fields.map(({ nutrientId }) => nutrientId)}
+          onSelect={addNutrient}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </Section>
+  );
+});

@@ -1,0 +1,79 @@
+import { memo, type ReactElement } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/dimensions';
+import type { EditorControl } from '../../forms/editorForm';
+import { Caption } from '../AppText';
+import { Card, CardList } from '../Card';
+import { ControlledTextField } from '../Form/ControlledTextField';
+import { Column, Row } from '../Layout/Flex';
+import { Section } from '../Section';
+import { RemoveButton } from './RemoveButton';
+
+const PLACEHOLDERS = { name: 'Name', amount: 'Amount', unit: 'Unit' };
+
+export const OtherIngredientsSection = memo(function OtherIngredientsSection({
+  control,
+}: {
+  control: EditorControl;
+}): ReactElement {
+  const { fields, append, remove } = useFieldArray({
+    control,
+    name: 'content.otherIngredients',
+  });
+  const addAction = {
+    label: 'Add',
+    accessibilityLabel: 'Add ingredient',
+    onPress: () => append({ name: '', amount: '', unit: 'mg' }),
+  };
+  const renderField = (
+    index: number,
+    key: keyof typeof PLACEHOLDERS,
+  ): ReactElement => (
+    <Column fills={key !== 'name'}>
+      <ControlledTextField
+        control={control}
+        name={`content.otherIngredients.${index}.${key}`}
+        label={`Ingredient ${index + 1} ${key}`}
+        isLabelHidden
+        placeholder={PLACEHOLDERS[key]}
+        inputMode={key === 'amount' ? 'decimal' : 'text'}
+        autoCapitalize={key === 'name' ? 'sentences' : 'none'}
+      />
+    </Column>
+  );
+  return (
+    <Section title="Other ingredients" action={addAction}>
+      {fields.length === 0 ? (
+        <Card>
+          <Caption>
+            Herbs, blends and probiotics. They appear in your report, but aren’t
+            added up.
+          </Caption>
+        </Card>
+      ) : (
+        <CardList>
+          {fields.map(({ id }, index) => (
+            <Row key={id} gap="xs" align="flex-start" style={styles.row}>
+              <Column fills gap="xs">
+                {renderField(index, 'name')}
+                <Row gap="xs" align="flex-start">
+                  {renderField(index, 'amount')}
+                  {renderField(index, 'unit')}
+                </Row>
+              </Column>
+              <RemoveButton
+                subject={`ingredient ${index + 1}`}
+                onPress={() => remove(index)}
+              />
+            </Row>
+          ))}
+        </CardList>
+      )}
+    </Section>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.card },
+});

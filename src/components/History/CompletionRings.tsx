@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { formatPercent } from '../../helpers/text.helper';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectRecentCompletionPercent } from '../../store/selectors/adherenceSelectors';
+import { SummaryCard } from '../Card';
+import { Row } from '../Layout/Flex';
+import { ProgressRing } from '../ProgressRing';
+
+const DAY_COUNTS = [7, 30, 90];
+
+function CompletionRing({ dayCount }: { dayCount: number }): ReactElement {
+  const percent = useAppSelector(state =>
+    selectRecentCompletionPercent(state, dayCount),
+  );
+  const spokenValue = percent === null ? 'nothing due' : `${percent}% taken`;
+  return (
+    <ProgressRing
+      fraction={(percent ?? 0) / 100}
+      value={formatPercent(percent)}
+      caption={`${dayCount} days`}
+      accessibilityLabel={`Last ${dayCount} days: ${spokenValue}`}
+    />
+  );
+}
+
+export function CompletionRings(): ReactElement {
+  return (
+    <SummaryCard>
+      <Row wraps gap="xs" justify="space-around">
+        {DAY_COUNTS.map(dayCount => (
+          <CompletionRing key={dayCount} dayCount={dayCount} />
+        ))}
+      </Row>
+    </SummaryCard>
+  );
+}

@@ -1,0 +1,36 @@
+import { memo, type ReactElement } from 'react';
+import { getCompletionPercent } from '../../domain/adherence';
+import { getLatestRevision } from '../../domain/revisions';
+import { formatPercent, joinDetails } from '../../helpers/text.helper';
+import type { Completion } from '../../types/adherence.type';
+import type { Supplement } from '../../types/supplement.type';
+import { SupplementAvatar } from '../Artwork/SupplementAvatar';
+import { ListRow } from '../ListRow';
+
+export interface SupplementCompletion extends Completion {
+  id: string;
+  supplement: Supplement;
+}
+
+export const CompletionRow = memo(function CompletionRow({
+  supplement,
+  takenCount,
+  dueCount,
+}: SupplementCompletion): ReactElement {
+  return (
+    <ListRow
+      leading={
+        <SupplementAvatar
+          form={getLatestRevision(supplement).form}
+          tint={supplement.tint}
+        />
+      }
+      title={supplement.name}
+      subtitle={joinDetails([
+        `${takenCount} of ${dueCount} taken`,
+        supplement.archivedAt !== null && 'Deleted',
+      ])}
+      value={formatPercent(getCompletionPercent({ takenCount, dueCount }))}
+    />
+  );
+});

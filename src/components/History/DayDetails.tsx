@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+import { getDayCompletion } from '../../domain/adherence';
+import { formatDate } from '../../helpers/date.helper';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useHistoryMonths } from '../../hooks/useHistoryMonths';
+import {
+  selectListedSupplements,
+  selectToday,
+} from '../../store/selectors/baseSelectors';
+import { selectDoses } from '../../store/selectors/doseSelectors';
+import type { Dose } from '../../types/history.type';
+import type { LocalDate } from '../../types/primitive.type';
+import { Caption } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { HistoryLoadState } from '../HistoryLoadState';
+import { Column } from '../Layout/Flex';
+import { SectionHeader } from '../Section';
+import { AddDoseSheet } from './AddDoseSheet';
+
+export function DayHeader({
+  date,
+  doses,
+}: {
+  date: LocalDate;
+  doses: readonly Dose[];
+}): ReactElement {
+  const today = useAppSelector(selectToday);
+  const { takenCount, dueCount } = getDayCompletion(doses);
+  const count =
+    date > today ? `${dueCount} planned` : `${takenCount} of ${dueCount}`;
+  return (
+    <SectionHeader
+      title={formatDate(date, 'weekday', today)}
+      value={dueCount > 0 ? count : undefined}
+    />
+  );
+}
+
+/** Loads the month of `date`, and offers an extra dose unless the date is in the future. */
+export function DayFooter({ date }: { date: LocalDate }): ReactElement {
+  const load = useHistoryMonths({ startDate: date, endDate: date });
+  const isFuture = date > useAppSelector(selectToday);
+  const hasDoses = useAppSelector(state => selectDoses(state, date).length > 0);
+  const supplements = useAppSelector(selectListedSupplements);
+  const [sheetDate, setSheetDate] = useState<LocalDate | null>(null);
+  if (load.status !== 'loaded') {
+    return <HistoryLoadState load={load} />;
+  }
+  return (
+    <Column>
+      {!hasDoses && (
+        <Card>
+          <Caption>
+            {isFuture
+              ? 'Nothing is due on this day.'
+              : 'Nothing was due or logged on this day.'}
+          </Caption>
+        </Card>
+      )}
+      {!isFuture && supplements.length > 0 && (
+        <Button
+          variant="text"
+          icon="plus"
+          label="Add an extra dose"
+          onPress={() => setSheetDate(date)}
+        />
+      )}
+      {sheetDate && (
+        <AddDoseSheet
+          date={sheetDate}
+          supplements={supplements}
+          onClose={() => setSheetDate(null)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { isExcessAccepted } from '../../domain/limitChecks';
+import { formatAmount } from '../../helpers/number.helper';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useLocale } from '../../hooks/useLocale';
+import { selectLimitContext } from '../../store/selectors/nutrientSelectors';
+import { setAcceptedTotal } from '../../store/thunks/profileThunks';
+import type { NutrientTotal } from '../../types/nutrient.type';
+import { CardList } from '../Card';
+import { IconTile } from '../IconTile';
+import { ToggleRow } from '../ToggleRow';
+
+/** Offered while `planned` is over its limit, and kept visible while advice is recorded. */
+export function ClinicianAdvice({
+  planned,
+}: {
+  planned: NutrientTotal;
+}): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const locale = useLocale();
+  const { acceptedTotals } = useAppSelector(selectLimitContext);
+  const { nutrient, intakeTowardUpperLimit } = planned;
+  const isAccepted = isExcessAccepted(planned, acceptedTotals);
+  if (!isAccepted && planned.status !== 'over') {
+    return null;
+  }
+  const advisedTotal =
+    (isAccepted && acceptedTotals[nutrient.id]) || intakeTowardUpperLimit;
+  return (
+    <CardList>
+      <ToggleRow
+        leading={<IconTile icon="stethoscope" />}
+        title="My clinician advised this"
+        subtitle={`Quiets the warning up to ${formatAmount(advisedTotal, nutrient.unit, locale)} a day`}
+        isOn={isAccepted}
+        onChange={isOn =>
+          dispatch(
+            setAcceptedTotal(nutrient.id, isOn ? intakeTowardUpperLimit : null),
+          )
+        }
+      />
+    </CardList>
+  );
+}

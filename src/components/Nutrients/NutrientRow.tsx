@@ -1,0 +1,67 @@
+import isDeepEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/dimensions';
+import { hasIntake } from '../../domain/nutrientTotals';
+import { formatIntake } from '../../helpers/nutrient.helper';
+import { useLocale } from '../../hooks/useLocale';
+import type { NutrientTotal } from '../../types/nutrient.type';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Row, SpacedRow } from '../Layout/Flex';
+import { PressableArea } from '../PressableArea';
+import { NutrientBar } from './NutrientBar';
+import { STATUS_STYLES } from './statusStyles';
+
+const NutrientFigures = memo(function NutrientFigures({
+  total,
+}: {
+  total: NutrientTotal;
+}): ReactElement {
+  const locale = useLocale();
+  const { badge } = STATUS_STYLES[total.status];
+  const isPresent = hasIntake(total);
+  return (
+    <>
+      <SpacedRow>
+        <Row wraps gap="xs" style={styles.title}>
+          <AppText variant="bodyStrong">{total.nutrient.name}</AppText>
+          {isPresent && badge && <Badge {...badge} />}
+          {isPresent && total.hasLimitForOthers && (
+            <Badge
+              label="Ask a clinician"
+              tone="warning"
+              icon="alert-outline"
+            />
+          )}
+        </Row>
+        <AppText
+          variant="bodyStrong"
+          color={isPresent ? 'text' : 'textSecondary'}
+        >
+          {formatIntake(total, locale)}
+        </AppText>
+      </SpacedRow>
+      <NutrientBar total={total} />
+    </>
+  );
+}, isDeepEqual);
+
+export function NutrientRow({
+  total,
+  onPress,
+}: {
+  total: NutrientTotal;
+  onPress: () => void;
+}): ReactElement {
+  return (
+    <PressableArea onPress={onPress} style={styles.row}>
+      <NutrientFigures total={total} />
+    </PressableArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 3, paddingVertical: SPACING.card },
+  title: { maxWidth: '100%' },
+});

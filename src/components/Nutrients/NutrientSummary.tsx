@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { subtractDecimals } from '../../domain/decimal';
+import { hasIntake, isOverLimit } from '../../domain/nutrientTotals';
+import { formatAmount } from '../../helpers/number.helper';
+import { formatIntake } from '../../helpers/nutrient.helper';
+import { useLocale } from '../../hooks/useLocale';
+import type { IntakeBasis, NutrientTotal } from '../../types/nutrient.type';
+import { AppText, Caption } from '../AppText';
+import { Badge } from '../Badge';
+import { SummaryCard } from '../Card';
+import { Column, SpacedRow } from '../Layout/Flex';
+import { NutrientBar } from './NutrientBar';
+import { STATUS_STYLES } from './statusStyles';
+
+export function NutrientSummary({
+  total,
+  basis,
+}: {
+  total: NutrientTotal;
+  basis: IntakeBasis;
+}): ReactElement {
+  const locale = useLocale();
+  const { badge } = STATUS_STYLES[total.status];
+  const excessAmount =
+    isOverLimit(total) &&
+    subtractDecimals(total.intakeTowardUpperLimit, total.limit.amount);
+  const excessLabel =
+    excessAmount &&
+    `${formatAmount(excessAmount, total.nutrient.unit, locale)} over limit`;
+  return (
+    <SummaryCard>
+      <Column>
+        <Caption color="onSummarySecondary">
+          {basis === 'planned' ? 'Planned today' : 'Taken today'}
+        </Caption>
+        <SpacedRow>
+          <AppText variant="title" color="onSummary">
+            {formatIntake(total, locale)}
+          </AppText>
+          {badge && hasIntake(total) && (
+            <Badge {...badge} label={excessLabel || badge.label} />
+          )}
+        </SpacedRow>
+      </Column>
+      <NutrientBar total={total} isOnSummary />
+    </SummaryCard>
+  );
+}

@@ -1,0 +1,44 @@
+import { useMemo, type ReactElement } from 'react';
+import { getPlannedDailyAverage } from '../../domain/limitChecks';
+import { isOverLimit } from '../../domain/nutrientTotals';
+import { PROJECTION_DAY_COUNT } from '../../domain/schedule';
+import { describeLimit } from '../../helpers/limit.helper';
+import { formatIntake } from '../../helpers/nutrient.helper';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useLocale } from '../../hooks/useLocale';
+import {
+  selectActiveSupplements,
+  selectToday,
+} from '../../store/selectors/baseSelectors';
+import type { NutrientReference } from '../../types/nutrient.type';
+import { Banner } from '../Banner';
+
+/** Renders nothing when every source of the nutrient is daily. */
+export function PlannedAverage({
+  reference,
+}: {
+  reference: NutrientReference;
+}): ReactElement | null {
+  const locale = useLocale();
+  const today = useAppSelector(selectToday);
+  const supplements = useAppSelector(selectActiveSupplements);
+  const average = useMemo(
+    () => getPlannedDailyAverage(supplements, reference, today),
+    [supplements, reference, today],
+  );
+  if (!average) {
+    return null;
+  }
+  const withinLimit = average.limit ? ' That is within the limit.' : '';
+  const verdict = isOverLimit(average)
+    ? ` That is over ${describeLimit(average)}.`
+    : withinLimit;
+  return (
+    <Banner
+      tone={isOverLimit(average) ? 'danger' : 'info'}
+      icon="calendar-range"
+      title={`${formatIntake(average, locale)} a day on average`}
+      message={`Your schedule varies, so this is spread over the next ${PROJECTION_DAY_COUNT} days.${verdict}`}
+    />
+  );
+}

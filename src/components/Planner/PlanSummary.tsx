@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { removeDuplicates } from '../../domain/collections';
+import type { TimingPlan } from '../../domain/timingPlanner';
+import { formatTime } from '../../helpers/date.helper';
+import { useLocale } from '../../hooks/useLocale';
+import { AppText, Caption } from '../AppText';
+import { SummaryCard } from '../Card';
+import { Column } from '../Layout/Flex';
+import { describePlanEffect } from './planText';
+
+export function PlanSummary({ plan }: { plan: TimingPlan }): ReactElement {
+  const locale = useLocale();
+  const rules = removeDuplicates(
+    [...plan.resolvedConflicts, ...plan.unresolvedConflicts].map(
+      ({ rule }) => rule,
+    ),
+  );
+  return (
+    <SummaryCard>
+      <Column gap="xs">
+        <Caption color="onSummarySecondary">{describePlanEffect(plan)}</Caption>
+        {plan.moves.map(({ slot, toTime }) => (
+          <AppText
+            key={slot.doseSlot.id}
+            variant={plan.moves.length > 1 ? 'bodyStrong' : 'section'}
+            color="onSummary"
+          >
+            Move {slot.supplement.name} to {formatTime(toTime, locale)}
+          </AppText>
+        ))}
+        {plan.moves.length === 0 && (
+          <AppText variant="section" color="onSummary">
+            No single move helps
+          </AppText>
+        )}
+        {rules.map(rule => (
+          <Caption key={rule.id} color="onSummarySecondary">
+            {rule.text}
+          </Caption>
+        ))}
+      </Column>
+    </SummaryCard>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { removeDuplicates } from '../../domain/collections';
+import type { SlotConstraint } from '../../domain/timingPlanner';
+import { formatList } from '../../helpers/text.helper';
+import { Caption } from '../AppText';
+import { Banner } from '../Banner';
+
+export function UnresolvedConflicts({
+  conflicts,
+}: {
+  conflicts: readonly SlotConstraint[];
+}): ReactElement {
+  const pairs = removeDuplicates(
+    conflicts.map(({ slots }) =>
+      formatList(slots.map(({ supplement }) => supplement.name)),
+    ),
+  );
+  return (
+    <Banner
+      tone="warning"
+      title="Still too close together"
+      message="The day has no free time that keeps these apart. A pharmacist can tell you which matters most."
+    >
+      {pairs.map(pair => (
+        <Caption key={pair} variant="captionStrong" color="warning">
+          {pair}
+        </Caption>
+      ))}
+    </Banner>
+  );
+}

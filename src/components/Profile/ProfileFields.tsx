@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import {
+  createProfileFormSchema,
+  MIN_BIRTH_DATE,
+} from '../../forms/profileForm';
+import { formatDate } from '../../helpers/date.helper';
+import {
+  formatAge,
+  LIFE_STAGE_NAMES,
+  SEX_NAMES,
+} from '../../helpers/profile.helper';
+import { useAppSelector } from '../../hooks/useAppStore';
+import type { ProfileForm } from '../../hooks/useProfileForm';
+import { selectToday } from '../../store/selectors/baseSelectors';
+import { profileSchema } from '../../types/profile.type';
+import { DateTimeField } from '../Form/DateTimeField';
+import { Field } from '../Form/Field';
+import { OptionTile } from '../Form/OptionTile';
+import { Icon } from '../Icon';
+import { Column, Row } from '../Layout/Flex';
+import { SegmentedControl } from '../SegmentedControl';
+import { TargetPreview } from './TargetPreview';
+
+/** Where the picker starts before a date is chosen. */
+const INITIAL_PICKER_DATE = '1990-01-01';
+const LIFE_STAGE_LABEL = 'Are you pregnant or breastfeeding?';
+const LIFE_STAGE_OPTIONS = [
+  { value: 'none', label: 'Neither' },
+  { value: 'pregnant', label: LIFE_STAGE_NAMES.pregnant },
+  { value: 'lactating', label: LIFE_STAGE_NAMES.lactating },
+] as const;
+
+export function ProfileFields({
+  control,
+}: Pick<ProfileForm, 'control'>): ReactElement {
+  const today = useAppSelector(selectToday);
+  const birthDate = useController({ control, name: 'birthDate' });
+  const sex = useController({ control, name: 'sex' });
+  const lifeStage = useController({ control, name: 'lifeStage' });
+  const values = {
+    birthDate: birthDate.field.value,
+    sex: sex.field.value,
+    lifeStage: lifeStage.field.value,
+  };
+  const demographics = createProfileFormSchema(today).safeParse(values).data;
+  return (
+    <Column gap="md">
+      <DateTimeField
+        mode="date"
+        label="Date of birth"
+        icon="cake-variant-outline"
+        placeholder="Choose a date"
+        text={values.birthDate && formatDate(values.birthDate, 'long')}
+        suffix={
+          values.birthDate ? formatAge(values.birthDate, today) : undefined
+        }
+        value={values.birthDate ?? INITIAL_PICKER_DATE}
+        minimumDate={MIN_BIRTH_DATE}
+        maximumDate={today}
+        error={birthDate.fieldState.error?.message}
+        onChange={birthDate.field.onChange}
+      />
+      <Field label="Sex" error={sex.fieldState.error?.message}>
+        <Row role="radiogroup" aria-label="Sex" wraps>
+          {profileSchema.shape.sex.options.map(option => (
+            <OptionTile
+              key={option}
+              layout="column"
+              label={SEX_NAMES[option]}
+              illustration={
+                <Icon
+                  name={`gender-${option}`}
+                  size={34}
+                  color={option === values.sex ? 'action' : 'textSecondary'}
+                />
+              }
+              isSelected={option === values.sex}
+              onPress={() => sex.field.onChange(option)}
+            />
+          ))}
+        </Row>
+      </Field>
+      {values.sex === 'female' && (
+        <Field label={LIFE_STAGE_LABEL}>
+          <SegmentedControl
+            label={LIFE_STAGE_LABEL}
+            options={LIFE_STAGE_OPTIONS}
+            value={values.lifeStage}
+            onChange={lifeStage.field.onChange}
+          />
+        </Field>
+      )}
+      {demographics && (
+        <TargetPreview demographics={demographics} today={today} />
+      )}
+    </Column>
+  );
+}

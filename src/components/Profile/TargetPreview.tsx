@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { listNutrientReferences } from '../../domain/referenceValues';
+import { formatTargetAmount } from '../../helpers/nutrient.helper';
+import { useLocale } from '../../hooks/useLocale';
+import type { LocalDate } from '../../types/primitive.type';
+import type { Demographics } from '../../types/profile.type';
+import { AppText, Caption } from '../AppText';
+import { SummaryCard } from '../Card';
+import { Row } from '../Layout/Flex';
+import { SummaryTile } from '../SummaryTile';
+
+const NUTRIENT_IDS = ['vitamin-d', 'iron', 'calcium'];
+
+export function TargetPreview({
+  demographics,
+  today,
+}: {
+  demographics: Demographics;
+  today: LocalDate;
+}): ReactElement {
+  const locale = useLocale();
+  const references = listNutrientReferences(demographics, today).filter(
+    ({ nutrient }) => NUTRIENT_IDS.includes(nutrient.id),
+  );
+  return (
+    <SummaryCard>
+      <Caption color="onSummarySecondary">Some of your daily targets</Caption>
+      <Row wraps gap="xs" align="stretch">
+        {references.map(({ nutrient, target }) => (
+          <SummaryTile key={nutrient.id} minWidth={92}>
+            <Caption color="onSummarySecondary">{nutrient.name}</Caption>
+            <AppText variant="button" color="onSummary">
+              {target && formatTargetAmount(target.amount, nutrient, locale)}
+            </AppText>
+          </SummaryTile>
+        ))}
+      </Row>
+    </SummaryCard>
+  );
+}

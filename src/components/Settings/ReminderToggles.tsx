@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { profileChanged } from '../../store/slices/profileSlice';
+import type { Profile } from '../../types/profile.type';
+import { CardList } from '../Card';
+import { IconTile } from '../IconTile';
+import { ToggleRow } from '../ToggleRow';
+
+const TOGGLES = [
+  {
+    key: 'remindersOn',
+    icon: 'bell-outline',
+    title: 'Dose reminders',
+    subtitle: 'One for each time of day',
+  },
+  {
+    key: 'lowStockAlertsOn',
+    icon: 'package-variant',
+    title: 'Low-stock alerts',
+    subtitle: 'Once, before you run out',
+  },
+  {
+    key: 'namesInNotificationsOn',
+    icon: 'eye-outline',
+    title: 'Show supplement names',
+    subtitle: 'Visible on your lock screen',
+  },
+] as const;
+
+export function ReminderToggles({
+  profile,
+}: {
+  profile: Profile;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  return (
+    <CardList>
+      {TOGGLES.map(({ key, icon, title, subtitle }) => (
+        <ToggleRow
+          key={key}
+          leading={<IconTile icon={icon} />}
+          title={title}
+          subtitle={subtitle}
+          isOn={profile[key]}
+          onChange={isOn => dispatch(profileChanged({ [key]: isOn }))}
+        />
+      ))}
+    </CardList>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { getNutrient } from '../../domain/nutrients';
+import { formatAmount } from '../../helpers/number.helper';
+import {
+  formatConversion,
+  formatTargetShare,
+} from '../../helpers/serving.helper';
+import { describeNutrientForm } from '../../helpers/supplement.helper';
+import { joinDetails } from '../../helpers/text.helper';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useLocale } from '../../hooks/useLocale';
+import { selectNutrientReferences } from '../../store/selectors/nutrientSelectors';
+import type { RevisionContent } from '../../types/supplement.type';
+import { CardList } from '../Card';
+import { ListRow } from '../ListRow';
+import { Section } from '../Section';
+
+interface LabelSectionProps {
+  content: RevisionContent;
+  onEdit: () => void;
+}
+
+export function LabelSection({
+  content: { nutrients, otherIngredients },
+  onEdit,
+}: LabelSectionProps): ReactElement {
+  const navigation = useAppNavigation();
+  const locale = useLocale();
+  const references = useAppSelector(selectNutrientReferences);
+  return (
+    <Section title="In each serving">
+      <CardList>
+        {nutrients.map(row => (
+          <ListRow
+            key={row.nutrientId}
+            title={getNutrient(row.nutrientId).name}
+            subtitle={joinDetails([
+              formatConversion(row, locale),
+              formatTargetShare(row, references, locale),
+              describeNutrientForm(row, locale),
+            ])}
+            value={formatAmount(row.amount, row.unit, locale)}
+            onPress={() =>
+              navigation.navigate('NutrientDetail', {
+                nutrientId: row.nutrientId,
+              })
+            }
+          />
+        ))}
+        {otherIngredients.map(({ name, amount, unit }, index) => (
+          <ListRow
+            key={index}
+            title={name}
+            value={
+              amount === null ? undefined : formatAmount(amount, unit, locale)
+            }
+          />
+        ))}
+        {nutrients.length + otherIngredients.length === 0 && (
+          <ListRow
+            title="Add the label’s amounts"
+            subtitle="Without them, it doesn’t count toward your totals"
+            onPress={onEdit}
+          />
+        )}
+      </CardList>
+    </Section>
+  );
+}

@@ -1,0 +1,108 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/dimensions';
+import { getLatestRevision } from '../../domain/revisions';
+import {
+  getStockDepletionDate,
+  type StockPosition,
+} from '../../domain/stockForecast';
+import { formatDateInSentence } from '../../helpers/date.helper';
+import { formatNumber, formatUnits } from '../../helpers/number.helper';
+import { formatStockForecast } from '../../helpers/stock.helper';
+import { joinDetails } from '../../helpers/text.helper';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useLocale } from '../../hooks/useLocale';
+import type { Stock, StockForecast } from '../../types/stock.type';
+import { AppText, Caption } from '../AppText';
+import { Button } from '../Button';
+import { SummaryCard } from '../Card';
+import { Column, Row, SpacedRow } from '../Layout/Flex';
+import { LinkButton } from '../LinkButton';
+import type { StockSheetMode } from './StockSheet';
+import { StockTrend } from './StockTrend';
+
+interface StockSummaryProps {
+  position: StockPosition;
+  forecast: StockForecast;
+  lastRefill: Stock['lastRefill'];
+  onOpenSheet: (mode: StockSheetMode) => void;
+}
+
+export function StockSummary({
+  position,
+  forecast,
+  lastRefill,
+  onOpenSheet,
+}: StockSummaryProps): ReactElement {
+  const navigation = useAppNavigation();
+  const locale = useLocale();
+  const depletionDate = useMemo(
+    () => getStockDepletionDate(position),
+    [position],
+  );
+  const { supplement, stockUnits, today } = position;
+  const unitsText = formatUnits(
+    stockUnits,
+    getLatestRevision(supplement).servingUnitLabel,
+    locale,
+  );
+  const hasForecast = forecast.daysRemaining !== null || forecast.isLow;
+  const details = joinDetails([
+    hasForecast ? unitsText : 'In stock',
+    depletionDate &&
+      !forecast.earlyDepletionDate &&
+      `runs out ${formatDateInSentence(depletionDate, today)}`,
+  ]);
+  return (
+    <SummaryCard>
+      <Column>
+        <Row wraps>
+          <Column minWidth={140}>
+            <Caption color="onSummarySecondary">{details}</Caption>
+            <AppText
+              variant="heading"
+              color={forecast.isLow ? 'summaryAmber' : 'onSummary'}
+            >
+              {hasForecast ? formatStockForecast(forecast, today) : unitsText}
+            </AppText>
+          </Column>
+          <Button
+            variant="onSummary"
+            size="small"
+            icon="plus"
+            label="Refill"
+            onPress={() => onOpenSheet('refill')}
+          />
+        </Row>
+        <StockTrend position={position} depletionDate={depletionDate} />
+        {lastRefill && (
+          <Caption color="onSummarySecondary">
+            Refilled {formatDateInSentence(lastRefill.date, today)} · +
+            {formatNumber(lastRefill.units, locale)}
+          </Caption>
+        )}
+        <SpacedRow style={styles.links}>
+          <LinkButton
+            label="Recount"
+            color="summaryGreen"
+            onPress={() => onOpenSheet('recount')}
+          />
+          <LinkButton
+            label="Stock history"
+            color="summaryGreen"
+            onPress={() =>
+              navigation.navigate('StockHistory', {
+                supplementId: supplement.id,
+              })
+            }
+          />
+        </SpacedRow>
+      </Column>
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The links' touch targets extend into the card's padding.
+  links: { marginBottom: -SPACING.sm },
+});

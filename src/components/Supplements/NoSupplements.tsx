@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { getCatalogItem } from '../../domain/catalog';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { BrandIllustration } from '../Artwork/BrandIllustration';
+import { DoseFormArtwork } from '../Artwork/DoseFormArtwork';
+import { Button } from '../Button';
+import { Chip } from '../Chip';
+import { EmptyState } from '../EmptyState';
+import { Row } from '../Layout/Flex';
+import { useScrollContentStyle } from '../Layout/Screen';
+
+const SUGGESTIONS = [
+  { catalogId: 'vitamin-d3', label: 'Vitamin D3' },
+  { catalogId: 'magnesium-glycinate', label: 'Magnesium' },
+  { catalogId: 'multivitamin', label: 'Multivitamin' },
+  { catalogId: 'creatine', label: 'Creatine' },
+];
+
+/** What a tab shows until the first supplement is added. */
+export function NoSupplements({
+  title = 'No supplements yet',
+  message,
+}: {
+  title?: string;
+  message: string;
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const contentStyle = useScrollContentStyle();
+  return (
+    <ScrollView contentContainerStyle={contentStyle}>
+      <EmptyState
+        illustration={<BrandIllustration maxSize={250} />}
+        title={title}
+        message={message}
+      >
+        <Button
+          icon="plus"
+          label="Add a supplement"
+          onPress={() => navigation.navigate('Catalog')}
+        />
+        <Row wraps gap="xs" justify="center" style={styles.suggestions}>
+          {SUGGESTIONS.map(({ catalogId, label }) => {
+            const { defaultForm, tint } = getCatalogItem(catalogId);
+            return (
+              <Chip
+                key={catalogId}
+                label={label}
+                leading={<DoseFormArtwork form={defaultForm} tint={tint} />}
+                onPress={() =>
+                  navigation.navigate('SupplementEditor', {
+                    kind: 'catalog',
+                    catalogId,
+                  })
+                }
+              />
+            );
+          })}
+        </Row>
+      </EmptyState>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  suggestions: { rowGap: 0 },
+});

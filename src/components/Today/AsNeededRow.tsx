@@ -1,0 +1,82 @@
+import { memo, useRef, type ReactElement } from 'react';
+import { checkAdditionalDose } from '../../domain/limitChecks';
+import { getRevisionOnDate } from '../../domain/revisions';
+import { formatPortion } from '../../helpers/supplement.helper';
+import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
+import { useDoseActions } from '../../hooks/useDoseActions';
+import { useLocale } from '../../hooks/useLocale';
+import { useServices } from '../../hooks/useServices';
+import { selectToday } from '../../store/selectors/baseSelectors';
+import { selectTodayDoses } from '../../store/selectors/doseSelectors';
+import { selectLimitContext } from '../../store/selectors/nutrientSelectors';
+import type { Supplement } from '../../types/supplement.type';
+import { SupplementAvatar } from '../Artwork/SupplementAvatar';
+import { Button } from '../Button';
+import { Column, Row } from '../Layout/Flex';
+import { ListRow } from '../ListRow';
+
+const DOUBLE_TAP_INTERVAL_MS = 700;
+
+interface AsNeededRowProps {
+  supplement: Supplement;
+  /** Opens the sheet that asks for the time and amount. */
+  onOpen: (supplement: Supplement) => void;
+}
+
+/** Logs one serving with one tap, unless that would pass a limit: then the sheet warns first. */
+export const AsNeededRow = memo(function AsNeededRow({
+  supplement,
+  onOpen,
+}: AsNeededRowProps): ReactElement {
+  const locale = useLocale();
+  const { clock } = useServices();
+  const store = useAppStore();
+  const today = useAppSelector(selectToday);
+  const { takeExtraDose } = useDoseActions();
+  const lastLoggedAt = useRef(-Infinity);
+  const revision = getRevisionOnDate(supplement, today);
+  const units = revision.servingSize;
+
+  const logServing = (): void => {
+    if (
+      Math.abs(clock.getTimestamp() - lastLoggedAt.current) <
+      DOUBLE_TAP_INTERVAL_MS
+    ) {
+      return;
+    }
+    const state = store.getState();
+    const warnings = checkAdditionalDose(
+      { supplement, revision, units },
+      selectTodayDoses(state),
+      selectLimitContext(state),
+    );
+    if (warnings.length > 0) {
+      onOpen(supplement);
+      return;
+    }
+    lastLoggedAt.current = clock.getTimestamp();
+    takeExtraDose(today, supplement.id, { units });
+  };
+  return (
+    <Row>
+      <Column fills>
+        <ListRow
+          leading={
+            <SupplementAvatar form={revision.form} tint={supplement.tint} />
+          }
+          title={supplement.name}
+          subtitle={formatPortion(revision, units, locale)}
+          trailing={null}
+          onPress={() => onOpen(supplement)}
+        />
+      </Column>
+      <Button
+        variant="tonal"
+        size="small"
+        label="Log"
+        accessibilityLabel={`Log ${supplement.name}`}
+        onPress={logServing}
+      />
+    </Row>
+  );
+});

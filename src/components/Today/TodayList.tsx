@@ -1,0 +1,132 @@
+import { useState, type ReactElement } from 'react';
+import { SectionList, StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/dimensions';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useDoseActions } from '../../hooks/useDoseActions';
+import { selectToday } from '../../store/selectors/baseSelectors';
+import {
+  selectAsNeededSupplements,
+  selectTodayDoses,
+} from '../../store/selectors/doseSelectors';
+import type { Dose } from '../../types/history.type';
+import type { Supplement } from '../../types/supplement.type';
+import { CardSegment } from '../Card';
+import { DoseSheet } from '../Dose/DoseSheet';
+import { ExtraDoseSheet } from '../Dose/ExtraDoseSheet';
+import { Column } from '../Layout/Flex';
+import { useScrollContentStyle } from '../Layout/Screen';
+import { SectionHeader } from '../Section';
+import { AsNeededRow } from './AsNeededRow';
+import { ExcessBanner } from './ExcessBanner';
+import { TodayDoseRow } from './TodayDoseRow';
+import {
+  DayCompleteNotice,
+  LateEveningNotice,
+  TimingPlanNotice,
+  UnsavedChangesNotice,
+} from './TodayNotices';
+import {
+  buildTodaySections,
+  type TodayItem,
+  type TodaySection,
+} from './todaySections';
+import { TodaySummary } from './TodaySummary';
+
+function ListHeader(): ReactElement {
+  return (
+    <Column gap="card">
+      <UnsavedChangesNotice />
+      <LateEveningNotice />
+      <TodaySummary />
+      <ExcessBanner />
+    </Column>
+  );
+}
+
+/** Below the rows, so that a notice that appears on logging moves no row under the finger. */
+function ListFooter(): ReactElement {
+  return (
+    <Column gap="card" style={styles.footer}>
+      <DayCompleteNotice />
+      <TimingPlanNotice />
+    </Column>
+  );
+}
+
+function TodaySectionHeader({
+  title,
+  icon,
+  pendingDoses,
+}: Omit<TodaySection, 'key' | 'data'>): ReactElement {
+  const today = useAppSelector(selectToday);
+  const { takeDoses } = useDoseActions();
+  const takeAll = {
+    label: 'Take all',
+    accessibilityLabel: `Take all, ${title}`,
+    onPress: () => takeDoses(today, pendingDoses),
+  };
+  return (
+    <Column style={styles.sectionHeader}>
+      <SectionHeader
+        title={title}
+        icon={icon}
+        action={pendingDoses.length > 1 ? takeAll : undefined}
+      />
+    </Column>
+  );
+}
+
+export function TodayList(): ReactElement {
+  const contentStyle = useScrollContentStyle();
+  const doses = useAppSelector(selectTodayDoses);
+  const asNeededSupplements = useAppSelector(selectAsNeededSupplements);
+  const [openedDose, setOpenedDose] = useState<Dose | null>(null);
+  const [openedSupplement, setOpenedSupplement] = useState<Supplement | null>(
+    null,
+  );
+  return (
+    <>
+      <SectionList<TodayItem, TodaySection>
+        sections={buildTodaySections(doses, asNeededSupplements)}
+        stickySectionHeadersEnabled={false}
+        initialNumToRender={14}
+        contentContainerStyle={contentStyle}
+        ListHeaderComponent={ListHeader}
+        ListFooterComponent={ListFooter}
+        renderSectionHeader={({ section: { title, icon, pendingDoses } }) => (
+          <TodaySectionHeader
+            title={title}
+            icon={icon}
+            pendingDoses={pendingDoses}
+          />
+        )}
+        renderItem={({ item, index, section }) => (
+          <CardSegment index={index} rowCount={section.data.length}>
+            {'plannedDate' in item ? (
+              <TodayDoseRow dose={item} onOpen={setOpenedDose} />
+            ) : (
+              <AsNeededRow supplement={item} onOpen={setOpenedSupplement} />
+            )}
+          </CardSegment>
+        )}
+      />
+      {openedDose && (
+        <DoseSheet
+          openedDose={openedDose}
+          onClose={() => setOpenedDose(null)}
+        />
+      )}
+      {openedSupplement && (
+        <ExtraDoseSheet
+          supplement={openedSupplement}
+          onClose={() => setOpenedSupplement(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sectionHeader: { paddingTop: SPACING.xs },
+  footer: { paddingTop: SPACING.card },
+});

@@ -1,0 +1,145 @@
+import type { ReactElement } from 'react';
+import Svg, { Line } from 'react-native-svg';
+import type { ColorName } from '../../constants/colors';
+import { getDayCompletion } from '../../domain/adherence';
+import { formatRelativeDate, formatTime } from '../../helpers/date.helper';
+import {
+  formatCount,
+  formatPercent,
+  NO_VALUE,
+} from '../../helpers/text.helper';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useLocale } from '../../hooks/useLocale';
+import { useTheme } from '../../hooks/useTheme';
+import {
+  selectCurrentStreak,
+  selectRecentCompletionPercent,
+} from '../../store/selectors/adherenceSelectors';
+import { selectToday } from '../../store/selectors/baseSelectors';
+import {
+  selectNextDose,
+  selectTodayDoses,
+} from '../../store/selectors/doseSelectors';
+import { selectNutrientHighlights } from '../../store/selectors/nutrientSelectors';
+import { AppText } from '../AppText';
+import { SummaryCard } from '../Card';
+import { Icon, type IconName } from '../Icon';
+import { Column, Row, SpacedRow } from '../Layout/Flex';
+import { ProgressRing } from '../ProgressRing';
+import { NutrientTile } from './NutrientTile';
+
+const COMPLETION_DAY_COUNT = 30;
+const MIN_FIGURES_WIDTH = 150;
+
+interface FigureProps {
+  icon: IconName;
+  iconColor: ColorName;
+  label: string;
+  value: string;
+}
+
+function Figure({ icon, iconColor, label, value }: FigureProps): ReactElement {
+  return (
+    <Row accessible role="group" aria-label={`${label}, ${value}`} gap="xs">
+      <Icon name={icon} color={iconColor} size={18} />
+      <SpacedRow fills gap="xs">
+        <AppText variant="caption" color="onSummarySecondary">
+          {label}
+        </AppText>
+        <AppText variant="bodyStrong" color="onSummary">
+          {value}
+        </AppText>
+      </SpacedRow>
+    </Row>
+  );
+}
+
+function useNextDoseText(): string {
+  const locale = useLocale();
+  return useAppSelector(state => {
+    const dose = selectNextDose(state);
+    const today = selectToday(state);
+    if (!dose) {
+      return NO_VALUE;
+    }
+    return dose.plannedDate === today
+      ? formatTime(dose.time, locale)
+      : formatRelativeDate(dose.plannedDate, today);
+  });
+}
+
+export function TodaySummary(): ReactElement {
+  const { colors } = useTheme();
+  const { takenCount, dueCount } = getDayCompletion(
+    useAppSelector(selectTodayDoses),
+  );
+  const streak = useAppSelector(selectCurrentStreak);
+  const percent = useAppSelector(state =>
+    selectRecentCompletionPercent(state, COMPLETION_DAY_COUNT),
+  );
+  const highlights = useAppSelector(selectNutrientHighlights);
+  const nextDoseText = useNextDoseText();
+  return (
+    <SummaryCard>
+      <Row wraps gap="md" justify="center">
+        {dueCount > 0 ? (
+          <ProgressRing
+            fraction={takenCount / dueCount}
+            value={`${takenCount} of ${dueCount}`}
+            caption="taken"
+            accessibilityLabel={`${takenCount} of ${formatCount(dueCount, 'dose')} taken today`}
+          />
+        ) : (
+          <ProgressRing
+            fraction={0}
+            value={NO_VALUE}
+            caption="none due"
+            accessibilityLabel="No doses due today"
+          />
+        )}
+        <Column gap="xs" minWidth={MIN_FIGURES_WIDTH}>
+          <Figure
+            icon="fire"
+            iconColor="summaryAmber"
+            label="Streak"
+            value={formatCount(streak, 'day')}
+          />
+          <Figure
+            icon="clock-outline"
+            iconColor="summaryBlue"
+            label="Next dose"
+            value={nextDoseText}
+          />
+          <Figure
+            icon="chart-line"
+            iconColor="summaryGreen"
+            label={`Last ${COMPLETION_DAY_COUNT} days`}
+            value={formatPercent(percent)}
+          />
+        </Column>
+      </Row>
+      {highlights.length > 0 && (
+        <>
+          <Svg aria-hidden width="100%" height={5}>
+            <Line
+              x1={0}
+              x2="100%"
+              y1={2.5}
+              y2={2.5}
+              stroke={colors.summaryTrack}
+              strokeDasharray="3 3"
+            />
+          </Svg>
+          <Row wraps gap="xs" align="stretch">
+            {highlights.map(highlight => (
+              <NutrientTile
+                key={highlight.planned.nutrient.id}
+                {...highlight}
+              />
+            ))}
+          </Row>
+        </>
+      )}
+    </SummaryCard>
+  );
+}

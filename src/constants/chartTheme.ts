@@ -1,0 +1,5 @@
+/** Lets the card behind a chart show through. */
+export const CHART_THEME = {
+  background: 'transparent',
+  plotBackground: 'transparent',
+};

@@ -1,0 +1,162 @@
+import type { Control, UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+import { getOrCreate } from '../domain/collections';
+import { pluralizeUnitLabel } from '../helpers/number.helper';
+import {
+  DOSE_FORMS,
+  nutrientAmountSchema,
+  SERVING_UNIT_LABELS,
+  TINTS,
+  type NutrientAmount,
+  type RevisionContent,
+  type SupplementDraft,
+} from '../types/supplement.type';
+import type { LocaleSettings } from '../types/services.type';
+import type {
+  ContentValues,
+  EditorValues,
+  NutrientValues,
+} from './editorValues';
+import {
+  allowBlank,
+  createAmountSchema,
+  createDayCountSchema,
+  createNumberSchema,
+  toFieldText,
+} from './numberFields';
+import { createScheduleFormSchema } from './scheduleForm';
+import { createStockCountSchema } from './stockForm';
+
+const MAX_NAME_LENGTH = 80;
+const MAX_TEXT_LENGTH = 2000;
+
+export type EditorForm = UseFormReturn<EditorValues, unknown, SupplementDraft>;
+export type EditorControl = Control<EditorValues, unknown, SupplementDraft>;
+
+/** Counts code points, so that an emoji is one character. */
+function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .refine(
+      text => [...text].length <= maxLength,
+      `Use ${maxLength} characters or fewer.`,
+    );
+}
+
+function createNutrientRowSchema(
+  locale: LocaleSettings,
+): z.ZodType<NutrientAmount, NutrientValues> {
+  const { unit, eForm } = nutrientAmountSchema.shape;
+  return z
+    .object({
+      nutrientId: z.string(),
+      amount: createAmountSchema(locale),
+      unit: unit
+        .nullable()
+        .pipe(
+          z.enum(
+            unit.options,
+            'Choose the unit: mcg DFE, or an amount of folic acid.',
+          ),
+        ),
+      eForm,
+      betaCarotenePercent: allowBlank(createNumberSchema(locale, '100')),
+    })
+    .refine(row => row.nutrientId !== 'vitamin-e' || row.eForm !== null, {
+      path: ['eForm'],
+      message: 'Choose the form that your label names.',
+    })
+    .transform(({ betaCarotenePercent, ...row }) =>
+      betaCarotenePercent === null ? row : { ...row, betaCarotenePercent },
+    );
+}
+
+function createContentSchema(
+  locale: LocaleSettings,
+): z.ZodType<RevisionContent, ContentValues> {
+  return z.object({
+    form: z.enum(DOSE_FORMS),
+    servingUnitLabel: z.enum(SERVING_UNIT_LABELS),
+    servingSize: createAmountSchema(locale),
+    nutrients: z.array(createNutrientRowSchema(locale)),
+    otherIngredients: z.array(
+      z.object({
+        name: createTextSchema(MAX_TEXT_LENGTH).min(
+          1,
+          'Enter a name, or remove this row.',
+        ),
+        amount: allowBlank(createAmountSchema(locale)),
+        unit: createTextSchema(MAX_NAME_LENGTH),
+      }),
+    ),
+    schedule: createScheduleFormSchema(locale),
+  });
+}
+
+const rowSchemas = new WeakMap<LocaleSettings, z.ZodType<NutrientAmount>>();
+
+/** Undefined while the row is incomplete. It runs on every keystroke, so its schema is cached. */
+export function parseNutrientRow(
+  values: NutrientValues,
+  locale: LocaleSettings,
+): NutrientAmount | undefined {
+  const schema = getOrCreate(rowSchemas, locale, () =>
+    createNutrientRowSchema(locale),
+  );
+  return schema.safeParse(values).data;
+}
+
+/**
+ * The part of an unfinished form that limit checks need: its schedule and its
+ * complete nutrient rows. Undefined while the serving size or schedule is invalid.
+ */
+export function parsePartialDraft(
+  values: EditorValues,
+  locale: LocaleSettings,
+): SupplementDraft | undefined {
+  const content = createContentSchema(locale).safeParse({
+    ...values.content,
+    nutrients: values.content.nutrients.filter(row =>
+      parseNutrientRow(row, locale),
+    ),
+    otherIngredients: [],
+  }).data;
+  return content && { ...values, stockUnits: null, lowStockDays: 0, content };
+}
+
+/** `savedValues` are those of the supplement being edited, or null for a new one. */
+export function createEditorSchema(
+  locale: LocaleSettings,
+  savedValues: EditorValues | null,
+): z.ZodType<SupplementDraft, EditorValues> {
+  const savedStockText = savedValues?.stockUnits ?? '';
+  const needsRecount = ({ servingUnitLabel }: RevisionContent): boolean =>
+    savedStockText !== '' &&
+    servingUnitLabel !== savedValues?.content.servingUnitLabel;
+
+  return z
+    .object({
+      catalogId: z.string().nullable(),
+      name: createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter a name.'),
+      notes: createTextSchema(MAX_TEXT_LENGTH),
+      tint: z.enum(TINTS),
+      remindersOn: z.boolean(),
+      stockUnits: allowBlank(createStockCountSchema(locale)),
+      lowStockDays: createDayCountSchema(locale, 0),
+      content: createContentSchema(locale),
+    })
+    .superRefine(({ content, stockUnits }, context) => {
+      if (stockUnits === null && needsRecount(content)) {
+        const message = `Count your stock again, in ${pluralizeUnitLabel(content.servingUnitLabel)}.`;
+        context.addIssue({ code: 'custom', path: ['stockUnits'], message });
+      }
+    })
+    .transform(({ stockUnits, ...draft }) => {
+      // An untouched count is no recount: a dose may have been logged since it was read.
+      const isRecount =
+        toFieldText(stockUnits, locale) !== savedStockText ||
+        needsRecount(draft.content);
+      return isRecount ? { ...draft, stockUnits } : draft;
+    });
+}

@@ -1,0 +1,193 @@
+import { UNIT_LABELS_BY_FORM } from '../constants/doseForms';
+import { multiplyDecimals } from '../domain/decimal';
+import { getNutrient } from '../domain/nutrients';
+import { getLatestRevision } from '../domain/revisions';
+import type { CatalogItem } from '../types/catalog.type';
+import type { ParsedLabel } from '../types/label.type';
+import type { LocalDate } from '../types/primitive.type';
+import type { LocaleSettings } from '../types/services.type';
+import type { Stock } from '../types/stock.type';
+import {
+  DOSE_FORMS,
+  type AmountUnit,
+  type DoseForm,
+  type NutrientAmount,
+  type RevisionContent,
+  type ServingUnitLabel,
+  type Supplement,
+  type Tint,
+} from '../types/supplement.type';
+import { toFieldText } from './numberFields';
+import {
+  createScheduleValues,
+  toScheduleValues,
+  type ScheduleValues,
+} from './scheduleValues';
+
+// Every number in these types is the text of its field.
+
+export interface NutrientValues {
+  nutrientId: string;
+  amount: string;
+  /** Null until the user says what a folate amount means. */
+  unit: AmountUnit | null;
+  eForm: NutrientAmount['eForm'];
+  betaCarotenePercent: string;
+}
+
+export interface ContentValues {
+  form: DoseForm;
+  servingUnitLabel: ServingUnitLabel;
+  servingSize: string;
+  nutrients: NutrientValues[];
+  otherIngredients: { name: string; amount: string; unit: string }[];
+  schedule: ScheduleValues;
+}
+
+export interface EditorValues extends Pick<
+  Supplement,
+  'catalogId' | 'name' | 'notes' | 'tint' | 'remindersOn'
+> {
+  stockUnits: string;
+  lowStockDays: string;
+  content: ContentValues;
+}
+
+export interface EditorContext {
+  today: LocalDate;
+  locale: LocaleSettings;
+  /** The tint of a supplement that does not come with one. */
+  defaultTint: Tint;
+}
+
+type Label = Omit<RevisionContent, 'schedule'>;
+
+const DEFAULT_LOW_STOCK_DAYS = '7';
+const BLANK_LABEL: Label = {
+  form: 'capsule',
+  servingUnitLabel: 'capsule',
+  servingSize: '1',
+  nutrients: [],
+  otherIngredients: [],
+};
+
+export function createNutrientValues(nutrientId: string): NutrientValues {
+  const unit = nutrientId === 'folate' ? null : getNutrient(nutrientId).unit;
+  return { nutrientId, amount: '', unit, eForm: null, betaCarotenePercent: '' };
+}
+
+/** One serving of `label`, daily at 08:00. */
+function createEditorValues(
+  name: string,
+  label: Label,
+  { today, locale, defaultTint }: EditorContext,
+): EditorValues {
+  const servingSize = toFieldText(label.servingSize, locale);
+  return {
+    catalogId: null,
+    name,
+    notes: '',
+    tint: defaultTint,
+    remindersOn: true,
+    stockUnits: '',
+    lowStockDays: DEFAULT_LOW_STOCK_DAYS,
+    content: {
+      form: label.form,
+      servingUnitLabel: label.servingUnitLabel,
+      servingSize,
+      nutrients: label.nutrients.map(row => ({
+        ...row,
+        amount: toFieldText(row.amount, locale),
+        betaCarotenePercent: toFieldText(row.betaCarotenePercent, locale),
+      })),
+      otherIngredients: label.otherIngredients.map(row => ({
+        ...row,
+        amount: toFieldText(row.amount, locale),
+      })),
+      schedule: createScheduleValues(today, servingSize),
+    },
+  };
+}
+
+export function getCustomValues(
+  name: string,
+  context: EditorContext,
+): EditorValues {
+  return createEditorValues(name, BLANK_LABEL, context);
+}
+
+export function getCatalogValues(
+  item: CatalogItem,
+  context: EditorContext,
+): EditorValues {
+  return {
+    ...createEditorValues(
+      item.name,
+      { ...item, form: item.defaultForm },
+      context,
+    ),
+    catalogId: item.id,
+    tint: item.tint,
+  };
+}
+
+/** Stock starts as one full container, when the label says how much that is. */
+export function getParsedLabelValues(
+  name: string,
+  parsedLabel: ParsedLabel,
+  context: EditorContext,
+): EditorValues {
+  const { servingSize, servingsPerContainer } = parsedLabel;
+  const servingUnitLabel =
+    parsedLabel.servingUnitLabel ?? BLANK_LABEL.servingUnitLabel;
+  const label = {
+    ...parsedLabel,
+    form:
+      DOSE_FORMS.find(form =>
+        UNIT_LABELS_BY_FORM[form].includes(servingUnitLabel),
+      ) ?? BLANK_LABEL.form,
+    servingUnitLabel,
+    servingSize: servingSize ?? BLANK_LABEL.servingSize,
+  };
+  const containerUnits =
+    servingSize &&
+    servingsPerContainer &&
+    multiplyDecimals(servingSize, servingsPerContainer);
+  const values = createEditorValues(name, label, context);
+  return {
+    ...values,
+    stockUnits: toFieldText(containerUnits, context.locale),
+    // Every total depends on the serving size, so an unread one is asked for, not assumed.
+    content: {
+      ...values.content,
+      servingSize: toFieldText(servingSize, context.locale),
+    },
+  };
+}
+
+export function getSupplementValues(
+  supplement: Supplement,
+  stock: Stock | undefined,
+  context: EditorContext,
+): EditorValues {
+  const { catalogId, name, notes, tint, remindersOn } = supplement;
+  const revision = getLatestRevision(supplement);
+  const { content } = createEditorValues(name, revision, context);
+  return {
+    catalogId,
+    name,
+    notes,
+    tint,
+    remindersOn,
+    stockUnits: toFieldText(stock?.stockUnits, context.locale),
+    lowStockDays: String(stock?.lowStockDays ?? DEFAULT_LOW_STOCK_DAYS),
+    content: {
+      ...content,
+      schedule: toScheduleValues(
+        revision.schedule,
+        content.schedule,
+        context.locale,
+      ),
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { addDecimals, isGreaterThan } from '../domain/decimal';
+import { formatNumber } from '../helpers/number.helper';
+import type { Decimal } from '../types/primitive.type';
+import type { LocaleSettings } from '../types/services.type';
+import {
+  createAmountSchema,
+  createNumberSchema,
+  type TextSchema,
+} from './numberFields';
+
+const MAX_STOCK_UNITS = '100000';
+
+export function createStockCountSchema(
+  locale: LocaleSettings,
+): TextSchema<Decimal> {
+  return createNumberSchema(locale, MAX_STOCK_UNITS);
+}
+
+/** The units that are added to `stockUnits`. */
+export function createRefillSchema(
+  stockUnits: Decimal,
+  locale: LocaleSettings,
+): TextSchema<Decimal> {
+  const isWithinLimit = (units: Decimal): boolean =>
+    !isGreaterThan(addDecimals(stockUnits, units), MAX_STOCK_UNITS);
+  return createAmountSchema(locale).pipe(
+    z
+      .string()
+      .refine(
+        isWithinLimit,
+        `Stock can’t go above ${formatNumber(MAX_STOCK_UNITS, locale)}.`,
+      ),
+  );
+}

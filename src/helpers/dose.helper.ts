@@ -1,0 +1,28 @@
+import { MINUTES_PER_DAY } from '../domain/localTime';
+import type { Dose } from '../types/history.type';
+import type { LocalDate } from '../types/primitive.type';
+import type { LocaleSettings } from '../types/services.type';
+import { formatDateInSentence, formatTime } from './date.helper';
+
+/** "Taken 8:04 AM" for a taken dose, else its planned time. */
+export function formatDoseTime(
+  { status, time, minuteOffset }: Dose,
+  locale: LocaleSettings,
+): string {
+  const timeText = formatTime(time, locale);
+  if (status !== 'taken') {
+    return timeText;
+  }
+  return minuteOffset >= MINUTES_PER_DAY
+    ? `Taken ${timeText} the next day`
+    : `Taken ${timeText}`;
+}
+
+/** "tomorrow at 8:00 AM". */
+export function formatDoseDateTime(
+  { plannedDate, time }: Dose,
+  today: LocalDate,
+  locale: LocaleSettings,
+): string {
+  return `${formatDateInSentence(plannedDate, today)} at ${formatTime(time, locale)}`;
+}

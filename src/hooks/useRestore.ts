@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { readBackup, type Backup } from '../export/backupParser';
+import { showToast } from '../helpers/toast.helper';
+import { restoreUserData } from '../store/thunks/persistenceThunks';
+import { useAppDispatch } from './useAppStore';
+import { useServices } from './useServices';
+import { useTask, type Task } from './useTask';
+
+export interface Restore {
+  /** False until a file is picked, so that no sheet covers the system's picker. */
+  isOpen: boolean;
+  /** The validated file, awaiting confirmation. */
+  backup: Backup | null;
+  /** Reading the file while `backup` is null, then writing it. */
+  task: Task;
+  pickBackup: () => Promise<void>;
+  confirmRestore: (backup: Backup) => Promise<void>;
+  closeRestore: () => void;
+}
+
+/** Picks a file, validates it, and replaces the data only after confirmation. */
+export function useRestore(): Restore {
+  const dispatch = useAppDispatch();
+  const { fileSystem } = useServices();
+  const task = useTask();
+  const [hasFile, setHasFile] = useState(false);
+  const [backup, setBackup] = useState<Backup | null>(null);
+
+  const closeRestore = (): void => {
+    setHasFile(false);
+    setBackup(null);
+    task.reset();
+  };
+  return {
+    isOpen: hasFile || task.status === 'failed',
+    backup,
+    task,
+    closeRestore,
+    pickBackup: () =>
+      task.run(async onProgress => {
+        const file = await fileSystem.pickFile();
+        if (file) {
+          setHasFile(true);
+          setBackup(await readBackup(file, onProgress));
+        }
+      }),
+    confirmRestore: confirmedBackup =>
+      task.run(async onProgress => {
+        await dispatch(restoreUserData(confirmedBackup, onProgress));
+        closeRestore();
+        showToast({ message: 'Backup restored' });
+      }),
+  };
+}

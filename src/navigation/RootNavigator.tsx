@@ -1,0 +1,140 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useAppSelector } from '../hooks/useAppStore';
+import { useTheme } from '../hooks/useTheme';
+import { AboutScreen } from '../screens/AboutScreen';
+import { BackupScreen } from '../screens/BackupScreen';
+import { CatalogScreen } from '../screens/CatalogScreen';
+import { EditProfileScreen } from '../screens/EditProfileScreen';
+import { LaunchScreen } from '../screens/LaunchScreen';
+import { NutrientDetailScreen } from '../screens/NutrientDetailScreen';
+import { OnboardingDisclaimerScreen } from '../screens/OnboardingDisclaimerScreen';
+import { OnboardingNotificationsScreen } from '../screens/OnboardingNotificationsScreen';
+import { OnboardingProfileScreen } from '../screens/OnboardingProfileScreen';
+import { PasteLabelScreen } from '../screens/PasteLabelScreen';
+import { PaywallScreen } from '../screens/PaywallScreen';
+import { RecoveryScreen } from '../screens/RecoveryScreen';
+import { ReportPreviewScreen } from '../screens/ReportPreviewScreen';
+import { ReportScreen } from '../screens/ReportScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { StockHistoryScreen } from '../screens/StockHistoryScreen';
+import { SupplementDetailScreen } from '../screens/SupplementDetailScreen';
+import { SupplementEditorScreen } from '../screens/SupplementEditorScreen';
+import { TimingPlannerScreen } from '../screens/TimingPlannerScreen';
+import { WelcomeScreen } from '../screens/WelcomeScreen';
+import {
+  selectAppPhase,
+  type AppPhase,
+} from '../store/selectors/phaseSelectors';
+import type { StackRoutes } from '../types/navigation.type';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const PHASE_START = { animation: 'fade' } as const;
+
+/** The routes that exist in each phase. The first is where the phase starts. */
+const ROUTES_BY_PHASE: Record<AppPhase, ReactElement> = {
+  loading: <Stack.Screen name="Launch" component={LaunchScreen} />,
+  recovery: (
+    <Stack.Screen
+      name="Recovery"
+      component={RecoveryScreen}
+      options={PHASE_START}
+    />
+  ),
+  locked: (
+    <>
+      <Stack.Screen
+        name="Paywall"
+        component={PaywallScreen}
+        options={PHASE_START}
+      />
+      <Stack.Screen name="Backup" component={BackupScreen} />
+    </>
+  ),
+  onboarding: (
+    <>
+      <Stack.Screen
+        name="Welcome"
+        component={WelcomeScreen}
+        options={PHASE_START}
+      />
+      <Stack.Screen
+        name="OnboardingDisclaimer"
+        component={OnboardingDisclaimerScreen}
+      />
+      <Stack.Screen
+        name="OnboardingProfile"
+        component={OnboardingProfileScreen}
+      />
+      <Stack.Screen
+        name="OnboardingNotifications"
+        component={OnboardingNotificationsScreen}
+      />
+    </>
+  ),
+  permissionStep: (
+    <Stack.Screen
+      name="OnboardingNotifications"
+      component={OnboardingNotificationsScreen}
+    />
+  ),
+  main: (
+    <>
+      <Stack.Screen
+        name="Tabs"
+        component={TabNavigator}
+        options={PHASE_START}
+      />
+      <Stack.Screen name="Catalog" component={CatalogScreen} />
+      <Stack.Screen name="PasteLabel" component={PasteLabelScreen} />
+      <Stack.Screen
+        name="SupplementEditor"
+        component={SupplementEditorScreen}
+      />
+      <Stack.Screen
+        name="SupplementDetail"
+        component={SupplementDetailScreen}
+      />
+      <Stack.Screen name="StockHistory" component={StockHistoryScreen} />
+      <Stack.Screen name="NutrientDetail" component={NutrientDetailScreen} />
+      <Stack.Screen name="TimingPlanner" component={TimingPlannerScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="Report" component={ReportScreen} />
+      <Stack.Screen name="ReportPreview" component={ReportPreviewScreen} />
+      <Stack.Screen name="Backup" component={BackupScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+    </>
+  ),
+};
+
+export function RootNavigator(): ReactElement {
+  const phase = useAppSelector(selectAppPhase);
+  const { colors, colorScheme } = useTheme();
+  const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: colors.background },
+  };
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          statusBarStyle: baseTheme.dark ? 'light' : 'dark',
+        }}
+      >
+        <Stack.Group navigationKey={phase}>
+          {ROUTES_BY_PHASE[phase]}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

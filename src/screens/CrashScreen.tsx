@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
+import { Button } from '../components/Button';
+import { ExportStatus } from '../components/Data/ExportStatus';
+import { EmptyState } from '../components/EmptyState';
+import { IconTile } from '../components/IconTile';
+import { ScrollScreen } from '../components/Layout/ScrollScreen';
+import { useAppSelector } from '../hooks/useAppStore';
+import { useFileExport } from '../hooks/useFileExport';
+import { exportBackup } from '../store/thunks/exportThunks';
+
+/** The error boundary's screen. It is outside navigation, but the store still works. */
+export function CrashScreen({
+  resetErrorBoundary,
+}: FallbackProps): ReactElement {
+  const hasData = useAppSelector(state => state.profile !== null);
+  const { task, exportFile } = useFileExport();
+  return (
+    <ScrollScreen
+      footer={
+        <>
+          <ExportStatus task={task} />
+          <Button label="Try again" onPress={resetErrorBoundary} />
+          {hasData && (
+            <Button
+              variant="text"
+              label="Back up my data"
+              onPress={() => exportFile(exportBackup, 'Backup saved')}
+            />
+          )}
+        </>
+      }
+    >
+      <EmptyState
+        illustration={<IconTile icon="leaf-off" tone="warning" size="hero" />}
+        title="Something went wrong"
+        message="This screen couldn’t be shown. Everything you saved is still on this phone."
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,56 @@
+import { hasTakenDoses } from '../../domain/adherenceIndex';
+import { checkSchedule, type LimitWarning } from '../../domain/limitChecks';
+import { getFirstRevision, getLatestRevision } from '../../domain/revisions';
+import {
+  createSupplement,
+  hasSameLabelAmounts,
+} from '../../domain/supplementEdits';
+import type {
+  RevisionContent,
+  SupplementDraft,
+} from '../../types/supplement.type';
+import type { RootState } from '../rootReducer';
+import {
+  requireSupplement,
+  selectAllSupplements,
+  selectToday,
+} from './baseSelectors';
+import { selectDoseLogLookup, selectEditDate } from './doseSelectors';
+import { selectLimitContext } from './nutrientSelectors';
+
+/** The limits that saving `draft` would pass. `supplementId` is absent for a new supplement. */
+export function selectDraftWarnings(
+  state: RootState,
+  draft: SupplementDraft,
+  supplementId?: string,
+): LimitWarning[] {
+  const date = supplementId
+    ? selectEditDate(state, supplementId)
+    : selectToday(state);
+  const candidate = {
+    ...createSupplement('draft', draft, { now: state.clock, timestamp: 0 }),
+    revisions: [
+      { ...draft.content, status: 'active' as const, effectiveFrom: date },
+    ],
+  };
+  return checkSchedule(
+    candidate,
+    selectAllSupplements(state).filter(({ id }) => id !== supplementId),
+    { ...selectLimitContext(state), getDoseLogs: selectDoseLogLookup(state) },
+  );
+}
+
+/** True when `content` changes label amounts with which doses were already counted. */
+export function selectChangesLoggedAmounts(
+  state: RootState,
+  supplementId: string,
+  content: RevisionContent,
+): boolean {
+  const supplement = requireSupplement(state, supplementId);
+  return (
+    !hasSameLabelAmounts(getLatestRevision(supplement), content) &&
+    getFirstRevision(supplement).effectiveFrom <
+      selectEditDate(state, supplementId) &&
+    hasTakenDoses(supplement, state.adherenceIndex)
+  );
+}
