@@ -1,9 +1,6 @@
 import { getCatalogItem } from '../../src/domain/catalog';
 import { createId } from '../../src/helpers/id.helper';
-import type {
-  LocalDate,
-  LocalTime,
-} from '../../src/types/primitive.type';
+import type { LocalDate, LocalTime } from '../../src/types/primitive.type';
 import type { SupplementWithStock } from '../../src/types/supplement.type';
 
 export interface SupplementRecipe {

@@ -1,0 +1,30 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Vitasprig</title>
+    <link rel="icon" href="data:," />
+  </head>
+  <body>
+    <main id="root"></main>
+    <nav aria-label="Preview scenarios">
+      <b>Replace the data</b>
+      <a href="?scenario=first-launch">First launch</a>
+      <a href="?scenario=no-supplements">Onboarded and empty</a>
+      <a href="?scenario=sample">Sample data</a>
+      <a href="?scenario=large-dataset">Ten years of data</a>
+      <b>Simulate</b>
+      <a href="?purchase=unlocked">Paywall: success</a>
+      <a href="?purchase=cancelled">Paywall: user cancels</a>
+      <a href="?purchase=pending">Paywall: pending</a>
+      <a href="?purchase=error">Paywall: refusal</a>
+      <a href="?purchase=delayed">Paywall: slow store</a>
+      <a href="?notifications=denied">Permission denied</a>
+      <a href="?storage=read-error">Read error</a>
+      <a href="?storage=write-error">Write error</a>
+      <a href="?">Nothing</a>
+    </nav>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>

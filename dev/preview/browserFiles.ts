@@ -1,0 +1,71 @@
+import type {
+  ExportFile,
+  FileSystem,
+  PdfGenerator,
+  PickedFile,
+  ShareSheet,
+  TextFile,
+} from '../../src/types/services.type';
+
+const objectUrls: string[] = [];
+
+async function writeExportFile({
+  text,
+  ...file
+}: TextFile): Promise<ExportFile> {
+  const uri = URL.createObjectURL(new Blob([text], { type: file.mimeType }));
+  objectUrls.push(uri);
+  return { ...file, uri };
+}
+
+function pickFile(): Promise<PickedFile | null> {
+  return new Promise(resolve => {
+    const input = Object.assign(document.createElement('input'), {
+      type: 'file',
+    });
+    input.oncancel = () => resolve(null);
+    input.onchange = () => {
+      const file = input.files?.[0];
+      resolve(
+        file
+          ? {
+              fileName: file.name,
+              byteCount: file.size,
+              readText: () => file.text(),
+            }
+          : null,
+      );
+    };
+    input.click();
+  });
+}
+
+/** Saving downloads the file. */
+export const browserFileSystem: FileSystem = {
+  writeExportFile,
+  pickFile,
+  async saveFile({ uri, fileName }) {
+    Object.assign(document.createElement('a'), {
+      href: uri,
+      download: fileName,
+    }).click();
+    return 'saved';
+  },
+  async deleteTemporaryFiles() {
+    objectUrls.splice(0).forEach(url => URL.revokeObjectURL(url));
+  },
+};
+
+/** The "PDF" is the report's HTML, which the browser can show and print. */
+export const browserPdfGenerator: PdfGenerator = {
+  generatePdf: ({ html, fileName }) =>
+    writeExportFile({ fileName, mimeType: 'text/html', text: html }),
+};
+
+/** Sharing opens the browser's print dialog, which can save a real PDF. */
+export const browserShareSheet: ShareSheet = {
+  async shareFile({ uri }) {
+    const reportWindow = window.open(uri);
+    reportWindow?.addEventListener('load', () => reportWindow.print());
+  },
+};

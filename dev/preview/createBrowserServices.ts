@@ -1,0 +1,85 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type {
+  AppLifecycle,
+  Clock,
+  KeyValueStorage,
+  Services,
+} from '../../src/types/services.type';
+import { GERMAN_LOCALE, US_LOCALE } from '../fakes/createFakeServices';
+import { FakeNotifications } from '../fakes/FakeNotifications';
+import { FakePurchase, PURCHASE_OUTCOMES } from '../fakes/FakePurchase';
+import { BrowserDateTimeInput } from './BrowserDateTimeInput';
+import {
+  browserFileSystem,
+  browserPdfGenerator,
+  browserShareSheet,
+} from './browserFiles';
+import { BrowserPdfViewer } from './BrowserPdfViewer';
+import { seedStorage } from './seedStorage';
+
+const clock: Clock = {
+  getTimestamp: () => Date.now(),
+  getUtcOffsetMinutes: timestamp => 0 - new Date(timestamp).getTimezoneOffset(),
+};
+
+const appLifecycle: AppLifecycle = {
+  addForegroundListener(listener) {
+    const notifyListener = (): void => listener(!document.hidden);
+    document.addEventListener('visibilitychange', notifyListener);
+    return () =>
+      document.removeEventListener('visibilitychange', notifyListener);
+  },
+};
+
+function injectFault(
+  storage: KeyValueStorage,
+  fault: string | null,
+): KeyValueStorage {
+  const rejectCall = (): Promise<never> =>
+    Promise.reject(new Error(`Simulated ${fault}`));
+  return {
+    getMany: keys =>
+      fault === 'read-error' ? rejectCall() : storage.getMany(keys),
+    setMany: entries =>
+      fault === 'write-error' ? rejectCall() : storage.setMany(entries),
+    removeMany: keys => storage.removeMany(keys),
+    getAllKeys: () => storage.getAllKeys(),
+  };
+}
+
+/** Stand-ins for the device, configured by the URL parameters that the README lists. */
+export async function createBrowserServices(
+  parameters: URLSearchParams,
+): Promise<Services> {
+  const storage = createAsyncStorage('vitasprig-preview');
+  const purchaseOutcome = PURCHASE_OUTCOMES.find(
+    outcome => outcome === parameters.get('purchase'),
+  );
+  await seedStorage(storage, clock, {
+    scenario: parameters.get('scenario'),
+    isLocked: purchaseOutcome !== undefined,
+  });
+
+  const notifications = new FakeNotifications();
+  notifications.permissions.canNotify =
+    parameters.get('notifications') !== 'denied';
+  const usesDecimalComma = (0.5).toLocaleString().includes(',');
+  return {
+    clock,
+    appLifecycle,
+    notifications,
+    locale: {
+      getSettings: () => (usesDecimalComma ? GERMAN_LOCALE : US_LOCALE),
+    },
+    keyValueStorage: injectFault(storage, parameters.get('storage')),
+    purchase: new FakePurchase(purchaseOutcome),
+    fileSystem: browserFileSystem,
+    pdfGenerator: browserPdfGenerator,
+    shareSheet: browserShareSheet,
+    haptics: { triggerFeedback: () => undefined },
+    appearance: { setTheme: () => undefined },
+    dateTimeInputPresentation: 'inline',
+    DateTimeInput: BrowserDateTimeInput,
+    PdfViewer: BrowserPdfViewer,
+  };
+}

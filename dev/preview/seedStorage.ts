@@ -1,0 +1,45 @@
+import { PURCHASE_KEY } from '../../src/storage/rows';
+import { serializeUserData } from '../../src/storage/serialization';
+import { readClock } from '../../src/store/thunks/clockThunks';
+import type { Purchase } from '../../src/types/purchase.type';
+import type { Clock, KeyValueStorage } from '../../src/types/services.type';
+import type { UserData } from '../../src/types/userData.type';
+import { createSampleProfile } from '../scenarios/createSampleProfile';
+import { createLargeScenario } from '../scenarios/largeScenario';
+import { createSampleScenario } from '../scenarios/sampleScenario';
+
+/** Null is a fresh install. */
+const SCENARIOS: Record<string, (clock: Clock) => UserData | null> = {
+  'first-launch': () => null,
+  'no-supplements': clock => ({
+    profile: createSampleProfile(readClock(clock).now.date),
+    supplements: [],
+    history: {},
+  }),
+  sample: createSampleScenario,
+  'large-dataset': createLargeScenario,
+};
+
+/** Sets the cached unlock, and replaces the user data when `scenario` is given. */
+export async function seedStorage(
+  storage: KeyValueStorage,
+  clock: Clock,
+  { scenario, isLocked }: { scenario: string | null; isLocked: boolean },
+): Promise<void> {
+  if (scenario !== null) {
+    const createUserData = SCENARIOS[scenario];
+    if (!createUserData) {
+      throw new Error(
+        `Unknown scenario "${scenario}". Expected one of: ${Object.keys(SCENARIOS).join(', ')}`,
+      );
+    }
+    const userData = createUserData(clock);
+    await storage.removeMany(await storage.getAllKeys());
+    await storage.setMany(userData ? await serializeUserData(userData) : {});
+  }
+  const purchase: Purchase = {
+    lifetimeUnlocked: !isLocked,
+    verifiedAt: isLocked ? null : clock.getTimestamp(),
+  };
+  await storage.setMany({ [PURCHASE_KEY]: JSON.stringify(purchase) });
+}

@@ -1,0 +1,12 @@
+import { DAILY_SEQUENCES } from './dailyStates';
+import { SETTINGS_SEQUENCES } from './settingsStates';
+import { START_SEQUENCES } from './startStates';
+import { SUPPLEMENT_SEQUENCES } from './supplementStates';
+
+/** Every screen and state, for the screenshots and the accessibility scan. */
+export const ALL_SEQUENCES = Object.entries({
+  ...START_SEQUENCES,
+  ...DAILY_SEQUENCES,
+  ...SUPPLEMENT_SEQUENCES,
+  ...SETTINGS_SEQUENCES,
+});

@@ -1,0 +1,48 @@
+import {
+  downloadFile,
+  fillField,
+  openApp,
+  pickFile,
+  pressButtons,
+  selectOption,
+} from '../support/actions';
+import type { StateSequence } from './stateSequence';
+
+export const SETTINGS_SEQUENCES: Record<string, StateSequence> = {
+  async settings(page, inspectState) {
+    await openApp(page, 'scenario=sample');
+    await pressButtons(page, 'Settings');
+    await inspectState('overview');
+    await pressButtons(page, 'Female');
+    await inspectState('profile');
+    await pressButtons(page, 'Back', 'Disclaimer');
+    await inspectState('about');
+    await pressButtons(page, 'Back', 'Delete all data');
+    await fillField(page, 'Type DELETE', 'DELETE');
+    await inspectState('delete-all');
+    await openApp(page, 'notifications=denied');
+    await pressButtons(page, 'Settings');
+    await page.getByText('Notifications are off').waitFor();
+    await inspectState('permission-denied');
+  },
+
+  async data(page, inspectState) {
+    await openApp(page, 'scenario=sample');
+    await pressButtons(page, 'Settings', 'Report for your doctor');
+    await selectOption(page, 'Custom');
+    await inspectState('report');
+    await pressButtons(page, 'Create PDF');
+    await page.getByTitle('Report').waitFor();
+    await inspectState('report-preview');
+    await pressButtons(page, 'Back', 'Back', 'Back up and restore');
+    await inspectState('backup');
+    const backupText = await downloadFile(page, 'Back up now');
+    await pickFile(page, 'Restore from a backup', backupText);
+    await page.getByText('Restore this backup?').waitFor();
+    await inspectState('restore');
+    await pressButtons(page, 'Cancel');
+    await pickFile(page, 'Restore from a backup', backupText.slice(0, 500));
+    await page.getByText('This can’t be restored').waitFor();
+    await inspectState('restore-refused');
+  },
+};

@@ -1,0 +1,123 @@
+import {
+  fillField,
+  getControl,
+  MULTIVITAMIN_LABEL,
+  openApp,
+  openSupplement,
+  openTab,
+  pasteLabel,
+  pickDateTime,
+  pressButtons,
+  scrollToText,
+  selectOption,
+} from '../support/actions';
+import type { StateSequence } from './stateSequence';
+
+/** The longest valid name: 80 characters. */
+const LONG_NAME =
+  'Ultra Complete Methylcobalamin and Ashwagandha Evening Formula for Active Adults';
+
+export const SUPPLEMENT_SEQUENCES: Record<string, StateSequence> = {
+  async supplements(page, inspectState) {
+    await openApp(page, 'scenario=sample');
+    await openTab(page, 'Supplements');
+    await inspectState('list');
+    await selectOption(page, 'Paused');
+    await inspectState('empty-filter');
+    await pressButtons(page, 'Show all', 'Magnesium');
+    await inspectState('detail');
+    await pressButtons(page, 'Refill');
+    await inspectState('refill');
+    await pressButtons(page, 'Add to stock', 'Stock history');
+    await inspectState('stock-history');
+    await pressButtons(page, 'Back', 'Pause');
+    await scrollToText(page, 'Schedule');
+    await inspectState('paused');
+    await pressButtons(page, 'Delete supplement');
+    await inspectState('delete');
+    await pressButtons(page, 'Cancel', 'Edit');
+    await fillField(page, 'Magnesium amount', '240');
+    await pressButtons(page, 'Save');
+    await inspectState('correction');
+  },
+
+  async catalog(page, inspectState) {
+    await openApp(page, 'scenario=sample');
+    await pressButtons(page, 'Add a supplement');
+    await inspectState('common');
+    await fillField(page, 'Search by name', 'magn');
+    await inspectState('matches');
+    await fillField(page, 'Search by name', 'ashwagnda');
+    await page.getByText('Did you mean').waitFor();
+    await inspectState('corrected');
+    await fillField(page, 'Search by name', 'Morning mix');
+    await page.getByText('Nothing found').waitFor();
+    await inspectState('no-results');
+    await pressButtons(page, 'Paste a label');
+    await inspectState('paste');
+    await fillField(page, 'Supplement Facts text', MULTIVITAMIN_LABEL);
+    await pressButtons(page, 'Read label');
+    await inspectState('pasted');
+    await scrollToText(page, 'In each serving');
+    await inspectState('pasted-rows');
+  },
+
+  async editor(page, inspectState) {
+    await openApp(page, 'scenario=sample');
+    await pressButtons(page, 'Add a supplement', 'Vitamin D3');
+    await inspectState('limit-warning');
+    await selectOption(page, 'Cycle');
+    await scrollToText(page, 'Schedule');
+    await inspectState('cycle');
+    await selectOption(page, 'Days of the week');
+    await pressButtons(page, 'Add a time');
+    await pickDateTime(page, 'Time', '08:00');
+    await pressButtons(page, 'Save');
+    await inspectState('schedule-errors');
+    await scrollToText(page, 'More');
+    await inspectState('preferences');
+    await fillField(page, 'Name', '');
+    await fillField(page, 'Vitamin D amount', '5.000');
+    await pressButtons(page, 'Save');
+    await inspectState('errors');
+    await pressButtons(page, 'Add nutrient');
+    await inspectState('nutrient-picker');
+    await pressButtons(page, 'Folate', 'Folate unit');
+    await inspectState('unit-picker');
+    await selectOption(page, 'mcg DFE');
+    await pressButtons(page, 'Back');
+    await inspectState('discard');
+  },
+
+  async longName(page, inspectState) {
+    await openApp(page, 'scenario=no-supplements');
+    await pressButtons(page, 'Settings', 'Female');
+    await selectOption(page, 'Pregnant');
+    await pressButtons(page, 'Save', 'Back');
+    await pasteLabel(page, MULTIVITAMIN_LABEL);
+    await fillField(page, 'Name', LONG_NAME);
+    await inspectState('editor');
+    await fillField(page, 'In stock', '2');
+    await pressButtons(page, 'Save');
+    await inspectState('list');
+    await openSupplement(page, 'Ultra');
+    await inspectState('detail');
+    await pressButtons(page, 'Back');
+    await openTab(page, 'Today');
+    await getControl(page, 'checkbox', 'Ultra').click();
+    await inspectState('today');
+    await getControl(page, 'checkbox', 'Ultra').click();
+    await inspectState('dose-sheet');
+  },
+
+  async manySupplements(page, inspectState) {
+    await openApp(page, 'scenario=large-dataset');
+    await inspectState('today');
+    await openTab(page, 'Nutrients');
+    await inspectState('nutrients');
+    await openTab(page, 'Supplements');
+    await inspectState('list');
+    await openTab(page, 'History');
+    await inspectState('history');
+  },
+};

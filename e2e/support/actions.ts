@@ -1,0 +1,107 @@
+import type { Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+
+/** A Friday, in the time zone of `playwright.config.ts`. */
+const DEFAULT_TIME = '2027-01-08T12:24:00-05:00';
+
+export const MULTIVITAMIN_LABEL = `Supplement Facts
+Serving Size 2 Tablets
+Servings Per Container 45
+Vitamin A (50% as beta-carotene) 900 mcg RAE 100%
+Vitamin D3 (as cholecalciferol) 50 mcg (2,000 IU) 250%
+Vitamin E (as dl-alpha tocopheryl acetate) 30 IU 90%
+Folate 680 mcg DFE (400 mcg folic acid) 170%
+Zinc (as zinc citrate) 22 mg 200%
+Selenum 55 100%
+Ashwagandha root extract 150 mg †`;
+
+export async function openApp(page: Page, query: string, time = DEFAULT_TIME) {
+  await page.clock.setSystemTime(time);
+  await page.goto(`/?${query}`);
+  await page.getByRole('heading').first().waitFor({ timeout: 90_000 });
+}
+
+/** A control whose accessible name starts with `name`. A sheet's controls come last. */
+export function getControl(
+  page: Page,
+  role: Parameters<Page['getByRole']>[0],
+  name: string,
+) {
+  const escapedName = name.replace(/[$()+.?]/g, '\\$&');
+  return page
+    .getByRole(role, { name: new RegExp(`^${escapedName}(?!\\w)`) })
+    .last();
+}
+
+export async function pressButtons(page: Page, ...names: string[]) {
+  for (const name of names) {
+    await getControl(page, 'button', name).click();
+  }
+}
+
+export async function selectOption(page: Page, name: string) {
+  await getControl(page, 'radio', name).click();
+}
+
+export async function openTab(page: Page, name: string) {
+  await getControl(page, 'tab', name).click();
+}
+
+export async function fillField(page: Page, name: string, text: string) {
+  await getControl(page, 'textbox', name).fill(text);
+}
+
+export async function pickDateTime(page: Page, label: string, value: string) {
+  await pressButtons(page, label);
+  await page.locator('input[type=date], input[type=time]').fill(value);
+  await pressButtons(page, 'Done');
+}
+
+export async function longPressDose(page: Page, name: string) {
+  await getControl(page, 'checkbox', name).click({ delay: 700 });
+}
+
+export async function pickFile(page: Page, buttonName: string, text: string) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButtons(page, buttonName);
+  await (
+    await fileChooser
+  ).setFiles({
+    name: 'backup.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(text),
+  });
+}
+
+export async function downloadFile(page: Page, buttonName: string) {
+  const download = page.waitForEvent('download');
+  await pressButtons(page, buttonName);
+  return readFile(await (await download).path(), 'utf8');
+}
+
+export async function fillProfileStep(page: Page) {
+  await pressButtons(page, 'Get started');
+  await getControl(page, 'checkbox', 'I understand').click();
+  await pressButtons(page, 'Continue');
+  await pickDateTime(page, 'Date of birth', '1992-03-14');
+  await selectOption(page, 'Female');
+}
+
+export async function pasteLabel(page: Page, text: string) {
+  await pressButtons(page, 'Add a supplement', 'Paste a label');
+  await fillField(page, 'Supplement Facts text', text);
+  await pressButtons(page, 'Read label');
+}
+
+export async function openSupplement(page: Page, name: string) {
+  await openTab(page, 'Supplements');
+  await pressButtons(page, name);
+}
+
+export async function scrollToText(page: Page, text: string) {
+  await page
+    .getByText(text, { exact: true })
+    .filter({ visible: true })
+    .last()
+    .evaluate(element => element.scrollIntoView());
+}
