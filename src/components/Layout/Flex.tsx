@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { SPACING } from '../../constants/dimensions';
+import { useFontScale } from '../../hooks/useFontScale';
+
+interface FlexProps extends ViewProps {
+  gap?: keyof typeof SPACING;
+  align?: ViewStyle['alignItems'];
+  justify?: ViewStyle['justifyContent'];
+  /** Takes the space that its siblings leave. */
+  fills?: boolean;
+  /**
+   * In a wrapping row: shares the line while it gets this width, which grows
+   * with the text size, and otherwise takes a line of its own.
+   */
+  minWidth?: number;
+}
+
+function WrappingColumn({
+  minWidth,
+  style,
+  ...viewProps
+}: ViewProps & { minWidth: number }): ReactElement {
+  const flexBasis = minWidth * useFontScale();
+  return (
+    <View
+      style={[style, { flexBasis, flexGrow: 1, flexShrink: 1 }]}
+      {...viewProps}
+    />
+  );
+}
+
+export function Column({
+  gap = 'none',
+  align,
+  justify,
+  fills,
+  minWidth,
+  style,
+  ...viewProps
+}: FlexProps): ReactElement {
+  const layout = {
+    gap: SPACING[gap],
+    alignItems: align,
+    justifyContent: justify,
+  };
+  const fullStyle = [layout, fills && styles.fill, style];
+  return minWidth === undefined ? (
+    <View style={fullStyle} {...viewProps} />
+  ) : (
+    <WrappingColumn minWidth={minWidth} style={fullStyle} {...viewProps} />
+  );
+}
+
+/** Centered in the height that a scrolling screen leaves. */
+export function CenteredColumn({
+  style,
+  ...flexProps
+}: FlexProps): ReactElement {
+  return (
+    <Column justify="center" style={[styles.grow, style]} {...flexProps} />
+  );
+}
+
+export function Row({
+  wraps,
+  style,
+  ...flexProps
+}: FlexProps & { wraps?: boolean }): ReactElement {
+  return (
+    <Column
+      align="center"
+      gap="sm"
+      style={[styles.row, wraps && styles.wrap, style]}
+      {...flexProps}
+    />
+  );
+}
+
+/** Children at both ends, which move to separate lines when they do not fit. */
+export function SpacedRow({ style, ...flexProps }: FlexProps): ReactElement {
+  return (
+    <Row
+      wraps
+      justify="space-between"
+      style={[styles.noRowGap, style]}
+      {...flexProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  noRowGap: { rowGap: 0 },
+});
