@@ -5,6 +5,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { SerialQueue } from '../helpers/async.helper';
+import { EMPTY_STATE } from '../storage/emptyState';
 import type { Repository } from '../storage/repository';
 import type { DeviceServices } from '../types/services.type';
 import { clockSlice } from './slices/clockSlice';
@@ -12,11 +13,11 @@ import { reduceAdherenceIndex, reduceHistory } from './slices/historyReducers';
 import { profileSlice } from './slices/profileSlice';
 import { purchaseSlice } from './slices/purchaseSlice';
 import { remindersSlice } from './slices/remindersSlice';
-import { sessionSlice } from './slices/sessionSlice';
+import { readFailed, sessionSlice } from './slices/sessionSlice';
 import { stocksSlice } from './slices/stocksSlice';
 import { supplementsSlice } from './slices/supplementsSlice';
 
-export const rootReducer = combineSlices(
+const reduceSlices = combineSlices(
   sessionSlice,
   clockSlice,
   profileSlice,
@@ -27,6 +28,22 @@ export const rootReducer = combineSlices(
   { history: reduceHistory, adherenceIndex: reduceAdherenceIndex },
 );
 
+/**
+ * A failed read drops the user data in memory. After a restore or a deletion,
+ * that data is no longer what storage holds.
+ */
+export function rootReducer(
+  state: Partial<RootState> | undefined,
+  action: UnknownAction,
+): RootState {
+  return reduceSlices(
+    readFailed.match(action)
+      ? { ...state, ...EMPTY_STATE, purchase: state?.purchase }
+      : state,
+    action,
+  );
+}
+
 export interface ThunkDependencies extends DeviceServices {
   repository: Repository;
   /** Serializes loading, restoring and erasing. */
@@ -35,7 +52,7 @@ export interface ThunkDependencies extends DeviceServices {
   enqueueNotificationTask: SerialQueue;
 }
 
-export type RootState = ReturnType<typeof rootReducer>;
+export type RootState = ReturnType<typeof reduceSlices>;
 export type AppDispatch = ThunkDispatch<
   RootState,
   ThunkDependencies,

@@ -169,7 +169,7 @@ it('keeps the subject of a tapped notification through hydration, and logs nothi
 });
 
 it.each(['take', 'snooze'] as const)(
-  'writes nothing for a %s that arrives after delete-all',
+  'keeps nothing of a %s that arrives after delete-all',
   async action => {
     const { store, services, emitEvent } = await startAfterReminder();
     await store.dispatch(deleteAllData());
@@ -177,5 +177,6 @@ it.each(['take', 'snooze'] as const)(
     await emitEvent(action);
 
     expect(Object.keys(getStoredRows(services))).toEqual(['purchase']);
+    expect(store.getState().reminders.snoozes).toEqual([]);
   },
 );

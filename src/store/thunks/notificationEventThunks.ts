@@ -13,9 +13,13 @@ const SNOOZE_DURATION_MS = 15 * MILLISECONDS_PER_MINUTE;
 /** Resolves to whether the action reached storage. */
 const applyReminderAction =
   ({ action, subject }: NotificationEvent): AppThunk<Promise<boolean>> =>
-  async (dispatch, _getState, { clock }) => {
+  async (dispatch, getState, { clock }) => {
     if (subject.kind !== 'dose' || !(await dispatch(loadData()))) {
       return false;
+    }
+    // A reminder that outlived the deletion of all data has nothing to change.
+    if (getState().profile === null) {
+      return true;
     }
     const { plannedDate, doseSlotIds } = subject;
     if (action === 'take') {

@@ -11,6 +11,7 @@ import {
   logFirstSlot,
   relaunchStore,
 } from '../../../test/createTestStore';
+import { selectIsUnlocked } from '../selectors/baseSelectors';
 import { profileChanged } from '../slices/profileSlice';
 import { exportBackup } from './exportThunks';
 import { startSession } from './lifecycleThunks';
@@ -142,6 +143,16 @@ describe('deleteAllData', () => {
 
     expect(Object.keys(getStoredRows(services))).toEqual(['purchase']);
     expect(services.notifications.scheduled).toEqual([]);
+  });
+
+  it('leaves nothing in memory when the read that follows it fails', async () => {
+    const { store, services } = await createTestStore(zincData);
+    services.keyValueStorage.failsReads = true;
+
+    await store.dispatch(deleteAllData());
+
+    expect(store.getState().supplements).toEqual({});
+    expect(selectIsUnlocked(store.getState())).toBe(true);
   });
 
   it('keeps the data and its reminders when the rows cannot be removed', async () => {

@@ -47,6 +47,14 @@ describe('addSupplement', () => {
     expect(getStockUnits(await relaunchStore(services), supplement)).toBe('60');
   });
 
+  it('rejects when there is no profile', async () => {
+    const { store } = await createTestStore({ isFirstLaunch: true });
+
+    await expect(
+      store.dispatch(addSupplement(buildDraft(buildSupplement()))),
+    ).rejects.toThrow('state.profile is null');
+  });
+
   it('keeps the streak when a morning supplement is added in the evening', async () => {
     const existing = buildSupplement({ startDate: '2027-01-09' });
     const { store } = await createTestStore({

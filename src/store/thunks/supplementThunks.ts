@@ -14,6 +14,7 @@ import type {
 import { supplementSaved } from '../actions';
 import type { AppThunk } from '../rootReducer';
 import {
+  requireProfile,
   requireSupplement,
   selectActiveSupplements,
 } from '../selectors/baseSelectors';
@@ -33,9 +34,11 @@ const saveDraft =
     draft: SupplementDraft,
     buildSupplement: (reading: ClockReading) => Supplement,
   ): AppThunk<Promise<Supplement>> =>
-  async dispatch => {
+  async (dispatch, getState) => {
     const reading = dispatch(refreshClock());
     await dispatch(loadHistoryMonths(listCurrentMonths(reading.now.date)));
+    // All data may have been deleted during the read.
+    requireProfile(getState());
     const supplement = buildSupplement(reading);
     dispatch(supplementSaved({ supplement, lowStockDays: draft.lowStockDays }));
     if (draft.stockUnits === undefined) {
