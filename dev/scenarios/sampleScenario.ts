@@ -11,6 +11,7 @@ import {
 import { simulateUsage } from './simulateUsage';
 
 const HISTORY_DAY_COUNT = 120;
+const ZINC_DAY_COUNT = 4;
 /** In days before today. */
 const MISSED_DAY_OFFSETS = [30, 64, 65, 97];
 const PARTIAL_DAY_OFFSETS = [13, 22, 36, 58, 71, 77, 90, 104];
@@ -66,7 +67,14 @@ export function createSampleScenario(clock: Clock): UserData {
     melatonin: '48',
   };
   return simulateUsage(
-    RECIPES.map(recipe => createCatalogSupplement(recipe, startDate)),
+    RECIPES.map(recipe =>
+      createCatalogSupplement(
+        recipe,
+        recipe.catalogId === 'zinc-picolinate'
+          ? addDays(today, -ZINC_DAY_COUNT)
+          : startDate,
+      ),
+    ),
     clock,
     {
       getStatus: dose => getSampleStatus(dose, today),

@@ -16,7 +16,7 @@ export const DAILY_SEQUENCES: Record<string, StateSequence> = {
     await inspectState('dose-sheet');
     await pressButtons(page, 'Taken in a different amount', 'Increase');
     await inspectState('dose-entry');
-    await pressButtons(page, 'Decrease', 'Log dose');
+    await pressButtons(page, 'Decrease', 'Log');
     await scrollToText(page, 'Afternoon');
     await inspectState('undo-toast');
     await getControl(page, 'checkbox', 'Calcium').click();

@@ -35,7 +35,12 @@ export function getControl(
 
 export async function pressButtons(page: Page, ...names: string[]) {
   for (const name of names) {
-    await getControl(page, 'button', name).click();
+    // "Back" would also match the start of "Back up".
+    const button =
+      name === 'Back'
+        ? page.getByRole('button', { name, exact: true })
+        : getControl(page, 'button', name);
+    await button.click();
   }
 }
 

@@ -33,6 +33,7 @@ export function Banner({
   const { foreground, background } = TONES[tone];
   const style = [
     styles.banner,
+    children !== undefined && styles.tall,
     {
       backgroundColor: colors[background],
       borderColor: applyOpacity(colors[foreground], 0.25),
@@ -83,4 +84,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     borderWidth: 1,
   },
+  tall: { alignItems: 'flex-start' },
 });

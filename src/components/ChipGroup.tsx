@@ -23,7 +23,7 @@ export function ChipGroup<Value>({
       aria-label={label}
       gap="xs"
       wraps={!isScrollable}
-      style={styles.row}
+      rowGap="none"
     >
       {options.map(option => (
         <Chip
@@ -52,7 +52,6 @@ export function ChipGroup<Value>({
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 0 },
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.md },
   scrollContent: { paddingHorizontal: SPACING.md },
 });

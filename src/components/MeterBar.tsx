@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Rect } from 'react-native-svg';
 import type { ColorName } from '../constants/colors';
@@ -45,8 +45,9 @@ export function MeterBar({
       role="img"
       aria-label={accessibilityLabel}
       onLayout={onLayout}
+      style={{ height }}
     >
-      <Svg width="100%" height={height}>
+      <Svg width="100%" height={height} style={StyleSheet.absoluteFill}>
         <Rect
           {...bar}
           width="100%"

@@ -6,7 +6,7 @@ import { useFontScale } from '../hooks/useFontScale';
 import { PressableArea } from './PressableArea';
 
 interface SummaryTileProps extends PropsWithChildren {
-  /** At the default text size. Tiles that do not fit wrap onto another line. */
+  /** At the default text size. A tile is never narrower than its content. */
   minWidth?: number;
   accessibilityLabel?: string;
   onPress?: () => void;
@@ -14,12 +14,12 @@ interface SummaryTileProps extends PropsWithChildren {
 
 /** A figure on a `SummaryCard`, inside a wrapping row. */
 export function SummaryTile({
-  minWidth = 80,
+  minWidth = 82,
   accessibilityLabel,
   onPress,
   children,
 }: SummaryTileProps): ReactElement {
-  const style = [useStyles().tile, { flexBasis: minWidth * useFontScale() }];
+  const style = [useStyles().tile, { minWidth: minWidth * useFontScale() }];
   return onPress ? (
     <PressableArea
       aria-label={accessibilityLabel}
@@ -39,7 +39,8 @@ const useStyles = createStylesHook(colors => ({
   tile: {
     flexGrow: 1,
     gap: 3,
-    padding: 8,
+    paddingHorizontal: 7,
+    paddingVertical: 8,
     borderRadius: RADII.field,
     backgroundColor: colors.summaryTile,
   },

@@ -4,8 +4,8 @@ import { formatTypedNumber, parseTypedNumber } from '../domain/typedNumber';
 import { formatNumber } from '../helpers/number.helper';
 import type { Decimal } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
+import { MAX_AMOUNT } from '../types/supplement.type';
 
-const MAX_AMOUNT = '1000000';
 const MAX_DAY_COUNT = 365;
 
 export type TextSchema<Output> = z.ZodType<Output, string>;

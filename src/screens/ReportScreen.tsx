@@ -39,7 +39,7 @@ const CONTENTS: Feature[] = [
   {
     icon: 'pill',
     title: 'What you take',
-    subtitle: 'Amounts, schedules and how often you took each',
+    subtitle: 'Amounts, schedules and completion',
   },
   {
     icon: 'chart-box-outline',

@@ -14,25 +14,18 @@ import { StackHeader } from '../components/Layout/StackHeader';
 import { LimitWarningBanner } from '../components/Nutrients/LimitWarningBanner';
 import { DeleteSupplementButton } from '../components/Supplements/DeleteSupplementButton';
 import { LifeStageCautions } from '../components/Supplements/LifeStageCautions';
-import { showChangeFailedToast, showToast } from '../helpers/toast.helper';
-import { useAppSelector, useAppStore } from '../hooks/useAppStore';
+import { useAppSelector } from '../hooks/useAppStore';
 import { useDraftChecks } from '../hooks/useDraftChecks';
+import { useDraftSaving } from '../hooks/useDraftSaving';
 import { useEditorForm } from '../hooks/useEditorForm';
 import { selectSupplement } from '../store/selectors/baseSelectors';
-import { selectChangesLoggedAmounts } from '../store/selectors/editorSelectors';
-import {
-  addSupplement,
-  updateSupplement,
-} from '../store/thunks/supplementThunks';
 import type { ScreenProps } from '../types/navigation.type';
-import type { SupplementDraft } from '../types/supplement.type';
 
 export function SupplementEditorScreen({
   route,
   navigation,
 }: ScreenProps<'SupplementEditor'>): ReactElement {
   const source = route.params;
-  const { dispatch, getState } = useAppStore();
   const supplement = useAppSelector(state =>
     source.kind === 'existing'
       ? selectSupplement(state, source.supplementId)
@@ -41,44 +34,19 @@ export function SupplementEditorScreen({
   const { form, savedValues } = useEditorForm(source);
   const { control, formState } = form;
   const checks = useDraftChecks(form, supplement?.id);
-  const [status, setStatus] = useState<'editing' | 'saving' | 'finished'>(
-    'editing',
+  const [isFinished, setIsFinished] = useState(false);
+  const finishEditing = (): void => setIsFinished(true);
+  const { submitDraft, correctionQuestion } = useDraftSaving(
+    supplement?.id,
+    finishEditing,
   );
-  const [draftAwaitingReason, setDraftAwaitingReason] =
-    useState<SupplementDraft | null>(null);
 
   // Leaving waits for the render in which the discard guard is off.
   useEffect(() => {
-    if (status === 'finished') {
+    if (isFinished) {
       navigation.popTo('Tabs', { screen: 'Supplements' });
     }
-  }, [status, navigation]);
-
-  const saveDraft = async (
-    draft: SupplementDraft,
-    options?: { isCorrection: boolean },
-  ): Promise<void> => {
-    setDraftAwaitingReason(null);
-    setStatus('saving');
-    try {
-      await dispatch(
-        supplement
-          ? updateSupplement(supplement.id, draft, options)
-          : addSupplement(draft),
-      );
-      setStatus('finished');
-      showToast({ message: `${draft.name} saved` });
-    } catch {
-      setStatus('editing');
-      showChangeFailedToast();
-    }
-  };
-  const submitForm = form.handleSubmit(draft =>
-    supplement &&
-    selectChangesLoggedAmounts(getState(), supplement.id, draft.content)
-      ? setDraftAwaitingReason(draft)
-      : saveDraft(draft),
-  );
+  }, [isFinished, navigation]);
 
   return (
     <ScrollScreen
@@ -88,11 +56,7 @@ export function SupplementEditorScreen({
         />
       }
       footer={
-        <EditorFooter
-          checks={checks}
-          isSaving={status !== 'editing'}
-          onSave={submitForm}
-        />
+        <EditorFooter checks={checks} onSave={form.handleSubmit(submitDraft)} />
       }
       submitCount={formState.submitCount}
     >
@@ -116,18 +80,11 @@ export function SupplementEditorScreen({
       {supplement && (
         <DeleteSupplementButton
           supplement={supplement}
-          onDeleted={() => setStatus('finished')}
+          onDeleted={finishEditing}
         />
       )}
-      <DiscardGuard
-        hasUnsavedInput={formState.isDirty && status === 'editing'}
-      />
-      {draftAwaitingReason && (
-        <CorrectionSheet
-          onAnswer={answer => saveDraft(draftAwaitingReason, answer)}
-          onClose={() => setDraftAwaitingReason(null)}
-        />
-      )}
+      <DiscardGuard hasUnsavedInput={formState.isDirty && !isFinished} />
+      {correctionQuestion && <CorrectionSheet {...correctionQuestion} />}
     </ScrollScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { moveFile } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { generatePDF, type PDFResult } from 'react-native-html-to-pdf';
+import { createSerialQueue } from '../helpers/async.helper';
 import type {
   ExportFile,
   PaperSize,
@@ -52,12 +53,6 @@ async function writePdf(request: PdfRequest): Promise<ExportFile> {
 
 /** Queues the requests, since the library holds one conversion at a time. */
 export function createPdfGenerator(): PdfGenerator {
-  let queue: Promise<unknown> = Promise.resolve();
-  return {
-    generatePdf: request => {
-      const file = queue.then(() => writePdf(request));
-      queue = Promise.allSettled([file]);
-      return file;
-    },
-  };
+  const enqueueTask = createSerialQueue();
+  return { generatePdf: request => enqueueTask(() => writePdf(request)) };
 }

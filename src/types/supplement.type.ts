@@ -9,6 +9,9 @@ import {
 import { scheduleSchema } from './schedule.type';
 import { stockSchema, type Stock } from './stock.type';
 
+/** The largest label amount, serving size or dose that can be entered. */
+export const MAX_AMOUNT = '1000000';
+
 export const DOSE_FORMS = [
   'tablet',
   'capsule',

@@ -11,7 +11,7 @@ export function RawExportRow({
     <ListRow
       leading={<IconTile icon="file-export-outline" />}
       title="Export the raw data"
-      subtitle="Keeps a copy of whatever can still be read"
+      subtitle="A copy of whatever can be read"
       onPress={() => exportFile(exportRawData, 'Raw data saved')}
     />
   );

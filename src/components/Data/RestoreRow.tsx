@@ -11,7 +11,7 @@ export function RestoreRow(): ReactElement {
       <ListRow
         leading={<IconTile icon="tray-arrow-down" />}
         title="Restore from a backup"
-        subtitle="You see what it holds before anything changes"
+        subtitle="You see what it holds first"
         onPress={restore.pickBackup}
       />
       <RestoreSheet restore={restore} />

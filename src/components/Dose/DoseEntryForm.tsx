@@ -12,6 +12,7 @@ import { formatDate } from '../../helpers/date.helper';
 import { formatUnitFieldLabel } from '../../helpers/fieldLabel.helper';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocale } from '../../hooks/useLocale';
+import { useRunOnce } from '../../hooks/useRunOnce';
 import { selectNow } from '../../store/selectors/baseSelectors';
 import { selectDoses } from '../../store/selectors/doseSelectors';
 import { selectLimitContext } from '../../store/selectors/nutrientSelectors';
@@ -66,6 +67,8 @@ export function DoseEntryForm({
     },
   });
 
+  const submitEntry = useRunOnce(onSubmit);
+
   const [time, unitsText] = useWatch({ control, name: ['time', 'units'] });
   const takenAt = resolveTakenAt(time, target, now.date);
   const typedUnits = createAmountSchema(locale).safeParse(unitsText).data;
@@ -101,7 +104,7 @@ export function DoseEntryForm({
       <Button
         label={dose?.doseLog ? 'Save' : logLabel}
         onPress={handleSubmit(({ units }) =>
-          onSubmit({
+          submitEntry({
             status: 'taken',
             units,
             takenAt: isTimeUnchanged ? undefined : takenAt,

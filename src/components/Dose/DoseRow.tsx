@@ -16,7 +16,9 @@ import { CheckMark } from '../CheckMark';
 import { Row } from '../Layout/Flex';
 import { ListRow, type ListRowProps } from '../ListRow';
 
-const LONG_PRESS_DURATION_MS = 400;
+const LONG_PRESS_DURATION_MS = 500;
+/** An upper bound on how much later than the gesture Pressable starts its timer. */
+const PRESS_DELAY_MS = 60;
 const ACCESSIBILITY_ACTIONS = [
   { name: 'skip', label: 'Skip this dose' },
   { name: 'edit', label: 'Taken at a different time or in a different amount' },
@@ -58,6 +60,9 @@ export function DoseRow({ dose, badges, onOpen }: DoseRowProps): ReactElement {
       nativeEvent.actionName === 'skip'
         ? saveDose(dose, { status: 'skipped' })
         : onOpen(dose),
+    // Without a long-press handler, Pressable would report the gesture's release as a press.
+    onLongPress: () => undefined,
+    delayLongPress: LONG_PRESS_DURATION_MS - PRESS_DELAY_MS,
     onPress: () =>
       status === 'pending' ? saveDose(dose, { status: 'taken' }) : onOpen(dose),
   };
@@ -74,7 +79,7 @@ export function DoseRow({ dose, badges, onOpen }: DoseRowProps): ReactElement {
           {...controlProps}
         >
           {badges.length > 0 && (
-            <Row wraps style={styles.badges}>
+            <Row wraps gap="xs" style={styles.badges}>
               {badges.map(badge => (
                 <Badge key={badge.label} {...badge} />
               ))}
@@ -87,5 +92,5 @@ export function DoseRow({ dose, badges, onOpen }: DoseRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  badges: { gap: 4, marginTop: 4 },
+  badges: { marginTop: 4 },
 });

@@ -1,18 +1,14 @@
 import type { ReactElement } from 'react';
+import type { CorrectionQuestion } from '../../hooks/useDraftSaving';
 import { DividedList } from '../Card';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 import { PromptSheet } from '../Sheet/PromptSheet';
 
-interface CorrectionSheetProps {
-  onAnswer: (answer: { isCorrection: boolean }) => void;
-  onClose: () => void;
-}
-
 export function CorrectionSheet({
   onAnswer,
   onClose,
-}: CorrectionSheetProps): ReactElement {
+}: CorrectionQuestion): ReactElement {
   return (
     <PromptSheet
       icon="history"

@@ -3,9 +3,12 @@ import { useController, useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
 import { getNutrient } from '../../domain/nutrients';
+import { parseTypedNumber } from '../../domain/typedNumber';
 import type { EditorControl } from '../../forms/editorForm';
 import { createDoseSlotValues } from '../../forms/scheduleValues';
 import { formatUnitFieldLabel } from '../../helpers/fieldLabel.helper';
+import { formatUnits } from '../../helpers/number.helper';
+import { useLocale } from '../../hooks/useLocale';
 import { CardList } from '../Card';
 import { FieldRow } from '../Form/FieldRow';
 import { StepperField } from '../Form/StepperField';
@@ -24,12 +27,22 @@ function DoseSlotFields({
   control: EditorControl;
   index: number;
 }): ReactElement {
+  const locale = useLocale();
   const name = `${SLOTS_NAME}.${index}` as const;
   const { field: withFoodField } = useController({
     control,
     name: `${name}.withFood`,
   });
   const unitLabel = useWatch({ control, name: 'content.servingUnitLabel' });
+  const [servingText, unitsText] = useWatch({
+    control,
+    name: ['content.servingSize', `${name}.units`],
+  });
+  const serving = parseTypedNumber(servingText, locale.decimalSeparator);
+  const servingHint =
+    serving.kind === 'number' && unitsText !== servingText
+      ? `A serving is ${formatUnits(serving.value, unitLabel, locale)}`
+      : undefined;
   const isFatSoluble = useWatch({
     control,
     name: 'content.nutrients',
@@ -48,6 +61,7 @@ function DoseSlotFields({
           control={control}
           name={`${name}.units`}
           label={formatUnitFieldLabel(unitLabel)}
+          hint={servingHint}
         />
       </FieldRow>
       <ToggleRow

@@ -11,7 +11,6 @@ const MAX_NAMED_EXCESS_COUNT = 3;
 
 interface EditorFooterProps {
   checks: DraftChecks;
-  isSaving: boolean;
   onSave: () => void;
 }
 
@@ -43,7 +42,6 @@ function FooterNote({
 /** Repeats each warning in one line, because its banner may be scrolled out of view. */
 export function EditorFooter({
   checks: { warnings, cautions, lifeStage },
-  isSaving,
   onSave,
 }: EditorFooterProps): ReactElement {
   const excessNames =
@@ -61,7 +59,7 @@ export function EditorFooter({
           text={`${getCautionTitle(lifeStage)} applies`}
         />
       )}
-      <Button label="Save" isBusy={isSaving} onPress={onSave} />
+      <Button label="Save" onPress={onSave} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
 import { getNutrient } from '../../domain/nutrients';
-import { parseNutrientRow, type EditorControl } from '../../forms/editorForm';
+import { parseNutrientRow } from '../../forms/editorForm';
 import {
   formatConversion,
   formatTargetShare,
@@ -12,40 +12,16 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocale } from '../../hooks/useLocale';
 import { selectNutrientReferences } from '../../store/selectors/nutrientSelectors';
 import { AppText, Caption } from '../AppText';
-import { ChipGroup } from '../ChipGroup';
-import { ControlledTextField } from '../Form/ControlledTextField';
 import { Field } from '../Form/Field';
 import { TextField } from '../Form/TextField';
 import { Column, Row } from '../Layout/Flex';
 import { RemoveButton } from './RemoveButton';
 import { UnitField } from './UnitField';
-
-const VITAMIN_E_FORMS = [
-  { value: 'natural', label: 'Natural (d-alpha)' },
-  { value: 'synthetic', label: 'Synthetic (dl-alpha)' },
-] as const;
-
-interface RowProps {
-  control: EditorControl;
-  index: number;
-}
-
-function VitaminEFormField({ control, index }: RowProps): ReactElement {
-  const { field, fieldState } = useController({
-    control,
-    name: `content.nutrients.${index}.eForm`,
-  });
-  return (
-    <Field error={fieldState.error?.message}>
-      <ChipGroup
-        label="Form of vitamin E"
-        options={VITAMIN_E_FORMS}
-        value={field.value}
-        onChange={field.onChange}
-      />
-    </Field>
-  );
-}
+import {
+  BetaCaroteneField,
+  VitaminEFormField,
+  type RowProps,
+} from './VitaminFormFields';
 
 /** One label row. It subscribes to its own values only, so typing re-renders no other row. */
 export const NutrientFields = memo(function NutrientFields({
@@ -84,6 +60,7 @@ export const NutrientFields = memo(function NutrientFields({
                 label={`${nutrient.name} amount`}
                 isLabelHidden
                 inputMode="decimal"
+                autoFocus={amount.field.value === ''}
                 value={amount.field.value}
                 isInvalid={amount.fieldState.invalid}
                 onChangeText={amount.field.onChange}
@@ -108,14 +85,7 @@ export const NutrientFields = memo(function NutrientFields({
         <VitaminEFormField control={control} index={index} />
       )}
       {nutrientId === 'vitamin-a' && (
-        <ControlledTextField
-          control={control}
-          name={`${name}.betaCarotenePercent`}
-          label="Share as beta-carotene"
-          placeholder="0"
-          suffix="%"
-          inputMode="decimal"
-        />
+        <BetaCaroteneField control={control} index={index} />
       )}
     </Column>
   );

@@ -22,8 +22,7 @@ export const OtherIngredientsSection = memo(function OtherIngredientsSection({
     name: 'content.otherIngredients',
   });
   const addAction = {
-    label: 'Add',
-    accessibilityLabel: 'Add ingredient',
+    label: 'Add ingredient',
     onPress: () => append({ name: '', amount: '', unit: 'mg' }),
   };
   const renderField = (

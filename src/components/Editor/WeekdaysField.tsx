@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { SIZES } from '../../constants/dimensions';
 import type { EditorControl } from '../../forms/editorForm';
 import { listWeekdays } from '../../helpers/date.helper';
 import { useLocale } from '../../hooks/useLocale';
-import { Chip } from '../Chip';
 import { Field } from '../Form/Field';
 import { Row } from '../Layout/Flex';
+import { PressableArea } from '../PressableArea';
+import { DayCircle } from './DayCircle';
 
 export function WeekdaysField({
   control,
@@ -26,16 +28,21 @@ export function WeekdaysField({
     );
   return (
     <Field label="On these days" error={fieldState.error?.message}>
-      <Row wraps gap="xs" style={styles.row}>
+      <Row wraps gap="none">
         {listWeekdays(locale).map(({ weekday, name }) => (
-          <Chip
+          <PressableArea
             key={weekday}
             role="checkbox"
-            label={name.slice(0, 3)}
-            accessibilityLabel={name}
-            isSelected={field.value.includes(weekday)}
+            aria-label={name}
+            aria-checked={field.value.includes(weekday)}
             onPress={() => toggleWeekday(weekday)}
-          />
+            style={styles.touchTarget}
+          >
+            <DayCircle
+              label={name.slice(0, 2)}
+              isOn={field.value.includes(weekday)}
+            />
+          </PressableArea>
         ))}
       </Row>
     </Field>
@@ -43,5 +50,10 @@ export function WeekdaysField({
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 0 },
+  touchTarget: {
+    width: '14.28%',
+    minWidth: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    justifyContent: 'center',
+  },
 });

@@ -47,7 +47,7 @@ export const AdherenceCalendar = memo(function AdherenceCalendar(
           style={styles.calendar}
         />
       </CalendarSelectionContext>
-      <Row wraps justify="center" style={styles.legend}>
+      <Row wraps justify="center" gap="lg" rowGap="none">
         {LEGEND_STATUSES.map(status => (
           <Row key={status} gap="xs">
             <DayMarker status={status} size={12} />
@@ -66,5 +66,4 @@ const styles = StyleSheet.create({
     paddingLeft: 0,
     paddingRight: 0,
   },
-  legend: { columnGap: SPACING.lg, rowGap: 2 },
 });

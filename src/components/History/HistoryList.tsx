@@ -43,7 +43,7 @@ const selectSupplementCompletions = createAppSelector(
   (supplements, completions): SupplementCompletion[] =>
     supplements.flatMap(supplement => {
       const completion = completions.get(supplement.id);
-      return completion?.dueCount
+      return completion
         ? [{ id: supplement.id, supplement, ...completion }]
         : [];
     }),

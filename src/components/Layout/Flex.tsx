@@ -5,6 +5,8 @@ import { useFontScale } from '../../hooks/useFontScale';
 
 interface FlexProps extends ViewProps {
   gap?: keyof typeof SPACING;
+  /** Overrides `gap` between the lines of a wrapping row. */
+  rowGap?: keyof typeof SPACING;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
   /** Takes the space that its siblings leave. */
@@ -32,6 +34,7 @@ function WrappingColumn({
 
 export function Column({
   gap = 'none',
+  rowGap = gap,
   align,
   justify,
   fills,
@@ -40,7 +43,8 @@ export function Column({
   ...viewProps
 }: FlexProps): ReactElement {
   const layout = {
-    gap: SPACING[gap],
+    columnGap: SPACING[gap],
+    rowGap: SPACING[rowGap],
     alignItems: align,
     justifyContent: justify,
   };
@@ -78,15 +82,8 @@ export function Row({
 }
 
 /** Children at both ends, which move to separate lines when they do not fit. */
-export function SpacedRow({ style, ...flexProps }: FlexProps): ReactElement {
-  return (
-    <Row
-      wraps
-      justify="space-between"
-      style={[styles.noRowGap, style]}
-      {...flexProps}
-    />
-  );
+export function SpacedRow(flexProps: FlexProps): ReactElement {
+  return <Row wraps justify="space-between" rowGap="none" {...flexProps} />;
 }
 
 const styles = StyleSheet.create({
@@ -94,5 +91,4 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
-  noRowGap: { rowGap: 0 },
 });

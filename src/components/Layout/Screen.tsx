@@ -50,7 +50,7 @@ export function useScrollContentStyle(): ViewStyle {
 const useStyles = createStylesHook(colors => ({
   screen: { flex: 1, backgroundColor: colors.background },
   footer: {
-    gap: SPACING.xs,
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingTop: SPACING.sm,
     backgroundColor: colors.background,

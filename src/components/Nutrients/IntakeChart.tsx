@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   BarChart,
   type BarChartRenderBarProps,
@@ -15,7 +15,9 @@ import type {
 } from '../../types/nutrient.type';
 import { STATUS_STYLES } from './statusStyles';
 
-const HEIGHT = 124;
+const HEIGHT = 150;
+/** The space that the library reserves for axis labels, even hidden ones. */
+const AXIS_INSETS = { left: 14, right: 14, bottom: 26, top: 8 };
 /** A day without intake still shows where its bar would be. */
 const MIN_BAR_HEIGHT = 3;
 
@@ -69,8 +71,8 @@ export function IntakeChart({
         />
         {limit && bar.dataIndex === data.length - 1 && (
           <Line
-            x1={0}
-            x2={width}
+            x1={AXIS_INSETS.left}
+            x2={width - AXIS_INSETS.right}
             y1={limitY}
             y2={limitY}
             stroke={colors.textSecondary}
@@ -81,7 +83,7 @@ export function IntakeChart({
     );
   };
   return (
-    <View onLayout={onLayout} style={{ height: HEIGHT }}>
+    <View onLayout={onLayout} style={styles.chart}>
       {width > 0 && (
         <BarChart
           data={data}
@@ -94,6 +96,7 @@ export function IntakeChart({
           barRadius={4}
           showXAxisLabels={false}
           showYAxisLabels={false}
+          formatYLabel={() => ''}
           showHorizontalGridLines={false}
           renderBar={renderBar}
           accessibilityLabel={accessibilityLabel}
@@ -102,3 +105,13 @@ export function IntakeChart({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  chart: {
+    height: HEIGHT,
+    marginLeft: -AXIS_INSETS.left,
+    marginRight: -AXIS_INSETS.right,
+    marginTop: -AXIS_INSETS.top,
+    marginBottom: -AXIS_INSETS.bottom,
+  },
+});

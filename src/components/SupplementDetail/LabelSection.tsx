@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { getNutrient } from '../../domain/nutrients';
-import { formatAmount } from '../../helpers/number.helper';
+import { formatLabelAmount } from '../../helpers/number.helper';
 import {
   formatConversion,
   formatTargetShare,
@@ -40,7 +40,7 @@ export function LabelSection({
               formatTargetShare(row, references, locale),
               describeNutrientForm(row, locale),
             ])}
-            value={formatAmount(row.amount, row.unit, locale)}
+            value={formatLabelAmount(row.amount, row.unit, locale)}
             onPress={() =>
               navigation.navigate('NutrientDetail', {
                 nutrientId: row.nutrientId,
@@ -53,7 +53,9 @@ export function LabelSection({
             key={index}
             title={name}
             value={
-              amount === null ? undefined : formatAmount(amount, unit, locale)
+              amount === null
+                ? undefined
+                : formatLabelAmount(amount, unit, locale)
             }
           />
         ))}

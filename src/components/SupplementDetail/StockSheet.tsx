@@ -12,7 +12,9 @@ import { formatUnits, pluralizeUnitLabel } from '../../helpers/number.helper';
 import { showChangeFailedToast, showToast } from '../../helpers/toast.helper';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useLocale } from '../../hooks/useLocale';
+import { useRunOnce } from '../../hooks/useRunOnce';
 import { recountStock, refillStock } from '../../store/thunks/stockThunks';
+import type { Decimal } from '../../types/primitive.type';
 import type { Stock } from '../../types/stock.type';
 import type { Supplement } from '../../types/supplement.type';
 import { Button } from '../Button';
@@ -65,7 +67,7 @@ export function StockSheet({
     },
   });
 
-  const submitUnits = handleSubmit(({ units }) => {
+  const submitUnits = useRunOnce(({ units }: { units: Decimal }) => {
     onClose();
     dispatch(changeStock(supplement.id, units)).then(
       () =>
@@ -94,7 +96,7 @@ export function StockSheet({
         inputMode="decimal"
         selectTextOnFocus
       />
-      <Button label={buttonLabel} onPress={submitUnits} />
+      <Button label={buttonLabel} onPress={handleSubmit(submitUnits)} />
     </Sheet>
   );
 }

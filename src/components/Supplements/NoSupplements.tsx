@@ -39,7 +39,7 @@ export function NoSupplements({
           label="Add a supplement"
           onPress={() => navigation.navigate('Catalog')}
         />
-        <Row wraps gap="xs" justify="center" style={styles.suggestions}>
+        <Row wraps gap="xs" justify="center" rowGap="none">
           {SUGGESTIONS.map(({ catalogId, label }) => {
             const { defaultForm, tint } = getCatalogItem(catalogId);
             return (
@@ -61,7 +61,3 @@ export function NoSupplements({
     </ScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  suggestions: { rowGap: 0 },
-});

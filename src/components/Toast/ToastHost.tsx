@@ -36,8 +36,7 @@ export function ToastHost(): ReactElement {
     if (writeFailureCount > 0) {
       showToast({
         kind: 'error',
-        message:
-          'Couldn’t save to this phone. Your changes are kept while the app is open.',
+        message: 'Couldn’t save your changes',
         action: { label: 'Retry', onPress: () => dispatch(saveState()) },
       });
     }

@@ -8,6 +8,7 @@ import {
   selectAsNeededSupplements,
   selectTodayDoses,
 } from '../../store/selectors/doseSelectors';
+import { selectTimingPlan } from '../../store/selectors/timingSelectors';
 import type { Dose } from '../../types/history.type';
 import type { Supplement } from '../../types/supplement.type';
 import { CardSegment } from '../Card';
@@ -43,16 +44,6 @@ function ListHeader(): ReactElement {
   );
 }
 
-/** Below the rows, so that a notice that appears on logging moves no row under the finger. */
-function ListFooter(): ReactElement {
-  return (
-    <Column gap="card" style={styles.footer}>
-      <DayCompleteNotice />
-      <TimingPlanNotice />
-    </Column>
-  );
-}
-
 function TodaySectionHeader({
   title,
   icon,
@@ -84,15 +75,34 @@ export function TodayList(): ReactElement {
   const [openedSupplement, setOpenedSupplement] = useState<Supplement | null>(
     null,
   );
+  const sections = buildTodaySections(doses, asNeededSupplements);
+  const movedSlotId =
+    useAppSelector(selectTimingPlan).moves[0]?.slot.doseSlot.id;
+  const planSectionKey = sections.find(({ data }) =>
+    data.some(({ id }) => id === movedSlotId),
+  )?.key;
   return (
     <>
       <SectionList<TodayItem, TodaySection>
-        sections={buildTodaySections(doses, asNeededSupplements)}
+        sections={sections}
         stickySectionHeadersEnabled={false}
         initialNumToRender={14}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={ListHeader}
-        ListFooterComponent={ListFooter}
+        ListFooterComponent={
+          // Below the rows, so that a notice that appears on logging moves no row under the finger.
+          <Column gap="card" style={styles.footer}>
+            <DayCompleteNotice />
+            {planSectionKey === undefined && <TimingPlanNotice />}
+          </Column>
+        }
+        renderSectionFooter={({ section }) =>
+          section.key === planSectionKey ? (
+            <Column style={styles.footer}>
+              <TimingPlanNotice />
+            </Column>
+          ) : null
+        }
         renderSectionHeader={({ section: { title, icon, pendingDoses } }) => (
           <TodaySectionHeader
             title={title}

@@ -26,7 +26,7 @@ import { SummaryCard } from '../Card';
 import { Icon, type IconName } from '../Icon';
 import { Column, Row, SpacedRow } from '../Layout/Flex';
 import { ProgressRing } from '../ProgressRing';
-import { NutrientTile } from './NutrientTile';
+import { NutrientTiles } from './NutrientTiles';
 
 const COMPLETION_DAY_COUNT = 30;
 const MIN_FIGURES_WIDTH = 150;
@@ -86,7 +86,7 @@ export function TodaySummary(): ReactElement {
           <ProgressRing
             fraction={takenCount / dueCount}
             value={`${takenCount} of ${dueCount}`}
-            caption="taken"
+            caption={takenCount === dueCount ? 'all done' : 'taken'}
             accessibilityLabel={`${takenCount} of ${formatCount(dueCount, 'dose')} taken today`}
           />
         ) : (
@@ -130,14 +130,7 @@ export function TodaySummary(): ReactElement {
               strokeDasharray="3 3"
             />
           </Svg>
-          <Row wraps gap="xs" align="stretch">
-            {highlights.map(highlight => (
-              <NutrientTile
-                key={highlight.planned.nutrient.id}
-                {...highlight}
-              />
-            ))}
-          </Row>
+          <NutrientTiles highlights={highlights} />
         </>
       )}
     </SummaryCard>

@@ -1,5 +1,5 @@
 import type { Decimal } from '../../types/primitive.type';
-import type { NutrientAmount } from '../../types/supplement.type';
+import { MAX_AMOUNT, type NutrientAmount } from '../../types/supplement.type';
 import { isGreaterThan, isZero, multiplyDecimals } from '../decimal';
 import { convertMass } from '../massUnits';
 import { getNutrient } from '../nutrients';
@@ -18,7 +18,6 @@ import {
 
 type Measurement = Pick<NutrientAmount, 'amount' | 'unit'>;
 
-const MAX_AMOUNT = '1000000';
 /** Labels convert folic acid to DFE by 1.67 or 1.7, and then round. */
 const MIN_DFE_FACTOR = '1.6';
 const MAX_DFE_FACTOR = '1.75';

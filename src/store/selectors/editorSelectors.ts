@@ -40,17 +40,26 @@ export function selectDraftWarnings(
   );
 }
 
-/** True when `content` changes label amounts with which doses were already counted. */
-export function selectChangesLoggedAmounts(
+/**
+ * What a change of label amounts means for earlier days. Without a taken dose it
+ * can only be a correction; otherwise it is `ambiguous`, and the user decides.
+ */
+export function selectLabelChangeKind(
   state: RootState,
   supplementId: string,
   content: RevisionContent,
-): boolean {
+): 'none' | 'correction' | 'ambiguous' {
   const supplement = requireSupplement(state, supplementId);
-  return (
-    !hasSameLabelAmounts(getLatestRevision(supplement), content) &&
+  const hasEarlierDays =
     getFirstRevision(supplement).effectiveFrom <
-      selectEditDate(state, supplementId) &&
-    hasTakenDoses(supplement, state.adherenceIndex)
-  );
+    selectEditDate(state, supplementId);
+  if (
+    !hasEarlierDays ||
+    hasSameLabelAmounts(getLatestRevision(supplement), content)
+  ) {
+    return 'none';
+  }
+  return hasTakenDoses(supplement, state.adherenceIndex)
+    ? 'ambiguous'
+    : 'correction';
 }

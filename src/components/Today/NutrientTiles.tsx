@@ -2,42 +2,33 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatIntake } from '../../helpers/nutrient.helper';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useIsCompactLayout } from '../../hooks/useFontScale';
 import { useLocale } from '../../hooks/useLocale';
 import type { NutrientHighlight } from '../../store/selectors/nutrientSelectors';
 import { AppText } from '../AppText';
+import { Row } from '../Layout/Flex';
 import { MeterBar } from '../MeterBar';
 import { STATUS_STYLES } from '../Nutrients/statusStyles';
 import { SummaryTile } from '../SummaryTile';
 
-/** Four tiles on one line, or two on each of two. */
-const MIN_WIDTHS = { regular: 70, compact: 100 };
+const MIN_WIDTH = 62;
 
 /** How much of today's planned amount has been taken. */
-export function NutrientTile({
-  planned,
-  taken,
-}: NutrientHighlight): ReactElement {
+function NutrientTile({ planned, taken }: NutrientHighlight): ReactElement {
   const navigation = useAppNavigation();
   const locale = useLocale();
-  const isCompact = useIsCompactLayout();
   const { nutrient } = planned;
   const isOver = planned.status === 'over';
   const takenText = formatIntake(taken, locale);
   const description = `${takenText} taken of ${formatIntake(planned, locale)} planned${isOver ? ', over limit' : ''}`;
   return (
     <SummaryTile
-      minWidth={isCompact ? MIN_WIDTHS.compact : MIN_WIDTHS.regular}
+      minWidth={MIN_WIDTH}
       accessibilityLabel={`${nutrient.name}, ${description}`}
       onPress={() =>
         navigation.navigate('NutrientDetail', { nutrientId: nutrient.id })
       }
     >
-      <AppText
-        variant="badge"
-        color={isOver ? 'summaryRed' : 'onSummary'}
-        style={styles.name}
-      >
+      <AppText variant="badge" color={isOver ? 'summaryRed' : 'onSummary'}>
         {nutrient.name}
       </AppText>
       <MeterBar
@@ -56,6 +47,28 @@ export function NutrientTile({
   );
 }
 
+/** Tiles wrap in pairs, so four that do not fit one line become two and two. */
+export function NutrientTiles({
+  highlights,
+}: {
+  highlights: readonly NutrientHighlight[];
+}): ReactElement {
+  const pairs = [highlights.slice(0, 2), highlights.slice(2)].filter(
+    pair => pair.length > 0,
+  );
+  return (
+    <Row wraps gap="xs">
+      {pairs.map((pair, index) => (
+        <Row key={index} wraps gap="xs" style={styles.pair}>
+          {pair.map(highlight => (
+            <NutrientTile key={highlight.planned.nutrient.id} {...highlight} />
+          ))}
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
-  name: { flexGrow: 1 },
+  pair: { flexGrow: 1, maxWidth: '100%' },
 });

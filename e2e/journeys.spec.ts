@@ -1,0 +1,115 @@
+import {
+  downloadFile,
+  fillField,
+  fillProfileStep,
+  getControl,
+  longPressDose,
+  MULTIVITAMIN_LABEL,
+  openApp,
+  openTab,
+  pasteLabel,
+  pickFile,
+  pressButtons,
+  selectOption,
+} from './support/actions';
+import { expect, test } from './support/fixtures';
+
+test('a new user pastes a label, logs it and finds the totals after a reload', async ({
+  page,
+}) => {
+  await openApp(page, '');
+  await fillProfileStep(page);
+  await pressButtons(page, 'Continue', 'Turn on reminders');
+  await pasteLabel(page, MULTIVITAMIN_LABEL);
+  await fillField(page, 'Name', 'My multi');
+  await pressButtons(page, 'Save');
+  await openTab(page, 'Today');
+  await getControl(page, 'checkbox', 'My multi').click();
+  await openTab(page, 'History');
+
+  await page.reload();
+  await openTab(page, 'Nutrients');
+  await selectOption(page, 'Taken');
+
+  await expect(getControl(page, 'button', 'Vitamin E')).toContainText(
+    '13.5 mg',
+  );
+});
+
+test('Undo reverses a logged dose', async ({ page }) => {
+  await openApp(page, 'scenario=sample');
+  await getControl(page, 'checkbox', 'Iron').click();
+
+  await pressButtons(page, 'Undo');
+
+  await expect(getControl(page, 'checkbox', 'Iron')).not.toBeChecked();
+});
+
+test('a long press opens the sheet without logging the dose', async ({
+  page,
+}) => {
+  await openApp(page, 'scenario=sample');
+
+  await longPressDose(page, 'Iron');
+
+  await expect(getControl(page, 'button', 'Take now')).toBeVisible();
+});
+
+test('a sheet closes on a tap outside it', async ({ page }) => {
+  await openApp(page, 'scenario=sample');
+  await longPressDose(page, 'Iron');
+
+  await getControl(page, 'button', 'Close').click({
+    position: { x: 20, y: 20 },
+  });
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('the timing plan clears the conflict on Today', async ({ page }) => {
+  await openApp(page, 'scenario=sample');
+
+  await pressButtons(page, '1 change clears', 'Use this plan');
+
+  await expect(getControl(page, 'checkbox', 'Calcium')).toHaveAccessibleName(
+    'Calcium citrate, 2:30 PM, 2 tablets · 500 mg',
+  );
+});
+
+test('the report lists the supplements', async ({ page }) => {
+  await openApp(page, 'scenario=sample');
+
+  await pressButtons(page, 'Settings', 'Report for your doctor', 'Create PDF');
+
+  await expect(page.frameLocator('iframe').locator('body')).toContainText(
+    'Magnesium glycinate',
+  );
+});
+
+test('a backup brings the streak back after all data is deleted', async ({
+  page,
+}) => {
+  await openApp(page, 'scenario=sample');
+  await pressButtons(page, 'Settings', 'Back up and restore');
+  const backupText = await downloadFile(page, 'Back up now');
+  await pressButtons(page, 'Back', 'Delete all data');
+  await fillField(page, 'Type DELETE', 'DELETE');
+  await pressButtons(page, 'Delete everything');
+
+  await pickFile(page, 'Restore from a backup', backupText);
+  await page.getByRole('button', { name: 'Restore', exact: true }).click();
+  await pressButtons(page, 'Not now');
+
+  await expect(page.getByLabel('Streak, 12 days')).toBeVisible();
+});
+
+test('Save scrolls to the first error', async ({ page }) => {
+  await openApp(page, 'scenario=no-supplements');
+  await pressButtons(page, 'Multivitamin');
+  await fillField(page, 'Zinc amount', 'some');
+  await fillField(page, 'Name', 'My multi');
+
+  await pressButtons(page, 'Save');
+
+  await expect(page.getByRole('alert')).toBeInViewport();
+});

@@ -1,0 +1,44 @@
+import { buildSupplement } from '../../test/builders';
+import { listScheduledDoses } from '../domain/doses';
+import { resolveTakenAt } from './doseEntryForm';
+
+it.each([
+  {
+    slotTime: '23:30',
+    time: '00:20',
+    today: '2027-01-12',
+    expectedDate: '2027-01-12',
+  },
+  {
+    slotTime: '23:30',
+    time: '04:00',
+    today: '2027-01-12',
+    expectedDate: '2027-01-11',
+  },
+  {
+    slotTime: '06:00',
+    time: '03:30',
+    today: '2027-01-12',
+    expectedDate: '2027-01-11',
+  },
+  {
+    slotTime: '23:30',
+    time: '00:20',
+    today: '2027-01-11',
+    expectedDate: '2027-01-11',
+  },
+])(
+  'on $today, dates $time for the $slotTime slot of 2027-01-11 as $expectedDate',
+  ({ slotTime, time, today, expectedDate }) => {
+    const plannedDate = '2027-01-11';
+    const [dose] = listScheduledDoses(
+      [buildSupplement({ times: [slotTime] })],
+      plannedDate,
+    );
+
+    expect(resolveTakenAt(time, { plannedDate, dose }, today)).toEqual({
+      date: expectedDate,
+      time,
+    });
+  },
+);

@@ -1,0 +1,190 @@
+import { act, screen } from '@testing-library/react-native';
+import { buildNutrientAmount, buildSupplement } from '../builders';
+import { advanceTime, renderApp, resumeAppAt } from '../renderApp';
+import {
+  getControl,
+  getDoseRow,
+  pressButtons,
+  pressDose,
+} from '../userActions';
+
+describe('the date', () => {
+  const zinc = buildSupplement({
+    name: 'Zinc',
+    startDate: '2027-01-11',
+    times: ['23:30'],
+  });
+
+  it('rolls over at midnight', async () => {
+    const { clock } = await renderApp({ date: '2027-01-11', time: '23:59' });
+
+    clock.advanceMinutes(1);
+    await advanceTime(60_000);
+
+    expect(screen.getByText('Tuesday, January 12')).toBeOnTheScreen();
+  });
+
+  it('rolls over on return to the foreground', async () => {
+    const services = await renderApp({ date: '2027-01-11' });
+
+    await resumeAppAt(services, '2027-02-03', '09:00');
+
+    expect(screen.getByText('Wednesday, February 3')).toBeOnTheScreen();
+  });
+
+  it('links to an unlogged evening slot of yesterday at 00:20', async () => {
+    await renderApp({ date: '2027-01-12', time: '00:20', supplements: [zinc] });
+
+    await pressButtons('1 dose left from yesterday evening');
+    await pressDose('Zinc');
+
+    expect(getDoseRow('Zinc')).toHaveTextContent(/Taken 12:20 AM the next day/);
+  });
+
+  it('no longer links to yesterday at 04:00', async () => {
+    await renderApp({ date: '2027-01-12', time: '04:00', supplements: [zinc] });
+
+    expect(screen.queryByText(/left from yesterday/)).not.toBeOnTheScreen();
+  });
+});
+
+it('names the next dose once everything is logged', async () => {
+  await renderApp({
+    supplements: [buildSupplement({ name: 'Zinc', times: ['08:00'] })],
+  });
+
+  await pressDose('Zinc');
+
+  expect(
+    screen.getByText('Your next dose is tomorrow at 8:00 AM.'),
+  ).toBeOnTheScreen();
+});
+
+describe('the badges of a row', () => {
+  it('hint at food for a fat-soluble nutrient', async () => {
+    const nutrients = [buildNutrientAmount('vitamin-d', '25', 'mcg')];
+
+    await renderApp({
+      supplements: [
+        buildSupplement({ name: 'D3', nutrients, withFood: false }),
+      ],
+    });
+
+    expect(getDoseRow('D3')).toHaveTextContent(/Best with food/);
+  });
+
+  it('are the two most important', async () => {
+    const ironAndD = [
+      buildNutrientAmount('iron', '18', 'mg'),
+      buildNutrientAmount('vitamin-d', '25', 'mcg'),
+    ];
+
+    await renderApp({
+      supplements: [
+        buildSupplement({
+          name: 'Multi',
+          nutrients: ironAndD,
+          stockUnits: '3',
+        }),
+        buildSupplement({
+          nutrients: [buildNutrientAmount('calcium', '500', 'mg')],
+        }),
+      ],
+    });
+
+    expect(getDoseRow('Multi')).toHaveAccessibleName(
+      'Multi, 8:00 AM, 1 capsule, Separate calcium and iron by 2 h, 3 days left',
+    );
+  });
+});
+
+describe('the timing planner', () => {
+  const calcium = [buildNutrientAmount('calcium', '100', 'mg')];
+  const iron = buildSupplement({
+    name: 'Iron',
+    times: ['08:30'],
+    nutrients: [buildNutrientAmount('iron', '18', 'mg')],
+  });
+
+  it('applies its plan in one tap', async () => {
+    await renderApp({
+      supplements: [
+        buildSupplement({ times: ['08:00'], nutrients: calcium }),
+        iron,
+      ],
+    });
+
+    await pressButtons('1 change clears 1 clash', 'Use this plan');
+
+    expect(getDoseRow('Iron')).toHaveAccessibleName(
+      'Iron, 10:00 AM, 1 capsule · 18 mg',
+    );
+  });
+
+  it('changes nothing when the user keeps their times', async () => {
+    await renderApp({
+      supplements: [
+        buildSupplement({ times: ['08:00'], nutrients: calcium }),
+        iron,
+      ],
+    });
+
+    await pressButtons('1 change clears 1 clash', 'Keep my times');
+
+    expect(getDoseRow('Iron')).toHaveTextContent(/8:30 AM/);
+  });
+
+  it('names the conflicts that it cannot resolve', async () => {
+    const nutrients = [...calcium, buildNutrientAmount('iron', '1', 'mg')];
+    await renderApp({
+      supplements: [
+        buildSupplement({
+          name: 'First',
+          times: ['06:00', '09:00', '12:00', '15:00'],
+          nutrients,
+        }),
+        buildSupplement({
+          name: 'Second',
+          times: ['07:00', '10:00', '13:00', '16:00', '19:00', '22:00'],
+          nutrients,
+        }),
+        buildSupplement({
+          name: 'Third',
+          times: ['18:00', '21:30'],
+          nutrients,
+        }),
+      ],
+    });
+
+    await pressButtons('See which doses are too close');
+
+    expect(screen.getByText('First and Second')).toBeOnTheScreen();
+  });
+});
+
+describe('a tapped notification', () => {
+  it('opens Today when it is a reminder', async () => {
+    const { notifications } = await renderApp({
+      supplements: [buildSupplement({ name: 'Zinc' })],
+    });
+    await pressButtons('Settings');
+
+    await act(() =>
+      notifications.emitEvent('open', notifications.scheduled[0]),
+    );
+
+    expect(getControl('tab', 'Today')).toBeSelected();
+  });
+
+  it('opens the supplement when it is a low-stock alert', async () => {
+    const { notifications } = await renderApp({
+      supplements: [buildSupplement({ name: 'Zinc', stockUnits: '2' })],
+    });
+
+    await act(() =>
+      notifications.emitEvent('open', notifications.displayed[0]),
+    );
+
+    expect(getControl('heading', 'Zinc')).toBeOnTheScreen();
+  });
+});
