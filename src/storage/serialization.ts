@@ -1,8 +1,9 @@
 import { buildMonthIndex } from '../domain/adherenceIndex';
-import { getOrCreate } from '../domain/collections';
+import { memoizeByIdentity } from '../domain/collections';
 import { mapWithProgress } from '../helpers/async.helper';
 import type { HistoryDay, HistoryMonth } from '../types/history.type';
 import type { PersistedState } from '../types/persistedState.type';
+import type { LocalDate } from '../types/primitive.type';
 import { stockSchema } from '../types/stock.type';
 import { supplementSchema } from '../types/supplement.type';
 import type { ProgressListener, UserData } from '../types/userData.type';
@@ -21,16 +22,15 @@ import {
   type Rows,
 } from './rows';
 
-const serializedDays = new WeakMap<HistoryDay, string>();
+const serializeDay = memoizeByIdentity(
+(day: HistoryDay, date: LocalDate) => `"${date}":${JSON.stringify(day)}`);
 
 /** Equals `JSON.stringify(historyMonth)`, but serializes only the days that changed. */
 function serializeHistoryMonth(historyMonth: HistoryMonth): string {
   // `join` would copy the whole text a second time.
   let members = '';
   for (const [date, day] of Object.entries(historyMonth)) {
-    const separator = members === '' ? '' : ',';
-    const dayText = getOrCreate(serializedDays, day, () => JSON.stringify(day));
-    members += `${separator}"${date}":${dayText}`;
+    members += (members === '' ? '' : ',') + serializeDay(day, date);
   }
   return `{${members}}`;
 }
