@@ -1,9 +1,5 @@
 import type { z } from 'zod';
-import {
-  historyMonthSchema,
-  monthIndexSchema,
-  type HistoryMonth,
-} from '../types/history.type';
+import { monthIndexSchema, type HistoryMonth } from '../types/history.type';
 import type { PersistedState } from '../types/persistedState.type';
 import type { LocalMonth } from '../types/primitive.type';
 import { profileSchema } from '../types/profile.type';
@@ -13,6 +9,7 @@ import type { KeyValueStorage } from '../types/services.type';
 import { stockSchema } from '../types/stock.type';
 import { supplementSchema } from '../types/supplement.type';
 import { EMPTY_STATE } from './emptyState';
+import { historyRowSchema } from './historyRow';
 import {
   FORMAT_VERSION,
   getHistoryKey,
@@ -73,7 +70,7 @@ export async function readHistoryRow(
   month: LocalMonth,
 ): Promise<HistoryMonth> {
   const key = getHistoryKey(month);
-  return parseRow(await storage.getMany([key]), key, historyMonthSchema);
+  return parseRow(await storage.getMany([key]), key, historyRowSchema);
 }
 
 /**
@@ -100,7 +97,7 @@ export async function readState(
   const [supplements, stocks, history, adherenceIndex] = await Promise.all([
     readCollection(storage, supplementIds, getSupplementKey, supplementSchema),
     readCollection(storage, supplementIds, getStockKey, stockSchema),
-    readCollection(storage, loadedMonths, getHistoryKey, historyMonthSchema),
+    readCollection(storage, loadedMonths, getHistoryKey, historyRowSchema),
     readCollection(storage, months, getIndexKey, monthIndexSchema),
   ]);
   return {

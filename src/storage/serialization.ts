@@ -1,13 +1,11 @@
 import { buildMonthIndex } from '../domain/adherenceIndex';
-import { memoizeByIdentity } from '../domain/collections';
 import { mapWithProgress } from '../helpers/async.helper';
-import type { HistoryDay, HistoryMonth } from '../types/history.type';
 import type { PersistedState } from '../types/persistedState.type';
-import type { LocalDate } from '../types/primitive.type';
 import { stockSchema } from '../types/stock.type';
 import { supplementSchema } from '../types/supplement.type';
 import type { ProgressListener, UserData } from '../types/userData.type';
 import { EMPTY_STATE } from './emptyState';
+import { serializeHistoryRow } from './historyRow';
 import {
   FORMAT_VERSION,
   getHistoryKey,
@@ -21,19 +19,6 @@ import {
   type Manifest,
   type Rows,
 } from './rows';
-
-const serializeDay = memoizeByIdentity(
-(day: HistoryDay, date: LocalDate) => `"${date}":${JSON.stringify(day)}`);
-
-/** Equals `JSON.stringify(historyMonth)`, but serializes only the days that changed. */
-function serializeHistoryMonth(historyMonth: HistoryMonth): string {
-  // `join` would copy the whole text a second time.
-  let members = '';
-  for (const [date, day] of Object.entries(historyMonth)) {
-    members += (members === '' ? '' : ',') + serializeDay(day, date);
-  }
-  return `{${members}}`;
-}
 
 function serializeManifest(supplementIds: string[], months: string[]): string {
   const manifest: Manifest = {
@@ -71,7 +56,7 @@ function getChangedUserRows(
   // A month's index changes only together with its history.
   const changedMonths = listChangedEntries(saved.history, current.history);
   for (const [month, historyMonth] of changedMonths) {
-    rows[getHistoryKey(month)] = serializeHistoryMonth(historyMonth);
+    rows[getHistoryKey(month)] = serializeHistoryRow(historyMonth);
     rows[getIndexKey(month)] = JSON.stringify(current.adherenceIndex[month]);
   }
 
@@ -135,7 +120,7 @@ export async function serializeUserData(
   const monthRows = await mapWithProgress(
     Object.entries(history),
     ([month, historyMonth]) => ({
-      [getHistoryKey(month)]: JSON.stringify(historyMonth),
+      [getHistoryKey(month)]: serializeHistoryRow(historyMonth),
       [getIndexKey(month)]: JSON.stringify(buildMonthIndex(historyMonth)),
     }),
     onProgress,

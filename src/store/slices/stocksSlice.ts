@@ -25,4 +25,7 @@ function reduceStocks(
   return state;
 }
 
-export const stocksSlice = { reducerPath: 'stocks', reducer: reduceStocks } as const;
+export const stocksSlice = {
+  reducerPath: 'stocks',
+  reducer: reduceStocks,
+} as const;
