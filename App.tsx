@@ -3,7 +3,6 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider } from 'react-redux';
-import { ToastHost } from './src/components/Toast/ToastHost';
 import { useAppDispatch } from './src/hooks/useAppStore';
 import { useClockRefresh } from './src/hooks/useClockRefresh';
 import { LocaleContext, useDeviceLocale } from './src/hooks/useLocale';
@@ -31,7 +30,6 @@ function AppContent(): ReactElement {
       <ErrorBoundary FallbackComponent={CrashScreen}>
         <RootNavigator />
       </ErrorBoundary>
-      <ToastHost />
     </ColorSchemeContext>
   );
 }

@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { ALL_SEQUENCES } from './states/allSequences';
+import { waitForAnimations } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 /** It asks that a keyboard can scroll a region, which a phone does by touch. */
@@ -7,12 +8,12 @@ const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test.describe(`in the ${colorScheme} theme`, () => {
-    // Reduced motion ends every transition at once, so colors are final when measured.
-    test.use({ colorScheme, contextOptions: { reducedMotion: 'reduce' } });
+    test.use({ colorScheme });
 
     for (const [sequenceName, runSequence] of ALL_SEQUENCES) {
       test(`${sequenceName} has no serious violation`, ({ page }) =>
         runSequence(page, async stateName => {
+          await waitForAnimations(page);
           const { violations } = await new AxeBuilder({ page })
             .exclude('iframe')
             .disableRules(BROWSER_ONLY_RULES)

@@ -1,12 +1,11 @@
 import { ALL_SEQUENCES } from './states/allSequences';
+import { waitForAnimations } from './support/actions';
 import { test } from './support/fixtures';
 
 const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 320, height: 690 },
 ];
-/** Longer than any transition of the app. */
-const ANIMATION_DURATION_MS = 700;
 
 for (const viewport of VIEWPORTS) {
   for (const colorScheme of ['light', 'dark'] as const) {
@@ -18,7 +17,7 @@ for (const viewport of VIEWPORTS) {
       for (const [sequenceName, runSequence] of ALL_SEQUENCES) {
         test(sequenceName, ({ page }) =>
           runSequence(page, async stateName => {
-            await page.waitForTimeout(ANIMATION_DURATION_MS);
+            await waitForAnimations(page);
             await page.screenshot({
               path: `build/screenshots/${variant}/${sequenceName}-${stateName}.png`,
             });

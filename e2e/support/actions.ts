@@ -3,6 +3,8 @@ import { readFile } from 'node:fs/promises';
 
 /** A Friday, in the time zone of `playwright.config.ts`. */
 const DEFAULT_TIME = '2027-01-08T12:24:00-05:00';
+/** Longer than any transition of the app. */
+const ANIMATION_DURATION_MS = 700;
 
 export const MULTIVITAMIN_LABEL = `Supplement Facts
 Serving Size 2 Tablets
@@ -19,6 +21,10 @@ export async function openApp(page: Page, query: string, time = DEFAULT_TIME) {
   await page.clock.setSystemTime(time);
   await page.goto(`/?${query}`);
   await page.getByRole('heading').first().waitFor({ timeout: 90_000 });
+}
+
+export function waitForAnimations(page: Page) {
+  return page.waitForTimeout(ANIMATION_DURATION_MS);
 }
 
 /** A control whose accessible name starts with `name`. A sheet's controls come last. */

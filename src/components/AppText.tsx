@@ -1,4 +1,9 @@
-import type { ReactElement } from 'react';
+import {
+  createContext,
+  useContext,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '../constants/colors';
 import {
@@ -7,6 +12,21 @@ import {
   type TextVariant,
 } from '../constants/typography';
 import { useTheme } from '../hooks/useTheme';
+
+const LIMITED_FONT_SCALE = 1.25;
+
+const MaxFontScaleContext = createContext(Infinity);
+
+/** For fixed bars and grids, whose text grows less so that it leaves room for the content. */
+export function LimitedFontScale({
+  children,
+}: PropsWithChildren): ReactElement {
+  return (
+    <MaxFontScaleContext value={LIMITED_FONT_SCALE}>
+      {children}
+    </MaxFontScaleContext>
+  );
+}
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -22,9 +42,13 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    getMaxFontScale(variant),
+  );
   return (
     <Text
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         TEXT_VARIANTS[variant],
         { color: colors[color], textAlign: align, flexShrink: 1 },

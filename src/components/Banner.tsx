@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { applyOpacity, TONES, type Tone } from '../constants/colors';
 import { RADII, SPACING } from '../constants/dimensions';
+import { protectNumbers } from '../helpers/text.helper';
 import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -45,12 +46,12 @@ export function Banner({
       <Column fills>
         {title !== undefined && (
           <AppText variant="bodyStrong" color={foreground}>
-            {title}
+            {protectNumbers(title)}
           </AppText>
         )}
         {message !== undefined && (
           <AppText variant="caption" color={foreground}>
-            {message}
+            {protectNumbers(message)}
           </AppText>
         )}
         {children}

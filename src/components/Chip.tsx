@@ -71,6 +71,7 @@ const useStyles = createStylesHook(colors => ({
     minHeight: SIZES.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: 3,
   },
   chip: {
     flexDirection: 'row',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TONES, type Tone } from '../constants/colors';
 import { RADII } from '../constants/dimensions';
+import { useIsCompactLayout } from '../hooks/useFontScale';
 import { useTheme } from '../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 
@@ -17,8 +18,11 @@ export function IconTile({
   icon,
   tone = 'action',
   size = 'small',
-}: IconTileProps): ReactElement {
+}: IconTileProps): ReactElement | null {
   const { colors } = useTheme();
+  if (useIsCompactLayout() && size === 'small') {
+    return null;
+  }
   const { foreground, background } = TONES[tone];
   return (
     <View

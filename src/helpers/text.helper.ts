@@ -41,3 +41,21 @@ export function escapeHtml(text: string): string {
     .replaceAll('"', '&quot;')
     .replaceAll("'", '&#39;');
 }
+
+/** Stops a line from breaking after a number, as in "8:00 AM" or "2 capsules". */
+export function protectNumbers(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00A0');
+}
+
+const MAX_SHORT_NAME_LENGTH = 28;
+
+/** A supplement's name for a one-line message. */
+export function shortenName(name: string): string {
+  const characters = [...name];
+  return characters.length > MAX_SHORT_NAME_LENGTH
+    ? `${characters
+        .slice(0, MAX_SHORT_NAME_LENGTH - 1)
+        .join('')
+        .trimEnd()}…`
+    : name;
+}

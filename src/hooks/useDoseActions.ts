@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { getAffectedStockUnits } from '../domain/dayChanges';
-import { formatCount, formatList } from '../helpers/text.helper';
+import { formatCount, formatList, shortenName } from '../helpers/text.helper';
 import {
   showChangeFailedToast,
   showToast,
@@ -61,8 +61,8 @@ function describeNewLogs(
   const formatNames = (logs: DoseLog[]): string =>
     formatList(
       removeDuplicates(
-        logs.map(
-          ({ supplementId }) => requireSupplement(state, supplementId).name,
+        logs.map(({ supplementId }) =>
+          shortenName(requireSupplement(state, supplementId).name),
         ),
       ),
     );

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { shortenName } from '../helpers/text.helper';
 import { showChangeFailedToast, showToast } from '../helpers/toast.helper';
 import { selectLabelChangeKind } from '../store/selectors/editorSelectors';
 import {
@@ -38,7 +39,7 @@ export function useDraftSaving(
           : addSupplement(draft),
       );
       onSaved();
-      showToast({ message: `${draft.name} saved` });
+      showToast({ message: `${shortenName(draft.name)} saved` });
     },
   );
   const saveDraft = (draft: SupplementDraft, isCorrection: boolean): void => {

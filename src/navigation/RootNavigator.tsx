@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ToastHost } from '../components/Toast/ToastHost';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useTheme } from '../hooks/useTheme';
 import { AboutScreen } from '../screens/AboutScreen';
@@ -126,6 +127,12 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={theme}>
       <Stack.Navigator
+        layout={({ children, state }) => (
+          <>
+            {children}
+            <ToastHost isAboveTabBar={state.routes.at(-1)?.name === 'Tabs'} />
+          </>
+        )}
         screenOptions={{
           headerShown: false,
           statusBarStyle: baseTheme.dark ? 'light' : 'dark',

@@ -48,7 +48,7 @@ export function TabBar({
           color={color}
           size={25}
         />
-        <AppText variant="tab" color={color} maxFontSizeMultiplier={1.1}>
+        <AppText variant="tab" color={color} maxFontSizeMultiplier={1}>
           {name}
         </AppText>
       </PressableArea>

@@ -5,6 +5,7 @@ import { ExportStatus } from '../components/Data/ExportStatus';
 import { EmptyState } from '../components/EmptyState';
 import { IconTile } from '../components/IconTile';
 import { ScrollScreen } from '../components/Layout/ScrollScreen';
+import { ToastHost } from '../components/Toast/ToastHost';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useFileExport } from '../hooks/useFileExport';
 import { exportBackup } from '../store/thunks/exportThunks';
@@ -16,26 +17,29 @@ export function CrashScreen({
   const hasData = useAppSelector(state => state.profile !== null);
   const { task, exportFile } = useFileExport();
   return (
-    <ScrollScreen
-      footer={
-        <>
-          <ExportStatus task={task} />
-          <Button label="Try again" onPress={resetErrorBoundary} />
-          {hasData && (
-            <Button
-              variant="text"
-              label="Back up my data"
-              onPress={() => exportFile(exportBackup, 'Backup saved')}
-            />
-          )}
-        </>
-      }
-    >
-      <EmptyState
-        illustration={<IconTile icon="leaf-off" tone="warning" size="hero" />}
-        title="Something went wrong"
-        message="This screen couldn’t be shown. Everything you saved is still on this phone."
-      />
-    </ScrollScreen>
+    <>
+      <ScrollScreen
+        footer={
+          <>
+            <ExportStatus task={task} />
+            <Button label="Try again" onPress={resetErrorBoundary} />
+            {hasData && (
+              <Button
+                variant="text"
+                label="Back up my data"
+                onPress={() => exportFile(exportBackup, 'Backup saved')}
+              />
+            )}
+          </>
+        }
+      >
+        <EmptyState
+          illustration={<IconTile icon="leaf-off" tone="warning" size="hero" />}
+          title="Something went wrong"
+          message="This screen couldn’t be shown. Everything you saved is still on this phone."
+        />
+      </ScrollScreen>
+      <ToastHost />
+    </>
   );
 }

@@ -24,7 +24,7 @@ export function HistoryScreen({
     (date: LocalDate) => navigation.setParams({ date }),
     [navigation],
   );
-  const subtitle = `Streak ${formatCount(currentStreak, 'day')} · longest ${formatCount(longestStreak, 'day')}`;
+  const subtitle = `Streak ${formatCount(currentStreak, 'day')} · longest ${longestStreak}`;
   return (
     <Screen header={<TabHeader title="History" subtitle={subtitle} />}>
       <HistoryList

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { applyOpacity, TINT_COLORS } from '../../constants/colors';
+import { useIsCompactLayout } from '../../hooks/useFontScale';
 import { Column } from '../Layout/Flex';
 import { DoseFormArtwork, type DoseFormArtworkProps } from './DoseFormArtwork';
 
@@ -7,7 +8,10 @@ export function SupplementAvatar({
   form,
   tint,
   size = 44,
-}: DoseFormArtworkProps): ReactElement {
+}: DoseFormArtworkProps): ReactElement | null {
+  if (useIsCompactLayout()) {
+    return null;
+  }
   const tileStyle = {
     width: size,
     height: size,

@@ -6,7 +6,7 @@ import {
 } from 'react-native-gesture-handler';
 import { formatDoseTime } from '../../helpers/dose.helper';
 import { formatPortion } from '../../helpers/supplement.helper';
-import { joinDetails } from '../../helpers/text.helper';
+import { joinDetails, protectNumbers } from '../../helpers/text.helper';
 import { useDoseActions } from '../../hooks/useDoseActions';
 import { useLocale } from '../../hooks/useLocale';
 import type { Dose } from '../../types/history.type';
@@ -74,7 +74,7 @@ export function DoseRow({ dose, badges, onOpen }: DoseRowProps): ReactElement {
             <SupplementAvatar form={revision.form} tint={supplement.tint} />
           }
           title={supplement.name}
-          subtitle={joinDetails(details)}
+          subtitle={protectNumbers(joinDetails(details))}
           trailing={onOpen && <CheckMark isChecked={status === 'taken'} />}
           {...controlProps}
         >

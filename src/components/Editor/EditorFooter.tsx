@@ -28,11 +28,7 @@ function FooterNote({
         color={color}
         size={16}
       />
-      <Caption
-        variant="captionStrong"
-        color={color}
-        maxFontSizeMultiplier={1.2}
-      >
+      <Caption variant="captionStrong" color={color}>
         {text}
       </Caption>
     </Row>

@@ -5,7 +5,7 @@ import { SPACING } from '../../constants/dimensions';
 import { getMonth } from '../../domain/localDate';
 import { useLocale } from '../../hooks/useLocale';
 import type { DayStatus } from '../../types/adherence.type';
-import { Caption } from '../AppText';
+import { Caption, LimitedFontScale } from '../AppText';
 import { Card } from '../Card';
 import { Row } from '../Layout/Flex';
 import {
@@ -37,15 +37,17 @@ export const AdherenceCalendar = memo(function AdherenceCalendar(
   return (
     <Card>
       <CalendarSelectionContext value={selection}>
-        <Calendar
-          initialDate={`${month}-01`}
-          firstDay={firstWeekday}
-          hideExtraDays
-          theme={CALENDAR_THEME}
-          customHeader={CalendarHeader}
-          dayComponent={CalendarDay}
-          style={styles.calendar}
-        />
+        <LimitedFontScale>
+          <Calendar
+            initialDate={`${month}-01`}
+            firstDay={firstWeekday}
+            hideExtraDays
+            theme={CALENDAR_THEME}
+            customHeader={CalendarHeader}
+            dayComponent={CalendarDay}
+            style={styles.calendar}
+          />
+        </LimitedFontScale>
       </CalendarSelectionContext>
       <Row wraps justify="center" gap="lg" rowGap="none">
         {LEGEND_STATUSES.map(status => (

@@ -53,7 +53,6 @@ export function CalendarDay({ date }: { date?: DateData }): ReactElement {
         <AppText
           variant={status === 'none' ? 'caption' : 'captionStrong'}
           color={textColor}
-          maxFontSizeMultiplier={1.4}
           style={isToday && styles.today}
         >
           {date?.day}

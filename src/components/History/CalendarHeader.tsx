@@ -39,7 +39,6 @@ export function CalendarHeader(): ReactElement | null {
             role="heading"
             variant="section"
             align="center"
-            maxFontSizeMultiplier={1.3}
             aria-live="polite"
           >
             {formatMonth(selectedDate)}

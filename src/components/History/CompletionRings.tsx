@@ -26,7 +26,7 @@ function CompletionRing({ dayCount }: { dayCount: number }): ReactElement {
 export function CompletionRings(): ReactElement {
   return (
     <SummaryCard>
-      <Row wraps gap="xs" justify="space-around">
+      <Row wraps gap="none" rowGap="sm" justify="space-around">
         {DAY_COUNTS.map(dayCount => (
           <CompletionRing key={dayCount} dayCount={dayCount} />
         ))}

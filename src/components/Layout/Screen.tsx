@@ -3,6 +3,7 @@ import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/dimensions';
 import { createStylesHook } from '../../hooks/useTheme';
+import { LimitedFontScale } from '../AppText';
 
 /** The background and top inset of a screen, with a fixed header above `children`. */
 export function Screen({
@@ -18,7 +19,11 @@ export function Screen({
         { paddingTop: top, paddingLeft: left, paddingRight: right },
       ]}
     >
-      {header !== undefined && <View style={styles.header}>{header}</View>}
+      {header !== undefined && (
+        <View style={styles.header}>
+          <LimitedFontScale>{header}</LimitedFontScale>
+        </View>
+      )}
       {children}
     </View>
   );
@@ -29,10 +34,12 @@ export function ScreenFooter(viewProps: ViewProps): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View
-      style={[styles.footer, { paddingBottom: bottom + SPACING.xs }]}
-      {...viewProps}
-    />
+    <LimitedFontScale>
+      <View
+        style={[styles.footer, { paddingBottom: bottom + SPACING.xs }]}
+        {...viewProps}
+      />
+    </LimitedFontScale>
   );
 }
 

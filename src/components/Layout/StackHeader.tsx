@@ -30,12 +30,7 @@ export function StackHeader({
       <BackButton />
       <Column fills>
         {title !== undefined && (
-          <AppText
-            role="heading"
-            variant="section"
-            align="center"
-            maxFontSizeMultiplier={1.3}
-          >
+          <AppText role="heading" variant="section" align="center">
             {title}
           </AppText>
         )}

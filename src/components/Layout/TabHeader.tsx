@@ -7,9 +7,6 @@ import { Logo } from '../Artwork/Logo';
 import { IconButton } from '../IconButton';
 import { Column, Row } from './Flex';
 
-/** A fixed header grows less than the content, so that it leaves room for it. */
-const MAX_FONT_SCALE = 1.15;
-
 export function TabHeader({
   title,
   subtitle,
@@ -25,12 +22,8 @@ export function TabHeader({
         <Logo size={30} />
       </Column>
       <Column fills>
-        <Caption maxFontSizeMultiplier={MAX_FONT_SCALE}>{subtitle}</Caption>
-        <AppText
-          role="heading"
-          variant="heading"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <Caption>{subtitle}</Caption>
+        <AppText role="heading" variant="heading">
           {title}
         </AppText>
       </Column>

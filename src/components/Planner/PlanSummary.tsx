@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { removeDuplicates } from '../../domain/collections';
 import type { TimingPlan } from '../../domain/timingPlanner';
 import { formatTime } from '../../helpers/date.helper';
+import { protectNumbers } from '../../helpers/text.helper';
 import { useLocale } from '../../hooks/useLocale';
 import { AppText, Caption } from '../AppText';
 import { SummaryCard } from '../Card';
@@ -25,7 +26,8 @@ export function PlanSummary({ plan }: { plan: TimingPlan }): ReactElement {
             variant={plan.moves.length > 1 ? 'bodyStrong' : 'section'}
             color="onSummary"
           >
-            Move {slot.supplement.name} to {formatTime(toTime, locale)}
+            Move {slot.supplement.name} to{' '}
+            {protectNumbers(formatTime(toTime, locale))}
           </AppText>
         ))}
         {plan.moves.length === 0 && (

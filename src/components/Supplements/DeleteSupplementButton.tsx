@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { shortenName } from '../../helpers/text.helper';
 import { showToast } from '../../helpers/toast.helper';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { setSupplementStatus } from '../../store/thunks/supplementThunks';
@@ -21,7 +22,7 @@ export function DeleteSupplementButton({
     setIsConfirming(false);
     dispatch(setSupplementStatus(supplement.id, 'deleted'));
     onDeleted();
-    showToast({ message: `${supplement.name} deleted` });
+    showToast({ message: `${shortenName(supplement.name)} deleted` });
   };
   return (
     <>
@@ -35,7 +36,7 @@ export function DeleteSupplementButton({
         <PromptSheet
           icon="trash-can-outline"
           tone="danger"
-          title={`Delete ${supplement.name}?`}
+          title={`Delete ${shortenName(supplement.name)}?`}
           message="Its schedule and reminders end today. Past doses stay in your history. To stop for a while, pause it instead."
           onClose={() => setIsConfirming(false)}
         >

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { getCatalogItem } from '../../domain/catalog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { BrandIllustration } from '../Artwork/BrandIllustration';

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { getLatestRevision } from '../../domain/revisions';
 import { formatDateInSentence, formatTime } from '../../helpers/date.helper';
 import { formatSchedulePattern } from '../../helpers/schedule.helper';
-import { joinDetails } from '../../helpers/text.helper';
+import { joinDetails, protectNumbers } from '../../helpers/text.helper';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocale } from '../../hooks/useLocale';
@@ -74,7 +74,9 @@ export const SupplementCard = memo(function SupplementCard({
                   <Badge label="Paused" tone="neutral" icon="pause" />
                 )}
               </SpacedRow>
-              <Caption>{describeSchedule(schedule, today, locale)}</Caption>
+              <Caption>
+                {protectNumbers(describeSchedule(schedule, today, locale))}
+              </Caption>
             </Column>
             {!isLow && !isPaused && (
               <Icon name="chevron-right" color="textSecondary" />

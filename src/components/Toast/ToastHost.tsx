@@ -12,6 +12,7 @@ import {
 } from '../../helpers/toast.helper';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { saveState } from '../../store/thunks/persistenceThunks';
+import { LimitedFontScale } from '../AppText';
 import { ToastCard } from './ToastCard';
 
 const TOAST_CONFIG: ToastConfig = {
@@ -24,13 +25,18 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible && <ToastCard key={props.id} {...props} onHide={hide} />,
 };
 
-/** Shows toasts above the tab bar, and reports each failed write. */
-export function ToastHost(): ReactElement {
+/** Shows toasts clear of the controls at the bottom, and reports each failed write. */
+export function ToastHost({
+  isAboveTabBar = false,
+}: {
+  isAboveTabBar?: boolean;
+}): ReactElement {
   const dispatch = useAppDispatch();
   const { bottom } = useSafeAreaInsets();
   const writeFailureCount = useAppSelector(
     state => state.session.writeFailureCount,
   );
+  const controlsHeight = isAboveTabBar ? SIZES.tabBar : 2 * SIZES.button;
 
   useEffect(() => {
     if (writeFailureCount > 0) {
@@ -43,11 +49,13 @@ export function ToastHost(): ReactElement {
   }, [dispatch, writeFailureCount]);
 
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      type={TOAST_TYPE}
-      position="bottom"
-      bottomOffset={bottom + SIZES.tabBar + SPACING.lg}
-    />
+    <LimitedFontScale>
+      <Toast
+        config={TOAST_CONFIG}
+        type={TOAST_TYPE}
+        position="bottom"
+        bottomOffset={bottom + controlsHeight + SPACING.lg}
+      />
+    </LimitedFontScale>
   );
 }

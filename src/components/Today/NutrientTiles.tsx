@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatIntake } from '../../helpers/nutrient.helper';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useEffectiveWidth } from '../../hooks/useFontScale';
 import { useLocale } from '../../hooks/useLocale';
 import type { NutrientHighlight } from '../../store/selectors/nutrientSelectors';
 import { AppText } from '../AppText';
@@ -10,19 +11,23 @@ import { MeterBar } from '../MeterBar';
 import { STATUS_STYLES } from '../Nutrients/statusStyles';
 import { SummaryTile } from '../SummaryTile';
 
-const MIN_WIDTH = 62;
+/** Below this window width, four tiles never fit one line, so each takes half of it. */
+const FOUR_COLUMN_WIDTH = 370;
+const MIN_TILE_WIDTHS = { fourColumns: 62, twoColumns: 105 };
 
 /** How much of today's planned amount has been taken. */
 function NutrientTile({ planned, taken }: NutrientHighlight): ReactElement {
   const navigation = useAppNavigation();
   const locale = useLocale();
+  const layout =
+    useEffectiveWidth() < FOUR_COLUMN_WIDTH ? 'twoColumns' : 'fourColumns';
   const { nutrient } = planned;
   const isOver = planned.status === 'over';
   const takenText = formatIntake(taken, locale);
   const description = `${takenText} taken of ${formatIntake(planned, locale)} planned${isOver ? ', over limit' : ''}`;
   return (
     <SummaryTile
-      minWidth={MIN_WIDTH}
+      minWidth={MIN_TILE_WIDTHS[layout]}
       accessibilityLabel={`${nutrient.name}, ${description}`}
       onPress={() =>
         navigation.navigate('NutrientDetail', { nutrientId: nutrient.id })
