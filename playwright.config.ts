@@ -1,4 +1,4 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 
 const PORT = 4183;
@@ -6,6 +6,18 @@ const PORT = 4183;
 const executablePath =
   process.env.CHROMIUM_PATH ??
   execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+
+export function createPreviewServer(
+  mode: 'development' | 'production',
+): PlaywrightTestConfig['webServer'] {
+  return {
+    command: `vite build --mode ${mode} && vite preview --port ${PORT} --strictPort`,
+    cwd: __dirname,
+    env: { NODE_ENV: mode },
+    port: PORT,
+    timeout: 300_000,
+  };
+}
 
 export default defineConfig({
   outputDir: 'build/playwright',
@@ -29,10 +41,5 @@ export default defineConfig({
     { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.ts' },
   ],
   // A development build, so that React's warnings reach the console.
-  webServer: {
-    command: `vite build --mode development --minify false && vite preview --port ${PORT} --strictPort`,
-    env: { NODE_ENV: 'development' },
-    port: PORT,
-    timeout: 300_000,
-  },
+  webServer: createPreviewServer('development'),
 });

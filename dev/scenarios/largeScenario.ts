@@ -7,6 +7,7 @@ import {
   createCatalogSupplement,
   type SupplementRecipe,
 } from './createCatalogSupplement';
+import { SAMPLE_RECIPES } from './sampleScenario';
 import { simulateUsage } from './simulateUsage';
 
 const SUPPLEMENT_COUNT = 40;
@@ -21,23 +22,32 @@ const PATTERNS: SupplementRecipe['pattern'][] = [
   { type: 'cycle', cycleOnDays: 21, cycleOffDays: 7 },
 ];
 
-/** Forty supplements, spread over the catalog, taken for ten years. */
-export function createLargeScenario(clock: Clock): UserData {
-  const startDate = addDays(readClock(clock).now.date, -HISTORY_DAY_COUNT);
-  const stride = Math.floor(CATALOG_ITEMS.length / SUPPLEMENT_COUNT);
-  const supplements = CATALOG_ITEMS.filter(
-    (_item, index) => index % stride === 0,
-  )
-    .slice(0, SUPPLEMENT_COUNT)
+/** `count` catalog items that the sample does not have, spread evenly over the catalog. */
+function createAdditionalRecipes(count: number): SupplementRecipe[] {
+  const items = CATALOG_ITEMS.filter(
+    ({ id }) => !SAMPLE_RECIPES.some(({ catalogId }) => catalogId === id),
+  );
+  const stride = Math.floor(items.length / count);
+  return items
+    .filter((_item, index) => index % stride === 0)
+    .slice(0, count)
     .map(({ id }, index) => {
       const timeIndex = index % TIMES.length;
-      const recipe = {
+      return {
         catalogId: id,
         times: TIMES.slice(timeIndex, timeIndex + 1),
         pattern: PATTERNS[index % PATTERNS.length],
       };
-      return createCatalogSupplement(recipe, startDate);
     });
+}
+
+/** Forty supplements, taken for ten years. */
+export function createLargeScenario(clock: Clock): UserData {
+  const startDate = addDays(readClock(clock).now.date, -HISTORY_DAY_COUNT);
+  const supplements = [
+    ...SAMPLE_RECIPES,
+    ...createAdditionalRecipes(SUPPLEMENT_COUNT - SAMPLE_RECIPES.length),
+  ].map(recipe => createCatalogSupplement(recipe, startDate));
   return simulateUsage(supplements, clock, {
     getStatus: ({ plannedDate, time }) =>
       time === '16:00' && toDayNumber(plannedDate) % SKIP_PERIOD_DAYS === 0

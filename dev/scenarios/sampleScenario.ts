@@ -17,7 +17,7 @@ const MISSED_DAY_OFFSETS = [30, 64, 65, 97];
 const PARTIAL_DAY_OFFSETS = [13, 22, 36, 58, 71, 77, 90, 104];
 const RECOUNT_DAY_OFFSET = 20;
 
-const RECIPES: SupplementRecipe[] = [
+export const SAMPLE_RECIPES: SupplementRecipe[] = [
   { catalogId: 'vitamin-d3', times: ['08:00'], withFood: true },
   { catalogId: 'multivitamin', times: ['08:00'], withFood: true },
   {
@@ -67,7 +67,7 @@ export function createSampleScenario(clock: Clock): UserData {
     melatonin: '48',
   };
   return simulateUsage(
-    RECIPES.map(recipe =>
+    SAMPLE_RECIPES.map(recipe =>
       createCatalogSupplement(
         recipe,
         recipe.catalogId === 'zinc-picolinate'

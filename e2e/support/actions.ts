@@ -1,5 +1,5 @@
-import type { Page } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
+import { test, type Page } from '@playwright/test';
+import { readFile, writeFile } from 'node:fs/promises';
 
 /** A Friday, in the time zone of `playwright.config.ts`. */
 const DEFAULT_TIME = '2027-01-08T12:24:00-05:00';
@@ -73,15 +73,11 @@ export async function longPressDose(page: Page, name: string) {
 }
 
 export async function pickFile(page: Page, buttonName: string, text: string) {
+  const path = test.info().outputPath('backup.json');
+  await writeFile(path, text);
   const fileChooser = page.waitForEvent('filechooser');
   await pressButtons(page, buttonName);
-  await (
-    await fileChooser
-  ).setFiles({
-    name: 'backup.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(text),
-  });
+  await (await fileChooser).setFiles(path);
 }
 
 export async function downloadFile(page: Page, buttonName: string) {

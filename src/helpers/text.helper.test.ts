@@ -1,3 +1,4 @@
+import { protectNumbers, shortenName } from './text.helper';
 describe('protectNumbers', () => {
   it('makes only the space after a number non-breaking', () => {
     expect(protectNumbers('Taken 8:00 AM')).toBe('Taken 8:00\u00A0AM');
