@@ -1,4 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
+import type { AdherenceIndex } from '../types/history.type';
 import type {
   ClockReading,
   LocalDate,
@@ -12,11 +13,12 @@ import type {
   SupplementRevision,
   SupplementStatus,
 } from '../types/supplement.type';
+import { hasTakenDoses } from './adherenceIndex';
 import { listDueSlots } from './dueDays';
 import { toDayNumber } from './localDate';
 import { addRevision, getLatestRevision, getRevisionOnDate } from './revisions';
 
-export interface RevisionOptions {
+interface RevisionOptions {
   /** Today, or the day after the supplement's last log if that is later. */
   effectiveFrom: LocalDate;
   /** The previous label amounts were a mistake, so earlier revisions change too. */
@@ -54,6 +56,34 @@ export function createSupplement(
     archivedAt: null,
     createdAt: timestamp,
     updatedAt: timestamp,
+  };
+}
+
+/**
+ * True for an active supplement that was added today and never taken. It has no
+ * past to protect, so an edit or a deletion also withdraws an earlier start date.
+ */
+export function isProvisional(
+  supplement: Supplement,
+  index: AdherenceIndex,
+  today: LocalDate,
+): boolean {
+  return (
+    supplement.activations[0]?.date === today &&
+    supplement.revisions.length === 1 &&
+    getLatestRevision(supplement).status === 'active' &&
+    !hasTakenDoses(supplement, index)
+  );
+}
+
+/** Makes a provisional supplement begin `today`, so that it leaves no missed days. */
+export function removeEarlierDays(
+  supplement: Supplement,
+  today: LocalDate,
+): Supplement {
+  return {
+    ...supplement,
+    revisions: [{ ...getLatestRevision(supplement), effectiveFrom: today }],
   };
 }
 

@@ -182,3 +182,29 @@ describe('the custom editor', () => {
     expect(screen.getByText('Common supplements')).toBeOnTheScreen();
   });
 });
+
+describe('an earlier start date entered by mistake', () => {
+  beforeEach(async () => {
+    await renderApp({ date: '2027-01-11', time: '07:00' });
+    await openCustomEditor('Mine');
+    await pickDateTime('Starts', '2027-01-04');
+    await pressButtons('Save', 'Mine');
+  });
+
+  it('leaves no missed days when it is changed on the same day', async () => {
+    await pressButtons('Edit');
+    await pickDateTime('Starts', '2027-01-11');
+
+    await pressButtons('Save');
+    await openTab('History');
+
+    expect(screen.getByLabelText('Last 7 days: nothing due')).toBeOnTheScreen();
+  });
+
+  it('leaves no missed days when the supplement is deleted on the same day', async () => {
+    await pressButtons('Delete supplement', 'Delete');
+    await openTab('History');
+
+    expect(screen.getByLabelText('Last 7 days: nothing due')).toBeOnTheScreen();
+  });
+});

@@ -2,6 +2,8 @@ import {
   changeSupplementStatus,
   createSupplement,
   editSupplement,
+  isProvisional,
+  removeEarlierDays,
 } from '../../domain/supplementEdits';
 import { applyTimingPlan } from '../../domain/timingPlanRevisions';
 import { createId } from '../../helpers/id.helper';
@@ -62,13 +64,19 @@ export const updateSupplement =
   ): AppThunk<Promise<Supplement>> =>
   (dispatch, getState) =>
     dispatch(
-      saveDraft(draft, reading =>
-        editSupplement(requireSupplement(getState(), supplementId), draft, {
+      saveDraft(draft, reading => {
+        const state = getState();
+        const supplement = requireSupplement(state, supplementId);
+        if (isProvisional(supplement, state.adherenceIndex, reading.now.date)) {
+          return createSupplement(supplementId, draft, reading);
+        }
+        const effectiveFrom = selectEditDate(state, supplementId);
+        return editSupplement(supplement, draft, {
           ...reading,
-          effectiveFrom: selectEditDate(getState(), supplementId),
+          effectiveFrom,
           isCorrection,
-        }),
-      ),
+        });
+      }),
     );
 
 /** Pauses, resumes or deletes. */
@@ -76,7 +84,14 @@ export const setSupplementStatus =
   (supplementId: string, status: SupplementStatus): AppThunk<void> =>
   (dispatch, getState) => {
     const reading = dispatch(refreshClock());
-    const supplement = requireSupplement(getState(), supplementId);
+    const today = reading.now.date;
+    let supplement = requireSupplement(getState(), supplementId);
+    if (
+      status === 'deleted' &&
+      isProvisional(supplement, getState().adherenceIndex, today)
+    ) {
+      supplement = removeEarlierDays(supplement, today);
+    }
     dispatch(
       supplementsChanged([changeSupplementStatus(supplement, status, reading)]),
     );
