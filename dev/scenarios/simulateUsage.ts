@@ -34,7 +34,7 @@ const REFILL_SIZE_DOSES = '90';
 const LOG_DELAY_MINUTES = 4;
 
 /** How the simulated user behaves. */
-export interface UsagePattern {
+interface UsagePattern {
   /** `pending` leaves the dose unlogged. */
   getStatus: (dose: Dose) => Dose['status'];
   /** A count that the user makes at the start of `date`. */

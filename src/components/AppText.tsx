@@ -28,7 +28,7 @@ export function LimitedFontScale({
   );
 }
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'center' | 'right';

@@ -16,7 +16,7 @@ export function HistoryLoadState({
       tone="danger"
       title="Your history couldn’t be read"
       message="Nothing was changed. Tap to try again."
-      onPress={load.retry}
+      onPress={load.retryLoad}
     />
   ) : (
     <ActivityIndicator

@@ -23,7 +23,7 @@ export interface ChangeContext {
   createId: () => string;
 }
 
-export type DoseLogInput = Omit<DoseLog, 'deductedUnits'>;
+type DoseLogInput = Omit<DoseLog, 'deductedUnits'>;
 
 function getStock(state: DayState, supplementId: string): Stock {
   const stock = state.stocks[supplementId];

@@ -15,7 +15,7 @@ export function createDayMask(firstDay: number, lastDay: number): DayMask {
 }
 
 /** The days of `month` within `range`. `range` must touch `month`. */
-export function getRangeMask(
+function getRangeMask(
   month: LocalMonth,
   { startDate, endDate }: DateRange,
 ): DayMask {

@@ -43,7 +43,7 @@ export const matchesSubjectA = memoizeByIdentity(
   },
 );
 
-export const matchesSubjectB = memoizeByIdentity(
+const matchesSubjectB = memoizeByIdentity(
   (portion: Portion, rule: InteractionRule): boolean =>
     rule.bNutrientOrItemId !== null &&
     containsSubject(portion, rule.bNutrientOrItemId),

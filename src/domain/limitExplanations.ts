@@ -1,6 +1,6 @@
 import explanationRows from '../data/limitExplanations.json';
 
-export interface LimitExplanation {
+interface LimitExplanation {
   text: string;
   source: string;
 }

@@ -18,7 +18,7 @@ interface SlotAdherence {
   takenDays: DayMask;
 }
 
-export interface MonthAdherence {
+interface MonthAdherence {
   slots: SlotAdherence[];
   /** The days on which any slot is listed. */
   scheduledDays: DayMask;

@@ -16,7 +16,7 @@ interface Group {
   ageMonths: number;
 }
 
-export type AgeBand = Pick<ReferenceValue, 'ageMinMonths' | 'ageMaxMonths'>;
+type AgeBand = Pick<ReferenceValue, 'ageMinMonths' | 'ageMaxMonths'>;
 
 const REFERENCE_VALUES = referenceRows as ReferenceValue[];
 

@@ -10,7 +10,7 @@ import { toLocalDateTime, toTimestamp, type TimeZone } from './localTime';
 /** Android's limit on pending triggers. That of iOS is 64. */
 const MAX_REMINDER_COUNT = 50;
 
-export interface ReminderPlanInput {
+interface ReminderPlanInput {
   supplements: readonly Supplement[];
   getDoseLogs: DoseLogLookup;
   snoozes: readonly Snooze[];

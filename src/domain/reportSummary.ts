@@ -53,7 +53,7 @@ interface ExcessSource {
 }
 
 /** What was taken on one date that has logs. */
-export interface DailyTotals {
+interface DailyTotals {
   date: LocalDate;
   totals: NutrientTotal[];
   excessSources: ExcessSource[];

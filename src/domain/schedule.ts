@@ -48,7 +48,7 @@ export function sortDoseSlots(doseSlots: readonly DoseSlot[]): DoseSlot[] {
   return sortBy(doseSlots, ({ time }) => toMinuteOfDay(time));
 }
 
-export interface CyclePosition {
+interface CyclePosition {
   phase: 'on' | 'off';
   /** From 1 to `phaseDayCount`. */
   dayOfPhase: number;

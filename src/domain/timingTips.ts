@@ -15,7 +15,7 @@ import { countDaysBetween } from './localDate';
 import { MINUTES_PER_DAY } from './localTime';
 import { getLatestRevision } from './revisions';
 
-export interface DoseConflict {
+interface DoseConflict {
   rule: GapRule;
   doses: [Dose, Dose];
 }

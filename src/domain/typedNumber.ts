@@ -6,7 +6,7 @@ import {
   normalizeDecimal,
 } from './decimal';
 
-export type TypedNumber =
+type TypedNumber =
   | { kind: 'number'; value: Decimal }
   | { kind: 'ambiguous'; asInteger: Decimal; asFraction: Decimal }
   | { kind: 'invalid' };

@@ -5,7 +5,7 @@ export interface Markup {
   readonly html: string;
 }
 
-export type MarkupValue =
+type MarkupValue =
   Markup | string | number | false | null | readonly MarkupValue[];
 
 function renderValue(value: MarkupValue | undefined): string {

@@ -11,7 +11,7 @@ import type {
 import type { LocaleSettings } from '../types/services.type';
 import { createAmountSchema } from './numberFields';
 
-export interface DoseEntryValues {
+interface DoseEntryValues {
   time: LocalTime;
   /** Typed text before validation. */
   units: Decimal;

@@ -53,7 +53,7 @@ export interface EditorValues extends Pick<
   content: ContentValues;
 }
 
-export interface EditorContext {
+interface EditorContext {
   today: LocalDate;
   locale: LocaleSettings;
   /** The tint of a supplement that does not come with one. */

@@ -19,7 +19,7 @@ const RELATIVE_DAY_NAMES: Record<number, string> = {
 type DateStyle = keyof typeof DATE_PATTERNS;
 
 /** Index 0 is Sunday. */
-export const WEEKDAY_NAMES = [
+const WEEKDAY_NAMES = [
   'Sunday',
   'Monday',
   'Tuesday',

@@ -69,10 +69,7 @@ export function pluralizeUnitLabel(label: ServingUnitLabel): string {
 }
 
 /** Singular for a displayed magnitude above 0 and up to 1, otherwise plural. */
-export function formatUnitLabel(
-  units: Decimal,
-  label: ServingUnitLabel,
-): string {
+function formatUnitLabel(units: Decimal, label: ServingUnitLabel): string {
   const quantity = Math.abs(Number(roundForDisplay(units)));
   return quantity > 0 && quantity <= 1 ? label : pluralizeUnitLabel(label);
 }

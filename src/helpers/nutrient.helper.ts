@@ -9,7 +9,7 @@ import type { LocaleSettings } from '../types/services.type';
 import { formatAmount } from './number.helper';
 import { capitalizeText } from './text.helper';
 
-export const LIMIT_NAMES: Record<NutrientLimit['kind'], string> = {
+const LIMIT_NAMES: Record<NutrientLimit['kind'], string> = {
   UL: 'upper limit',
   guidance: 'EFSA guidance',
 };

@@ -8,7 +8,7 @@ const MAX_UNLIMITED_FILL = 0.75;
 /** Makes the smallest excess visible beyond the limit mark. */
 const MIN_OVERSHOOT = 0.03;
 
-export interface BarGeometry {
+interface BarGeometry {
   fraction: number;
   marks: number[];
 }

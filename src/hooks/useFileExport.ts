@@ -22,7 +22,7 @@ export function useFileExport(): FileExport {
   return {
     task,
     exportFile: (createThunk, successMessage) =>
-      task.run(async onProgress => {
+      task.runOperation(async onProgress => {
         if ((await dispatch(createThunk(onProgress))) === 'saved') {
           showToast({ message: successMessage });
         }

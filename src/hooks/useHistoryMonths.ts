@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from './useAppStore';
 
 export interface HistoryLoad {
   status: 'loading' | 'loaded' | 'failed';
-  retry: () => void;
+  retryLoad: () => void;
 }
 
 /** Loads the history of every month that the range touches into the store. */
@@ -35,6 +35,6 @@ export function useHistoryMonths({
   const unloadedStatus = hasFailed ? 'failed' : 'loading';
   return {
     status: isLoaded ? 'loaded' : unloadedStatus,
-    retry: () => setFailedMonths(null),
+    retryLoad: () => setFailedMonths(null),
   };
 }

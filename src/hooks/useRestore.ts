@@ -29,7 +29,7 @@ export function useRestore(): Restore {
   const closeRestore = (): void => {
     setHasFile(false);
     setBackup(null);
-    task.reset();
+    task.clearFailure();
   };
   return {
     isOpen: hasFile || task.status === 'failed',
@@ -37,7 +37,7 @@ export function useRestore(): Restore {
     task,
     closeRestore,
     pickBackup: () =>
-      task.run(async onProgress => {
+      task.runOperation(async onProgress => {
         const file = await fileSystem.pickFile();
         if (file) {
           setHasFile(true);
@@ -45,7 +45,7 @@ export function useRestore(): Restore {
         }
       }),
     confirmRestore: confirmedBackup =>
-      task.run(async onProgress => {
+      task.runOperation(async onProgress => {
         await dispatch(restoreUserData(confirmedBackup, onProgress));
         closeRestore();
         showToast({ message: 'Backup restored' });

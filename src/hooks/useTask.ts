@@ -1,44 +1,54 @@
 import { useRef, useState } from 'react';
 import type { ProgressListener } from '../types/userData.type';
 
+/** Progress moves in steps of 5%, because each step renders the screen. */
+const PROGRESS_STEP_COUNT = 20;
+
 export interface Task {
   status: 'idle' | 'running' | 'failed';
   /** From 0 to 1. */
   progress: number;
+  /** Why the last run failed. */
   error: unknown;
   /** Ignored while a run is in progress. Never rejects. */
-  run: (
+  runOperation: (
     operation: (onProgress: ProgressListener) => Promise<unknown>,
   ) => Promise<void>;
-  reset: () => void;
+  clearFailure: () => void;
 }
-
-const IDLE_STATE: Pick<Task, 'status' | 'progress' | 'error'> = {
-  status: 'idle',
-  progress: 0,
-  error: null,
-};
 
 /** The state of an asynchronous operation that the user starts and waits for. */
 export function useTask(): Task {
-  const [state, setState] = useState(IDLE_STATE);
+  const [status, setStatus] = useState<Task['status']>('idle');
+  const [progress, setProgress] = useState(0);
+  const [error, setError] = useState<unknown>(null);
   const isRunning = useRef(false);
 
-  const run: Task['run'] = async operation => {
+  const runOperation: Task['runOperation'] = async operation => {
     if (isRunning.current) {
       return;
     }
-    const setProgress: ProgressListener = progress =>
-      setState({ status: 'running', progress, error: null });
     isRunning.current = true;
+    setStatus('running');
     setProgress(0);
     try {
-      await operation(setProgress);
-      setState(IDLE_STATE);
-    } catch (error) {
-      setState({ status: 'failed', progress: 0, error });
+      await operation(fraction =>
+        setProgress(
+          Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT,
+        ),
+      );
+      setStatus('idle');
+    } catch (cause) {
+      setError(cause);
+      setStatus('failed');
     }
     isRunning.current = false;
   };
-  return { ...state, run, reset: () => setState(IDLE_STATE) };
+  return {
+    status,
+    progress,
+    error,
+    runOperation,
+    clearFailure: () => setStatus('idle'),
+  };
 }

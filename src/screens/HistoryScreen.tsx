@@ -27,11 +27,7 @@ export function HistoryScreen({
   const subtitle = `Streak ${formatCount(currentStreak, 'day')} · longest ${longestStreak}`;
   return (
     <Screen header={<TabHeader title="History" subtitle={subtitle} />}>
-      <HistoryList
-        selectedDate={selectedDate}
-        isReadOnly={selectedDate > today}
-        onSelect={selectDate}
-      />
+      <HistoryList selectedDate={selectedDate} onSelect={selectDate} />
     </Screen>
   );
 }

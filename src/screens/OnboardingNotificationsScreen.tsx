@@ -47,7 +47,7 @@ export function OnboardingNotificationsScreen({
   };
   // Whatever the answer, onboarding ends: Settings explains a missing permission.
   const requestPermission = (): Promise<void> =>
-    request.run(() =>
+    request.runOperation(() =>
       dispatch(requestNotificationPermission()).finally(finishOnboarding),
     );
   return (

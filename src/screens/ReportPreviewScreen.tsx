@@ -44,7 +44,7 @@ export function ReportPreviewScreen({
         <Button
           icon="export-variant"
           label="Share"
-          onPress={() => sharing.run(() => shareSheet.shareFile(file))}
+          onPress={() => sharing.runOperation(() => shareSheet.shareFile(file))}
         />
       </ScreenFooter>
     </Screen>

@@ -68,7 +68,7 @@ export function ReportScreen({
   const rangeError = findRangeError(range, today);
 
   const createReport = (): Promise<void> =>
-    task.run(async onProgress => {
+    task.runOperation(async onProgress => {
       const file = await dispatch(generateReport(range, onProgress));
       if (navigation.isFocused()) {
         navigation.navigate('ReportPreview', { file });

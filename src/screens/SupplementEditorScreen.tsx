@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { Deferred } from '../components/Deferred';
 import { CorrectionSheet } from '../components/Editor/CorrectionSheet';
 import { EditorFooter } from '../components/Editor/EditorFooter';
 import { NutrientsSection } from '../components/Editor/NutrientsSection';
@@ -75,14 +76,16 @@ export function SupplementEditorScreen({
       <NutrientsSection control={control} />
       <LimitWarningBanner warnings={checks.warnings} />
       <OtherIngredientsSection control={control} />
-      <ScheduleEditor control={control} isNewSupplement={!supplement} />
-      <PreferencesSection control={control} />
-      {supplement && (
-        <DeleteSupplementButton
-          supplement={supplement}
-          onDeleted={finishEditing}
-        />
-      )}
+      <Deferred>
+        <ScheduleEditor control={control} isNewSupplement={!supplement} />
+        <PreferencesSection control={control} />
+        {supplement && (
+          <DeleteSupplementButton
+            supplement={supplement}
+            onDeleted={finishEditing}
+          />
+        )}
+      </Deferred>
       <DiscardGuard hasUnsavedInput={formState.isDirty && !isFinished} />
       {correctionQuestion && <CorrectionSheet {...correctionQuestion} />}
     </ScrollScreen>

@@ -29,7 +29,7 @@ interface Fault {
 }
 
 /** One fault per call, in call order. Later calls succeed. */
-export interface FaultScript {
+interface FaultScript {
   writes: Fault[];
   reads: Fault[];
 }

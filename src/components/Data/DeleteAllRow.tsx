@@ -23,7 +23,7 @@ function DeleteAllSheet({ onClose }: { onClose: () => void }): ReactElement {
       ? formatCount(supplementCount, 'supplement')
       : 'supplements';
   const deleteData = (): Promise<void> =>
-    task.run(async () => {
+    task.runOperation(async () => {
       await dispatch(deleteAllData());
       showToast({ message: 'All data deleted' });
     });

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import type { EditorControl } from '../../forms/editorForm';
 import { createNutrientValues } from '../../forms/editorValues';
@@ -7,6 +7,8 @@ import { Card, CardList } from '../Card';
 import { Section } from '../Section';
 import { NutrientFields } from './NutrientFields';
 import { NutrientPicker } from './NutrientPicker';
+
+const FIRST_FRAME_ROW_COUNT = 3;
 
 export const NutrientsSection = memo(function NutrientsSection({
   control,
@@ -18,6 +20,8 @@ export const NutrientsSection = memo(function NutrientsSection({
     name: 'content.nutrients',
   });
   const [isPicking, setIsPicking] = useState(false);
+  // The remaining rows of a long label start out of view, so they follow the first frame.
+  const rowLimit = useDeferredValue(Infinity, FIRST_FRAME_ROW_COUNT);
   const addNutrient = (nutrientId: string): void => {
     setIsPicking(false);
     append(createNutrientValues(nutrientId));
@@ -36,7 +40,7 @@ export const NutrientsSection = memo(function NutrientsSection({
         </Card>
       ) : (
         <CardList>
-          {fields.map(({ id, nutrientId }, index) => (
+          {fields.slice(0, rowLimit).map(({ id, nutrientId }, index) => (
             <NutrientFields
               key={id}
               control={control}

@@ -9,13 +9,13 @@ import { StyleSheet, View, type ViewInstance } from 'react-native';
 import { ErrorViewsContext } from '../../hooks/useScrollToFirstError';
 import { AppText, Caption } from '../AppText';
 
-export interface FieldProps extends PropsWithChildren {
+interface FieldProps extends PropsWithChildren {
   label?: string;
   hint?: string;
   error?: string;
 }
 
-export function FieldError({ message }: { message: string }): ReactElement {
+function FieldError({ message }: { message: string }): ReactElement {
   const errorViews = useContext(ErrorViewsContext);
   const viewRef = useRef<ViewInstance>(null);
   useEffect(() => {

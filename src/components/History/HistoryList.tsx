@@ -1,5 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
 import { getMonth } from '../../domain/localDate';
@@ -9,6 +9,7 @@ import { selectRecentCompletions } from '../../store/selectors/adherenceSelector
 import {
   createAppSelector,
   selectAllSupplements,
+  selectToday,
 } from '../../store/selectors/baseSelectors';
 import {
   selectDoses,
@@ -58,15 +59,17 @@ const HistoryDoseRow = memo(function HistoryDoseRow(props: {
 
 export function HistoryList({
   selectedDate,
-  isReadOnly,
   onSelect,
-}: CalendarSelection & { isReadOnly: boolean }): ReactElement {
+}: CalendarSelection): ReactElement {
   const contentStyle = useScrollContentStyle();
+  // The calendar turns at once; the list, which may have to load its month, follows.
+  const listedDate = useDeferredValue(selectedDate);
+  const isReadOnly = listedDate > useAppSelector(selectToday);
   const completions = useAppSelector(selectSupplementCompletions);
   const doses =
     useAppSelector(state =>
-      selectIsMonthLoaded(state, getMonth(selectedDate))
-        ? selectDoses(state, selectedDate)
+      selectIsMonthLoaded(state, getMonth(listedDate))
+        ? selectDoses(state, listedDate)
         : undefined,
     ) ?? [];
   const [openedDose, setOpenedDose] = useState<Dose | null>(null);
@@ -95,7 +98,7 @@ export function HistoryList({
         }
         renderSectionHeader={({ section }) =>
           section.key === 'day' ? (
-            <DayHeader date={selectedDate} doses={doses} />
+            <DayHeader date={listedDate} doses={doses} />
           ) : (
             <SectionHeader
               title={`Last ${COMPLETION_DAY_COUNT} days, by supplement`}
@@ -103,7 +106,7 @@ export function HistoryList({
           )
         }
         renderSectionFooter={({ section }) =>
-          section.key === 'day' ? <DayFooter date={selectedDate} /> : null
+          section.key === 'day' ? <DayFooter date={listedDate} /> : null
         }
         renderItem={({ item, index, section }) => (
           <CardSegment index={index} rowCount={section.data.length}>

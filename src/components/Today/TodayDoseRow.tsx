@@ -12,7 +12,7 @@ interface TodayDoseRowProps {
   onOpen: (dose: Dose) => void;
 }
 
-/** Every log rebuilds the day's doses, so props and badges are compared by value. */
+/** Every log rebuilds the day's tips and extra doses, so props and badges are compared by value. */
 export const TodayDoseRow = memo(function TodayDoseRow({
   dose,
   onOpen,

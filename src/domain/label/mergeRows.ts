@@ -13,7 +13,7 @@ import {
   type ParsedRow,
 } from './rowRelations';
 
-export interface MergeResult {
+interface MergeResult {
   nutrient: NutrientAmount | null;
   /** The rows that `nutrient` does not account for. */
   unparsedRows: NutrientRow[];

@@ -7,7 +7,7 @@ import {
 import { addDecimals, divideDecimals, isZero } from '../decimal';
 import { parseNumber } from './quantities';
 
-export interface ServingExtraction {
+interface ServingExtraction {
   serving: Pick<
     ParsedLabel,
     'servingSize' | 'servingUnitLabel' | 'servingsPerContainer'

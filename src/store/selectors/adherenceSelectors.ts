@@ -21,7 +21,7 @@ export const selectAdherenceSource = createAppSelector(
   (supplements, index): AdherenceSource => ({ supplements, index }),
 );
 
-export const selectTrackedRange = createAppSelector(
+const selectTrackedRange = createAppSelector(
   [selectAllSupplements, selectToday],
   getTrackedRange,
 );

@@ -69,7 +69,7 @@ export const selectYesterday = createAppSelector([selectToday], today =>
   addDays(today, -1),
 );
 
-export const selectTomorrow = createAppSelector([selectToday], today =>
+const selectTomorrow = createAppSelector([selectToday], today =>
   addDays(today, 1),
 );
 

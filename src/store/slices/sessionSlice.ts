@@ -6,7 +6,7 @@ import type {
 import { stateHydrated } from '../actions';
 import { unlockStateReceived } from './purchaseSlice';
 
-export type ReadFailure = 'unreadable' | 'newerFormat';
+type ReadFailure = 'unreadable' | 'newerFormat';
 
 /** State that lasts for one run of the app. */
 interface SessionState {
