@@ -77,6 +77,15 @@ describe('a pasted label', () => {
     expect(screen.getByText('Vitamin D 1.000 IU')).toBeOnTheScreen();
   });
 
+  it('raises no warning for preformed vitamin A exactly on the UL', async () => {
+    await pasteLabel(
+      'Serving Size 1 Softgel\nVitamin A (as palmitate and 5,000 IU as beta-carotene) 15,000 IU',
+    );
+
+    expect(screen.getByText('= 4,500 mcg')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Over the limit/)).not.toBeOnTheScreen();
+  });
+
   it('assumes no serving size', async () => {
     await pasteLabel('Zinc 30 mg');
 

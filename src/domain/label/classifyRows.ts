@@ -1,4 +1,5 @@
 import type { ParsedLabel } from '../../types/label.type';
+import { groupBy } from '../collections';
 import { mergeNutrientRows } from './mergeRows';
 import { listNutrientRows, type NutrientRow } from './nutrientRows';
 import {
@@ -15,16 +16,6 @@ function isZeroRow({ baseName, quantities }: LabelRow): boolean {
     quantities.every(({ amount }) => amount === '0') &&
     isKnownName(baseName)
   );
-}
-
-function groupByNutrient(rows: readonly NutrientRow[]): NutrientRow[][] {
-  const groups = new Map<string, NutrientRow[]>();
-  for (const row of rows) {
-    const group = groups.get(row.nutrientId) ?? [];
-    group.push(row);
-    groups.set(row.nutrientId, group);
-  }
-  return [...groups.values()];
 }
 
 /**
@@ -54,7 +45,8 @@ export function classifyRows(
 ): Pick<ParsedLabel, 'nutrients' | 'otherIngredients' | 'unparsedLines'> {
   const rows = allRows.filter(row => !isZeroRow(row));
   const nutrientRows = rows.flatMap(listNutrientRows);
-  const results = groupByNutrient(nutrientRows).map(mergeNutrientRows);
+  const rowsByNutrient = groupBy(nutrientRows, row => row.nutrientId);
+  const results = [...rowsByNutrient.values()].map(mergeNutrientRows);
   const nutrients = results.flatMap(({ nutrient }) => nutrient ?? []);
   const lastIndexByNutrientId = new Map(
     nutrientRows.map(row => [row.nutrientId, row.index]),

@@ -7,7 +7,6 @@ import {
   isGreaterThan,
   isZero,
   multiplyDecimals,
-  roundDecimal,
   subtractDecimals,
   sumDecimals,
 } from '../decimal';
@@ -115,13 +114,15 @@ export function parseBetaCarotenePercent(
   return isSoleSource ? '100' : '0';
 }
 
-/** Rounds `percent` to 2 places, and leaves the field out when it is 0. */
+/**
+ * Leaves the field out when it is 0. The share is not rounded: a third rounded to
+ * 33.33% would put 10,000 IU of preformed vitamin A above the UL that it equals.
+ */
 export function setBetaCarotenePercent(
   nutrient: NutrientAmount,
-  percent: Decimal,
+  betaCarotenePercent: Decimal,
 ): NutrientAmount {
   const { betaCarotenePercent: _previousPercent, ...otherFields } = nutrient;
-  const betaCarotenePercent = roundDecimal(percent, 2);
   return isZero(betaCarotenePercent)
     ? otherFields
     : { ...otherFields, betaCarotenePercent };
