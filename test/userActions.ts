@@ -30,7 +30,7 @@ export async function doubleTapButton(name: Name) {
   await pressButtons(name);
 }
 
-export const openTab = (name: string) => pressControl('tab', name);
+export const openTab = (name: string) => pressControl('button', name);
 
 export const selectOption = (name: Name) => pressControl('radio', name);
 

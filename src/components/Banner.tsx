@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { applyOpacity, TONES, type Tone } from '../constants/colors';
 import { RADII, SPACING } from '../constants/dimensions';
 import { protectNumbers } from '../helpers/text.helper';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -32,6 +33,8 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  const isAlert = tone === 'danger' && !onPress;
+  useAnnouncement(isAlert ? title : undefined);
   const style = [
     styles.banner,
     children !== undefined && styles.tall,
@@ -66,7 +69,7 @@ export function Banner({
   ) : (
     <View
       accessible
-      role={tone === 'danger' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       aria-live="polite"
       style={style}
     >

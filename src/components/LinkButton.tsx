@@ -12,16 +12,24 @@ export interface LinkAction {
   onPress: () => unknown;
 }
 
+interface LinkButtonProps extends LinkAction {
+  color?: ColorName;
+  /** False keeps the touch when a parent asks for it. */
+  isCancelable?: boolean;
+}
+
 /** An action in running layout: text only, with a full-size touch target. */
 export function LinkButton({
   label,
   accessibilityLabel,
   color = 'action',
+  isCancelable,
   onPress,
-}: LinkAction & { color?: ColorName }): ReactElement {
+}: LinkButtonProps): ReactElement {
   return (
     <PressableArea
       aria-label={accessibilityLabel}
+      cancelable={isCancelable}
       onPress={() => onPress()}
       style={styles.link}
     >

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { PressableArea } from '../components/PressableArea';
@@ -38,7 +38,8 @@ export function TabBar({
     return (
       <PressableArea
         key={key}
-        role="tab"
+        // iOS has no trait for a tab.
+        role={Platform.OS === 'ios' ? 'button' : 'tab'}
         aria-selected={isSelected}
         onPress={selectTab}
         style={styles.tab}

@@ -12,6 +12,8 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+const FORM_ROUTES = ['PasteLabel', 'SupplementEditor', 'EditProfile'];
+
 /** A tapped low-stock alert opens its supplement. Any other notification opens Today. */
 function useNotificationNavigation(
   navigation: ScreenProps<'Tabs'>['navigation'],
@@ -30,6 +32,14 @@ function useNotificationNavigation(
       return;
     }
     dispatch(openedSubjectShown());
+    // An open form keeps the screen, so that nothing typed is lost.
+    if (
+      navigation
+        .getState()
+        .routes.some(({ name }) => FORM_ROUTES.includes(name))
+    ) {
+      return;
+    }
     if (supplementId) {
       navigation.navigate('SupplementDetail', { supplementId });
     } else {

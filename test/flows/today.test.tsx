@@ -173,7 +173,20 @@ describe('a tapped notification', () => {
       notifications.emitEvent('open', notifications.scheduled[0]),
     );
 
-    expect(getControl('tab', 'Today')).toBeSelected();
+    expect(getControl('button', 'Today')).toBeSelected();
+  });
+
+  it('leaves an open form as it is', async () => {
+    const { notifications } = await renderApp({
+      supplements: [buildSupplement()],
+    });
+    await pressButtons('Add a supplement', 'Custom supplement');
+
+    await act(() =>
+      notifications.emitEvent('open', notifications.scheduled[0]),
+    );
+
+    expect(screen.getByText('New supplement')).toBeOnTheScreen();
   });
 
   it('opens the supplement when it is a low-stock alert', async () => {

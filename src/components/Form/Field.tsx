@@ -6,6 +6,7 @@ import {
   type ReactElement,
 } from 'react';
 import { StyleSheet, View, type ViewInstance } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ErrorViewsContext } from '../../hooks/useScrollToFirstError';
 import { AppText, Caption } from '../AppText';
 
@@ -18,6 +19,7 @@ interface FieldProps extends PropsWithChildren {
 function FieldError({ message }: { message: string }): ReactElement {
   const errorViews = useContext(ErrorViewsContext);
   const viewRef = useRef<ViewInstance>(null);
+  useAnnouncement(message);
   useEffect(() => {
     const view = viewRef.current;
     if (!view || !errorViews) {

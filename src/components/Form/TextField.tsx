@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
 import { getMaxFontScale, TEXT_VARIANTS } from '../../constants/typography';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
@@ -44,7 +44,8 @@ export function TextField({
           aria-label={label}
           maxFontSizeMultiplier={getMaxFontScale('body')}
           placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.brand}
+          // Android would paint this opaque behind the text; its theme sets the color.
+          selectionColor={Platform.select({ ios: colors.brand })}
           keyboardAppearance={colorScheme}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

@@ -85,7 +85,8 @@ export function HistoryList({
         sections={sections}
         stickySectionHeadersEnabled={false}
         initialNumToRender={8}
-        windowSize={3}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
         ListHeaderComponent={
           <Column gap="card" style={styles.header}>

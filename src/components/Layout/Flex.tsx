@@ -23,10 +23,11 @@ function WrappingColumn({
   style,
   ...viewProps
 }: ViewProps & { minWidth: number }): ReactElement {
+  // No `flexShrink`: Yoga ignores the basis of an only child that both grows and shrinks.
   const flexBasis = minWidth * useFontScale();
   return (
     <View
-      style={[style, { flexBasis, flexGrow: 1, flexShrink: 1 }]}
+      style={[style, { flexBasis, flexGrow: 1, maxWidth: '100%' }]}
       {...viewProps}
     />
   );

@@ -63,5 +63,5 @@ export function NutrientRow({
 
 const styles = StyleSheet.create({
   row: { gap: 3, paddingVertical: SPACING.card },
-  title: { maxWidth: '100%' },
+  title: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -54,7 +54,7 @@ export function PlannedDay({ plan }: { plan: TimingPlan }): ReactElement {
             >
               {formatTime(time, locale)}
             </Caption>
-            <Column gap="xs" style={styles.chips}>
+            <Column gap="xs" minWidth={MIN_CHIPS_WIDTH}>
               {entries.map(
                 ({ slot: { supplement, revision, doseSlot }, change }) => (
                   <Row
@@ -88,5 +88,4 @@ export function PlannedDay({ plan }: { plan: TimingPlan }): ReactElement {
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.sm },
   time: { paddingTop: 9 },
-  chips: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_CHIPS_WIDTH },
 });

@@ -99,6 +99,7 @@ export function Sheet({
             role="button"
             aria-label="Close"
             onPress={dismissSheet}
+            onAccessibilityTap={dismissSheet}
             style={styles.fill}
           />
         </Animated.View>

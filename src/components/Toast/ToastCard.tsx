@@ -55,6 +55,8 @@ export function ToastCard({
           <LinkButton
             label={action.label}
             color="summaryGreen"
+            // The toast library claims any touch that moves by 2 points.
+            isCancelable={false}
             onPress={runAction}
           />
         )}

@@ -54,6 +54,7 @@ export function ToastHost({
         config={TOAST_CONFIG}
         type={TOAST_TYPE}
         position="bottom"
+        swipeable={false}
         bottomOffset={bottom + controlsHeight + SPACING.lg}
       />
     </LimitedFontScale>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { formatIntake } from '../../helpers/nutrient.helper';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useEffectiveWidth } from '../../hooks/useFontScale';
@@ -11,23 +10,27 @@ import { MeterBar } from '../MeterBar';
 import { STATUS_STYLES } from '../Nutrients/statusStyles';
 import { SummaryTile } from '../SummaryTile';
 
-/** Below this window width, four tiles never fit one line, so each takes half of it. */
-const FOUR_COLUMN_WIDTH = 370;
-const MIN_TILE_WIDTHS = { fourColumns: 62, twoColumns: 105 };
+const MIN_TILE_WIDTHS = { oneLine: 62, twoColumns: 112 };
+/** The margins, padding and gaps around the text of four tiles. */
+const NON_TEXT_WIDTH = 136;
+const AVERAGE_CHARACTER_WIDTH = 6.8;
+const MIN_CHARACTER_COUNT = 7;
 
 /** How much of today's planned amount has been taken. */
-function NutrientTile({ planned, taken }: NutrientHighlight): ReactElement {
+function NutrientTile({
+  planned,
+  taken,
+  minWidth,
+}: NutrientHighlight & { minWidth: number }): ReactElement {
   const navigation = useAppNavigation();
   const locale = useLocale();
-  const layout =
-    useEffectiveWidth() < FOUR_COLUMN_WIDTH ? 'twoColumns' : 'fourColumns';
   const { nutrient } = planned;
   const isOver = planned.status === 'over';
   const takenText = formatIntake(taken, locale);
   const description = `${takenText} taken of ${formatIntake(planned, locale)} planned${isOver ? ', over limit' : ''}`;
   return (
     <SummaryTile
-      minWidth={MIN_TILE_WIDTHS[layout]}
+      minWidth={minWidth}
       accessibilityLabel={`${nutrient.name}, ${description}`}
       onPress={() =>
         navigation.navigate('NutrientDetail', { nutrientId: nutrient.id })
@@ -52,28 +55,34 @@ function NutrientTile({ planned, taken }: NutrientHighlight): ReactElement {
   );
 }
 
-/** Tiles wrap in pairs, so four that do not fit one line become two and two. */
+/** On one line when their text fits, else two and two rather than three and one. */
 export function NutrientTiles({
   highlights,
 }: {
   highlights: readonly NutrientHighlight[];
 }): ReactElement {
-  const pairs = [highlights.slice(0, 2), highlights.slice(2)].filter(
-    pair => pair.length > 0,
-  );
+  const locale = useLocale();
+  const characterCount = highlights
+    .map(({ planned }) =>
+      Math.max(
+        planned.nutrient.name.length,
+        formatIntake(planned, locale).length,
+        MIN_CHARACTER_COUNT,
+      ),
+    )
+    .reduce((sum, count) => sum + count, 0);
+  const fitsOneLine =
+    characterCount * AVERAGE_CHARACTER_WIDTH + NON_TEXT_WIDTH <=
+    useEffectiveWidth();
   return (
     <Row wraps gap="xs">
-      {pairs.map((pair, index) => (
-        <Row key={index} wraps gap="xs" style={styles.pair}>
-          {pair.map(highlight => (
-            <NutrientTile key={highlight.planned.nutrient.id} {...highlight} />
-          ))}
-        </Row>
+      {highlights.map(highlight => (
+        <NutrientTile
+          key={highlight.planned.nutrient.id}
+          {...highlight}
+          minWidth={MIN_TILE_WIDTHS[fitsOneLine ? 'oneLine' : 'twoColumns']}
+        />
       ))}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexGrow: 1, maxWidth: '100%' },
-});
