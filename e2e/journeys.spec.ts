@@ -76,6 +76,18 @@ test('the timing plan clears the conflict on Today', async ({ page }) => {
   );
 });
 
+test('History survives a scroll right after a day is selected', async ({
+  page,
+}) => {
+  await openApp(page, 'scenario=sample', '2027-01-16T12:00:00-05:00');
+  await openTab(page, 'History');
+
+  await pressButtons(page, 'Wednesday, January 13');
+  await page.mouse.wheel(0, 600);
+
+  await expect(getControl(page, 'checkbox', 'Creatine')).toBeChecked();
+});
+
 test('the report lists the supplements', async ({ page }) => {
   await openApp(page, 'scenario=sample');
 

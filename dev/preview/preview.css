@@ -62,9 +62,8 @@ nav {
   }
 
   #root,
-  body > div > div {
-    overflow: hidden;
-    border-radius: 40px;
+  [aria-modal] {
+    clip-path: inset(0 round 40px);
   }
 
   nav {

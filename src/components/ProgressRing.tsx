@@ -7,7 +7,7 @@ import { useFontScale } from '../hooks/useFontScale';
 import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 
-const DIAMETER = 86;
+const DIAMETER = 83;
 const STROKE_WIDTH = 8;
 const CENTER = DIAMETER / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;

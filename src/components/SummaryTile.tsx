@@ -6,8 +6,10 @@ import { useFontScale } from '../hooks/useFontScale';
 import { PressableArea } from './PressableArea';
 
 interface SummaryTileProps extends PropsWithChildren {
-  /** At the default text size. A tile is never narrower than its content. */
+  /** At the default text size. Tiles of one line share it equally. */
   minWidth?: number;
+  /** Gives a tile with more text a larger share. */
+  fitsContent?: boolean;
   accessibilityLabel?: string;
   onPress?: () => void;
 }
@@ -15,11 +17,16 @@ interface SummaryTileProps extends PropsWithChildren {
 /** A figure on a `SummaryCard`, inside a wrapping row. */
 export function SummaryTile({
   minWidth = 82,
+  fitsContent = false,
   accessibilityLabel,
   onPress,
   children,
 }: SummaryTileProps): ReactElement {
-  const style = [useStyles().tile, { minWidth: minWidth * useFontScale() }];
+  const width = minWidth * useFontScale();
+  const style = [
+    useStyles().tile,
+    fitsContent ? { minWidth: width } : { flexBasis: width },
+  ];
   return onPress ? (
     <PressableArea
       aria-label={accessibilityLabel}

@@ -145,6 +145,26 @@ export function removeDoseLog(
   };
 }
 
+/** Reverses `removeDoseLog`, unless the log exists or its slot has been logged since. */
+export function reinsertDoseLog(
+  state: DayState,
+  removedLog: DoseLog,
+  context: ChangeContext,
+): DayState {
+  const getKey = ({ id, doseSlotId }: DoseLog): string => doseSlotId ?? id;
+  if (state.doseLogs.some(doseLog => getKey(doseLog) === getKey(removedLog))) {
+    return state;
+  }
+  const result = reconcileStock(
+    state,
+    undefined,
+    removedLog.deductedUnits,
+    context,
+  );
+  const doseLog = { ...removedLog, deductedUnits: result.deductedUnits };
+  return { ...result.state, doseLogs: [...state.doseLogs, doseLog] };
+}
+
 /** A refill of uncounted stock starts the count. */
 export function applyRefill(
   state: DayState,

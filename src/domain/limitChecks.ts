@@ -17,6 +17,7 @@ import {
   filterDosesByBasis,
   getDailyAverage,
   getNutrientIntake,
+  getNutrientTotal,
   isOverLimit,
   listLimitContributors,
   listNutrientTotals,
@@ -79,19 +80,23 @@ export function checkAdditionalDose(
 
 /**
  * The limits that the latest revision of `candidate` would pass in its first
- * 28 days. Each nutrient is reported once, with its highest day.
+ * 28 days. Each nutrient is reported once, with its highest day. An as-needed
+ * supplement counts as one serving on each day.
  */
 export function checkSchedule(
   candidate: Supplement,
   otherSupplements: readonly Supplement[],
   context: LimitContext & { getDoseLogs: DoseLogLookup },
 ): LimitWarning[] {
-  const { effectiveFrom, schedule } = getLatestRevision(candidate);
-  if (!schedule) {
-    return [];
-  }
+  const revision = getLatestRevision(candidate);
+  const { effectiveFrom, schedule, servingSize } = revision;
   const startDate =
-    schedule.startDate > effectiveFrom ? schedule.startDate : effectiveFrom;
+    schedule && schedule.startDate > effectiveFrom
+      ? schedule.startDate
+      : effectiveFrom;
+  const asNeededPortions = schedule
+    ? []
+    : [{ supplement: candidate, revision, units: servingSize }];
   const supplements = [...otherSupplements, candidate];
   const highestWarnings = new Map<string, LimitWarning>();
 
@@ -99,12 +104,11 @@ export function checkSchedule(
     getRangeStartingOn(startDate, PROJECTION_DAY_COUNT),
   )) {
     const doses = listDoses(supplements, date, context.getDoseLogs(date));
-    const plannedDoses = filterDosesByBasis(doses, 'planned');
-    for (const warning of listDayWarnings(
-      plannedDoses,
-      candidate.id,
-      context,
-    )) {
+    const portions = [
+      ...filterDosesByBasis(doses, 'planned'),
+      ...asNeededPortions,
+    ];
+    for (const warning of listDayWarnings(portions, candidate.id, context)) {
       const { nutrient, intakeTowardUpperLimit } = warning.excess;
       const highestIntake =
         highestWarnings.get(nutrient.id)?.excess.intakeTowardUpperLimit ?? '0';
@@ -114,6 +118,26 @@ export function checkSchedule(
     }
   }
   return [...highestWarnings.values()];
+}
+
+/** The scheduled total of the day with the most toward the limit, of the next 28. */
+export function getHighestScheduledTotal(
+  supplements: readonly Supplement[],
+  reference: NutrientReference,
+  today: LocalDate,
+): NutrientTotal {
+  return listDates(getRangeStartingOn(today, PROJECTION_DAY_COUNT))
+    .map(date =>
+      getNutrientTotal(listScheduledDoses(supplements, date), reference),
+    )
+    .reduce((highest, total) =>
+      isGreaterThan(
+        total.intakeTowardUpperLimit,
+        highest.intakeTowardUpperLimit,
+      )
+        ? total
+        : highest,
+    );
 }
 
 /** The scheduled daily average of the next 28 days. Null when every source is daily. */

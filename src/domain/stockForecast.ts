@@ -13,6 +13,7 @@ import {
 } from './decimal';
 import { listDueDays, type DueDay } from './dueDays';
 import {
+  addDays,
   countDaysBetween,
   fromDayNumber,
   getRangeStartingOn,
@@ -93,6 +94,21 @@ export function getStockDepletionDate(
     remainingUnits = subtractDecimals(remainingUnits, dueUnits);
   }
   return null;
+}
+
+/** The last due date before `depletionDate`. Null when stock covers no further day. */
+export function getLastCoveredDate(
+  position: StockPosition,
+  depletionDate: LocalDate,
+): LocalDate | null {
+  const range = {
+    startDate: position.today,
+    endDate: addDays(depletionDate, -1),
+  };
+  const lastDueDay = listDueDays(position.supplement, range).at(-1);
+  return lastDueDay && !isZero(position.stockUnits)
+    ? fromDayNumber(lastDueDay.dayNumber)
+    : null;
 }
 
 /**

@@ -126,7 +126,7 @@ describe('createEditorSchema', () => {
     const { error } = parseValues(buildRow('vitamin-d', { amount: '5.000' }));
 
     expect(error?.issues[0].message).toBe(
-      'This can be read two ways. Type 5000 or 5.',
+      'This can be read two ways. Type 5000 if you mean thousands, otherwise 5.',
     );
   });
 

@@ -1,7 +1,7 @@
 import type { Control, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { getOrCreate } from '../domain/collections';
-import { pluralizeUnitLabel } from '../helpers/number.helper';
+import { formatUnitFieldLabel } from '../helpers/fieldLabel.helper';
 import {
   DOSE_FORMS,
   nutrientAmountSchema,
@@ -9,6 +9,7 @@ import {
   TINTS,
   type NutrientAmount,
   type RevisionContent,
+  type ServingUnitLabel,
   type SupplementDraft,
 } from '../types/supplement.type';
 import type { LocaleSettings } from '../types/services.type';
@@ -125,15 +126,24 @@ export function parsePartialDraft(
   return content && { ...values, stockUnits: null, lowStockDays: 0, content };
 }
 
+/** True when stock was counted in another unit than `unit`. */
+export function needsRecount(
+  unit: ServingUnitLabel,
+  savedValues: EditorValues | null,
+): boolean {
+  return (
+    savedValues !== null &&
+    savedValues.stockUnits !== '' &&
+    savedValues.content.servingUnitLabel !== unit
+  );
+}
+
 /** `savedValues` are those of the supplement being edited, or null for a new one. */
 export function createEditorSchema(
   locale: LocaleSettings,
   savedValues: EditorValues | null,
 ): z.ZodType<SupplementDraft, EditorValues> {
   const savedStockText = savedValues?.stockUnits ?? '';
-  const needsRecount = ({ servingUnitLabel }: RevisionContent): boolean =>
-    savedStockText !== '' &&
-    servingUnitLabel !== savedValues?.content.servingUnitLabel;
 
   return z
     .object({
@@ -147,8 +157,11 @@ export function createEditorSchema(
       content: createContentSchema(locale),
     })
     .superRefine(({ content, stockUnits }, context) => {
-      if (stockUnits === null && needsRecount(content)) {
-        const message = `Count your stock again, in ${pluralizeUnitLabel(content.servingUnitLabel)}.`;
+      if (
+        stockUnits === null &&
+        needsRecount(content.servingUnitLabel, savedValues)
+      ) {
+        const message = `Count your stock again, in ${formatUnitFieldLabel(content.servingUnitLabel).toLowerCase()}.`;
         context.addIssue({ code: 'custom', path: ['stockUnits'], message });
       }
     })
@@ -156,7 +169,7 @@ export function createEditorSchema(
       // An untouched count is no recount: a dose may have been logged since it was read.
       const isRecount =
         toFieldText(stockUnits, locale) !== savedStockText ||
-        needsRecount(draft.content);
+        needsRecount(draft.content.servingUnitLabel, savedValues);
       return isRecount ? { ...draft, stockUnits } : draft;
     });
 }

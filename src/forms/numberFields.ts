@@ -25,7 +25,7 @@ export function createNumberSchema(
     if (parsed.kind === 'ambiguous') {
       const fraction = formatTypedNumber(parsed.asFraction, decimalSeparator);
       return rejectText(
-        `This can be read two ways. Type ${parsed.asInteger} or ${fraction}.`,
+        `This can be read two ways. Type ${parsed.asInteger} if you mean thousands, otherwise ${fraction}.`,
       );
     }
     if (parsed.kind === 'invalid') {

@@ -7,7 +7,7 @@ import {
   type ToastContent,
 } from '../helpers/toast.helper';
 import { removeDuplicates } from '../domain/collections';
-import type { RootState } from '../store/rootReducer';
+import type { AppThunk, RootState } from '../store/rootReducer';
 import {
   requireSupplement,
   selectStock,
@@ -17,6 +17,7 @@ import {
   editDoseLog,
   logExtraDose,
   logScheduledDoses,
+  restoreDoseLog,
   type DoseEntry,
 } from '../store/thunks/doseThunks';
 import type { Dose, DoseLog } from '../types/history.type';
@@ -84,28 +85,30 @@ export function useDoseActions(): DoseActions {
   const { haptics } = useServices();
 
   return useMemo(() => {
+    const createUndoAction = (thunk: AppThunk): ToastContent['action'] => ({
+      label: 'Undo',
+      onPress: () => dispatch(thunk).catch(showChangeFailedToast),
+    });
     const confirmNewLogs = (doseLogs: DoseLog[]): void => {
       const [firstLog] = doseLogs;
       if (!firstLog) {
         return;
       }
-      const undoLogs = (): Promise<void> =>
-        dispatch(deleteDoseLogs(firstLog.plannedDate, doseLogs)).catch(
-          showChangeFailedToast,
-        );
       haptics.triggerFeedback(
         firstLog.status === 'taken' ? 'success' : 'selection',
       );
       showToast({
         ...describeNewLogs(getState(), doseLogs, firstLog.status),
-        action: { label: 'Undo', onPress: undoLogs },
+        action: createUndoAction(
+          deleteDoseLogs(firstLog.plannedDate, doseLogs),
+        ),
       });
     };
     const reportLogging = (logging: Promise<DoseLog[]>): void => {
       logging.then(confirmNewLogs, showChangeFailedToast);
     };
-    const reportChange = (change: Promise<void>, message: string): void => {
-      change.then(() => showToast({ message }), showChangeFailedToast);
+    const reportChange = (change: Promise<void>, toast: ToastContent): void => {
+      change.then(() => showToast(toast), showChangeFailedToast);
     };
 
     return {
@@ -122,15 +125,17 @@ export function useDoseActions(): DoseActions {
         reportLogging(dispatch(logExtraDose(plannedDate, supplementId, entry))),
       saveDose: ({ id, plannedDate, doseLog }, entry) =>
         doseLog
-          ? reportChange(dispatch(editDoseLog(doseLog, entry)), 'Dose updated')
+          ? reportChange(dispatch(editDoseLog(doseLog, entry)), {
+              message: 'Dose updated',
+            })
           : reportLogging(
               dispatch(logScheduledDoses(plannedDate, [id], entry)),
             ),
       deleteLog: doseLog =>
-        reportChange(
-          dispatch(deleteDoseLogs(doseLog.plannedDate, [doseLog])),
-          'Log removed',
-        ),
+        reportChange(dispatch(deleteDoseLogs(doseLog.plannedDate, [doseLog])), {
+          message: 'Log removed',
+          action: createUndoAction(restoreDoseLog(doseLog)),
+        }),
     };
   }, [dispatch, getState, haptics]);
 }

@@ -4,7 +4,9 @@ import { listLifeStageCautions } from '../domain/lifeStageCautions';
 import type { LimitWarning } from '../domain/limitChecks';
 import { parsePartialDraft, type EditorForm } from '../forms/editorForm';
 import { selectDraftWarnings } from '../store/selectors/editorSelectors';
+import { selectNutrientReferences } from '../store/selectors/nutrientSelectors';
 import type { LifeStageCaution } from '../types/catalog.type';
+import type { NutrientReference } from '../types/nutrient.type';
 import type { LifeStage } from '../types/profile.type';
 import { useAppStore } from './useAppStore';
 import { useLocale } from './useLocale';
@@ -16,6 +18,8 @@ export interface DraftChecks {
   warnings: LimitWarning[];
   cautions: LifeStageCaution[];
   lifeStage: LifeStage;
+  /** Those of the nutrients on the label. */
+  references: NutrientReference[];
 }
 
 /** The limit warnings and life-stage cautions for what the editor holds now. */
@@ -37,6 +41,9 @@ export function useDraftChecks(
         lifeStage,
       ),
       lifeStage,
+      references: selectNutrientReferences(state).filter(({ nutrient }) =>
+        values.content.nutrients.some(row => row.nutrientId === nutrient.id),
+      ),
     };
   }, [store, getValues, locale, supplementId]);
   const [checks, setChecks] = useState(runChecks);

@@ -10,6 +10,7 @@ import {
   getSupplementValues,
   type EditorValues,
 } from '../forms/editorValues';
+import { getQuantitiesInUnit } from '../forms/unitChange';
 import type { RootState } from '../store/rootReducer';
 import {
   requireSupplement,
@@ -19,7 +20,7 @@ import {
 } from '../store/selectors/baseSelectors';
 import type { EditorSource } from '../types/navigation.type';
 import type { LocaleSettings } from '../types/services.type';
-import { TINTS } from '../types/supplement.type';
+import { TINTS, type ServingUnitLabel } from '../types/supplement.type';
 import { useAppStore } from './useAppStore';
 import { useLocale } from './useLocale';
 
@@ -47,11 +48,14 @@ function getInitialValues(
   }
 }
 
-/** `savedValues` are the initial values of an existing supplement, or null for a new one. */
-export function useEditorForm(source: EditorSource): {
+interface Editor {
   form: EditorForm;
+  /** The initial values of an existing supplement, or null for a new one. */
   savedValues: EditorValues | null;
-} {
+  changeUnit: (unit: ServingUnitLabel) => void;
+}
+
+export function useEditorForm(source: EditorSource): Editor {
   const store = useAppStore();
   const locale = useLocale();
   const [defaultValues] = useState(() =>
@@ -62,5 +66,25 @@ export function useEditorForm(source: EditorSource): {
     () => zodResolver(createEditorSchema(locale, savedValues)),
     [locale, savedValues],
   );
-  return { form: useForm({ resolver, defaultValues }), savedValues };
+  const form = useForm({ resolver, defaultValues });
+
+  const changeUnit = (unit: ServingUnitLabel): void => {
+    const values = form.getValues();
+    if (unit === values.content.servingUnitLabel) {
+      return;
+    }
+    const quantities = getQuantitiesInUnit(values, unit, savedValues);
+    const options = { shouldDirty: true };
+    form.setValue('content.servingUnitLabel', unit, options);
+    form.setValue('content.servingSize', quantities.servingSize, options);
+    form.setValue('stockUnits', quantities.stockUnits, options);
+    quantities.doseUnits.forEach((units, index) =>
+      form.setValue(
+        `content.schedule.doseSlots.${index}.units`,
+        units,
+        options,
+      ),
+    );
+  };
+  return { form, savedValues, changeUnit };
 }

@@ -46,7 +46,14 @@ export function useRestore(): Restore {
       }),
     confirmRestore: confirmedBackup =>
       task.runOperation(async onProgress => {
-        await dispatch(restoreUserData(confirmedBackup, onProgress));
+        // The file's own profile predates the backup that it is part of.
+        const profile = {
+          ...confirmedBackup.profile,
+          lastBackupDate: confirmedBackup.exportedOn,
+        };
+        await dispatch(
+          restoreUserData({ ...confirmedBackup, profile }, onProgress),
+        );
         closeRestore();
         showToast({ message: 'Backup restored' });
       }),

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { CatalogResults } from '../components/Catalog/CatalogResults';
 import { CATEGORY_OPTIONS } from '../components/Catalog/categories';
 import { ChipGroup } from '../components/ChipGroup';
@@ -6,12 +6,17 @@ import { SearchField } from '../components/Form/SearchField';
 import { Column } from '../components/Layout/Flex';
 import { Screen } from '../components/Layout/Screen';
 import { StackHeader } from '../components/Layout/StackHeader';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import type { CatalogCategory } from '../types/catalog.type';
+
+/** Two frames, in which the typed character appears before the results render. */
+const RESULTS_DELAY_MS = 32;
 
 export function CatalogScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<CatalogCategory | null>(null);
-  const deferredQuery = useDeferredValue(query);
+  // Not `useDeferredValue`: a virtualized list fails when a scroll interrupts its render.
+  const listedQuery = useDebouncedValue(query, RESULTS_DELAY_MS);
   return (
     <Screen
       header={
@@ -32,11 +37,7 @@ export function CatalogScreen(): ReactElement {
         </Column>
       }
     >
-      <CatalogResults
-        key={category}
-        query={deferredQuery}
-        category={category}
-      />
+      <CatalogResults key={category} query={listedQuery} category={category} />
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Banner } from '../components/Banner';
 import { ScrollScreen } from '../components/Layout/ScrollScreen';
 import { StackHeader } from '../components/Layout/StackHeader';
 import { ClinicianAdvice } from '../components/Nutrients/ClinicianAdvice';
 import { Contributors } from '../components/Nutrients/Contributors';
 import { LimitFacts } from '../components/Nutrients/LimitFacts';
+import { MissingLimitBanner } from '../components/Nutrients/MissingLimitBanner';
 import { NutrientSummary } from '../components/Nutrients/NutrientSummary';
 import { PlannedAverage } from '../components/Nutrients/PlannedAverage';
 import { RecentIntake } from '../components/Nutrients/RecentIntake';
@@ -37,13 +37,7 @@ export function NutrientDetailScreen({
   return (
     <ScrollScreen header={<StackHeader title={total.nutrient.name} />}>
       <NutrientSummary total={total} basis={basis} />
-      {total.hasLimitForOthers && (
-        <Banner
-          tone="warning"
-          title="No limit is set for your group"
-          message="Other adults have one, so ask a clinician what amount is right for you."
-        />
-      )}
+      <MissingLimitBanner references={[total]} />
       <PlannedAverage reference={total} />
       <ClinicianAdvice planned={planned} />
       <Section title="Where it comes from">

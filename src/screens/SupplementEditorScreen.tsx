@@ -13,6 +13,7 @@ import { DiscardGuard } from '../components/Form/DiscardGuard';
 import { ScrollScreen } from '../components/Layout/ScrollScreen';
 import { StackHeader } from '../components/Layout/StackHeader';
 import { LimitWarningBanner } from '../components/Nutrients/LimitWarningBanner';
+import { MissingLimitBanner } from '../components/Nutrients/MissingLimitBanner';
 import { DeleteSupplementButton } from '../components/Supplements/DeleteSupplementButton';
 import { LifeStageCautions } from '../components/Supplements/LifeStageCautions';
 import { useAppSelector } from '../hooks/useAppStore';
@@ -32,7 +33,7 @@ export function SupplementEditorScreen({
       ? selectSupplement(state, source.supplementId)
       : undefined,
   );
-  const { form, savedValues } = useEditorForm(source);
+  const { form, savedValues, changeUnit } = useEditorForm(source);
   const { control, formState } = form;
   const checks = useDraftChecks(form, supplement?.id);
   const [isFinished, setIsFinished] = useState(false);
@@ -72,9 +73,14 @@ export function SupplementEditorScreen({
         cautions={checks.cautions}
         lifeStage={checks.lifeStage}
       />
-      <ProductFields control={control} savedValues={savedValues} />
+      <ProductFields
+        control={control}
+        savedValues={savedValues}
+        onUnitChange={changeUnit}
+      />
       <NutrientsSection control={control} />
       <LimitWarningBanner warnings={checks.warnings} />
+      <MissingLimitBanner references={checks.references} />
       <OtherIngredientsSection control={control} />
       <Deferred>
         <ScheduleEditor control={control} isNewSupplement={!supplement} />

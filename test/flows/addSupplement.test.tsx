@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../renderApp';
+import { advanceTime, renderApp } from '../renderApp';
 import {
   addNutrientRow,
   doubleTapButton,
@@ -32,6 +32,7 @@ describe('the catalog', () => {
 
   it('corrects a typo after a pause', async () => {
     await fillField('Search by name', 'magnesum');
+    await advanceTime();
 
     expect(screen.getByText('Magnesium glycinate')).toBeOnTheScreen();
   });

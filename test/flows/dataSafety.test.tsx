@@ -74,6 +74,14 @@ describe('a restore on a new phone', () => {
     expect(screen.getByLabelText('Streak, 1 day')).toBeOnTheScreen();
   });
 
+  it('counts the file as the last backup', async () => {
+    await pickBackup(await createBackupText());
+
+    await pressButtons('Restore', 'Not now', 'Settings');
+
+    expect(screen.getByText('Last backup yesterday')).toBeOnTheScreen();
+  });
+
   it('names the cause when the file is truncated', async () => {
     await pickBackup((await createBackupText()).slice(0, -10));
 

@@ -125,6 +125,33 @@ describe('a past day', () => {
     },
   );
 
+  it('gets a deleted log and its deduction back by Undo', async () => {
+    await openHistory([
+      buildDoseLog(zinc, '2027-01-10', { units: '2', deductedUnits: '1' }),
+    ]);
+    await pressButtons(/January 10/);
+    await pressDose('Zinc');
+
+    await pressButtons('Delete this log', 'Undo');
+
+    expect(getDoseRow('Zinc')).toBeChecked();
+    await openTab('Supplements');
+    expect(screen.getByText('40 capsules')).toBeOnTheScreen();
+  });
+
+  it('is filled in with one tap', async () => {
+    await renderApp({
+      supplements: [
+        buildSupplement({ startDate: '2027-01-10', times: ['08:00', '20:00'] }),
+      ],
+    });
+    await openTab('History');
+
+    await pressButtons(/January 10/, 'Mark all taken');
+
+    expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+  });
+
   it('takes an extra dose', async () => {
     await openHistory([]);
 

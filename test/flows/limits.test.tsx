@@ -139,6 +139,20 @@ describe('the screen of a nutrient', () => {
     expect(screen.getByText('178.57 mcg a day on average')).toBeOnTheScreen();
   });
 
+  it('offers to record advice on a day between weekly doses', async () => {
+    const weeklyDose = buildSupplement({
+      nutrients: [buildNutrientAmount('vitamin-d', '50000', 'IU')],
+      schedule: { type: 'weekdays', weekdays: [5] },
+    });
+    await renderApp({ date: '2027-01-11', supplements: [weeklyDose] });
+
+    await openNutrient('Vitamin D');
+
+    expect(
+      screen.getByText('Quiets the warning up to 1,250 mcg a day'),
+    ).toBeOnTheScreen();
+  });
+
   it('counts the days over the limit across a month boundary', async () => {
     const supplement = buildSupplement({
       startDate: '2026-12-29',
@@ -190,6 +204,16 @@ describe('the editor', () => {
         'With Daily multi you would take 55 mg in a day. The limit is 40 mg.',
       ),
     ).toBeOnTheScreen();
+  });
+
+  it('counts an as-needed supplement as one serving', async () => {
+    await renderApp({ supplements: [multivitamin] });
+    await openCustomEditor('Lozenges');
+
+    await selectOption('As needed');
+    await addNutrientRow('Zinc', '30');
+
+    expect(screen.getByText('Over the limit: zinc')).toBeOnTheScreen();
   });
 
   it('does not count the edited supplement twice', async () => {

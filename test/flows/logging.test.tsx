@@ -108,6 +108,29 @@ describe('Take all', () => {
   });
 });
 
+it('takes a group without the slot that is planned apart from it', async () => {
+  await renderApp({
+    supplements: [
+      buildSupplement({
+        times: ['08:00'],
+        nutrients: [buildNutrientAmount('calcium', '500', 'mg')],
+      }),
+      buildSupplement({ times: ['08:00'] }),
+      buildSupplement({
+        name: 'Iron',
+        times: ['10:00'],
+        nutrients: [buildNutrientAmount('iron', '18', 'mg')],
+      }),
+    ],
+  });
+
+  await pressButtons('Take 8:00 AM doses');
+
+  expect(screen.getByRole('checkbox', { checked: false })).toHaveTextContent(
+    /Iron/,
+  );
+});
+
 describe('the dose sheet', () => {
   const zinc = buildSupplement({ name: 'Zinc', times: ['08:00'] });
 

@@ -99,6 +99,12 @@ describe('stock', () => {
 
   beforeEach(() => openZinc());
 
+  it('names the last day that it covers', () => {
+    expect(
+      screen.getByText('20 capsules · lasts through Jan 30'),
+    ).toBeOnTheScreen();
+  });
+
   it('grows by a refill', async () => {
     await refillStock('60');
 

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildNutrientAmount, buildSupplement } from '../builders';
 import { advanceTime, renderApp, resumeAppAt } from '../renderApp';
 import {
@@ -35,16 +35,26 @@ describe('the date', () => {
   it('links to an unlogged evening slot of yesterday at 00:20', async () => {
     await renderApp({ date: '2027-01-12', time: '00:20', supplements: [zinc] });
 
-    await pressButtons('1 dose left from yesterday evening');
+    await pressButtons('Open yesterday');
     await pressDose('Zinc');
 
     expect(getDoseRow('Zinc')).toHaveTextContent(/Taken 12:20 AM the next day/);
   });
 
+  it('logs that slot from Today for yesterday', async () => {
+    await renderApp({ date: '2027-01-12', time: '00:20', supplements: [zinc] });
+
+    fireEvent.press(screen.getAllByRole('checkbox')[0]);
+    await advanceTime();
+
+    expect(screen.getByLabelText('Streak, 1 day')).toBeOnTheScreen();
+    expect(getDoseRow('Zinc')).not.toBeChecked();
+  });
+
   it('no longer links to yesterday at 04:00', async () => {
     await renderApp({ date: '2027-01-12', time: '04:00', supplements: [zinc] });
 
-    expect(screen.queryByText(/left from yesterday/)).not.toBeOnTheScreen();
+    expect(screen.queryByText('Open yesterday')).not.toBeOnTheScreen();
   });
 });
 
@@ -58,6 +68,15 @@ it('names the next dose once everything is logged', async () => {
   expect(
     screen.getByText('Your next dose is tomorrow at 8:00 AM.'),
   ).toBeOnTheScreen();
+});
+
+it('says that a dose is due once its time has come', async () => {
+  await renderApp({
+    time: '08:05',
+    supplements: [buildSupplement({ times: ['08:00', '20:00'] })],
+  });
+
+  expect(screen.getByLabelText('Next dose, Due now')).toBeOnTheScreen();
 });
 
 describe('the badges of a row', () => {

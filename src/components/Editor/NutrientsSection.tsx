@@ -4,6 +4,7 @@ import type { EditorControl } from '../../forms/editorForm';
 import { createNutrientValues } from '../../forms/editorValues';
 import { Caption } from '../AppText';
 import { Card, CardList } from '../Card';
+import { LinkButton } from '../LinkButton';
 import { Section } from '../Section';
 import { NutrientFields } from './NutrientFields';
 import { NutrientPicker } from './NutrientPicker';
@@ -49,6 +50,12 @@ export const NutrientsSection = memo(function NutrientsSection({
               onRemove={remove}
             />
           ))}
+          {fields.length > FIRST_FRAME_ROW_COUNT && (
+            <LinkButton
+              label="Add another nutrient"
+              onPress={() => setIsPicking(true)}
+            />
+          )}
         </CardList>
       )}
       {isPicking && (

@@ -10,6 +10,8 @@ import { Column, Row } from '../Layout/Flex';
 import { Section } from '../Section';
 import { RemoveButton } from './RemoveButton';
 
+/** A longer prefilled name, such as a pasted blend, gets several lines. */
+const MAX_SINGLE_LINE_LENGTH = 36;
 const PLACEHOLDERS = { name: 'Name', amount: 'Amount', unit: 'Unit' };
 
 export const OtherIngredientsSection = memo(function OtherIngredientsSection({
@@ -35,6 +37,7 @@ export const OtherIngredientsSection = memo(function OtherIngredientsSection({
         name={`content.otherIngredients.${index}.${key}`}
         label={`Ingredient ${index + 1} ${key}`}
         isLabelHidden
+        multiline={(fields[index]?.[key].length ?? 0) > MAX_SINGLE_LINE_LENGTH}
         placeholder={PLACEHOLDERS[key]}
         inputMode={key === 'amount' ? 'decimal' : 'text'}
         autoCapitalize={key === 'name' ? 'sentences' : 'none'}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { UNIT_LABELS_BY_FORM } from '../../constants/doseForms';
-import type { EditorControl } from '../../forms/editorForm';
+import { needsRecount, type EditorControl } from '../../forms/editorForm';
 import type { EditorValues } from '../../forms/editorValues';
 import { formatUnitFieldLabel } from '../../helpers/fieldLabel.helper';
 import { pluralizeUnitLabel } from '../../helpers/number.helper';
@@ -23,40 +23,33 @@ interface ProductFieldsProps {
   control: EditorControl;
   /** Null for a new supplement. */
   savedValues: EditorValues | null;
+  onUnitChange: (unit: ServingUnitLabel) => void;
 }
 
 /** The form, the unit, and the two quantities that are counted in that unit. */
 export function ProductFields({
   control,
   savedValues,
+  onUnitChange,
 }: ProductFieldsProps): ReactElement {
   const { field: formField } = useController({ control, name: 'content.form' });
-  const { field: unitField } = useController({
+  const [tint, unit, servingSize, stockUnits] = useWatch({
     control,
-    name: 'content.servingUnitLabel',
-  });
-  const { field: stockField } = useController({ control, name: 'stockUnits' });
-  const [tint, servingSize] = useWatch({
-    control,
-    name: ['tint', 'content.servingSize'],
+    name: [
+      'tint',
+      'content.servingUnitLabel',
+      'content.servingSize',
+      'stockUnits',
+    ],
   });
   const unitLabels = UNIT_LABELS_BY_FORM[formField.value];
-  const pluralUnit = pluralizeUnitLabel(unitField.value);
-  const countedUnit = savedValues?.stockUnits
-    ? savedValues.content.servingUnitLabel
-    : null;
+  const unitName = formatUnitFieldLabel(unit).toLowerCase();
+  const isRecountNeeded = needsRecount(unit, savedValues);
 
-  const changeUnit = (unit: ServingUnitLabel): void => {
-    // A saved count means nothing in another unit.
-    if (countedUnit && unit !== unitField.value) {
-      stockField.onChange(unit === countedUnit ? savedValues?.stockUnits : '');
-    }
-    unitField.onChange(unit);
-  };
   const changeForm = (form: DoseForm): void => {
     formField.onChange(form);
-    if (!UNIT_LABELS_BY_FORM[form].includes(unitField.value)) {
-      changeUnit(UNIT_LABELS_BY_FORM[form][0]);
+    if (!UNIT_LABELS_BY_FORM[form].includes(unit)) {
+      onUnitChange(UNIT_LABELS_BY_FORM[form][0]);
     }
   };
   return (
@@ -85,8 +78,8 @@ export function ProductFields({
               value,
               label: formatUnitFieldLabel(value),
             }))}
-            value={unitField.value}
-            onChange={changeUnit}
+            value={unit}
+            onChange={onUnitChange}
           />
         </Field>
       )}
@@ -96,20 +89,19 @@ export function ProductFields({
           name="content.servingSize"
           label="Serving size"
           inputMode="decimal"
-          suffix={servingSize === '1' ? unitField.value : pluralUnit}
+          suffix={servingSize === '1' ? unit : pluralizeUnitLabel(unit)}
+          hint={
+            servingSize === '' ? `As on the label, in ${unitName}.` : undefined
+          }
         />
         <ControlledTextField
           control={control}
           name="stockUnits"
           label="In stock"
-          placeholder="Optional"
+          placeholder={isRecountNeeded ? undefined : 'Optional'}
           inputMode="decimal"
-          suffix={stockField.value === '' ? undefined : pluralUnit}
-          hint={
-            countedUnit && countedUnit !== unitField.value
-              ? `Count it again, in ${pluralUnit}.`
-              : undefined
-          }
+          suffix={stockUnits === '' ? undefined : pluralizeUnitLabel(unit)}
+          hint={isRecountNeeded ? `Count it again, in ${unitName}.` : undefined}
         />
       </FieldRow>
     </>

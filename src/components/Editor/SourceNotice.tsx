@@ -19,10 +19,8 @@ function ParsedLabelNotice({ label }: { label: ParsedLabel }): ReactElement {
   } = label;
   const counts = [
     formatCount(nutrients.length, 'nutrient'),
-    ...(otherIngredients.length > 0
-      ? [formatCount(otherIngredients.length, 'other ingredient')]
-      : []),
-  ];
+    formatCount(otherIngredients.length, 'other ingredient'),
+  ].filter(count => !count.startsWith('0'));
   return (
     <>
       <Banner

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { getDayCompletion } from '../../domain/adherence';
 import { formatDate } from '../../helpers/date.helper';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useDoseActions } from '../../hooks/useDoseActions';
 import { useHistoryMonths } from '../../hooks/useHistoryMonths';
 import {
   selectListedSupplements,
@@ -29,10 +30,20 @@ export function DayHeader({
   const { takenCount, dueCount } = getDayCompletion(doses);
   const count =
     date > today ? `${dueCount} planned` : `${takenCount} of ${dueCount}`;
+  const { takeDoses } = useDoseActions();
+  const pendingDoses = doses.filter(({ status }) => status === 'pending');
+  const takeAll =
+    date < today && pendingDoses.length > 1
+      ? {
+          label: 'Mark all taken',
+          onPress: () => takeDoses(date, pendingDoses),
+        }
+      : undefined;
   return (
     <SectionHeader
       title={formatDate(date, 'weekday', today)}
-      value={dueCount > 0 ? count : undefined}
+      action={takeAll}
+      value={dueCount > 0 && !takeAll ? count : undefined}
     />
   );
 }

@@ -1,5 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
 import { getMonth } from '../../domain/localDate';
@@ -62,14 +62,12 @@ export function HistoryList({
   onSelect,
 }: CalendarSelection): ReactElement {
   const contentStyle = useScrollContentStyle();
-  // The calendar turns at once; the list, which may have to load its month, follows.
-  const listedDate = useDeferredValue(selectedDate);
-  const isReadOnly = listedDate > useAppSelector(selectToday);
+  const isReadOnly = selectedDate > useAppSelector(selectToday);
   const completions = useAppSelector(selectSupplementCompletions);
   const doses =
     useAppSelector(state =>
-      selectIsMonthLoaded(state, getMonth(listedDate))
-        ? selectDoses(state, listedDate)
+      selectIsMonthLoaded(state, getMonth(selectedDate))
+        ? selectDoses(state, selectedDate)
         : undefined,
     ) ?? [];
   const [openedDose, setOpenedDose] = useState<Dose | null>(null);
@@ -99,7 +97,7 @@ export function HistoryList({
         }
         renderSectionHeader={({ section }) =>
           section.key === 'day' ? (
-            <DayHeader date={listedDate} doses={doses} />
+            <DayHeader date={selectedDate} doses={doses} />
           ) : (
             <SectionHeader
               title={`Last ${COMPLETION_DAY_COUNT} days, by supplement`}
@@ -107,7 +105,7 @@ export function HistoryList({
           )
         }
         renderSectionFooter={({ section }) =>
-          section.key === 'day' ? <DayFooter date={listedDate} /> : null
+          section.key === 'day' ? <DayFooter date={selectedDate} /> : null
         }
         renderItem={({ item, index, section }) => (
           <CardSegment index={index} rowCount={section.data.length}>

@@ -1,8 +1,15 @@
-import type { ReactElement } from 'react';
-import { isExcessAccepted } from '../../domain/limitChecks';
+import { useMemo, type ReactElement } from 'react';
+import {
+  getHighestScheduledTotal,
+  isExcessAccepted,
+} from '../../domain/limitChecks';
 import { formatAmount } from '../../helpers/number.helper';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useLocale } from '../../hooks/useLocale';
+import {
+  selectActiveSupplements,
+  selectToday,
+} from '../../store/selectors/baseSelectors';
 import { selectLimitContext } from '../../store/selectors/nutrientSelectors';
 import { setAcceptedTotal } from '../../store/thunks/profileThunks';
 import type { NutrientTotal } from '../../types/nutrient.type';
@@ -10,7 +17,7 @@ import { CardList } from '../Card';
 import { IconTile } from '../IconTile';
 import { ToggleRow } from '../ToggleRow';
 
-/** Offered while `planned` is over its limit, and kept visible while advice is recorded. */
+/** Shown while today or a scheduled day is over the limit, or while advice is recorded. */
 export function ClinicianAdvice({
   planned,
 }: {
@@ -19,9 +26,18 @@ export function ClinicianAdvice({
   const dispatch = useAppDispatch();
   const locale = useLocale();
   const { acceptedTotals } = useAppSelector(selectLimitContext);
-  const { nutrient, intakeTowardUpperLimit } = planned;
-  const isAccepted = isExcessAccepted(planned, acceptedTotals);
-  if (!isAccepted && planned.status !== 'over') {
+  const today = useAppSelector(selectToday);
+  const supplements = useAppSelector(selectActiveSupplements);
+  const total = useMemo(
+    () =>
+      planned.status === 'over'
+        ? planned
+        : getHighestScheduledTotal(supplements, planned, today),
+    [supplements, planned, today],
+  );
+  const { nutrient, intakeTowardUpperLimit } = total;
+  const isAccepted = isExcessAccepted(total, acceptedTotals);
+  if (!isAccepted && total.status !== 'over') {
     return null;
   }
   const advisedTotal =

@@ -6,7 +6,7 @@ import {
   formatExcessNames,
   formatLimitSentence,
 } from '../../helpers/limit.helper';
-import { formatList } from '../../helpers/text.helper';
+import { formatList, protectNumbers } from '../../helpers/text.helper';
 import { useLocale } from '../../hooks/useLocale';
 import type { LocaleSettings } from '../../types/services.type';
 import { Caption } from '../AppText';
@@ -46,7 +46,7 @@ export function LimitWarningBanner({
               {warning.excess.nutrient.name}:{' '}
             </Caption>
           )}
-          {describeWarning(warning, locale)}
+          {protectNumbers(describeWarning(warning, locale))}
         </Caption>
       ))}
     </Banner>

@@ -1,5 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { getPlannedDailyAverage } from '../../domain/limitChecks';
+import {
+  getPlannedDailyAverage,
+  isExcessAccepted,
+} from '../../domain/limitChecks';
 import { isOverLimit } from '../../domain/nutrientTotals';
 import { PROJECTION_DAY_COUNT } from '../../domain/schedule';
 import { describeLimit } from '../../helpers/limit.helper';
@@ -10,6 +13,7 @@ import {
   selectActiveSupplements,
   selectToday,
 } from '../../store/selectors/baseSelectors';
+import { selectLimitContext } from '../../store/selectors/nutrientSelectors';
 import type { NutrientReference } from '../../types/nutrient.type';
 import { Banner } from '../Banner';
 
@@ -22,6 +26,7 @@ export function PlannedAverage({
   const locale = useLocale();
   const today = useAppSelector(selectToday);
   const supplements = useAppSelector(selectActiveSupplements);
+  const { acceptedTotals } = useAppSelector(selectLimitContext);
   const average = useMemo(
     () => getPlannedDailyAverage(supplements, reference, today),
     [supplements, reference, today],
@@ -35,7 +40,11 @@ export function PlannedAverage({
     : withinLimit;
   return (
     <Banner
-      tone={isOverLimit(average) ? 'danger' : 'info'}
+      tone={
+        isOverLimit(average) && !isExcessAccepted(average, acceptedTotals)
+          ? 'danger'
+          : 'info'
+      }
       icon="calendar-range"
       title={`${formatIntake(average, locale)} a day on average`}
       message={`Your schedule varies, so this is spread over the next ${PROJECTION_DAY_COUNT} days.${verdict}`}

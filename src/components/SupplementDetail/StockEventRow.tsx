@@ -16,7 +16,7 @@ const REASONS: Record<
   refill: { title: 'Refill', icon: 'package-variant-plus', tone: 'action' },
   dose: { title: 'Dose taken', icon: 'pill', tone: 'neutral' },
   undo: { title: 'Dose undone or changed', icon: 'undo', tone: 'neutral' },
-  adjust: { title: 'Count', icon: 'counter', tone: 'info' },
+  adjust: { title: 'Changed by a count', icon: 'counter', tone: 'info' },
 };
 
 export function StockEventRow({

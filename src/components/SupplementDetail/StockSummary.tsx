@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
 import { getLatestRevision } from '../../domain/revisions';
 import {
+  getLastCoveredDate,
   getStockDepletionDate,
   type StockPosition,
 } from '../../domain/stockForecast';
@@ -40,6 +41,8 @@ export function StockSummary({
     () => getStockDepletionDate(position),
     [position],
   );
+  const lastCoveredDate =
+    depletionDate && getLastCoveredDate(position, depletionDate);
   const { supplement, stockUnits, today } = position;
   const unitsText = formatUnits(
     stockUnits,
@@ -47,11 +50,13 @@ export function StockSummary({
     locale,
   );
   const hasForecast = forecast.daysRemaining !== null || forecast.isLow;
+  const headline = hasForecast
+    ? formatStockForecast(forecast, today)
+    : unitsText;
   const details = joinDetails([
-    hasForecast ? unitsText : 'In stock',
-    depletionDate &&
-      !forecast.earlyDepletionDate &&
-      `runs out ${formatDateInSentence(depletionDate, today)}`,
+    hasForecast ? unitsText : 'Stock',
+    lastCoveredDate &&
+      `lasts through ${formatDateInSentence(lastCoveredDate, today)}`,
   ]);
   return (
     <SummaryCard>
@@ -63,7 +68,7 @@ export function StockSummary({
               variant="heading"
               color={forecast.isLow ? 'summaryAmber' : 'onSummary'}
             >
-              {hasForecast ? formatStockForecast(forecast, today) : unitsText}
+              {stockUnits === '0' ? 'Out of stock' : headline}
             </AppText>
           </Column>
           <Button

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { getRangeEndingOn } from '../../domain/localDate';
+import { isInStockUnit } from '../../domain/revisions';
 import type { StockPosition } from '../../domain/stockForecast';
 import { listStockEvents, listStockLevels } from '../../domain/stockHistory';
 import { formatDateInSentence } from '../../helpers/date.helper';
@@ -32,7 +33,7 @@ export function StockTrend({
     stockUnits,
     listStockEvents(history, supplement.id, range.startDate),
     range,
-  );
+  ).filter(({ date }) => date === today || isInStockUnit(supplement, date));
   // Without any stock in the range the index is -1, which keeps only today.
   const levels = allLevels.slice(
     allLevels.findIndex(({ units }) => units !== '0'),

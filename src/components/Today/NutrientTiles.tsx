@@ -20,8 +20,8 @@ const MIN_CHARACTER_COUNT = 7;
 function NutrientTile({
   planned,
   taken,
-  minWidth,
-}: NutrientHighlight & { minWidth: number }): ReactElement {
+  isInOneLine,
+}: NutrientHighlight & { isInOneLine: boolean }): ReactElement {
   const navigation = useAppNavigation();
   const locale = useLocale();
   const { nutrient } = planned;
@@ -30,7 +30,8 @@ function NutrientTile({
   const description = `${takenText} taken of ${formatIntake(planned, locale)} planned${isOver ? ', over limit' : ''}`;
   return (
     <SummaryTile
-      minWidth={minWidth}
+      minWidth={MIN_TILE_WIDTHS[isInOneLine ? 'oneLine' : 'twoColumns']}
+      fitsContent={isInOneLine}
       accessibilityLabel={`${nutrient.name}, ${description}`}
       onPress={() =>
         navigation.navigate('NutrientDetail', { nutrientId: nutrient.id })
@@ -80,7 +81,7 @@ export function NutrientTiles({
         <NutrientTile
           key={highlight.planned.nutrient.id}
           {...highlight}
-          minWidth={MIN_TILE_WIDTHS[fitsOneLine ? 'oneLine' : 'twoColumns']}
+          isInOneLine={fitsOneLine}
         />
       ))}
     </Row>

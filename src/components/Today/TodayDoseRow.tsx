@@ -1,6 +1,7 @@
 import isDeepEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { selectToday } from '../../store/selectors/baseSelectors';
 import { selectStockForecast } from '../../store/selectors/stockSelectors';
 import { selectDoseTips } from '../../store/selectors/timingSelectors';
 import type { Dose } from '../../types/history.type';
@@ -21,7 +22,10 @@ export const TodayDoseRow = memo(function TodayDoseRow({
     state =>
       listDoseBadges(dose, {
         tips: selectDoseTips(state, dose.plannedDate).get(dose.id),
-        forecast: selectStockForecast(state, dose.supplement.id),
+        forecast:
+          dose.plannedDate === selectToday(state)
+            ? selectStockForecast(state, dose.supplement.id)
+            : null,
       }),
     isDeepEqual,
   );

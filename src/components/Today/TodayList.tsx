@@ -2,10 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useDoseActions } from '../../hooks/useDoseActions';
-import { selectToday } from '../../store/selectors/baseSelectors';
 import {
   selectAsNeededSupplements,
+  selectLateEveningDoses,
   selectTodayDoses,
 } from '../../store/selectors/doseSelectors';
 import { selectTimingPlan } from '../../store/selectors/timingSelectors';
@@ -16,53 +15,29 @@ import { DoseSheet } from '../Dose/DoseSheet';
 import { ExtraDoseSheet } from '../Dose/ExtraDoseSheet';
 import { Column } from '../Layout/Flex';
 import { useScrollContentStyle } from '../Layout/Screen';
-import { SectionHeader } from '../Section';
 import { AsNeededRow } from './AsNeededRow';
 import { ExcessBanner } from './ExcessBanner';
 import { TodayDoseRow } from './TodayDoseRow';
 import {
   DayCompleteNotice,
-  LateEveningNotice,
   TimingPlanNotice,
   UnsavedChangesNotice,
 } from './TodayNotices';
 import {
   buildTodaySections,
+  isDose,
   type TodayItem,
   type TodaySection,
 } from './todaySections';
+import { TodaySectionHeader } from './TodaySectionHeader';
 import { TodaySummary } from './TodaySummary';
 
 function ListHeader(): ReactElement {
   return (
     <Column gap="card">
       <UnsavedChangesNotice />
-      <LateEveningNotice />
       <TodaySummary />
       <ExcessBanner />
-    </Column>
-  );
-}
-
-function TodaySectionHeader({
-  title,
-  icon,
-  pendingDoses,
-}: Omit<TodaySection, 'key' | 'data'>): ReactElement {
-  const today = useAppSelector(selectToday);
-  const { takeDoses } = useDoseActions();
-  const takeAll = {
-    label: 'Take all',
-    accessibilityLabel: `Take all, ${title}`,
-    onPress: () => takeDoses(today, pendingDoses),
-  };
-  return (
-    <Column style={styles.sectionHeader}>
-      <SectionHeader
-        title={title}
-        icon={icon}
-        action={pendingDoses.length > 1 ? takeAll : undefined}
-      />
     </Column>
   );
 }
@@ -70,12 +45,17 @@ function TodaySectionHeader({
 export function TodayList(): ReactElement {
   const contentStyle = useScrollContentStyle();
   const doses = useAppSelector(selectTodayDoses);
+  const lateEveningDoses = useAppSelector(selectLateEveningDoses);
   const asNeededSupplements = useAppSelector(selectAsNeededSupplements);
   const [openedDose, setOpenedDose] = useState<Dose | null>(null);
   const [openedSupplement, setOpenedSupplement] = useState<Supplement | null>(
     null,
   );
-  const sections = buildTodaySections(doses, asNeededSupplements);
+  const sections = buildTodaySections({
+    doses,
+    lateEveningDoses,
+    asNeededSupplements,
+  });
   const movedSlotId =
     useAppSelector(selectTimingPlan).moves[0]?.slot.doseSlot.id;
   const planSectionKey = sections.find(({ data }) =>
@@ -103,16 +83,12 @@ export function TodayList(): ReactElement {
             </Column>
           ) : null
         }
-        renderSectionHeader={({ section: { title, icon, pendingDoses } }) => (
-          <TodaySectionHeader
-            title={title}
-            icon={icon}
-            pendingDoses={pendingDoses}
-          />
+        renderSectionHeader={({ section }) => (
+          <TodaySectionHeader section={section} />
         )}
         renderItem={({ item, index, section }) => (
           <CardSegment index={index} rowCount={section.data.length}>
-            {'plannedDate' in item ? (
+            {isDose(item) ? (
               <TodayDoseRow dose={item} onOpen={setOpenedDose} />
             ) : (
               <AsNeededRow supplement={item} onOpen={setOpenedSupplement} />
@@ -137,6 +113,5 @@ export function TodayList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  sectionHeader: { paddingTop: SPACING.xs },
   footer: { paddingTop: SPACING.card },
 });

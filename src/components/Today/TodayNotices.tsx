@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import { getDayCompletion } from '../../domain/adherence';
 import { formatDoseDateTime } from '../../helpers/dose.helper';
-import { formatCount } from '../../helpers/text.helper';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useLocale } from '../../hooks/useLocale';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import {
-  selectLateEveningDoseCount,
   selectNextDose,
   selectTodayDoses,
-  selectYesterday,
 } from '../../store/selectors/doseSelectors';
 import { selectTimingPlan } from '../../store/selectors/timingSelectors';
 import { saveState } from '../../store/thunks/persistenceThunks';
@@ -29,23 +26,6 @@ export function UnsavedChangesNotice(): ReactElement | null {
       title="Your latest changes aren’t saved"
       message="Free up some space on this phone, then tap to try again."
       onPress={() => dispatch(saveState())}
-    />
-  ) : null;
-}
-
-export function LateEveningNotice(): ReactElement | null {
-  const navigation = useAppNavigation();
-  const doseCount = useAppSelector(selectLateEveningDoseCount);
-  const date = useAppSelector(selectYesterday);
-  return doseCount > 0 ? (
-    <Banner
-      tone="info"
-      icon="weather-night"
-      title={`${formatCount(doseCount, 'dose')} left from yesterday evening`}
-      message="Open yesterday to log what you took."
-      onPress={() =>
-        navigation.navigate('Tabs', { screen: 'History', params: { date } })
-      }
     />
   ) : null;
 }
@@ -69,7 +49,7 @@ export function DayCompleteNotice(): ReactElement | null {
       message={
         nextDose
           ? `Your next dose is ${formatDoseDateTime(nextDose, today, locale)}.`
-          : 'No doses are scheduled.'
+          : undefined
       }
     />
   );

@@ -15,7 +15,7 @@ import {
   selectCurrentStreak,
   selectRecentCompletionPercent,
 } from '../../store/selectors/adherenceSelectors';
-import { selectToday } from '../../store/selectors/baseSelectors';
+import { selectNow } from '../../store/selectors/baseSelectors';
 import {
   selectNextDose,
   selectTodayDoses,
@@ -58,7 +58,14 @@ function useNextDoseText(): string {
   const locale = useLocale();
   return useAppSelector(state => {
     const dose = selectNextDose(state);
-    const today = selectToday(state);
+    const { date: today, time } = selectNow(state);
+    if (
+      selectTodayDoses(state).some(
+        todayDose => todayDose.status === 'pending' && todayDose.time <= time,
+      )
+    ) {
+      return 'Due now';
+    }
     if (!dose) {
       return NO_VALUE;
     }

@@ -12,7 +12,6 @@ export interface TodaySection {
   title: string;
   icon: IconName;
   data: TodayItem[];
-  pendingDoses: Dose[];
 }
 
 const PERIODS: { key: DayPeriod; title: string; icon: IconName }[] = [
@@ -21,36 +20,49 @@ const PERIODS: { key: DayPeriod; title: string; icon: IconName }[] = [
   { key: 'evening', title: 'Evening', icon: 'weather-night' },
 ];
 
+export const YESTERDAY_SECTION_KEY = 'yesterday';
+
+interface TodayContent {
+  doses: readonly Dose[];
+  lateEveningDoses: Dose[];
+  asNeededSupplements: readonly Supplement[];
+}
+
+export function isDose(item: TodayItem): item is Dose {
+  return 'plannedDate' in item;
+}
+
 /** A slot stays in the section of its planned time, whenever it is taken. */
-export function buildTodaySections(
-  doses: readonly Dose[],
-  asNeededSupplements: readonly Supplement[],
-): TodaySection[] {
+export function buildTodaySections({
+  doses,
+  lateEveningDoses,
+  asNeededSupplements,
+}: TodayContent): TodaySection[] {
   const sections: TodaySection[] = [
-    ...PERIODS.map(period => {
-      const data = doses.filter(
+    {
+      key: YESTERDAY_SECTION_KEY,
+      title: 'Last night',
+      icon: 'sleep',
+      data: lateEveningDoses,
+    },
+    ...PERIODS.map(period => ({
+      ...period,
+      data: doses.filter(
         ({ doseSlot }) =>
           doseSlot && getDayPeriod(doseSlot.time) === period.key,
-      );
-      return {
-        ...period,
-        data,
-        pendingDoses: data.filter(({ status }) => status === 'pending'),
-      };
-    }),
+      ),
+    })),
     {
       key: 'asNeeded',
       title: 'As needed',
       icon: 'gesture-tap',
       data: sortByName(asNeededSupplements),
-      pendingDoses: [],
     },
     {
       key: 'extra',
       title: 'Also logged',
       icon: 'playlist-check',
       data: doses.filter(({ doseSlot }) => !doseSlot),
-      pendingDoses: [],
     },
   ];
   return sections.filter(({ data }) => data.length > 0);

@@ -1,7 +1,7 @@
 import type { ParsedLabel } from '../../types/label.type';
 import { groupBy } from '../collections';
 import { mergeNutrientRows } from './mergeRows';
-import { listNutrientRows, type NutrientRow } from './nutrientRows';
+import { listNutrientRows } from './nutrientRows';
 import {
   listContainedNutrientIds,
   parseOtherIngredients,

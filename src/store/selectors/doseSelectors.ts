@@ -65,7 +65,7 @@ export const selectDoses = createAppSelector(
   listDoses,
 );
 
-export const selectYesterday = createAppSelector([selectToday], today =>
+const selectYesterday = createAppSelector([selectToday], today =>
   addDays(today, -1),
 );
 
@@ -93,9 +93,9 @@ export function selectNextDose(state: RootState): Dose | undefined {
   );
 }
 
-export const selectLateEveningDoseCount = createAppSelector(
+export const selectLateEveningDoses = createAppSelector(
   [state => selectDoses(state, selectYesterday(state)), selectNow],
-  (doses, now) => doses.filter(dose => isLateEveningDose(dose, now)).length,
+  (doses, now) => doses.filter(dose => isLateEveningDose(dose, now)),
 );
 
 export const selectAsNeededSupplements = createAppSelector(

@@ -19,7 +19,7 @@ import { selectNow } from '../selectors/baseSelectors';
 import {
   selectDoses,
   selectEditDate,
-  selectLateEveningDoseCount,
+  selectLateEveningDoses,
   selectTodayDoses,
 } from '../selectors/doseSelectors';
 import { refreshClock } from './clockThunks';
@@ -60,7 +60,7 @@ describe('around midnight', () => {
         time,
       });
 
-      expect(selectLateEveningDoseCount(store.getState())).toBe(doseCount);
+      expect(selectLateEveningDoses(store.getState())).toHaveLength(doseCount);
     },
   );
 

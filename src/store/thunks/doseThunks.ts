@@ -1,4 +1,8 @@
-import { removeDoseLog, upsertDoseLog } from '../../domain/dayChanges';
+import {
+  reinsertDoseLog,
+  removeDoseLog,
+  upsertDoseLog,
+} from '../../domain/dayChanges';
 import { isLateEveningDose } from '../../domain/doses';
 import { toTimestamp } from '../../domain/localTime';
 import { createId } from '../../helpers/id.helper';
@@ -151,4 +155,9 @@ export const deleteDoseLogs = (
         removeDoseLog(day, id, createContext(supplementId)),
       initialDay,
     ),
+  );
+
+export const restoreDoseLog = (doseLog: DoseLog): AppThunk =>
+  updateHistoryMonth(doseLog.plannedDate, (day, createContext) =>
+    reinsertDoseLog(day, doseLog, createContext(doseLog.supplementId)),
   );
