@@ -34,6 +34,6 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: { padding: SPACING.md },
-  text: { alignSelf: 'stretch' },
+  container: { paddingVertical: SPACING.md },
+  text: { alignSelf: 'stretch', paddingHorizontal: SPACING.md },
 });

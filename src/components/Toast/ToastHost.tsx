@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
@@ -49,14 +50,27 @@ export function ToastHost({
   }, [dispatch, writeFailureCount]);
 
   return (
-    <LimitedFontScale>
-      <Toast
-        config={TOAST_CONFIG}
-        type={TOAST_TYPE}
-        position="bottom"
-        swipeable={false}
-        bottomOffset={bottom + controlsHeight + SPACING.lg}
-      />
-    </LimitedFontScale>
+    // The library fixes `bottomOffset` when a toast appears, but the screen can change under it.
+    <View style={[styles.area, { bottom: bottom + controlsHeight }]}>
+      <LimitedFontScale>
+        <Toast
+          config={TOAST_CONFIG}
+          type={TOAST_TYPE}
+          position="bottom"
+          swipeable={false}
+          bottomOffset={SPACING.lg}
+        />
+      </LimitedFontScale>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  area: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'box-none',
+  },
+});

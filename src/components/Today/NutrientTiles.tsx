@@ -10,11 +10,11 @@ import { MeterBar } from '../MeterBar';
 import { STATUS_STYLES } from '../Nutrients/statusStyles';
 import { SummaryTile } from '../SummaryTile';
 
-const MIN_TILE_WIDTHS = { oneLine: 62, twoColumns: 112 };
+const MIN_TILE_WIDTHS = { oneLine: 70, twoColumns: 112 };
 /** The margins, padding and gaps around the text of four tiles. */
 const NON_TEXT_WIDTH = 136;
 const AVERAGE_CHARACTER_WIDTH = 6.8;
-const MIN_CHARACTER_COUNT = 7;
+const MIN_CHARACTER_COUNT = 8;
 
 /** How much of today's planned amount has been taken. */
 function NutrientTile({
