@@ -126,14 +126,22 @@ export function listDoses(
   return [...scheduledDoses, ...extraDoses.sort(compareByMinuteOffset)];
 }
 
+/** True when `dose` is an evening slot, and `moment` is before 04:00 of the next date. */
+export function isInFollowingNight(
+  { doseSlot, plannedDate }: Dose,
+  moment: LocalDateTime,
+): boolean {
+  return (
+    doseSlot !== null &&
+    moment.time < LATE_DOSE_CUTOFF_TIME &&
+    plannedDate === addDays(moment.date, -1) &&
+    getDayPeriod(doseSlot.time) === 'evening'
+  );
+}
+
 /** True for a pending slot of yesterday evening, until 04:00. */
 export function isLateEveningDose(dose: Dose, now: LocalDateTime): boolean {
-  return (
-    dose.status === 'pending' &&
-    now.time < LATE_DOSE_CUTOFF_TIME &&
-    dose.plannedDate === addDays(now.date, -1) &&
-    getDayPeriod(dose.time) === 'evening'
-  );
+  return dose.status === 'pending' && isInFollowingNight(dose, now);
 }
 
 /** The dates from `startDate` on which any of `supplements` is due, for two years. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isLateEveningDose } from '../domain/doses';
+import { isInFollowingNight } from '../domain/doses';
 import { addDays } from '../domain/localDate';
 import type { Dose } from '../types/history.type';
 import type {
@@ -31,12 +31,7 @@ export function resolveTakenAt(
 ): LocalDateTime {
   const nextNight = { date: addDays(plannedDate, 1), time };
   const isNextNight =
-    plannedDate < today &&
-    dose?.doseSlot &&
-    isLateEveningDose(
-      { ...dose, status: 'pending', time: dose.doseSlot.time },
-      nextNight,
-    );
+    plannedDate < today && dose && isInFollowingNight(dose, nextNight);
   return isNextNight ? nextNight : { date: plannedDate, time };
 }
 

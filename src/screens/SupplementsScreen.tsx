@@ -3,17 +3,23 @@ import { Screen } from '../components/Layout/Screen';
 import { TabHeader } from '../components/Layout/TabHeader';
 import { NoSupplements } from '../components/Supplements/NoSupplements';
 import { SupplementList } from '../components/Supplements/SupplementList';
+import { getLatestRevision } from '../domain/revisions';
 import { joinDetails } from '../helpers/text.helper';
 import { useAppSelector } from '../hooks/useAppStore';
 import {
   selectActiveSupplements,
   selectListedSupplements,
+  selectToday,
 } from '../store/selectors/baseSelectors';
 import { selectIsStockLow } from '../store/selectors/stockSelectors';
 
 export function SupplementsScreen(): ReactElement {
   const supplementCount = useAppSelector(selectListedSupplements).length;
-  const activeSupplements = useAppSelector(selectActiveSupplements);
+  const today = useAppSelector(selectToday);
+  const activeSupplements = useAppSelector(selectActiveSupplements).filter(
+    supplement =>
+      (getLatestRevision(supplement).schedule?.endDate ?? today) >= today,
+  );
   const lowStockCount = useAppSelector(
     state =>
       activeSupplements.filter(({ id }) => selectIsStockLow(state, id)).length,

@@ -5,7 +5,6 @@ import { formatPortion } from '../../helpers/supplement.helper';
 import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
 import { useDoseActions } from '../../hooks/useDoseActions';
 import { useLocale } from '../../hooks/useLocale';
-import { useServices } from '../../hooks/useServices';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import { selectTodayDoses } from '../../store/selectors/doseSelectors';
 import { selectLimitContext } from '../../store/selectors/nutrientSelectors';
@@ -29,19 +28,15 @@ export const AsNeededRow = memo(function AsNeededRow({
   onOpen,
 }: AsNeededRowProps): ReactElement {
   const locale = useLocale();
-  const { clock } = useServices();
   const store = useAppStore();
   const today = useAppSelector(selectToday);
   const { takeExtraDose } = useDoseActions();
-  const lastLoggedAt = useRef(-Infinity);
+  const isThrottled = useRef(false);
   const revision = getRevisionOnDate(supplement, today);
   const units = revision.servingSize;
 
   const logServing = (): void => {
-    if (
-      Math.abs(clock.getTimestamp() - lastLoggedAt.current) <
-      DOUBLE_TAP_INTERVAL_MS
-    ) {
+    if (isThrottled.current) {
       return;
     }
     const state = store.getState();
@@ -54,7 +49,8 @@ export const AsNeededRow = memo(function AsNeededRow({
       onOpen(supplement);
       return;
     }
-    lastLoggedAt.current = clock.getTimestamp();
+    isThrottled.current = true;
+    setTimeout(() => (isThrottled.current = false), DOUBLE_TAP_INTERVAL_MS);
     takeExtraDose(today, supplement.id, { units });
   };
   return (

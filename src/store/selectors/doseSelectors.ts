@@ -1,6 +1,7 @@
 import {
   findNextScheduledDose,
-  isLateEveningDose,
+  getLogDateTime,
+  isInFollowingNight,
   listDoses,
   listScheduledDoses,
 } from '../../domain/doses';
@@ -93,9 +94,15 @@ export function selectNextDose(state: RootState): Dose | undefined {
   );
 }
 
+/** A slot logged after midnight stays listed, so that a double tap cannot reach the next row. */
 export const selectLateEveningDoses = createAppSelector(
   [state => selectDoses(state, selectYesterday(state)), selectNow],
-  (doses, now) => doses.filter(dose => isLateEveningDose(dose, now)),
+  (doses, now) =>
+    doses.filter(
+      dose =>
+        isInFollowingNight(dose, now) &&
+        (!dose.doseLog || getLogDateTime(dose.doseLog).date === now.date),
+    ),
 );
 
 export const selectAsNeededSupplements = createAppSelector(
