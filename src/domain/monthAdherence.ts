@@ -3,10 +3,11 @@ import type { DayMask, MonthIndex } from '../types/history.type';
 import type { LocalDate, LocalMonth } from '../types/primitive.type';
 import type { DoseSlot } from '../types/schedule.type';
 import type { Supplement } from '../types/supplement.type';
-import { getOrCreate } from './collections';
-import { createDayMask, getDayBit } from './dayMask';
+import { getOrCreate, memoizeByIdentity } from './collections';
+import { createDayMask, DAY_BITS, getDayBit } from './dayMask';
 import { listScheduleSpans, type ScheduleSpan } from './dueDays';
 import { addMonths, getMonth, toDayNumber } from './localDate';
+import { getPeriodDayCount } from './schedule';
 
 /** The days of one month for one slot of one revision. */
 interface SlotAdherence {
@@ -58,6 +59,18 @@ function getOptionalDays(
     .reduce((mask, date) => mask | getDayBit(date), 0);
 }
 
+/** The due days among the 31 that begin `dayOffset` days into `span`. Many months share one. */
+const getDuePattern = memoizeByIdentity(
+  (span: ScheduleSpan, dayOffset: number): DayMask =>
+    DAY_BITS.reduce(
+      (pattern, dayBit, index) =>
+        span.isDue(span.firstDayNumber + dayOffset + index)
+          ? pattern | dayBit
+          : pattern,
+      0,
+    ),
+);
+
 /** The month runs from `startDayNumber` for `dayCount` days. */
 function getScheduledDays(
   span: ScheduleSpan,
@@ -66,16 +79,15 @@ function getScheduledDays(
 ): DayMask {
   const firstIndex = Math.max(span.firstDayNumber - startDayNumber, 0);
   const lastIndex = Math.min(span.lastDayNumber - startDayNumber, dayCount - 1);
-  if (span.schedule.type === 'daily') {
-    return createDayMask(firstIndex + 1, lastIndex + 1);
+  if (firstIndex > lastIndex) {
+    return 0;
   }
-  let scheduledDays = 0;
-  for (let index = firstIndex; index <= lastIndex; index += 1) {
-    if (span.isDue(startDayNumber + index)) {
-      scheduledDays |= 1 << index;
-    }
-  }
-  return scheduledDays;
+  const daysIntoSpan = startDayNumber + firstIndex - span.firstDayNumber;
+  const pattern = getDuePattern(
+    span,
+    daysIntoSpan % getPeriodDayCount(span.schedule),
+  );
+  return (pattern << firstIndex) & createDayMask(1, lastIndex + 1);
 }
 
 function listSlotAdherence(

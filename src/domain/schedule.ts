@@ -27,6 +27,20 @@ function matchesPattern(
   }
 }
 
+/** The number of days after which the pattern of `schedule` repeats. */
+export function getPeriodDayCount(schedule: Schedule): number {
+  switch (schedule.type) {
+    case 'daily':
+      return 1;
+    case 'weekdays':
+      return 7;
+    case 'interval':
+      return schedule.intervalDays;
+    case 'cycle':
+      return schedule.cycleOnDays + schedule.cycleOffDays;
+  }
+}
+
 /** Parses the dates of `schedule` once, for loops over many day numbers. */
 export function createDuePredicate(
   schedule: Schedule,

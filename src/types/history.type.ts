@@ -43,7 +43,14 @@ const historyDaySchema = z.object({
 
 export const historyMonthSchema = z.record(localDateSchema, historyDaySchema);
 
-export const monthIndexSchema = z.record(z.string(), z.number());
+/** One check rather than `z.record`, because every month's index is validated at launch. */
+export const monthIndexSchema = z.custom<MonthIndex>(
+  value =>
+    typeof value === 'object' &&
+    value !== null &&
+    !Array.isArray(value) &&
+    Object.values(value).every(Number.isInteger),
+);
 
 export type DoseLog = z.infer<typeof doseLogSchema>;
 export type HistoryDay = z.infer<typeof historyDaySchema>;
