@@ -178,6 +178,15 @@ describe('deleting', () => {
     expect(getDoseRow('Zinc caps')).toHaveTextContent(/Taken 8:00 AM.*Deleted/);
   });
 
+  it('removes it from the list', async () => {
+    await renderApp({ supplements: [zinc, buildSupplement({ name: 'Iron' })] });
+    await openSupplement('Zinc caps');
+
+    await pressButtons('Delete supplement', 'Delete');
+
+    expect(screen.queryByText('Zinc caps')).not.toBeOnTheScreen();
+  });
+
   it('leaves an edited form without a second question', async () => {
     await openZinc();
     await pressButtons('Edit');

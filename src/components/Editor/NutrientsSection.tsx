@@ -9,7 +9,8 @@ import { Section } from '../Section';
 import { NutrientFields } from './NutrientFields';
 import { NutrientPicker } from './NutrientPicker';
 
-const FIRST_FRAME_ROW_COUNT = 3;
+/** The rows that are in view together with the section's header. */
+const VISIBLE_ROW_COUNT = 3;
 
 export const NutrientsSection = memo(function NutrientsSection({
   control,
@@ -22,7 +23,7 @@ export const NutrientsSection = memo(function NutrientsSection({
   });
   const [isPicking, setIsPicking] = useState(false);
   // The remaining rows of a long label start out of view, so they follow the first frame.
-  const rowLimit = useDeferredValue(Infinity, FIRST_FRAME_ROW_COUNT);
+  const rowLimit = useDeferredValue(Infinity, VISIBLE_ROW_COUNT);
   const addNutrient = (nutrientId: string): void => {
     setIsPicking(false);
     append(createNutrientValues(nutrientId));
@@ -50,7 +51,7 @@ export const NutrientsSection = memo(function NutrientsSection({
               onRemove={remove}
             />
           ))}
-          {fields.length > FIRST_FRAME_ROW_COUNT && (
+          {fields.length > VISIBLE_ROW_COUNT && (
             <LinkButton
               label="Add another nutrient"
               onPress={() => setIsPicking(true)}

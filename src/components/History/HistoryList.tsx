@@ -3,12 +3,11 @@ import { memo, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
 import { getMonth } from '../../domain/localDate';
-import { sortByName } from '../../helpers/supplement.helper';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectRecentCompletions } from '../../store/selectors/adherenceSelectors';
 import {
   createAppSelector,
-  selectAllSupplements,
+  selectSupplementsByName,
   selectToday,
 } from '../../store/selectors/baseSelectors';
 import {
@@ -30,11 +29,6 @@ import { CompletionRow, type SupplementCompletion } from './CompletionRow';
 import { DayFooter, DayHeader } from './DayDetails';
 
 const COMPLETION_DAY_COUNT = 30;
-
-const selectSupplementsByName = createAppSelector(
-  [selectAllSupplements],
-  supplements => sortByName(supplements),
-);
 
 const selectSupplementCompletions = createAppSelector(
   [

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { RADII } from '../../constants/dimensions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsCompactLayout } from '../../hooks/useFontScale';
 import { createStylesHook } from '../../hooks/useTheme';
 import { AppText, Caption } from '../AppText';
 import { Logo } from '../Artwork/Logo';
@@ -16,11 +17,14 @@ export function TabHeader({
 }): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
   return (
     <Row>
-      <Column align="center" justify="center" style={styles.logo}>
-        <Logo size={30} />
-      </Column>
+      {!isCompact && (
+        <Column align="center" justify="center" style={styles.logo}>
+          <Logo size={30} />
+        </Column>
+      )}
       <Column fills>
         <Caption>{subtitle}</Caption>
         <AppText role="heading" variant="heading">

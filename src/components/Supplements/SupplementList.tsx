@@ -3,13 +3,9 @@ import { FlatList } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { SPACING } from '../../constants/dimensions';
 import { sortBy } from '../../domain/collections';
-import { sortByName } from '../../helpers/supplement.helper';
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { RootState } from '../../store/rootReducer';
-import {
-  createAppSelector,
-  selectListedSupplements,
-} from '../../store/selectors/baseSelectors';
+import { selectSupplementsByName } from '../../store/selectors/baseSelectors';
 import type { Supplement } from '../../types/supplement.type';
 import { Button } from '../Button';
 import { ChipGroup } from '../ChipGroup';
@@ -24,18 +20,15 @@ import {
   type SupplementFilter,
 } from './supplementFilters';
 
-const selectSupplementsByName = createAppSelector(
-  [selectListedSupplements],
-  supplements => sortByName(supplements),
-);
-
 /** Low stock first and paused last, otherwise by name. */
 function selectVisibleSupplements(
   state: RootState,
   filter: SupplementFilter,
 ): Supplement[] {
-  const matches = selectSupplementsByName(state).filter(supplement =>
-    matchesFilter(state, supplement, filter),
+  const matches = selectSupplementsByName(state).filter(
+    supplement =>
+      supplement.archivedAt === null &&
+      matchesFilter(state, supplement, filter),
   );
   return sortBy(
     matches,

@@ -1,5 +1,6 @@
 import { createSelectorCreator, weakMapMemoize } from '@reduxjs/toolkit';
 import { getLatestRevision } from '../../domain/revisions';
+import { sortByName } from '../../helpers/supplement.helper';
 import type { LocalDate, LocalDateTime } from '../../types/primitive.type';
 import type { Profile } from '../../types/profile.type';
 import type { Stock } from '../../types/stock.type';
@@ -41,6 +42,12 @@ export const selectStock = (
 export const selectAllSupplements = createAppSelector(
   [state => state.supplements],
   supplements => Object.values(supplements),
+);
+
+/** `selectAllSupplements` in alphabetical order. */
+export const selectSupplementsByName = createAppSelector(
+  [selectAllSupplements],
+  supplements => sortByName(supplements),
 );
 
 /** Active and paused supplements. */
