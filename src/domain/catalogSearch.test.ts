@@ -3,11 +3,11 @@ import { findAll } from 'highlight-words-core';
 import { CATALOG_CATEGORIES } from '../types/catalog.type';
 import { CATALOG_ITEMS } from './catalog';
 import {
-  getHighlightWords,
   listCommonItems,
   searchCatalog,
   searchCatalogFuzzy,
 } from './catalogSearch';
+import { getHighlightWords } from './searchHighlight';
 
 function searchIds(query, category = null) {
   return searchCatalog(query, category).map(({ item }) => item.id);

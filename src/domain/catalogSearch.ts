@@ -9,9 +9,6 @@ import { findMatches } from './searchRanking';
 import { correctSpelling } from './searchSpelling';
 import { removeLabelDetails, splitSearchWords } from './searchWords';
 
-export { getHighlightWords } from './searchHighlight';
-export { splitWords } from './searchWords';
-
 /** Bounds the work of fuse.js. It equals the longest valid supplement name. */
 const MAX_FUZZY_QUERY_LENGTH = 80;
 

@@ -1,7 +1,7 @@
 import cautionRules from '../data/lifeStageCautions.json';
 import { CATALOG_ITEMS } from './catalog';
-import { splitWords } from './catalogSearch';
 import { listLifeStageCautions } from './lifeStageCautions';
+import { splitWords } from './searchWords';
 
 function buildProduct(overrides) {
   return {

@@ -1,8 +1,8 @@
 import cautionRows from '../data/lifeStageCautions.json';
 import type { LifeStageCaution } from '../types/catalog.type';
 import type { LifeStage } from '../types/profile.type';
-import { splitWords } from './catalogSearch';
 import { getNutrient } from './nutrients';
+import { splitWords } from './searchWords';
 
 interface CautionRule {
   /** The substance. It matches a product or ingredient with exactly this name. */

@@ -25,7 +25,7 @@ import { listDoseIntakes, type NutrientIntake } from './nutrientIntake';
  */
 const TOTAL_FRACTION_DIGITS = 8;
 
-function sumAmounts(amounts: Decimal[]): Decimal {
+function sumAndRoundAmounts(amounts: Decimal[]): Decimal {
   return amounts.length === 0
     ? '0'
     : roundDecimal(sumDecimals(amounts), TOTAL_FRACTION_DIGITS);
@@ -33,10 +33,10 @@ function sumAmounts(amounts: Decimal[]): Decimal {
 
 function sumIntakes(intakes: readonly Intake[] = []): Intake {
   return {
-    intakeTowardTarget: sumAmounts(
+    intakeTowardTarget: sumAndRoundAmounts(
       intakes.map(intake => intake.intakeTowardTarget),
     ),
-    intakeTowardUpperLimit: sumAmounts(
+    intakeTowardUpperLimit: sumAndRoundAmounts(
       intakes.map(intake => intake.intakeTowardUpperLimit),
     ),
   };

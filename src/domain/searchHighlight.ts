@@ -1,3 +1,4 @@
+import { removeDuplicates } from './collections';
 import { splitSearchWords } from './searchWords';
 
 /**
@@ -16,5 +17,5 @@ export function getHighlightWords(query: string): string[] {
     .flatMap((word, index) =>
       [' ', '-', ''].map(separator => [words[index], word].join(separator)),
     );
-  return [...new Set([...standaloneWords, ...possessives, ...wordPairs])];
+  return removeDuplicates([...standaloneWords, ...possessives, ...wordPairs]);
 }

@@ -1,5 +1,6 @@
 import type { CatalogItem } from '../types/catalog.type';
 import { CATALOG_ITEMS, getCatalogItem } from './catalog';
+import { removeDuplicates } from './collections';
 import { splitSearchWords } from './searchWords';
 
 export const COMMON_CATALOG_IDS = [
@@ -39,9 +40,10 @@ export interface IndexEntry {
 let searchIndex: IndexEntry[] | undefined;
 
 export function listItemsCommonFirst(): CatalogItem[] {
-  return [
-    ...new Set([...COMMON_CATALOG_IDS.map(getCatalogItem), ...CATALOG_ITEMS]),
-  ];
+  return removeDuplicates([
+    ...COMMON_CATALOG_IDS.map(getCatalogItem),
+    ...CATALOG_ITEMS,
+  ]);
 }
 
 function createIndexEntry(item: CatalogItem): IndexEntry {

@@ -13,8 +13,9 @@ import {
   joinDetails,
 } from '../helpers/text.helper';
 import { markup, type Markup } from './markup';
+import { renderExcesses } from './reportExcesses';
 import { formatCompletionCounts, type ReportFormat } from './reportFormat';
-import { renderExcesses, renderNutrientTable } from './reportNutrients';
+import { renderNutrientTable } from './reportNutrients';
 import { REPORT_STYLES } from './reportStyles';
 import { renderSupplementTable } from './reportSupplements';
 

@@ -10,8 +10,6 @@ import type { NutrientReference } from '../types/nutrient.type';
 import { markup, type Markup } from './markup';
 import type { ReportFormat } from './reportFormat';
 
-export { renderExcesses } from './reportExcesses';
-
 function hasLimitNote({
   average,
   highestIntake,

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { getHighlightWords } from '../../domain/catalogSearch';
+import { getHighlightWords } from '../../domain/searchHighlight';
 import { useCatalogSearch } from '../../hooks/useCatalogSearch';
 import type { CatalogCategory } from '../../types/catalog.type';
 import { Banner } from '../Banner';

@@ -1,21 +1,8 @@
-import type { Decimal } from '../../types/primitive.type';
-import type { AmountUnit, NutrientAmount } from '../../types/supplement.type';
+import type { NutrientAmount } from '../../types/supplement.type';
 import { divideDecimals, multiplyDecimals, sumDecimals } from '../decimal';
-import { convertMass } from '../massUnits';
 import { isValidAmount } from './nutrientAmounts';
-import { isMassUnit } from './quantities';
+import { convertAmount } from './quantities';
 import { setBetaCarotenePercent } from './vitaminForms';
-
-/** Null unless the units are equal or both are mass units. */
-export function convertAmount(
-  { amount, unit }: NutrientAmount,
-  toUnit: AmountUnit,
-): Decimal | null {
-  if (isMassUnit(unit) && isMassUnit(toUnit)) {
-    return convertMass(amount, unit, toUnit);
-  }
-  return unit === toUnit ? amount : null;
-}
 
 export function hasSameAmount(
   left: NutrientAmount,

@@ -1,5 +1,9 @@
 import { getNutrient } from '../nutrients';
-import { matchTerms, splitWords, type NutrientTerm } from './nutrientTerms';
+import {
+  matchTerms,
+  splitLabelWords,
+  type NutrientTerm,
+} from './nutrientTerms';
 
 /** Leading words that do not change what is measured, including stereochemical prefixes. */
 const NEUTRAL_PREFIX =
@@ -32,7 +36,7 @@ export function isSubstance(nutrientId: string): boolean {
  * name, including a compound such as `Magnesium citrate`.
  */
 export function identifyNutrient(baseName: string): NutrientTerm | null {
-  const coreName = splitWords(baseName)
+  const coreName = splitLabelWords(baseName)
     .join(' ')
     .replace(NEUTRAL_PREFIX, '')
     .replace(NEUTRAL_SUFFIX, '');
@@ -66,7 +70,7 @@ export function isKnownName(baseName: string): boolean {
 }
 
 export function listMentionedNutrientIds(text: string): string[] {
-  return matchTerms(splitWords(text)).flatMap(term =>
+  return matchTerms(splitLabelWords(text)).flatMap(term =>
     term ? [term.nutrientId] : [],
   );
 }

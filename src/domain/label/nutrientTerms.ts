@@ -98,7 +98,7 @@ const WORD = /[a-z\d\u00c0-\uffff]+/g;
 /** The `vitamin` of a key that is also printed without it: `B12`, `D3`. */
 const OPTIONAL_VITAMIN_PREFIX = /^vitamin(?=[a-z]\d)/;
 
-export function splitWords(text: string): string[] {
+export function splitLabelWords(text: string): string[] {
   const words = text
     .toLowerCase()
     .replaceAll('α', 'alpha')
@@ -114,7 +114,7 @@ function listTermEntries(
 ): [string, NutrientTerm][] {
   return Object.entries(termsByNutrientId).flatMap(([nutrientId, terms]) =>
     terms
-      .map(term => splitWords(term).join(''))
+      .map(term => splitLabelWords(term).join(''))
       .flatMap(key => [
         key,
         key.replace('vitamin', 'vit'),

@@ -1,6 +1,7 @@
 import type { MassUnit } from '../../types/nutrient.type';
 import type { Decimal } from '../../types/primitive.type';
 import { normalizeDecimal } from '../decimal';
+import { convertMass } from '../massUnits';
 
 /** A number with its unit. */
 export interface Quantity {
@@ -123,4 +124,15 @@ export function listTextsBetweenQuantities(text: string): string[] {
 
 export function isMassUnit(unit: string): unit is MassUnit {
   return unit === 'g' || unit === 'mg' || unit === 'mcg';
+}
+
+/** Null unless the units are equal or both are mass units. */
+export function convertAmount(
+  { amount, unit }: { amount: Decimal; unit: string },
+  toUnit: string,
+): Decimal | null {
+  if (isMassUnit(unit) && isMassUnit(toUnit)) {
+    return convertMass(amount, unit, toUnit);
+  }
+  return unit === toUnit ? amount : null;
 }

@@ -1,9 +1,10 @@
 import type { NutrientAmount } from '../../types/supplement.type';
 import { isGreaterThan } from '../decimal';
-import { convertAmount, hasSameAmount, sumAmounts } from './amountArithmetic';
+import { hasSameAmount, sumAmounts } from './amountArithmetic';
 import { isSubstance } from './nutrientNames';
 import type { NutrientRow } from './nutrientRows';
-import { splitWords } from './nutrientTerms';
+import { splitLabelWords } from './nutrientTerms';
+import { convertAmount } from './quantities';
 import { LEADING_SOURCE_WORD } from './rows';
 
 export interface ParsedRow extends NutrientRow {
@@ -16,7 +17,7 @@ const FORM_WITH_ACTIVITY_FACTOR = /caroten|palmitate|acetate|tocopher/i;
 const TOTAL_MARKER = /\b(?:total|elemental)\b/i;
 
 function toKey(...texts: string[]): string {
-  return splitWords(texts.join(' ')).join('');
+  return splitLabelWords(texts.join(' ')).join('');
 }
 
 /** True for `Beta-carotene 6 mg`, which is not 6 mg of vitamin A. */

@@ -10,9 +10,8 @@ import {
   subtractDecimals,
   sumDecimals,
 } from '../decimal';
-import { convertMass } from '../massUnits';
 import {
-  isMassUnit,
+  convertAmount,
   listQuantities,
   parseNumber,
   removeQuantities,
@@ -53,12 +52,9 @@ function parseShare(source: string, total: NutrientAmount): Decimal | null {
   if (percentText) {
     return parseNumber(percentText);
   }
-  const [partAmount] = listQuantities(source).flatMap(({ amount, unit }) => {
-    if (amount && isMassUnit(unit) && isMassUnit(total.unit)) {
-      return [convertMass(amount, unit, total.unit)];
-    }
-    return amount && unit === total.unit ? [amount] : [];
-  });
+  const [partAmount] = listQuantities(source).flatMap(({ amount, unit }) =>
+    amount ? (convertAmount({ amount, unit }, total.unit) ?? []) : [],
+  );
   return partAmount
     ? divideDecimals(multiplyDecimals(partAmount, '100'), total.amount)
     : null;
