@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+import {
+  buildDoseLog,
+  buildNutrientAmount,
+  buildSupplement,
+} from '../builders';
+import { renderApp } from '../renderApp';
+import { doubleTapButton, pressButtons } from '../userActions';
+
+describe('an as-needed supplement', () => {
+  const caffeine = buildSupplement({
+    name: 'Energy tabs',
+    schedule: null,
+    nutrients: [buildNutrientAmount('caffeine', '250', 'mg')],
+  });
+
+  it('is logged once by a double tap', async () => {
+    await renderApp({
+      supplements: [buildSupplement({ name: 'Melatonin', schedule: null })],
+    });
+
+    await doubleTapButton('Log Melatonin');
+
+    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(1);
+  });
+
+  it('warns before a dose that would pass a limit', async () => {
+    await renderApp({
+      supplements: [caffeine],
+      doseLogs: [buildDoseLog(caffeine, '2027-01-11')],
+    });
+
+    await pressButtons('Log Energy tabs');
+
+    expect(
+      screen.getByText(
+        'You would take 500 mg in a day. The guidance is 400 mg.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('can be logged despite the warning', async () => {
+    await renderApp({
+      supplements: [caffeine],
+      doseLogs: [buildDoseLog(caffeine, '2027-01-11')],
+    });
+
+    await pressButtons('Log Energy tabs', 'Log it anyway');
+
+    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
+  });
+});
