@@ -1,10 +1,10 @@
-import { listDoses } from '../src/domain/doses';
-import { listNutrientReferences } from '../src/domain/referenceValues';
+import { listDoses } from '../src/domain/doses/doses';
+import { listNutrientReferences } from '../src/domain/nutrients/referenceValues';
 import {
   listDailyTotals,
   summarizeRange,
   type ReportSummary,
-} from '../src/domain/reportSummary';
+} from '../src/domain/report/reportSummary';
 import type { DateRange } from '../src/types/primitive.type';
 import {
   buildAdherenceSource,

@@ -1,5 +1,5 @@
-import { buildMonthIndex } from '../src/domain/adherenceIndex';
-import { getMonth, listDates } from '../src/domain/localDate';
+import { buildMonthIndex } from '../src/domain/adherence/adherenceIndex';
+import { getMonth, listDates } from '../src/domain/common/localDate';
 import type { AdherenceSource } from '../src/types/adherence.type';
 import type { DoseLog, History } from '../src/types/history.type';
 import type { Profile } from '../src/types/profile.type';

@@ -6,8 +6,11 @@ import { FakeAppLifecycle } from '../dev/fakes/FakeAppLifecycle';
 import { FakeClock } from '../dev/fakes/FakeClock';
 import { createPickedFile } from '../dev/fakes/FakeFileServices';
 import { FakePurchase, type PurchaseOutcome } from '../dev/fakes/FakePurchase';
-import { getLatestRevision, listSlotIds } from '../src/domain/revisions';
-import { readBackup } from '../src/export/backupParser';
+import {
+  getLatestRevision,
+  listSlotIds,
+} from '../src/domain/supplements/revisions';
+import { readBackup } from '../src/export/backup/backupParser';
 import { PURCHASE_KEY } from '../src/storage/rows';
 import { serializeUserData } from '../src/storage/serialization';
 import { createAppStore, type AppStore } from '../src/store/createAppStore';

@@ -1,7 +1,7 @@
 import {
   MILLISECONDS_PER_MINUTE,
   toTimestamp,
-} from '../../src/domain/localTime';
+} from '../../src/domain/common/localTime';
 import type { LocalDateTime, Timestamp } from '../../src/types/primitive.type';
 import type { Clock } from '../../src/types/services.type';
 

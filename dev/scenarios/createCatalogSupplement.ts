@@ -1,4 +1,4 @@
-import { getCatalogItem } from '../../src/domain/catalog';
+import { getCatalogItem } from '../../src/domain/catalog/catalog';
 import { createId } from '../../src/helpers/id.helper';
 import type { LocalDate, LocalTime } from '../../src/types/primitive.type';
 import type { SupplementWithStock } from '../../src/types/supplement.type';

@@ -1,4 +1,4 @@
-import { addDays } from '../../src/domain/localDate';
+import { addDays } from '../../src/domain/common/localDate';
 import { createId } from '../../src/helpers/id.helper';
 import type { LocalDate } from '../../src/types/primitive.type';
 import type { Profile } from '../../src/types/profile.type';

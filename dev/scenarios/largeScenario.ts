@@ -1,5 +1,5 @@
-import { CATALOG_ITEMS } from '../../src/domain/catalog';
-import { addDays, toDayNumber } from '../../src/domain/localDate';
+import { CATALOG_ITEMS } from '../../src/domain/catalog/catalog';
+import { addDays, toDayNumber } from '../../src/domain/common/localDate';
 import { readClock } from '../../src/store/thunks/clockThunks';
 import type { Clock } from '../../src/types/services.type';
 import type { UserData } from '../../src/types/userData.type';

@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween } from '../../src/domain/localDate';
+import { addDays, countDaysBetween } from '../../src/domain/common/localDate';
 import { readClock } from '../../src/store/thunks/clockThunks';
 import type { Dose } from '../../src/types/history.type';
 import type { LocalDate } from '../../src/types/primitive.type';

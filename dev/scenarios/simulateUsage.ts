@@ -3,15 +3,18 @@ import {
   applyRefill,
   upsertDoseLog,
   type DayState,
-} from '../../src/domain/dayChanges';
-import { isGreaterThan, multiplyDecimals } from '../../src/domain/decimal';
-import { getTrackedRange } from '../../src/domain/adherence';
-import { listScheduledDoses } from '../../src/domain/doses';
-import { getMonth, listDates } from '../../src/domain/localDate';
+} from '../../src/domain/doses/dayChanges';
+import {
+  isGreaterThan,
+  multiplyDecimals,
+} from '../../src/domain/common/decimal';
+import { getTrackedRange } from '../../src/domain/adherence/adherence';
+import { listScheduledDoses } from '../../src/domain/doses/doses';
+import { getMonth, listDates } from '../../src/domain/common/localDate';
 import {
   MILLISECONDS_PER_MINUTE,
   toTimestamp,
-} from '../../src/domain/localTime';
+} from '../../src/domain/common/localTime';
 import { createId } from '../../src/helpers/id.helper';
 import { readClock } from '../../src/store/thunks/clockThunks';
 import type { Dose, History } from '../../src/types/history.type';

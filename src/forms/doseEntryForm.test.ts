@@ -1,5 +1,5 @@
 import { buildSupplement } from '../../test/builders';
-import { listScheduledDoses } from '../domain/doses';
+import { listScheduledDoses } from '../domain/doses/doses';
 import { resolveTakenAt } from './doseEntryForm';
 
 it.each([

@@ -1,6 +1,6 @@
 import { GERMAN_LOCALE, US_LOCALE } from '../../dev/fakes/createFakeServices';
 import { buildNutrientAmount, buildSupplement } from '../../test/builders';
-import { CATALOG_ITEMS } from '../domain/catalog';
+import { CATALOG_ITEMS } from '../domain/catalog/catalog';
 import { createEditorSchema } from './editorForm';
 import {
   createNutrientValues,

@@ -1,6 +1,6 @@
 import type { Control, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { getOrCreate } from '../domain/collections';
+import { getOrCreate } from '../domain/common/collections';
 import { formatUnitFieldLabel } from '../helpers/fieldLabel.helper';
 import {
   DOSE_FORMS,

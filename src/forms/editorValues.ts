@@ -1,7 +1,7 @@
 import { UNIT_LABELS_BY_FORM } from '../constants/doseForms';
-import { multiplyDecimals } from '../domain/decimal';
-import { getNutrient } from '../domain/nutrients';
-import { getLatestRevision } from '../domain/revisions';
+import { multiplyDecimals } from '../domain/common/decimal';
+import { getNutrient } from '../domain/nutrients/nutrients';
+import { getLatestRevision } from '../domain/supplements/revisions';
 import type { CatalogItem } from '../types/catalog.type';
 import type { ParsedLabel } from '../types/label.type';
 import type { LocalDate } from '../types/primitive.type';

@@ -1,5 +1,8 @@
 import { z } from 'zod';
-import { MAX_LABEL_TEXT_LENGTH, parseLabelText } from '../domain/labelParser';
+import {
+  MAX_LABEL_TEXT_LENGTH,
+  parseLabelText,
+} from '../domain/label/labelParser';
 import { formatNumber } from '../helpers/number.helper';
 import type { ParsedLabel } from '../types/label.type';
 import type { LocaleSettings } from '../types/services.type';

@@ -1,6 +1,9 @@
 import { z } from 'zod';
-import { addDecimals, isGreaterThan, isZero } from '../domain/decimal';
-import { formatTypedNumber, parseTypedNumber } from '../domain/typedNumber';
+import { addDecimals, isGreaterThan, isZero } from '../domain/common/decimal';
+import {
+  formatTypedNumber,
+  parseTypedNumber,
+} from '../domain/common/typedNumber';
 import { formatNumber } from '../helpers/number.helper';
 import type { Decimal } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';

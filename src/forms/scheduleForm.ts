@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { sortDoseSlots } from '../domain/schedule';
+import { sortDoseSlots } from '../domain/schedule/schedule';
 import { localDateSchema, localTimeSchema } from '../types/primitive.type';
 import type { Schedule } from '../types/schedule.type';
 import type { LocaleSettings } from '../types/services.type';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addDecimals, isGreaterThan } from '../domain/decimal';
+import { addDecimals, isGreaterThan } from '../domain/common/decimal';
 import { formatNumber } from '../helpers/number.helper';
 import type { Decimal } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { countDaysBetween } from '../domain/localDate';
+import { countDaysBetween } from '../domain/common/localDate';
 import type { DateRange, LocalDate, LocalTime } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
 

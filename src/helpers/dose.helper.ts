@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY } from '../domain/localTime';
+import { MINUTES_PER_DAY } from '../domain/common/localTime';
 import type { Dose } from '../types/history.type';
 import type { LocalDate } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';

@@ -1,4 +1,4 @@
-import { hasSeparateLimitIntake } from '../domain/nutrientTotals';
+import { hasSeparateLimitIntake } from '../domain/nutrients/nutrientTotals';
 import type { LimitExcess } from '../types/nutrient.type';
 import type { LocaleSettings } from '../types/services.type';
 import { formatAmount } from './number.helper';

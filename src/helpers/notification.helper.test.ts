@@ -1,6 +1,6 @@
 import { US_LOCALE } from '../../dev/fakes/createFakeServices';
 import { buildSupplement } from '../../test/builders';
-import { listScheduledDoses } from '../domain/doses';
+import { listScheduledDoses } from '../domain/doses/doses';
 import {
   createLowStockNotification,
   createReminderNotifications,

@@ -1,4 +1,4 @@
-import type { Reminder, ReminderPlan } from '../domain/reminderPlan';
+import type { Reminder, ReminderPlan } from '../domain/doses/reminderPlan';
 import type { LocalDate } from '../types/primitive.type';
 import type {
   LocalNotification,

@@ -1,4 +1,8 @@
-import { isZero, normalizeDecimal, roundDecimal } from '../domain/decimal';
+import {
+  isZero,
+  normalizeDecimal,
+  roundDecimal,
+} from '../domain/common/decimal';
 import type { Decimal } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
 import type { ServingUnitLabel } from '../types/supplement.type';

@@ -1,7 +1,7 @@
 import { US_LOCALE } from '../../dev/fakes/createFakeServices';
 import { buildProfile } from '../../test/builders';
-import { getNutrient } from '../domain/nutrients';
-import { listNutrientReferences } from '../domain/referenceValues';
+import { getNutrient } from '../domain/nutrients/nutrients';
+import { listNutrientReferences } from '../domain/nutrients/referenceValues';
 import {
   formatLimit,
   formatNameInSentence,

@@ -1,5 +1,5 @@
-import { getAgeInMonths } from '../domain/localDate';
-import { getAgeBand } from '../domain/referenceValues';
+import { getAgeInMonths } from '../domain/common/localDate';
+import { getAgeBand } from '../domain/nutrients/referenceValues';
 import type { LocalDate } from '../types/primitive.type';
 import type { Demographics, LifeStage, Sex } from '../types/profile.type';
 import { formatCount } from './text.helper';

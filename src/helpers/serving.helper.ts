@@ -2,9 +2,9 @@ import {
   divideDecimals,
   multiplyDecimals,
   roundDecimal,
-} from '../domain/decimal';
-import { getServingIntake } from '../domain/nutrientIntake';
-import { getNutrient } from '../domain/nutrients';
+} from '../domain/common/decimal';
+import { getServingIntake } from '../domain/nutrients/nutrientIntake';
+import { getNutrient } from '../domain/nutrients/nutrients';
 import type { NutrientReference } from '../types/nutrient.type';
 import type { LocaleSettings } from '../types/services.type';
 import type { NutrientAmount } from '../types/supplement.type';

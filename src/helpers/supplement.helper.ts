@@ -1,5 +1,5 @@
-import { divideDecimals, multiplyDecimals } from '../domain/decimal';
-import { getNutrient } from '../domain/nutrients';
+import { divideDecimals, multiplyDecimals } from '../domain/common/decimal';
+import { getNutrient } from '../domain/nutrients/nutrients';
 import type { Decimal } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
 import type { NutrientAmount, RevisionContent } from '../types/supplement.type';

@@ -3,7 +3,7 @@ import {
   listCommonItems,
   searchCatalog,
   searchCatalogFuzzy,
-} from '../domain/catalogSearch';
+} from '../domain/catalog/catalogSearch';
 import type { CatalogCategory, CatalogMatch } from '../types/catalog.type';
 import { useDebouncedValue } from './useDebouncedValue';
 

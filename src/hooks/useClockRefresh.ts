@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { MILLISECONDS_PER_MINUTE } from '../domain/localTime';
+import { MILLISECONDS_PER_MINUTE } from '../domain/common/localTime';
 import { refreshClock } from '../store/thunks/clockThunks';
 import { useAppDispatch } from './useAppStore';
 

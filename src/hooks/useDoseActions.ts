@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
-import { getAffectedStockUnits } from '../domain/dayChanges';
+import { getAffectedStockUnits } from '../domain/doses/dayChanges';
 import { formatCount, formatList, shortenName } from '../helpers/text.helper';
 import {
   showChangeFailedToast,
   showToast,
   type ToastContent,
 } from '../helpers/toast.helper';
-import { removeDuplicates } from '../domain/collections';
+import { removeDuplicates } from '../domain/common/collections';
 import type { AppThunk, RootState } from '../store/rootReducer';
 import {
   requireSupplement,

@@ -1,7 +1,7 @@
 import isDeepEqual from 'fast-deep-equal';
 import { useCallback, useEffect, useState } from 'react';
-import { listLifeStageCautions } from '../domain/lifeStageCautions';
-import type { LimitWarning } from '../domain/limitChecks';
+import { listLifeStageCautions } from '../domain/safety/lifeStageCautions';
+import type { LimitWarning } from '../domain/safety/limitChecks';
 import { parsePartialDraft, type EditorForm } from '../forms/editorForm';
 import { selectDraftWarnings } from '../store/selectors/editorSelectors';
 import { selectNutrientReferences } from '../store/selectors/nutrientSelectors';

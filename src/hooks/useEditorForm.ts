@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { getCatalogItem } from '../domain/catalog';
+import { getCatalogItem } from '../domain/catalog/catalog';
 import { createEditorSchema, type EditorForm } from '../forms/editorForm';
 import {
   getCatalogValues,

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-import { listMonths } from '../domain/localDate';
+import { listMonths } from '../domain/common/localDate';
 import { selectIsMonthLoaded } from '../store/selectors/doseSelectors';
 import { loadHistoryMonths } from '../store/thunks/historyThunks';
 import type { DateRange, LocalMonth } from '../types/primitive.type';

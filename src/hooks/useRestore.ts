@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { readBackup, type Backup } from '../export/backupParser';
+import { readBackup, type Backup } from '../export/backup/backupParser';
 import { showToast } from '../helpers/toast.helper';
 import { restoreUserData } from '../store/thunks/persistenceThunks';
 import { useAppDispatch } from './useAppStore';

@@ -10,7 +10,10 @@ import { NutrientRow } from '../components/Nutrients/NutrientRow';
 import { StatusCounts } from '../components/Nutrients/StatusCounts';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { SPACING } from '../constants/dimensions';
-import { hasIntake, sortTotalsForDisplay } from '../domain/nutrientTotals';
+import {
+  hasIntake,
+  sortTotalsForDisplay,
+} from '../domain/nutrients/nutrientTotals';
 import { formatReferenceGroup } from '../helpers/profile.helper';
 import { joinDetails } from '../helpers/text.helper';
 import { useAppNavigation } from '../hooks/useAppNavigation';

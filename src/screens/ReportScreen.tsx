@@ -9,7 +9,7 @@ import { StackHeader } from '../components/Layout/StackHeader';
 import { Section } from '../components/Section';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { TaskProgress } from '../components/TaskProgress';
-import { getRangeEndingOn } from '../domain/localDate';
+import { getRangeEndingOn } from '../domain/common/localDate';
 import { findRangeError } from '../forms/reportRange';
 import { formatDateRange } from '../helpers/date.helper';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';

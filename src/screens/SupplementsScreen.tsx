@@ -3,7 +3,7 @@ import { Screen } from '../components/Layout/Screen';
 import { TabHeader } from '../components/Layout/TabHeader';
 import { NoSupplements } from '../components/Supplements/NoSupplements';
 import { SupplementList } from '../components/Supplements/SupplementList';
-import { getLatestRevision } from '../domain/revisions';
+import { getLatestRevision } from '../domain/supplements/revisions';
 import { joinDetails } from '../helpers/text.helper';
 import { useAppSelector } from '../hooks/useAppStore';
 import {

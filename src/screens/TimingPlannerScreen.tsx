@@ -9,7 +9,7 @@ import { PlannedDay } from '../components/Planner/PlannedDay';
 import { PlanSummary } from '../components/Planner/PlanSummary';
 import { UnresolvedConflicts } from '../components/Planner/UnresolvedConflicts';
 import { Section } from '../components/Section';
-import type { TimingPlan } from '../domain/timingPlanner';
+import type { TimingPlan } from '../domain/safety/timingPlanner';
 import { formatDateInSentence } from '../helpers/date.helper';
 import { showToast } from '../helpers/toast.helper';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';

@@ -3,7 +3,7 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { toLocalDateTime, toTimestamp } from '../domain/localTime';
+import { toLocalDateTime, toTimestamp } from '../domain/common/localTime';
 import type { LocalDate, LocalTime } from '../types/primitive.type';
 import type { DateTimeInputProps } from '../types/services.type';
 import { clock } from './clock.service';

@@ -7,8 +7,8 @@ import {
   getStockUnits,
   launchStore,
 } from '../../test/createTestStore';
-import { getLatestRevision } from '../domain/revisions';
-import { readBackup } from '../export/backupParser';
+import { getLatestRevision } from '../domain/supplements/revisions';
+import { readBackup } from '../export/backup/backupParser';
 import {
   selectCurrentStreak,
   selectRecentCompletionPercent,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { memoizeByIdentity } from '../domain/collections';
+import { memoizeByIdentity } from '../domain/common/collections';
 import {
   historyMonthSchema,
   type DoseLog,

@@ -1,4 +1,4 @@
-import { buildMonthIndex } from '../domain/adherenceIndex';
+import { buildMonthIndex } from '../domain/adherence/adherenceIndex';
 import { mapWithProgress } from '../helpers/async.helper';
 import type { PersistedState } from '../types/persistedState.type';
 import { stockSchema } from '../types/stock.type';

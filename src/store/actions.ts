@@ -1,5 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
-import type { DayState } from '../domain/dayChanges';
+import type { DayState } from '../domain/doses/dayChanges';
 import type { PersistedState } from '../types/persistedState.type';
 import type { Supplement } from '../types/supplement.type';
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { serializeBackup } from '../../src/export/backupFile';
+import { serializeBackup } from '../../src/export/backup/backupFile';
 import { buildDoseLog, buildSupplement, buildUserData } from '../builders';
 import { createTestServices } from '../createTestStore';
 import { launchApp, relaunchApp, renderApp } from '../renderApp';

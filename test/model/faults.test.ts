@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import isDeepEqual from 'fast-deep-equal';
 import { createPickedFile } from '../../dev/fakes/FakeFileServices';
-import { buildMonthIndex } from '../../src/domain/adherenceIndex';
-import { sumDecimals } from '../../src/domain/decimal';
-import { readBackup } from '../../src/export/backupParser';
+import { buildMonthIndex } from '../../src/domain/adherence/adherenceIndex';
+import { sumDecimals } from '../../src/domain/common/decimal';
+import { readBackup } from '../../src/export/backup/backupParser';
 import { readState } from '../../src/storage/hydration';
 import type { PersistedState } from '../../src/types/persistedState.type';
 import type { UserData } from '../../src/types/userData.type';

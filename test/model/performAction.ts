@@ -1,5 +1,8 @@
-import { addDays, getMonth } from '../../src/domain/localDate';
-import { getLatestRevision, listSlotIds } from '../../src/domain/revisions';
+import { addDays, getMonth } from '../../src/domain/common/localDate';
+import {
+  getLatestRevision,
+  listSlotIds,
+} from '../../src/domain/supplements/revisions';
 import type { RootState } from '../../src/store/rootReducer';
 import {
   selectAllSupplements,

@@ -1,5 +1,8 @@
 import fc from 'fast-check';
-import { getDayStatus, sumCompletions } from '../../src/domain/adherence';
+import {
+  getDayStatus,
+  sumCompletions,
+} from '../../src/domain/adherence/adherence';
 import {
   selectAdherenceSource,
   selectCurrentStreak,

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { getHighlightWords } from '../../domain/searchHighlight';
+import { getHighlightWords } from '../../domain/catalog/searchHighlight';
 import { useCatalogSearch } from '../../hooks/useCatalogSearch';
 import type { CatalogCategory } from '../../types/catalog.type';
 import { Banner } from '../Banner';

@@ -1,5 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { InvalidBackupError, type Backup } from '../../export/backupParser';
+import {
+  InvalidBackupError,
+  type Backup,
+} from '../../export/backup/backupParser';
 import { formatDate } from '../../helpers/date.helper';
 import { formatNumber } from '../../helpers/number.helper';
 import { formatCount } from '../../helpers/text.helper';

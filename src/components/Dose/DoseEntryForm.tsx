@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { checkAdditionalDose } from '../../domain/limitChecks';
+import { checkAdditionalDose } from '../../domain/safety/limitChecks';
 import {
   createDoseEntrySchema,
   resolveTakenAt,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { getRevisionOnDate } from '../../domain/revisions';
+import { getRevisionOnDate } from '../../domain/supplements/revisions';
 import { formatRelativeDate } from '../../helpers/date.helper';
 import { joinDetails } from '../../helpers/text.helper';
 import { useAppSelector } from '../../hooks/useAppStore';

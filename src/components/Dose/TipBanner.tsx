@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Tone } from '../../constants/colors';
-import { isGapRule } from '../../domain/interactionRules';
+import { isGapRule } from '../../domain/safety/interactionRules';
 import { formatList } from '../../helpers/text.helper';
 import type { InteractionRule, TimingTip } from '../../types/timing.type';
 import { Banner } from '../Banner';

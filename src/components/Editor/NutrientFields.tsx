@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
-import { getNutrient } from '../../domain/nutrients';
+import { getNutrient } from '../../domain/nutrients/nutrients';
 import { parseNutrientRow } from '../../forms/editorForm';
 import {
   formatConversion,

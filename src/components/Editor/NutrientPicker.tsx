@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { searchNutrients } from '../../domain/nutrientSearch';
+import { searchNutrients } from '../../domain/nutrients/nutrientSearch';
 import { Banner } from '../Banner';
 import { DividedList } from '../Card';
 import { SearchField } from '../Form/SearchField';

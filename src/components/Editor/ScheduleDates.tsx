@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { addDays } from '../../domain/localDate';
+import { addDays } from '../../domain/common/localDate';
 import type { EditorControl } from '../../forms/editorForm';
 import { formatRelativeDate } from '../../helpers/date.helper';
 import type { LocalDate } from '../../types/primitive.type';

@@ -4,8 +4,8 @@ import {
   getDayOfMonth,
   getRangeStartingOn,
   listDates,
-} from '../../domain/localDate';
-import { isDueOnDate } from '../../domain/schedule';
+} from '../../domain/common/localDate';
+import { isDueOnDate } from '../../domain/schedule/schedule';
 import { formatDate } from '../../helpers/date.helper';
 import { formatList } from '../../helpers/text.helper';
 import type { LocalDate } from '../../types/primitive.type';

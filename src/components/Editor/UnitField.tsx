@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { listAmountUnits } from '../../domain/nutrientIntake';
+import { listAmountUnits } from '../../domain/nutrients/nutrientIntake';
 import type { Nutrient } from '../../types/nutrient.type';
 import type { AmountUnit } from '../../types/supplement.type';
 import { formatAmountUnit } from '../../helpers/number.helper';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { getRevisionOnDate } from '../../domain/revisions';
+import { getRevisionOnDate } from '../../domain/supplements/revisions';
 import { sortByName } from '../../helpers/supplement.helper';
 import type { LocalDate } from '../../types/primitive.type';
 import type { Supplement } from '../../types/supplement.type';

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { SPACING } from '../../constants/dimensions';
-import { getMonth } from '../../domain/localDate';
+import { getMonth } from '../../domain/common/localDate';
 import { useLocale } from '../../hooks/useLocale';
 import type { DayStatus } from '../../types/adherence.type';
 import { Caption, LimitedFontScale } from '../AppText';

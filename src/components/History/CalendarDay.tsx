@@ -2,7 +2,7 @@ import { createContext, useContext, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import { RADII, SIZES } from '../../constants/dimensions';
-import { getDayStatus } from '../../domain/adherence';
+import { getDayStatus } from '../../domain/adherence/adherence';
 import { formatDate } from '../../helpers/date.helper';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { createStylesHook } from '../../hooks/useTheme';

@@ -1,5 +1,9 @@
 import { useContext, type ReactElement } from 'react';
-import { addMonths, getMonth, getMonthRange } from '../../domain/localDate';
+import {
+  addMonths,
+  getMonth,
+  getMonthRange,
+} from '../../domain/common/localDate';
 import { formatMonth, listWeekdays } from '../../helpers/date.helper';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocale } from '../../hooks/useLocale';

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { getCompletionPercent } from '../../domain/adherence';
-import { getLatestRevision } from '../../domain/revisions';
+import { getCompletionPercent } from '../../domain/adherence/adherence';
+import { getLatestRevision } from '../../domain/supplements/revisions';
 import { formatPercent, joinDetails } from '../../helpers/text.helper';
 import type { Completion } from '../../types/adherence.type';
 import type { Supplement } from '../../types/supplement.type';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { getDayCompletion } from '../../domain/adherence';
+import { getDayCompletion } from '../../domain/adherence/adherence';
 import { formatDate } from '../../helpers/date.helper';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useDoseActions } from '../../hooks/useDoseActions';

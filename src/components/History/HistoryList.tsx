@@ -2,7 +2,7 @@ import isDeepEqual from 'fast-deep-equal';
 import { memo, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
-import { getMonth } from '../../domain/localDate';
+import { getMonth } from '../../domain/common/localDate';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectRecentCompletions } from '../../store/selectors/adherenceSelectors';
 import {

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import {
   getHighestScheduledTotal,
   isExcessAccepted,
-} from '../../domain/limitChecks';
+} from '../../domain/safety/limitChecks';
 import { formatAmount } from '../../helpers/number.helper';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useLocale } from '../../hooks/useLocale';

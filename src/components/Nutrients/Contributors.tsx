@@ -3,7 +3,7 @@ import {
   containsNutrient,
   filterDosesByBasis,
   getNutrientIntake,
-} from '../../domain/nutrientTotals';
+} from '../../domain/nutrients/nutrientTotals';
 import { formatDoseTime } from '../../helpers/dose.helper';
 import {
   formatIntake,

@@ -3,7 +3,7 @@ import {
   DEFAULT_LIMIT_COVERAGE,
   LIMIT_COVERAGE,
 } from '../../constants/limitCoverage';
-import { getLimitExplanation } from '../../domain/limitExplanations';
+import { getLimitExplanation } from '../../domain/nutrients/limitExplanations';
 import type { NutrientReference } from '../../types/nutrient.type';
 import { TextCard } from '../TextCard';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { LimitWarning } from '../../domain/limitChecks';
+import type { LimitWarning } from '../../domain/safety/limitChecks';
 import {
   describeLimit,
   formatExcessIntake,

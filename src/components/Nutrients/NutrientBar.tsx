@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { hasSeparateLimitIntake } from '../../domain/nutrientTotals';
+import { hasSeparateLimitIntake } from '../../domain/nutrients/nutrientTotals';
 import {
   formatIntake,
   formatLimit,

@@ -2,7 +2,7 @@ import isDeepEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
-import { hasIntake } from '../../domain/nutrientTotals';
+import { hasIntake } from '../../domain/nutrients/nutrientTotals';
 import { formatIntake } from '../../helpers/nutrient.helper';
 import { useLocale } from '../../hooks/useLocale';
 import type { NutrientTotal } from '../../types/nutrient.type';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { subtractDecimals } from '../../domain/decimal';
-import { hasIntake, isOverLimit } from '../../domain/nutrientTotals';
+import { subtractDecimals } from '../../domain/common/decimal';
+import { hasIntake, isOverLimit } from '../../domain/nutrients/nutrientTotals';
 import { formatAmount } from '../../helpers/number.helper';
 import { formatIntake } from '../../helpers/nutrient.helper';
 import { useLocale } from '../../hooks/useLocale';

@@ -2,9 +2,9 @@ import { useMemo, type ReactElement } from 'react';
 import {
   getPlannedDailyAverage,
   isExcessAccepted,
-} from '../../domain/limitChecks';
-import { isOverLimit } from '../../domain/nutrientTotals';
-import { PROJECTION_DAY_COUNT } from '../../domain/schedule';
+} from '../../domain/safety/limitChecks';
+import { isOverLimit } from '../../domain/nutrients/nutrientTotals';
+import { PROJECTION_DAY_COUNT } from '../../domain/schedule/schedule';
 import { describeLimit } from '../../helpers/limit.helper';
 import { formatIntake } from '../../helpers/nutrient.helper';
 import { useAppSelector } from '../../hooks/useAppStore';

@@ -1,13 +1,13 @@
 import { useMemo, type ReactElement } from 'react';
-import { listDoses } from '../../domain/doses';
-import { getRangeEndingOn, listDates } from '../../domain/localDate';
+import { listDoses } from '../../domain/doses/doses';
+import { getRangeEndingOn, listDates } from '../../domain/common/localDate';
 import {
   filterDosesByBasis,
   getNutrientTotal,
   hasIntake,
   hasSeparateLimitIntake,
   isOverLimit,
-} from '../../domain/nutrientTotals';
+} from '../../domain/nutrients/nutrientTotals';
 import { formatDate } from '../../helpers/date.helper';
 import { formatLimit } from '../../helpers/nutrient.helper';
 import { formatCount } from '../../helpers/text.helper';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { hasIntake } from '../../domain/nutrientTotals';
+import { hasIntake } from '../../domain/nutrients/nutrientTotals';
 import type { NutrientTotal } from '../../types/nutrient.type';
 import { AppText } from '../AppText';
 import { SummaryCard } from '../Card';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { removeDuplicates } from '../../domain/collections';
-import type { TimingPlan } from '../../domain/timingPlanner';
+import { removeDuplicates } from '../../domain/common/collections';
+import type { TimingPlan } from '../../domain/safety/timingPlanner';
 import { formatTime } from '../../helpers/date.helper';
 import { protectNumbers } from '../../helpers/text.helper';
 import { useLocale } from '../../hooks/useLocale';

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
-import { groupBy, sortBy } from '../../domain/collections';
-import { toMinuteOfDay } from '../../domain/localTime';
-import type { PlannedSlot, TimingPlan } from '../../domain/timingPlanner';
+import { groupBy, sortBy } from '../../domain/common/collections';
+import { toMinuteOfDay } from '../../domain/common/localTime';
+import type {
+  PlannedSlot,
+  TimingPlan,
+} from '../../domain/safety/timingPlanner';
 import { formatTime } from '../../helpers/date.helper';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useLocale } from '../../hooks/useLocale';

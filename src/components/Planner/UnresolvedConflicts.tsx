@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { removeDuplicates } from '../../domain/collections';
-import type { SlotConstraint } from '../../domain/timingPlanner';
+import { removeDuplicates } from '../../domain/common/collections';
+import type { SlotConstraint } from '../../domain/safety/timingPlanner';
 import { formatList } from '../../helpers/text.helper';
 import { Caption } from '../AppText';
 import { Banner } from '../Banner';

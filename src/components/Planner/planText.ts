@@ -1,4 +1,4 @@
-import type { TimingPlan } from '../../domain/timingPlanner';
+import type { TimingPlan } from '../../domain/safety/timingPlanner';
 import { formatCount } from '../../helpers/text.helper';
 
 /** "1 change clears 2 clashes", or "1 clash in your timing" when no move helps. */

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { listNutrientReferences } from '../../domain/referenceValues';
+import { listNutrientReferences } from '../../domain/nutrients/referenceValues';
 import { formatTargetAmount } from '../../helpers/nutrient.helper';
 import { useLocale } from '../../hooks/useLocale';
 import type { LocalDate } from '../../types/primitive.type';

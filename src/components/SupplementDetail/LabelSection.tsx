@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { getNutrient } from '../../domain/nutrients';
+import { getNutrient } from '../../domain/nutrients/nutrients';
 import { formatLabelAmount } from '../../helpers/number.helper';
 import {
   formatConversion,

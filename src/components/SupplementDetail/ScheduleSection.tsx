@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { getLatestRevision } from '../../domain/revisions';
-import { getCyclePosition } from '../../domain/schedule';
+import { getLatestRevision } from '../../domain/supplements/revisions';
+import { getCyclePosition } from '../../domain/schedule/schedule';
 import { formatDateInSentence, formatTime } from '../../helpers/date.helper';
 import { formatUnits } from '../../helpers/number.helper';
 import { formatSchedulePattern } from '../../helpers/schedule.helper';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Tone } from '../../constants/colors';
-import type { DatedStockEvent } from '../../domain/stockHistory';
+import type { DatedStockEvent } from '../../domain/stock/stockHistory';
 import { formatRelativeDate } from '../../helpers/date.helper';
 import { formatNumber } from '../../helpers/number.helper';
 import { useLocale } from '../../hooks/useLocale';

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { getLatestRevision } from '../../domain/revisions';
+import { getLatestRevision } from '../../domain/supplements/revisions';
 import { toFieldText } from '../../forms/numberFields';
 import {
   createRefillSchema,

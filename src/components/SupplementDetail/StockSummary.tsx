@@ -1,12 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
-import { getLatestRevision } from '../../domain/revisions';
+import { getLatestRevision } from '../../domain/supplements/revisions';
 import {
   getLastCoveredDate,
   getStockDepletionDate,
   type StockPosition,
-} from '../../domain/stockForecast';
+} from '../../domain/stock/stockForecast';
 import { formatDateInSentence } from '../../helpers/date.helper';
 import { formatNumber, formatUnits } from '../../helpers/number.helper';
 import { formatStockForecast } from '../../helpers/stock.helper';

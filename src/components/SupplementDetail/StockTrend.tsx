@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
-import { getRangeEndingOn } from '../../domain/localDate';
-import { isInStockUnit } from '../../domain/revisions';
-import type { StockPosition } from '../../domain/stockForecast';
-import { listStockEvents, listStockLevels } from '../../domain/stockHistory';
+import { getRangeEndingOn } from '../../domain/common/localDate';
+import { isInStockUnit } from '../../domain/supplements/revisions';
+import type { StockPosition } from '../../domain/stock/stockForecast';
+import {
+  listStockEvents,
+  listStockLevels,
+} from '../../domain/stock/stockHistory';
 import { formatDateInSentence } from '../../helpers/date.helper';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useHistoryMonths } from '../../hooks/useHistoryMonths';

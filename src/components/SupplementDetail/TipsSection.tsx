@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { listSupplementTips } from '../../domain/timingTips';
+import { listSupplementTips } from '../../domain/safety/timingTips';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectActiveSupplements } from '../../store/selectors/baseSelectors';
 import type { Supplement } from '../../types/supplement.type';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { getCatalogItem } from '../../domain/catalog';
+import { getCatalogItem } from '../../domain/catalog/catalog';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { BrandIllustration } from '../Artwork/BrandIllustration';
 import { DoseFormArtwork } from '../Artwork/DoseFormArtwork';

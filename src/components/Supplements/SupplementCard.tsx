@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { getLatestRevision } from '../../domain/revisions';
+import { getLatestRevision } from '../../domain/supplements/revisions';
 import { formatDateInSentence, formatTime } from '../../helpers/date.helper';
 import { formatSchedulePattern } from '../../helpers/schedule.helper';
 import { joinDetails, protectNumbers } from '../../helpers/text.helper';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { SPACING } from '../../constants/dimensions';
-import { sortBy } from '../../domain/collections';
+import { sortBy } from '../../domain/common/collections';
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { RootState } from '../../store/rootReducer';
 import { selectSupplementsByName } from '../../store/selectors/baseSelectors';

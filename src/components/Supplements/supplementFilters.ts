@@ -1,4 +1,4 @@
-import { getLatestRevision } from '../../domain/revisions';
+import { getLatestRevision } from '../../domain/supplements/revisions';
 import type { RootState } from '../../store/rootReducer';
 import { selectIsStockLow } from '../../store/selectors/stockSelectors';
 import type { Option } from '../../types/option.type';

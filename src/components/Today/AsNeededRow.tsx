@@ -1,6 +1,6 @@
 import { memo, useRef, type ReactElement } from 'react';
-import { checkAdditionalDose } from '../../domain/limitChecks';
-import { getRevisionOnDate } from '../../domain/revisions';
+import { checkAdditionalDose } from '../../domain/safety/limitChecks';
+import { getRevisionOnDate } from '../../domain/supplements/revisions';
 import { formatPortion } from '../../helpers/supplement.helper';
 import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
 import { useDoseActions } from '../../hooks/useDoseActions';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { getDayCompletion } from '../../domain/adherence';
+import { getDayCompletion } from '../../domain/adherence/adherence';
 import { formatDoseDateTime } from '../../helpers/dose.helper';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
-import { listCombinableDoses } from '../../domain/timingTips';
+import { listCombinableDoses } from '../../domain/safety/timingTips';
 import { formatTime } from '../../helpers/date.helper';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDoseActions } from '../../hooks/useDoseActions';

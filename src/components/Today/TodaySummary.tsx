@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Line } from 'react-native-svg';
 import type { ColorName } from '../../constants/colors';
-import { getDayCompletion } from '../../domain/adherence';
+import { getDayCompletion } from '../../domain/adherence/adherence';
 import { formatRelativeDate, formatTime } from '../../helpers/date.helper';
 import {
   formatCount,

@@ -1,4 +1,4 @@
-import { getDayPeriod, type DayPeriod } from '../../domain/localTime';
+import { getDayPeriod, type DayPeriod } from '../../domain/common/localTime';
 import { sortByName } from '../../helpers/supplement.helper';
 import type { Dose } from '../../types/history.type';
 import type { Supplement } from '../../types/supplement.type';

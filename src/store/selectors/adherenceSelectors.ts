@@ -5,8 +5,8 @@ import {
   getLongestStreak,
   getTrackedRange,
   sumCompletions,
-} from '../../domain/adherence';
-import { getRangeEndingOn } from '../../domain/localDate';
+} from '../../domain/adherence/adherence';
+import { getRangeEndingOn } from '../../domain/common/localDate';
 import type { AdherenceSource } from '../../types/adherence.type';
 import {
   createAppSelector,

@@ -1,5 +1,5 @@
 import { createSelectorCreator, weakMapMemoize } from '@reduxjs/toolkit';
-import { getLatestRevision } from '../../domain/revisions';
+import { getLatestRevision } from '../../domain/supplements/revisions';
 import { sortByName } from '../../helpers/supplement.helper';
 import type { LocalDate, LocalDateTime } from '../../types/primitive.type';
 import type { Profile } from '../../types/profile.type';

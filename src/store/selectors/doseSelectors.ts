@@ -4,9 +4,9 @@ import {
   isInFollowingNight,
   listDoses,
   listScheduledDoses,
-} from '../../domain/doses';
-import { addDays, getMonth } from '../../domain/localDate';
-import { getRevisionOnDate } from '../../domain/revisions';
+} from '../../domain/doses/doses';
+import { addDays, getMonth } from '../../domain/common/localDate';
+import { getRevisionOnDate } from '../../domain/supplements/revisions';
 import type {
   Dose,
   DoseLog,

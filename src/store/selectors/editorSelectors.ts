@@ -1,10 +1,16 @@
-import { hasTakenDoses } from '../../domain/adherenceIndex';
-import { checkSchedule, type LimitWarning } from '../../domain/limitChecks';
-import { getFirstRevision, getLatestRevision } from '../../domain/revisions';
+import { hasTakenDoses } from '../../domain/adherence/adherenceIndex';
+import {
+  checkSchedule,
+  type LimitWarning,
+} from '../../domain/safety/limitChecks';
+import {
+  getFirstRevision,
+  getLatestRevision,
+} from '../../domain/supplements/revisions';
 import {
   createSupplement,
   hasSameLabelAmounts,
-} from '../../domain/supplementEdits';
+} from '../../domain/supplements/supplementEdits';
 import type {
   RevisionContent,
   SupplementDraft,

@@ -4,7 +4,7 @@ import {
   buildSupplement,
 } from '../../../test/builders';
 import { createTestStore, logFirstSlot } from '../../../test/createTestStore';
-import { listDates } from '../../domain/localDate';
+import { listDates } from '../../domain/common/localDate';
 import { clockRefreshed } from '../slices/clockSlice';
 import { selectDoses, selectTodayDoses } from './doseSelectors';
 import {

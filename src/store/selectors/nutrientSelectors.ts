@@ -1,12 +1,15 @@
-import { isExcessAccepted, type LimitContext } from '../../domain/limitChecks';
+import {
+  isExcessAccepted,
+  type LimitContext,
+} from '../../domain/safety/limitChecks';
 import {
   filterDosesByBasis,
   getNutrientTotal,
   isOverLimit,
   listNutrientTotals,
   sortByLimitShare,
-} from '../../domain/nutrientTotals';
-import { listNutrientReferences } from '../../domain/referenceValues';
+} from '../../domain/nutrients/nutrientTotals';
+import { listNutrientReferences } from '../../domain/nutrients/referenceValues';
 import type { IntakeBasis, NutrientTotal } from '../../types/nutrient.type';
 import type { Portion } from '../../types/timing.type';
 import type { RootState } from '../rootReducer';

@@ -1,8 +1,8 @@
-import { groupBy } from '../../domain/collections';
+import { groupBy } from '../../domain/common/collections';
 import {
   getStockForecast,
   type StockPosition,
-} from '../../domain/stockForecast';
+} from '../../domain/stock/stockForecast';
 import type { RootState } from '../rootReducer';
 import {
   createAppSelector,

@@ -1,11 +1,11 @@
-import { addDays } from '../../domain/localDate';
-import { buildTimingPlan } from '../../domain/timingPlanner';
-import { getTimingPlanStartDate } from '../../domain/timingPlanRevisions';
+import { addDays } from '../../domain/common/localDate';
+import { buildTimingPlan } from '../../domain/safety/timingPlanner';
+import { getTimingPlanStartDate } from '../../domain/safety/timingPlanRevisions';
 import {
   addNearbyDoses,
   listDoseConflicts,
   listDoseTips,
-} from '../../domain/timingTips';
+} from '../../domain/safety/timingTips';
 import type { LocalDate } from '../../types/primitive.type';
 import type { RootState } from '../rootReducer';
 import {

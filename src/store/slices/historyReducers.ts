@@ -1,6 +1,6 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import { updateMonthIndex } from '../../domain/adherenceIndex';
-import { getMonth } from '../../domain/localDate';
+import { updateMonthIndex } from '../../domain/adherence/adherenceIndex';
+import { getMonth } from '../../domain/common/localDate';
 import { EMPTY_STATE } from '../../storage/emptyState';
 import type {
   AdherenceIndex,

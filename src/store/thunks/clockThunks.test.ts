@@ -10,7 +10,7 @@ import {
   logFirstSlot,
   relaunchStore,
 } from '../../../test/createTestStore';
-import { getDayStatus } from '../../domain/adherence';
+import { getDayStatus } from '../../domain/adherence/adherence';
 import {
   selectAdherenceSource,
   selectCurrentStreak,

@@ -1,5 +1,5 @@
-import { addDays, listMonths } from '../../domain/localDate';
-import { toLocalDateTime } from '../../domain/localTime';
+import { addDays, listMonths } from '../../domain/common/localDate';
+import { toLocalDateTime } from '../../domain/common/localTime';
 import type {
   ClockReading,
   LocalDate,

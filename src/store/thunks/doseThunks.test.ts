@@ -4,7 +4,7 @@ import {
   getStockUnits,
   logFirstSlot,
 } from '../../../test/createTestStore';
-import { listSlotIds } from '../../domain/revisions';
+import { listSlotIds } from '../../domain/supplements/revisions';
 import { selectRecentCompletionPercent } from '../selectors/adherenceSelectors';
 import { selectDoseLogs, selectTodayDoses } from '../selectors/doseSelectors';
 import {

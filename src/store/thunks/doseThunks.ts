@@ -2,9 +2,9 @@ import {
   reinsertDoseLog,
   removeDoseLog,
   upsertDoseLog,
-} from '../../domain/dayChanges';
-import { isLateEveningDose } from '../../domain/doses';
-import { toTimestamp } from '../../domain/localTime';
+} from '../../domain/doses/dayChanges';
+import { isLateEveningDose } from '../../domain/doses/doses';
+import { toTimestamp } from '../../domain/common/localTime';
 import { createId } from '../../helpers/id.helper';
 import type { Dose, DoseLog } from '../../types/history.type';
 import type {

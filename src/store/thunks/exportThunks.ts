@@ -1,8 +1,14 @@
-import { getMonth } from '../../domain/localDate';
-import { listDailyTotals, summarizeRange } from '../../domain/reportSummary';
-import { serializeBackup, serializeRawRows } from '../../export/backupFile';
-import { serializeDoseHistory } from '../../export/doseHistoryCsv';
-import { renderReportHtml } from '../../export/reportHtml';
+import { getMonth } from '../../domain/common/localDate';
+import {
+  listDailyTotals,
+  summarizeRange,
+} from '../../domain/report/reportSummary';
+import {
+  serializeBackup,
+  serializeRawRows,
+} from '../../export/backup/backupFile';
+import { serializeDoseHistory } from '../../export/csv/doseHistoryCsv';
+import { renderReportHtml } from '../../export/report/reportHtml';
 import { mapWithProgress, splitProgress } from '../../helpers/async.helper';
 import type { History } from '../../types/history.type';
 import type { DateRange, LocalMonth } from '../../types/primitive.type';

@@ -1,4 +1,4 @@
-import { MILLISECONDS_PER_MINUTE } from '../../domain/localTime';
+import { MILLISECONDS_PER_MINUTE } from '../../domain/common/localTime';
 import { ACTION_FAILED_NOTIFICATION } from '../../helpers/notification.helper';
 import type { NotificationEvent } from '../../types/reminder.type';
 import type { AppThunk } from '../rootReducer';

@@ -5,7 +5,7 @@ import {
   logFirstSlot,
   relaunchStore,
 } from '../../../test/createTestStore';
-import { listSlotIds } from '../../domain/revisions';
+import { listSlotIds } from '../../domain/supplements/revisions';
 import { selectStockForecast } from '../selectors/stockSelectors';
 import { profileChanged } from '../slices/profileSlice';
 import { deleteDoseLogs } from './doseThunks';

@@ -1,5 +1,5 @@
-import { getMonth } from '../../domain/localDate';
-import { buildReminderPlan } from '../../domain/reminderPlan';
+import { getMonth } from '../../domain/common/localDate';
+import { buildReminderPlan } from '../../domain/doses/reminderPlan';
 import {
   createLowStockNotification,
   createReminderNotifications,

@@ -14,7 +14,7 @@ import {
   logFirstSlot,
   relaunchStore,
 } from '../../../test/createTestStore';
-import { listSlotIds } from '../../domain/revisions';
+import { listSlotIds } from '../../domain/supplements/revisions';
 import { serializeUserData } from '../../storage/serialization';
 import { readUserData } from './exportThunks';
 import { restoreUserData } from './persistenceThunks';

@@ -3,7 +3,7 @@ import {
   applyRefill,
   type ChangeContext,
   type DayState,
-} from '../../domain/dayChanges';
+} from '../../domain/doses/dayChanges';
 import type { Decimal } from '../../types/primitive.type';
 import type { AppThunk } from '../rootReducer';
 import { selectIsStockLow } from '../selectors/stockSelectors';

@@ -4,8 +4,8 @@ import {
   editSupplement,
   isProvisional,
   removeEarlierDays,
-} from '../../domain/supplementEdits';
-import { applyTimingPlan } from '../../domain/timingPlanRevisions';
+} from '../../domain/supplements/supplementEdits';
+import { applyTimingPlan } from '../../domain/safety/timingPlanRevisions';
 import { createId } from '../../helpers/id.helper';
 import type { ClockReading } from '../../types/primitive.type';
 import type {

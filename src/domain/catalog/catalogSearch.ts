@@ -1,0 +1,58 @@
+import type {
+  CatalogCategory,
+  CatalogItem,
+  CatalogMatch,
+} from '../../types/catalog.type';
+import { getCatalogItem } from './catalog';
+import { COMMON_CATALOG_IDS, listItemsCommonFirst } from './searchIndex';
+import { findMatches } from './searchRanking';
+import { correctSpelling } from './searchSpelling';
+import { removeLabelDetails, splitSearchWords } from '../common/searchWords';
+
+/** Bounds the work of fuse.js. It equals the longest valid supplement name. */
+const MAX_FUZZY_QUERY_LENGTH = 80;
+
+function searchWords(
+  words: readonly string[],
+  category: CatalogCategory | null,
+): CatalogMatch[] {
+  const literalMatches = findMatches(words);
+  const matches =
+    literalMatches.length > 0
+      ? literalMatches
+      : findMatches(removeLabelDetails(words));
+  return matches.filter(
+    ({ item }) => category === null || item.category === category,
+  );
+}
+
+/** The common items when `category` is null, else that whole category, common items first. */
+export function listCommonItems(
+  category: CatalogCategory | null,
+): CatalogItem[] {
+  return category === null
+    ? COMMON_CATALOG_IDS.map(getCatalogItem)
+    : listItemsCommonFirst().filter(item => item.category === category);
+}
+
+/**
+ * Orders matches from exact to partial, then names before aliases, then common
+ * items first. Amounts and forms in `query` are ignored when no item has them.
+ * A blank query matches nothing.
+ */
+export function searchCatalog(
+  query: string,
+  category: CatalogCategory | null,
+): CatalogMatch[] {
+  return searchWords(splitSearchWords(query), category);
+}
+
+/** `searchCatalog` after correcting each misspelled word. Too slow for every keystroke. */
+export function searchCatalogFuzzy(
+  query: string,
+  category: CatalogCategory | null,
+): CatalogMatch[] {
+  return query.length > MAX_FUZZY_QUERY_LENGTH
+    ? []
+    : searchWords(splitSearchWords(query).map(correctSpelling), category);
+}

@@ -1,0 +1,21 @@
+import { removeDuplicates } from '../common/collections';
+import { splitSearchWords } from '../common/searchWords';
+
+/**
+ * Literal `searchWords` for highlight-words-core, with the apostrophes and
+ * separators that the search ignores. A single character appears only joined
+ * to its neighbors, so that "vitamin a" does not highlight every "a".
+ */
+export function getHighlightWords(query: string): string[] {
+  const words = splitSearchWords(query);
+  const standaloneWords = words.filter(
+    word => word.length > 1 || words.length === 1,
+  );
+  const possessives = standaloneWords.map(word => word.replace(/\Bs$/, "'s"));
+  const wordPairs = words
+    .slice(1)
+    .flatMap((word, index) =>
+      [' ', '-', ''].map(separator => [words[index], word].join(separator)),
+    );
+  return removeDuplicates([...standaloneWords, ...possessives, ...wordPairs]);
+}

@@ -1,0 +1,52 @@
+import type { ParsedLabel } from '../../types/label.type';
+import { findPanelStartIndex, removeBoilerplate } from './text/boilerplate';
+import { classifyRows } from './rows/classifyRows';
+import { hasContent } from './text/fragments';
+import { splitLines } from './text/lines';
+import { collapseWhitespace, normalizeText } from './text/normalizeText';
+import { pairFragments } from './text/pairFragments';
+import { createRow } from './rows/rows';
+import { extractServing } from './text/serving';
+import { splitFragments } from './text/splitFragments';
+
+export const MAX_LABEL_TEXT_LENGTH = 20_000;
+
+/**
+ * Reads the text of a US Supplement Facts panel. Unreadable or ambiguous text is
+ * returned in `unparsedLines`. Throws a RangeError when `text` is longer than
+ * `MAX_LABEL_TEXT_LENGTH`.
+ */
+export function parseLabelText(text: string): ParsedLabel {
+  if (text.length > MAX_LABEL_TEXT_LENGTH) {
+    throw new RangeError(
+      `Label text length ${text.length} exceeds the limit of ${MAX_LABEL_TEXT_LENGTH} characters`,
+    );
+  }
+  const {
+    serving,
+    unparsedLines: unparsedServingLines,
+    remainingText,
+  } = extractServing(normalizeText(text));
+  const panelStartIndex = findPanelStartIndex(remainingText);
+  const linesBeforePanel = removeBoilerplate(
+    remainingText.slice(0, panelStartIndex),
+  ).split('\n');
+  const panelLines = splitLines(
+    removeBoilerplate(remainingText.slice(panelStartIndex)),
+  );
+  const rows = pairFragments(splitFragments(panelLines)).map(createRow);
+  const { nutrients, otherIngredients, unparsedLines } = classifyRows(rows);
+
+  return {
+    ...serving,
+    nutrients,
+    otherIngredients,
+    unparsedLines: [
+      ...linesBeforePanel,
+      ...unparsedServingLines,
+      ...unparsedLines,
+    ]
+      .map(collapseWhitespace)
+      .filter(hasContent),
+  };
+}

@@ -1,0 +1,134 @@
+import { hasUnclosedBracket, maskBrackets } from './brackets';
+import {
+  createProse,
+  hasContent,
+  hasDailyValueCell,
+  isCellsOnly,
+  isNameOnly,
+  splitAfterCells,
+  type Fragment,
+} from './fragments';
+import type { LabelLine } from './lines';
+import { hasKnownName } from '../rows/rows';
+
+interface LineSplit {
+  fragments: Fragment[];
+  /** The name at the end of the line, whose amount may start the next line. */
+  pendingName: Fragment | null;
+}
+
+/** The caption of a section that is not part of the table. */
+const PROSE_CAPTION =
+  /\b(?:(?:other|inactive) ingredients?\b|(?:suggested|recommended) (?:use|usage)\b|(?:directions|warnings?|caution)(?::|$))/i;
+/** Text that introduces an amount before its name: `providing 180 mg EPA`. */
+const AMOUNT_INTRODUCTION =
+  /\b(?:provid|yield|contain|includ|supply|deliver)(?:ing|e?s)[: ]{0,2}$/i;
+
+/** True when the amount may be inside a bracket that the label never closes. */
+function isPossibleSubAmount(fragment: Fragment): boolean {
+  return !hasDailyValueCell(fragment) && hasUnclosedBracket(fragment.nameText);
+}
+
+/** Gives each amount the name that follows it: `180 mg EPA, 120 mg DHA`. */
+function assignFollowingNames(fragments: readonly Fragment[]): Fragment[] {
+  return fragments.flatMap((fragment, index) => {
+    const nameText = fragments[index + 1]?.nameText ?? '';
+    return fragment.cellText
+      ? [{ ...fragment, nameText, text: fragment.cellText + nameText }]
+      : [];
+  });
+}
+
+/** Null unless an amount of the line comes before its name. */
+function splitAmountFirst(
+  fragments: readonly Fragment[],
+  followsName: boolean,
+): Fragment[] | null {
+  const startIndex = fragments
+    .slice(0, -1)
+    .findIndex(
+      fragment =>
+        !hasDailyValueCell(fragment) &&
+        (isCellsOnly(fragment)
+          ? !followsName
+          : AMOUNT_INTRODUCTION.test(fragment.nameText)),
+    );
+  const introduction = fragments[startIndex];
+  if (!introduction) {
+    return null;
+  }
+  const hasSubject = hasContent(
+    introduction.nameText.replace(AMOUNT_INTRODUCTION, ''),
+  );
+  return [
+    ...fragments.slice(0, startIndex),
+    ...(hasSubject ? [createProse(introduction)] : []),
+    ...assignFollowingNames(fragments.slice(startIndex)),
+  ];
+}
+
+/**
+ * For a line that ends with `lastName`: true when each amount could belong to the
+ * name before or after it, as in `Stay below 400 mg caffeine, 40 mg zinc`.
+ */
+function isOrderAmbiguous(
+  fragments: readonly Fragment[],
+  previousName: Fragment | null,
+  lastName: Fragment,
+): boolean {
+  const [first] = fragments;
+  if (!first || first === lastName || fragments.some(hasDailyValueCell)) {
+    return false;
+  }
+  return previousName && isCellsOnly(first)
+    ? !hasKnownName(previousName)
+    : !hasKnownName(first) && hasKnownName(lastName);
+}
+
+function splitTableLine(
+  line: LabelLine,
+  previousName: Fragment | null,
+): LineSplit {
+  const fragments = splitAfterCells(line).map((fragment, index, { length }) =>
+    index < length - 1 && isPossibleSubAmount(fragment)
+      ? createProse(fragment)
+      : fragment,
+  );
+  const amountFirstFragments = splitAmountFirst(
+    fragments,
+    previousName !== null,
+  );
+  if (amountFirstFragments) {
+    return { fragments: amountFirstFragments, pendingName: null };
+  }
+  const lastFragment = fragments.at(-1);
+  if (!lastFragment || !isNameOnly(lastFragment)) {
+    return { fragments, pendingName: null };
+  }
+  return {
+    fragments: isOrderAmbiguous(fragments, previousName, lastFragment)
+      ? [createProse(line)]
+      : fragments,
+    pendingName: lastFragment,
+  };
+}
+
+/** Splits each line into its rows, since a whole panel may be on one line. */
+export function splitFragments(lines: readonly LabelLine[]): Fragment[] {
+  const fragments: Fragment[] = [];
+  let previousName: Fragment | null = null;
+  for (const line of lines) {
+    const proseIndex = maskBrackets(line.text).search(PROSE_CAPTION);
+    const tableText =
+      proseIndex < 0 ? line.text : line.text.slice(0, proseIndex);
+    const split = splitTableLine({ ...line, text: tableText }, previousName);
+    fragments.push(...split.fragments);
+    previousName = split.pendingName;
+    if (proseIndex >= 0) {
+      fragments.push(
+        createProse({ ...line, text: line.text.slice(proseIndex) }),
+      );
+    }
+  }
+  return fragments;
+}

@@ -1,0 +1,97 @@
+import type { Intake, Nutrient } from '../../types/nutrient.type';
+import type { Decimal } from '../../types/primitive.type';
+import type {
+  AmountUnit,
+  NutrientAmount,
+  RevisionContent,
+} from '../../types/supplement.type';
+import { memoizeByIdentity } from '../common/collections';
+import {
+  divideDecimals,
+  multiplyDecimals,
+  subtractDecimals,
+} from '../common/decimal';
+import { convertMass } from '../common/massUnits';
+import { getNutrient } from './nutrients';
+
+export interface NutrientIntake extends Intake {
+  nutrientId: string;
+}
+
+const SYNTHETIC_VITAMIN_E_MG_PER_IU = '0.45';
+/** The UL counts all stereoisomers of synthetic vitamin E; a label mg counts half. */
+const SYNTHETIC_VITAMIN_E_LIMIT_FACTOR = '2';
+/** The FDA's factor, with which US labels are calculated. */
+const DFE_PER_MCG_FOLIC_ACID = '1.7';
+
+/** The units in which a label can state `nutrient`. */
+export function listAmountUnits(nutrient: Nutrient): AmountUnit[] {
+  if (nutrient.id === 'folate') {
+    return ['mcgDFE', 'mcg', 'mg', 'g'];
+  }
+  return nutrient.iuFactor === null
+    ? ['mcg', 'mg', 'g']
+    : ['IU', 'mcg', 'mg', 'g'];
+}
+
+function convertToNutrientUnit(row: NutrientAmount): Decimal {
+  const nutrient = getNutrient(row.nutrientId);
+  if (row.unit === 'mcgDFE') {
+    return row.amount;
+  }
+  if (row.unit !== 'IU') {
+    return convertMass(row.amount, row.unit, nutrient.unit);
+  }
+  if (nutrient.iuFactor === null) {
+    throw new Error(`Unit IU is undefined for nutrientId "${nutrient.id}"`);
+  }
+  return multiplyDecimals(
+    row.amount,
+    row.eForm === 'synthetic'
+      ? SYNTHETIC_VITAMIN_E_MG_PER_IU
+      : String(nutrient.iuFactor),
+  );
+}
+
+function getAmountTowardUpperLimit(
+  row: NutrientAmount,
+  amount: Decimal,
+): Decimal {
+  if (row.unit === 'mcgDFE') {
+    return divideDecimals(amount, DFE_PER_MCG_FOLIC_ACID);
+  }
+  if (row.eForm === 'synthetic') {
+    return multiplyDecimals(amount, SYNTHETIC_VITAMIN_E_LIMIT_FACTOR);
+  }
+  if (row.betaCarotenePercent !== undefined) {
+    const preformedPercent = subtractDecimals('100', row.betaCarotenePercent);
+    return divideDecimals(multiplyDecimals(amount, preformedPercent), '100');
+  }
+  return amount;
+}
+
+/** `amount` is in the nutrient's unit, and of the chemical form that `row` states. */
+function toIntake(row: NutrientAmount, amount: Decimal): NutrientIntake {
+  const isFolicAcid = row.nutrientId === 'folate' && row.unit !== 'mcgDFE';
+  return {
+    nutrientId: row.nutrientId,
+    intakeTowardTarget: isFolicAcid
+      ? multiplyDecimals(amount, DFE_PER_MCG_FOLIC_ACID)
+      : amount,
+    intakeTowardUpperLimit: getAmountTowardUpperLimit(row, amount),
+  };
+}
+
+/** The intake from one serving. */
+export function getServingIntake(row: NutrientAmount): NutrientIntake {
+  return toIntake(row, convertToNutrientUnit(row));
+}
+
+/** The intake of each label row from `units` physical units of a product. */
+export const listDoseIntakes = memoizeByIdentity(
+  (content: RevisionContent, units: Decimal): NutrientIntake[] =>
+    content.nutrients.map(row => {
+      const product = multiplyDecimals(convertToNutrientUnit(row), units);
+      return toIntake(row, divideDecimals(product, content.servingSize));
+    }),
+);

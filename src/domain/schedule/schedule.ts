@@ -1,0 +1,96 @@
+import type { LocalDate } from '../../types/primitive.type';
+import type { DoseSlot, Schedule } from '../../types/schedule.type';
+import { sortBy } from '../common/collections';
+import { countDaysBetween, getWeekday, toDayNumber } from '../common/localDate';
+import { toMinuteOfDay } from '../common/localTime';
+
+/** How many days ahead averages, limit checks and the timing planner look. */
+export const PROJECTION_DAY_COUNT = 28;
+
+function matchesPattern(
+  schedule: Schedule,
+  dayNumber: number,
+  daysSinceStart: number,
+): boolean {
+  switch (schedule.type) {
+    case 'daily':
+      return true;
+    case 'weekdays':
+      return schedule.weekdays.includes(getWeekday(dayNumber));
+    case 'interval':
+      return daysSinceStart % schedule.intervalDays === 0;
+    case 'cycle':
+      return (
+        daysSinceStart % (schedule.cycleOnDays + schedule.cycleOffDays) <
+        schedule.cycleOnDays
+      );
+  }
+}
+
+/** The number of days after which the pattern of `schedule` repeats. */
+export function getPeriodDayCount(schedule: Schedule): number {
+  switch (schedule.type) {
+    case 'daily':
+      return 1;
+    case 'weekdays':
+      return 7;
+    case 'interval':
+      return schedule.intervalDays;
+    case 'cycle':
+      return schedule.cycleOnDays + schedule.cycleOffDays;
+  }
+}
+
+/** Parses the dates of `schedule` once, for loops over many day numbers. */
+export function createDuePredicate(
+  schedule: Schedule,
+): (dayNumber: number) => boolean {
+  const startDayNumber = toDayNumber(schedule.startDate);
+  const endDayNumber =
+    schedule.endDate === null ? Infinity : toDayNumber(schedule.endDate);
+  return dayNumber =>
+    dayNumber >= startDayNumber &&
+    dayNumber <= endDayNumber &&
+    matchesPattern(schedule, dayNumber, dayNumber - startDayNumber);
+}
+
+export function isDueOnDate(schedule: Schedule, date: LocalDate): boolean {
+  return createDuePredicate(schedule)(toDayNumber(date));
+}
+
+export function sortDoseSlots(doseSlots: readonly DoseSlot[]): DoseSlot[] {
+  return sortBy(doseSlots, ({ time }) => toMinuteOfDay(time));
+}
+
+interface CyclePosition {
+  phase: 'on' | 'off';
+  /** From 1 to `phaseDayCount`. */
+  dayOfPhase: number;
+  phaseDayCount: number;
+}
+
+/** Null unless `schedule` is a cycle that runs on `date`. */
+export function getCyclePosition(
+  schedule: Schedule,
+  date: LocalDate,
+): CyclePosition | null {
+  if (
+    schedule.type !== 'cycle' ||
+    date < schedule.startDate ||
+    date > (schedule.endDate ?? date)
+  ) {
+    return null;
+  }
+  const { cycleOnDays, cycleOffDays } = schedule;
+  const dayOfCycle =
+    (countDaysBetween(schedule.startDate, date) %
+      (cycleOnDays + cycleOffDays)) +
+    1;
+  return dayOfCycle <= cycleOnDays
+    ? { phase: 'on', dayOfPhase: dayOfCycle, phaseDayCount: cycleOnDays }
+    : {
+        phase: 'off',
+        dayOfPhase: dayOfCycle - cycleOnDays,
+        phaseDayCount: cycleOffDays,
+      };
+}

@@ -1,0 +1,31 @@
+import { escapeHtml } from '../../helpers/text.helper';
+
+/** HTML that is safe to embed. Only `markup` creates it. */
+export interface Markup {
+  readonly html: string;
+}
+
+type MarkupValue =
+  Markup | string | number | false | null | readonly MarkupValue[];
+
+function renderValue(value: MarkupValue | undefined): string {
+  if (typeof value === 'string' || typeof value === 'number') {
+    return escapeHtml(String(value));
+  }
+  if (!value) {
+    return '';
+  }
+  return 'html' in value ? value.html : value.map(renderValue).join('');
+}
+
+/** A template tag that escapes every interpolated string. */
+export function markup(
+  literals: TemplateStringsArray,
+  ...values: MarkupValue[]
+): Markup {
+  return {
+    html: literals
+      .map((literal, index) => literal + renderValue(values[index]))
+      .join(''),
+  };
+}

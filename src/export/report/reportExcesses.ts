@@ -1,0 +1,78 @@
+import { removeDuplicates } from '../../domain/common/collections';
+import type { ReportSummary } from '../../domain/report/reportSummary';
+import { formatAmount } from '../../helpers/number.helper';
+import { formatLimit } from '../../helpers/nutrient.helper';
+import { formatCount } from '../../helpers/text.helper';
+import type { NutrientReference } from '../../types/nutrient.type';
+import type { Decimal } from '../../types/primitive.type';
+import { markup, type Markup } from './markup';
+import type { ReportFormat } from './reportFormat';
+
+/** What the limit counts, where that is not the whole amount on a label. */
+const LIMITED_FORM_NAMES: Record<string, string> = {
+  'vitamin-a': 'preformed',
+  'vitamin-e': 'all isomers',
+  folate: 'as folic acid',
+};
+
+function renderExcess(
+  reference: NutrientReference,
+  summary: ReportSummary,
+  { profile, locale }: ReportFormat,
+): Markup {
+  const { id, name, unit } = reference.nutrient;
+  const formatMass = (amount: Decimal): string =>
+    formatAmount(amount, unit, locale);
+  const taken = summary.nutrients.find(
+    ({ average, overLimitDayCount }) =>
+      average.nutrient.id === id && overLimitDayCount > 0,
+  );
+  const planned = summary.plannedExcesses.find(
+    ({ nutrient }) => nutrient.id === id,
+  );
+  const acceptedTotal = profile.acceptedTotals[id];
+  const formName = LIMITED_FORM_NAMES[id];
+  const sourceNames = summary.excessSources
+    .filter(({ nutrientId }) => nutrientId === id)
+    .map(({ supplementName }) => supplementName);
+
+  const takenText =
+    taken !== undefined &&
+    markup`<b>Up to ${formatMass(taken.highestLimitIntake)} a day</b>, over on ${taken.overLimitDayCount} of ${formatCount(summary.trackedDayCount, 'day')}.`;
+  const plannedText =
+    planned !== undefined &&
+    `${formatMass(planned.intakeTowardUpperLimit)} planned for today.`;
+  const adviceText =
+    acceptedTotal !== undefined &&
+    `Marked as advised by a clinician up to ${formatMass(acceptedTotal)}.`;
+  return markup`<tr>
+    <th scope="row">${name}${formName !== undefined && ` (${formName})`}<small>${formatLimit(reference, locale)}</small></th>
+    <td>${takenText} ${plannedText} ${adviceText}<small>From: ${removeDuplicates(sourceNames).sort().join('; ')}</small></td>
+  </tr>`;
+}
+
+/** Every nutrient that was taken above its limit, or is planned above it today. */
+export function renderExcesses(
+  summary: ReportSummary,
+  format: ReportFormat,
+): Markup | false {
+  const takenExcesses = summary.nutrients
+    .filter(({ overLimitDayCount }) => overLimitDayCount > 0)
+    .map(({ average }) => average);
+  const references = new Map(
+    [...takenExcesses, ...summary.plannedExcesses].map(total => [
+      total.nutrient.id,
+      total,
+    ]),
+  );
+  if (references.size === 0) {
+    return (
+      summary.hasRecords &&
+      markup`<p class="notice">No nutrient was over its limit on any day.</p>`
+    );
+  }
+  const rows = [...references.values()].map(reference =>
+    renderExcess(reference, summary, format),
+  );
+  return markup`<section class="excesses"><h2>Over a limit</h2><table>${rows}</table></section>`;
+}

@@ -1,0 +1,143 @@
+import isDeepEqual from 'fast-deep-equal';
+import { getCompletionPercent } from '../../domain/adherence/adherence';
+import { groupBy } from '../../domain/common/collections';
+import type { SupplementSummary } from '../../domain/report/reportSummary';
+import { sortDoseSlots } from '../../domain/schedule/schedule';
+import { hasSameLabelAmounts } from '../../domain/supplements/supplementEdits';
+import { formatDate, formatTime } from '../../helpers/date.helper';
+import { formatUnits } from '../../helpers/number.helper';
+import { formatSchedulePattern } from '../../helpers/schedule.helper';
+import { describeLabelRows } from '../../helpers/supplement.helper';
+import { formatCount, formatPercent } from '../../helpers/text.helper';
+import type { DateRange } from '../../types/primitive.type';
+import type { SupplementRevision } from '../../types/supplement.type';
+import { markup, type Markup } from './markup';
+import { formatCompletionCounts, type ReportFormat } from './reportFormat';
+
+/** Keeps a row shorter than a page when the range spans years. */
+const MAX_LISTED_CHANGE_COUNT = 4;
+/** A longer label is printed under its row, at the full width of the page. */
+const MAX_INLINE_LABEL_ROW_COUNT = 3;
+
+/** Null when nothing that the report shows has changed. */
+function describeChange(
+  revision: SupplementRevision,
+  previous: SupplementRevision | undefined,
+): string | null {
+  if (revision.status !== previous?.status) {
+    const statusTexts = {
+      active: previous ? 'Resumed' : 'Added',
+      paused: 'Paused',
+      deleted: 'Deleted',
+    };
+    return statusTexts[revision.status];
+  }
+  if (
+    revision.servingUnitLabel !== previous.servingUnitLabel ||
+    !hasSameLabelAmounts(revision, previous)
+  ) {
+    return 'Amounts changed';
+  }
+  return isDeepEqual(revision.schedule, previous.schedule)
+    ? null
+    : 'Schedule changed';
+}
+
+function renderChanges(
+  { supplement, revisions }: SupplementSummary,
+  range: DateRange,
+  { today }: ReportFormat,
+): Markup[] {
+  return revisions
+    .filter(({ effectiveFrom }) => effectiveFrom >= range.startDate)
+    .flatMap(revision => {
+      const previous =
+        supplement.revisions[supplement.revisions.indexOf(revision) - 1];
+      const change = describeChange(revision, previous);
+      const date = formatDate(revision.effectiveFrom, 'short', today);
+      return change ? markup`<small>${change} ${date}</small>` : [];
+    })
+    .slice(-MAX_LISTED_CHANGE_COUNT);
+}
+
+/** Lines break between items, so that an amount stays with its name and unit. */
+function renderItems(items: readonly string[], separator: string): Markup[] {
+  return items.map(
+    (item, index) =>
+      markup`<span class="item">${item}${index < items.length - 1 && separator}</span> `,
+  );
+}
+
+function renderSchedule(
+  { schedule, servingUnitLabel }: SupplementRevision,
+  { locale, today }: ReportFormat,
+): Markup {
+  const slotsByPortion = groupBy(
+    sortDoseSlots(schedule?.doseSlots ?? []),
+    ({ units, withFood }) =>
+      formatUnits(units, servingUnitLabel, locale) +
+      (withFood ? ' with food' : ''),
+  );
+  const portions = [...slotsByPortion].map(([portion, doseSlots]) => {
+    const times = doseSlots.map(({ time }) => formatTime(time, locale));
+    return markup`<small>${portion} at ${times.length > 1 && 'each of '}${renderItems(times, ',')}</small>`;
+  });
+  const end = schedule?.endDate
+    ? ` until ${formatDate(schedule.endDate, 'short', today)}`
+    : null;
+  return markup`${formatSchedulePattern(schedule, locale)}${end}${portions}`;
+}
+
+function renderAdherence(
+  { completion, extraDoseCount }: SupplementSummary,
+  format: ReportFormat,
+): Markup {
+  if (completion.dueCount === 0) {
+    return markup`${formatCount(extraDoseCount, 'dose')}`;
+  }
+  return markup`${formatPercent(getCompletionPercent(completion))}
+    <small>${formatCompletionCounts(completion, format)}</small>
+    ${extraDoseCount > 0 && markup`<small>and ${extraDoseCount} extra</small>`}`;
+}
+
+function renderSupplementRow(
+  summary: SupplementSummary,
+  range: DateRange,
+  format: ReportFormat,
+): Markup {
+  const { supplement, displayedRevision: revision } = summary;
+  const { servingSize, servingUnitLabel } = revision;
+  const labelRows = describeLabelRows(revision, format.locale);
+  const label =
+    labelRows.length > 0 ? renderItems(labelRows, ';') : 'No amounts entered';
+  const isLongLabel = labelRows.length > MAX_INLINE_LABEL_ROW_COUNT;
+  const serving =
+    labelRows.length > 0 &&
+    markup`<small>in ${formatUnits(servingSize, servingUnitLabel, format.locale)}</small>`;
+  return markup`<tr>
+    <th scope="row">${supplement.name}${renderChanges(summary, range, format)}</th>
+    <td>${isLongLabel ? `${labelRows.length} ingredients, listed below` : label}${serving}</td>
+    <td>${renderSchedule(revision, format)}</td>
+    <td>${renderAdherence(summary, format)}</td>
+    ${isLongLabel && markup`<td class="long-label">${label}</td>`}
+  </tr>`;
+}
+
+export function renderSupplementTable(
+  summaries: readonly SupplementSummary[],
+  range: DateRange,
+  format: ReportFormat,
+): Markup {
+  if (summaries.length === 0) {
+    return markup`<p>No supplements were in use in this period.</p>`;
+  }
+  const rows = [...summaries]
+    .sort((left, right) =>
+      left.supplement.name.localeCompare(right.supplement.name),
+    )
+    .map(summary => renderSupplementRow(summary, range, format));
+  return markup`<table class="supplements">
+    <thead><tr><th>Supplement</th><th>Label amounts</th><th>Schedule</th><th>Taken</th></tr></thead>
+    <tbody>${rows}</tbody>
+  </table>`;
+}
