@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useLayoutSize } from '../../src/hooks/useLayoutSize';
+import { useLayoutSize } from '../../src/hooks/appearance/useLayoutSize';
 import type { PdfViewerProps } from '../../src/types/services.type';
 
 /** A4 and its 14 mm margin, in CSS pixels. */

@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect, type ReactElement } from 'react';
-import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
-import { HistoryScreen } from '../screens/HistoryScreen';
-import { NutrientsScreen } from '../screens/NutrientsScreen';
-import { SupplementsScreen } from '../screens/SupplementsScreen';
-import { TodayScreen } from '../screens/TodayScreen';
+import { useAppDispatch, useAppSelector } from '../hooks/app/useAppStore';
+import { HistoryScreen } from '../screens/History/HistoryScreen';
+import { NutrientsScreen } from '../screens/Nutrients/NutrientsScreen';
+import { SupplementsScreen } from '../screens/Supplements/SupplementsScreen';
+import { TodayScreen } from '../screens/Today/TodayScreen';
 import { selectListedSupplements } from '../store/selectors/baseSelectors';
 import { openedSubjectShown } from '../store/slices/sessionSlice';
 import type { ScreenProps, TabRoutes } from '../types/navigation.type';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { RADII, SHADOWS } from '../../constants/dimensions';
-import { createStylesHook } from '../../hooks/useTheme';
+import { createStylesHook } from '../../hooks/appearance/useTheme';
 import { DoseFormArtwork, type DoseFormArtworkProps } from './DoseFormArtwork';
 import { Logo } from './Logo';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { G, Path } from 'react-native-svg';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/appearance/useTheme';
 
 export function Logo({ size }: { size: number }): ReactElement {
   const { colors } = useTheme();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { applyOpacity, TINT_COLORS } from '../../constants/colors';
-import { useIsCompactLayout } from '../../hooks/useFontScale';
+import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
 import { Column } from '../Layout/Flex';
 import { DoseFormArtwork, type DoseFormArtworkProps } from './DoseFormArtwork';
 

@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { getHighlightWords } from '../../domain/catalog/searchHighlight';
-import { useCatalogSearch } from '../../hooks/useCatalogSearch';
+import { useCatalogSearch } from '../../hooks/catalog/useCatalogSearch';
 import type { CatalogCategory } from '../../types/catalog.type';
-import { Banner } from '../Banner';
-import { CardSegment } from '../Card';
+import { Banner } from '../Feedback/Banner';
+import { CardSegment } from '../Display/Card';
 import { Column } from '../Layout/Flex';
 import { useScrollContentStyle } from '../Layout/Screen';
-import { SectionHeader } from '../Section';
+import { SectionHeader } from '../Display/Section';
 import { CatalogRow } from './CatalogRow';
 import { ManualEntryChoices } from './ManualEntryChoices';
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { formatStrength } from '../../helpers/supplement.helper';
 import { formatCount, joinDetails } from '../../helpers/text.helper';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useLocale } from '../../hooks/useLocale';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useLocale } from '../../hooks/app/useLocale';
 import type { CatalogItem, CatalogMatch } from '../../types/catalog.type';
 import type { LocaleSettings } from '../../types/services.type';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
-import { Icon } from '../Icon';
-import { ListRow } from '../ListRow';
+import { Icon } from '../Display/Icon';
+import { ListRow } from '../Display/ListRow';
 import { CATEGORY_NAMES } from './categories';
 import { HighlightedText } from './HighlightedText';
 

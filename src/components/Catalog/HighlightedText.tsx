@@ -1,7 +1,7 @@
 import { findAll } from 'highlight-words-core';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
-import { createStylesHook } from '../../hooks/useTheme';
+import { createStylesHook } from '../../hooks/appearance/useTheme';
 
 /** Spans for use inside a `Text`. */
 export function HighlightedText({

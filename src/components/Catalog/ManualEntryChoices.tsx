@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { CardList } from '../Card';
-import { IconTile } from '../IconTile';
-import { ListRow } from '../ListRow';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { CardList } from '../Display/Card';
+import { IconTile } from '../Display/IconTile';
+import { ListRow } from '../Display/ListRow';
 
 /** Both choices start the editor with `name` filled in. */
 export function ManualEntryChoices({ name }: { name: string }): ReactElement {

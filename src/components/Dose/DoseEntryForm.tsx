@@ -10,9 +10,9 @@ import {
 import { createAmountSchema, toFieldText } from '../../forms/numberFields';
 import { formatDate } from '../../helpers/date.helper';
 import { formatUnitFieldLabel } from '../../helpers/fieldLabel.helper';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { useLocale } from '../../hooks/useLocale';
-import { useRunOnce } from '../../hooks/useRunOnce';
+import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useLocale } from '../../hooks/app/useLocale';
+import { useRunOnce } from '../../hooks/common/useRunOnce';
 import { selectNow } from '../../store/selectors/baseSelectors';
 import { selectDoses } from '../../store/selectors/doseSelectors';
 import { selectLimitContext } from '../../store/selectors/nutrientSelectors';
@@ -27,7 +27,7 @@ import type {
   LocalTime,
 } from '../../types/primitive.type';
 import type { Portion } from '../../types/timing.type';
-import { Button } from '../Button';
+import { Button } from '../Controls/Button';
 import { FieldRow } from '../Form/FieldRow';
 import { StepperField } from '../Form/StepperField';
 import { TimeField } from '../Form/TimeField';

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { useDoseActions } from '../../hooks/useDoseActions';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useDoseActions } from '../../hooks/doses/useDoseActions';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import { selectDoseTips } from '../../store/selectors/timingSelectors';
 import type { Dose } from '../../types/history.type';
-import { Button } from '../Button';
-import { DividedList } from '../Card';
-import type { IconName } from '../Icon';
-import { IconTile } from '../IconTile';
-import { ListRow } from '../ListRow';
+import { Button } from '../Controls/Button';
+import { DividedList } from '../Display/Card';
+import type { IconName } from '../Display/Icon';
+import { IconTile } from '../Display/IconTile';
+import { ListRow } from '../Display/ListRow';
 import { TipBanner } from './TipBanner';
 
 interface DoseMenuProps {

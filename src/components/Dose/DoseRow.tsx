@@ -7,14 +7,14 @@ import {
 import { formatDoseTime } from '../../helpers/dose.helper';
 import { formatPortion } from '../../helpers/supplement.helper';
 import { joinDetails, protectNumbers } from '../../helpers/text.helper';
-import { useDoseActions } from '../../hooks/useDoseActions';
-import { useLocale } from '../../hooks/useLocale';
+import { useDoseActions } from '../../hooks/doses/useDoseActions';
+import { useLocale } from '../../hooks/app/useLocale';
 import type { Dose } from '../../types/history.type';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
-import { Badge, type BadgeProps } from '../Badge';
-import { CheckMark } from '../CheckMark';
+import { Badge, type BadgeProps } from '../Display/Badge';
+import { CheckMark } from '../Display/CheckMark';
 import { Row } from '../Layout/Flex';
-import { ListRow, type ListRowProps } from '../ListRow';
+import { ListRow, type ListRowProps } from '../Display/ListRow';
 
 const LONG_PRESS_DURATION_MS = 500;
 /** An upper bound on how much later than the gesture Pressable starts its timer. */

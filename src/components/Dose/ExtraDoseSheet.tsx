@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useAppSelector } from '../../hooks/app/useAppStore';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import type { Supplement } from '../../types/supplement.type';
 import { Sheet } from '../Sheet/Sheet';

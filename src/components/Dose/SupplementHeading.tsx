@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { DoseForm, Supplement } from '../../types/supplement.type';
-import { AppText } from '../AppText';
+import { AppText } from '../Display/AppText';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
 import { Column, Row } from '../Layout/Flex';
 

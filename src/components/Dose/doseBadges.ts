@@ -2,7 +2,7 @@ import { formatStockForecast } from '../../helpers/stock.helper';
 import type { Dose } from '../../types/history.type';
 import type { StockForecast } from '../../types/stock.type';
 import type { TimingTip } from '../../types/timing.type';
-import type { BadgeProps } from '../Badge';
+import type { BadgeProps } from '../Display/Badge';
 import { getTipStyle, getTipTitle } from './TipBanner';
 
 const MAX_BADGE_COUNT = 2;

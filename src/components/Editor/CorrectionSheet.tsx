@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import type { CorrectionQuestion } from '../../hooks/useDraftSaving';
-import { DividedList } from '../Card';
-import { IconTile } from '../IconTile';
-import { ListRow } from '../ListRow';
+import type { CorrectionQuestion } from '../../hooks/editor/useDraftSaving';
+import { DividedList } from '../Display/Card';
+import { IconTile } from '../Display/IconTile';
+import { ListRow } from '../Display/ListRow';
 import { PromptSheet } from '../Sheet/PromptSheet';
 
 export function CorrectionSheet({

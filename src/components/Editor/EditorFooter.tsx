@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { formatExcessNames } from '../../helpers/limit.helper';
-import type { DraftChecks } from '../../hooks/useDraftChecks';
-import { Caption } from '../AppText';
-import { Button } from '../Button';
-import { Icon } from '../Icon';
+import type { DraftChecks } from '../../hooks/editor/useDraftChecks';
+import { Caption } from '../Display/AppText';
+import { Button } from '../Controls/Button';
+import { Icon } from '../Display/Icon';
 import { Row } from '../Layout/Flex';
 import { getCautionTitle } from '../Supplements/LifeStageCautions';
 

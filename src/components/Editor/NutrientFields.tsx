@@ -8,10 +8,10 @@ import {
   formatConversion,
   formatTargetShare,
 } from '../../helpers/serving.helper';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { useLocale } from '../../hooks/useLocale';
+import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useLocale } from '../../hooks/app/useLocale';
 import { selectNutrientReferences } from '../../store/selectors/nutrientSelectors';
-import { AppText, Caption } from '../AppText';
+import { AppText, Caption } from '../Display/AppText';
 import { Field } from '../Form/Field';
 import { TextField } from '../Form/TextField';
 import { Column, Row } from '../Layout/Flex';

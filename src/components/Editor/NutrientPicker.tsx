@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { searchNutrients } from '../../domain/nutrients/nutrientSearch';
-import { Banner } from '../Banner';
-import { DividedList } from '../Card';
+import { Banner } from '../Feedback/Banner';
+import { DividedList } from '../Display/Card';
 import { SearchField } from '../Form/SearchField';
-import { Icon } from '../Icon';
-import { ListRow } from '../ListRow';
+import { Icon } from '../Display/Icon';
+import { ListRow } from '../Display/ListRow';
 import { TitledSheet } from '../Sheet/TitledSheet';
 
 interface NutrientPickerProps {

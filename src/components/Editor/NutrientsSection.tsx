@@ -2,10 +2,10 @@ import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import type { EditorControl } from '../../forms/editorForm';
 import { createNutrientValues } from '../../forms/editorValues';
-import { Caption } from '../AppText';
-import { Card, CardList } from '../Card';
-import { LinkButton } from '../LinkButton';
-import { Section } from '../Section';
+import { Caption } from '../Display/AppText';
+import { Card, CardList } from '../Display/Card';
+import { LinkButton } from '../Controls/LinkButton';
+import { Section } from '../Display/Section';
 import { NutrientFields } from './NutrientFields';
 import { NutrientPicker } from './NutrientPicker';
 

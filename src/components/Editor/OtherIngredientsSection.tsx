@@ -3,11 +3,11 @@ import { useFieldArray } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
 import type { EditorControl } from '../../forms/editorForm';
-import { Caption } from '../AppText';
-import { Card, CardList } from '../Card';
+import { Caption } from '../Display/AppText';
+import { Card, CardList } from '../Display/Card';
 import { ControlledTextField } from '../Form/ControlledTextField';
 import { Column, Row } from '../Layout/Flex';
-import { Section } from '../Section';
+import { Section } from '../Display/Section';
 import { RemoveButton } from './RemoveButton';
 
 /** A longer prefilled name, such as a pasted blend, gets several lines. */

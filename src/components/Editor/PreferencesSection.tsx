@@ -8,10 +8,10 @@ import { capitalizeText } from '../../helpers/text.helper';
 import { TINTS } from '../../types/supplement.type';
 import { ControlledTextField } from '../Form/ControlledTextField';
 import { Field } from '../Form/Field';
-import { Icon } from '../Icon';
+import { Icon } from '../Display/Icon';
 import { Column, Row } from '../Layout/Flex';
-import { PressableArea } from '../PressableArea';
-import { Section } from '../Section';
+import { PressableArea } from '../Controls/PressableArea';
+import { Section } from '../Display/Section';
 
 function TintField({ control }: { control: EditorControl }): ReactElement {
   const { field } = useController({ control, name: 'tint' });

@@ -12,7 +12,7 @@ import {
   type ServingUnitLabel,
 } from '../../types/supplement.type';
 import { DoseFormArtwork } from '../Artwork/DoseFormArtwork';
-import { ChipGroup } from '../ChipGroup';
+import { ChipGroup } from '../Controls/ChipGroup';
 import { ControlledTextField } from '../Form/ControlledTextField';
 import { Field } from '../Form/Field';
 import { FieldRow } from '../Form/FieldRow';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
-import { IconButton } from '../IconButton';
+import { IconButton } from '../Controls/IconButton';
 
 /** Ends a row in a card. Its touch target extends into the card's padding. */
 export function RemoveButton({

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { formatDateInSentence } from '../../helpers/date.helper';
 import { formatCount, formatList } from '../../helpers/text.helper';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useAppSelector } from '../../hooks/app/useAppStore';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import { selectEditDate } from '../../store/selectors/doseSelectors';
 import type { ParsedLabel } from '../../types/label.type';
 import type { EditorSource } from '../../types/navigation.type';
-import { Caption } from '../AppText';
-import { Banner } from '../Banner';
+import { Caption } from '../Display/AppText';
+import { Banner } from '../Feedback/Banner';
 
 function ParsedLabelNotice({ label }: { label: ParsedLabel }): ReactElement {
   const {

@@ -3,10 +3,10 @@ import { listAmountUnits } from '../../domain/nutrients/nutrientIntake';
 import type { Nutrient } from '../../types/nutrient.type';
 import type { AmountUnit } from '../../types/supplement.type';
 import { formatAmountUnit } from '../../helpers/number.helper';
-import { DividedList } from '../Card';
-import { CheckMark } from '../CheckMark';
+import { DividedList } from '../Display/Card';
+import { CheckMark } from '../Display/CheckMark';
 import { PickerField } from '../Form/PickerField';
-import { ListRow } from '../ListRow';
+import { ListRow } from '../Display/ListRow';
 import { TitledSheet } from '../Sheet/TitledSheet';
 
 const UNIT_DESCRIPTIONS: Record<AmountUnit, string> = {

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useServices } from '../../hooks/useServices';
-import { useTheme } from '../../hooks/useTheme';
+import { useServices } from '../../hooks/app/useServices';
+import { useTheme } from '../../hooks/appearance/useTheme';
 import type { DateTimeInputProps } from '../../types/services.type';
-import { Button } from '../Button';
+import { Button } from '../Controls/Button';
 import { TitledSheet } from '../Sheet/TitledSheet';
 import { PickerField, type PickerFieldProps } from './PickerField';
 

@@ -4,8 +4,8 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { Button } from '../Button';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { Button } from '../Controls/Button';
 import { PromptSheet } from '../Sheet/PromptSheet';
 
 /** Asks before the user leaves the screen with unsaved input. */

@@ -6,9 +6,9 @@ import {
   type ReactElement,
 } from 'react';
 import { StyleSheet, View, type ViewInstance } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { ErrorViewsContext } from '../../hooks/useScrollToFirstError';
-import { AppText, Caption } from '../AppText';
+import { useAnnouncement } from '../../hooks/appearance/useAnnouncement';
+import { ErrorViewsContext } from '../../hooks/common/useScrollToFirstError';
+import { AppText, Caption } from '../Display/AppText';
 
 interface FieldProps extends PropsWithChildren {
   label?: string;

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADII, SIZES } from '../../constants/dimensions';
-import { createStylesHook } from '../../hooks/useTheme';
+import { createStylesHook } from '../../hooks/appearance/useTheme';
 
 interface FieldBoxProps extends PropsWithChildren {
   isFocused?: boolean;

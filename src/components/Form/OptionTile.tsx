@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { RADII, SIZES, SPACING } from '../../constants/dimensions';
-import { useFontScale } from '../../hooks/useFontScale';
-import { createStylesHook } from '../../hooks/useTheme';
-import { AppText } from '../AppText';
-import { PressableArea } from '../PressableArea';
+import { useFontScale } from '../../hooks/appearance/useFontScale';
+import { createStylesHook } from '../../hooks/appearance/useTheme';
+import { AppText } from '../Display/AppText';
+import { PressableArea } from '../Controls/PressableArea';
 
 const MIN_TILE_WIDTH = 104;
 

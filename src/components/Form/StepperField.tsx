@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { stepTypedNumber } from '../../forms/numberFields';
-import { useLocale } from '../../hooks/useLocale';
-import { IconButton } from '../IconButton';
+import { useLocale } from '../../hooks/app/useLocale';
+import { IconButton } from '../Controls/IconButton';
 import type { ControlledTextFieldProps } from './ControlledTextField';
 import { TextField } from './TextField';
 

@@ -2,8 +2,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
 import { getMaxFontScale, TEXT_VARIANTS } from '../../constants/typography';
-import { createStylesHook, useTheme } from '../../hooks/useTheme';
-import { Caption } from '../AppText';
+import { createStylesHook, useTheme } from '../../hooks/appearance/useTheme';
+import { Caption } from '../Display/AppText';
 import { Field } from './Field';
 import { FieldBox } from './FieldBox';
 

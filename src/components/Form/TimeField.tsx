@@ -5,7 +5,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { formatTime } from '../../helpers/date.helper';
-import { useLocale } from '../../hooks/useLocale';
+import { useLocale } from '../../hooks/app/useLocale';
 import type { ControlledTextFieldProps } from './ControlledTextField';
 import { DateTimeField } from './DateTimeField';
 

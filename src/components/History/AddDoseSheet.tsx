@@ -3,11 +3,11 @@ import { getRevisionOnDate } from '../../domain/supplements/revisions';
 import { sortByName } from '../../helpers/supplement.helper';
 import type { LocalDate } from '../../types/primitive.type';
 import type { Supplement } from '../../types/supplement.type';
-import { AppText } from '../AppText';
+import { AppText } from '../Display/AppText';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
-import { DividedList } from '../Card';
+import { DividedList } from '../Display/Card';
 import { ExtraDoseForm } from '../Dose/ExtraDoseForm';
-import { ListRow } from '../ListRow';
+import { ListRow } from '../Display/ListRow';
 import { Sheet } from '../Sheet/Sheet';
 
 interface AddDoseSheetProps {

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { SPACING } from '../../constants/dimensions';
 import { getMonth } from '../../domain/common/localDate';
-import { useLocale } from '../../hooks/useLocale';
+import { useLocale } from '../../hooks/app/useLocale';
 import type { DayStatus } from '../../types/adherence.type';
-import { Caption, LimitedFontScale } from '../AppText';
-import { Card } from '../Card';
+import { Caption, LimitedFontScale } from '../Display/AppText';
+import { Card } from '../Display/Card';
 import { Row } from '../Layout/Flex';
 import {
   CalendarDay,

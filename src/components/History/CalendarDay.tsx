@@ -4,13 +4,13 @@ import type { DateData } from 'react-native-calendars';
 import { RADII, SIZES } from '../../constants/dimensions';
 import { getDayStatus } from '../../domain/adherence/adherence';
 import { formatDate } from '../../helpers/date.helper';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { createStylesHook } from '../../hooks/useTheme';
+import { useAppSelector } from '../../hooks/app/useAppStore';
+import { createStylesHook } from '../../hooks/appearance/useTheme';
 import { selectAdherenceSource } from '../../store/selectors/adherenceSelectors';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import type { LocalDate } from '../../types/primitive.type';
-import { AppText } from '../AppText';
-import { PressableArea } from '../PressableArea';
+import { AppText } from '../Display/AppText';
+import { PressableArea } from '../Controls/PressableArea';
 import { DAY_STATUS_STYLES, DayMarker } from './DayMarker';
 
 const MARKER_SIZE = 34;

@@ -5,13 +5,13 @@ import {
   getMonthRange,
 } from '../../domain/common/localDate';
 import { formatMonth, listWeekdays } from '../../helpers/date.helper';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { useLocale } from '../../hooks/useLocale';
+import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useLocale } from '../../hooks/app/useLocale';
 import { selectToday } from '../../store/selectors/baseSelectors';
-import { AppText, Caption } from '../AppText';
-import { IconButton } from '../IconButton';
+import { AppText, Caption } from '../Display/AppText';
+import { IconButton } from '../Controls/IconButton';
 import { Column, Row } from '../Layout/Flex';
-import { LinkButton } from '../LinkButton';
+import { LinkButton } from '../Controls/LinkButton';
 import { CalendarSelectionContext } from './CalendarDay';
 
 export function CalendarHeader(): ReactElement | null {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { formatPercent } from '../../helpers/text.helper';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useAppSelector } from '../../hooks/app/useAppStore';
 import { selectRecentCompletionPercent } from '../../store/selectors/adherenceSelectors';
-import { SummaryCard } from '../Card';
+import { SummaryCard } from '../Display/Card';
 import { Row } from '../Layout/Flex';
-import { ProgressRing } from '../ProgressRing';
+import { ProgressRing } from '../Display/ProgressRing';
 
 const DAY_COUNTS = [7, 30, 90];
 

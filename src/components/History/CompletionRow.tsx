@@ -5,7 +5,7 @@ import { formatPercent, joinDetails } from '../../helpers/text.helper';
 import type { Completion } from '../../types/adherence.type';
 import type { Supplement } from '../../types/supplement.type';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
-import { ListRow } from '../ListRow';
+import { ListRow } from '../Display/ListRow';
 
 export interface SupplementCompletion extends Completion {
   id: string;

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { getDayCompletion } from '../../domain/adherence/adherence';
 import { formatDate } from '../../helpers/date.helper';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { useDoseActions } from '../../hooks/useDoseActions';
-import { useHistoryMonths } from '../../hooks/useHistoryMonths';
+import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useDoseActions } from '../../hooks/doses/useDoseActions';
+import { useHistoryMonths } from '../../hooks/doses/useHistoryMonths';
 import {
   selectListedSupplements,
   selectToday,
@@ -11,12 +11,12 @@ import {
 import { selectDoses } from '../../store/selectors/doseSelectors';
 import type { Dose } from '../../types/history.type';
 import type { LocalDate } from '../../types/primitive.type';
-import { Caption } from '../AppText';
-import { Button } from '../Button';
-import { Card } from '../Card';
-import { HistoryLoadState } from '../HistoryLoadState';
+import { Caption } from '../Display/AppText';
+import { Button } from '../Controls/Button';
+import { Card } from '../Display/Card';
+import { HistoryLoadState } from '../Feedback/HistoryLoadState';
 import { Column } from '../Layout/Flex';
-import { SectionHeader } from '../Section';
+import { SectionHeader } from '../Display/Section';
 import { AddDoseSheet } from './AddDoseSheet';
 
 export function DayHeader({

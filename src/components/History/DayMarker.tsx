@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { RADII } from '../../constants/dimensions';
-import { createStylesHook } from '../../hooks/useTheme';
+import { createStylesHook } from '../../hooks/appearance/useTheme';
 import type { DayStatus } from '../../types/adherence.type';
 
 export const DAY_STATUS_STYLES: Record<

@@ -3,7 +3,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
 import { getMonth } from '../../domain/common/localDate';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useAppSelector } from '../../hooks/app/useAppStore';
 import { selectRecentCompletions } from '../../store/selectors/adherenceSelectors';
 import {
   createAppSelector,
@@ -15,13 +15,13 @@ import {
   selectIsMonthLoaded,
 } from '../../store/selectors/doseSelectors';
 import type { Dose } from '../../types/history.type';
-import { CardSegment } from '../Card';
+import { CardSegment } from '../Display/Card';
 import { listDoseBadges } from '../Dose/doseBadges';
 import { DoseRow } from '../Dose/DoseRow';
 import { DoseSheet } from '../Dose/DoseSheet';
 import { Column } from '../Layout/Flex';
 import { useScrollContentStyle } from '../Layout/Screen';
-import { SectionHeader } from '../Section';
+import { SectionHeader } from '../Display/Section';
 import { AdherenceCalendar } from './AdherenceCalendar';
 import type { CalendarSelection } from './CalendarDay';
 import { CompletionRings } from './CompletionRings';

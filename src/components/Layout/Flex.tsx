@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
-import { useFontScale } from '../../hooks/useFontScale';
+import { useFontScale } from '../../hooks/appearance/useFontScale';
 
 interface FlexProps extends ViewProps {
   gap?: keyof typeof SPACING;

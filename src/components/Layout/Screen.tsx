@@ -2,8 +2,8 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/dimensions';
-import { createStylesHook } from '../../hooks/useTheme';
-import { LimitedFontScale } from '../AppText';
+import { createStylesHook } from '../../hooks/appearance/useTheme';
+import { LimitedFontScale } from '../Display/AppText';
 
 /** The background and top inset of a screen, with a fixed header above `children`. */
 export function Screen({

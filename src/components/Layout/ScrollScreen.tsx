@@ -9,8 +9,8 @@ import { SPACING } from '../../constants/dimensions';
 import {
   ErrorViewsContext,
   useScrollToFirstError,
-} from '../../hooks/useScrollToFirstError';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
+} from '../../hooks/common/useScrollToFirstError';
+import { useLayoutSize } from '../../hooks/appearance/useLayoutSize';
 import { Screen, ScreenFooter, useScrollContentStyle } from './Screen';
 
 export interface ScrollScreenProps extends PropsWithChildren {

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZES } from '../../constants/dimensions';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { AppText } from '../AppText';
-import { IconButton } from '../IconButton';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { AppText } from '../Display/AppText';
+import { IconButton } from '../Controls/IconButton';
 import { Column, Row } from './Flex';
 
 export function BackButton(): ReactElement {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { RADII } from '../../constants/dimensions';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useIsCompactLayout } from '../../hooks/useFontScale';
-import { createStylesHook } from '../../hooks/useTheme';
-import { AppText, Caption } from '../AppText';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
+import { createStylesHook } from '../../hooks/appearance/useTheme';
+import { AppText, Caption } from '../Display/AppText';
 import { Logo } from '../Artwork/Logo';
-import { IconButton } from '../IconButton';
+import { IconButton } from '../Controls/IconButton';
 import { Column, Row } from './Flex';
 
 export function TabHeader({

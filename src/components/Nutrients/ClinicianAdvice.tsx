@@ -4,8 +4,8 @@ import {
   isExcessAccepted,
 } from '../../domain/safety/limitChecks';
 import { formatAmount } from '../../helpers/number.helper';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { useLocale } from '../../hooks/useLocale';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/useAppStore';
+import { useLocale } from '../../hooks/app/useLocale';
 import {
   selectActiveSupplements,
   selectToday,
@@ -13,9 +13,9 @@ import {
 import { selectLimitContext } from '../../store/selectors/nutrientSelectors';
 import { setAcceptedTotal } from '../../store/thunks/profileThunks';
 import type { NutrientTotal } from '../../types/nutrient.type';
-import { CardList } from '../Card';
-import { IconTile } from '../IconTile';
-import { ToggleRow } from '../ToggleRow';
+import { CardList } from '../Display/Card';
+import { IconTile } from '../Display/IconTile';
+import { ToggleRow } from '../Controls/ToggleRow';
 
 /** Shown while today or a scheduled day is over the limit, or while advice is recorded. */
 export function ClinicianAdvice({

@@ -10,16 +10,16 @@ import {
   formatNameInSentence,
 } from '../../helpers/nutrient.helper';
 import { joinDetails } from '../../helpers/text.helper';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { useLocale } from '../../hooks/useLocale';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useLocale } from '../../hooks/app/useLocale';
 import { selectTodayDoses } from '../../store/selectors/doseSelectors';
 import type { Dose } from '../../types/history.type';
 import type { IntakeBasis, Nutrient } from '../../types/nutrient.type';
-import { Caption } from '../AppText';
+import { Caption } from '../Display/AppText';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
-import { Card, CardList } from '../Card';
-import { ListRow } from '../ListRow';
+import { Card, CardList } from '../Display/Card';
+import { ListRow } from '../Display/ListRow';
 
 function ContributorRow({
   dose,

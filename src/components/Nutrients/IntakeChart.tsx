@@ -6,8 +6,8 @@ import {
 } from 'react-native-chart-kit/v2';
 import { G, Line, Rect } from 'react-native-svg';
 import { CHART_THEME } from '../../constants/chartTheme';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useTheme } from '../../hooks/useTheme';
+import { useLayoutSize } from '../../hooks/appearance/useLayoutSize';
+import { useTheme } from '../../hooks/appearance/useTheme';
 import type {
   NutrientLimit,
   NutrientStatus,

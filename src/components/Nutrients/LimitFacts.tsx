@@ -5,7 +5,7 @@ import {
 } from '../../constants/limitCoverage';
 import { getLimitExplanation } from '../../domain/nutrients/limitExplanations';
 import type { NutrientReference } from '../../types/nutrient.type';
-import { TextCard } from '../TextCard';
+import { TextCard } from '../Display/TextCard';
 
 const LIMIT_SOURCES = {
   UL: 'NIH Office of Dietary Supplements; US National Academies',

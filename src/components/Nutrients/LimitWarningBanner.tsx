@@ -7,10 +7,10 @@ import {
   formatLimitSentence,
 } from '../../helpers/limit.helper';
 import { formatList, protectNumbers } from '../../helpers/text.helper';
-import { useLocale } from '../../hooks/useLocale';
+import { useLocale } from '../../hooks/app/useLocale';
 import type { LocaleSettings } from '../../types/services.type';
-import { Caption } from '../AppText';
-import { Banner } from '../Banner';
+import { Caption } from '../Display/AppText';
+import { Banner } from '../Feedback/Banner';
 
 function describeWarning(
   { excess, otherNames }: LimitWarning,

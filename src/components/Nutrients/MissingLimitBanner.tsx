@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { formatNameInSentence } from '../../helpers/nutrient.helper';
 import { formatList } from '../../helpers/text.helper';
 import type { NutrientReference } from '../../types/nutrient.type';
-import { Banner } from '../Banner';
+import { Banner } from '../Feedback/Banner';
 
 /** Cautions about those of `references` for which only other adults have a limit. */
 export function MissingLimitBanner({

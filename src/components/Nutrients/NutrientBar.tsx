@@ -7,11 +7,11 @@ import {
   formatTarget,
 } from '../../helpers/nutrient.helper';
 import { getBarGeometry } from '../../helpers/nutrientBar.helper';
-import { useLocale } from '../../hooks/useLocale';
+import { useLocale } from '../../hooks/app/useLocale';
 import type { NutrientTotal } from '../../types/nutrient.type';
-import { Caption } from '../AppText';
+import { Caption } from '../Display/AppText';
 import { Column, SpacedRow } from '../Layout/Flex';
-import { MeterBar } from '../MeterBar';
+import { MeterBar } from '../Display/MeterBar';
 import { STATUS_STYLES } from './statusStyles';
 
 /** A total against its target and limit, with both named below the bar. */

@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
 import { hasIntake } from '../../domain/nutrients/nutrientTotals';
 import { formatIntake } from '../../helpers/nutrient.helper';
-import { useLocale } from '../../hooks/useLocale';
+import { useLocale } from '../../hooks/app/useLocale';
 import type { NutrientTotal } from '../../types/nutrient.type';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
+import { AppText } from '../Display/AppText';
+import { Badge } from '../Display/Badge';
 import { Row, SpacedRow } from '../Layout/Flex';
-import { PressableArea } from '../PressableArea';
+import { PressableArea } from '../Controls/PressableArea';
 import { NutrientBar } from './NutrientBar';
 import { STATUS_STYLES } from './statusStyles';
 

@@ -7,15 +7,15 @@ import { isOverLimit } from '../../domain/nutrients/nutrientTotals';
 import { PROJECTION_DAY_COUNT } from '../../domain/schedule/schedule';
 import { describeLimit } from '../../helpers/limit.helper';
 import { formatIntake } from '../../helpers/nutrient.helper';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { useLocale } from '../../hooks/useLocale';
+import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useLocale } from '../../hooks/app/useLocale';
 import {
   selectActiveSupplements,
   selectToday,
 } from '../../store/selectors/baseSelectors';
 import { selectLimitContext } from '../../store/selectors/nutrientSelectors';
 import type { NutrientReference } from '../../types/nutrient.type';
-import { Banner } from '../Banner';
+import { Banner } from '../Feedback/Banner';
 
 /** Renders nothing when every source of the nutrient is daily. */
 export function PlannedAverage({

@@ -11,9 +11,9 @@ import {
 import { formatDate } from '../../helpers/date.helper';
 import { formatLimit } from '../../helpers/nutrient.helper';
 import { formatCount } from '../../helpers/text.helper';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { useHistoryMonths } from '../../hooks/useHistoryMonths';
-import { useLocale } from '../../hooks/useLocale';
+import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useHistoryMonths } from '../../hooks/doses/useHistoryMonths';
+import { useLocale } from '../../hooks/app/useLocale';
 import {
   selectAllSupplements,
   selectToday,
@@ -24,11 +24,11 @@ import type {
   NutrientTotal,
 } from '../../types/nutrient.type';
 import type { DateRange } from '../../types/primitive.type';
-import { Caption } from '../AppText';
-import { Card } from '../Card';
-import { HistoryLoadState } from '../HistoryLoadState';
+import { Caption } from '../Display/AppText';
+import { Card } from '../Display/Card';
+import { HistoryLoadState } from '../Feedback/HistoryLoadState';
 import { Column, SpacedRow } from '../Layout/Flex';
-import { Section } from '../Section';
+import { Section } from '../Display/Section';
 import { IntakeChart } from './IntakeChart';
 
 const DAY_COUNT = 14;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { hasIntake } from '../../domain/nutrients/nutrientTotals';
 import type { NutrientTotal } from '../../types/nutrient.type';
-import { AppText } from '../AppText';
-import { SummaryCard } from '../Card';
+import { AppText } from '../Display/AppText';
+import { SummaryCard } from '../Display/Card';
 import { Row } from '../Layout/Flex';
-import { SummaryTile } from '../SummaryTile';
+import { SummaryTile } from '../Display/SummaryTile';
 
 const TILES = [
   { status: 'over', label: 'over limit', color: 'summaryRed' },

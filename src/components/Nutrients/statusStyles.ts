@@ -1,6 +1,6 @@
 import type { ColorName } from '../../constants/colors';
 import type { NutrientStatus } from '../../types/nutrient.type';
-import type { BadgeProps } from '../Badge';
+import type { BadgeProps } from '../Display/Badge';
 
 export const STATUS_STYLES: Record<
   NutrientStatus,

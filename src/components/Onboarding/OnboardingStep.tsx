@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SIZES, SPACING } from '../../constants/dimensions';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { AppText } from '../AppText';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { AppText } from '../Display/AppText';
 import { Column, Row } from '../Layout/Flex';
 import { ScrollScreen, type ScrollScreenProps } from '../Layout/ScrollScreen';
 import { BackButton } from '../Layout/StackHeader';
-import { MeterBar } from '../MeterBar';
+import { MeterBar } from '../Display/MeterBar';
 
 const STEP_COUNT = 3;
 

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { useStorePrice, type StorePrice } from '../../hooks/useStorePrice';
+import { useAppSelector } from '../../hooks/app/useAppStore';
+import {
+  useStorePrice,
+  type StorePrice,
+} from '../../hooks/purchase/useStorePrice';
 import {
   useUnlockRequest,
   type UnlockRequest,
-} from '../../hooks/useUnlockRequest';
-import { Caption } from '../AppText';
-import { Banner, type BannerProps } from '../Banner';
-import { Button } from '../Button';
+} from '../../hooks/purchase/useUnlockRequest';
+import { Caption } from '../Display/AppText';
+import { Banner, type BannerProps } from '../Feedback/Banner';
+import { Button } from '../Controls/Button';
 
 const PENDING_NOTICE: BannerProps = {
   tone: 'info',

@@ -3,9 +3,9 @@ import { removeDuplicates } from '../../domain/common/collections';
 import type { TimingPlan } from '../../domain/safety/timingPlanner';
 import { formatTime } from '../../helpers/date.helper';
 import { protectNumbers } from '../../helpers/text.helper';
-import { useLocale } from '../../hooks/useLocale';
-import { AppText, Caption } from '../AppText';
-import { SummaryCard } from '../Card';
+import { useLocale } from '../../hooks/app/useLocale';
+import { AppText, Caption } from '../Display/AppText';
+import { SummaryCard } from '../Display/Card';
 import { Column } from '../Layout/Flex';
 import { describePlanEffect } from './planText';
 

@@ -8,13 +8,13 @@ import type {
   TimingPlan,
 } from '../../domain/safety/timingPlanner';
 import { formatTime } from '../../helpers/date.helper';
-import { useFontScale } from '../../hooks/useFontScale';
-import { useLocale } from '../../hooks/useLocale';
+import { useFontScale } from '../../hooks/appearance/useFontScale';
+import { useLocale } from '../../hooks/app/useLocale';
 import type { LocalTime } from '../../types/primitive.type';
-import { Caption } from '../AppText';
+import { Caption } from '../Display/AppText';
 import { DoseFormArtwork } from '../Artwork/DoseFormArtwork';
-import { CardList } from '../Card';
-import { ChipLabel } from '../Chip';
+import { CardList } from '../Display/Card';
+import { ChipLabel } from '../Controls/Chip';
 import { Column, Row } from '../Layout/Flex';
 
 const TIME_WIDTH = 76;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { removeDuplicates } from '../../domain/common/collections';
 import type { SlotConstraint } from '../../domain/safety/timingPlanner';
 import { formatList } from '../../helpers/text.helper';
-import { Caption } from '../AppText';
-import { Banner } from '../Banner';
+import { Caption } from '../Display/AppText';
+import { Banner } from '../Feedback/Banner';
 
 export function UnresolvedConflicts({
   conflicts,

@@ -10,16 +10,16 @@ import {
   LIFE_STAGE_NAMES,
   SEX_NAMES,
 } from '../../helpers/profile.helper';
-import { useAppSelector } from '../../hooks/useAppStore';
-import type { ProfileForm } from '../../hooks/useProfileForm';
+import { useAppSelector } from '../../hooks/app/useAppStore';
+import type { ProfileForm } from '../../hooks/profile/useProfileForm';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import { profileSchema } from '../../types/profile.type';
 import { DateTimeField } from '../Form/DateTimeField';
 import { Field } from '../Form/Field';
 import { OptionTile } from '../Form/OptionTile';
-import { Icon } from '../Icon';
+import { Icon } from '../Display/Icon';
 import { Column, Row } from '../Layout/Flex';
-import { SegmentedControl } from '../SegmentedControl';
+import { SegmentedControl } from '../Controls/SegmentedControl';
 import { TargetPreview } from './TargetPreview';
 
 /** Where the picker starts before a date is chosen. */

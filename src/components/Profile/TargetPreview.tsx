@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { listNutrientReferences } from '../../domain/nutrients/referenceValues';
 import { formatTargetAmount } from '../../helpers/nutrient.helper';
-import { useLocale } from '../../hooks/useLocale';
+import { useLocale } from '../../hooks/app/useLocale';
 import type { LocalDate } from '../../types/primitive.type';
 import type { Demographics } from '../../types/profile.type';
-import { AppText, Caption } from '../AppText';
-import { SummaryCard } from '../Card';
+import { AppText, Caption } from '../Display/AppText';
+import { SummaryCard } from '../Display/Card';
 import { Row } from '../Layout/Flex';
-import { SummaryTile } from '../SummaryTile';
+import { SummaryTile } from '../Display/SummaryTile';
 
 const NUTRIENT_IDS = ['vitamin-d', 'iron', 'calcium'];
 

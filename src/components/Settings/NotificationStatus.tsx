@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { showChangeFailedToast } from '../../helpers/toast.helper';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { useServices } from '../../hooks/useServices';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/useAppStore';
+import { useServices } from '../../hooks/app/useServices';
 import {
   requestNotificationPermission,
   syncNotifications,
 } from '../../store/thunks/notificationSyncThunks';
 import type { Profile } from '../../types/profile.type';
-import { Banner } from '../Banner';
+import { Banner } from '../Feedback/Banner';
 
 /** Says why notifications that are switched on would not arrive, and leads to the fix. */
 export function NotificationStatus({

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useAppDispatch } from '../../hooks/useAppStore';
+import { useAppDispatch } from '../../hooks/app/useAppStore';
 import { profileChanged } from '../../store/slices/profileSlice';
 import type { Profile } from '../../types/profile.type';
-import { CardList } from '../Card';
-import { IconTile } from '../IconTile';
-import { ToggleRow } from '../ToggleRow';
+import { CardList } from '../Display/Card';
+import { IconTile } from '../Display/IconTile';
+import { ToggleRow } from '../Controls/ToggleRow';
 
 const TOGGLES = [
   {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { Tone } from '../../constants/colors';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
-import type { IconName } from '../Icon';
-import { IconTile } from '../IconTile';
+import { AppText } from '../Display/AppText';
+import { Button } from '../Controls/Button';
+import type { IconName } from '../Display/Icon';
+import { IconTile } from '../Display/IconTile';
 import { Sheet, type SheetProps } from './Sheet';
 
 interface PromptSheetProps extends Omit<SheetProps, 'accessibilityLabel'> {

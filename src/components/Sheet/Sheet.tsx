@@ -21,8 +21,8 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { RADII, SPACING } from '../../constants/dimensions';
-import { useEasedValue } from '../../hooks/useEasedValue';
-import { createStylesHook } from '../../hooks/useTheme';
+import { useEasedValue } from '../../hooks/appearance/useEasedValue';
+import { createStylesHook } from '../../hooks/appearance/useTheme';
 
 const OPEN_DURATION_MS = 280;
 const CLOSE_DURATION_MS = 180;

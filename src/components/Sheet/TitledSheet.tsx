@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../AppText';
+import { AppText } from '../Display/AppText';
 import { Sheet, type SheetProps } from './Sheet';
 
 export function TitledSheet({

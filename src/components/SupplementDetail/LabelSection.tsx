@@ -7,14 +7,14 @@ import {
 } from '../../helpers/serving.helper';
 import { describeNutrientForm } from '../../helpers/supplement.helper';
 import { joinDetails } from '../../helpers/text.helper';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { useLocale } from '../../hooks/useLocale';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useLocale } from '../../hooks/app/useLocale';
 import { selectNutrientReferences } from '../../store/selectors/nutrientSelectors';
 import type { RevisionContent } from '../../types/supplement.type';
-import { CardList } from '../Card';
-import { ListRow } from '../ListRow';
-import { Section } from '../Section';
+import { CardList } from '../Display/Card';
+import { ListRow } from '../Display/ListRow';
+import { Section } from '../Display/Section';
 
 interface LabelSectionProps {
   content: RevisionContent;

@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { listSupplementTips } from '../../domain/safety/timingTips';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useAppSelector } from '../../hooks/app/useAppStore';
 import { selectActiveSupplements } from '../../store/selectors/baseSelectors';
 import type { Supplement } from '../../types/supplement.type';
-import { Caption } from '../AppText';
+import { Caption } from '../Display/AppText';
 import { TipBanner } from '../Dose/TipBanner';
-import { Section } from '../Section';
+import { Section } from '../Display/Section';
 
 const COLLAPSED_TIP_COUNT = 2;
 

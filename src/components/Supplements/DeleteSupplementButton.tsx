@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { shortenName } from '../../helpers/text.helper';
 import { showToast } from '../../helpers/toast.helper';
-import { useAppDispatch } from '../../hooks/useAppStore';
+import { useAppDispatch } from '../../hooks/app/useAppStore';
 import { setSupplementStatus } from '../../store/thunks/supplementThunks';
 import type { Supplement } from '../../types/supplement.type';
-import { Button } from '../Button';
+import { Button } from '../Controls/Button';
 import { PromptSheet } from '../Sheet/PromptSheet';
 
 interface DeleteSupplementButtonProps {

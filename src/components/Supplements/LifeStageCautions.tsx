@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import type { LifeStageCaution } from '../../types/catalog.type';
 import type { LifeStage } from '../../types/profile.type';
-import { Caption } from '../AppText';
-import { Banner } from '../Banner';
+import { Caption } from '../Display/AppText';
+import { Banner } from '../Feedback/Banner';
 import { Column } from '../Layout/Flex';
-import { SourceNote } from '../SourceNote';
+import { SourceNote } from '../Display/SourceNote';
 
 interface LifeStageCautionsProps {
   cautions: readonly LifeStageCaution[];

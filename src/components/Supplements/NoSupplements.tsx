@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { getCatalogItem } from '../../domain/catalog/catalog';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { BrandIllustration } from '../Artwork/BrandIllustration';
 import { DoseFormArtwork } from '../Artwork/DoseFormArtwork';
-import { Button } from '../Button';
-import { Chip } from '../Chip';
-import { EmptyState } from '../EmptyState';
+import { Button } from '../Controls/Button';
+import { Chip } from '../Controls/Chip';
+import { EmptyState } from '../Feedback/EmptyState';
 import { Row } from '../Layout/Flex';
 import { useScrollContentStyle } from '../Layout/Screen';
 

@@ -3,23 +3,23 @@ import { getLatestRevision } from '../../domain/supplements/revisions';
 import { formatDateInSentence, formatTime } from '../../helpers/date.helper';
 import { formatSchedulePattern } from '../../helpers/schedule.helper';
 import { joinDetails, protectNumbers } from '../../helpers/text.helper';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { useLocale } from '../../hooks/useLocale';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useLocale } from '../../hooks/app/useLocale';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import { selectIsStockLow } from '../../store/selectors/stockSelectors';
 import type { LocalDate } from '../../types/primitive.type';
 import type { Schedule } from '../../types/schedule.type';
 import type { LocaleSettings } from '../../types/services.type';
 import type { Supplement } from '../../types/supplement.type';
-import { AppText, Caption } from '../AppText';
+import { AppText, Caption } from '../Display/AppText';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
-import { Badge } from '../Badge';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
+import { Badge } from '../Display/Badge';
+import { Card } from '../Display/Card';
+import { Icon } from '../Display/Icon';
 import { Column, Row, SpacedRow } from '../Layout/Flex';
-import { PressableArea } from '../PressableArea';
-import { StockMeter } from './StockMeter';
+import { PressableArea } from '../Controls/PressableArea';
+import { StockMeter } from '../Stock/StockMeter';
 
 function describeSchedule(
   schedule: Schedule | null,

@@ -11,11 +11,11 @@ import {
   TOAST_DURATION_MS,
   type ToastContent,
 } from '../../helpers/toast.helper';
-import { createStylesHook } from '../../hooks/useTheme';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
+import { createStylesHook } from '../../hooks/appearance/useTheme';
+import { AppText } from '../Display/AppText';
+import { Icon } from '../Display/Icon';
 import { Row } from '../Layout/Flex';
-import { LinkButton } from '../LinkButton';
+import { LinkButton } from '../Controls/LinkButton';
 
 const ICONS = {
   success: { name: 'check-circle', color: 'summaryGreen' },

@@ -11,9 +11,9 @@ import {
   TOAST_TYPE,
   type ToastContent,
 } from '../../helpers/toast.helper';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/useAppStore';
 import { saveState } from '../../store/thunks/persistenceThunks';
-import { LimitedFontScale } from '../AppText';
+import { LimitedFontScale } from '../Display/AppText';
 import { ToastCard } from './ToastCard';
 
 const TOAST_CONFIG: ToastConfig = {

@@ -2,17 +2,17 @@ import { memo, useRef, type ReactElement } from 'react';
 import { checkAdditionalDose } from '../../domain/safety/limitChecks';
 import { getRevisionOnDate } from '../../domain/supplements/revisions';
 import { formatPortion } from '../../helpers/supplement.helper';
-import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
-import { useDoseActions } from '../../hooks/useDoseActions';
-import { useLocale } from '../../hooks/useLocale';
+import { useAppSelector, useAppStore } from '../../hooks/app/useAppStore';
+import { useDoseActions } from '../../hooks/doses/useDoseActions';
+import { useLocale } from '../../hooks/app/useLocale';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import { selectTodayDoses } from '../../store/selectors/doseSelectors';
 import { selectLimitContext } from '../../store/selectors/nutrientSelectors';
 import type { Supplement } from '../../types/supplement.type';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
-import { Button } from '../Button';
+import { Button } from '../Controls/Button';
 import { Column, Row } from '../Layout/Flex';
-import { ListRow } from '../ListRow';
+import { ListRow } from '../Display/ListRow';
 
 const DOUBLE_TAP_INTERVAL_MS = 700;
 

@@ -8,17 +8,17 @@ import {
   formatLimitSentence,
 } from '../../helpers/limit.helper';
 import { capitalizeText } from '../../helpers/text.helper';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { useLocale } from '../../hooks/useLocale';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useLocale } from '../../hooks/app/useLocale';
 import { selectTodayExcesses } from '../../store/selectors/nutrientSelectors';
 import type { LimitExcess } from '../../types/nutrient.type';
 import type { LocaleSettings } from '../../types/services.type';
-import { Caption } from '../AppText';
-import { Banner } from '../Banner';
-import { Icon } from '../Icon';
+import { Caption } from '../Display/AppText';
+import { Banner } from '../Feedback/Banner';
+import { Icon } from '../Display/Icon';
 import { Row } from '../Layout/Flex';
-import { PressableArea } from '../PressableArea';
+import { PressableArea } from '../Controls/PressableArea';
 
 function describeExcesses(
   excesses: LimitExcess[],

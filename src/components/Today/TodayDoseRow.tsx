@@ -1,6 +1,6 @@
 import isDeepEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useAppSelector } from '../../hooks/app/useAppStore';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import { selectStockForecast } from '../../store/selectors/stockSelectors';
 import { selectDoseTips } from '../../store/selectors/timingSelectors';

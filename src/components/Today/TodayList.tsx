@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useAppSelector } from '../../hooks/app/useAppStore';
 import {
   selectAsNeededSupplements,
   selectLateEveningDoses,
@@ -10,7 +10,7 @@ import {
 import { selectTimingPlan } from '../../store/selectors/timingSelectors';
 import type { Dose } from '../../types/history.type';
 import type { Supplement } from '../../types/supplement.type';
-import { CardSegment } from '../Card';
+import { CardSegment } from '../Display/Card';
 import { DoseSheet } from '../Dose/DoseSheet';
 import { ExtraDoseSheet } from '../Dose/ExtraDoseSheet';
 import { Column } from '../Layout/Flex';

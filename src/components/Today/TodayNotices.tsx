@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { getDayCompletion } from '../../domain/adherence/adherence';
 import { formatDoseDateTime } from '../../helpers/dose.helper';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { useLocale } from '../../hooks/useLocale';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/useAppStore';
+import { useLocale } from '../../hooks/app/useLocale';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import {
   selectNextDose,
@@ -11,7 +11,7 @@ import {
 } from '../../store/selectors/doseSelectors';
 import { selectTimingPlan } from '../../store/selectors/timingSelectors';
 import { saveState } from '../../store/thunks/persistenceThunks';
-import { Banner } from '../Banner';
+import { Banner } from '../Feedback/Banner';
 import { describePlanEffect } from '../Planner/planText';
 
 export function UnsavedChangesNotice(): ReactElement | null {

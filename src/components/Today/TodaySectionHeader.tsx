@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
 import { listCombinableDoses } from '../../domain/safety/timingTips';
 import { formatTime } from '../../helpers/date.helper';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useDoseActions } from '../../hooks/useDoseActions';
-import { useLocale } from '../../hooks/useLocale';
-import type { LinkAction } from '../LinkButton';
-import { SectionHeader } from '../Section';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useDoseActions } from '../../hooks/doses/useDoseActions';
+import { useLocale } from '../../hooks/app/useLocale';
+import type { LinkAction } from '../Controls/LinkButton';
+import { SectionHeader } from '../Display/Section';
 import {
   isDose,
   YESTERDAY_SECTION_KEY,

@@ -8,9 +8,9 @@ import {
   formatPercent,
   NO_VALUE,
 } from '../../helpers/text.helper';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { useLocale } from '../../hooks/useLocale';
-import { useTheme } from '../../hooks/useTheme';
+import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useLocale } from '../../hooks/app/useLocale';
+import { useTheme } from '../../hooks/appearance/useTheme';
 import {
   selectCurrentStreak,
   selectRecentCompletionPercent,
@@ -21,11 +21,11 @@ import {
   selectTodayDoses,
 } from '../../store/selectors/doseSelectors';
 import { selectNutrientHighlights } from '../../store/selectors/nutrientSelectors';
-import { AppText } from '../AppText';
-import { SummaryCard } from '../Card';
-import { Icon, type IconName } from '../Icon';
+import { AppText } from '../Display/AppText';
+import { SummaryCard } from '../Display/Card';
+import { Icon, type IconName } from '../Display/Icon';
 import { Column, Row, SpacedRow } from '../Layout/Flex';
-import { ProgressRing } from '../ProgressRing';
+import { ProgressRing } from '../Display/ProgressRing';
 import { NutrientTiles } from './NutrientTiles';
 
 const COMPLETION_DAY_COUNT = 30;

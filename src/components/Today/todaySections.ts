@@ -2,7 +2,7 @@ import { getDayPeriod, type DayPeriod } from '../../domain/common/localTime';
 import { sortByName } from '../../helpers/supplement.helper';
 import type { Dose } from '../../types/history.type';
 import type { Supplement } from '../../types/supplement.type';
-import type { IconName } from '../Icon';
+import type { IconName } from '../Display/Icon';
 
 /** A dose, or an as-needed supplement that can be logged. */
 export type TodayItem = Dose | Supplement;

@@ -1,0 +1,65 @@
+import {
+  createContext,
+  useContext,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { Text, type TextProps } from 'react-native';
+import type { ColorName } from '../../constants/colors';
+import {
+  getMaxFontScale,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from '../../constants/typography';
+import { useTheme } from '../../hooks/appearance/useTheme';
+
+const LIMITED_FONT_SCALE = 1.25;
+
+const MaxFontScaleContext = createContext(Infinity);
+
+/** For fixed bars and grids, whose text grows less so that it leaves room for the content. */
+export function LimitedFontScale({
+  children,
+}: PropsWithChildren): ReactElement {
+  return (
+    <MaxFontScaleContext value={LIMITED_FONT_SCALE}>
+      {children}
+    </MaxFontScaleContext>
+  );
+}
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    getMaxFontScale(variant),
+  );
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontScale}
+      style={[
+        TEXT_VARIANTS[variant],
+        { color: colors[color], textAlign: align, flexShrink: 1 },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+/** Small secondary text. */
+export function Caption(props: AppTextProps): ReactElement {
+  return <AppText variant="caption" color="textSecondary" {...props} />;
+}

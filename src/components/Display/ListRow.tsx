@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type PressableProps } from 'react-native';
+import type { ColorName } from '../../constants/colors';
+import { SPACING } from '../../constants/dimensions';
+import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
+import { AppText, Caption } from './AppText';
+import { Icon } from './Icon';
+import { Column } from '../Layout/Flex';
+import { PressableArea } from '../Controls/PressableArea';
+
+export interface ListRowProps extends Omit<
+  PressableProps,
+  'style' | 'children'
+> {
+  leading?: ReactNode;
+  title: ReactNode;
+  titleColor?: ColorName;
+  subtitle?: ReactNode;
+  /** A figure at the end of the row, or below the subtitle when space is short. */
+  value?: string;
+  /** Defaults to a chevron when the row is pressable. */
+  trailing?: ReactNode;
+  /** Shown below the subtitle. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  leading,
+  title,
+  titleColor,
+  subtitle,
+  value,
+  onPress,
+  trailing = onPress && <Icon name="chevron-right" color="textSecondary" />,
+  children,
+  ...pressableProps
+}: ListRowProps): ReactElement {
+  const isCompact = useIsCompactLayout();
+  const valueText = value !== undefined && (
+    <AppText variant="bodyStrong" style={!isCompact && styles.value}>
+      {value}
+    </AppText>
+  );
+  const content = (
+    <>
+      {leading}
+      <Column fills>
+        <AppText variant="bodyStrong" color={titleColor}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && <Caption>{subtitle}</Caption>}
+        {isCompact && valueText}
+        {children}
+      </Column>
+      {!isCompact && valueText}
+      {trailing}
+    </>
+  );
+  return onPress ? (
+    <PressableArea onPress={onPress} style={styles.row} {...pressableProps}>
+      {content}
+    </PressableArea>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 56,
+    paddingVertical: 11,
+  },
+  value: { maxWidth: '45%', textAlign: 'right' },
+});

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import Svg, { Circle } from 'react-native-svg';
+import { useEasedValue } from '../../hooks/appearance/useEasedValue';
+import { useFontScale } from '../../hooks/appearance/useFontScale';
+import { useTheme } from '../../hooks/appearance/useTheme';
+import { AppText } from './AppText';
+
+const DIAMETER = 83;
+const STROKE_WIDTH = 8;
+const CENTER = DIAMETER / 2;
+const RADIUS = CENTER - STROKE_WIDTH / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const CIRCLE = {
+  cx: CENTER,
+  cy: CENTER,
+  r: RADIUS,
+  fill: 'none',
+  strokeWidth: STROKE_WIDTH,
+};
+/** A longer value, such as "12 of 15", needs the smaller type to fit. */
+const MAX_LARGE_VALUE_LENGTH = 6;
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+interface ProgressRingProps {
+  /** From 0 to 1. */
+  fraction: number;
+  value: string;
+  caption: string;
+  accessibilityLabel: string;
+}
+
+/** A ring on a `SummaryCard`. It grows with the text inside it. */
+export function ProgressRing({
+  fraction,
+  value,
+  caption,
+  accessibilityLabel,
+}: ProgressRingProps): ReactElement {
+  const { colors } = useTheme();
+  const size = DIAMETER * useFontScale();
+  const progress = useEasedValue(fraction, {
+    initialValue: 0,
+    durationMs: 600,
+  });
+  const arcProps = useAnimatedProps(() => ({
+    strokeDashoffset: CIRCUMFERENCE * (1 - progress.get()),
+    strokeOpacity: progress.get() > 0 ? 1 : 0,
+  }));
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={accessibilityLabel}
+      style={[styles.ring, { width: size, height: size }]}
+    >
+      <View style={styles.drawing}>
+        <Svg width={size} height={size} viewBox={`0 0 ${DIAMETER} ${DIAMETER}`}>
+          <Circle {...CIRCLE} stroke={colors.summaryTile} />
+          <AnimatedCircle
+            {...CIRCLE}
+            stroke={colors.summaryGreen}
+            strokeLinecap="round"
+            strokeDasharray={CIRCUMFERENCE}
+            animatedProps={arcProps}
+          />
+        </Svg>
+      </View>
+      <AppText
+        variant={
+          value.length > MAX_LARGE_VALUE_LENGTH ? 'bodyStrong' : 'section'
+        }
+        color="onSummary"
+      >
+        {value}
+      </AppText>
+      <AppText variant="tab" color="onSummarySecondary">
+        {caption}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { alignItems: 'center', justifyContent: 'center' },
+  drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+});

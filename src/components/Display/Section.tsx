@@ -1,0 +1,58 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SIZES } from '../../constants/dimensions';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column, Row, SpacedRow } from '../Layout/Flex';
+import { LinkButton, type LinkAction } from '../Controls/LinkButton';
+
+interface SectionHeaderProps {
+  title: string;
+  icon?: IconName;
+  action?: LinkAction;
+  /** A figure at the end of the line. */
+  value?: string;
+}
+
+export function SectionHeader({
+  title,
+  icon,
+  action,
+  value,
+}: SectionHeaderProps): ReactElement {
+  return (
+    <SpacedRow style={styles.header}>
+      <Row gap="xs" style={styles.title}>
+        {icon && <Icon name={icon} />}
+        <AppText role="heading" variant="section">
+          {title}
+        </AppText>
+      </Row>
+      {value !== undefined && (
+        <AppText variant="bodyStrong" color="action">
+          {value}
+        </AppText>
+      )}
+      {action && <LinkButton {...action} />}
+    </SpacedRow>
+  );
+}
+
+export function Section({
+  children,
+  ...headerProps
+}: PropsWithChildren<SectionHeaderProps>): ReactElement {
+  return (
+    <Column style={styles.section}>
+      <SectionHeader {...headerProps} />
+      <Column gap="card">{children}</Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: SIZES.touchTarget, alignContent: 'center' },
+  title: { maxWidth: '100%' },
+  // The header's touch-target height already provides most of the space above it.
+  section: { marginTop: -4 },
+});

@@ -1,0 +1,54 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import { RADII } from '../../constants/dimensions';
+import { createStylesHook } from '../../hooks/appearance/useTheme';
+import { useFontScale } from '../../hooks/appearance/useFontScale';
+import { PressableArea } from '../Controls/PressableArea';
+
+interface SummaryTileProps extends PropsWithChildren {
+  /** At the default text size. Tiles of one line share it equally. */
+  minWidth?: number;
+  /** Gives a tile with more text a larger share. */
+  fitsContent?: boolean;
+  accessibilityLabel?: string;
+  onPress?: () => void;
+}
+
+/** A figure on a `SummaryCard`, inside a wrapping row. */
+export function SummaryTile({
+  minWidth = 82,
+  fitsContent = false,
+  accessibilityLabel,
+  onPress,
+  children,
+}: SummaryTileProps): ReactElement {
+  const width = minWidth * useFontScale();
+  const style = [
+    useStyles().tile,
+    fitsContent ? { minWidth: width } : { flexBasis: width },
+  ];
+  return onPress ? (
+    <PressableArea
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={style}
+    >
+      {children}
+    </PressableArea>
+  ) : (
+    <View accessible style={style}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  tile: {
+    flexGrow: 1,
+    gap: 3,
+    paddingHorizontal: 7,
+    paddingVertical: 8,
+    borderRadius: RADII.field,
+    backgroundColor: colors.summaryTile,
+  },
+}));

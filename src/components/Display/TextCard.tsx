@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { AppText, Caption } from './AppText';
+import { Card } from './Card';
+import { Column } from '../Layout/Flex';
+import { SourceNote } from './SourceNote';
+
+interface TextCardProps {
+  title: string;
+  text: string;
+  source?: string;
+}
+
+export function TextCard({ title, text, source }: TextCardProps): ReactElement {
+  return (
+    <Card>
+      <Column gap="xs">
+        <AppText role="heading" variant="bodyStrong">
+          {title}
+        </AppText>
+        <Caption>{text}</Caption>
+        {source !== undefined && <SourceNote source={source} />}
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,100 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import type { EditorControl } from '../../forms/editorForm';
+import { createScheduleFormSchema } from '../../forms/scheduleForm';
+import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useLocale } from '../../hooks/app/useLocale';
+import { selectToday } from '../../store/selectors/baseSelectors';
+import { Caption } from '../Display/AppText';
+import { Banner } from '../Feedback/Banner';
+import { Card } from '../Display/Card';
+import { ChipGroup } from '../Controls/ChipGroup';
+import { FieldRow } from '../Form/FieldRow';
+import { StepperField } from '../Form/StepperField';
+import { Section } from '../Display/Section';
+import { DoseSlotsSection } from './DoseSlotsSection';
+import { ScheduleDates } from './ScheduleDates';
+import { SchedulePreview } from './SchedulePreview';
+import { WeekdaysField } from './WeekdaysField';
+
+const TYPE_OPTIONS = [
+  { value: 'daily', label: 'Daily' },
+  { value: 'weekdays', label: 'Days of the week' },
+  { value: 'interval', label: 'Every few days' },
+  { value: 'cycle', label: 'Cycle' },
+  { value: 'asNeeded', label: 'As needed' },
+] as const;
+
+interface ScheduleEditorProps {
+  control: EditorControl;
+  isNewSupplement: boolean;
+}
+
+export const ScheduleEditor = memo(function ScheduleEditor({
+  control,
+  isNewSupplement,
+}: ScheduleEditorProps): ReactElement {
+  const locale = useLocale();
+  const today = useAppSelector(selectToday);
+  const { field: typeField } = useController({
+    control,
+    name: 'content.schedule.type',
+  });
+  const values = useWatch({ control, name: 'content.schedule' });
+  const schema = useMemo(() => createScheduleFormSchema(locale), [locale]);
+  const schedule = schema.safeParse(values).data;
+  const type = typeField.value;
+  const isScheduled = type !== 'asNeeded';
+  const dayCountProps = { control, inputMode: 'numeric' } as const;
+  return (
+    <Section title="Schedule">
+      <ChipGroup
+        label="Schedule"
+        options={TYPE_OPTIONS}
+        value={type}
+        onChange={typeField.onChange}
+      />
+      {!isScheduled && (
+        <Caption>
+          It gets no reminders and doesn’t affect your streak. Log it from Today
+          whenever you take it.
+        </Caption>
+      )}
+      {isScheduled && type !== 'daily' && (
+        <Card>
+          {type === 'weekdays' && <WeekdaysField control={control} />}
+          {type === 'interval' && (
+            <StepperField
+              {...dayCountProps}
+              name="content.schedule.intervalDays"
+              label="Days from one dose to the next"
+            />
+          )}
+          {type === 'cycle' && (
+            <FieldRow>
+              <StepperField
+                {...dayCountProps}
+                name="content.schedule.cycleOnDays"
+                label="Days on"
+              />
+              <StepperField
+                {...dayCountProps}
+                name="content.schedule.cycleOffDays"
+                label="Days off"
+              />
+            </FieldRow>
+          )}
+          {schedule && <SchedulePreview schedule={schedule} today={today} />}
+        </Card>
+      )}
+      {isScheduled && <ScheduleDates control={control} today={today} />}
+      {isScheduled && isNewSupplement && values.startDate < today && (
+        <Banner
+          tone="info"
+          message="The days before today will appear in History for you to fill in. Until then they count as missed."
+        />
+      )}
+      {isScheduled && <DoseSlotsSection control={control} />}
+    </Section>
+  );
+});

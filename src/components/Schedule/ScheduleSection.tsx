@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react';
+import { getLatestRevision } from '../../domain/supplements/revisions';
+import { getCyclePosition } from '../../domain/schedule/schedule';
+import { formatDateInSentence, formatTime } from '../../helpers/date.helper';
+import { formatUnits } from '../../helpers/number.helper';
+import { formatSchedulePattern } from '../../helpers/schedule.helper';
+import { joinDetails } from '../../helpers/text.helper';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/useAppStore';
+import { useLocale } from '../../hooks/app/useLocale';
+import { selectToday } from '../../store/selectors/baseSelectors';
+import {
+  setSupplementReminders,
+  setSupplementStatus,
+} from '../../store/thunks/supplementThunks';
+import type { LocalDate } from '../../types/primitive.type';
+import type { Schedule } from '../../types/schedule.type';
+import type { Supplement } from '../../types/supplement.type';
+import { Banner } from '../Feedback/Banner';
+import { CardList } from '../Display/Card';
+import { IconTile } from '../Display/IconTile';
+import { ListRow } from '../Display/ListRow';
+import { Section } from '../Display/Section';
+import { ToggleRow } from '../Controls/ToggleRow';
+
+function describePeriod(schedule: Schedule, today: LocalDate): string {
+  const { startDate, endDate } = schedule;
+  const position = getCyclePosition(schedule, today);
+  const start = `${startDate > today ? 'Starts' : 'Since'} ${formatDateInSentence(startDate, today)}`;
+  return joinDetails([
+    position &&
+      `Day ${position.dayOfPhase} of ${position.phaseDayCount} ${position.phase}`,
+    start,
+    endDate &&
+      `${endDate < today ? 'Ended' : 'Ends'} ${formatDateInSentence(endDate, today)}`,
+  ]);
+}
+
+export function ScheduleSection({
+  supplement,
+}: {
+  supplement: Supplement;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const locale = useLocale();
+  const today = useAppSelector(selectToday);
+  const areRemindersEnabled = useAppSelector(
+    state => state.profile?.remindersOn,
+  );
+  const { schedule, status, servingUnitLabel } = getLatestRevision(supplement);
+  const isPaused = status === 'paused';
+  const statusAction = {
+    label: isPaused ? 'Resume' : 'Pause',
+    onPress: () =>
+      dispatch(
+        setSupplementStatus(supplement.id, isPaused ? 'active' : 'paused'),
+      ),
+  };
+  return (
+    <Section title="Schedule" action={statusAction}>
+      {isPaused && (
+        <Banner
+          tone="neutral"
+          icon="pause"
+          title="Paused"
+          message="Nothing is due and your streak is safe until you resume."
+        />
+      )}
+      <CardList>
+        <ListRow
+          leading={<IconTile icon="calendar-sync-outline" />}
+          title={formatSchedulePattern(schedule, locale)}
+          subtitle={
+            schedule
+              ? describePeriod(schedule, today)
+              : 'Log it from Today whenever you take it'
+          }
+        />
+        {schedule?.doseSlots.map(({ id, time, units, withFood }) => (
+          <ListRow
+            key={id}
+            leading={<IconTile icon="clock-outline" />}
+            title={joinDetails([
+              formatTime(time, locale),
+              formatUnits(units, servingUnitLabel, locale),
+            ])}
+            subtitle={withFood && 'With food'}
+          />
+        ))}
+        {schedule && (
+          <ToggleRow
+            leading={<IconTile icon="bell-outline" />}
+            title="Remind me"
+            subtitle={
+              areRemindersEnabled
+                ? undefined
+                : 'All reminders are off in Settings'
+            }
+            isOn={supplement.remindersOn}
+            onChange={isOn =>
+              dispatch(setSupplementReminders(supplement.id, isOn))
+            }
+          />
+        )}
+      </CardList>
+    </Section>
+  );
+}

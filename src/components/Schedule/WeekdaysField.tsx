@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { SIZES } from '../../constants/dimensions';
+import type { EditorControl } from '../../forms/editorForm';
+import { listWeekdays } from '../../helpers/date.helper';
+import { useLocale } from '../../hooks/app/useLocale';
+import { Field } from '../Form/Field';
+import { Row } from '../Layout/Flex';
+import { PressableArea } from '../Controls/PressableArea';
+import { DayCircle } from './DayCircle';
+
+export function WeekdaysField({
+  control,
+}: {
+  control: EditorControl;
+}): ReactElement {
+  const locale = useLocale();
+  const { field, fieldState } = useController({
+    control,
+    name: 'content.schedule.weekdays',
+  });
+  const toggleWeekday = (weekday: number): void =>
+    field.onChange(
+      field.value.includes(weekday)
+        ? field.value.filter(value => value !== weekday)
+        : [...field.value, weekday].sort(),
+    );
+  return (
+    <Field label="On these days" error={fieldState.error?.message}>
+      <Row wraps gap="none">
+        {listWeekdays(locale).map(({ weekday, name }) => (
+          <PressableArea
+            key={weekday}
+            role="checkbox"
+            aria-label={name}
+            aria-checked={field.value.includes(weekday)}
+            onPress={() => toggleWeekday(weekday)}
+            style={styles.touchTarget}
+          >
+            <DayCircle
+              label={name.slice(0, 2)}
+              isOn={field.value.includes(weekday)}
+            />
+          </PressableArea>
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: {
+    width: '14.28%',
+    minWidth: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,19 @@
+import { useWindowDimensions } from 'react-native';
+import { getMaxFontScale } from '../../constants/typography';
+
+const MIN_REGULAR_WIDTH = 260;
+
+/** The factor by which body text is enlarged. */
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, getMaxFontScale('body'));
+}
+
+/** The window width that would fit as much text at the default text size. */
+export function useEffectiveWidth(): number {
+  return useWindowDimensions().width / useFontScale();
+}
+
+/** True when large text needs the whole width of a row, so decoration is left out. */
+export function useIsCompactLayout(): boolean {
+  return useEffectiveWidth() < MIN_REGULAR_WIDTH;
+}

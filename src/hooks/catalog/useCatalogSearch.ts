@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import {
+  listCommonItems,
+  searchCatalog,
+  searchCatalogFuzzy,
+} from '../../domain/catalog/catalogSearch';
+import type { CatalogCategory, CatalogMatch } from '../../types/catalog.type';
+import { useDebouncedValue } from '../common/useDebouncedValue';
+
+/** Spelling correction waits for a pause, so that typing never waits for it. */
+const FUZZY_SEARCH_DELAY_MS = 200;
+
+interface CatalogSearch {
+  /** `pending` means that nothing matches as typed, and spelling is yet to be checked. */
+  kind: 'common' | 'exact' | 'pending' | 'corrected';
+  matches: CatalogMatch[];
+}
+
+export function useCatalogSearch(
+  query: string,
+  category: CatalogCategory | null,
+): CatalogSearch {
+  const isSettled = useDebouncedValue(query, FUZZY_SEARCH_DELAY_MS) === query;
+  return useMemo(() => {
+    if (query.trim() === '') {
+      return {
+        kind: 'common',
+        matches: listCommonItems(category).map(item => ({
+          item,
+          matchedAlias: null,
+        })),
+      };
+    }
+    const matches = searchCatalog(query, category);
+    if (matches.length > 0) {
+      return { kind: 'exact', matches };
+    }
+    return isSettled
+      ? { kind: 'corrected', matches: searchCatalogFuzzy(query, category) }
+      : { kind: 'pending', matches };
+  }, [query, category, isSettled]);
+}

@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Banner } from '../../components/Feedback/Banner';
+import { Button } from '../../components/Controls/Button';
+import { EmptyState } from '../../components/Feedback/EmptyState';
+import { IconTile } from '../../components/Display/IconTile';
+import { Screen, ScreenFooter } from '../../components/Layout/Screen';
+import { StackHeader } from '../../components/Layout/StackHeader';
+import { RADII, SPACING } from '../../constants/dimensions';
+import { useServices } from '../../hooks/app/useServices';
+import { useTask } from '../../hooks/common/useTask';
+import { createStylesHook } from '../../hooks/appearance/useTheme';
+import type { ScreenProps } from '../../types/navigation.type';
+
+export function ReportPreviewScreen({
+  route,
+}: ScreenProps<'ReportPreview'>): ReactElement {
+  const { file } = route.params;
+  const styles = useStyles();
+  const { PdfViewer, shareSheet } = useServices();
+  const sharing = useTask();
+  const [hasPreviewFailed, setHasPreviewFailed] = useState(false);
+  return (
+    <Screen header={<StackHeader title="Your report" />}>
+      <View style={styles.preview}>
+        {hasPreviewFailed ? (
+          <EmptyState
+            illustration={<IconTile icon="file-document-outline" size="hero" />}
+            title="No preview"
+            message="The report can’t be shown here, but you can still share it."
+          />
+        ) : (
+          <PdfViewer file={file} onError={() => setHasPreviewFailed(true)} />
+        )}
+      </View>
+      <ScreenFooter>
+        {sharing.status === 'failed' && (
+          <Banner
+            tone="danger"
+            title="The report couldn’t be shared"
+            message="Please try again."
+          />
+        )}
+        <Button
+          icon="export-variant"
+          label="Share"
+          onPress={() => sharing.runOperation(() => shareSheet.shareFile(file))}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  preview: {
+    flex: 1,
+    marginHorizontal: SPACING.md,
+    overflow: 'hidden',
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+}));

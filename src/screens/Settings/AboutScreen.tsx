@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Banner } from '../../components/Feedback/Banner';
+import { ScrollScreen } from '../../components/Layout/ScrollScreen';
+import { StackHeader } from '../../components/Layout/StackHeader';
+import { TextCard } from '../../components/Display/TextCard';
+import { DISCLAIMER, REFERENCE_SOURCE } from '../../constants/legalText';
+
+export function AboutScreen(): ReactElement {
+  return (
+    <ScrollScreen header={<StackHeader title="About Vitasprig" />}>
+      <Banner
+        tone="info"
+        icon="stethoscope"
+        title="Not medical advice"
+        message={DISCLAIMER}
+      />
+      <TextCard title="Targets and limits" text={REFERENCE_SOURCE} />
+      <TextCard
+        title="What is counted"
+        text="Totals cover only the supplements you enter. Food, drinks and medicines are neither counted nor checked, so a total below a limit doesn’t show that your whole intake is below it."
+      />
+      <TextCard
+        title="The catalog and tips"
+        text="Catalog amounts are typical ones, so check your own label. Each tip names the body or study behind it. Both were written by an AI model and have not been reviewed by a clinician."
+      />
+      <TextCard
+        title="Your privacy"
+        text="There is no account, cloud, analytics or advertising. Your data leaves this phone only in a report, backup or spreadsheet that you export. The app store is contacted only about your purchase."
+      />
+      <TextCard
+        title="Credits"
+        text="Set in Literata, by TypeTogether, under the SIL Open Font License. Icons are Material Design Icons, by Pictogrammers, under the Apache License 2.0."
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { AppText, Caption } from '../../components/Display/AppText';
+import { Button } from '../../components/Controls/Button';
+import { CardList, SummaryCard } from '../../components/Display/Card';
+import { ExportStatus } from '../../components/Backup/ExportStatus';
+import { RawExportRow } from '../../components/Backup/RawExportRow';
+import { RestoreRow } from '../../components/Backup/RestoreRow';
+import { IconTile } from '../../components/Display/IconTile';
+import { Column } from '../../components/Layout/Flex';
+import { ScrollScreen } from '../../components/Layout/ScrollScreen';
+import { StackHeader } from '../../components/Layout/StackHeader';
+import { ListRow } from '../../components/Display/ListRow';
+import { formatRelativeDate } from '../../helpers/date.helper';
+import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useFileExport } from '../../hooks/backup/useFileExport';
+import { selectToday } from '../../store/selectors/baseSelectors';
+import {
+  exportBackup,
+  exportDoseHistory,
+} from '../../store/thunks/exportThunks';
+
+export function BackupScreen(): ReactElement {
+  const today = useAppSelector(selectToday);
+  const lastBackupDate = useAppSelector(state => state.profile?.lastBackupDate);
+  const { task, exportFile } = useFileExport();
+  return (
+    <ScrollScreen
+      header={<StackHeader title="Back up and restore" />}
+      footer={
+        <>
+          <ExportStatus task={task} />
+          <Button
+            icon="tray-arrow-up"
+            label="Back up now"
+            isBusy={task.status === 'running'}
+            onPress={() => exportFile(exportBackup, 'Backup saved')}
+          />
+        </>
+      }
+    >
+      <SummaryCard>
+        <Column>
+          <Caption color="onSummarySecondary">Last backup</Caption>
+          <AppText
+            variant="heading"
+            color={lastBackupDate ? 'onSummary' : 'summaryAmber'}
+          >
+            {lastBackupDate
+              ? formatRelativeDate(lastBackupDate, today)
+              : 'None yet'}
+          </AppText>
+        </Column>
+        <Caption color="onSummarySecondary">
+          Your data is only on this phone, and is kept out of its cloud backup.
+          A backup file is how you move it to a new phone.
+        </Caption>
+      </SummaryCard>
+      <CardList>
+        <RestoreRow />
+        <ListRow
+          leading={<IconTile icon="table-arrow-right" />}
+          title="Export dose history"
+          subtitle="A CSV file for spreadsheets"
+          onPress={() => exportFile(exportDoseHistory, 'Dose history saved')}
+        />
+        {task.status === 'failed' && <RawExportRow exportFile={exportFile} />}
+      </CardList>
+      <Caption>
+        These files aren’t encrypted, so keep them somewhere private.
+      </Caption>
+    </ScrollScreen>
+  );
+}

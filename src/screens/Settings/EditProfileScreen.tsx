@@ -1,0 +1,49 @@
+import { useEffect, type ReactElement } from 'react';
+import { AppText } from '../../components/Display/AppText';
+import { Button } from '../../components/Controls/Button';
+import { DiscardGuard } from '../../components/Form/DiscardGuard';
+import { ScrollScreen } from '../../components/Layout/ScrollScreen';
+import { StackHeader } from '../../components/Layout/StackHeader';
+import { ProfileFields } from '../../components/Profile/ProfileFields';
+import { showToast } from '../../helpers/toast.helper';
+import { useAppDispatch } from '../../hooks/app/useAppStore';
+import { useProfileForm } from '../../hooks/profile/useProfileForm';
+import { updateDemographics } from '../../store/thunks/profileThunks';
+import type { ScreenProps } from '../../types/navigation.type';
+
+export function EditProfileScreen({
+  navigation,
+}: ScreenProps<'EditProfile'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const { control, handleSubmit, formState } = useProfileForm();
+  const { isDirty, isSubmitSuccessful, submitCount } = formState;
+
+  // Leaving waits for the render in which the discard guard is off.
+  useEffect(() => {
+    if (isSubmitSuccessful) {
+      navigation.goBack();
+      showToast({ message: 'Profile saved' });
+    }
+  }, [isSubmitSuccessful, navigation]);
+
+  return (
+    <ScrollScreen
+      header={<StackHeader title="Your profile" />}
+      footer={
+        <Button
+          label="Save"
+          onPress={handleSubmit(demographics =>
+            dispatch(updateDemographics(demographics)),
+          )}
+        />
+      }
+      submitCount={submitCount}
+    >
+      <AppText color="textSecondary">
+        Your daily targets and upper limits follow these answers.
+      </AppText>
+      <ProfileFields control={control} />
+      <DiscardGuard hasUnsavedInput={isDirty && !isSubmitSuccessful} />
+    </ScrollScreen>
+  );
+}

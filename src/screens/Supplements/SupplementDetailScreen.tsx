@@ -1,0 +1,118 @@
+import { useState, type ReactElement } from 'react';
+import { AppText } from '../../components/Display/AppText';
+import { Banner } from '../../components/Feedback/Banner';
+import { Button } from '../../components/Controls/Button';
+import { Card } from '../../components/Display/Card';
+import { ExtraDoseSheet } from '../../components/Dose/ExtraDoseSheet';
+import { SupplementHeading } from '../../components/Dose/SupplementHeading';
+import { IconButton } from '../../components/Controls/IconButton';
+import { ScrollScreen } from '../../components/Layout/ScrollScreen';
+import { StackHeader } from '../../components/Layout/StackHeader';
+import { Section } from '../../components/Display/Section';
+import { LabelSection } from '../../components/SupplementDetail/LabelSection';
+import { ScheduleSection } from '../../components/Schedule/ScheduleSection';
+import { StockSection } from '../../components/Stock/StockSection';
+import { TipsSection } from '../../components/SupplementDetail/TipsSection';
+import { DeleteSupplementButton } from '../../components/Supplements/DeleteSupplementButton';
+import { LifeStageCautions } from '../../components/Supplements/LifeStageCautions';
+import { listLifeStageCautions } from '../../domain/safety/lifeStageCautions';
+import { getLatestRevision } from '../../domain/supplements/revisions';
+import { formatDateInSentence } from '../../helpers/date.helper';
+import { formatUnits } from '../../helpers/number.helper';
+import { formatStrength } from '../../helpers/supplement.helper';
+import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useLocale } from '../../hooks/app/useLocale';
+import {
+  selectStock,
+  selectSupplement,
+  selectToday,
+} from '../../store/selectors/baseSelectors';
+import type { ScreenProps } from '../../types/navigation.type';
+
+export function SupplementDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'SupplementDetail'>): ReactElement | null {
+  const { supplementId } = route.params;
+  const locale = useLocale();
+  const today = useAppSelector(selectToday);
+  const supplement = useAppSelector(state =>
+    selectSupplement(state, supplementId),
+  );
+  const stock = useAppSelector(state => selectStock(state, supplementId));
+  const lifeStage = useAppSelector(state => state.profile?.lifeStage ?? 'none');
+  const [isLogging, setIsLogging] = useState(false);
+  if (!supplement || !stock) {
+    return null;
+  }
+
+  const revision = getLatestRevision(supplement);
+  const serving = formatUnits(
+    revision.servingSize,
+    revision.servingUnitLabel,
+    locale,
+  );
+  const strength = formatStrength(revision, revision.servingSize, locale);
+  const openEditor = (): void =>
+    navigation.navigate('SupplementEditor', { kind: 'existing', supplementId });
+  const editButton = (
+    <IconButton
+      isOutlined
+      icon="pencil-outline"
+      accessibilityLabel="Edit"
+      onPress={openEditor}
+    />
+  );
+  return (
+    <ScrollScreen header={<StackHeader action={editButton} />}>
+      <SupplementHeading
+        isLarge
+        supplement={supplement}
+        form={revision.form}
+        subtitle={
+          strength ? `${strength} in ${serving}` : `${serving} per serving`
+        }
+      />
+      <LifeStageCautions
+        cautions={listLifeStageCautions(
+          { ...supplement, ...revision },
+          lifeStage,
+        )}
+        lifeStage={lifeStage}
+      />
+      {revision.effectiveFrom > today && (
+        <Banner
+          tone="info"
+          message={`The label and schedule below apply from ${formatDateInSentence(revision.effectiveFrom, today)}.`}
+        />
+      )}
+      <StockSection supplement={supplement} stock={stock} />
+      <ScheduleSection supplement={supplement} />
+      <Button
+        variant="tonal"
+        icon="plus"
+        label={revision.schedule ? 'Log an extra dose' : 'Log a dose'}
+        onPress={() => setIsLogging(true)}
+      />
+      <TipsSection supplement={supplement} />
+      <LabelSection content={revision} onEdit={openEditor} />
+      {supplement.notes !== '' && (
+        <Section title="Notes">
+          <Card>
+            <AppText selectable>{supplement.notes}</AppText>
+          </Card>
+        </Section>
+      )}
+      <DeleteSupplementButton
+        supplement={supplement}
+        onDeleted={navigation.popToTop}
+      />
+      {isLogging && (
+        <ExtraDoseSheet
+          supplement={supplement}
+          onClose={() => setIsLogging(false)}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/Layout/Screen';
+import { TabHeader } from '../../components/Layout/TabHeader';
+import { NoSupplements } from '../../components/Supplements/NoSupplements';
+import { TodayList } from '../../components/Today/TodayList';
+import { formatDate } from '../../helpers/date.helper';
+import { useAppSelector } from '../../hooks/app/useAppStore';
+import {
+  selectListedSupplements,
+  selectToday,
+} from '../../store/selectors/baseSelectors';
+import { selectTodayDoses } from '../../store/selectors/doseSelectors';
+
+export function TodayScreen(): ReactElement {
+  const today = useAppSelector(selectToday);
+  const isEmpty = useAppSelector(
+    state =>
+      selectListedSupplements(state).length === 0 &&
+      selectTodayDoses(state).length === 0,
+  );
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title="Today"
+          subtitle={formatDate(today, 'weekday', today)}
+        />
+      }
+    >
+      {isEmpty ? (
+        <NoSupplements message="Add what you take, and your doses for the day will appear here." />
+      ) : (
+        <TodayList />
+      )}
+    </Screen>
+  );
+}
