@@ -3,7 +3,7 @@ import { createId } from '../../src/helpers/id.helper';
 import type { LocalDate, LocalTime } from '../../src/types/primitive.type';
 import type { SupplementWithStock } from '../../src/types/supplement.type';
 
-export interface SupplementRecipe {
+export interface SupplementFixtureOptions {
   catalogId: string;
   /** Empty for an as-needed supplement. */
   times: LocalTime[];
@@ -24,7 +24,7 @@ export function createCatalogSupplement(
     pattern = { type: 'daily' },
     withFood = false,
     notes = '',
-  }: SupplementRecipe,
+  }: SupplementFixtureOptions,
   startDate: LocalDate,
 ): SupplementWithStock {
   const item = getCatalogItem(catalogId);

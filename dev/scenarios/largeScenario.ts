@@ -5,16 +5,16 @@ import type { Clock } from '../../src/types/services.type';
 import type { UserData } from '../../src/types/userData.type';
 import {
   createCatalogSupplement,
-  type SupplementRecipe,
+  type SupplementFixtureOptions,
 } from './createCatalogSupplement';
-import { SAMPLE_RECIPES } from './sampleScenario';
+import { SAMPLE_SUPPLEMENT_OPTIONS } from './sampleScenario';
 import { simulateUsage } from './simulateUsage';
 
 const SUPPLEMENT_COUNT = 40;
 const HISTORY_DAY_COUNT = 3652;
 const SKIP_PERIOD_DAYS = 47;
 const TIMES = ['07:00', '08:00', '12:30', '16:00', '19:00', '21:30'];
-const PATTERNS: SupplementRecipe['pattern'][] = [
+const PATTERNS: SupplementFixtureOptions['pattern'][] = [
   { type: 'daily' },
   { type: 'weekdays', weekdays: [1, 3, 5] },
   { type: 'daily' },
@@ -23,9 +23,10 @@ const PATTERNS: SupplementRecipe['pattern'][] = [
 ];
 
 /** `count` catalog items that the sample does not have, spread evenly over the catalog. */
-function createAdditionalRecipes(count: number): SupplementRecipe[] {
+function createAdditionalOptions(count: number): SupplementFixtureOptions[] {
   const items = CATALOG_ITEMS.filter(
-    ({ id }) => !SAMPLE_RECIPES.some(({ catalogId }) => catalogId === id),
+    ({ id }) =>
+      !SAMPLE_SUPPLEMENT_OPTIONS.some(({ catalogId }) => catalogId === id),
   );
   const stride = Math.floor(items.length / count);
   return items
@@ -45,9 +46,11 @@ function createAdditionalRecipes(count: number): SupplementRecipe[] {
 export function createLargeScenario(clock: Clock): UserData {
   const startDate = addDays(readClock(clock).now.date, -HISTORY_DAY_COUNT);
   const supplements = [
-    ...SAMPLE_RECIPES,
-    ...createAdditionalRecipes(SUPPLEMENT_COUNT - SAMPLE_RECIPES.length),
-  ].map(recipe => createCatalogSupplement(recipe, startDate));
+    ...SAMPLE_SUPPLEMENT_OPTIONS,
+    ...createAdditionalOptions(
+      SUPPLEMENT_COUNT - SAMPLE_SUPPLEMENT_OPTIONS.length,
+    ),
+  ].map(options => createCatalogSupplement(options, startDate));
   return simulateUsage(supplements, clock, {
     getStatus: ({ plannedDate, time }) =>
       time === '16:00' && toDayNumber(plannedDate) % SKIP_PERIOD_DAYS === 0

@@ -6,7 +6,7 @@ import type { Clock } from '../../src/types/services.type';
 import type { UserData } from '../../src/types/userData.type';
 import {
   createCatalogSupplement,
-  type SupplementRecipe,
+  type SupplementFixtureOptions,
 } from './createCatalogSupplement';
 import { simulateUsage } from './simulateUsage';
 
@@ -17,7 +17,7 @@ const MISSED_DAY_OFFSETS = [30, 64, 65, 97];
 const PARTIAL_DAY_OFFSETS = [13, 22, 36, 58, 71, 77, 90, 104];
 const RECOUNT_DAY_OFFSET = 20;
 
-export const SAMPLE_RECIPES: SupplementRecipe[] = [
+export const SAMPLE_SUPPLEMENT_OPTIONS: SupplementFixtureOptions[] = [
   { catalogId: 'vitamin-d3', times: ['08:00'], withFood: true },
   { catalogId: 'multivitamin', times: ['08:00'], withFood: true },
   {
@@ -67,10 +67,10 @@ export function createSampleScenario(clock: Clock): UserData {
     melatonin: '48',
   };
   return simulateUsage(
-    SAMPLE_RECIPES.map(recipe =>
+    SAMPLE_SUPPLEMENT_OPTIONS.map(options =>
       createCatalogSupplement(
-        recipe,
-        recipe.catalogId === 'zinc-picolinate'
+        options,
+        options.catalogId === 'zinc-picolinate'
           ? addDays(today, -ZINC_DAY_COUNT)
           : startDate,
       ),

@@ -1,20 +1,20 @@
+import { getTrackedRange } from '../../src/domain/adherence/adherence';
+import {
+  isGreaterThan,
+  multiplyDecimals,
+} from '../../src/domain/common/decimal';
+import { getMonth, listDates } from '../../src/domain/common/localDate';
+import {
+  MILLISECONDS_PER_MINUTE,
+  toTimestamp,
+} from '../../src/domain/common/localTime';
 import {
   applyCount,
   applyRefill,
   upsertDoseLog,
   type DayState,
 } from '../../src/domain/doses/dayChanges';
-import {
-  isGreaterThan,
-  multiplyDecimals,
-} from '../../src/domain/common/decimal';
-import { getTrackedRange } from '../../src/domain/adherence/adherence';
 import { listScheduledDoses } from '../../src/domain/doses/doses';
-import { getMonth, listDates } from '../../src/domain/common/localDate';
-import {
-  MILLISECONDS_PER_MINUTE,
-  toTimestamp,
-} from '../../src/domain/common/localTime';
 import { createId } from '../../src/helpers/id.helper';
 import { readClock } from '../../src/store/thunks/clockThunks';
 import type { Dose, History } from '../../src/types/history.type';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { isInFollowingNight } from '../domain/doses/doses';
 import { addDays } from '../domain/common/localDate';
+import { isInFollowingNight } from '../domain/doses/doses';
 import type { Dose } from '../types/history.type';
 import type {
   Decimal,

@@ -2,6 +2,7 @@ import type { Control, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { getOrCreate } from '../domain/common/collections';
 import { formatUnitFieldLabel } from '../helpers/fieldLabel.helper';
+import type { LocaleSettings } from '../types/services.type';
 import {
   DOSE_FORMS,
   nutrientAmountSchema,
@@ -12,7 +13,6 @@ import {
   type ServingUnitLabel,
   type SupplementDraft,
 } from '../types/supplement.type';
-import type { LocaleSettings } from '../types/services.type';
 import type {
   ContentValues,
   EditorValues,

@@ -1,7 +1,7 @@
+import { createId } from '../helpers/id.helper';
 import type { LocalDate, LocalTime } from '../types/primitive.type';
 import type { Schedule } from '../types/schedule.type';
 import type { LocaleSettings } from '../types/services.type';
-import { createId } from '../helpers/id.helper';
 import { toFieldText } from './numberFields';
 
 const DEFAULT_TIME = '08:00';

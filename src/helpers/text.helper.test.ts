@@ -1,7 +1,7 @@
-import { protectNumbers, shortenName } from './text.helper';
-describe('protectNumbers', () => {
+import { insertNonBreakingSpaces, shortenName } from './text.helper';
+describe('insertNonBreakingSpaces', () => {
   it('makes only the space after a number non-breaking', () => {
-    expect(protectNumbers('Taken 8:00 AM')).toBe('Taken 8:00\u00A0AM');
+    expect(insertNonBreakingSpaces('Taken 8:00 AM')).toBe('Taken 8:00\u00A0AM');
   });
 });
 

@@ -43,7 +43,7 @@ export function escapeHtml(text: string): string {
 }
 
 /** Stops a line from breaking after a number, as in "8:00 AM" or "2 capsules". */
-export function protectNumbers(text: string): string {
+export function insertNonBreakingSpaces(text: string): string {
   return text.replace(/(\d) /g, '$1\u00A0');
 }
 

@@ -8,26 +8,26 @@ import type { ReactElement } from 'react';
 import { ToastHost } from '../components/Toast/ToastHost';
 import { useAppSelector } from '../hooks/app/useAppStore';
 import { useTheme } from '../hooks/appearance/useTheme';
-import { AboutScreen } from '../screens/Settings/AboutScreen';
-import { BackupScreen } from '../screens/Settings/BackupScreen';
 import { CatalogScreen } from '../screens/Editor/CatalogScreen';
-import { EditProfileScreen } from '../screens/Settings/EditProfileScreen';
-import { LaunchScreen } from '../screens/Startup/LaunchScreen';
+import { PasteLabelScreen } from '../screens/Editor/PasteLabelScreen';
+import { SupplementEditorScreen } from '../screens/Editor/SupplementEditorScreen';
 import { NutrientDetailScreen } from '../screens/Nutrients/NutrientDetailScreen';
 import { OnboardingDisclaimerScreen } from '../screens/Onboarding/OnboardingDisclaimerScreen';
 import { OnboardingNotificationsScreen } from '../screens/Onboarding/OnboardingNotificationsScreen';
 import { OnboardingProfileScreen } from '../screens/Onboarding/OnboardingProfileScreen';
-import { PasteLabelScreen } from '../screens/Editor/PasteLabelScreen';
-import { PaywallScreen } from '../screens/Startup/PaywallScreen';
-import { RecoveryScreen } from '../screens/Startup/RecoveryScreen';
+import { WelcomeScreen } from '../screens/Onboarding/WelcomeScreen';
 import { ReportPreviewScreen } from '../screens/Report/ReportPreviewScreen';
 import { ReportScreen } from '../screens/Report/ReportScreen';
+import { TimingPlannerScreen } from '../screens/Safety/TimingPlannerScreen';
+import { AboutScreen } from '../screens/Settings/AboutScreen';
+import { BackupScreen } from '../screens/Settings/BackupScreen';
+import { EditProfileScreen } from '../screens/Settings/EditProfileScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { LaunchScreen } from '../screens/Startup/LaunchScreen';
+import { PaywallScreen } from '../screens/Startup/PaywallScreen';
+import { RecoveryScreen } from '../screens/Startup/RecoveryScreen';
 import { StockHistoryScreen } from '../screens/Supplements/StockHistoryScreen';
 import { SupplementDetailScreen } from '../screens/Supplements/SupplementDetailScreen';
-import { SupplementEditorScreen } from '../screens/Editor/SupplementEditorScreen';
-import { TimingPlannerScreen } from '../screens/Safety/TimingPlannerScreen';
-import { WelcomeScreen } from '../screens/Onboarding/WelcomeScreen';
 import {
   selectAppPhase,
   type AppPhase,

@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
+import { PressableArea } from '../components/Controls/PressableArea';
 import { AppText } from '../components/Display/AppText';
 import { Icon, type IconName } from '../components/Display/Icon';
-import { PressableArea } from '../components/Controls/PressableArea';
 import { RADII, SHADOWS, SIZES } from '../constants/dimensions';
 import { createStylesHook } from '../hooks/appearance/useTheme';
 import type { TabRoutes } from '../types/navigation.type';

@@ -4,6 +4,7 @@ import {
   NOW,
   REMINDER,
 } from '../../test/notifeeFixtures';
+import type { ScheduledNotification } from '../types/reminder.type';
 
 jest.useFakeTimers({ now: NOW });
 

@@ -3,7 +3,7 @@ import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { FakeClock } from '../../dev/fakes/FakeClock';
 import {
   createCatalogSupplement,
-  type SupplementRecipe,
+  type SupplementFixtureOptions,
 } from '../../dev/scenarios/createCatalogSupplement';
 import { simulateUsage } from '../../dev/scenarios/simulateUsage';
 import type { Rows } from '../../src/storage/rows';
@@ -14,7 +14,7 @@ import { launchStore } from '../createTestStore';
 import { FaultyStorage } from './FaultyStorage';
 
 const START = { date: '2027-02-02', time: '07:00' };
-const RECIPES: SupplementRecipe[] = [
+const SUPPLEMENT_OPTIONS: SupplementFixtureOptions[] = [
   { catalogId: 'calcium-citrate', times: ['08:00', '23:30'] },
   {
     catalogId: 'iron-bisglycinate',
@@ -31,7 +31,9 @@ export const MODEL_PARAMETERS: fc.Parameters<unknown> = {
 
 /** Logs in three months, of which a launch loads only the last. */
 export const INITIAL_USER_DATA = simulateUsage(
-  RECIPES.map(recipe => createCatalogSupplement(recipe, '2026-12-30')),
+  SUPPLEMENT_OPTIONS.map(options =>
+    createCatalogSupplement(options, '2026-12-30'),
+  ),
   new FakeClock(START),
   {
     getStatus: ({ plannedDate }) =>

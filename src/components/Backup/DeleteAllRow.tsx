@@ -6,9 +6,9 @@ import { useTask } from '../../hooks/common/useTask';
 import { selectListedSupplements } from '../../store/selectors/baseSelectors';
 import { deleteAllData } from '../../store/thunks/persistenceThunks';
 import { Button } from '../Controls/Button';
-import { TextField } from '../Form/TextField';
 import { IconTile } from '../Display/IconTile';
 import { ListRow } from '../Display/ListRow';
+import { TextField } from '../Form/TextField';
 import { PromptSheet } from '../Sheet/PromptSheet';
 
 const CONFIRMATION_WORD = 'DELETE';

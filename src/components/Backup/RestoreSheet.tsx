@@ -11,10 +11,10 @@ import { useLocale } from '../../hooks/app/useLocale';
 import type { Restore } from '../../hooks/backup/useRestore';
 import { selectIsDataReady } from '../../store/selectors/baseSelectors';
 import type { LocaleSettings } from '../../types/services.type';
-import { Banner } from '../Feedback/Banner';
 import { Button } from '../Controls/Button';
-import { PromptSheet } from '../Sheet/PromptSheet';
+import { Banner } from '../Feedback/Banner';
 import { TaskProgress } from '../Feedback/TaskProgress';
+import { PromptSheet } from '../Sheet/PromptSheet';
 
 function describeBackup(
   { exportedOn, supplements, history }: Backup,

@@ -3,11 +3,11 @@ import { FlatList } from 'react-native';
 import { getHighlightWords } from '../../domain/catalog/searchHighlight';
 import { useCatalogSearch } from '../../hooks/catalog/useCatalogSearch';
 import type { CatalogCategory } from '../../types/catalog.type';
-import { Banner } from '../Feedback/Banner';
 import { CardSegment } from '../Display/Card';
+import { SectionHeader } from '../Display/Section';
+import { Banner } from '../Feedback/Banner';
 import { Column } from '../Layout/Flex';
 import { useScrollContentStyle } from '../Layout/Screen';
-import { SectionHeader } from '../Display/Section';
 import { CatalogRow } from './CatalogRow';
 import { ManualEntryChoices } from './ManualEntryChoices';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
 import type { SingleChoiceProps } from '../../types/option.type';
-import { Chip } from './Chip';
 import { Row } from '../Layout/Flex';
+import { Chip } from './Chip';
 
 interface ChipGroupProps<Value> extends SingleChoiceProps<Value> {
   /** Keeps the chips on one line, which scrolls to the edges of the screen. */

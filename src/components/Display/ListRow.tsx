@@ -3,10 +3,10 @@ import { StyleSheet, View, type PressableProps } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { SPACING } from '../../constants/dimensions';
 import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
+import { PressableArea } from '../Controls/PressableArea';
+import { Column } from '../Layout/Flex';
 import { AppText, Caption } from './AppText';
 import { Icon } from './Icon';
-import { Column } from '../Layout/Flex';
-import { PressableArea } from '../Controls/PressableArea';
 
 export interface ListRowProps extends Omit<
   PressableProps,

@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SIZES } from '../../constants/dimensions';
+import { LinkButton, type LinkAction } from '../Controls/LinkButton';
+import { Column, Row, SpacedRow } from '../Layout/Flex';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Column, Row, SpacedRow } from '../Layout/Flex';
-import { LinkButton, type LinkAction } from '../Controls/LinkButton';
 
 interface SectionHeaderProps {
   title: string;

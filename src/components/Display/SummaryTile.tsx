@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADII } from '../../constants/dimensions';
-import { createStylesHook } from '../../hooks/appearance/useTheme';
 import { useFontScale } from '../../hooks/appearance/useFontScale';
+import { createStylesHook } from '../../hooks/appearance/useTheme';
 import { PressableArea } from '../Controls/PressableArea';
 
 interface SummaryTileProps extends PropsWithChildren {

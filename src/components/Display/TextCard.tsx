@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { Column } from '../Layout/Flex';
 import { AppText, Caption } from './AppText';
 import { Card } from './Card';
-import { Column } from '../Layout/Flex';
 import { SourceNote } from './SourceNote';
 
 interface TextCardProps {

@@ -6,15 +6,18 @@ import {
 } from 'react-native-gesture-handler';
 import { formatDoseTime } from '../../helpers/dose.helper';
 import { formatPortion } from '../../helpers/supplement.helper';
-import { joinDetails, protectNumbers } from '../../helpers/text.helper';
-import { useDoseActions } from '../../hooks/doses/useDoseActions';
+import {
+  insertNonBreakingSpaces,
+  joinDetails,
+} from '../../helpers/text.helper';
 import { useLocale } from '../../hooks/app/useLocale';
+import { useDoseActions } from '../../hooks/doses/useDoseActions';
 import type { Dose } from '../../types/history.type';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
 import { Badge, type BadgeProps } from '../Display/Badge';
 import { CheckMark } from '../Display/CheckMark';
-import { Row } from '../Layout/Flex';
 import { ListRow, type ListRowProps } from '../Display/ListRow';
+import { Row } from '../Layout/Flex';
 
 const LONG_PRESS_DURATION_MS = 500;
 /** An upper bound on how much later than the gesture Pressable starts its timer. */
@@ -74,7 +77,7 @@ export function DoseRow({ dose, badges, onOpen }: DoseRowProps): ReactElement {
             <SupplementAvatar form={revision.form} tint={supplement.tint} />
           }
           title={supplement.name}
-          subtitle={protectNumbers(joinDetails(details))}
+          subtitle={insertNonBreakingSpaces(joinDetails(details))}
           trailing={onOpen && <CheckMark isChecked={status === 'taken'} />}
           {...controlProps}
         >

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { DoseForm, Supplement } from '../../types/supplement.type';
-import { AppText } from '../Display/AppText';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
+import { AppText } from '../Display/AppText';
 import { Column, Row } from '../Layout/Flex';
 
 interface SupplementHeadingProps {

@@ -3,9 +3,9 @@ import type { Tone } from '../../constants/colors';
 import { isGapRule } from '../../domain/safety/interactionRules';
 import { formatList } from '../../helpers/text.helper';
 import type { InteractionRule, TimingTip } from '../../types/timing.type';
-import { Banner } from '../Feedback/Banner';
 import type { IconName } from '../Display/Icon';
 import { SourceNote } from '../Display/SourceNote';
+import { Banner } from '../Feedback/Banner';
 
 const ICONS: Record<InteractionRule['kind'], IconName> = {
   separate: 'arrow-expand-horizontal',

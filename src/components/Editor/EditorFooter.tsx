@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { formatExcessNames } from '../../helpers/limit.helper';
 import type { DraftChecks } from '../../hooks/editor/useDraftChecks';
-import { Caption } from '../Display/AppText';
 import { Button } from '../Controls/Button';
+import { Caption } from '../Display/AppText';
 import { Icon } from '../Display/Icon';
 import { Row } from '../Layout/Flex';
 import { getCautionTitle } from '../Supplements/LifeStageCautions';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { searchNutrients } from '../../domain/nutrients/nutrientSearch';
-import { Banner } from '../Feedback/Banner';
 import { DividedList } from '../Display/Card';
-import { SearchField } from '../Form/SearchField';
 import { Icon } from '../Display/Icon';
 import { ListRow } from '../Display/ListRow';
+import { Banner } from '../Feedback/Banner';
+import { SearchField } from '../Form/SearchField';
 import { TitledSheet } from '../Sheet/TitledSheet';
 
 interface NutrientPickerProps {

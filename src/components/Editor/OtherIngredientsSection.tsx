@@ -5,9 +5,9 @@ import { SPACING } from '../../constants/dimensions';
 import type { EditorControl } from '../../forms/editorForm';
 import { Caption } from '../Display/AppText';
 import { Card, CardList } from '../Display/Card';
+import { Section } from '../Display/Section';
 import { ControlledTextField } from '../Form/ControlledTextField';
 import { Column, Row } from '../Layout/Flex';
-import { Section } from '../Display/Section';
 import { RemoveButton } from './RemoveButton';
 
 /** A longer prefilled name, such as a pasted blend, gets several lines. */

@@ -6,12 +6,12 @@ import { RADII, SIZES } from '../../constants/dimensions';
 import type { EditorControl } from '../../forms/editorForm';
 import { capitalizeText } from '../../helpers/text.helper';
 import { TINTS } from '../../types/supplement.type';
+import { PressableArea } from '../Controls/PressableArea';
+import { Icon } from '../Display/Icon';
+import { Section } from '../Display/Section';
 import { ControlledTextField } from '../Form/ControlledTextField';
 import { Field } from '../Form/Field';
-import { Icon } from '../Display/Icon';
 import { Column, Row } from '../Layout/Flex';
-import { PressableArea } from '../Controls/PressableArea';
-import { Section } from '../Display/Section';
 
 function TintField({ control }: { control: EditorControl }): ReactElement {
   const { field } = useController({ control, name: 'tint' });

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { listAmountUnits } from '../../domain/nutrients/nutrientIntake';
+import { formatAmountUnit } from '../../helpers/number.helper';
 import type { Nutrient } from '../../types/nutrient.type';
 import type { AmountUnit } from '../../types/supplement.type';
-import { formatAmountUnit } from '../../helpers/number.helper';
 import { DividedList } from '../Display/Card';
 import { CheckMark } from '../Display/CheckMark';
-import { PickerField } from '../Form/PickerField';
 import { ListRow } from '../Display/ListRow';
+import { PickerField } from '../Form/PickerField';
 import { TitledSheet } from '../Sheet/TitledSheet';
 
 const UNIT_DESCRIPTIONS: Record<AmountUnit, string> = {

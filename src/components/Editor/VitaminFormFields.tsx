@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { EditorControl } from '../../forms/editorForm';
-import { Caption } from '../Display/AppText';
 import { ChipGroup } from '../Controls/ChipGroup';
+import { Caption } from '../Display/AppText';
 import { ControlledTextField } from '../Form/ControlledTextField';
 import { Field } from '../Form/Field';
 import { Column, Row } from '../Layout/Flex';

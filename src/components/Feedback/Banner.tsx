@@ -2,13 +2,13 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { applyOpacity, TONES, type Tone } from '../../constants/colors';
 import { RADII, SPACING } from '../../constants/dimensions';
-import { protectNumbers } from '../../helpers/text.helper';
+import { insertNonBreakingSpaces } from '../../helpers/text.helper';
 import { useAnnouncement } from '../../hooks/appearance/useAnnouncement';
 import { useTheme } from '../../hooks/appearance/useTheme';
+import { PressableArea } from '../Controls/PressableArea';
 import { AppText } from '../Display/AppText';
 import { Icon, type IconName } from '../Display/Icon';
 import { Column } from '../Layout/Flex';
-import { PressableArea } from '../Controls/PressableArea';
 
 const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
   danger: 'alert-octagon-outline',
@@ -49,12 +49,12 @@ export function Banner({
       <Column fills>
         {title !== undefined && (
           <AppText variant="bodyStrong" color={foreground}>
-            {protectNumbers(title)}
+            {insertNonBreakingSpaces(title)}
           </AppText>
         )}
         {message !== undefined && (
           <AppText variant="caption" color={foreground}>
-            {protectNumbers(message)}
+            {insertNonBreakingSpaces(message)}
           </AppText>
         )}
         {children}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import type { HistoryLoad } from '../../hooks/doses/useHistoryMonths';
 import { useTheme } from '../../hooks/appearance/useTheme';
+import type { HistoryLoad } from '../../hooks/doses/useHistoryMonths';
 import { Banner } from './Banner';
 
 /** What stands in for history that is still loading or failed to load. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { formatPercent } from '../../helpers/text.helper';
 import { Caption } from '../Display/AppText';
-import { Column, SpacedRow } from '../Layout/Flex';
 import { MeterBar } from '../Display/MeterBar';
+import { Column, SpacedRow } from '../Layout/Flex';
 
 /** `progress` is from 0 to 1. */
 export function TaskProgress({

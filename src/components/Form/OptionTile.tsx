@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { RADII, SIZES, SPACING } from '../../constants/dimensions';
 import { useFontScale } from '../../hooks/appearance/useFontScale';
 import { createStylesHook } from '../../hooks/appearance/useTheme';
-import { AppText } from '../Display/AppText';
 import { PressableArea } from '../Controls/PressableArea';
+import { AppText } from '../Display/AppText';
 
 const MIN_TILE_WIDTH = 104;
 

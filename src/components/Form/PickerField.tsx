@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
+import { PressableArea } from '../Controls/PressableArea';
 import { AppText, Caption } from '../Display/AppText';
 import { Icon, type IconName } from '../Display/Icon';
 import { SpacedRow } from '../Layout/Flex';
-import { PressableArea } from '../Controls/PressableArea';
 import { Field } from './Field';
 import { FieldBox } from './FieldBox';
 import type { TextFieldProps } from './TextField';

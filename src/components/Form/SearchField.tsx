@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
-import { Icon } from '../Display/Icon';
 import { IconButton } from '../Controls/IconButton';
+import { Icon } from '../Display/Icon';
 import { TextField } from './TextField';
 
 interface SearchFieldProps {

@@ -3,11 +3,11 @@ import { getRevisionOnDate } from '../../domain/supplements/revisions';
 import { sortByName } from '../../helpers/supplement.helper';
 import type { LocalDate } from '../../types/primitive.type';
 import type { Supplement } from '../../types/supplement.type';
-import { AppText } from '../Display/AppText';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
+import { AppText } from '../Display/AppText';
 import { DividedList } from '../Display/Card';
-import { ExtraDoseForm } from '../Dose/ExtraDoseForm';
 import { ListRow } from '../Display/ListRow';
+import { ExtraDoseForm } from '../Dose/ExtraDoseForm';
 import { Sheet } from '../Sheet/Sheet';
 
 interface AddDoseSheetProps {

@@ -9,8 +9,8 @@ import { createStylesHook } from '../../hooks/appearance/useTheme';
 import { selectAdherenceSource } from '../../store/selectors/adherenceSelectors';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import type { LocalDate } from '../../types/primitive.type';
-import { AppText } from '../Display/AppText';
 import { PressableArea } from '../Controls/PressableArea';
+import { AppText } from '../Display/AppText';
 import { DAY_STATUS_STYLES, DayMarker } from './DayMarker';
 
 const MARKER_SIZE = 34;

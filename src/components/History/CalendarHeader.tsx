@@ -8,10 +8,10 @@ import { formatMonth, listWeekdays } from '../../helpers/date.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import { selectToday } from '../../store/selectors/baseSelectors';
-import { AppText, Caption } from '../Display/AppText';
 import { IconButton } from '../Controls/IconButton';
-import { Column, Row } from '../Layout/Flex';
 import { LinkButton } from '../Controls/LinkButton';
+import { AppText, Caption } from '../Display/AppText';
+import { Column, Row } from '../Layout/Flex';
 import { CalendarSelectionContext } from './CalendarDay';
 
 export function CalendarHeader(): ReactElement | null {

@@ -3,8 +3,8 @@ import { formatPercent } from '../../helpers/text.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { selectRecentCompletionPercent } from '../../store/selectors/adherenceSelectors';
 import { SummaryCard } from '../Display/Card';
-import { Row } from '../Layout/Flex';
 import { ProgressRing } from '../Display/ProgressRing';
+import { Row } from '../Layout/Flex';
 
 const DAY_COUNTS = [7, 30, 90];
 

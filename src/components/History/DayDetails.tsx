@@ -11,12 +11,12 @@ import {
 import { selectDoses } from '../../store/selectors/doseSelectors';
 import type { Dose } from '../../types/history.type';
 import type { LocalDate } from '../../types/primitive.type';
-import { Caption } from '../Display/AppText';
 import { Button } from '../Controls/Button';
+import { Caption } from '../Display/AppText';
 import { Card } from '../Display/Card';
+import { SectionHeader } from '../Display/Section';
 import { HistoryLoadState } from '../Feedback/HistoryLoadState';
 import { Column } from '../Layout/Flex';
-import { SectionHeader } from '../Display/Section';
 import { AddDoseSheet } from './AddDoseSheet';
 
 export function DayHeader({

@@ -16,12 +16,12 @@ import {
 } from '../../store/selectors/doseSelectors';
 import type { Dose } from '../../types/history.type';
 import { CardSegment } from '../Display/Card';
+import { SectionHeader } from '../Display/Section';
 import { listDoseBadges } from '../Dose/doseBadges';
 import { DoseRow } from '../Dose/DoseRow';
 import { DoseSheet } from '../Dose/DoseSheet';
 import { Column } from '../Layout/Flex';
 import { useScrollContentStyle } from '../Layout/Screen';
-import { SectionHeader } from '../Display/Section';
 import { AdherenceCalendar } from './AdherenceCalendar';
 import type { CalendarSelection } from './CalendarDay';
 import { CompletionRings } from './CompletionRings';

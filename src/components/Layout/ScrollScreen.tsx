@@ -6,11 +6,11 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/dimensions';
+import { useLayoutSize } from '../../hooks/appearance/useLayoutSize';
 import {
   ErrorViewsContext,
   useScrollToFirstError,
 } from '../../hooks/common/useScrollToFirstError';
-import { useLayoutSize } from '../../hooks/appearance/useLayoutSize';
 import { Screen, ScreenFooter, useScrollContentStyle } from './Screen';
 
 export interface ScrollScreenProps extends PropsWithChildren {

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZES } from '../../constants/dimensions';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
-import { AppText } from '../Display/AppText';
 import { IconButton } from '../Controls/IconButton';
+import { AppText } from '../Display/AppText';
 import { Column, Row } from './Flex';
 
 export function BackButton(): ReactElement {

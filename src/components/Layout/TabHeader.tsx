@@ -3,9 +3,9 @@ import { RADII } from '../../constants/dimensions';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
 import { createStylesHook } from '../../hooks/appearance/useTheme';
-import { AppText, Caption } from '../Display/AppText';
 import { Logo } from '../Artwork/Logo';
 import { IconButton } from '../Controls/IconButton';
+import { AppText, Caption } from '../Display/AppText';
 import { Column, Row } from './Flex';
 
 export function TabHeader({

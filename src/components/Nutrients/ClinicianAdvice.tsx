@@ -13,9 +13,9 @@ import {
 import { selectLimitContext } from '../../store/selectors/nutrientSelectors';
 import { setAcceptedTotal } from '../../store/thunks/profileThunks';
 import type { NutrientTotal } from '../../types/nutrient.type';
+import { ToggleRow } from '../Controls/ToggleRow';
 import { CardList } from '../Display/Card';
 import { IconTile } from '../Display/IconTile';
-import { ToggleRow } from '../Controls/ToggleRow';
 
 /** Shown while today or a scheduled day is over the limit, or while advice is recorded. */
 export function ClinicianAdvice({

@@ -16,8 +16,8 @@ import { useLocale } from '../../hooks/app/useLocale';
 import { selectTodayDoses } from '../../store/selectors/doseSelectors';
 import type { Dose } from '../../types/history.type';
 import type { IntakeBasis, Nutrient } from '../../types/nutrient.type';
-import { Caption } from '../Display/AppText';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
+import { Caption } from '../Display/AppText';
 import { Card, CardList } from '../Display/Card';
 import { ListRow } from '../Display/ListRow';
 

@@ -6,7 +6,7 @@ import {
   formatExcessNames,
   formatLimitSentence,
 } from '../../helpers/limit.helper';
-import { formatList, protectNumbers } from '../../helpers/text.helper';
+import { formatList, insertNonBreakingSpaces } from '../../helpers/text.helper';
 import { useLocale } from '../../hooks/app/useLocale';
 import type { LocaleSettings } from '../../types/services.type';
 import { Caption } from '../Display/AppText';
@@ -46,7 +46,7 @@ export function LimitWarningBanner({
               {warning.excess.nutrient.name}:{' '}
             </Caption>
           )}
-          {protectNumbers(describeWarning(warning, locale))}
+          {insertNonBreakingSpaces(describeWarning(warning, locale))}
         </Caption>
       ))}
     </Banner>

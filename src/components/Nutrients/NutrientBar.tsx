@@ -10,8 +10,8 @@ import { getBarGeometry } from '../../helpers/nutrientBar.helper';
 import { useLocale } from '../../hooks/app/useLocale';
 import type { NutrientTotal } from '../../types/nutrient.type';
 import { Caption } from '../Display/AppText';
-import { Column, SpacedRow } from '../Layout/Flex';
 import { MeterBar } from '../Display/MeterBar';
+import { Column, SpacedRow } from '../Layout/Flex';
 import { STATUS_STYLES } from './statusStyles';
 
 /** A total against its target and limit, with both named below the bar. */

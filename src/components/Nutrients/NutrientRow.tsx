@@ -6,10 +6,10 @@ import { hasIntake } from '../../domain/nutrients/nutrientTotals';
 import { formatIntake } from '../../helpers/nutrient.helper';
 import { useLocale } from '../../hooks/app/useLocale';
 import type { NutrientTotal } from '../../types/nutrient.type';
+import { PressableArea } from '../Controls/PressableArea';
 import { AppText } from '../Display/AppText';
 import { Badge } from '../Display/Badge';
 import { Row, SpacedRow } from '../Layout/Flex';
-import { PressableArea } from '../Controls/PressableArea';
 import { NutrientBar } from './NutrientBar';
 import { STATUS_STYLES } from './statusStyles';
 

@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
+import { isOverLimit } from '../../domain/nutrients/nutrientTotals';
 import {
   getPlannedDailyAverage,
   isExcessAccepted,
 } from '../../domain/safety/limitChecks';
-import { isOverLimit } from '../../domain/nutrients/nutrientTotals';
 import { PROJECTION_DAY_COUNT } from '../../domain/schedule/schedule';
 import { describeLimit } from '../../helpers/limit.helper';
 import { formatIntake } from '../../helpers/nutrient.helper';
@@ -35,7 +35,7 @@ export function PlannedAverage({
     return null;
   }
   const withinLimit = average.limit ? ' That is within the limit.' : '';
-  const verdict = isOverLimit(average)
+  const limitStatusText = isOverLimit(average)
     ? ` That is over ${describeLimit(average)}.`
     : withinLimit;
   return (
@@ -47,7 +47,7 @@ export function PlannedAverage({
       }
       icon="calendar-range"
       title={`${formatIntake(average, locale)} a day on average`}
-      message={`Your schedule varies, so this is spread over the next ${PROJECTION_DAY_COUNT} days.${verdict}`}
+      message={`Your schedule varies, so this is spread over the next ${PROJECTION_DAY_COUNT} days.${limitStatusText}`}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
-import { listDoses } from '../../domain/doses/doses';
 import { getRangeEndingOn, listDates } from '../../domain/common/localDate';
+import { listDoses } from '../../domain/doses/doses';
 import {
   filterDosesByBasis,
   getNutrientTotal,
@@ -12,8 +12,8 @@ import { formatDate } from '../../helpers/date.helper';
 import { formatLimit } from '../../helpers/nutrient.helper';
 import { formatCount } from '../../helpers/text.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
-import { useHistoryMonths } from '../../hooks/doses/useHistoryMonths';
 import { useLocale } from '../../hooks/app/useLocale';
+import { useHistoryMonths } from '../../hooks/doses/useHistoryMonths';
 import {
   selectAllSupplements,
   selectToday,
@@ -26,9 +26,9 @@ import type {
 import type { DateRange } from '../../types/primitive.type';
 import { Caption } from '../Display/AppText';
 import { Card } from '../Display/Card';
+import { Section } from '../Display/Section';
 import { HistoryLoadState } from '../Feedback/HistoryLoadState';
 import { Column, SpacedRow } from '../Layout/Flex';
-import { Section } from '../Display/Section';
 import { IntakeChart } from './IntakeChart';
 
 const DAY_COUNT = 14;

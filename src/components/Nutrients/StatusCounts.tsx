@@ -3,8 +3,8 @@ import { hasIntake } from '../../domain/nutrients/nutrientTotals';
 import type { NutrientTotal } from '../../types/nutrient.type';
 import { AppText } from '../Display/AppText';
 import { SummaryCard } from '../Display/Card';
-import { Row } from '../Layout/Flex';
 import { SummaryTile } from '../Display/SummaryTile';
+import { Row } from '../Layout/Flex';
 
 const TILES = [
   { status: 'over', label: 'over limit', color: 'summaryRed' },

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { SIZES, SPACING } from '../../constants/dimensions';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { AppText } from '../Display/AppText';
+import { MeterBar } from '../Display/MeterBar';
 import { Column, Row } from '../Layout/Flex';
 import { ScrollScreen, type ScrollScreenProps } from '../Layout/ScrollScreen';
 import { BackButton } from '../Layout/StackHeader';
-import { MeterBar } from '../Display/MeterBar';
 
 const STEP_COUNT = 3;
 

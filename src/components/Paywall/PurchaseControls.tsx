@@ -8,9 +8,9 @@ import {
   useUnlockRequest,
   type UnlockRequest,
 } from '../../hooks/purchase/useUnlockRequest';
+import { Button } from '../Controls/Button';
 import { Caption } from '../Display/AppText';
 import { Banner, type BannerProps } from '../Feedback/Banner';
-import { Button } from '../Controls/Button';
 
 const PENDING_NOTICE: BannerProps = {
   tone: 'info',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { removeDuplicates } from '../../domain/common/collections';
 import type { TimingPlan } from '../../domain/safety/timingPlanner';
 import { formatTime } from '../../helpers/date.helper';
-import { protectNumbers } from '../../helpers/text.helper';
+import { insertNonBreakingSpaces } from '../../helpers/text.helper';
 import { useLocale } from '../../hooks/app/useLocale';
 import { AppText, Caption } from '../Display/AppText';
 import { SummaryCard } from '../Display/Card';
@@ -27,7 +27,7 @@ export function PlanSummary({ plan }: { plan: TimingPlan }): ReactElement {
             color="onSummary"
           >
             Move {slot.supplement.name} to{' '}
-            {protectNumbers(formatTime(toTime, locale))}
+            {insertNonBreakingSpaces(formatTime(toTime, locale))}
           </AppText>
         ))}
         {plan.moves.length === 0 && (

@@ -8,13 +8,13 @@ import type {
   TimingPlan,
 } from '../../domain/safety/timingPlanner';
 import { formatTime } from '../../helpers/date.helper';
-import { useFontScale } from '../../hooks/appearance/useFontScale';
 import { useLocale } from '../../hooks/app/useLocale';
+import { useFontScale } from '../../hooks/appearance/useFontScale';
 import type { LocalTime } from '../../types/primitive.type';
-import { Caption } from '../Display/AppText';
 import { DoseFormArtwork } from '../Artwork/DoseFormArtwork';
-import { CardList } from '../Display/Card';
 import { ChipLabel } from '../Controls/Chip';
+import { Caption } from '../Display/AppText';
+import { CardList } from '../Display/Card';
 import { Column, Row } from '../Layout/Flex';
 
 const TIME_WIDTH = 76;

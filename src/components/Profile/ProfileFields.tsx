@@ -14,12 +14,12 @@ import { useAppSelector } from '../../hooks/app/useAppStore';
 import type { ProfileForm } from '../../hooks/profile/useProfileForm';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import { profileSchema } from '../../types/profile.type';
+import { SegmentedControl } from '../Controls/SegmentedControl';
+import { Icon } from '../Display/Icon';
 import { DateTimeField } from '../Form/DateTimeField';
 import { Field } from '../Form/Field';
 import { OptionTile } from '../Form/OptionTile';
-import { Icon } from '../Display/Icon';
 import { Column, Row } from '../Layout/Flex';
-import { SegmentedControl } from '../Controls/SegmentedControl';
 import { TargetPreview } from './TargetPreview';
 
 /** Where the picker starts before a date is chosen. */

@@ -6,8 +6,8 @@ import type { LocalDate } from '../../types/primitive.type';
 import type { Demographics } from '../../types/profile.type';
 import { AppText, Caption } from '../Display/AppText';
 import { SummaryCard } from '../Display/Card';
-import { Row } from '../Layout/Flex';
 import { SummaryTile } from '../Display/SummaryTile';
+import { Row } from '../Layout/Flex';
 
 const NUTRIENT_IDS = ['vitamin-d', 'iron', 'calcium'];
 

@@ -2,21 +2,21 @@ import type { ReactElement } from 'react';
 import { useController, useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
-import { getNutrient } from '../../domain/nutrients/nutrients';
 import { parseTypedNumber } from '../../domain/common/typedNumber';
+import { getNutrient } from '../../domain/nutrients/nutrients';
 import type { EditorControl } from '../../forms/editorForm';
 import { createDoseSlotValues } from '../../forms/scheduleValues';
 import { formatUnitFieldLabel } from '../../helpers/fieldLabel.helper';
 import { formatUnits } from '../../helpers/number.helper';
 import { useLocale } from '../../hooks/app/useLocale';
+import { LinkButton } from '../Controls/LinkButton';
+import { ToggleRow } from '../Controls/ToggleRow';
 import { CardList } from '../Display/Card';
+import { Section } from '../Display/Section';
 import { FieldRow } from '../Form/FieldRow';
 import { StepperField } from '../Form/StepperField';
 import { TimeField } from '../Form/TimeField';
 import { Column } from '../Layout/Flex';
-import { LinkButton } from '../Controls/LinkButton';
-import { Section } from '../Display/Section';
-import { ToggleRow } from '../Controls/ToggleRow';
 
 const SLOTS_NAME = 'content.schedule.doseSlots';
 

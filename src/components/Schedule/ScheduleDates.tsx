@@ -4,9 +4,9 @@ import { addDays } from '../../domain/common/localDate';
 import type { EditorControl } from '../../forms/editorForm';
 import { formatRelativeDate } from '../../helpers/date.helper';
 import type { LocalDate } from '../../types/primitive.type';
+import { IconButton } from '../Controls/IconButton';
 import { DateTimeField } from '../Form/DateTimeField';
 import { FieldRow } from '../Form/FieldRow';
-import { IconButton } from '../Controls/IconButton';
 
 /** How far back a new start date can be. */
 const MAX_PAST_DAY_COUNT = 3653;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { getLatestRevision } from '../../domain/supplements/revisions';
 import { getCyclePosition } from '../../domain/schedule/schedule';
+import { getLatestRevision } from '../../domain/supplements/revisions';
 import { formatDateInSentence, formatTime } from '../../helpers/date.helper';
 import { formatUnits } from '../../helpers/number.helper';
 import { formatSchedulePattern } from '../../helpers/schedule.helper';
@@ -15,12 +15,12 @@ import {
 import type { LocalDate } from '../../types/primitive.type';
 import type { Schedule } from '../../types/schedule.type';
 import type { Supplement } from '../../types/supplement.type';
-import { Banner } from '../Feedback/Banner';
+import { ToggleRow } from '../Controls/ToggleRow';
 import { CardList } from '../Display/Card';
 import { IconTile } from '../Display/IconTile';
 import { ListRow } from '../Display/ListRow';
 import { Section } from '../Display/Section';
-import { ToggleRow } from '../Controls/ToggleRow';
+import { Banner } from '../Feedback/Banner';
 
 function describePeriod(schedule: Schedule, today: LocalDate): string {
   const { startDate, endDate } = schedule;

@@ -5,9 +5,9 @@ import { SIZES } from '../../constants/dimensions';
 import type { EditorControl } from '../../forms/editorForm';
 import { listWeekdays } from '../../helpers/date.helper';
 import { useLocale } from '../../hooks/app/useLocale';
+import { PressableArea } from '../Controls/PressableArea';
 import { Field } from '../Form/Field';
 import { Row } from '../Layout/Flex';
-import { PressableArea } from '../Controls/PressableArea';
 import { DayCircle } from './DayCircle';
 
 export function WeekdaysField({

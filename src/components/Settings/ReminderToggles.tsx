@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useAppDispatch } from '../../hooks/app/useAppStore';
 import { profileChanged } from '../../store/slices/profileSlice';
 import type { Profile } from '../../types/profile.type';
+import { ToggleRow } from '../Controls/ToggleRow';
 import { CardList } from '../Display/Card';
 import { IconTile } from '../Display/IconTile';
-import { ToggleRow } from '../Controls/ToggleRow';
 
 const TOGGLES = [
   {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Tone } from '../../constants/colors';
-import { AppText } from '../Display/AppText';
 import { Button } from '../Controls/Button';
+import { AppText } from '../Display/AppText';
 import type { IconName } from '../Display/Icon';
 import { IconTile } from '../Display/IconTile';
 import { Sheet, type SheetProps } from './Sheet';

@@ -7,8 +7,8 @@ import { selectStock, selectToday } from '../../store/selectors/baseSelectors';
 import { selectStockForecast } from '../../store/selectors/stockSelectors';
 import type { ServingUnitLabel } from '../../types/supplement.type';
 import { Caption } from '../Display/AppText';
-import { Column, SpacedRow } from '../Layout/Flex';
 import { MeterBar } from '../Display/MeterBar';
+import { Column, SpacedRow } from '../Layout/Flex';
 
 /** The supply that fills the bar. */
 const FULL_BAR_DAY_COUNT = 90;

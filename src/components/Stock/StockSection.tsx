@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import {
   selectStockForecast,
-  selectStockPosition,
+  selectStockForecastInput,
 } from '../../store/selectors/stockSelectors';
 import type { Stock } from '../../types/stock.type';
 import type { Supplement } from '../../types/supplement.type';
@@ -20,7 +20,7 @@ export function StockSection({
   stock: Stock;
 }): ReactElement {
   const position = useAppSelector(state =>
-    selectStockPosition(state, supplement.id),
+    selectStockForecastInput(state, supplement.id),
   );
   const forecast = useAppSelector(state =>
     selectStockForecast(state, supplement.id),

@@ -1,12 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
-import { getLatestRevision } from '../../domain/supplements/revisions';
 import {
   getLastCoveredDate,
   getStockDepletionDate,
-  type StockPosition,
+  type StockForecastInput,
 } from '../../domain/stock/stockForecast';
+import { getLatestRevision } from '../../domain/supplements/revisions';
 import { formatDateInSentence } from '../../helpers/date.helper';
 import { formatNumber, formatUnits } from '../../helpers/number.helper';
 import { formatStockForecast } from '../../helpers/stock.helper';
@@ -14,16 +14,16 @@ import { joinDetails } from '../../helpers/text.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useLocale } from '../../hooks/app/useLocale';
 import type { Stock, StockForecast } from '../../types/stock.type';
-import { AppText, Caption } from '../Display/AppText';
 import { Button } from '../Controls/Button';
+import { LinkButton } from '../Controls/LinkButton';
+import { AppText, Caption } from '../Display/AppText';
 import { SummaryCard } from '../Display/Card';
 import { Column, Row, SpacedRow } from '../Layout/Flex';
-import { LinkButton } from '../Controls/LinkButton';
 import type { StockSheetMode } from './StockSheet';
 import { StockTrend } from './StockTrend';
 
 interface StockSummaryProps {
-  position: StockPosition;
+  position: StockForecastInput;
   forecast: StockForecast;
   lastRefill: Stock['lastRefill'];
   onOpenSheet: (mode: StockSheetMode) => void;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { getRangeEndingOn } from '../../domain/common/localDate';
-import { isInStockUnit } from '../../domain/supplements/revisions';
-import type { StockPosition } from '../../domain/stock/stockForecast';
+import type { StockForecastInput } from '../../domain/stock/stockForecast';
 import {
   listStockEvents,
   listStockLevels,
 } from '../../domain/stock/stockHistory';
+import { isInStockUnit } from '../../domain/supplements/revisions';
 import { formatDateInSentence } from '../../helpers/date.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useHistoryMonths } from '../../hooks/doses/useHistoryMonths';
@@ -16,7 +16,7 @@ import { StockChart } from './StockChart';
 const DAY_COUNT = 60;
 
 interface StockTrendProps {
-  position: StockPosition;
+  position: StockForecastInput;
   depletionDate: LocalDate | null;
 }
 

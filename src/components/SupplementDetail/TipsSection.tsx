@@ -4,8 +4,8 @@ import { useAppSelector } from '../../hooks/app/useAppStore';
 import { selectActiveSupplements } from '../../store/selectors/baseSelectors';
 import type { Supplement } from '../../types/supplement.type';
 import { Caption } from '../Display/AppText';
-import { TipBanner } from '../Dose/TipBanner';
 import { Section } from '../Display/Section';
+import { TipBanner } from '../Dose/TipBanner';
 
 const COLLAPSED_TIP_COUNT = 2;
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import type { LifeStageCaution } from '../../types/catalog.type';
 import type { LifeStage } from '../../types/profile.type';
 import { Caption } from '../Display/AppText';
+import { SourceNote } from '../Display/SourceNote';
 import { Banner } from '../Feedback/Banner';
 import { Column } from '../Layout/Flex';
-import { SourceNote } from '../Display/SourceNote';
 
 interface LifeStageCautionsProps {
   cautions: readonly LifeStageCaution[];

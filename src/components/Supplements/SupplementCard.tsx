@@ -2,7 +2,10 @@ import { memo, type ReactElement } from 'react';
 import { getLatestRevision } from '../../domain/supplements/revisions';
 import { formatDateInSentence, formatTime } from '../../helpers/date.helper';
 import { formatSchedulePattern } from '../../helpers/schedule.helper';
-import { joinDetails, protectNumbers } from '../../helpers/text.helper';
+import {
+  insertNonBreakingSpaces,
+  joinDetails,
+} from '../../helpers/text.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
@@ -12,13 +15,13 @@ import type { LocalDate } from '../../types/primitive.type';
 import type { Schedule } from '../../types/schedule.type';
 import type { LocaleSettings } from '../../types/services.type';
 import type { Supplement } from '../../types/supplement.type';
-import { AppText, Caption } from '../Display/AppText';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
+import { PressableArea } from '../Controls/PressableArea';
+import { AppText, Caption } from '../Display/AppText';
 import { Badge } from '../Display/Badge';
 import { Card } from '../Display/Card';
 import { Icon } from '../Display/Icon';
 import { Column, Row, SpacedRow } from '../Layout/Flex';
-import { PressableArea } from '../Controls/PressableArea';
 import { StockMeter } from '../Stock/StockMeter';
 
 function describeSchedule(
@@ -75,7 +78,9 @@ export const SupplementCard = memo(function SupplementCard({
                 )}
               </SpacedRow>
               <Caption>
-                {protectNumbers(describeSchedule(schedule, today, locale))}
+                {insertNonBreakingSpaces(
+                  describeSchedule(schedule, today, locale),
+                )}
               </Caption>
             </Column>
             {!isLow && !isPaused && (

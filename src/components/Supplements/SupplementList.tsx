@@ -9,8 +9,8 @@ import { selectSupplementsByName } from '../../store/selectors/baseSelectors';
 import type { Supplement } from '../../types/supplement.type';
 import { Button } from '../Controls/Button';
 import { ChipGroup } from '../Controls/ChipGroup';
-import { EmptyState } from '../Feedback/EmptyState';
 import { IconTile } from '../Display/IconTile';
+import { EmptyState } from '../Feedback/EmptyState';
 import { useScrollContentStyle } from '../Layout/Screen';
 import { SupplementCard } from './SupplementCard';
 import {

@@ -12,10 +12,10 @@ import {
   type ToastContent,
 } from '../../helpers/toast.helper';
 import { createStylesHook } from '../../hooks/appearance/useTheme';
+import { LinkButton } from '../Controls/LinkButton';
 import { AppText } from '../Display/AppText';
 import { Icon } from '../Display/Icon';
 import { Row } from '../Layout/Flex';
-import { LinkButton } from '../Controls/LinkButton';
 
 const ICONS = {
   success: { name: 'check-circle', color: 'summaryGreen' },

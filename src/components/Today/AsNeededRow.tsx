@@ -3,16 +3,16 @@ import { checkAdditionalDose } from '../../domain/safety/limitChecks';
 import { getRevisionOnDate } from '../../domain/supplements/revisions';
 import { formatPortion } from '../../helpers/supplement.helper';
 import { useAppSelector, useAppStore } from '../../hooks/app/useAppStore';
-import { useDoseActions } from '../../hooks/doses/useDoseActions';
 import { useLocale } from '../../hooks/app/useLocale';
+import { useDoseActions } from '../../hooks/doses/useDoseActions';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import { selectTodayDoses } from '../../store/selectors/doseSelectors';
 import { selectLimitContext } from '../../store/selectors/nutrientSelectors';
 import type { Supplement } from '../../types/supplement.type';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
 import { Button } from '../Controls/Button';
-import { Column, Row } from '../Layout/Flex';
 import { ListRow } from '../Display/ListRow';
+import { Column, Row } from '../Layout/Flex';
 
 const DOUBLE_TAP_INTERVAL_MS = 700;
 

@@ -14,11 +14,11 @@ import { useLocale } from '../../hooks/app/useLocale';
 import { selectTodayExcesses } from '../../store/selectors/nutrientSelectors';
 import type { LimitExcess } from '../../types/nutrient.type';
 import type { LocaleSettings } from '../../types/services.type';
-import { Caption } from '../Display/AppText';
-import { Banner } from '../Feedback/Banner';
-import { Icon } from '../Display/Icon';
-import { Row } from '../Layout/Flex';
 import { PressableArea } from '../Controls/PressableArea';
+import { Caption } from '../Display/AppText';
+import { Icon } from '../Display/Icon';
+import { Banner } from '../Feedback/Banner';
+import { Row } from '../Layout/Flex';
 
 function describeExcesses(
   excesses: LimitExcess[],

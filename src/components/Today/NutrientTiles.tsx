@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { formatIntake } from '../../helpers/nutrient.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
-import { useEffectiveWidth } from '../../hooks/appearance/useFontScale';
 import { useLocale } from '../../hooks/app/useLocale';
+import { useEffectiveWidth } from '../../hooks/appearance/useFontScale';
 import type { NutrientHighlight } from '../../store/selectors/nutrientSelectors';
 import { AppText } from '../Display/AppText';
-import { Row } from '../Layout/Flex';
 import { MeterBar } from '../Display/MeterBar';
-import { STATUS_STYLES } from '../Nutrients/statusStyles';
 import { SummaryTile } from '../Display/SummaryTile';
+import { Row } from '../Layout/Flex';
+import { STATUS_STYLES } from '../Nutrients/statusStyles';
 
 const MIN_TILE_WIDTHS = { oneLine: 70, twoColumns: 112 };
 /** The margins, padding and gaps around the text of four tiles. */

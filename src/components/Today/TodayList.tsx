@@ -23,13 +23,13 @@ import {
   TimingPlanNotice,
   UnsavedChangesNotice,
 } from './TodayNotices';
+import { TodaySectionHeader } from './TodaySectionHeader';
 import {
   buildTodaySections,
   isDose,
   type TodayItem,
   type TodaySection,
 } from './todaySections';
-import { TodaySectionHeader } from './TodaySectionHeader';
 import { TodaySummary } from './TodaySummary';
 
 function ListHeader(): ReactElement {

@@ -4,8 +4,8 @@ import { SPACING } from '../../constants/dimensions';
 import { listCombinableDoses } from '../../domain/safety/timingTips';
 import { formatTime } from '../../helpers/date.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
-import { useDoseActions } from '../../hooks/doses/useDoseActions';
 import { useLocale } from '../../hooks/app/useLocale';
+import { useDoseActions } from '../../hooks/doses/useDoseActions';
 import type { LinkAction } from '../Controls/LinkButton';
 import { SectionHeader } from '../Display/Section';
 import {

@@ -24,21 +24,26 @@ import { selectNutrientHighlights } from '../../store/selectors/nutrientSelector
 import { AppText } from '../Display/AppText';
 import { SummaryCard } from '../Display/Card';
 import { Icon, type IconName } from '../Display/Icon';
-import { Column, Row, SpacedRow } from '../Layout/Flex';
 import { ProgressRing } from '../Display/ProgressRing';
+import { Column, Row, SpacedRow } from '../Layout/Flex';
 import { NutrientTiles } from './NutrientTiles';
 
 const COMPLETION_DAY_COUNT = 30;
-const MIN_FIGURES_WIDTH = 150;
+const MIN_METRICS_WIDTH = 150;
 
-interface FigureProps {
+interface SummaryMetricProps {
   icon: IconName;
   iconColor: ColorName;
   label: string;
   value: string;
 }
 
-function Figure({ icon, iconColor, label, value }: FigureProps): ReactElement {
+function SummaryMetric({
+  icon,
+  iconColor,
+  label,
+  value,
+}: SummaryMetricProps): ReactElement {
   return (
     <Row accessible role="group" aria-label={`${label}, ${value}`} gap="xs">
       <Icon name={icon} color={iconColor} size={18} />
@@ -104,20 +109,20 @@ export function TodaySummary(): ReactElement {
             accessibilityLabel="No doses due today"
           />
         )}
-        <Column gap="xs" minWidth={MIN_FIGURES_WIDTH}>
-          <Figure
+        <Column gap="xs" minWidth={MIN_METRICS_WIDTH}>
+          <SummaryMetric
             icon="fire"
             iconColor="summaryAmber"
             label="Streak"
             value={formatCount(streak, 'day')}
           />
-          <Figure
+          <SummaryMetric
             icon="clock-outline"
             iconColor="summaryBlue"
             label="Next dose"
             value={nextDoseText}
           />
-          <Figure
+          <SummaryMetric
             icon="chart-line"
             iconColor="summaryGreen"
             label={`Last ${COMPLETION_DAY_COUNT} days`}

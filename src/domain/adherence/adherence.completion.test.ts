@@ -6,13 +6,13 @@ import {
   buildSchedule,
   buildSupplement,
 } from '../../../test/builders';
+import { listDoses } from '../doses/doses';
 import {
   getCompletionBySupplement,
   getCompletionPercent,
   getDayCompletion,
   sumCompletions,
 } from './adherence';
-import { listDoses } from '../doses/doses';
 
 const TODAY = '2027-01-18';
 

@@ -11,6 +11,8 @@ import type {
 } from '../../types/primitive.type';
 import type { Supplement } from '../../types/supplement.type';
 import { getOrCreate } from '../common/collections';
+import { addDays, getMonth } from '../common/localDate';
+import { getFirstRevision } from '../supplements/revisions';
 import {
   countDays,
   DAY_BITS,
@@ -18,9 +20,7 @@ import {
   getDaysAfter,
   listMonthMasks,
 } from './dayMask';
-import { addDays, getMonth } from '../common/localDate';
 import { getMonthAdherence, listOptionalDates } from './monthAdherence';
-import { getFirstRevision } from '../supplements/revisions';
 
 /** From the first date on which anything could be due, to `today`. */
 export function getTrackedRange(

@@ -6,8 +6,8 @@ import type {
 } from '../../types/history.type';
 import type { LocalDate } from '../../types/primitive.type';
 import type { Supplement } from '../../types/supplement.type';
-import { getDayBit } from './dayMask';
 import { listSlotIds } from '../supplements/revisions';
+import { getDayBit } from './dayMask';
 
 /** Replaces what `monthIndex` says about `date` with the taken logs of `day`. */
 export function updateMonthIndex(

@@ -4,10 +4,10 @@ import type { LocalDate, LocalMonth } from '../../types/primitive.type';
 import type { DoseSlot } from '../../types/schedule.type';
 import type { Supplement } from '../../types/supplement.type';
 import { getOrCreate, memoizeByIdentity } from '../common/collections';
-import { createDayMask, DAY_BITS, getDayBit } from './dayMask';
-import { listScheduleSpans, type ScheduleSpan } from '../schedule/dueDays';
 import { addMonths, getMonth, toDayNumber } from '../common/localDate';
+import { listScheduleSpans, type ScheduleSpan } from '../schedule/dueDays';
 import { getPeriodDayCount } from '../schedule/schedule';
+import { createDayMask, DAY_BITS, getDayBit } from './dayMask';
 
 /** The days of one month for one slot of one revision. */
 interface SlotAdherence {

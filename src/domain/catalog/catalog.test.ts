@@ -8,8 +8,8 @@ import {
   SERVING_UNIT_LABELS,
   TINTS,
 } from '../../types/supplement.type';
-import { CATALOG_ITEMS, getCatalogItem } from './catalog';
 import { getNutrient, isNutrientId, NUTRIENTS } from '../nutrients/nutrients';
+import { CATALOG_ITEMS, getCatalogItem } from './catalog';
 
 const nutrientRows = CATALOG_ITEMS.flatMap(item =>
   item.nutrients.map(row => ({ catalogId: item.id, ...row })),

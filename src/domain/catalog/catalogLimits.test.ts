@@ -1,8 +1,8 @@
 import { buildProfile, buildSupplement } from '../../../test/builders';
-import { CATALOG_ITEMS } from './catalog';
 import { listScheduledDoses } from '../doses/doses';
 import { isOverLimit, listNutrientTotals } from '../nutrients/nutrientTotals';
 import { listNutrientReferences } from '../nutrients/referenceValues';
+import { CATALOG_ITEMS } from './catalog';
 
 describe('one serving of a catalog item', () => {
   it.each([

@@ -3,11 +3,11 @@ import type {
   CatalogItem,
   CatalogMatch,
 } from '../../types/catalog.type';
+import { removeLabelDetails, splitSearchWords } from '../common/searchWords';
 import { getCatalogItem } from './catalog';
 import { COMMON_CATALOG_IDS, listItemsCommonFirst } from './searchIndex';
 import { findMatches } from './searchRanking';
 import { correctSpelling } from './searchSpelling';
-import { removeLabelDetails, splitSearchWords } from '../common/searchWords';
 
 /** Bounds the work of fuse.js. It equals the longest valid supplement name. */
 const MAX_FUZZY_QUERY_LENGTH = 80;

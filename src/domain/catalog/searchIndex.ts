@@ -1,7 +1,7 @@
 import type { CatalogItem } from '../../types/catalog.type';
-import { CATALOG_ITEMS, getCatalogItem } from './catalog';
 import { removeDuplicates } from '../common/collections';
 import { splitSearchWords } from '../common/searchWords';
+import { CATALOG_ITEMS, getCatalogItem } from './catalog';
 
 export const COMMON_CATALOG_IDS = [
   'vitamin-d3',

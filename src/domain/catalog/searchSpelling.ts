@@ -1,6 +1,6 @@
 import Fuse from 'fuse.js';
-import { getSearchIndex } from './searchIndex';
 import { LABEL_DETAIL_WORDS } from '../common/searchWords';
+import { getSearchIndex } from './searchIndex';
 
 /** The share of a word's characters that may be wrong. */
 const FUZZY_THRESHOLD = 0.25;

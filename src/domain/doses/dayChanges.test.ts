@@ -5,13 +5,13 @@ import {
   buildSupplement,
 } from '../../../test/builders';
 import { stockSchema } from '../../types/stock.type';
+import { divideDecimals, sumDecimals } from '../common/decimal';
 import {
   applyCount,
   applyRefill,
   removeDoseLog,
   upsertDoseLog,
 } from './dayChanges';
-import { divideDecimals, sumDecimals } from '../common/decimal';
 
 /** Applies the changes of one supplement on one date, and holds the resulting state. */
 function createDay(supplement, date = '2027-01-11') {

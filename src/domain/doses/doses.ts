@@ -1,7 +1,6 @@
 import type { Dose, DoseLog } from '../../types/history.type';
 import type { LocalDate, LocalDateTime } from '../../types/primitive.type';
 import type { Supplement } from '../../types/supplement.type';
-import { listDueSlots } from '../schedule/dueDays';
 import {
   addDays,
   countDaysBetween,
@@ -14,6 +13,7 @@ import {
   toLocalDateTime,
   toMinuteOfDay,
 } from '../common/localTime';
+import { listDueSlots } from '../schedule/dueDays';
 import { getRevisionOnDate } from '../supplements/revisions';
 
 /** Until this time, yesterday's evening doses can still be taken late. */

@@ -1,7 +1,7 @@
 import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { buildDoseLog, buildSupplement } from '../../../test/builders';
-import { buildReminderPlan } from './reminderPlan';
 import { listSlotIds } from '../supplements/revisions';
+import { buildReminderPlan } from './reminderPlan';
 
 /** By default: on 11 January at 07:00 in UTC. */
 function buildPlan(

@@ -3,13 +3,13 @@ import type { LocalDate, Timestamp } from '../../types/primitive.type';
 import type { Snooze } from '../../types/reminder.type';
 import type { Supplement } from '../../types/supplement.type';
 import { groupBy, sortBy } from '../common/collections';
-import { findNextScheduledDose, iterateDueDates, listDoses } from './doses';
 import { addDays } from '../common/localDate';
 import {
   toLocalDateTime,
   toTimestamp,
   type TimeZone,
 } from '../common/localTime';
+import { findNextScheduledDose, iterateDueDates, listDoses } from './doses';
 
 /** Android's limit on pending triggers. That of iOS is 64. */
 const MAX_REMINDER_COUNT = 50;

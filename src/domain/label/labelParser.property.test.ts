@@ -4,8 +4,8 @@ import {
   otherIngredientSchema,
 } from '../../types/supplement.type';
 import { normalizeDecimal } from '../common/decimal';
-import { parseLabelText } from './labelParser';
 import { NUTRIENTS } from '../nutrients/nutrients';
+import { parseLabelText } from './labelParser';
 
 const RUN_PARAMETERS = { seed: 4817, numRuns: 500 };
 

@@ -1,11 +1,11 @@
 import type { ParsedLabel } from '../../types/label.type';
-import { findPanelStartIndex, removeBoilerplate } from './text/boilerplate';
 import { classifyRows } from './rows/classifyRows';
+import { createRow } from './rows/rows';
+import { findPanelStartIndex, removeBoilerplate } from './text/boilerplate';
 import { hasContent } from './text/fragments';
 import { splitLines } from './text/lines';
 import { collapseWhitespace, normalizeText } from './text/normalizeText';
 import { pairFragments } from './text/pairFragments';
-import { createRow } from './rows/rows';
 import { extractServing } from './text/serving';
 import { splitFragments } from './text/splitFragments';
 

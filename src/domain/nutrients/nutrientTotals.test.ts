@@ -6,6 +6,7 @@ import {
   buildSupplement,
 } from '../../../test/builders';
 import { listDoses, listScheduledDoses } from '../doses/doses';
+import { listSlotIds } from '../supplements/revisions';
 import {
   filterDosesByBasis,
   getNutrientIntake,
@@ -14,7 +15,6 @@ import {
   sortTotalsForDisplay,
 } from './nutrientTotals';
 import { listNutrientReferences } from './referenceValues';
-import { listSlotIds } from '../supplements/revisions';
 
 /** The totals of one supplement's day. The default profile is female, 30. */
 function listTotals(supplementOptions, profile = {}) {

@@ -24,8 +24,8 @@ import {
 } from '../adherence/adherence';
 import { groupBy } from '../common/collections';
 import { getMaxDecimal } from '../common/decimal';
-import { listDoses } from '../doses/doses';
 import { countDaysBetween, getRangeEndingOn } from '../common/localDate';
+import { listDoses } from '../doses/doses';
 import {
   filterDosesByBasis,
   getDailyAverage,

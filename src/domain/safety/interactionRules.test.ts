@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { decimalSchema } from '../../types/primitive.type';
 import { CATALOG_ITEMS } from '../catalog/catalog';
-import { GAP_RULES, INTERACTION_RULES } from './interactionRules';
 import { isNutrientId, NUTRIENTS } from '../nutrients/nutrients';
+import { GAP_RULES, INTERACTION_RULES } from './interactionRules';
 
 describe('interactionRules.json', () => {
   it('has at least 15 rules', () => {

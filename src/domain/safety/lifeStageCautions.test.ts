@@ -1,7 +1,7 @@
 import cautionRules from '../../data/lifeStageCautions.json';
 import { CATALOG_ITEMS } from '../catalog/catalog';
-import { listLifeStageCautions } from './lifeStageCautions';
 import { splitWords } from '../common/searchWords';
+import { listLifeStageCautions } from './lifeStageCautions';
 
 function buildProduct(overrides) {
   return {

@@ -1,8 +1,8 @@
 import cautionRows from '../../data/lifeStageCautions.json';
 import type { LifeStageCaution } from '../../types/catalog.type';
 import type { LifeStage } from '../../types/profile.type';
-import { getNutrient } from '../nutrients/nutrients';
 import { splitWords } from '../common/searchWords';
+import { getNutrient } from '../nutrients/nutrients';
 
 interface CautionRule {
   /** The substance. It matches a product or ingredient with exactly this name. */

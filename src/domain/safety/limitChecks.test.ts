@@ -6,12 +6,12 @@ import {
   buildSupplement,
 } from '../../../test/builders';
 import { listDoses } from '../doses/doses';
+import { listNutrientReferences } from '../nutrients/referenceValues';
 import {
   checkAdditionalDose,
   checkSchedule,
   getPlannedDailyAverage,
 } from './limitChecks';
-import { listNutrientReferences } from '../nutrients/referenceValues';
 
 const references = listNutrientReferences(buildProfile(), '2027-01-11');
 const context = { references, acceptedTotals: {}, getDoseLogs: () => [] };

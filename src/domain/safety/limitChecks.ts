@@ -10,8 +10,8 @@ import type { Supplement } from '../../types/supplement.type';
 import type { Portion } from '../../types/timing.type';
 import { removeDuplicates } from '../common/collections';
 import { isGreaterThan } from '../common/decimal';
-import { listDoses, listScheduledDoses } from '../doses/doses';
 import { getRangeStartingOn, listDates } from '../common/localDate';
+import { listDoses, listScheduledDoses } from '../doses/doses';
 import {
   containsNutrient,
   filterDosesByBasis,
@@ -22,8 +22,8 @@ import {
   listLimitContributors,
   listNutrientTotals,
 } from '../nutrients/nutrientTotals';
-import { getActiveSchedule, getLatestRevision } from '../supplements/revisions';
 import { PROJECTION_DAY_COUNT } from '../schedule/schedule';
+import { getActiveSchedule, getLatestRevision } from '../supplements/revisions';
 
 export interface LimitContext {
   references: readonly NutrientReference[];

@@ -1,10 +1,10 @@
 import type { DoseLog } from '../../types/history.type';
 import type { LocalDate, LocalDateTime } from '../../types/primitive.type';
 import type { Supplement } from '../../types/supplement.type';
-import { listDoses } from '../doses/doses';
 import { addDays } from '../common/localDate';
-import { addRevision, getLatestRevision } from '../supplements/revisions';
+import { listDoses } from '../doses/doses';
 import { sortDoseSlots } from '../schedule/schedule';
+import { addRevision, getLatestRevision } from '../supplements/revisions';
 import type { TimingPlan } from './timingPlanner';
 import { listDoseConflicts } from './timingTips';
 

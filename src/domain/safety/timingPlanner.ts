@@ -3,16 +3,16 @@ import type { DoseSlot } from '../../types/schedule.type';
 import type { Supplement } from '../../types/supplement.type';
 import type { Portion } from '../../types/timing.type';
 import { sortBy } from '../common/collections';
-import { listDueDays } from '../schedule/dueDays';
-import { GAP_RULES, listMatchingPairs, type GapRule } from './interactionRules';
 import { getRangeStartingOn, toDayNumber } from '../common/localDate';
 import {
   fromMinuteOfDay,
   MINUTES_PER_DAY,
   toMinuteOfDay,
 } from '../common/localTime';
-import { getActiveSchedule, getLatestRevision } from '../supplements/revisions';
+import { listDueDays } from '../schedule/dueDays';
 import { PROJECTION_DAY_COUNT } from '../schedule/schedule';
+import { getActiveSchedule, getLatestRevision } from '../supplements/revisions';
+import { GAP_RULES, listMatchingPairs, type GapRule } from './interactionRules';
 
 const STEP_MINUTES = 30;
 const FIRST_MINUTE = toMinuteOfDay('06:00');
@@ -105,7 +105,7 @@ function listConflicts(constraints: SlotConstraint[]): SlotConstraint[] {
 }
 
 /** The nearest time at which `slot` has no conflict and duplicates no time of its product. */
-function findFreeMinute(
+function findConflictFreeMinute(
   slot: PlannedSlot,
   slots: PlannedSlot[],
   constraints: SlotConstraint[],
@@ -116,7 +116,7 @@ function findFreeMinute(
   const usedMinutes = slots
     .filter(({ supplement }) => supplement === slot.supplement)
     .map(({ plannedMinute }) => plannedMinute);
-  const isFree = (minute: number): boolean =>
+  const isConflictFreeMinute = (minute: number): boolean =>
     !usedMinutes.includes(minute) &&
     !ownConstraints.some(constraint =>
       isViolated(constraint, other =>
@@ -125,7 +125,7 @@ function findFreeMinute(
     );
   return sortBy(CANDIDATE_MINUTES, minute =>
     Math.abs(minute - slot.plannedMinute),
-  ).find(isFree);
+  ).find(isConflictFreeMinute);
 }
 
 /** Conflicting slots: with-food slots last, then most conflicts first, then latest first. */
@@ -155,7 +155,7 @@ function findNextMove(
   constraints: SlotConstraint[],
 ): { slot: PlannedSlot; minute: number } | undefined {
   for (const slot of listMoveCandidates(slots, listConflicts(constraints))) {
-    const minute = findFreeMinute(slot, slots, constraints);
+    const minute = findConflictFreeMinute(slot, slots, constraints);
     if (minute !== undefined) {
       return { slot, minute };
     }

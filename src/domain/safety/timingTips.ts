@@ -3,6 +3,9 @@ import type { Supplement } from '../../types/supplement.type';
 import type { Portion, TimingTip } from '../../types/timing.type';
 import { groupBy, removeDuplicates } from '../common/collections';
 import { getMaxDecimal } from '../common/decimal';
+import { countDaysBetween } from '../common/localDate';
+import { MINUTES_PER_DAY } from '../common/localTime';
+import { getLatestRevision } from '../supplements/revisions';
 import {
   findFoodRule,
   GAP_RULES,
@@ -11,9 +14,6 @@ import {
   matchesSubjectA,
   type GapRule,
 } from './interactionRules';
-import { countDaysBetween } from '../common/localDate';
-import { MINUTES_PER_DAY } from '../common/localTime';
-import { getLatestRevision } from '../supplements/revisions';
 
 interface DoseConflict {
   rule: GapRule;

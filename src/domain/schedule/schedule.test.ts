@@ -1,8 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import fc from 'fast-check';
-import { schedulePatternArbitrary } from '../../../test/scheduleArbitraries';
 import { buildSchedule } from '../../../test/builders';
+import { schedulePatternArbitrary } from '../../../test/scheduleArbitraries';
 import { listDates } from '../common/localDate';
 import { getCyclePosition, isDueOnDate } from './schedule';
 

@@ -11,7 +11,6 @@ import {
   subtractDecimals,
   sumDecimals,
 } from '../common/decimal';
-import { listDueDays, type DueDay } from '../schedule/dueDays';
 import {
   addDays,
   countDaysBetween,
@@ -19,12 +18,13 @@ import {
   getRangeStartingOn,
   toDayNumber,
 } from '../common/localDate';
-import { getLatestRevision, isInStockUnit } from '../supplements/revisions';
+import { listDueDays, type DueDay } from '../schedule/dueDays';
 import { PROJECTION_DAY_COUNT } from '../schedule/schedule';
+import { getLatestRevision, isInStockUnit } from '../supplements/revisions';
 
 const DEPLETION_HORIZON_DAY_COUNT = 366;
 
-export interface StockPosition {
+export interface StockForecastInput {
   supplement: Supplement;
   stockUnits: Decimal;
   today: LocalDate;
@@ -48,7 +48,7 @@ function sumDueUnits(dueDays: readonly DueDay[]): Decimal {
 
 /** Starts today, or on the date of a pending change of unit, in which stock is already counted. */
 function listUpcomingDueDays(
-  { supplement, today }: StockPosition,
+  { supplement, today }: StockForecastInput,
   dayCount: number,
 ): DueDay[] {
   const startDate = isInStockUnit(supplement, today)
@@ -58,7 +58,7 @@ function listUpcomingDueDays(
 }
 
 /** Stock ÷ average daily units of the next 28 days, rounded down. Null when that average is 0. */
-function getDaysRemaining(position: StockPosition): number | null {
+function getDaysRemaining(position: StockForecastInput): number | null {
   const dueDays = listUpcomingDueDays(position, PROJECTION_DAY_COUNT);
   const projectedUnits = sumDueUnits(dueDays);
   if (isZero(projectedUnits)) {
@@ -73,7 +73,7 @@ function getDaysRemaining(position: StockPosition): number | null {
 
 /** The date of the first unlogged slot that stock cannot cover, within `dayCount` days. */
 export function getStockDepletionDate(
-  position: StockPosition,
+  position: StockForecastInput,
   dayCount = DEPLETION_HORIZON_DAY_COUNT,
 ): LocalDate | null {
   const { stockUnits, today, loggedSlotIds } = position;
@@ -98,7 +98,7 @@ export function getStockDepletionDate(
 
 /** The last due date before `depletionDate`. Null when stock covers no further day. */
 export function getLastCoveredDate(
-  position: StockPosition,
+  position: StockForecastInput,
   depletionDate: LocalDate,
 ): LocalDate | null {
   const range = {
@@ -116,7 +116,7 @@ export function getLastCoveredDate(
  * `lowStockDays`. The average alone would miss a run-out during a cycle.
  */
 export function getStockForecast(
-  position: StockPosition,
+  position: StockForecastInput,
   lowStockDays: number,
 ): StockForecast {
   const daysRemaining = getDaysRemaining(position);

@@ -14,8 +14,8 @@ import type {
   SupplementStatus,
 } from '../../types/supplement.type';
 import { hasTakenDoses } from '../adherence/adherenceIndex';
-import { listDueSlots } from '../schedule/dueDays';
 import { toDayNumber } from '../common/localDate';
+import { listDueSlots } from '../schedule/dueDays';
 import { addRevision, getLatestRevision, getRevisionOnDate } from './revisions';
 
 interface RevisionOptions {

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { sortBy } from '../../domain/common/collections';
-import { getLogDateTime, listDoses } from '../../domain/doses/doses';
 import { toDayNumber } from '../../domain/common/localDate';
+import { getLogDateTime, listDoses } from '../../domain/doses/doses';
 import { mapWithProgress } from '../../helpers/async.helper';
 import type { Dose, DoseLog, HistoryMonth } from '../../types/history.type';
 import type { LocaleSettings } from '../../types/services.type';

@@ -1,6 +1,6 @@
 import { escapeHtml } from '../../helpers/text.helper';
 
-/** HTML that is safe to embed. Only `markup` creates it. */
+/** HTML that is safe to embed. Only `renderHtml` creates it. */
 export interface Markup {
   readonly html: string;
 }
@@ -19,7 +19,7 @@ function renderValue(value: MarkupValue | undefined): string {
 }
 
 /** A template tag that escapes every interpolated string. */
-export function markup(
+export function renderHtml(
   literals: TemplateStringsArray,
   ...values: MarkupValue[]
 ): Markup {

@@ -5,7 +5,7 @@ import { formatLimit } from '../../helpers/nutrient.helper';
 import { formatCount } from '../../helpers/text.helper';
 import type { NutrientReference } from '../../types/nutrient.type';
 import type { Decimal } from '../../types/primitive.type';
-import { markup, type Markup } from './markup';
+import { renderHtml, type Markup } from './markup';
 import type { ReportFormat } from './reportFormat';
 
 /** What the limit counts, where that is not the whole amount on a label. */
@@ -38,14 +38,14 @@ function renderExcess(
 
   const takenText =
     taken !== undefined &&
-    markup`<b>Up to ${formatMass(taken.highestLimitIntake)} a day</b>, over on ${taken.overLimitDayCount} of ${formatCount(summary.trackedDayCount, 'day')}.`;
+    renderHtml`<b>Up to ${formatMass(taken.highestLimitIntake)} a day</b>, over on ${taken.overLimitDayCount} of ${formatCount(summary.trackedDayCount, 'day')}.`;
   const plannedText =
     planned !== undefined &&
     `${formatMass(planned.intakeTowardUpperLimit)} planned for today.`;
   const adviceText =
     acceptedTotal !== undefined &&
     `Marked as advised by a clinician up to ${formatMass(acceptedTotal)}.`;
-  return markup`<tr>
+  return renderHtml`<tr>
     <th scope="row">${name}${formName !== undefined && ` (${formName})`}<small>${formatLimit(reference, locale)}</small></th>
     <td>${takenText} ${plannedText} ${adviceText}<small>From: ${removeDuplicates(sourceNames).sort().join('; ')}</small></td>
   </tr>`;
@@ -68,11 +68,11 @@ export function renderExcesses(
   if (references.size === 0) {
     return (
       summary.hasRecords &&
-      markup`<p class="notice">No nutrient was over its limit on any day.</p>`
+      renderHtml`<p class="notice">No nutrient was over its limit on any day.</p>`
     );
   }
   const rows = [...references.values()].map(reference =>
     renderExcess(reference, summary, format),
   );
-  return markup`<section class="excesses"><h2>Over a limit</h2><table>${rows}</table></section>`;
+  return renderHtml`<section class="excesses"><h2>Over a limit</h2><table>${rows}</table></section>`;
 }

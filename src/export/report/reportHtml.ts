@@ -15,14 +15,14 @@ import {
   formatPercent,
   joinDetails,
 } from '../../helpers/text.helper';
-import { markup, type Markup } from './markup';
+import { renderHtml, type Markup } from './markup';
 import { renderExcesses } from './reportExcesses';
 import { formatCompletionCounts, type ReportFormat } from './reportFormat';
 import { renderNutrientTable } from './reportNutrients';
 import { REPORT_STYLES } from './reportStyles';
 import { renderSupplementTable } from './reportSupplements';
 
-const NO_RECORDS_NOTICE = markup`<p class="notice"><b>There are no records for this period.</b></p>`;
+const NO_RECORDS_NOTICE = renderHtml`<p class="notice"><b>There are no records for this period.</b></p>`;
 
 function renderHeader(
   { range }: ReportSummary,
@@ -34,7 +34,7 @@ function renderHeader(
     profile.sex === 'female' && LIFE_STAGE_NAMES[profile.lifeStage],
   ]);
   // The app stores no name, and a clinician needs one to file the report.
-  return markup`<header>
+  return renderHtml`<header>
     <div><h1>Supplement report</h1><p><b>${formatDateRange(range)}</b></p></div>
     <div><p class="name-field">Name</p><p>${person}</p></div>
   </header>`;
@@ -48,7 +48,7 @@ function renderAdherence(
   const percent = getCompletionPercent(completion);
   return (
     percent !== null &&
-    markup`<section class="figures">
+    renderHtml`<section class="figures">
       <p>${formatPercent(percent)}<small>Completion: ${formatCompletionCounts(completion, format)} scheduled doses</small></p>
       <p>${formatCount(endingStreak, 'day')}<small>Streak at the end of the period</small></p>
       <p>${formatCount(longestStreak, 'day')}<small>Longest streak in the period</small></p>
@@ -64,13 +64,13 @@ function renderSupplementSections(
     title: string,
     summaries: SupplementSummary[],
   ): Markup =>
-    markup`<h2>${title}</h2>${renderSupplementTable(summaries, range, format)}`;
+    renderHtml`<h2>${title}</h2>${renderSupplementTable(summaries, range, format)}`;
   if (supplements.length === 0) {
     return renderSection('Supplements', []);
   }
   const ongoing = supplements.filter(({ isOngoing }) => isOngoing);
   const ended = supplements.filter(({ isOngoing }) => !isOngoing);
-  return markup`${ongoing.length > 0 && renderSection(`Supplements in use (${ongoing.length})`, ongoing)}
+  return renderHtml`${ongoing.length > 0 && renderSection(`Supplements in use (${ongoing.length})`, ongoing)}
     ${ended.length > 0 && renderSection(`Paused or ended in this period (${ended.length})`, ended)}`;
 }
 
@@ -81,8 +81,8 @@ export function renderReportHtml(
 ): string {
   const nutrientSection =
     summary.nutrients.length > 0 &&
-    markup`<section><h2>Nutrients taken from supplements</h2>${renderNutrientTable(summary, format)}</section>`;
-  return markup`<!DOCTYPE html>
+    renderHtml`<section><h2>Nutrients taken from supplements</h2>${renderNutrientTable(summary, format)}</section>`;
+  return renderHtml`<!DOCTYPE html>
     <html lang="en">
       <head>
         <meta charset="utf-8">

@@ -10,7 +10,7 @@ import {
 } from '../../helpers/nutrient.helper';
 import { formatCount, NO_VALUE } from '../../helpers/text.helper';
 import type { NutrientReference } from '../../types/nutrient.type';
-import { markup, type Markup } from './markup';
+import { renderHtml, type Markup } from './markup';
 import type { ReportFormat } from './reportFormat';
 
 function hasLimitNote({
@@ -28,7 +28,7 @@ function renderTarget(
   const amount = target
     ? formatTargetAmount(target.amount, nutrient, locale)
     : NO_VALUE;
-  return markup`${amount}<span class="kind">${target && target.kind}</span>`;
+  return renderHtml`${amount}<span class="kind">${target && target.kind}</span>`;
 }
 
 function renderLimit(
@@ -39,7 +39,7 @@ function renderLimit(
     ? formatAmount(limit.amount, nutrient.unit, locale)
     : 'None set';
   const kind = limit && (limit.kind === 'UL' ? 'UL' : 'EFSA');
-  return markup`${amount}<span class="kind">${kind}</span>`;
+  return renderHtml`${amount}<span class="kind">${kind}</span>`;
 }
 
 function renderNutrientRow(
@@ -48,8 +48,8 @@ function renderNutrientRow(
 ): Markup {
   const { average, highestIntake, overLimitDayCount } = summary;
   const { nutrient, limit } = average;
-  return markup`<tr class="${overLimitDayCount > 0 && 'over'}">
-    <td>${nutrient.name}${hasLimitNote(summary) && '*'}${overLimitDayCount > 0 && markup`<span class="badge">Over</span>`}</td>
+  return renderHtml`<tr class="${overLimitDayCount > 0 && 'over'}">
+    <td>${nutrient.name}${hasLimitNote(summary) && '*'}${overLimitDayCount > 0 && renderHtml`<span class="badge">Over</span>`}</td>
     <td>${formatIntake(average, format.locale)}</td>
     <td>${formatTargetAmount(highestIntake, nutrient, format.locale)}</td>
     <td>${renderTarget(average, format)}</td>
@@ -70,7 +70,7 @@ function renderLimitNote(
     );
   return (
     amounts.length > 0 &&
-    markup`<p class="note">* The limit counts the forms of this nutrient differently. Highest day toward the limit: ${amounts.join('; ')}.</p>`
+    renderHtml`<p class="note">* The limit counts the forms of this nutrient differently. Highest day toward the limit: ${amounts.join('; ')}.</p>`
   );
 }
 
@@ -83,7 +83,7 @@ export function renderNutrientTable(
     ...nutrients.filter(({ overLimitDayCount }) => overLimitDayCount > 0),
     ...nutrients.filter(({ overLimitDayCount }) => overLimitDayCount === 0),
   ].map(summary => renderNutrientRow(summary, format));
-  return markup`<table class="nutrients">
+  return renderHtml`<table class="nutrients">
     <thead><tr>
       <th>Nutrient</th>
       <th>Daily average, ${formatCount(trackedDayCount, 'day')}</th>

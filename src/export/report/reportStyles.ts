@@ -1,11 +1,11 @@
-import { markup } from './markup';
+import { renderHtml } from './markup';
 
 /**
  * Black on white with system fonts: printers and older iOS versions drop
  * backgrounds. Rows are grids, so that a long label can span the columns and
  * `break-inside` applies to a block-level box.
  */
-export const REPORT_STYLES = markup`<style>
+export const REPORT_STYLES = renderHtml`<style>
   @page {
     margin: 14mm;
     @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 7.5pt Roboto, Helvetica, Arial, sans-serif; }

@@ -11,7 +11,7 @@ import { describeLabelRows } from '../../helpers/supplement.helper';
 import { formatCount, formatPercent } from '../../helpers/text.helper';
 import type { DateRange } from '../../types/primitive.type';
 import type { SupplementRevision } from '../../types/supplement.type';
-import { markup, type Markup } from './markup';
+import { renderHtml, type Markup } from './markup';
 import { formatCompletionCounts, type ReportFormat } from './reportFormat';
 
 /** Keeps a row shorter than a page when the range spans years. */
@@ -55,7 +55,7 @@ function renderChanges(
         supplement.revisions[supplement.revisions.indexOf(revision) - 1];
       const change = describeChange(revision, previous);
       const date = formatDate(revision.effectiveFrom, 'short', today);
-      return change ? markup`<small>${change} ${date}</small>` : [];
+      return change ? renderHtml`<small>${change} ${date}</small>` : [];
     })
     .slice(-MAX_LISTED_CHANGE_COUNT);
 }
@@ -64,7 +64,7 @@ function renderChanges(
 function renderItems(items: readonly string[], separator: string): Markup[] {
   return items.map(
     (item, index) =>
-      markup`<span class="item">${item}${index < items.length - 1 && separator}</span> `,
+      renderHtml`<span class="item">${item}${index < items.length - 1 && separator}</span> `,
   );
 }
 
@@ -80,12 +80,12 @@ function renderSchedule(
   );
   const portions = [...slotsByPortion].map(([portion, doseSlots]) => {
     const times = doseSlots.map(({ time }) => formatTime(time, locale));
-    return markup`<small>${portion} at ${times.length > 1 && 'each of '}${renderItems(times, ',')}</small>`;
+    return renderHtml`<small>${portion} at ${times.length > 1 && 'each of '}${renderItems(times, ',')}</small>`;
   });
   const end = schedule?.endDate
     ? ` until ${formatDate(schedule.endDate, 'short', today)}`
     : null;
-  return markup`${formatSchedulePattern(schedule, locale)}${end}${portions}`;
+  return renderHtml`${formatSchedulePattern(schedule, locale)}${end}${portions}`;
 }
 
 function renderAdherence(
@@ -93,11 +93,11 @@ function renderAdherence(
   format: ReportFormat,
 ): Markup {
   if (completion.dueCount === 0) {
-    return markup`${formatCount(extraDoseCount, 'dose')}`;
+    return renderHtml`${formatCount(extraDoseCount, 'dose')}`;
   }
-  return markup`${formatPercent(getCompletionPercent(completion))}
+  return renderHtml`${formatPercent(getCompletionPercent(completion))}
     <small>${formatCompletionCounts(completion, format)}</small>
-    ${extraDoseCount > 0 && markup`<small>and ${extraDoseCount} extra</small>`}`;
+    ${extraDoseCount > 0 && renderHtml`<small>and ${extraDoseCount} extra</small>`}`;
 }
 
 function renderSupplementRow(
@@ -113,13 +113,13 @@ function renderSupplementRow(
   const isLongLabel = labelRows.length > MAX_INLINE_LABEL_ROW_COUNT;
   const serving =
     labelRows.length > 0 &&
-    markup`<small>in ${formatUnits(servingSize, servingUnitLabel, format.locale)}</small>`;
-  return markup`<tr>
+    renderHtml`<small>in ${formatUnits(servingSize, servingUnitLabel, format.locale)}</small>`;
+  return renderHtml`<tr>
     <th scope="row">${supplement.name}${renderChanges(summary, range, format)}</th>
     <td>${isLongLabel ? `${labelRows.length} ingredients, listed below` : label}${serving}</td>
     <td>${renderSchedule(revision, format)}</td>
     <td>${renderAdherence(summary, format)}</td>
-    ${isLongLabel && markup`<td class="long-label">${label}</td>`}
+    ${isLongLabel && renderHtml`<td class="long-label">${label}</td>`}
   </tr>`;
 }
 
@@ -129,14 +129,14 @@ export function renderSupplementTable(
   format: ReportFormat,
 ): Markup {
   if (summaries.length === 0) {
-    return markup`<p>No supplements were in use in this period.</p>`;
+    return renderHtml`<p>No supplements were in use in this period.</p>`;
   }
   const rows = [...summaries]
     .sort((left, right) =>
       left.supplement.name.localeCompare(right.supplement.name),
     )
     .map(summary => renderSupplementRow(summary, range, format));
-  return markup`<table class="supplements">
+  return renderHtml`<table class="supplements">
     <thead><tr><th>Supplement</th><th>Label amounts</th><th>Schedule</th><th>Taken</th></tr></thead>
     <tbody>${rows}</tbody>
   </table>`;

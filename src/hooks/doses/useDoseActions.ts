@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { removeDuplicates } from '../../domain/common/collections';
 import { getAffectedStockUnits } from '../../domain/doses/dayChanges';
 import {
   formatCount,
@@ -10,7 +11,6 @@ import {
   showToast,
   type ToastContent,
 } from '../../helpers/toast.helper';
-import { removeDuplicates } from '../../domain/common/collections';
 import type { AppThunk, RootState } from '../../store/rootReducer';
 import {
   requireSupplement,

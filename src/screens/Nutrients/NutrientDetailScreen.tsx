@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Section } from '../../components/Display/Section';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
 import { ClinicianAdvice } from '../../components/Nutrients/ClinicianAdvice';
@@ -8,7 +9,6 @@ import { MissingLimitBanner } from '../../components/Nutrients/MissingLimitBanne
 import { NutrientSummary } from '../../components/Nutrients/NutrientSummary';
 import { PlannedAverage } from '../../components/Nutrients/PlannedAverage';
 import { RecentIntake } from '../../components/Nutrients/RecentIntake';
-import { Section } from '../../components/Display/Section';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { selectNutrientTotals } from '../../store/selectors/nutrientSelectors';
 import type { ScreenProps } from '../../types/navigation.type';

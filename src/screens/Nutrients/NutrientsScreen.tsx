@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { SegmentedControl } from '../../components/Controls/SegmentedControl';
 import { Caption } from '../../components/Display/AppText';
-import { Banner } from '../../components/Feedback/Banner';
 import { CardSegment } from '../../components/Display/Card';
+import { Banner } from '../../components/Feedback/Banner';
 import { Column } from '../../components/Layout/Flex';
 import { Screen, useScrollContentStyle } from '../../components/Layout/Screen';
 import { TabHeader } from '../../components/Layout/TabHeader';
 import { NutrientRow } from '../../components/Nutrients/NutrientRow';
 import { StatusCounts } from '../../components/Nutrients/StatusCounts';
-import { SegmentedControl } from '../../components/Controls/SegmentedControl';
 import { SPACING } from '../../constants/dimensions';
 import {
   hasIntake,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { AppText, Caption } from '../../components/Display/AppText';
 import { Button } from '../../components/Controls/Button';
+import { AppText, Caption } from '../../components/Display/AppText';
 import { SummaryCard } from '../../components/Display/Card';
 import {
   FeatureList,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/Display/AppText';
 import { BrandIllustration } from '../../components/Artwork/BrandIllustration';
-import { Badge } from '../../components/Display/Badge';
-import { Button } from '../../components/Controls/Button';
 import { RestoreSheet } from '../../components/Backup/RestoreSheet';
+import { Button } from '../../components/Controls/Button';
+import { AppText } from '../../components/Display/AppText';
+import { Badge } from '../../components/Display/Badge';
 import { CenteredColumn, Column, Row } from '../../components/Layout/Flex';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { useRestore } from '../../hooks/backup/useRestore';

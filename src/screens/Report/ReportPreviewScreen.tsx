@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Banner } from '../../components/Feedback/Banner';
 import { Button } from '../../components/Controls/Button';
-import { EmptyState } from '../../components/Feedback/EmptyState';
 import { IconTile } from '../../components/Display/IconTile';
+import { Banner } from '../../components/Feedback/Banner';
+import { EmptyState } from '../../components/Feedback/EmptyState';
 import { Screen, ScreenFooter } from '../../components/Layout/Screen';
 import { StackHeader } from '../../components/Layout/StackHeader';
 import { RADII, SPACING } from '../../constants/dimensions';
 import { useServices } from '../../hooks/app/useServices';
-import { useTask } from '../../hooks/common/useTask';
 import { createStylesHook } from '../../hooks/appearance/useTheme';
+import { useTask } from '../../hooks/common/useTask';
 import type { ScreenProps } from '../../types/navigation.type';
 
 export function ReportPreviewScreen({

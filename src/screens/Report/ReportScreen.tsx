@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { Banner } from '../../components/Feedback/Banner';
 import { Button } from '../../components/Controls/Button';
-import { RangeFields } from '../../components/Report/RangeFields';
+import { SegmentedControl } from '../../components/Controls/SegmentedControl';
 import {
   FeatureList,
   type Feature,
 } from '../../components/Display/FeatureList';
+import { Section } from '../../components/Display/Section';
+import { Banner } from '../../components/Feedback/Banner';
+import { TaskProgress } from '../../components/Feedback/TaskProgress';
 import { Field } from '../../components/Form/Field';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
-import { Section } from '../../components/Display/Section';
-import { SegmentedControl } from '../../components/Controls/SegmentedControl';
-import { TaskProgress } from '../../components/Feedback/TaskProgress';
+import { RangeFields } from '../../components/Report/RangeFields';
 import { getRangeEndingOn } from '../../domain/common/localDate';
 import { findRangeError } from '../../forms/reportRange';
 import { formatDateRange } from '../../helpers/date.helper';

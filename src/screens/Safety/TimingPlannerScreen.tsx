@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { Caption } from '../../components/Display/AppText';
 import { Button } from '../../components/Controls/Button';
-import { EmptyState } from '../../components/Feedback/EmptyState';
+import { Caption } from '../../components/Display/AppText';
 import { IconTile } from '../../components/Display/IconTile';
+import { Section } from '../../components/Display/Section';
+import { EmptyState } from '../../components/Feedback/EmptyState';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
 import { PlannedDay } from '../../components/Planner/PlannedDay';
 import { PlanSummary } from '../../components/Planner/PlanSummary';
 import { UnresolvedConflicts } from '../../components/Planner/UnresolvedConflicts';
-import { Section } from '../../components/Display/Section';
 import type { TimingPlan } from '../../domain/safety/timingPlanner';
 import { formatDateInSentence } from '../../helpers/date.helper';
 import { showToast } from '../../helpers/toast.helper';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { TextCard } from '../../components/Display/TextCard';
 import { Banner } from '../../components/Feedback/Banner';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
-import { TextCard } from '../../components/Display/TextCard';
 import { DISCLAIMER, REFERENCE_SOURCE } from '../../constants/legalText';
 
 export function AboutScreen(): ReactElement {

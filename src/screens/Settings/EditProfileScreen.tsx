@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
-import { AppText } from '../../components/Display/AppText';
 import { Button } from '../../components/Controls/Button';
+import { AppText } from '../../components/Display/AppText';
 import { DiscardGuard } from '../../components/Form/DiscardGuard';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { version } from '../../../package.json';
-import { Caption } from '../../components/Display/AppText';
-import { CardList } from '../../components/Display/Card';
 import { BackupRow } from '../../components/Backup/BackupRow';
 import { DeleteAllRow } from '../../components/Backup/DeleteAllRow';
-import { Field } from '../../components/Form/Field';
+import { SegmentedControl } from '../../components/Controls/SegmentedControl';
+import { Caption } from '../../components/Display/AppText';
+import { CardList } from '../../components/Display/Card';
 import { IconTile } from '../../components/Display/IconTile';
+import { ListRow } from '../../components/Display/ListRow';
+import { Field } from '../../components/Form/Field';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
-import { ListRow } from '../../components/Display/ListRow';
-import { SegmentedControl } from '../../components/Controls/SegmentedControl';
 import { NotificationStatus } from '../../components/Settings/NotificationStatus';
 import { ReminderToggles } from '../../components/Settings/ReminderToggles';
 import {

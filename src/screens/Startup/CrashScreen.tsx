@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
-import { Button } from '../../components/Controls/Button';
 import { ExportStatus } from '../../components/Backup/ExportStatus';
-import { EmptyState } from '../../components/Feedback/EmptyState';
+import { Button } from '../../components/Controls/Button';
 import { IconTile } from '../../components/Display/IconTile';
+import { EmptyState } from '../../components/Feedback/EmptyState';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { ToastHost } from '../../components/Toast/ToastHost';
 import { useAppSelector } from '../../hooks/app/useAppStore';

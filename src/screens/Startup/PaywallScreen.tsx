@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/Display/AppText';
 import { BrandIllustration } from '../../components/Artwork/BrandIllustration';
-import { CardList } from '../../components/Display/Card';
 import { BackupRow } from '../../components/Backup/BackupRow';
 import { DeleteAllRow } from '../../components/Backup/DeleteAllRow';
+import { AppText } from '../../components/Display/AppText';
+import { CardList } from '../../components/Display/Card';
 import {
   FeatureList,
   type Feature,

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Controls/Button';
-import { CardList } from '../../components/Display/Card';
 import { DeleteAllRow } from '../../components/Backup/DeleteAllRow';
 import { ExportStatus } from '../../components/Backup/ExportStatus';
 import { RawExportRow } from '../../components/Backup/RawExportRow';
 import { RestoreRow } from '../../components/Backup/RestoreRow';
-import { EmptyState } from '../../components/Feedback/EmptyState';
+import { Button } from '../../components/Controls/Button';
+import { CardList } from '../../components/Display/Card';
 import { IconTile } from '../../components/Display/IconTile';
+import { EmptyState } from '../../components/Feedback/EmptyState';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { showToast } from '../../helpers/toast.helper';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/useAppStore';

@@ -1,3 +1,4 @@
+import { addDays, getMonth } from '../../domain/common/localDate';
 import {
   findNextScheduledDose,
   getLogDateTime,
@@ -5,7 +6,6 @@ import {
   listDoses,
   listScheduledDoses,
 } from '../../domain/doses/doses';
-import { addDays, getMonth } from '../../domain/common/localDate';
 import { getRevisionOnDate } from '../../domain/supplements/revisions';
 import type {
   Dose,

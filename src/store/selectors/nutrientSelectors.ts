@@ -1,8 +1,4 @@
 import {
-  isExcessAccepted,
-  type LimitContext,
-} from '../../domain/safety/limitChecks';
-import {
   filterDosesByBasis,
   getNutrientTotal,
   isOverLimit,
@@ -10,6 +6,10 @@ import {
   sortByLimitShare,
 } from '../../domain/nutrients/nutrientTotals';
 import { listNutrientReferences } from '../../domain/nutrients/referenceValues';
+import {
+  isExcessAccepted,
+  type LimitContext,
+} from '../../domain/safety/limitChecks';
 import type { IntakeBasis, NutrientTotal } from '../../types/nutrient.type';
 import type { Portion } from '../../types/timing.type';
 import type { RootState } from '../rootReducer';

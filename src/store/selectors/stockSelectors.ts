@@ -1,7 +1,7 @@
 import { groupBy } from '../../domain/common/collections';
 import {
   getStockForecast,
-  type StockPosition,
+  type StockForecastInput,
 } from '../../domain/stock/stockForecast';
 import type { RootState } from '../rootReducer';
 import {
@@ -31,9 +31,9 @@ function selectLoggedSlotIdsJson(
 }
 
 /** Null when stock is not counted. */
-export const selectStockPosition = createAppSelector(
+export const selectStockForecastInput = createAppSelector(
   [selectSupplement, selectStock, selectToday, selectLoggedSlotIdsJson],
-  (supplement, stock, today, slotIdsJson): StockPosition | null =>
+  (supplement, stock, today, slotIdsJson): StockForecastInput | null =>
     supplement && stock && stock.stockUnits !== null
       ? {
           supplement,
@@ -46,7 +46,7 @@ export const selectStockPosition = createAppSelector(
 
 /** Null when stock is not counted. */
 export const selectStockForecast = createAppSelector(
-  [selectStockPosition, selectStock],
+  [selectStockForecastInput, selectStock],
   (position, stock) =>
     position && stock ? getStockForecast(position, stock.lowStockDays) : null,
 );

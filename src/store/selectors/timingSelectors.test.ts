@@ -1,7 +1,7 @@
 import { buildSingleNutrientSupplement } from '../../../test/builders';
 import { createTestStore, logFirstSlot } from '../../../test/createTestStore';
-import { selectDoseTips } from './timingSelectors';
 import type { RootState } from '../rootReducer';
+import { selectDoseTips } from './timingSelectors';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

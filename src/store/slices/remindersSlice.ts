@@ -30,7 +30,7 @@ export const remindersSlice = createSlice({
     lowStockAlerted(state, { payload: supplementId }: PayloadAction<string>) {
       state.alertedSupplementIds.push(supplementId);
     },
-    lowStockAlertRearmed(
+    lowStockAlertReset(
       state,
       { payload: supplementId }: PayloadAction<string>,
     ) {
@@ -43,5 +43,5 @@ export const remindersSlice = createSlice({
     builder.addCase(stateHydrated, (_state, { payload }) => payload.reminders),
 });
 
-export const { reminderSnoozed, lowStockAlerted, lowStockAlertRearmed } =
+export const { reminderSnoozed, lowStockAlerted, lowStockAlertReset } =
   remindersSlice.actions;

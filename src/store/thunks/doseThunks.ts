@@ -1,10 +1,10 @@
+import { toTimestamp } from '../../domain/common/localTime';
 import {
   reinsertDoseLog,
   removeDoseLog,
   upsertDoseLog,
 } from '../../domain/doses/dayChanges';
 import { isLateEveningDose } from '../../domain/doses/doses';
-import { toTimestamp } from '../../domain/common/localTime';
 import { createId } from '../../helpers/id.helper';
 import type { Dose, DoseLog } from '../../types/history.type';
 import type {

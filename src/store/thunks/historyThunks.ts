@@ -1,5 +1,5 @@
-import type { ChangeContext, DayState } from '../../domain/doses/dayChanges';
 import { getMonth } from '../../domain/common/localDate';
+import type { ChangeContext, DayState } from '../../domain/doses/dayChanges';
 import { createId } from '../../helpers/id.helper';
 import type { LocalDate, LocalMonth } from '../../types/primitive.type';
 import { dayChanged } from '../actions';

@@ -1,5 +1,8 @@
 import { FakeAppLifecycle } from '../../../dev/fakes/FakeAppLifecycle';
-import { buildSupplement } from '../../../test/builders';
+import {
+  buildSupplement,
+  type SupplementOptions,
+} from '../../../test/builders';
 import {
   createTestStore,
   delayWrites,
@@ -13,7 +16,6 @@ import { ACTION_FAILED_NOTIFICATION } from '../../helpers/notification.helper';
 import { createAppStore } from '../createAppStore';
 import { selectDoseLogs } from '../selectors/doseSelectors';
 import { deleteAllData, saveState } from './persistenceThunks';
-import type { SupplementOptions } from '../../../test/builders';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

@@ -4,6 +4,7 @@ import {
   flushPendingWork,
   logFirstSlot,
   relaunchStore,
+  type DeviceOptions,
 } from '../../../test/createTestStore';
 import { listSlotIds } from '../../domain/supplements/revisions';
 import { selectStockForecast } from '../selectors/stockSelectors';
@@ -17,7 +18,6 @@ import {
   setSupplementReminders,
   setSupplementStatus,
 } from './supplementThunks';
-import type { DeviceOptions } from '../../../test/createTestStore';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

@@ -1,3 +1,4 @@
+import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import {
   createTestServices,
   createTestStore,
@@ -10,7 +11,6 @@ import { selectIsUnlocked } from '../selectors/baseSelectors';
 import { startSession } from './lifecycleThunks';
 import { deleteAllData } from './persistenceThunks';
 import { requestUnlock } from './purchaseThunks';
-import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

@@ -6,6 +6,7 @@ import {
   getStockUnits,
   logFirstSlot,
   relaunchStore,
+  type DeviceOptions,
 } from '../../../test/createTestStore';
 import { selectIsStockLow } from '../selectors/stockSelectors';
 import { profileChanged } from '../slices/profileSlice';
@@ -13,7 +14,6 @@ import { refreshClock } from './clockThunks';
 import { deleteDoseLogs } from './doseThunks';
 import { recountStock, refillStock } from './stockThunks';
 import { addSupplement, updateSupplement } from './supplementThunks';
-import type { DeviceOptions } from '../../../test/createTestStore';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

@@ -7,18 +7,18 @@ import {
 import type { Decimal } from '../../types/primitive.type';
 import type { AppThunk } from '../rootReducer';
 import { selectIsStockLow } from '../selectors/stockSelectors';
-import { lowStockAlertRearmed } from '../slices/remindersSlice';
+import { lowStockAlertReset } from '../slices/remindersSlice';
 import { refreshClock } from './clockThunks';
 import { updateHistoryMonth } from './historyThunks';
 
 /** Follows a refill, recount or edit. An undo must not re-arm the alert. */
-export const rearmLowStockAlert =
+export const resetLowStockAlert =
   (supplementId: string): AppThunk<void> =>
   (dispatch, getState) => {
     const isAlerted =
       getState().reminders.alertedSupplementIds.includes(supplementId);
     if (isAlerted && !selectIsStockLow(getState(), supplementId)) {
-      dispatch(lowStockAlertRearmed(supplementId));
+      dispatch(lowStockAlertReset(supplementId));
     }
   };
 
@@ -33,7 +33,7 @@ const changeStockToday =
       updateHistoryMonth(
         now.date,
         (day, createContext) => changeDay(day, createContext(supplementId)),
-        () => dispatch(rearmLowStockAlert(supplementId)),
+        () => dispatch(resetLowStockAlert(supplementId)),
       ),
     );
   };

@@ -14,6 +14,7 @@ import {
   logFirstSlot,
   relaunchStore,
 } from '../../../test/createTestStore';
+import type { RootState } from '../rootReducer';
 import {
   selectCurrentStreak,
   selectRecentCompletionPercent,
@@ -28,7 +29,6 @@ import {
   setSupplementStatus,
   updateSupplement,
 } from './supplementThunks';
-import type { RootState } from '../rootReducer';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

@@ -1,3 +1,4 @@
+import { applyTimingPlan } from '../../domain/safety/timingPlanRevisions';
 import {
   changeSupplementStatus,
   createSupplement,
@@ -5,7 +6,6 @@ import {
   isProvisional,
   removeEarlierDays,
 } from '../../domain/supplements/supplementEdits';
-import { applyTimingPlan } from '../../domain/safety/timingPlanRevisions';
 import { createId } from '../../helpers/id.helper';
 import type { ClockReading } from '../../types/primitive.type';
 import type {
@@ -28,7 +28,7 @@ import {
 import { supplementsChanged } from '../slices/supplementsSlice';
 import { listCurrentMonths, refreshClock } from './clockThunks';
 import { loadHistoryMonths } from './historyThunks';
-import { rearmLowStockAlert, recountStock } from './stockThunks';
+import { recountStock, resetLowStockAlert } from './stockThunks';
 
 /** With the month loaded first, the supplement and its count reach storage in one write. */
 const saveDraft =
@@ -44,7 +44,7 @@ const saveDraft =
     const supplement = buildSupplement(reading);
     dispatch(supplementSaved({ supplement, lowStockDays: draft.lowStockDays }));
     if (draft.stockUnits === undefined) {
-      dispatch(rearmLowStockAlert(supplement.id));
+      dispatch(resetLowStockAlert(supplement.id));
     } else {
       await dispatch(recountStock(supplement.id, draft.stockUnits));
     }

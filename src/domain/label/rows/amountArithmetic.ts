@@ -4,8 +4,8 @@ import {
   multiplyDecimals,
   sumDecimals,
 } from '../../common/decimal';
-import { isValidAmount } from './nutrientAmounts';
 import { convertAmount } from '../text/quantities';
+import { isValidAmount } from './nutrientAmounts';
 import { setBetaCarotenePercent } from './vitaminForms';
 
 export function hasSameAmount(

@@ -1,12 +1,12 @@
 import type { ParsedLabel } from '../../../types/label.type';
 import { groupBy } from '../../common/collections';
 import { mergeNutrientRows } from './mergeRows';
+import { isKnownName, isSubstance } from './nutrientNames';
 import { listNutrientRows } from './nutrientRows';
 import {
   listContainedNutrientIds,
   parseOtherIngredients,
 } from './otherIngredients';
-import { isKnownName, isSubstance } from './nutrientNames';
 import type { LabelRow } from './rows';
 
 /** True for `Sodium 0 mg`, which adds nothing to a supplement. */

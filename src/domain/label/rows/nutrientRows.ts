@@ -1,9 +1,9 @@
-import { identifyNutrient } from './nutrientNames';
 import {
   hasQuantity,
   listQuantities,
   removeQuantities,
 } from '../text/quantities';
+import { identifyNutrient } from './nutrientNames';
 import { parseName, type LabelRow } from './rows';
 
 /** A row, or a part of a row's note, that states an amount of a nutrient. */

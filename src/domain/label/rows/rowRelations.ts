@@ -1,10 +1,10 @@
 import type { NutrientAmount } from '../../../types/supplement.type';
 import { isGreaterThan } from '../../common/decimal';
+import { convertAmount } from '../text/quantities';
 import { hasSameAmount, sumAmounts } from './amountArithmetic';
 import { isSubstance } from './nutrientNames';
 import type { NutrientRow } from './nutrientRows';
 import { splitLabelWords } from './nutrientTerms';
-import { convertAmount } from '../text/quantities';
 import { LEADING_SOURCE_WORD } from './rows';
 
 export interface ParsedRow extends NutrientRow {

@@ -4,10 +4,9 @@ import {
   maskBrackets,
   replaceBrackets,
 } from '../text/brackets';
-import { createProse, type Fragment } from '../text/fragments';
+import { createUnparsedFragment, type Fragment } from '../text/fragments';
 import type { LabelLine } from '../text/lines';
 import { collapseWhitespace } from '../text/normalizeText';
-import { identifyNutrient, isKnownName, isSubstance } from './nutrientNames';
 import {
   listQuantities,
   listTextsBetweenQuantities,
@@ -15,6 +14,7 @@ import {
   QUANTITY,
   type Quantity,
 } from '../text/quantities';
+import { identifyNutrient, isKnownName, isSubstance } from './nutrientNames';
 
 /** One row of the table, such as `Zinc (as zinc oxide) 11 mg 100%`. */
 export interface LabelRow extends LabelLine {
@@ -80,9 +80,9 @@ export function parseName(
   const name = cleanName(nameText);
   const unbracketedText = replaceBrackets(name, () => ' ');
   const [leadingText = ''] = unbracketedText.split(SOURCE_START, 1);
-  const isDamaged =
+  const hasUnbalancedBrackets =
     CLOSING_BRACKET.test(leadingText) || TRAILING_OPENING_BRACKET.test(name);
-  if (isDamaged) {
+  if (hasUnbalancedBrackets) {
     return { name: '', baseName: '', notes: [] };
   }
   const sourcePhrase = unbracketedText.slice(leadingText.length);
@@ -113,7 +113,7 @@ function enclosesOtherRows({ nameText }: Fragment): boolean {
 export function createRow(source: Fragment, index: number): LabelRow {
   const fragment =
     source.text.length > MAX_ROW_LENGTH || enclosesOtherRows(source)
-      ? createProse(source)
+      ? createUnparsedFragment(source)
       : source;
   const { text, indentWidth, startsParagraph } = fragment;
   const bracketedAmount =

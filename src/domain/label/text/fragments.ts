@@ -34,7 +34,7 @@ export function hasDailyValueCell({ cellText }: Fragment): boolean {
   return cellText.search(EVERY_DAILY_VALUE) >= 0;
 }
 
-export function createProse(line: LabelLine): Fragment {
+export function createUnparsedFragment(line: LabelLine): Fragment {
   return { ...line, nameText: '', cellText: '' };
 }
 

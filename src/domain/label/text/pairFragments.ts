@@ -1,5 +1,5 @@
-import { isCellsOnly, isNameOnly, type Fragment } from './fragments';
 import { hasKnownName } from '../rows/rows';
+import { isCellsOnly, isNameOnly, type Fragment } from './fragments';
 
 /**
  * Consecutive names without amounts, and the amounts without names that follow

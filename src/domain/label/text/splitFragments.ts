@@ -1,6 +1,7 @@
+import { hasKnownName } from '../rows/rows';
 import { hasUnclosedBracket, maskBrackets } from './brackets';
 import {
-  createProse,
+  createUnparsedFragment,
   hasContent,
   hasDailyValueCell,
   isCellsOnly,
@@ -9,7 +10,6 @@ import {
   type Fragment,
 } from './fragments';
 import type { LabelLine } from './lines';
-import { hasKnownName } from '../rows/rows';
 
 interface LineSplit {
   fragments: Fragment[];
@@ -62,7 +62,7 @@ function splitAmountFirst(
   );
   return [
     ...fragments.slice(0, startIndex),
-    ...(hasSubject ? [createProse(introduction)] : []),
+    ...(hasSubject ? [createUnparsedFragment(introduction)] : []),
     ...assignFollowingNames(fragments.slice(startIndex)),
   ];
 }
@@ -91,7 +91,7 @@ function splitTableLine(
 ): LineSplit {
   const fragments = splitAfterCells(line).map((fragment, index, { length }) =>
     index < length - 1 && isPossibleSubAmount(fragment)
-      ? createProse(fragment)
+      ? createUnparsedFragment(fragment)
       : fragment,
   );
   const amountFirstFragments = splitAmountFirst(
@@ -107,7 +107,7 @@ function splitTableLine(
   }
   return {
     fragments: isOrderAmbiguous(fragments, previousName, lastFragment)
-      ? [createProse(line)]
+      ? [createUnparsedFragment(line)]
       : fragments,
     pendingName: lastFragment,
   };
@@ -126,7 +126,7 @@ export function splitFragments(lines: readonly LabelLine[]): Fragment[] {
     previousName = split.pendingName;
     if (proseIndex >= 0) {
       fragments.push(
-        createProse({ ...line, text: line.text.slice(proseIndex) }),
+        createUnparsedFragment({ ...line, text: line.text.slice(proseIndex) }),
       );
     }
   }
