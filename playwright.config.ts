@@ -1,7 +1,7 @@
 import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 
-const PORT = 4183;
+const PORT = Number(process.env.PREVIEW_PORT ?? 4183);
 
 const executablePath =
   process.env.CHROMIUM_PATH ??

@@ -1,6 +1,8 @@
 import { encodeSubject } from '../src/notifications/notificationData';
-import type { ScheduledNotification } from '../src/types/reminder.type';
-import type { NotificationService } from '../src/types/services.type';
+import type {
+  NotificationService,
+  ScheduledNotification,
+} from '../src/types/reminder.type';
 
 export const NOW = Date.parse('2027-01-08T07:00Z');
 export const REMINDER: ScheduledNotification = {

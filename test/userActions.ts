@@ -30,6 +30,12 @@ export async function doubleTapButton(name: Name) {
   await pressButtons(name);
 }
 
+export async function toggleSwitch(name: Name) {
+  const control = getControl('switch', name);
+  fireEvent(control, 'valueChange', !control.props.value);
+  await advanceTime();
+}
+
 export const openTab = (name: string) => pressControl('button', name);
 
 export const selectOption = (name: Name) => pressControl('radio', name);

@@ -2,10 +2,10 @@ import type {
   LocalNotification,
   NotificationEvent,
   NotificationPermissions,
+  NotificationService,
   NotificationSubject,
   ScheduledNotification,
 } from '../../src/types/reminder.type';
-import type { NotificationService } from '../../src/types/services.type';
 
 /** Records what is scheduled and displayed, and emits the user's actions. */
 export class FakeNotifications implements NotificationService {

@@ -1,3 +1,4 @@
+import { Mutex } from 'es-toolkit/promise';
 import type { ProgressListener } from '../types/userData.type';
 
 export type SerialQueue = <Result>(
@@ -6,11 +7,14 @@ export type SerialQueue = <Result>(
 
 /** Runs tasks one at a time, in order. A rejected task does not block the next. */
 export function createSerialQueue(): SerialQueue {
-  let lastTask: Promise<unknown> = Promise.resolve();
-  return task => {
-    const result = lastTask.then(task);
-    lastTask = result.catch(() => undefined);
-    return result;
+  const mutex = new Mutex();
+  return async task => {
+    await mutex.acquire();
+    try {
+      return await task();
+    } finally {
+      mutex.release();
+    }
   };
 }
 

@@ -1,16 +1,7 @@
-import { z } from 'zod';
-import { idSchema, localDateSchema } from '../types/primitive.type';
-import type { NotificationSubject } from '../types/reminder.type';
-
-const subjectSchema = z.discriminatedUnion('kind', [
-  z.object({
-    kind: z.literal('dose'),
-    plannedDate: localDateSchema,
-    doseSlotIds: z.array(idSchema),
-  }),
-  z.object({ kind: z.literal('lowStock'), supplementId: idSchema }),
-  z.object({ kind: z.literal('openApp') }),
-]);
+import {
+  notificationSubjectSchema,
+  type NotificationSubject,
+} from '../types/reminder.type';
 
 /** Returns the `data` of a notification, which the OS stores with it. */
 export function encodeSubject(
@@ -29,5 +20,7 @@ export function decodeSubject(
   if (typeof data?.subject !== 'string') {
     return null;
   }
-  return subjectSchema.safeParse(JSON.parse(data.subject)).data ?? null;
+  return (
+    notificationSubjectSchema.safeParse(JSON.parse(data.subject)).data ?? null
+  );
 }

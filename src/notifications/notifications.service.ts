@@ -17,10 +17,10 @@ import type {
   LocalNotification,
   NotificationEvent,
   NotificationPermissions,
+  NotificationService,
   NotificationSubject,
   ScheduledNotification,
 } from '../types/reminder.type';
-import type { NotificationService } from '../types/services.type';
 import { decodeSubject, encodeSubject } from './notificationData';
 
 // Android fixes the sound and importance of a channel id when it is created.

@@ -1,4 +1,4 @@
-import type { Middleware } from '@reduxjs/toolkit';
+import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
 import { EMPTY_STATE } from '../storage/emptyState';
 import type { PersistedState } from '../types/persistedState.type';
 import { stateHydrated } from './actions';
@@ -28,34 +28,35 @@ function needsSave(
   );
 }
 
-/** Keeps storage, notifications and the loaded months in step with the state. */
+/** Synchronizes storage, notifications and the loaded months with the state. */
 export function createListeners(): Middleware<object, RootState, AppDispatch> {
-  let syncTimer: ReturnType<typeof setTimeout> | undefined;
+  const { middleware, startListening } = createListenerMiddleware<
+    RootState,
+    AppDispatch
+  >();
 
-  return ({ dispatch, getState }) =>
-    next =>
-    action => {
-      const previousState = getState();
-      const result = next(action);
-      const state = getState();
-
-      const isSaveNeeded = needsSave(action, state, previousState);
-      if (isSaveNeeded) {
-        void dispatch(saveState());
-      }
-      if (state.clock !== previousState.clock) {
-        // A failed read is repeated at the next minute.
-        dispatch(loadHistoryMonths(listCurrentMonths(state.clock.date))).catch(
-          () => undefined,
-        );
-      }
-      if (isSaveNeeded || state.clock.date !== previousState.clock.date) {
-        clearTimeout(syncTimer);
-        syncTimer = setTimeout(
-          () => dispatch(syncNotifications()),
-          NOTIFICATION_SYNC_DELAY_MS,
-        );
-      }
-      return result;
-    };
+  startListening({
+    predicate: needsSave,
+    effect: (_action, { dispatch }) => void dispatch(saveState()),
+  });
+  startListening({
+    predicate: (_action, state, previousState) =>
+      state.clock !== previousState.clock,
+    // A failed read is retried at the next clock change.
+    effect: (_action, { dispatch, getState }) =>
+      dispatch(
+        loadHistoryMonths(listCurrentMonths(getState().clock.date)),
+      ).catch(() => undefined),
+  });
+  startListening({
+    predicate: (action, state, previousState) =>
+      needsSave(action, state, previousState) ||
+      state.clock.date !== previousState.clock.date,
+    effect: async (_action, { dispatch, cancelActiveListeners, delay }) => {
+      cancelActiveListeners();
+      await delay(NOTIFICATION_SYNC_DELAY_MS);
+      await dispatch(syncNotifications());
+    },
+  });
+  return middleware;
 }

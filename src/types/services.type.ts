@@ -2,13 +2,7 @@ import type { ComponentType } from 'react';
 import type { LocalDate, LocalTime, Timestamp } from './primitive.type';
 import type { ThemePreference } from './profile.type';
 import type { PurchaseService } from './purchase.type';
-import type {
-  LocalNotification,
-  NotificationEvent,
-  NotificationPermissions,
-  NotificationSubject,
-  ScheduledNotification,
-} from './reminder.type';
+import type { NotificationService } from './reminder.type';
 
 export interface Clock {
   getTimestamp(): Timestamp;
@@ -38,27 +32,6 @@ export interface KeyValueStorage {
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
   getAllKeys(): Promise<string[]>;
-}
-
-export interface NotificationService {
-  getPermissions(): Promise<NotificationPermissions>;
-  requestPermission(): Promise<NotificationPermissions>;
-  openNotificationSettings(): Promise<void>;
-  openExactAlarmSettings(): Promise<void>;
-  /** Makes the pending notifications of the OS equal to `notifications`. */
-  replaceScheduled(notifications: ScheduledNotification[]): Promise<void>;
-  displayNotification(notification: LocalNotification): Promise<void>;
-  /** Removes the delivered notifications for which `isObsolete` returns true. */
-  dismissDelivered(
-    isObsolete: (subject: NotificationSubject) => boolean,
-  ): Promise<void>;
-  /** Removes pending and delivered notifications. */
-  cancelAll(): Promise<void>;
-  /**
-   * Sets the one handler of foreground, background and launch events. An event
-   * may be delivered more than once. A headless task lasts until `handler` resolves.
-   */
-  setEventHandler(handler: (event: NotificationEvent) => Promise<void>): void;
 }
 
 /** A file in the app's export directory. */

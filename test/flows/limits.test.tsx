@@ -14,8 +14,8 @@ import {
   openSupplement,
   openTab,
   pressButtons,
-  pressControl,
   selectOption,
+  toggleSwitch,
 } from '../userActions';
 
 const zinc = buildSupplement({
@@ -56,7 +56,7 @@ describe('the banner on Today', () => {
     await renderApp({ supplements: [zinc] });
 
     await pressButtons('Zinc is over your upper limit');
-    await pressControl('switch', 'My clinician advised this');
+    await toggleSwitch('My clinician advised this');
     await pressButtons('Back');
 
     expect(

@@ -8,8 +8,8 @@ import {
   openSupplement,
   pickDateTime,
   pressButtons,
-  pressControl,
   selectOption,
+  toggleSwitch,
 } from '../userActions';
 
 describe('the dark theme', () => {
@@ -36,7 +36,7 @@ describe('reminders', () => {
     const { notifications } = await renderApp({ supplements: [prenatal] });
     await pressButtons('Settings');
 
-    await pressControl('switch', 'Dose reminders');
+    await toggleSwitch('Dose reminders');
 
     expect(notifications.scheduled).toEqual([]);
   });
@@ -45,7 +45,7 @@ describe('reminders', () => {
     const { notifications } = await renderApp({ supplements: [prenatal] });
     await openSupplement('Prenatal');
 
-    await pressControl('switch', 'Remind me');
+    await toggleSwitch('Remind me');
 
     expect(notifications.scheduled).toEqual([]);
   });
@@ -54,7 +54,7 @@ describe('reminders', () => {
     const { notifications } = await renderApp({ supplements: [prenatal] });
     await pressButtons('Settings');
 
-    await pressControl('switch', 'Show supplement names');
+    await toggleSwitch('Show supplement names');
 
     expect(notifications.scheduled[0].body).toBe('Prenatal (1 capsule)');
   });

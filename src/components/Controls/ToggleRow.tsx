@@ -1,12 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { RADII } from '../../constants/dimensions';
-import { useEasedValue } from '../../hooks/appearance/useEasedValue';
-import { createStylesHook } from '../../hooks/appearance/useTheme';
+import { StyleSheet, Switch } from 'react-native';
+import { useTheme } from '../../hooks/appearance/useTheme';
 import { ListRow, type ListRowProps } from '../Display/ListRow';
-
-const THUMB_OFFSET = 20;
+import { Column, Row } from '../Layout/Flex';
 
 interface ToggleRowProps extends Pick<ListRowProps, 'leading'> {
   title: string;
@@ -15,49 +11,39 @@ interface ToggleRowProps extends Pick<ListRowProps, 'leading'> {
   onChange: (isOn: boolean) => void;
 }
 
-/** A row that is one switch: a press anywhere on it toggles. */
+/** A switch with its label. A press on the label also toggles it. */
 export function ToggleRow({
   isOn,
   onChange,
   ...rowProps
 }: ToggleRowProps): ReactElement {
-  const styles = useStyles();
-  const offset = useEasedValue(isOn ? THUMB_OFFSET : 0, { durationMs: 180 });
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: offset.get() }],
-  }));
+  const { colors } = useTheme();
   return (
-    <ListRow
-      {...rowProps}
-      role="switch"
-      aria-label={rowProps.title}
-      accessibilityHint={rowProps.subtitle}
-      aria-checked={isOn}
-      onPress={() => onChange(!isOn)}
-      trailing={
-        <View style={[styles.track, isOn && styles.trackOn]}>
-          <Animated.View
-            style={[styles.thumb, isOn && styles.thumbOn, thumbStyle]}
-          />
-        </View>
-      }
-    />
+    <Row>
+      <Column fills>
+        <ListRow
+          {...rowProps}
+          role="none"
+          accessible={false}
+          tabIndex={-1}
+          trailing={null}
+          onPress={() => onChange(!isOn)}
+        />
+      </Column>
+      <Switch
+        aria-label={rowProps.title}
+        value={isOn}
+        onValueChange={onChange}
+        trackColor={{ false: colors.outline, true: colors.brand }}
+        thumbColor={colors.white}
+        ios_backgroundColor={colors.outline}
+        style={styles.switch}
+      />
+    </Row>
   );
 }
 
-const useStyles = createStylesHook(colors => ({
-  track: {
-    width: 50,
-    padding: 3,
-    borderRadius: RADII.full,
-    backgroundColor: colors.outline,
-  },
-  trackOn: { backgroundColor: colors.action },
-  thumb: {
-    width: 24,
-    height: 24,
-    borderRadius: RADII.full,
-    backgroundColor: colors.white,
-  },
-  thumbOn: { backgroundColor: colors.onAction },
-}));
+const styles = StyleSheet.create({
+  // React Native aligns the iOS switch to the start of the cross axis by default.
+  switch: { alignSelf: 'center', height: 28 },
+});

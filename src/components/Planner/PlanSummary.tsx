@@ -1,5 +1,5 @@
+import { uniq } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
-import { removeDuplicates } from '../../domain/common/collections';
 import type { TimingPlan } from '../../domain/safety/timingPlanner';
 import { formatTime } from '../../helpers/date.helper';
 import { insertNonBreakingSpaces } from '../../helpers/text.helper';
@@ -11,7 +11,7 @@ import { describePlanEffect } from './planText';
 
 export function PlanSummary({ plan }: { plan: TimingPlan }): ReactElement {
   const locale = useLocale();
-  const rules = removeDuplicates(
+  const rules = uniq(
     [...plan.resolvedConflicts, ...plan.unresolvedConflicts].map(
       ({ rule }) => rule,
     ),

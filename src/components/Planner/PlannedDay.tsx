@@ -1,8 +1,7 @@
+import { groupBy, sortBy } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
-import { groupBy, sortBy } from '../../domain/common/collections';
-import { toMinuteOfDay } from '../../domain/common/localTime';
 import type {
   PlannedSlot,
   TimingPlan,
@@ -40,7 +39,7 @@ function listEntries({ slots, moves }: TimingPlan): Entry[] {
       change: 'new time',
     })),
   ];
-  return sortBy(entries, ({ time }) => toMinuteOfDay(time));
+  return sortBy(entries, ['time']);
 }
 
 export function PlannedDay({ plan }: { plan: TimingPlan }): ReactElement {
@@ -48,7 +47,7 @@ export function PlannedDay({ plan }: { plan: TimingPlan }): ReactElement {
   const fontScale = useFontScale();
   return (
     <CardList>
-      {[...groupBy(listEntries(plan), ({ time }) => time)].map(
+      {Object.entries(groupBy(listEntries(plan), ({ time }) => time)).map(
         ([time, entries]) => (
           <Row key={time} wraps align="flex-start" style={styles.row}>
             <Caption

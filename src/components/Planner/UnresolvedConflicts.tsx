@@ -1,5 +1,5 @@
+import { uniq } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
-import { removeDuplicates } from '../../domain/common/collections';
 import type { SlotConstraint } from '../../domain/safety/timingPlanner';
 import { formatList } from '../../helpers/text.helper';
 import { Caption } from '../Display/AppText';
@@ -10,7 +10,7 @@ export function UnresolvedConflicts({
 }: {
   conflicts: readonly SlotConstraint[];
 }): ReactElement {
-  const pairs = removeDuplicates(
+  const pairs = uniq(
     conflicts.map(({ slots }) =>
       formatList(slots.map(({ supplement }) => supplement.name)),
     ),

@@ -1,8 +1,8 @@
+import { sortBy } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { SPACING } from '../../constants/dimensions';
-import { sortBy } from '../../domain/common/collections';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import type { RootState } from '../../store/rootReducer';
 import { selectSupplementsByName } from '../../store/selectors/baseSelectors';
@@ -30,12 +30,10 @@ function selectVisibleSupplements(
       supplement.archivedAt === null &&
       matchesFilter(state, supplement, filter),
   );
-  return sortBy(
-    matches,
-    supplement =>
-      Number(matchesFilter(state, supplement, 'paused')) -
-      Number(matchesFilter(state, supplement, 'lowStock')),
-  );
+  return sortBy(matches, [
+    supplement => matchesFilter(state, supplement, 'paused'),
+    supplement => !matchesFilter(state, supplement, 'lowStock'),
+  ]);
 }
 
 export function SupplementList(): ReactElement {

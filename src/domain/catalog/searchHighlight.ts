@@ -1,4 +1,4 @@
-import { removeDuplicates } from '../common/collections';
+import { uniq } from 'es-toolkit/array';
 import { splitSearchWords } from '../common/searchWords';
 
 /**
@@ -17,5 +17,5 @@ export function getHighlightWords(query: string): string[] {
     .flatMap((word, index) =>
       [' ', '-', ''].map(separator => [words[index], word].join(separator)),
     );
-  return removeDuplicates([...standaloneWords, ...possessives, ...wordPairs]);
+  return uniq([...standaloneWords, ...possessives, ...wordPairs]);
 }

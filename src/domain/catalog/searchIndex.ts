@@ -1,5 +1,5 @@
+import { uniq } from 'es-toolkit/array';
 import type { CatalogItem } from '../../types/catalog.type';
-import { removeDuplicates } from '../common/collections';
 import { splitSearchWords } from '../common/searchWords';
 import { CATALOG_ITEMS, getCatalogItem } from './catalog';
 
@@ -40,10 +40,7 @@ export interface IndexEntry {
 let searchIndex: IndexEntry[] | undefined;
 
 export function listItemsCommonFirst(): CatalogItem[] {
-  return removeDuplicates([
-    ...COMMON_CATALOG_IDS.map(getCatalogItem),
-    ...CATALOG_ITEMS,
-  ]);
+  return uniq([...COMMON_CATALOG_IDS.map(getCatalogItem), ...CATALOG_ITEMS]);
 }
 
 function createIndexEntry(item: CatalogItem): IndexEntry {

@@ -30,27 +30,3 @@ export function memoizeByIdentity<Owner extends object, Key, Result>(
   return (owner, key) =>
     caches.get(owner)?.get(key) ?? computeAndStore(owner, key);
 }
-
-/** Groups and their items keep the order of `items`. */
-export function groupBy<Item, Key>(
-  items: readonly Item[],
-  getKey: (item: Item) => Key,
-): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    getOrCreate(groups, getKey(item), () => []).push(item);
-  }
-  return groups;
-}
-
-export function removeDuplicates<Item>(items: readonly Item[]): Item[] {
-  return [...new Set(items)];
-}
-
-/** A stable ascending sort that leaves `items` unchanged. */
-export function sortBy<Item>(
-  items: readonly Item[],
-  getRank: (item: Item) => number,
-): Item[] {
-  return [...items].sort((left, right) => getRank(left) - getRank(right));
-}

@@ -1,8 +1,8 @@
+import { groupBy, sortBy } from 'es-toolkit/array';
 import type { Dose, DoseLogLookup } from '../../types/history.type';
 import type { LocalDate, Timestamp } from '../../types/primitive.type';
 import type { Snooze } from '../../types/reminder.type';
 import type { Supplement } from '../../types/supplement.type';
-import { groupBy, sortBy } from '../common/collections';
 import { addDays } from '../common/localDate';
 import {
   toLocalDateTime,
@@ -66,7 +66,7 @@ function listDateReminders(
     listPendingDoses(input, date),
     ({ time }) => time,
   );
-  return [...dosesByTime].map(([time, doses]) => ({
+  return Object.entries(dosesByTime).map(([time, doses]) => ({
     id: `dose:${date}:${time}`,
     triggerAt: toTimestamp({ date, time }, input.timeZone),
     plannedDate: date,
@@ -94,10 +94,7 @@ export function buildReminderPlan(input: ReminderPlanInput): ReminderPlan {
     lastDate = date;
   }
   return {
-    reminders: sortBy(candidates, ({ triggerAt }) => triggerAt).slice(
-      0,
-      MAX_REMINDER_COUNT,
-    ),
+    reminders: sortBy(candidates, ['triggerAt']).slice(0, MAX_REMINDER_COUNT),
     isTruncated:
       candidates.length > MAX_REMINDER_COUNT ||
       findNextScheduledDose(supplements, addDays(lastDate, 1)) !== undefined,

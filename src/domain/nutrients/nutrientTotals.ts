@@ -1,3 +1,4 @@
+import { groupBy, sortBy, uniq } from 'es-toolkit/array';
 import type { Dose } from '../../types/history.type';
 import type {
   Intake,
@@ -10,7 +11,6 @@ import type {
 import type { Decimal } from '../../types/primitive.type';
 import type { Supplement } from '../../types/supplement.type';
 import type { Portion } from '../../types/timing.type';
-import { groupBy, removeDuplicates, sortBy } from '../common/collections';
 import {
   divideDecimals,
   isGreaterThan,
@@ -115,9 +115,7 @@ export function listLimitContributors(
         intake.intakeTowardUpperLimit !== '0',
     ),
   );
-  return removeDuplicates(
-    contributingPortions.map(({ supplement }) => supplement),
-  );
+  return uniq(contributingPortions.map(({ supplement }) => supplement));
 }
 
 export function getNutrientTotal(
@@ -137,7 +135,7 @@ export function listNutrientTotals(
 ): NutrientTotal[] {
   const intakes = groupBy(listIntakes(portions), intake => intake.nutrientId);
   return references.map(reference =>
-    createTotal(reference, sumIntakes(intakes.get(reference.nutrient.id))),
+    createTotal(reference, sumIntakes(intakes[reference.nutrient.id])),
   );
 }
 
@@ -191,9 +189,8 @@ export function sortTotalsForDisplay(
 export function sortByLimitShare(
   totals: readonly NutrientTotal[],
 ): NutrientTotal[] {
-  return sortBy(
-    totals.filter(hasIntake),
+  return sortBy(totals.filter(hasIntake), [
     ({ limit, intakeTowardUpperLimit }) =>
       limit ? -Number(intakeTowardUpperLimit) / Number(limit.amount) : 0,
-  );
+  ]);
 }

@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit/array';
 import referenceRows from '../../data/referenceValues.json';
 import type {
   NutrientLimit,
@@ -6,7 +7,6 @@ import type {
 } from '../../types/nutrient.type';
 import type { LocalDate } from '../../types/primitive.type';
 import type { Demographics, LifeStage, Sex } from '../../types/profile.type';
-import { groupBy } from '../common/collections';
 import { getAgeInMonths } from '../common/localDate';
 import { NUTRIENTS } from './nutrients';
 
@@ -98,11 +98,11 @@ function listGroupReferences(
   );
   return NUTRIENTS.map(nutrient => ({
     nutrient,
-    target: findTarget(values.get(nutrient.id)),
+    target: findTarget(values[nutrient.id]),
     limit:
       nutrient.id === 'caffeine'
         ? findCaffeineGuidance(group)
-        : findLowestUpperLimit(values.get(nutrient.id)),
+        : findLowestUpperLimit(values[nutrient.id]),
   }));
 }
 

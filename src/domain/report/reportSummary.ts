@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit/array';
 import type { AdherenceSource, Completion } from '../../types/adherence.type';
 import type { Dose, HistoryMonth } from '../../types/history.type';
 import type {
@@ -22,7 +23,6 @@ import {
   getTrackedRange,
   sumCompletions,
 } from '../adherence/adherence';
-import { groupBy } from '../common/collections';
 import { getMaxDecimal } from '../common/decimal';
 import { countDaysBetween, getRangeEndingOn } from '../common/localDate';
 import { listDoses } from '../doses/doses';
@@ -155,7 +155,7 @@ function summarizeSupplements(
   );
   return source.supplements.flatMap(supplement => {
     const lastActiveRevision = listRevisionsInUse(supplement, range).at(-1);
-    const extraDoseCount = extraDoses.get(supplement.id)?.length ?? 0;
+    const extraDoseCount = extraDoses[supplement.id]?.length ?? 0;
     if (!lastActiveRevision && extraDoseCount === 0) {
       return [];
     }
@@ -184,7 +184,7 @@ function summarizeNutrients(
     total => total.nutrient.id,
   );
   return references.flatMap(reference => {
-    const totals = totalsByNutrient.get(reference.nutrient.id);
+    const totals = totalsByNutrient[reference.nutrient.id];
     if (!totals) {
       return [];
     }

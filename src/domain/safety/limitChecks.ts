@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import type { Dose, DoseLogLookup } from '../../types/history.type';
 import type {
   LimitExcess,
@@ -8,7 +9,6 @@ import type { LocalDate } from '../../types/primitive.type';
 import type { Profile } from '../../types/profile.type';
 import type { Supplement } from '../../types/supplement.type';
 import type { Portion } from '../../types/timing.type';
-import { removeDuplicates } from '../common/collections';
 import { isGreaterThan } from '../common/decimal';
 import { getRangeStartingOn, listDates } from '../common/localDate';
 import { listDoses, listScheduledDoses } from '../doses/doses';
@@ -61,7 +61,7 @@ function listDayWarnings(
     .flatMap(excess => {
       const contributors = listLimitContributors(portions, excess.nutrient.id);
       const others = contributors.filter(({ id }) => id !== supplementId);
-      const otherNames = removeDuplicates(others.map(({ name }) => name));
+      const otherNames = uniq(others.map(({ name }) => name));
       return others.length < contributors.length
         ? [{ excess, otherNames }]
         : [];

@@ -1,7 +1,7 @@
+import { uniq } from 'es-toolkit/array';
 import fc from 'fast-check';
 import { buildNutrientAmount, buildSupplement } from '../../../test/builders';
 import { schedulePatternArbitrary } from '../../../test/scheduleArbitraries';
-import { removeDuplicates } from '../common/collections';
 import { addDays, getRangeStartingOn, listDates } from '../common/localDate';
 import { fromMinuteOfDay } from '../common/localTime';
 import { listScheduledDoses } from '../doses/doses';
@@ -68,7 +68,7 @@ function listConflictKeys(supplements) {
       .filter(({ doses }) => doses.some(dose => dose.plannedDate === date))
       .map(({ rule, doses }) => getConflictKey(rule, doses)),
   );
-  return removeDuplicates(keys).sort();
+  return uniq(keys).sort();
 }
 
 function listReportedKeys(conflicts) {
@@ -117,7 +117,7 @@ describe('any timing plan', () => {
         const times = getLatestRevision(supplement).schedule.doseSlots.map(
           ({ time }) => time,
         );
-        expect(times).toEqual(removeDuplicates(times));
+        expect(times).toEqual(uniq(times));
       }
     });
   });

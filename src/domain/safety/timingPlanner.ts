@@ -1,8 +1,8 @@
+import { minBy } from 'es-toolkit/array';
 import type { LocalDate, LocalTime } from '../../types/primitive.type';
 import type { DoseSlot } from '../../types/schedule.type';
 import type { Supplement } from '../../types/supplement.type';
 import type { Portion } from '../../types/timing.type';
-import { sortBy } from '../common/collections';
 import { getRangeStartingOn, toDayNumber } from '../common/localDate';
 import {
   fromMinuteOfDay,
@@ -123,9 +123,9 @@ function findConflictFreeMinute(
         other === slot ? minute : other.plannedMinute,
       ),
     );
-  return sortBy(CANDIDATE_MINUTES, minute =>
+  return minBy(CANDIDATE_MINUTES.filter(isConflictFreeMinute), minute =>
     Math.abs(minute - slot.plannedMinute),
-  ).find(isConflictFreeMinute);
+  );
 }
 
 /** Conflicting slots: with-food slots last, then most conflicts first, then latest first. */

@@ -1,7 +1,7 @@
+import { uniq } from 'es-toolkit/array';
 import type { Dose } from '../../types/history.type';
 import type { Supplement } from '../../types/supplement.type';
 import type { Portion, TimingTip } from '../../types/timing.type';
-import { groupBy, removeDuplicates } from '../common/collections';
 import { getMaxDecimal } from '../common/decimal';
 import { countDaysBetween } from '../common/localDate';
 import { MINUTES_PER_DAY } from '../common/localTime';
@@ -84,15 +84,14 @@ export function listDoseTips(
   conflicts: readonly DoseConflict[],
 ): TimingTip[] {
   const ownConflicts = conflicts.filter(({ doses }) => doses.includes(dose));
-  const conflictTips = [...groupBy(ownConflicts, ({ rule }) => rule)].map(
-    ([rule, ruleConflicts]) => {
-      const otherDoses = ruleConflicts
-        .flatMap(({ doses }) => doses)
-        .filter(otherDose => otherDose !== dose);
-      const otherNames = otherDoses.map(({ supplement }) => supplement.name);
-      return { rule, otherNames: removeDuplicates(otherNames) };
-    },
-  );
+  const conflictTips = uniq(ownConflicts.map(({ rule }) => rule)).map(rule => {
+    const otherDoses = ownConflicts
+      .filter(conflict => conflict.rule === rule)
+      .flatMap(({ doses }) => doses)
+      .filter(otherDose => otherDose !== dose);
+    const otherNames = otherDoses.map(({ supplement }) => supplement.name);
+    return { rule, otherNames: uniq(otherNames) };
+  });
   const needsFoodHint = dose.status === 'pending' && !dose.doseSlot?.withFood;
   const foodRule = needsFoodHint ? findFoodRule(dose) : undefined;
   return foodRule

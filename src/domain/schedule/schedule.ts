@@ -1,8 +1,7 @@
+import { sortBy } from 'es-toolkit/array';
 import type { LocalDate } from '../../types/primitive.type';
 import type { DoseSlot, Schedule } from '../../types/schedule.type';
-import { sortBy } from '../common/collections';
 import { countDaysBetween, getWeekday, toDayNumber } from '../common/localDate';
-import { toMinuteOfDay } from '../common/localTime';
 
 /** How many days ahead averages, limit checks and the timing planner look. */
 export const PROJECTION_DAY_COUNT = 28;
@@ -59,7 +58,7 @@ export function isDueOnDate(schedule: Schedule, date: LocalDate): boolean {
 }
 
 export function sortDoseSlots(doseSlots: readonly DoseSlot[]): DoseSlot[] {
-  return sortBy(doseSlots, ({ time }) => toMinuteOfDay(time));
+  return sortBy(doseSlots, ['time']);
 }
 
 interface CyclePosition {

@@ -2,7 +2,6 @@ import type { Decimal, LocalDate } from '../../types/primitive.type';
 import type { DoseSlot } from '../../types/schedule.type';
 import type { StockForecast } from '../../types/stock.type';
 import type { Supplement } from '../../types/supplement.type';
-import { groupBy } from '../common/collections';
 import {
   divideDecimals,
   isGreaterThan,
@@ -36,14 +35,8 @@ function sumSlotUnits(doseSlots: readonly DoseSlot[]): Decimal {
   return sumDecimals(doseSlots.map(({ units }) => units));
 }
 
-/** The days of one revision share their slots, so each revision is summed once. */
 function sumDueUnits(dueDays: readonly DueDay[]): Decimal {
-  return sumDecimals(
-    [...groupBy(dueDays, ({ doseSlots }) => doseSlots)].map(
-      ([doseSlots, days]) =>
-        multiplyDecimals(sumSlotUnits(doseSlots), String(days.length)),
-    ),
-  );
+  return sumSlotUnits(dueDays.flatMap(({ doseSlots }) => doseSlots));
 }
 
 /** Starts today, or on the date of a pending change of unit, in which stock is already counted. */

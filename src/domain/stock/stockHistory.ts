@@ -1,13 +1,13 @@
+import { groupBy, sortBy } from 'es-toolkit/array';
 import type { History } from '../../types/history.type';
 import type { DateRange, Decimal, LocalDate } from '../../types/primitive.type';
 import type { StockEvent } from '../../types/stock.type';
-import { groupBy, sortBy } from '../common/collections';
 import {
   getMaxDecimal,
   subtractDecimals,
   sumDecimals,
 } from '../common/decimal';
-import { listDates, toDayNumber } from '../common/localDate';
+import { listDates } from '../common/localDate';
 
 export interface DatedStockEvent extends StockEvent {
   date: LocalDate;
@@ -27,7 +27,7 @@ export function listStockEvents(
   const days = Object.values(history)
     .flatMap(historyMonth => Object.entries(historyMonth))
     .filter(([date]) => date >= startDate);
-  return sortBy(days, ([date]) => toDayNumber(date))
+  return sortBy(days, [([date]) => date])
     .flatMap(([date, { stockEvents }]) =>
       stockEvents
         .filter(event => event.supplementId === supplementId)
@@ -56,7 +56,7 @@ export function listStockLevels(
   for (const date of listDates(range).reverse()) {
     // A forgotten dose is deducted from stock that a later refill may have added.
     levels.push({ date, units: getMaxDecimal(units, '0') });
-    units = subtractDecimals(units, sumDeltas(eventsByDate.get(date)));
+    units = subtractDecimals(units, sumDeltas(eventsByDate[date]));
   }
   return levels.reverse();
 }

@@ -1,10 +1,10 @@
+import { uniq } from 'es-toolkit/array';
 import type { LocalDate } from '../../types/primitive.type';
 import type { Schedule } from '../../types/schedule.type';
 import type {
   Supplement,
   SupplementRevision,
 } from '../../types/supplement.type';
-import { removeDuplicates } from '../common/collections';
 
 function getRevisionAt(
   supplement: Supplement,
@@ -63,7 +63,7 @@ export function getActiveSchedule(
 
 /** The id of every slot of every revision. */
 export function listSlotIds({ revisions }: Supplement): string[] {
-  return removeDuplicates(
+  return uniq(
     revisions.flatMap(
       ({ schedule }) => schedule?.doseSlots.map(({ id }) => id) ?? [],
     ),

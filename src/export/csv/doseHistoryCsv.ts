@@ -1,6 +1,5 @@
+import { sortBy } from 'es-toolkit/array';
 import Papa from 'papaparse';
-import { sortBy } from '../../domain/common/collections';
-import { toDayNumber } from '../../domain/common/localDate';
 import { getLogDateTime, listDoses } from '../../domain/doses/doses';
 import { mapWithProgress } from '../../helpers/async.helper';
 import type { Dose, DoseLog, HistoryMonth } from '../../types/history.type';
@@ -43,7 +42,7 @@ function listMonthRows(
   supplements: readonly Supplement[],
   locale: LocaleSettings,
 ): string[][] {
-  return sortBy(Object.entries(historyMonth), ([date]) => toDayNumber(date))
+  return sortBy(Object.entries(historyMonth), [([date]) => date])
     .flatMap(([date, { doseLogs }]) => listDoses(supplements, date, doseLogs))
     .flatMap(dose => (dose.doseLog ? [toRow(dose, dose.doseLog, locale)] : []));
 }
@@ -61,7 +60,7 @@ export async function serializeDoseHistory(
       escapeFormulae: FORMULA_START,
     });
   const monthChunks = await mapWithProgress(
-    sortBy(Object.entries(history), ([month]) => toDayNumber(`${month}-01`)),
+    sortBy(Object.entries(history), [([month]) => month]),
     ([, historyMonth]) =>
       serializeRows(listMonthRows(historyMonth, supplements, locale)),
     onProgress,

@@ -1,4 +1,4 @@
-import { removeDuplicates } from '../../domain/common/collections';
+import { uniq } from 'es-toolkit/array';
 import type { ReportSummary } from '../../domain/report/reportSummary';
 import { formatAmount } from '../../helpers/number.helper';
 import { formatLimit } from '../../helpers/nutrient.helper';
@@ -47,7 +47,7 @@ function renderExcess(
     `Marked as advised by a clinician up to ${formatMass(acceptedTotal)}.`;
   return renderHtml`<tr>
     <th scope="row">${name}${formName !== undefined && ` (${formName})`}<small>${formatLimit(reference, locale)}</small></th>
-    <td>${takenText} ${plannedText} ${adviceText}<small>From: ${removeDuplicates(sourceNames).sort().join('; ')}</small></td>
+    <td>${takenText} ${plannedText} ${adviceText}<small>From: ${uniq(sourceNames).sort().join('; ')}</small></td>
   </tr>`;
 }
 

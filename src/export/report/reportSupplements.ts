@@ -1,6 +1,6 @@
+import { groupBy } from 'es-toolkit/array';
 import isDeepEqual from 'fast-deep-equal';
 import { getCompletionPercent } from '../../domain/adherence/adherence';
-import { groupBy } from '../../domain/common/collections';
 import type { SupplementSummary } from '../../domain/report/reportSummary';
 import { sortDoseSlots } from '../../domain/schedule/schedule';
 import { hasSameLabelAmounts } from '../../domain/supplements/supplementEdits';
@@ -78,10 +78,12 @@ function renderSchedule(
       formatUnits(units, servingUnitLabel, locale) +
       (withFood ? ' with food' : ''),
   );
-  const portions = [...slotsByPortion].map(([portion, doseSlots]) => {
-    const times = doseSlots.map(({ time }) => formatTime(time, locale));
-    return renderHtml`<small>${portion} at ${times.length > 1 && 'each of '}${renderItems(times, ',')}</small>`;
-  });
+  const portions = Object.entries(slotsByPortion).map(
+    ([portion, doseSlots]) => {
+      const times = doseSlots.map(({ time }) => formatTime(time, locale));
+      return renderHtml`<small>${portion} at ${times.length > 1 && 'each of '}${renderItems(times, ',')}</small>`;
+    },
+  );
   const end = schedule?.endDate
     ? ` until ${formatDate(schedule.endDate, 'short', today)}`
     : null;

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
+import { useDebounce } from 'use-debounce';
 import {
   listCommonItems,
   searchCatalog,
   searchCatalogFuzzy,
 } from '../../domain/catalog/catalogSearch';
 import type { CatalogCategory, CatalogMatch } from '../../types/catalog.type';
-import { useDebouncedValue } from '../common/useDebouncedValue';
 
 /** Spelling correction waits for a pause, so that typing never waits for it. */
 const FUZZY_SEARCH_DELAY_MS = 200;
@@ -20,7 +20,8 @@ export function useCatalogSearch(
   query: string,
   category: CatalogCategory | null,
 ): CatalogSearch {
-  const isSettled = useDebouncedValue(query, FUZZY_SEARCH_DELAY_MS) === query;
+  const [debouncedQuery] = useDebounce(query, FUZZY_SEARCH_DELAY_MS);
+  const isSettled = debouncedQuery === query;
   return useMemo(() => {
     if (query.trim() === '') {
       return {

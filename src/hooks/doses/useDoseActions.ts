@@ -1,5 +1,5 @@
+import { uniq } from 'es-toolkit/array';
 import { useMemo } from 'react';
-import { removeDuplicates } from '../../domain/common/collections';
 import { getAffectedStockUnits } from '../../domain/doses/dayChanges';
 import {
   formatCount,
@@ -65,7 +65,7 @@ function describeNewLogs(
 ): ToastContent {
   const formatNames = (logs: DoseLog[]): string =>
     formatList(
-      removeDuplicates(
+      uniq(
         logs.map(({ supplementId }) =>
           shortenName(requireSupplement(state, supplementId).name),
         ),

@@ -1,5 +1,6 @@
 import isDeepEqual from 'fast-deep-equal';
 import { useCallback, useEffect, useState } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
 import { listLifeStageCautions } from '../../domain/safety/lifeStageCautions';
 import type { LimitWarning } from '../../domain/safety/limitChecks';
 import { parsePartialDraft, type EditorForm } from '../../forms/editorForm';
@@ -48,24 +49,14 @@ export function useDraftChecks(
   }, [store, getValues, locale, supplementId]);
   const [checks, setChecks] = useState(runChecks);
 
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    const refreshChecks = (): void => {
-      const latest = runChecks();
-      setChecks(current => (isDeepEqual(current, latest) ? current : latest));
-    };
-    const unsubscribe = subscribe({
-      formState: { values: true },
-      callback: () => {
-        clearTimeout(timer);
-        timer = setTimeout(refreshChecks, CHECK_DELAY_MS);
-      },
-    });
-    return () => {
-      clearTimeout(timer);
-      unsubscribe();
-    };
-  }, [subscribe, runChecks]);
+  const refreshChecks = useDebouncedCallback(() => {
+    const latest = runChecks();
+    setChecks(current => (isDeepEqual(current, latest) ? current : latest));
+  }, CHECK_DELAY_MS);
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: refreshChecks }),
+    [subscribe, refreshChecks],
+  );
 
   return checks;
 }

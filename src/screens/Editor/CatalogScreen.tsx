@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useDebounce } from 'use-debounce';
 import { CatalogResults } from '../../components/Catalog/CatalogResults';
 import { CATEGORY_OPTIONS } from '../../components/Catalog/categories';
 import { ChipGroup } from '../../components/Controls/ChipGroup';
@@ -6,7 +7,6 @@ import { SearchField } from '../../components/Form/SearchField';
 import { Column } from '../../components/Layout/Flex';
 import { Screen } from '../../components/Layout/Screen';
 import { StackHeader } from '../../components/Layout/StackHeader';
-import { useDebouncedValue } from '../../hooks/common/useDebouncedValue';
 import type { CatalogCategory } from '../../types/catalog.type';
 
 /** Two frames, in which the typed character appears before the results render. */
@@ -16,7 +16,7 @@ export function CatalogScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<CatalogCategory | null>(null);
   // Not `useDeferredValue`: a virtualized list fails when a scroll interrupts its render.
-  const listedQuery = useDebouncedValue(query, RESULTS_DELAY_MS);
+  const [listedQuery] = useDebounce(query, RESULTS_DELAY_MS);
   return (
     <Screen
       header={

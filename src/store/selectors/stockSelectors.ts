@@ -1,4 +1,4 @@
-import { groupBy } from '../../domain/common/collections';
+import { groupBy } from 'es-toolkit/array';
 import {
   getStockForecast,
   type StockForecastInput,
@@ -26,7 +26,7 @@ function selectLoggedSlotIdsJson(
   state: RootState,
   supplementId: string,
 ): string {
-  const doseLogs = selectSlotLogsBySupplement(state).get(supplementId) ?? [];
+  const doseLogs = selectSlotLogsBySupplement(state)[supplementId] ?? [];
   return JSON.stringify(doseLogs.map(({ doseSlotId }) => doseSlotId));
 }
 

@@ -1,5 +1,5 @@
+import { groupBy } from 'es-toolkit/array';
 import type { ParsedLabel } from '../../../types/label.type';
-import { groupBy } from '../../common/collections';
 import { mergeNutrientRows } from './mergeRows';
 import { isKnownName, isSubstance } from './nutrientNames';
 import { listNutrientRows } from './nutrientRows';
@@ -46,7 +46,7 @@ export function classifyRows(
   const rows = allRows.filter(row => !isZeroRow(row));
   const nutrientRows = rows.flatMap(listNutrientRows);
   const rowsByNutrient = groupBy(nutrientRows, row => row.nutrientId);
-  const results = [...rowsByNutrient.values()].map(mergeNutrientRows);
+  const results = Object.values(rowsByNutrient).map(mergeNutrientRows);
   const nutrients = results.flatMap(({ nutrient }) => nutrient ?? []);
   const lastIndexByNutrientId = new Map(
     nutrientRows.map(row => [row.nutrientId, row.index]),
