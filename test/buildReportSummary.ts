@@ -2,6 +2,7 @@ import { listDoses } from '../src/domain/doses/doses';
 import { listNutrientReferences } from '../src/domain/nutrients/referenceValues';
 import {
   listDailyTotals,
+  listReportMonths,
   summarizeRange,
   type ReportSummary,
 } from '../src/domain/report/reportSummary';
@@ -32,8 +33,9 @@ export function buildReportSummary({
     now: { date: DEFAULT_DATE, time: '12:00' },
     todayDoses: listDoses(supplements, DEFAULT_DATE, todayLogs),
   };
-  const days = Object.values(buildHistory(doseLogs)).flatMap(historyMonth =>
-    listDailyTotals(historyMonth, context),
+  const history = buildHistory(doseLogs);
+  const days = listReportMonths(history, context).flatMap(month =>
+    listDailyTotals(month, history, context),
   );
   return summarizeRange(days, context);
 }

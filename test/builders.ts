@@ -1,18 +1,31 @@
+import { keyBy, uniq } from 'es-toolkit/array';
+import { mapValues, omit, pick } from 'es-toolkit/object';
 import { buildMonthIndex } from '../src/domain/adherence/adherenceIndex';
 import { getMonth, listDates } from '../src/domain/common/localDate';
+import { changeSupplementStatus } from '../src/domain/schedule/pauses';
+import { UNCOUNTED_STOCK } from '../src/domain/stock/stockCounts';
+import { getRevisionOnDate } from '../src/domain/supplements/revisions';
+import { EMPTY_STATE } from '../src/storage/emptyState';
+import { BACKUP_SLICE_NAMES } from '../src/storage/rowDescriptors';
 import type { AdherenceSource } from '../src/types/adherence.type';
 import type { DoseLog, History } from '../src/types/history.type';
+import type { ClockReading } from '../src/types/primitive.type';
 import type { Profile } from '../src/types/profile.type';
 import type { DoseSlot, Schedule } from '../src/types/schedule.type';
+import { stockSchema, type Stock } from '../src/types/stock.type';
 import type {
   NutrientAmount,
+  RevisionContent,
+  Supplement,
   SupplementRevision,
-  SupplementWithStock,
+  SupplementStatus,
 } from '../src/types/supplement.type';
 import type { UserData } from '../src/types/userData.type';
 
 /** A Monday. Tests run on this date unless they pass another. */
 export const DEFAULT_DATE = '2027-01-11';
+
+const STOCK_FIELD_NAMES = stockSchema.keyof().options;
 
 let idCount = 0;
 
@@ -68,10 +81,14 @@ export function buildSchedule(overrides: Partial<Schedule> = {}): Schedule {
   } as Schedule;
 }
 
+/** A supplement with its stock, which `buildUserData` separates. */
+export type SupplementWithStock = Supplement & Stock;
+
 export interface SupplementOptions
   extends
     Partial<SupplementWithStock>,
-    Partial<Omit<SupplementRevision, 'schedule' | 'effectiveFrom'>> {
+    Partial<Omit<RevisionContent, 'schedule'>> {
+  status?: 'active' | 'paused';
   /** The date of the first revision, and the default start of its schedule. */
   startDate?: string;
   /** Null builds an as-needed supplement. */
@@ -101,7 +118,8 @@ export function buildSupplement({
   );
   const revision = {
     effectiveFrom: startDate,
-    status,
+    effectiveUntil: null,
+    createdAt: Date.parse(startDate),
     form,
     servingUnitLabel,
     servingSize,
@@ -117,14 +135,16 @@ export function buildSupplement({
     tint: 'green',
     remindersOn: true,
     revisions: [revision],
-    activations: [],
+    pauses:
+      status === 'paused'
+        ? [{ startDate, endDate: null, changedOn: startDate }]
+        : [],
+    optionalSlots: [],
+    addedOn: startDate,
     archivedAt: null,
     createdAt: Date.parse(startDate),
     updatedAt: Date.parse(startDate),
-    stockUnits: null,
-    lowStockDays: 7,
-    lastRefill: null,
-    lastCountDate: null,
+    ...UNCOUNTED_STOCK,
     ...overrides,
   };
 }
@@ -141,6 +161,37 @@ export function appendRevision(
     effectiveFrom,
   };
   return { ...supplement, revisions: [...supplement.revisions, revision] };
+}
+
+export function buildClockReading(
+  date = DEFAULT_DATE,
+  time = '07:00',
+): ClockReading {
+  return { now: { date, time }, timestamp: Date.parse(`${date}T${time}Z`) };
+}
+
+/** Pauses, resumes or deletes `supplement` at the start of `date`. */
+export function changeStatusOn(
+  supplement: SupplementWithStock,
+  date: string,
+  status: SupplementStatus,
+): SupplementWithStock {
+  return {
+    ...supplement,
+    ...changeSupplementStatus(
+      supplement,
+      status,
+      buildClockReading(date, '00:00'),
+    ),
+  };
+}
+
+export function listSlotIds({ revisions }: Supplement): string[] {
+  return uniq(
+    revisions.flatMap(
+      ({ schedule }) => schedule?.doseSlots.map(({ id }) => id) ?? [],
+    ),
+  );
 }
 
 /** A supplement with one nutrient, whose id is also its default name. */
@@ -162,12 +213,14 @@ export function buildDoseLog(
   plannedDate: string,
   overrides: Partial<DoseLog> = {},
 ): DoseLog {
-  const doseSlot = supplement.revisions[0]?.schedule?.doseSlots[0];
+  const revision = getRevisionOnDate(supplement, plannedDate);
+  const doseSlot = revision.schedule?.doseSlots[0];
   const timestamp = Date.parse(`${plannedDate}T${doseSlot?.time ?? '12:00'}Z`);
   return {
     id: createId('log'),
     supplementId: supplement.id,
     doseSlotId: doseSlot?.id ?? null,
+    revisionIndex: supplement.revisions.indexOf(revision),
     plannedDate,
     status: 'taken',
     takenAt: overrides.status === 'skipped' ? null : timestamp,
@@ -204,10 +257,12 @@ export function buildAdherenceSource(
   supplements: SupplementWithStock[],
   doseLogs: DoseLog[] = [],
 ): AdherenceSource {
-  const monthEntries = Object.entries(buildHistory(doseLogs)).map(
-    ([month, historyMonth]) => [month, buildMonthIndex(historyMonth)],
-  );
-  return { supplements, index: Object.fromEntries(monthEntries) };
+  const history = buildHistory(doseLogs);
+  return {
+    supplements,
+    getMonthIndex: month =>
+      buildMonthIndex(month, history[month] ?? {}, supplements),
+  };
 }
 
 export interface UserDataOptions {
@@ -221,9 +276,16 @@ export function buildUserData({
   supplements = [],
   doseLogs = [],
 }: UserDataOptions = {}): UserData {
+  const supplementsById = keyBy(supplements, ({ id }) => id);
   return {
+    ...pick(EMPTY_STATE, BACKUP_SLICE_NAMES),
     profile: buildProfile(profile),
-    supplements,
+    supplements: mapValues(supplementsById, supplement =>
+      omit(supplement, STOCK_FIELD_NAMES),
+    ),
+    stocks: mapValues(supplementsById, supplement =>
+      pick(supplement, STOCK_FIELD_NAMES),
+    ),
     history: buildHistory(doseLogs),
   };
 }

@@ -6,12 +6,10 @@ import { FakeAppLifecycle } from '../dev/fakes/FakeAppLifecycle';
 import { FakeClock } from '../dev/fakes/FakeClock';
 import { createPickedFile } from '../dev/fakes/FakeFileServices';
 import { FakePurchase, type PurchaseOutcome } from '../dev/fakes/FakePurchase';
-import {
-  getLatestRevision,
-  listSlotIds,
-} from '../src/domain/supplements/revisions';
+import { getLatestRevision } from '../src/domain/supplements/revisions';
 import { readBackup } from '../src/export/backup/backupParser';
-import { PURCHASE_KEY } from '../src/storage/rows';
+import { ErrorLog } from '../src/helpers/errorLog.helper';
+import { PURCHASE_KEY } from '../src/storage/rowDescriptors';
 import { serializeUserData } from '../src/storage/serialization';
 import { createAppStore, type AppStore } from '../src/store/createAppStore';
 import {
@@ -20,13 +18,19 @@ import {
 } from '../src/store/thunks/doseThunks';
 import { exportBackup } from '../src/store/thunks/exportThunks';
 import { loadData } from '../src/store/thunks/persistenceThunks';
+import type { DoseLog } from '../src/types/history.type';
 import type { LocaleSettings } from '../src/types/services.type';
 import type {
   RevisionContent,
   Supplement,
   SupplementDraft,
 } from '../src/types/supplement.type';
-import { buildUserData, DEFAULT_DATE, type UserDataOptions } from './builders';
+import {
+  buildUserData,
+  DEFAULT_DATE,
+  listSlotIds,
+  type UserDataOptions,
+} from './builders';
 
 export interface DeviceOptions extends UserDataOptions {
   date?: string;
@@ -101,10 +105,10 @@ export async function logFirstSlot(
   entry?: DoseEntry,
 ) {
   const slotIds = listSlotIds(supplement).slice(0, 1);
-  const [doseLog] = await store.dispatch(
+  const [change] = await store.dispatch(
     logScheduledDoses(plannedDate, slotIds, entry),
   );
-  return doseLog!;
+  return change?.after as DoseLog;
 }
 
 export function getStockUnits(store: AppStore, { id }: Supplement) {
@@ -121,7 +125,8 @@ export function buildDraft(
   contentChanges: Partial<RevisionContent> = {},
 ): SupplementDraft {
   const { catalogId, name, notes, tint, remindersOn } = supplement;
-  const { effectiveFrom, status, ...content } = getLatestRevision(supplement);
+  const { effectiveFrom, effectiveUntil, createdAt, ...content } =
+    getLatestRevision(supplement);
   return {
     catalogId,
     name,
@@ -129,6 +134,7 @@ export function buildDraft(
     tint,
     remindersOn,
     lowStockDays: 7,
+    lowStockServings: 5,
     content: { ...content, ...contentChanges },
   };
 }
@@ -157,4 +163,8 @@ export function delayWrites(
       await new Promise<void>(resolve => setTimeout(resolve, delayMs));
       await setMany(rows);
     });
+}
+
+export function createErrorLog() {
+  return new ErrorLog(new FakeClock({ date: DEFAULT_DATE, time: '07:00' }));
 }

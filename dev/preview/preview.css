@@ -86,3 +86,8 @@ nav {
     color: #065f46;
   }
 }
+
+/* Gesture Handler disables touch scrolling on its targets in a browser. */
+[style*='touch-action: none']:has([role='checkbox']) {
+  touch-action: pan-y !important;
+}

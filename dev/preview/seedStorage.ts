@@ -1,21 +1,17 @@
-import { PURCHASE_KEY } from '../../src/storage/rows';
+import { PURCHASE_KEY } from '../../src/storage/rowDescriptors';
 import { serializeUserData } from '../../src/storage/serialization';
 import { readClock } from '../../src/store/thunks/clockThunks';
 import type { Purchase } from '../../src/types/purchase.type';
 import type { Clock, KeyValueStorage } from '../../src/types/services.type';
 import type { UserData } from '../../src/types/userData.type';
-import { createSampleProfile } from '../scenarios/createSampleProfile';
+import { createEmptyUserData } from '../scenarios/createSampleProfile';
 import { createLargeScenario } from '../scenarios/largeScenario';
 import { createSampleScenario } from '../scenarios/sampleScenario';
 
 /** Null is a fresh install. */
 const SCENARIOS: Record<string, (clock: Clock) => UserData | null> = {
   'first-launch': () => null,
-  'no-supplements': clock => ({
-    profile: createSampleProfile(readClock(clock).now.date),
-    supplements: [],
-    history: {},
-  }),
+  'no-supplements': clock => createEmptyUserData(readClock(clock).now.date),
   sample: createSampleScenario,
   'large-dataset': createLargeScenario,
 };

@@ -1,7 +1,7 @@
 import { getCatalogItem } from '../../src/domain/catalog/catalog';
 import { createId } from '../../src/helpers/id.helper';
 import type { LocalDate, LocalTime } from '../../src/types/primitive.type';
-import type { SupplementWithStock } from '../../src/types/supplement.type';
+import type { Supplement } from '../../src/types/supplement.type';
 
 export interface SupplementFixtureOptions {
   catalogId: string;
@@ -16,7 +16,7 @@ export interface SupplementFixtureOptions {
   notes?: string;
 }
 
-/** One serving of a catalog item per time, from `startDate`, with 0 in stock. */
+/** One serving of a catalog item per time, from `startDate`. */
 export function createCatalogSupplement(
   {
     catalogId,
@@ -26,7 +26,7 @@ export function createCatalogSupplement(
     notes = '',
   }: SupplementFixtureOptions,
   startDate: LocalDate,
-): SupplementWithStock {
+): Supplement {
   const item = getCatalogItem(catalogId);
   const { servingUnitLabel, servingSize, nutrients, otherIngredients } = item;
   const doseSlots = times.map(time => ({
@@ -45,7 +45,8 @@ export function createCatalogSupplement(
     revisions: [
       {
         effectiveFrom: startDate,
-        status: 'active',
+        effectiveUntil: null,
+        createdAt: Date.parse(startDate),
         form: item.defaultForm,
         servingUnitLabel,
         servingSize,
@@ -57,13 +58,11 @@ export function createCatalogSupplement(
             : null,
       },
     ],
-    activations: [{ date: startDate, time: '00:00' }],
+    pauses: [],
+    optionalSlots: [],
+    addedOn: startDate,
     archivedAt: null,
     createdAt: Date.parse(startDate),
     updatedAt: Date.parse(startDate),
-    stockUnits: '0',
-    lowStockDays: 7,
-    lastRefill: null,
-    lastCountDate: startDate,
   };
 }

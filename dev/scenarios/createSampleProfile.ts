@@ -1,7 +1,11 @@
+import { pick } from 'es-toolkit/object';
 import { addDays } from '../../src/domain/common/localDate';
 import { createId } from '../../src/helpers/id.helper';
+import { EMPTY_STATE } from '../../src/storage/emptyState';
+import { BACKUP_SLICE_NAMES } from '../../src/storage/rowDescriptors';
 import type { LocalDate } from '../../src/types/primitive.type';
 import type { Profile } from '../../src/types/profile.type';
+import type { UserData } from '../../src/types/userData.type';
 
 const AGE_IN_DAYS = Math.round(30.5 * 365.25);
 
@@ -19,5 +23,12 @@ export function createSampleProfile(today: LocalDate): Profile {
     namesInNotificationsOn: false,
     acceptedTotals: {},
     lastBackupDate: null,
+  };
+}
+
+export function createEmptyUserData(today: LocalDate): UserData {
+  return {
+    ...pick(EMPTY_STATE, BACKUP_SLICE_NAMES),
+    profile: createSampleProfile(today),
   };
 }

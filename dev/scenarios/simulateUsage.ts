@@ -1,36 +1,37 @@
-import { getTrackedRange } from '../../src/domain/adherence/adherence';
+import { keyBy } from 'es-toolkit/array';
+import { getTrackedRange } from '../../src/domain/adherence/streaks';
 import {
   isGreaterThan,
   multiplyDecimals,
 } from '../../src/domain/common/decimal';
+import { getHistoryDay } from '../../src/domain/common/historyDays';
 import { getMonth, listDates } from '../../src/domain/common/localDate';
 import {
   MILLISECONDS_PER_MINUTE,
   toTimestamp,
 } from '../../src/domain/common/localTime';
+import { listScheduledDoses } from '../../src/domain/doses/doses';
+import { applyLogChange } from '../../src/domain/doses/logChanges';
 import {
   applyCount,
   applyRefill,
-  upsertDoseLog,
-  type DayState,
-} from '../../src/domain/doses/dayChanges';
-import { listScheduledDoses } from '../../src/domain/doses/doses';
+  getStock,
+  UNCOUNTED_STOCK,
+  type ChangeContext,
+} from '../../src/domain/stock/stockCounts';
 import { createId } from '../../src/helpers/id.helper';
 import { readClock } from '../../src/store/thunks/clockThunks';
-import type { Dose, History } from '../../src/types/history.type';
 import type {
-  Decimal,
-  LocalDate,
-  Timestamp,
-} from '../../src/types/primitive.type';
+  Dose,
+  DoseLog,
+  History,
+  Ledger,
+} from '../../src/types/history.type';
+import type { Decimal, LocalDate } from '../../src/types/primitive.type';
 import type { Clock } from '../../src/types/services.type';
-import { stockSchema } from '../../src/types/stock.type';
-import type {
-  Supplement,
-  SupplementWithStock,
-} from '../../src/types/supplement.type';
+import type { Supplement } from '../../src/types/supplement.type';
 import type { UserData } from '../../src/types/userData.type';
-import { createSampleProfile } from './createSampleProfile';
+import { createEmptyUserData } from './createSampleProfile';
 
 const REFILL_THRESHOLD_DOSES = '12';
 const REFILL_SIZE_DOSES = '90';
@@ -44,38 +45,40 @@ interface UsagePattern {
   getRecount?: (supplement: Supplement, date: LocalDate) => Decimal | undefined;
 }
 
-function logDose(
-  day: DayState,
-  dose: Dose,
-  log: {
-    status: 'taken' | 'skipped';
-    createdAt: Timestamp;
-    utcOffsetMinutes: number;
-  },
-): DayState {
-  const { supplement, units, plannedDate } = dose;
-  const context = { supplement, timestamp: log.createdAt, createId };
-  const needsRefill = isGreaterThan(
+function refillIfLow(
+  ledger: Ledger,
+  { units }: Dose,
+  context: ChangeContext,
+): Ledger {
+  const { stockUnits } = getStock(ledger, context.supplement.id);
+  return isGreaterThan(
     multiplyDecimals(units, REFILL_THRESHOLD_DOSES),
-    day.stocks[supplement.id]?.stockUnits ?? '0',
-  );
-  const isRecounted =
-    day.stocks[supplement.id]?.lastCountDate !==
-    supplement.activations[0]?.date;
-  const refilledDay =
-    needsRefill && !isRecounted
-      ? applyRefill(day, multiplyDecimals(units, REFILL_SIZE_DOSES), context)
-      : day;
+    stockUnits ?? '0',
+  )
+    ? applyRefill(ledger, multiplyDecimals(units, REFILL_SIZE_DOSES), context)
+    : ledger;
+}
+
+function logDose(
+  ledger: Ledger,
+  dose: Dose,
+  outcome: Pick<DoseLog, 'status' | 'utcOffsetMinutes'>,
+  context: ChangeContext,
+): Ledger {
+  const { supplement, revision, units, plannedDate } = dose;
   const doseLog = {
     id: createId(),
     supplementId: supplement.id,
     doseSlotId: dose.id,
+    revisionIndex: supplement.revisions.indexOf(revision),
     plannedDate,
-    takenAt: log.status === 'taken' ? log.createdAt : null,
+    ...outcome,
+    takenAt: outcome.status === 'taken' ? context.timestamp : null,
     units,
-    ...log,
+    deductedUnits: units,
+    createdAt: context.timestamp,
   };
-  return upsertDoseLog(refilledDay, doseLog, context);
+  return applyLogChange(ledger, { before: null, after: doseLog }, context);
 }
 
 /**
@@ -83,55 +86,63 @@ function logDose(
  * before it runs out, except after a recount.
  */
 export function simulateUsage(
-  supplements: SupplementWithStock[],
+  supplements: Supplement[],
   clock: Clock,
   { getStatus, getRecount }: UsagePattern,
 ): UserData {
-  const { now, timestamp } = readClock(clock);
+  const reading = readClock(clock);
   const history: History = {};
+  const recountedSupplements = new Set<Supplement>();
   let stocks = Object.fromEntries(
-    supplements.map(supplement => [
-      supplement.id,
-      stockSchema.parse(supplement),
-    ]),
+    supplements.map(({ id }) => [id, UNCOUNTED_STOCK]),
   );
 
-  for (const date of listDates(getTrackedRange(supplements, now.date))) {
-    const midnight = toTimestamp({ date, time: '00:00' }, clock);
+  for (const date of listDates(
+    getTrackedRange(supplements, reading.now.date),
+  )) {
+    const now = { date, time: '00:00' };
+    const midnight = toTimestamp(now, clock);
     const utcOffsetMinutes = clock.getUtcOffsetMinutes(midnight);
-    let day: DayState = { date, stocks, doseLogs: [], stockEvents: [] };
+    let ledger: Ledger = { history: {}, stocks };
     for (const supplement of supplements) {
       const count = getRecount?.(supplement, date);
       if (count !== undefined) {
-        day = applyCount(day, count, {
+        ledger = applyCount(ledger, count, {
           supplement,
+          now,
           timestamp: midnight,
           createId,
         });
+        recountedSupplements.add(supplement);
       }
     }
     for (const dose of listScheduledDoses(supplements, date)) {
+      const { supplement, minuteOffset } = dose;
       const status = getStatus(dose);
-      const createdAt =
-        midnight +
-        (dose.minuteOffset + LOG_DELAY_MINUTES) * MILLISECONDS_PER_MINUTE;
-      if (status !== 'pending' && createdAt <= timestamp) {
-        day = logDose(day, dose, { status, createdAt, utcOffsetMinutes });
+      const timestamp =
+        midnight + (minuteOffset + LOG_DELAY_MINUTES) * MILLISECONDS_PER_MINUTE;
+      if (status !== 'pending' && timestamp <= reading.timestamp) {
+        const context = { supplement, now, timestamp, createId };
+        const refilledLedger = recountedSupplements.has(supplement)
+          ? ledger
+          : refillIfLow(ledger, dose, context);
+        ledger = logDose(
+          refilledLedger,
+          dose,
+          { status, utcOffsetMinutes },
+          context,
+        );
       }
     }
-    stocks = day.stocks;
+    stocks = ledger.stocks;
     const historyMonth = (history[getMonth(date)] ??= {});
-    historyMonth[date] = {
-      doseLogs: day.doseLogs,
-      stockEvents: day.stockEvents,
-    };
+    historyMonth[date] = getHistoryDay(ledger.history, date);
   }
   return {
-    profile: createSampleProfile(now.date),
-    supplements: supplements.map(supplement => ({
-      ...supplement,
-      ...stocks[supplement.id],
-    })),
+    ...createEmptyUserData(reading.now.date),
+    supplements: keyBy(supplements, ({ id }) => id),
+    stocks,
     history,
+    lastChange: reading,
   };
 }

@@ -1,10 +1,12 @@
-import { test, type Page } from '@playwright/test';
+import { test, type Locator, type Page } from '@playwright/test';
 import { readFile, writeFile } from 'node:fs/promises';
 
 /** A Friday, in the time zone of `playwright.config.ts`. */
 const DEFAULT_TIME = '2027-01-08T12:24:00-05:00';
 /** Longer than any transition of the app. */
 const ANIMATION_DURATION_MS = 700;
+
+const DOUBLE_TAP = { distance: 32, intervalMs: 420 };
 
 export const MULTIVITAMIN_LABEL = `Supplement Facts
 Serving Size 2 Tablets
@@ -39,6 +41,26 @@ export function getControl(
     .last();
 }
 
+const previousTaps = new WeakMap<Page, { x: number; y: number }>();
+
+/** Waits first if the app would take the tap for the second of a double tap. */
+export async function tapControl(control: Locator) {
+  const page = control.page();
+  await control.hover();
+  const box = (await control.boundingBox())!;
+  const tap = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  const previousTap = previousTaps.get(page);
+  if (
+    previousTap &&
+    Math.hypot(tap.x - previousTap.x, tap.y - previousTap.y) <
+      DOUBLE_TAP.distance
+  ) {
+    await page.waitForTimeout(DOUBLE_TAP.intervalMs);
+  }
+  previousTaps.set(page, tap);
+  await control.click();
+}
+
 export async function pressButtons(page: Page, ...names: string[]) {
   for (const name of names) {
     // "Back" would also match the start of "Back up".
@@ -46,16 +68,16 @@ export async function pressButtons(page: Page, ...names: string[]) {
       name === 'Back'
         ? page.getByRole('button', { name, exact: true })
         : getControl(page, 'button', name);
-    await button.click();
+    await tapControl(button);
   }
 }
 
 export async function selectOption(page: Page, name: string) {
-  await getControl(page, 'radio', name).click();
+  await tapControl(getControl(page, 'radio', name));
 }
 
 export async function openTab(page: Page, name: string) {
-  await getControl(page, 'tab', name).click();
+  await tapControl(getControl(page, 'tab', name));
 }
 
 export async function fillField(page: Page, name: string, text: string) {
@@ -88,7 +110,7 @@ export async function downloadFile(page: Page, buttonName: string) {
 
 export async function fillProfileStep(page: Page) {
   await pressButtons(page, 'Get started');
-  await getControl(page, 'checkbox', 'I understand').click();
+  await tapControl(getControl(page, 'checkbox', 'I understand'));
   await pressButtons(page, 'Continue');
   await pickDateTime(page, 'Date of birth', '1992-03-14');
   await selectOption(page, 'Female');
@@ -111,4 +133,13 @@ export async function scrollToText(page: Page, text: string) {
     .filter({ visible: true })
     .last()
     .evaluate(element => element.scrollIntoView());
+}
+
+/** Taps the scrim above the sheet. */
+export async function closeSheet(page: Page) {
+  await waitForAnimations(page);
+  await getControl(page, 'button', 'Close').click({
+    position: { x: 10, y: 10 },
+  });
+  await waitForAnimations(page);
 }

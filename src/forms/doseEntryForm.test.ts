@@ -36,9 +36,31 @@ it.each([
       plannedDate,
     );
 
-    expect(resolveTakenAt(time, { plannedDate, dose }, today)).toEqual({
+    expect(
+      resolveTakenAt(
+        { date: null, time },
+        { plannedDate, dose },
+        { date: today, time: '09:00' },
+      ),
+    ).toEqual({
       date: expectedDate,
       time,
     });
+  },
+);
+
+it.each([
+  ['00:10', '23:50', '2027-01-10'],
+  ['09:00', '10:00', '2027-01-11'],
+])(
+  'at %s on 2027-01-11, dates an extra dose of %s as %s',
+  (nowTime, time, expectedDate) => {
+    expect(
+      resolveTakenAt(
+        { date: null, time },
+        { plannedDate: '2027-01-11' },
+        { date: '2027-01-11', time: nowTime },
+      ).date,
+    ).toBe(expectedDate);
   },
 );

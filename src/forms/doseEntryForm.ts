@@ -1,18 +1,33 @@
+import isDeepEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import { addDays } from '../domain/common/localDate';
-import { isInFollowingNight } from '../domain/doses/doses';
+import { toMinuteOfDay } from '../domain/common/localTime';
+import {
+  getDefaultTakenAt,
+  getLogDateTime,
+  isInFollowingNight,
+} from '../domain/doses/doses';
 import type { Dose } from '../types/history.type';
-import type {
-  Decimal,
-  LocalDate,
-  LocalDateTime,
-  LocalTime,
+import {
+  localDateSchema,
+  type Decimal,
+  type LocalDate,
+  type LocalDateTime,
+  type LocalTime,
 } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
 import { createAmountSchema } from './numberFields';
 
-interface DoseEntryValues {
+/** A time this far ahead of now is more likely last night's than a mistake. */
+const PREVIOUS_NIGHT_LEAD_MINUTES = 12 * 60;
+
+interface TakenAtValues {
+  /** Null until the user picks a date: it then follows from the time. */
+  date: LocalDate | null;
   time: LocalTime;
+}
+
+interface DoseEntryValues extends TakenAtValues {
   /** Typed text before validation. */
   units: Decimal;
 }
@@ -23,16 +38,56 @@ export interface DoseEntryTarget {
   dose?: Dose;
 }
 
-/** For an evening slot of a past date, a time before 04:00 means the night after. */
-export function resolveTakenAt(
+function inferDate(
   time: LocalTime,
   { plannedDate, dose }: DoseEntryTarget,
-  today: LocalDate,
+  now: LocalDateTime,
+): LocalDate {
+  const nextDate = addDays(plannedDate, 1);
+  if (dose?.doseSlot) {
+    return plannedDate < now.date &&
+      isInFollowingNight(dose, { date: nextDate, time })
+      ? nextDate
+      : plannedDate;
+  }
+  const leadMinutes = toMinuteOfDay(time) - toMinuteOfDay(now.time);
+  return plannedDate === now.date && leadMinutes > PREVIOUS_NIGHT_LEAD_MINUTES
+    ? addDays(plannedDate, -1)
+    : plannedDate;
+}
+
+/** Without a picked date, 00:30 for a past evening slot is the night after, and an extra dose at 23:50 entered at 00:10 is yesterday's. */
+export function resolveTakenAt(
+  { date, time }: TakenAtValues,
+  target: DoseEntryTarget,
+  now: LocalDateTime,
 ): LocalDateTime {
-  const nextNight = { date: addDays(plannedDate, 1), time };
-  const isNextNight =
-    plannedDate < today && dose && isInFollowingNight(dose, nextNight);
-  return isNextNight ? nextNight : { date: plannedDate, time };
+  return { date: date ?? inferDate(time, target, now), time };
+}
+
+export function isLoggedTime(
+  takenAt: LocalDateTime,
+  { dose }: DoseEntryTarget,
+): boolean {
+  return (
+    dose?.doseLog?.status === 'taken' &&
+    isDeepEqual(takenAt, getLogDateTime(dose.doseLog))
+  );
+}
+
+export function getInitialTakenAt(
+  target: DoseEntryTarget,
+  now: LocalDateTime,
+): TakenAtValues {
+  const { dose, plannedDate } = target;
+  const defaultTakenAt = dose
+    ? getDefaultTakenAt(dose, now)
+    : { date: plannedDate, time: now.time };
+  const { date, time } =
+    dose?.doseLog?.status === 'taken'
+      ? getLogDateTime(dose.doseLog)
+      : defaultTakenAt;
+  return { date: date === inferDate(time, target, now) ? null : date, time };
 }
 
 export function createDoseEntrySchema(
@@ -40,20 +95,31 @@ export function createDoseEntrySchema(
   now: LocalDateTime,
   locale: LocaleSettings,
 ): z.ZodType<DoseEntryValues, DoseEntryValues> {
-  const hasPassed = (time: LocalTime): boolean => {
-    const { date } = resolveTakenAt(time, target, now.date);
-    return date < now.date || time <= now.time;
-  };
-  // After westward travel, the logged time can be later than the local time.
-  const isLoggedTime = (time: LocalTime): boolean =>
-    target.dose?.status === 'taken' && target.dose.time === time;
-  return z.object({
-    time: z
-      .string()
-      .refine(
-        time => hasPassed(time) || isLoggedTime(time),
-        'That time hasn’t come yet.',
-      ),
-    units: createAmountSchema(locale),
-  });
+  return z
+    .object({
+      date: localDateSchema.nullable(),
+      time: z.string(),
+      units: createAmountSchema(locale),
+    })
+    .superRefine(
+      (values, context) => {
+        const takenAt = resolveTakenAt(values, target, now);
+        const rejectField = (
+          name: keyof TakenAtValues,
+          message: string,
+        ): void => context.addIssue({ code: 'custom', path: [name], message });
+        // After westward travel, the logged time can be later than the local time.
+        if (isLoggedTime(takenAt, target)) {
+          return;
+        }
+        if (takenAt.date > now.date) {
+          rejectField('date', 'That day hasn’t come yet.');
+        } else if (target.dose?.doseSlot && takenAt.date < target.plannedDate) {
+          rejectField('date', 'This can’t be before the planned day.');
+        } else if (takenAt.date === now.date && takenAt.time > now.time) {
+          rejectField('time', 'That time hasn’t come yet.');
+        }
+      },
+      { when: () => true },
+    );
 }

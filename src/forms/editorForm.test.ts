@@ -161,7 +161,7 @@ describe.each([US_LOCALE, GERMAN_LOCALE])(
     });
 
     it('save a revision unchanged', () => {
-      const { effectiveFrom, status, ...expectedContent } =
+      const { effectiveFrom, effectiveUntil, createdAt, ...expectedContent } =
         supplement.revisions[0];
 
       expect(

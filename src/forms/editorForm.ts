@@ -1,6 +1,6 @@
+import { memoize } from 'es-toolkit/function';
 import type { Control, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { getOrCreate } from '../domain/common/collections';
 import { formatUnitFieldLabel } from '../helpers/fieldLabel.helper';
 import type { LocaleSettings } from '../types/services.type';
 import {
@@ -95,17 +95,14 @@ function createContentSchema(
   });
 }
 
-const rowSchemas = new WeakMap<LocaleSettings, z.ZodType<NutrientAmount>>();
+const getNutrientRowSchema = memoize(createNutrientRowSchema);
 
 /** Undefined while the row is incomplete. It runs on every keystroke, so its schema is cached. */
 export function parseNutrientRow(
   values: NutrientValues,
   locale: LocaleSettings,
 ): NutrientAmount | undefined {
-  const schema = getOrCreate(rowSchemas, locale, () =>
-    createNutrientRowSchema(locale),
-  );
-  return schema.safeParse(values).data;
+  return getNutrientRowSchema(locale).safeParse(values).data;
 }
 
 /**
@@ -123,7 +120,15 @@ export function parsePartialDraft(
     ),
     otherIngredients: [],
   }).data;
-  return content && { ...values, stockUnits: null, lowStockDays: 0, content };
+  return (
+    content && {
+      ...values,
+      stockUnits: null,
+      lowStockDays: 0,
+      lowStockServings: 0,
+      content,
+    }
+  );
 }
 
 /** True when stock was counted in another unit than `unit`. */
@@ -154,6 +159,7 @@ export function createEditorSchema(
       remindersOn: z.boolean(),
       stockUnits: allowBlank(createStockCountSchema(locale)),
       lowStockDays: createDayCountSchema(locale, 0),
+      lowStockServings: createDayCountSchema(locale, 0),
       content: createContentSchema(locale),
     })
     .superRefine(({ content, stockUnits }, context) => {

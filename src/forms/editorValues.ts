@@ -1,6 +1,7 @@
 import { UNIT_LABELS_BY_FORM } from '../constants/doseForms';
 import { multiplyDecimals } from '../domain/common/decimal';
 import { getNutrient } from '../domain/nutrients/nutrients';
+import { UNCOUNTED_STOCK } from '../domain/stock/stockCounts';
 import { getLatestRevision } from '../domain/supplements/revisions';
 import type { CatalogItem } from '../types/catalog.type';
 import type { ParsedLabel } from '../types/label.type';
@@ -50,6 +51,7 @@ export interface EditorValues extends Pick<
 > {
   stockUnits: string;
   lowStockDays: string;
+  lowStockServings: string;
   content: ContentValues;
 }
 
@@ -62,7 +64,6 @@ interface EditorContext {
 
 type Label = Omit<RevisionContent, 'schedule'>;
 
-const DEFAULT_LOW_STOCK_DAYS = '7';
 const BLANK_LABEL: Label = {
   form: 'capsule',
   servingUnitLabel: 'capsule',
@@ -90,7 +91,8 @@ function createEditorValues(
     tint: defaultTint,
     remindersOn: true,
     stockUnits: '',
-    lowStockDays: DEFAULT_LOW_STOCK_DAYS,
+    lowStockDays: String(UNCOUNTED_STOCK.lowStockDays),
+    lowStockServings: String(UNCOUNTED_STOCK.lowStockServings),
     content: {
       form: label.form,
       servingUnitLabel: label.servingUnitLabel,
@@ -167,7 +169,7 @@ export function getParsedLabelValues(
 
 export function getSupplementValues(
   supplement: Supplement,
-  stock: Stock | undefined,
+  stock: Stock = UNCOUNTED_STOCK,
   context: EditorContext,
 ): EditorValues {
   const { catalogId, name, notes, tint, remindersOn } = supplement;
@@ -179,8 +181,9 @@ export function getSupplementValues(
     notes,
     tint,
     remindersOn,
-    stockUnits: toFieldText(stock?.stockUnits, context.locale),
-    lowStockDays: String(stock?.lowStockDays ?? DEFAULT_LOW_STOCK_DAYS),
+    stockUnits: toFieldText(stock.stockUnits, context.locale),
+    lowStockDays: String(stock.lowStockDays),
+    lowStockServings: String(stock.lowStockServings),
     content: {
       ...content,
       schedule: toScheduleValues(

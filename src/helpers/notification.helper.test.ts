@@ -61,9 +61,8 @@ describe('createLowStockNotification', () => {
     [true, 'Prenatal is running low'],
   ])('with showsNames %s says "%s"', (showsNames, title) => {
     const forecast = {
-      daysRemaining: 7,
+      runOut: { kind: 'daysRemaining', dayCount: 7 },
       isLow: true,
-      earlyDepletionDate: null,
     };
 
     expect(

@@ -11,6 +11,7 @@ import { useTheme } from '../hooks/appearance/useTheme';
 import { CatalogScreen } from '../screens/Editor/CatalogScreen';
 import { PasteLabelScreen } from '../screens/Editor/PasteLabelScreen';
 import { SupplementEditorScreen } from '../screens/Editor/SupplementEditorScreen';
+import { HistoryDayScreen } from '../screens/History/HistoryDayScreen';
 import { NutrientDetailScreen } from '../screens/Nutrients/NutrientDetailScreen';
 import { OnboardingDisclaimerScreen } from '../screens/Onboarding/OnboardingDisclaimerScreen';
 import { OnboardingNotificationsScreen } from '../screens/Onboarding/OnboardingNotificationsScreen';
@@ -102,6 +103,11 @@ const ROUTES_BY_PHASE: Record<AppPhase, ReactElement> = {
       <Stack.Screen
         name="SupplementDetail"
         component={SupplementDetailScreen}
+      />
+      <Stack.Screen
+        name="HistoryDay"
+        component={HistoryDayScreen}
+        options={{ presentation: 'transparentModal', animation: 'none' }}
       />
       <Stack.Screen name="StockHistory" component={StockHistoryScreen} />
       <Stack.Screen name="NutrientDetail" component={NutrientDetailScreen} />

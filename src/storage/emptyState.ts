@@ -7,6 +7,7 @@ export const EMPTY_STATE: PersistedState = {
   stocks: {},
   history: {},
   adherenceIndex: {},
+  lastChange: null,
   reminders: { snoozes: [], alertedSupplementIds: [] },
   purchase: { lifetimeUnlocked: false, verifiedAt: null },
 };

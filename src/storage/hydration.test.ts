@@ -4,6 +4,7 @@ import {
   buildSupplement,
   buildUserData,
 } from '../../test/builders';
+import { createErrorLog } from '../../test/createTestStore';
 import { EMPTY_STATE } from './emptyState';
 import { readState } from './hydration';
 import { serializeUserData } from './serialization';
@@ -19,11 +20,17 @@ async function createStorage() {
 }
 
 it('reads empty storage as a first launch', async () => {
-  expect(await readState(new FakeStorage(), ['2027-01'])).toEqual(EMPTY_STATE);
+  expect(
+    await readState(new FakeStorage(), ['2027-01'], createErrorLog()),
+  ).toEqual(EMPTY_STATE);
 });
 
 it('reads every index but only the requested stored history', async () => {
-  const state = await readState(await createStorage(), ['2027-01', '2027-02']);
+  const state = await readState(
+    await createStorage(),
+    ['2027-01', '2027-02'],
+    createErrorLog(),
+  );
 
   expect(Object.keys(state.adherenceIndex)).toEqual(['2026-12', '2027-01']);
   expect(Object.keys(state.history)).toEqual(['2027-01']);
@@ -42,7 +49,9 @@ describe.each([
     const storage = await createStorage();
     storage.rows.delete(key);
 
-    await expect(readState(storage, ['2027-01'])).rejects.toThrow(key);
+    await expect(
+      readState(storage, ['2027-01'], createErrorLog()),
+    ).rejects.toThrow(key);
   });
 
   it.each(['{"truncated":', '[1]'])(
@@ -51,7 +60,9 @@ describe.each([
       const storage = await createStorage();
       storage.rows.set(key, value);
 
-      await expect(readState(storage, ['2027-01'])).rejects.toThrow(key);
+      await expect(
+        readState(storage, ['2027-01'], createErrorLog()),
+      ).rejects.toThrow(key);
     },
   );
 });
@@ -60,7 +71,7 @@ it('reads an invalid purchase row as locked', async () => {
   const storage = await createStorage();
   storage.rows.set('purchase', '{');
 
-  const { purchase } = await readState(storage, []);
+  const { purchase } = await readState(storage, [], createErrorLog());
 
   expect(purchase.lifetimeUnlocked).toBe(false);
 });

@@ -1,28 +1,24 @@
-import type { z } from 'zod';
-import { monthIndexSchema, type HistoryMonth } from '../types/history.type';
+import { ErrorLog } from '../helpers/errorLog.helper';
 import type { PersistedState } from '../types/persistedState.type';
 import type { LocalMonth } from '../types/primitive.type';
-import { profileSchema } from '../types/profile.type';
-import { purchaseSchema, type Purchase } from '../types/purchase.type';
-import { reminderStateSchema } from '../types/reminder.type';
+import type { Purchase } from '../types/purchase.type';
 import type { KeyValueStorage } from '../types/services.type';
-import { stockSchema } from '../types/stock.type';
-import { supplementSchema } from '../types/supplement.type';
 import { EMPTY_STATE } from './emptyState';
-import { historyRowSchema } from './historyRow';
+import { readHistoryRow } from './historyRow';
+import { migrateVersion1Rows } from './migrations/version1Rows';
 import {
-  FORMAT_VERSION,
-  getHistoryKey,
-  getIndexKey,
-  getStockKey,
-  getSupplementKey,
+  getEntryKey,
+  PURCHASE_KEY,
+  ROW_DESCRIPTORS,
+  USER_SLICE_NAMES,
+  type SliceName,
+} from './rowDescriptors';
+import {
   MANIFEST_KEY,
   manifestSchema,
   NewerFormatError,
   parseRow,
-  PROFILE_KEY,
-  PURCHASE_KEY,
-  REMINDERS_KEY,
+  STORAGE_VERSION,
   versionSchema,
   type Manifest,
   type ReadRows,
@@ -37,40 +33,55 @@ export async function listUserDataKeys(
 }
 
 /** The row only caches the app store's answer, so an invalid one must not block launch. */
-function parsePurchase(rows: ReadRows): Purchase {
+function parsePurchase(rows: ReadRows, errorLog: ErrorLog): Purchase {
   try {
-    return parseRow(rows, PURCHASE_KEY, purchaseSchema);
-  } catch {
+    return rows[PURCHASE_KEY]
+      ? parseRow(rows, PURCHASE_KEY, ROW_DESCRIPTORS.purchase.schema)
+      : EMPTY_STATE.purchase;
+  } catch (error) {
+    errorLog.recordError(error);
     return EMPTY_STATE.purchase;
   }
 }
 
-function parseManifest(rows: ReadRows): Manifest {
+/** Migrates the launch rows first if they have an earlier version. */
+async function readManifest(
+  storage: KeyValueStorage,
+  rows: ReadRows,
+  errorLog: ErrorLog,
+): Promise<Manifest> {
   const { formatVersion } = parseRow(rows, MANIFEST_KEY, versionSchema);
-  if (formatVersion > FORMAT_VERSION) {
+  if (formatVersion > STORAGE_VERSION) {
     throw new NewerFormatError(formatVersion);
   }
-  return parseRow(rows, MANIFEST_KEY, manifestSchema);
+  const currentRows =
+    formatVersion === 1 ? await migrateVersion1Rows(storage, errorLog) : rows;
+  return parseRow(currentRows, MANIFEST_KEY, manifestSchema);
 }
 
-async function readCollection<Value>(
+async function readSlice(
   storage: KeyValueStorage,
-  ids: string[],
-  getKey: (id: string) => string,
-  schema: z.ZodType<Value>,
-): Promise<Record<string, Value>> {
-  const rows = await storage.getMany(ids.map(getKey));
-  return Object.fromEntries(
-    ids.map(id => [id, parseRow(rows, getKey(id), schema)]),
+  name: SliceName,
+  { entryIds }: Manifest,
+): Promise<unknown> {
+  const descriptor = ROW_DESCRIPTORS[name];
+  if (descriptor.kind === 'single') {
+    return parseRow<unknown>(
+      await storage.getMany([descriptor.key]),
+      descriptor.key,
+      descriptor.schema,
+    );
+  }
+  const ids = 'listStoredIds' in descriptor ? [] : (entryIds[name] ?? []);
+  const rows = await storage.getMany(
+    ids.map(id => getEntryKey(descriptor, id)),
   );
-}
-
-export async function readHistoryRow(
-  storage: KeyValueStorage,
-  month: LocalMonth,
-): Promise<HistoryMonth> {
-  const key = getHistoryKey(month);
-  return parseRow(await storage.getMany([key]), key, historyRowSchema);
+  return Object.fromEntries(
+    ids.map(id => [
+      id,
+      parseRow<unknown>(rows, getEntryKey(descriptor, id), descriptor.schema),
+    ]),
+  );
 }
 
 /**
@@ -80,33 +91,30 @@ export async function readHistoryRow(
 export async function readState(
   storage: KeyValueStorage,
   historyMonths: LocalMonth[],
+  errorLog: ErrorLog,
 ): Promise<PersistedState> {
-  const rows = await storage.getMany([
-    MANIFEST_KEY,
-    PROFILE_KEY,
-    REMINDERS_KEY,
-    PURCHASE_KEY,
-  ]);
-  const purchase = parsePurchase(rows);
+  const rows = await storage.getMany([MANIFEST_KEY, PURCHASE_KEY]);
+  const purchase = parsePurchase(rows, errorLog);
   if (!rows[MANIFEST_KEY] && (await listUserDataKeys(storage)).length === 0) {
     return { ...EMPTY_STATE, purchase };
   }
 
-  const { supplementIds, months } = parseManifest(rows);
-  const loadedMonths = historyMonths.filter(month => months.includes(month));
-  const [supplements, stocks, history, adherenceIndex] = await Promise.all([
-    readCollection(storage, supplementIds, getSupplementKey, supplementSchema),
-    readCollection(storage, supplementIds, getStockKey, stockSchema),
-    readCollection(storage, loadedMonths, getHistoryKey, historyRowSchema),
-    readCollection(storage, months, getIndexKey, monthIndexSchema),
-  ]);
-  return {
-    profile: parseRow(rows, PROFILE_KEY, profileSchema),
-    reminders: parseRow(rows, REMINDERS_KEY, reminderStateSchema),
-    purchase,
-    supplements,
-    stocks,
-    history,
-    adherenceIndex,
-  };
+  const manifest = await readManifest(storage, rows, errorLog);
+  const slices = await Promise.all(
+    USER_SLICE_NAMES.map(async name => [
+      name,
+      await readSlice(storage, name, manifest),
+    ]),
+  );
+  const state: PersistedState = { ...Object.fromEntries(slices), purchase };
+  for (const month of historyMonths.filter(
+    month => month in state.adherenceIndex,
+  )) {
+    state.history[month] = await readHistoryRow(
+      storage,
+      month,
+      state.supplements,
+    );
+  }
+  return state;
 }

@@ -1,6 +1,11 @@
 import { FakeStorage } from '../../dev/fakes/FakeStorage';
-import { buildProfile } from '../../test/builders';
 import {
+  buildProfile,
+  buildSupplement,
+  buildUserData,
+} from '../../test/builders';
+import {
+  createErrorLog,
   createTestStore,
   delayWrites,
   flushPendingWork,
@@ -8,7 +13,9 @@ import {
 } from '../../test/createTestStore';
 import { profileChanged } from '../store/slices/profileSlice';
 import { EMPTY_STATE } from './emptyState';
+import { readState } from './hydration';
 import { Repository } from './repository';
+import { serializeUserData } from './serialization';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -16,7 +23,7 @@ afterEach(() => jest.clearAllTimers());
 it('writes nothing before a successful load', async () => {
   const storage = new FakeStorage();
 
-  await new Repository(storage).saveChanges(() => ({
+  await new Repository(storage, createErrorLog()).saveChanges(() => ({
     ...EMPTY_STATE,
     profile: buildProfile(),
   }));
@@ -45,8 +52,51 @@ it('returns the other raw rows when one cannot be read', async () => {
     .spyOn(storage, 'getMany')
     .mockRejectedValueOnce(new Error('Row too big'));
 
-  expect(await new Repository(storage).readRawRows()).toEqual({
-    manifest: null,
-    profile: '{"id":',
+  expect(await new Repository(storage, createErrorLog()).readRawRows()).toEqual(
+    {
+      manifest: null,
+      profile: '{"id":',
+    },
+  );
+});
+
+describe('after a supplement is removed from the state', () => {
+  async function saveRemoval(storage) {
+    await storage.setMany(
+      await serializeUserData(
+        buildUserData({ supplements: [buildSupplement({ id: 'zinc' })] }),
+      ),
+    );
+    const repository = new Repository(storage, createErrorLog());
+    const applyState = jest.fn();
+    await repository.loadState([], applyState);
+    await repository.saveChanges(() => ({
+      ...applyState.mock.lastCall[0],
+      supplements: {},
+      stocks: {},
+    }));
+  }
+
+  it('deletes its rows', async () => {
+    const storage = new FakeStorage();
+
+    await saveRemoval(storage);
+
+    expect(
+      (await storage.getAllKeys()).filter(key => key.endsWith('zinc')),
+    ).toEqual([]);
+  });
+
+  it('reads the state without it even if the deletion of its rows fails', async () => {
+    const storage = new FakeStorage();
+    jest
+      .spyOn(storage, 'removeMany')
+      .mockRejectedValue(new Error('Disk error'));
+
+    await saveRemoval(storage);
+
+    expect(
+      (await readState(storage, [], createErrorLog())).supplements,
+    ).toEqual({});
   });
 });

@@ -1,21 +1,26 @@
 import { createSerialQueue } from '../helpers/async.helper';
+import { ErrorLog } from '../helpers/errorLog.helper';
 import type { HistoryMonth } from '../types/history.type';
 import type { PersistedState } from '../types/persistedState.type';
 import type { LocalMonth } from '../types/primitive.type';
 import type { KeyValueStorage } from '../types/services.type';
-import { listUserDataKeys, readHistoryRow, readState } from './hydration';
-import type { ReadRows, Rows } from './rows';
+import type { Supplement } from '../types/supplement.type';
+import { readHistoryRow } from './historyRow';
+import { listUserDataKeys, readState } from './hydration';
+import { TOMBSTONE, type ReadRows, type Rows } from './rows';
 import { getChangedRows } from './serialization';
 
 /** The only access to storage. Its operations run one at a time, in call order. */
 export class Repository {
   private readonly storage: KeyValueStorage;
+  private readonly errorLog: ErrorLog;
   private readonly enqueueTask = createSerialQueue();
   /** What storage holds. While it is null, `saveChanges` writes nothing. */
   private savedState: PersistedState | null = null;
 
-  constructor(storage: KeyValueStorage) {
+  constructor(storage: KeyValueStorage, errorLog: ErrorLog) {
     this.storage = storage;
+    this.errorLog = errorLog;
   }
 
   /**
@@ -27,14 +32,23 @@ export class Repository {
     applyState: (state: PersistedState) => void,
   ): Promise<void> {
     return this.enqueueTask(async () => {
-      this.savedState = await readState(this.storage, historyMonths);
+      this.savedState = await readState(
+        this.storage,
+        historyMonths,
+        this.errorLog,
+      );
       applyState(this.savedState);
     });
   }
 
   /** Reads a month that the store will not keep. */
-  readHistoryMonth(month: LocalMonth): Promise<HistoryMonth> {
-    return this.enqueueTask(() => readHistoryRow(this.storage, month));
+  readHistoryMonth(
+    month: LocalMonth,
+    supplements: Record<string, Supplement>,
+  ): Promise<HistoryMonth> {
+    return this.enqueueTask(() =>
+      readHistoryRow(this.storage, month, supplements),
+    );
   }
 
   /** Counts the month as saved, so that adding it to the state causes no write. */
@@ -52,7 +66,11 @@ export class Repository {
       ) {
         return;
       }
-      const historyMonth = await readHistoryRow(this.storage, month);
+      const historyMonth = await readHistoryRow(
+        this.storage,
+        month,
+        savedState.supplements,
+      );
       const history = { ...savedState.history, [month]: historyMonth };
       this.savedState = { ...savedState, history };
       applyMonth(historyMonth);
@@ -68,7 +86,7 @@ export class Repository {
       const state = getState();
       const rows = getChangedRows(this.savedState, state);
       if (Object.keys(rows).length > 0) {
-        await this.storage.setMany(rows);
+        await this.writeRows(rows);
       }
       this.savedState = state;
     });
@@ -78,12 +96,11 @@ export class Repository {
   replaceUserData(rows: Rows): Promise<void> {
     return this.enqueueTask(async () => {
       const storedKeys = await listUserDataKeys(this.storage);
-      const obsoleteKeys = storedKeys.filter(key => !(key in rows));
-      const blankRows = Object.fromEntries(obsoleteKeys.map(key => [key, '']));
-      await this.storage.setMany({ ...blankRows, ...rows });
+      const tombstones = Object.fromEntries(
+        storedKeys.map(key => [key, TOMBSTONE]),
+      );
+      await this.writeRows({ ...tombstones, ...rows });
       this.savedState = null;
-      // The obsolete rows are blank and unlisted, so a failed removal is harmless.
-      await this.storage.removeMany(obsoleteKeys).catch(() => undefined);
     });
   }
 
@@ -102,10 +119,23 @@ export class Repository {
       for (const key of await listUserDataKeys(this.storage)) {
         const row = await this.storage
           .getMany([key])
-          .catch((): ReadRows => ({}));
-        rows[key] = row[key] ?? null;
+          .catch(this.errorLog.recordError);
+        rows[key] = row?.[key] ?? null;
       }
       return rows;
     });
+  }
+
+  /** Writes `rows` atomically. The manifest lists no tombstone, so a failure to remove them is harmless. */
+  private async writeRows(rows: Rows): Promise<void> {
+    await this.storage.setMany(rows);
+    const deletedKeys = Object.keys(rows).filter(
+      key => rows[key] === TOMBSTONE,
+    );
+    if (deletedKeys.length > 0) {
+      await this.storage
+        .removeMany(deletedKeys)
+        .catch(this.errorLog.recordError);
+    }
   }
 }

@@ -1,23 +1,12 @@
 import { z } from 'zod';
-import {
-  idSchema,
-  localMonthSchema,
-  type LocalMonth,
-} from '../types/primitive.type';
 
-/** The version of both the stored rows and the backup file. */
-export const FORMAT_VERSION = 1;
+/** The version of the stored rows. A backup file has its own. */
+export const STORAGE_VERSION = 2;
 
 export const MANIFEST_KEY = 'manifest';
-export const PROFILE_KEY = 'profile';
-export const REMINDERS_KEY = 'reminders';
-export const PURCHASE_KEY = 'purchase';
 
-export const getSupplementKey = (id: string): string => `supplement:${id}`;
-export const getStockKey = (id: string): string => `stock:${id}`;
-export const getHistoryKey = (month: LocalMonth): string => `history:${month}`;
-export const getIndexKey = (month: LocalMonth): string =>
-  `adherenceIndex:${month}`;
+/** The value of a deleted row. One `setMany` can write it atomically with other rows. */
+export const TOMBSTONE = '';
 
 export type Rows = Record<string, string>;
 /** A missing row has the value null. */
@@ -26,9 +15,9 @@ export type ReadRows = Record<string, string | null>;
 export const versionSchema = z.object({ formatVersion: z.int().positive() });
 
 export const manifestSchema = z.object({
-  formatVersion: z.literal(FORMAT_VERSION),
-  supplementIds: z.array(idSchema),
-  months: z.array(localMonthSchema),
+  formatVersion: z.literal(STORAGE_VERSION),
+  /** Per collection name, the ids of its entries. */
+  entryIds: z.record(z.string(), z.array(z.string())),
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;
@@ -36,7 +25,7 @@ export type Manifest = z.infer<typeof manifestSchema>;
 export class NewerFormatError extends Error {
   constructor(formatVersion: number) {
     super(
-      `formatVersion ${formatVersion} is newer than the supported ${FORMAT_VERSION}`,
+      `formatVersion ${formatVersion} is newer than the supported ${STORAGE_VERSION}`,
     );
   }
 }

@@ -3,11 +3,16 @@ import {
   buildDoseLog,
   buildProfile,
   buildSupplement,
+  buildUserData,
 } from '../../test/builders';
-import { createTestStore, logFirstSlot } from '../../test/createTestStore';
+import {
+  createErrorLog,
+  createTestStore,
+  logFirstSlot,
+} from '../../test/createTestStore';
 import { EMPTY_STATE } from './emptyState';
 import { readState } from './hydration';
-import { getChangedRows } from './serialization';
+import { getChangedRows, serializeUserData } from './serialization';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -29,12 +34,13 @@ async function getRowsOfDose(date: string) {
   return getChangedRows(savedState, store.getState());
 }
 
-it('writes only the stock, the month and its index for a dose', async () => {
+it('writes only the stock, the month, its index and the time of the change for a dose', async () => {
   const rows = await getRowsOfDose('2027-01-11');
 
   expect(Object.keys(rows).sort()).toEqual([
     'adherenceIndex:2027-01',
     'history:2027-01',
+    'lastChange',
     'stock:zinc',
   ]);
 });
@@ -42,7 +48,7 @@ it('writes only the stock, the month and its index for a dose', async () => {
 it('lists a new month in the manifest in the same write', async () => {
   const rows = await getRowsOfDose('2026-12-15');
 
-  expect(JSON.parse(rows.manifest!).months.sort()).toEqual([
+  expect(JSON.parse(rows.manifest!).entryIds.history.sort()).toEqual([
     '2026-12',
     '2027-01',
   ]);
@@ -58,8 +64,24 @@ describe('a supplement in a state without a profile', () => {
   it('is written with the first profile, so that the manifest lists no missing row', async () => {
     const rows = getChangedRows(state, { ...state, profile: buildProfile() });
 
-    const { supplements } = await readState(new FakeStorage(rows), []);
+    const { supplements } = await readState(
+      new FakeStorage(rows),
+      [],
+      createErrorLog(),
+    );
 
     expect(Object.keys(supplements)).toEqual(['zinc']);
   });
+});
+
+it('stores a field that is added to a log', async () => {
+  const doseLogs = [buildDoseLog(zinc, '2027-01-10', { futureField: 'value' })];
+
+  const rows = await serializeUserData(
+    buildUserData({ supplements: [zinc], doseLogs }),
+  );
+
+  expect(
+    JSON.parse(rows['history:2027-01']).value['2027-01-10'].doseLogs,
+  ).toEqual(doseLogs);
 });

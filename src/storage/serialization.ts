@@ -1,129 +1,138 @@
 import { buildMonthIndex } from '../domain/adherence/adherenceIndex';
 import { mapWithProgress } from '../helpers/async.helper';
 import type { PersistedState } from '../types/persistedState.type';
-import { stockSchema } from '../types/stock.type';
-import { supplementSchema } from '../types/supplement.type';
 import type { ProgressListener, UserData } from '../types/userData.type';
 import { EMPTY_STATE } from './emptyState';
-import { serializeHistoryRow } from './historyRow';
 import {
-  FORMAT_VERSION,
-  getHistoryKey,
-  getIndexKey,
-  getStockKey,
-  getSupplementKey,
+  getEntryKey,
+  ROW_DESCRIPTORS,
+  USER_SLICE_NAMES,
+  type CollectionDescriptor,
+  type SliceName,
+} from './rowDescriptors';
+import {
   MANIFEST_KEY,
-  PROFILE_KEY,
-  PURCHASE_KEY,
-  REMINDERS_KEY,
+  STORAGE_VERSION,
+  TOMBSTONE,
   type Manifest,
   type Rows,
 } from './rows';
 
-function serializeManifest(supplementIds: string[], months: string[]): string {
-  const manifest: Manifest = {
-    formatVersion: FORMAT_VERSION,
-    supplementIds,
-    months,
-  };
+type Entries = Record<string, unknown>;
+
+function serializeManifest(state: PersistedState): string {
+  const manifest: Manifest = { formatVersion: STORAGE_VERSION, entryIds: {} };
+  for (const name of USER_SLICE_NAMES) {
+    const descriptor = ROW_DESCRIPTORS[name];
+    if (descriptor.kind === 'collection') {
+      manifest.entryIds[name] =
+        'listStoredIds' in descriptor
+          ? descriptor.listStoredIds(state)
+          : Object.keys(state[name] as Entries);
+    }
+  }
   return JSON.stringify(manifest);
 }
 
-function listChangedEntries<Value>(
-  saved: Record<string, Value>,
-  current: Record<string, Value>,
-): [string, Value][] {
-  return saved === current
-    ? []
-    : Object.entries(current).filter(([key, value]) => value !== saved[key]);
+function serializeEntry(
+  { isVersioned }: CollectionDescriptor<unknown>,
+  entry: unknown,
+): string {
+  return JSON.stringify(
+    isVersioned ? { formatVersion: STORAGE_VERSION, value: entry } : entry,
+  );
 }
 
-function getChangedUserRows(
-  saved: PersistedState,
+function diffCollection(
+  descriptor: CollectionDescriptor<unknown>,
+  saved: Entries,
+  current: Entries,
+): Rows {
+  const changedIds = Object.keys({ ...saved, ...current }).filter(
+    id => saved[id] !== current[id],
+  );
+  return Object.fromEntries(
+    changedIds.map(id => [
+      getEntryKey(descriptor, id),
+      id in current ? serializeEntry(descriptor, current[id]) : TOMBSTONE,
+    ]),
+  );
+}
+
+/** `saved` is null when storage holds no row of the slice. */
+function diffSlice(
+  name: SliceName,
+  saved: PersistedState | null,
   current: PersistedState,
 ): Rows {
-  const rows: Rows = {};
-  const changedSupplements = listChangedEntries(
-    saved.supplements,
-    current.supplements,
-  );
-  for (const [id, supplement] of changedSupplements) {
-    rows[getSupplementKey(id)] = JSON.stringify(supplement);
+  if (saved?.[name] === current[name]) {
+    return {};
   }
-  for (const [id, stock] of listChangedEntries(saved.stocks, current.stocks)) {
-    rows[getStockKey(id)] = JSON.stringify(stock);
-  }
-  // A month's index changes only together with its history.
-  const changedMonths = listChangedEntries(saved.history, current.history);
-  for (const [month, historyMonth] of changedMonths) {
-    rows[getHistoryKey(month)] = serializeHistoryRow(historyMonth);
-    rows[getIndexKey(month)] = JSON.stringify(current.adherenceIndex[month]);
-  }
-
-  const isFirstWrite = saved.profile === null;
-  if (
-    isFirstWrite ||
-    changedSupplements.some(([id]) => !(id in saved.supplements)) ||
-    changedMonths.some(([month]) => !(month in saved.adherenceIndex))
-  ) {
-    rows[MANIFEST_KEY] = serializeManifest(
-      Object.keys(current.supplements),
-      Object.keys(current.adherenceIndex),
-    );
-  }
-  if (isFirstWrite || current.reminders !== saved.reminders) {
-    rows[REMINDERS_KEY] = JSON.stringify(current.reminders);
-  }
-  if (current.profile !== saved.profile) {
-    rows[PROFILE_KEY] = JSON.stringify(current.profile);
-  }
-  return rows;
+  const descriptor = ROW_DESCRIPTORS[name];
+  return descriptor.kind === 'single'
+    ? { [descriptor.key]: JSON.stringify(current[name]) }
+    : diffCollection(
+        descriptor,
+        (saved?.[name] ?? {}) as Entries,
+        current[name] as Entries,
+      );
 }
 
-/** The rows whose value in `current` is not the same object as in `saved`. */
+function diffUserRows(
+  saved: PersistedState | null,
+  current: PersistedState,
+): Rows {
+  const manifest = serializeManifest(current);
+  const hasSameManifest =
+    saved !== null && serializeManifest(saved) === manifest;
+  return Object.assign(
+    hasSameManifest ? {} : { [MANIFEST_KEY]: manifest },
+    ...USER_SLICE_NAMES.map(name => diffSlice(name, saved, current)),
+  );
+}
+
+/** The rows whose value in `current` is not the same object as in `saved`, with a tombstone for each removed entry. */
 export function getChangedRows(
   saved: PersistedState,
   current: PersistedState,
 ): Rows {
   // No user row is written without a profile, so the first write includes them all.
-  const savedUserState = saved.profile === null ? EMPTY_STATE : saved;
-  const rows =
-    current.profile === null ? {} : getChangedUserRows(savedUserState, current);
-  if (current.purchase !== saved.purchase) {
-    rows[PURCHASE_KEY] = JSON.stringify(current.purchase);
-  }
-  return rows;
+  const savedUserState = saved.profile === null ? null : saved;
+  return {
+    ...(current.profile !== null && diffUserRows(savedUserState, current)),
+    ...diffSlice('purchase', saved, current),
+  };
 }
 
-/** Every row that storage needs to hold exactly `userData`. */
+/** The manifest and every user row of `state`. */
+export function serializeState(state: PersistedState): Rows {
+  return diffUserRows(null, state);
+}
+
+/** Every row that storage needs to hold exactly `userData`. It yields after each month. */
 export async function serializeUserData(
-  { profile, supplements, history }: UserData,
+  { history, ...launchData }: UserData,
   onProgress?: ProgressListener,
 ): Promise<Rows> {
-  const rows: Rows = {
-    [MANIFEST_KEY]: serializeManifest(
-      supplements.map(({ id }) => id),
-      Object.keys(history),
-    ),
-    [PROFILE_KEY]: JSON.stringify(profile),
-    [REMINDERS_KEY]: JSON.stringify(EMPTY_STATE.reminders),
-  };
-  for (const supplement of supplements) {
-    // Each schema keeps only its own fields.
-    rows[getSupplementKey(supplement.id)] = JSON.stringify(
-      supplementSchema.parse(supplement),
-    );
-    rows[getStockKey(supplement.id)] = JSON.stringify(
-      stockSchema.parse(supplement),
-    );
-  }
-  const monthRows = await mapWithProgress(
+  const supplements = Object.values(launchData.supplements);
+  const months = await mapWithProgress(
     Object.entries(history),
     ([month, historyMonth]) => ({
-      [getHistoryKey(month)]: serializeHistoryRow(historyMonth),
-      [getIndexKey(month)]: JSON.stringify(buildMonthIndex(historyMonth)),
+      month,
+      monthIndex: buildMonthIndex(month, historyMonth, supplements),
+      rows: diffCollection(
+        ROW_DESCRIPTORS.history,
+        {},
+        { [month]: historyMonth },
+      ),
     }),
     onProgress,
   );
-  return Object.assign(rows, ...monthRows);
+  const adherenceIndex = Object.fromEntries(
+    months.map(({ month, monthIndex }) => [month, monthIndex]),
+  );
+  return Object.assign(
+    serializeState({ ...EMPTY_STATE, ...launchData, adherenceIndex }),
+    ...months.map(({ rows }) => rows),
+  );
 }

@@ -1,15 +1,20 @@
 import { createAction } from '@reduxjs/toolkit';
-import type { DayState } from '../domain/doses/dayChanges';
+import type { Ledger } from '../types/history.type';
 import type { PersistedState } from '../types/persistedState.type';
+import type { ClockReading, LocalDate } from '../types/primitive.type';
 import type { Supplement } from '../types/supplement.type';
 
 // Actions that more than one slice handles.
 
 export const stateHydrated = createAction<PersistedState>('stateHydrated');
 
-export const dayChanged = createAction<DayState>('dayChanged');
+export const ledgerChanged = createAction<Ledger & { reading: ClockReading }>(
+  'ledgerChanged',
+);
 
-export const supplementSaved = createAction<{
-  supplement: Supplement;
-  lowStockDays: number;
-}>('supplementSaved');
+export const supplementsChanged = createAction<{
+  supplements: Supplement[];
+  /** The first date whose due slots may differ. Every stored month from it on must be loaded. */
+  startDate: LocalDate;
+  reading: ClockReading;
+}>('supplementsChanged');

@@ -1,5 +1,6 @@
-import { configureStore, type Store } from '@reduxjs/toolkit';
+import { configureStore, type Middleware, type Store } from '@reduxjs/toolkit';
 import { createSerialQueue } from '../helpers/async.helper';
+import { ErrorLog } from '../helpers/errorLog.helper';
 import { Repository } from '../storage/repository';
 import type { DeviceServices } from '../types/services.type';
 import { createListeners } from './listeners';
@@ -19,14 +20,27 @@ export type AppStore = Omit<Store<RootState>, 'dispatch'> & {
   dispatch: AppDispatch;
 };
 
+/** Records the error of every rejected thunk, whether or not its caller handles it. */
+function createErrorRecorder(errorLog: ErrorLog): Middleware {
+  return () => next => action => {
+    const result = next(action);
+    if (result instanceof Promise) {
+      result.catch(errorLog.recordError);
+    }
+    return result;
+  };
+}
+
 /**
  * Creates the store, connects it to the device's events and starts loading.
  * It needs no mounted component, so a headless notification action can use it.
  */
 export function createAppStore(services: DeviceServices): AppStore {
+  const errorLog = new ErrorLog(services.clock);
   const dependencies: ThunkDependencies = {
     ...services,
-    repository: new Repository(services.keyValueStorage),
+    errorLog,
+    repository: new Repository(services.keyValueStorage, errorLog),
     enqueueDataTask: createSerialQueue(),
     enqueueNotificationTask: createSerialQueue(),
   };
@@ -40,7 +54,9 @@ export function createAppStore(services: DeviceServices): AppStore {
         // Both checks traverse all loaded history on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createListeners()),
+      })
+        .prepend(createErrorRecorder(errorLog))
+        .concat(createListeners()),
   });
   const { dispatch } = store;
 

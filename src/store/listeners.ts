@@ -3,7 +3,7 @@ import { EMPTY_STATE } from '../storage/emptyState';
 import type { PersistedState } from '../types/persistedState.type';
 import { stateHydrated } from './actions';
 import type { AppDispatch, RootState } from './rootReducer';
-import { historyMonthLoaded } from './slices/historyReducers';
+import { historyMonthLoaded } from './slices/historyReducer';
 import { listCurrentMonths } from './thunks/clockThunks';
 import { loadHistoryMonths } from './thunks/historyThunks';
 import { syncNotifications } from './thunks/notificationSyncThunks';

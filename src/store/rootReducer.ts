@@ -5,11 +5,17 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { SerialQueue } from '../helpers/async.helper';
+import { ErrorLog } from '../helpers/errorLog.helper';
 import { EMPTY_STATE } from '../storage/emptyState';
 import type { Repository } from '../storage/repository';
 import type { DeviceServices } from '../types/services.type';
+import {
+  hydrateAdherenceIndex,
+  reduceAdherenceIndex,
+} from './slices/adherenceIndexReducer';
 import { clockSlice } from './slices/clockSlice';
-import { reduceAdherenceIndex, reduceHistory } from './slices/historyReducers';
+import { reduceHistory } from './slices/historyReducer';
+import { lastChangeSlice } from './slices/lastChangeSlice';
 import { profileSlice } from './slices/profileSlice';
 import { purchaseSlice } from './slices/purchaseSlice';
 import { remindersSlice } from './slices/remindersSlice';
@@ -23,9 +29,10 @@ const reduceSlices = combineSlices(
   profileSlice,
   supplementsSlice,
   stocksSlice,
+  lastChangeSlice,
   remindersSlice,
   purchaseSlice,
-  { history: reduceHistory, adherenceIndex: reduceAdherenceIndex },
+  { history: reduceHistory, adherenceIndex: hydrateAdherenceIndex },
 );
 
 /**
@@ -36,16 +43,25 @@ export function rootReducer(
   state: Partial<RootState> | undefined,
   action: UnknownAction,
 ): RootState {
-  return reduceSlices(
+  const nextState = reduceSlices(
     readFailed.match(action)
       ? { ...state, ...EMPTY_STATE, purchase: state?.purchase }
       : state,
     action,
   );
+  const adherenceIndex = reduceAdherenceIndex(
+    nextState,
+    state?.history ?? {},
+    action,
+  );
+  return adherenceIndex === nextState.adherenceIndex
+    ? nextState
+    : { ...nextState, adherenceIndex };
 }
 
 export interface ThunkDependencies extends DeviceServices {
   repository: Repository;
+  errorLog: ErrorLog;
   /** Serializes loading, restoring and erasing. */
   enqueueDataTask: SerialQueue;
   /** Serializes the calls that change the OS's notifications. */

@@ -10,9 +10,10 @@ import {
   type LocalTime,
 } from './primitive.type';
 import type { DoseSlot } from './schedule.type';
-import { stockEventSchema } from './stock.type';
+import { stockEventSchema, type Stock } from './stock.type';
 import type { Supplement, SupplementRevision } from './supplement.type';
 
+const MIN_DAYS_PER_MONTH = 28;
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 
 export const doseLogSchema = z.object({
@@ -20,6 +21,8 @@ export const doseLogSchema = z.object({
   supplementId: idSchema,
   /** Null for an extra or as-needed dose. */
   doseSlotId: idSchema.nullable(),
+  /** Index into `Supplement.revisions`. It fixes the label, and the slot's planned time and amount. */
+  revisionIndex: z.int().nonnegative(),
   plannedDate: localDateSchema,
   status: z.enum(['taken', 'skipped']),
   /** Null when skipped. */
@@ -37,20 +40,29 @@ export const doseLogSchema = z.object({
 
 const historyDaySchema = z.object({
   doseLogs: z.array(doseLogSchema),
-  /** The events of this date's logs, and the refills and counts made on it. */
+  /** The changes of stock that were made on this date, oldest first. */
   stockEvents: z.array(stockEventSchema),
 });
 
 export const historyMonthSchema = z.record(localDateSchema, historyDaySchema);
 
-/** One check rather than `z.record`, because every month's index is validated at launch. */
-export const monthIndexSchema = z.custom<MonthIndex>(
+/** One check rather than `z.array`, because every month's index is validated at launch. */
+const dailyCountsSchema = z.custom<number[]>(
   value =>
-    typeof value === 'object' &&
-    value !== null &&
-    !Array.isArray(value) &&
-    Object.values(value).every(Number.isInteger),
+    Array.isArray(value) &&
+    value.length >= MIN_DAYS_PER_MONTH &&
+    value.every(Number.isInteger),
 );
+
+/** What adherence needs of one month. Each array of counts starts with the month's first day. */
+export const monthIndexSchema = z.object({
+  takenCounts: dailyCountsSchema,
+  /** Logged slots, and unlogged ones that are not optional. */
+  dueCounts: dailyCountsSchema,
+  /** The days of the month, from 1, on which an extra dose was taken. */
+  extraDoseDays: z.custom<number[]>(Array.isArray),
+  takenSupplementIds: z.custom<string[]>(Array.isArray),
+});
 
 export type DoseLog = z.infer<typeof doseLogSchema>;
 export type HistoryDay = z.infer<typeof historyDaySchema>;
@@ -60,24 +72,30 @@ export type History = Record<LocalMonth, HistoryMonth>;
 /** Returns the logs of a date. */
 export type DoseLogLookup = (date: LocalDate) => readonly DoseLog[];
 
-/** A set of days of one month. Bit 0 is the first day. */
-export type DayMask = number;
-/** The days on which a dose was taken, per slot id, or per supplement id for extra doses. */
-export type MonthIndex = Record<string, DayMask>;
+/** Logs, stock events and counts, which change together. */
+export interface Ledger {
+  history: History;
+  /** By supplement id. */
+  stocks: Record<string, Stock>;
+}
+
+export type MonthIndex = z.infer<typeof monthIndexSchema>;
 export type AdherenceIndex = Record<LocalMonth, MonthIndex>;
 
-/** A due slot of one date, logged or not, or an extra dose of that date. */
+/** A log of one date, or a due slot of that date that has no log. */
 export interface Dose {
   /** The slot id, or the log id of an extra dose. Unique within a date. */
   id: string;
   plannedDate: LocalDate;
   supplement: Supplement;
-  /** The revision in force on `plannedDate`. */
+  /** The revision of the log, else the one in force on `plannedDate`. */
   revision: SupplementRevision;
-  /** Null for an extra dose, which includes a log whose slot is no longer due. */
+  /** Null for an extra dose. */
   doseSlot: DoseSlot | null;
   doseLog: DoseLog | null;
   status: 'pending' | DoseLog['status'];
+  /** True for an unlogged slot that drops out when its date ends. */
+  isOptional: boolean;
   /** The logged amount, else the planned one. */
   units: Decimal;
   /** The time at which it was taken, else the planned time. */

@@ -18,7 +18,7 @@ export type TabRoutes = {
   Today: undefined;
   Nutrients: { basis: IntakeBasis } | undefined;
   Supplements: undefined;
-  History: { date: LocalDate } | undefined;
+  History: undefined;
 };
 
 export type StackRoutes = {
@@ -35,6 +35,7 @@ export type StackRoutes = {
   PasteLabel: { name: string };
   SupplementEditor: EditorSource;
   SupplementDetail: { supplementId: string };
+  HistoryDay: { date: LocalDate };
   StockHistory: { supplementId: string };
   NutrientDetail: { nutrientId: string; basis?: IntakeBasis };
   TimingPlanner: undefined;

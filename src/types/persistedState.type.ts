@@ -1,4 +1,5 @@
 import type { AdherenceIndex, History } from './history.type';
+import type { ClockReading } from './primitive.type';
 import type { Profile } from './profile.type';
 import type { Purchase } from './purchase.type';
 import type { ReminderState } from './reminder.type';
@@ -16,6 +17,8 @@ export interface PersistedState {
   history: History;
   /** Has one entry for every stored month, loaded or not. */
   adherenceIndex: AdherenceIndex;
+  /** The latest clock reading at which a supplement, log or count changed. */
+  lastChange: ClockReading | null;
   reminders: ReminderState;
   purchase: Purchase;
 }

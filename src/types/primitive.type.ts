@@ -42,3 +42,7 @@ export const localDateTimeSchema = z.object({
   date: localDateSchema,
   time: localTimeSchema,
 });
+export const clockReadingSchema = z.object({
+  timestamp: timestampSchema,
+  now: localDateTimeSchema,
+});

@@ -7,33 +7,57 @@ import {
   timestampSchema,
   type LocalDate,
 } from './primitive.type';
+import { SERVING_UNIT_LABELS } from './supplement.type';
+
+const unitLabelSchema = z.enum(SERVING_UNIT_LABELS);
 
 export const stockSchema = z.object({
-  /** Null when the user does not count this supplement. */
+  /** In the unit of the latest revision. Null when the user does not count this supplement. */
   stockUnits: decimalSchema.nullable(),
+  /** The threshold of a scheduled supplement. */
   lowStockDays: z.int().nonnegative(),
+  /** The threshold of an as-needed supplement. */
+  lowStockServings: z.int().nonnegative(),
   lastRefill: z
-    .object({ date: localDateSchema, units: decimalSchema })
+    .object({
+      date: localDateSchema,
+      units: decimalSchema,
+      unitLabel: unitLabelSchema,
+    })
     .nullable(),
-  /** The count of this date already reflects every dose of earlier dates. */
-  lastCountDate: localDateSchema.nullable(),
+  /** The last count reflects every dose that was taken before this instant. */
+  countedAt: timestampSchema.nullable(),
 });
 
 export const stockEventSchema = z.object({
   id: idSchema,
   supplementId: idSchema,
   delta: signedDecimalSchema,
-  reason: z.enum(['refill', 'dose', 'undo', 'adjust']),
+  /** `adjust` is a count, and `stop` the end of counting. */
+  reason: z.enum(['refill', 'dose', 'undo', 'adjust', 'stop']),
   at: timestampSchema,
+  unitLabel: unitLabelSchema,
+  /** The stock after the event. Null for an event of format version 1. */
+  resultingUnits: decimalSchema.nullable(),
 });
 
 export type Stock = z.infer<typeof stockSchema>;
 export type StockEvent = z.infer<typeof stockEventSchema>;
+export type LowStockThresholds = Pick<
+  Stock,
+  'lowStockDays' | 'lowStockServings'
+>;
+
+/** The one figure that says how long stock lasts. */
+export type RunOut =
+  | { kind: 'daysRemaining'; dayCount: number }
+  | { kind: 'servingsRemaining'; servingCount: number }
+  | { kind: 'date'; dayCount: number; lastCoveredDate: LocalDate | null }
+  | { kind: 'enoughToFinish' | 'overOneYear' | 'nothingDue' };
 
 export interface StockForecast {
-  /** Null when nothing is due in the next 28 days. */
-  daysRemaining: number | null;
+  runOut: RunOut;
+  /** The date of the first unlogged dose that stock cannot cover, within a year. */
+  depletionDate: LocalDate | null;
   isLow: boolean;
-  /** The depletion date, when stock is low and it precedes `daysRemaining`. */
-  earlyDepletionDate: LocalDate | null;
 }

@@ -7,7 +7,7 @@ import {
   timestampSchema,
 } from './primitive.type';
 import { scheduleSchema } from './schedule.type';
-import { stockSchema, type Stock } from './stock.type';
+import type { LowStockThresholds, Stock } from './stock.type';
 
 /** The largest label amount, serving size or dose that can be entered. */
 export const MAX_AMOUNT = '1000000';
@@ -71,7 +71,10 @@ export const otherIngredientSchema = z.object({
 
 const supplementRevisionSchema = z.object({
   effectiveFrom: localDateSchema,
-  status: z.enum(['active', 'paused', 'deleted']),
+  /** Inclusive. Null unless the revision only restates past dates. */
+  effectiveUntil: localDateSchema.nullable(),
+  /** Null for a revision of format version 1. */
+  createdAt: timestampSchema.nullable(),
   form: z.enum(DOSE_FORMS),
   servingUnitLabel: z.enum(SERVING_UNIT_LABELS),
   /** Units per serving. It is a divisor, so it is not zero within 12 places. */
@@ -82,6 +85,15 @@ const supplementRevisionSchema = z.object({
   schedule: scheduleSchema.nullable(),
 });
 
+/** Dates on which nothing is due. Both bounds are inclusive. */
+const pauseSchema = z.object({
+  startDate: localDateSchema,
+  /** Null until the supplement is resumed. */
+  endDate: localDateSchema.nullable(),
+  /** The clock's date when a bound was last set. */
+  changedOn: localDateSchema,
+});
+
 export const supplementSchema = z.object({
   id: idSchema,
   catalogId: idSchema.nullable(),
@@ -89,18 +101,17 @@ export const supplementSchema = z.object({
   notes: z.string(),
   tint: z.enum(TINTS),
   remindersOn: z.boolean(),
-  /** At least one, in ascending order of `effectiveFrom`. */
+  /** Append-only, because logs refer to them by index. A later one overrides an earlier one. */
   revisions: z.array(supplementRevisionSchema).min(1),
-  /** When it was added or resumed. Earlier slots of those dates are optional. */
-  activations: z.array(localDateTimeSchema),
+  pauses: z.array(pauseSchema),
+  /** Slots that were created after their planned time. They count only if logged. */
+  optionalSlots: z.array(localDateTimeSchema),
+  addedOn: localDateSchema,
+  /** Set by deletion, which also adds a pause without an end. */
   archivedAt: timestampSchema.nullable(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
-
-export const supplementWithStockSchema = supplementSchema.extend(
-  stockSchema.shape,
-);
 
 export type DoseForm = (typeof DOSE_FORMS)[number];
 export type ServingUnitLabel = (typeof SERVING_UNIT_LABELS)[number];
@@ -109,24 +120,24 @@ export type NutrientAmount = z.infer<typeof nutrientAmountSchema>;
 export type AmountUnit = NutrientAmount['unit'];
 export type OtherIngredient = z.infer<typeof otherIngredientSchema>;
 export type SupplementRevision = z.infer<typeof supplementRevisionSchema>;
-export type SupplementStatus = SupplementRevision['status'];
+export type Pause = z.infer<typeof pauseSchema>;
+export type SupplementStatus = 'active' | 'paused' | 'deleted';
 
-/** Holds no stock, so that logging a dose leaves this object's identity alone. */
+/** Holds no stock, so that logging a dose preserves this object's identity. */
 export type Supplement = z.infer<typeof supplementSchema>;
-export type SupplementWithStock = z.infer<typeof supplementWithStockSchema>;
 
 /** The label and schedule of a revision. */
 export type RevisionContent = Omit<
   SupplementRevision,
-  'effectiveFrom' | 'status'
+  'effectiveFrom' | 'effectiveUntil' | 'createdAt'
 >;
 
 /** The validated output of the editor. */
 export interface SupplementDraft
   extends
     Pick<Supplement, 'catalogId' | 'name' | 'notes' | 'tint' | 'remindersOn'>,
-    Pick<Stock, 'lowStockDays'> {
+    LowStockThresholds {
   content: RevisionContent;
-  /** A new count. Null stops counting; absent leaves the current count alone. */
+  /** A new count. Null stops counting; absent preserves the current count. */
   stockUnits?: Stock['stockUnits'];
 }

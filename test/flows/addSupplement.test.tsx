@@ -177,7 +177,9 @@ describe('the custom editor', () => {
   it('explains an earlier start date', async () => {
     await pickDateTime('Starts', '2027-01-04');
 
-    expect(screen.getByText(/will appear in History/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/to History. Those doses count as missed/),
+    ).toBeOnTheScreen();
   });
 
   it('keeps the input when the user declines to discard it', async () => {

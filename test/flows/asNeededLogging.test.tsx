@@ -5,7 +5,12 @@ import {
   buildSupplement,
 } from '../builders';
 import { renderApp } from '../renderApp';
-import { doubleTapButton, pressButtons } from '../userActions';
+import {
+  doubleTapButton,
+  openTab,
+  pickDateTime,
+  pressButtons,
+} from '../userActions';
 
 describe('an as-needed supplement', () => {
   const caffeine = buildSupplement({
@@ -49,4 +54,18 @@ describe('an as-needed supplement', () => {
 
     expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
   });
+});
+
+it('logs a dose for 23:50 that is entered at 00:10 on the previous date', async () => {
+  await renderApp({
+    time: '00:10',
+    supplements: [buildSupplement({ name: 'Melatonin', schedule: null })],
+  });
+  await pressButtons('Melatonin');
+
+  await pickDateTime('Time', '23:50');
+  await pressButtons('Log dose');
+  await openTab('History');
+
+  expect(screen.getByLabelText(/January 10, As needed/)).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import type { DoseLog } from '../../src/types/history.type';
 import { buildDoseLog, buildSupplement } from '../builders';
 import { renderApp } from '../renderApp';
 import {
+  getControl,
   getDoseRow,
   openTab,
   pickDateTime,
@@ -119,6 +120,7 @@ describe('a past day', () => {
       await pressDose('Zinc');
 
       await pressButtons(action);
+      await pressButtons('Close');
       await openTab('Supplements');
 
       expect(screen.getByText('41 capsules')).toBeOnTheScreen();
@@ -135,6 +137,7 @@ describe('a past day', () => {
     await pressButtons('Delete this log', 'Undo');
 
     expect(getDoseRow('Zinc')).toBeChecked();
+    await pressButtons('Close');
     await openTab('Supplements');
     expect(screen.getByText('40 capsules')).toBeOnTheScreen();
   });
@@ -149,7 +152,7 @@ describe('a past day', () => {
 
     await pressButtons(/January 10/, 'Mark all taken');
 
-    expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+    expect(screen.getByText('2 of 2 taken')).toBeOnTheScreen();
   });
 
   it('takes an extra dose', async () => {
@@ -171,35 +174,63 @@ it('lists a future slot without a control', async () => {
 });
 
 describe('an older month', () => {
-  it('is loaded when it is shown', async () => {
-    await openHistory([buildDoseLog(zinc, '2026-12-31')]);
+  it('is loaded when one of its days is opened', async () => {
+    await openHistory([buildDoseLog(zinc, '2026-11-30')]);
 
-    await pressButtons('Previous month');
+    await pressButtons('Previous month', 'Previous month', /November 30/);
 
     expect(getDoseRow('Zinc')).toBeChecked();
   });
 
   it('offers no slot to log while it cannot be read', async () => {
     const { keyValueStorage } = await openHistory([
-      buildDoseLog(zinc, '2026-12-31'),
+      buildDoseLog(zinc, '2026-11-30'),
     ]);
     keyValueStorage.failsReads = true;
 
-    await pressButtons('Previous month');
+    await pressButtons('Previous month', 'Previous month', /November 30/);
 
     expect(screen.queryAllByRole('checkbox')).toHaveLength(0);
   });
 
   it('is loaded by a retry after a failed read', async () => {
     const { keyValueStorage } = await openHistory([
-      buildDoseLog(zinc, '2026-12-31'),
+      buildDoseLog(zinc, '2026-11-30'),
     ]);
     keyValueStorage.failsReads = true;
-    await pressButtons('Previous month');
+    await pressButtons('Previous month', 'Previous month', /November 30/);
     keyValueStorage.failsReads = false;
 
     await pressButtons('Your history couldn’t be read');
 
     expect(getDoseRow('Zinc')).toBeChecked();
   });
+});
+
+it('steps from a day to the previous one', async () => {
+  await openHistory([buildDoseLog(zinc, '2027-01-09')]);
+
+  await pressButtons(/January 10/, 'Previous day');
+
+  expect(getDoseRow('Zinc')).toBeChecked();
+});
+
+it('records a dose of a past day with a later date', async () => {
+  await openHistory([buildDoseLog(zinc, '2027-01-08')]);
+  await pressButtons(/January 8/);
+  await pressDose('Zinc');
+
+  await pressButtons('Taken at a different time');
+  await pickDateTime('Date', '2027-01-10');
+  await pressButtons('Save');
+
+  expect(getDoseRow('Zinc')).toHaveTextContent(/Taken 8:00 AM on Jan 10/);
+});
+
+it('links to the report', async () => {
+  await openHistory([]);
+
+  await pressButtons('Share with your doctor');
+
+  expect(getControl('radio', /30 days/)).toBeOnTheScreen();
 });

@@ -71,7 +71,11 @@ export async function runFaultSession(
     const stateIndex = states.length - 1;
     if (await store.dispatch(saveState())) {
       acknowledgedIndex = Math.max(acknowledgedIndex, stateIndex);
-      acknowledgedLogs.push(...(Array.isArray(result) ? result : []));
+      acknowledgedLogs.push(
+        ...(Array.isArray(result)
+          ? result.flatMap(({ after }) => after ?? [])
+          : []),
+      );
     }
   }
 

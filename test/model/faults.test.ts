@@ -7,7 +7,11 @@ import { readBackup } from '../../src/export/backup/backupParser';
 import { readState } from '../../src/storage/hydration';
 import type { PersistedState } from '../../src/types/persistedState.type';
 import type { UserData } from '../../src/types/userData.type';
-import { exportAndReadBackup, flushPendingWork } from '../createTestStore';
+import {
+  createErrorLog,
+  exportAndReadBackup,
+  flushPendingWork,
+} from '../createTestStore';
 import { faultSessionArbitrary, runFaultSession } from './faultSession';
 import {
   launchInitialApp,
@@ -30,7 +34,7 @@ jest.useFakeTimers();
 
 function readStoredState({ store, services }: ModelApp) {
   const months = Object.keys(store.getState().adherenceIndex);
-  return readState(services.keyValueStorage, months);
+  return readState(services.keyValueStorage, months, createErrorLog());
 }
 
 function isStoredFormOf(stored: PersistedState, state: PersistedState) {
@@ -42,9 +46,15 @@ function isStoredFormOf(stored: PersistedState, state: PersistedState) {
   );
 }
 
-function expectIndexToEqualLogs({ history, adherenceIndex }: PersistedState) {
+function expectIndexToEqualLogs({
+  history,
+  adherenceIndex,
+  supplements,
+}: PersistedState) {
   for (const [month, historyMonth] of Object.entries(history)) {
-    expect(adherenceIndex[month]).toEqual(buildMonthIndex(historyMonth));
+    expect(adherenceIndex[month]).toEqual(
+      buildMonthIndex(month, historyMonth, Object.values(supplements)),
+    );
   }
 }
 
@@ -55,9 +65,9 @@ function expectOneLogPerSlot({ history }: PersistedState) {
   expect(slotKeys).toEqual([...new Set(slotKeys)]);
 }
 
-function expectStockToEqualEvents({ supplements, history }: UserData) {
+function expectStockToEqualEvents({ stocks, history }: UserData) {
   const events = listHistoryDays(history).flatMap(day => day.stockEvents);
-  for (const { id, stockUnits } of supplements) {
+  for (const [id, { stockUnits }] of Object.entries(stocks)) {
     const deltas = events
       .filter(({ supplementId }) => supplementId === id)
       .map(({ delta }) => delta);

@@ -1,17 +1,15 @@
 import { addDays, getMonth } from '../../src/domain/common/localDate';
-import {
-  getLatestRevision,
-  listSlotIds,
-} from '../../src/domain/supplements/revisions';
+import { getLatestRevision } from '../../src/domain/supplements/revisions';
 import type { RootState } from '../../src/store/rootReducer';
 import {
   selectAllSupplements,
+  selectIsClockBehind,
   selectIsDataReady,
   selectListedSupplements,
 } from '../../src/store/selectors/baseSelectors';
 import { profileChanged } from '../../src/store/slices/profileSlice';
 import {
-  deleteDoseLogs,
+  deleteDoseLog,
   editDoseLog,
   logExtraDose,
   logScheduledDoses,
@@ -29,11 +27,16 @@ import { recountStock, refillStock } from '../../src/store/thunks/stockThunks';
 import {
   acceptTimingPlan,
   addSupplement,
+  confirmClockDate,
   setSupplementStatus,
   updateSupplement,
 } from '../../src/store/thunks/supplementThunks';
 import type { Supplement } from '../../src/types/supplement.type';
-import { buildDoseSlot, buildSingleNutrientSupplement } from '../builders';
+import {
+  buildDoseSlot,
+  buildSingleNutrientSupplement,
+  listSlotIds,
+} from '../builders';
 import { buildDraft } from '../createTestStore';
 import { INITIAL_USER_DATA, listDoseLogs, type ModelApp } from './modelApp';
 import type { DraftOptions, UserAction } from './userActions';
@@ -49,7 +52,10 @@ function createDraft(
   edited?: Supplement,
 ) {
   const { name, pattern, units, servingUnitLabel, endOffset } = options;
-  const previousSlots = edited && getLatestRevision(edited).schedule?.doseSlots;
+  const savedSchedule = edited && getLatestRevision(edited).schedule;
+  const previousSlots = options.replacesSlots
+    ? undefined
+    : savedSchedule?.doseSlots;
   const supplement = buildSingleNutrientSupplement(
     'zinc',
     options.zincMilligrams,
@@ -58,7 +64,10 @@ function createDraft(
       servingUnitLabel,
       schedule: pattern && {
         ...pattern,
-        startDate: addDays(today, options.startOffset),
+        startDate:
+          options.startOffset === null
+            ? (savedSchedule?.startDate ?? today)
+            : addDays(today, options.startOffset),
         endDate: endOffset === null ? null : addDays(today, endOffset),
         doseSlots: options.times.map((time, index) =>
           buildDoseSlot({ ...previousSlots?.[index], time, units }),
@@ -69,7 +78,7 @@ function createDraft(
   return { ...buildDraft(supplement), stockUnits: options.stockUnits };
 }
 
-function getTargets(state: RootState, action: UserAction) {
+export function getTargets(state: RootState, action: UserAction) {
   const index = 'index' in action ? action.index : 0;
   const slotIds = selectAllSupplements(state).flatMap(listSlotIds);
   return {
@@ -116,13 +125,19 @@ export async function performAction(app: ModelApp, action: UserAction) {
     case 'takeAll':
       return dispatch(logScheduledDoses(date, slotIds));
     case 'logExtraDose':
-      return supplement && dispatch(logExtraDose(date, supplement.id, action));
+      return (
+        supplement &&
+        dispatch(
+          logExtraDose(supplement.id, {
+            units: action.units,
+            takenAt: { ...getState().clock, date },
+          }),
+        )
+      );
     case 'editLog':
       return doseLog && dispatch(editDoseLog(doseLog, action));
     case 'deleteLog':
-      return (
-        doseLog && dispatch(deleteDoseLogs(doseLog.plannedDate, [doseLog]))
-      );
+      return doseLog && dispatch(deleteDoseLog(doseLog));
     case 'refill':
       return supplement && dispatch(refillStock(supplement.id, action.units));
     case 'recount':
@@ -144,6 +159,11 @@ export async function performAction(app: ModelApp, action: UserAction) {
       );
     case 'acceptTimingPlan':
       return dispatch(acceptTimingPlan());
+    case 'confirmClock':
+      return selectIsClockBehind(getState()) && dispatch(confirmClockDate());
+    case 'wait':
+      services.clock.advanceMinutes(action.minuteCount);
+      return services.appLifecycle.emitForegroundChange(true);
     case 'setTheme':
       return dispatch(profileChanged({ theme: action.theme }));
     case 'openMonth':

@@ -13,6 +13,10 @@ function shiftDate(date: string, dayCount: number) {
   return new Date(timestamp).toISOString().slice(0, 10);
 }
 
+function isWithin(date: string, startDate: string, endDate: string | null) {
+  return startDate <= date && (endDate === null || date <= endDate);
+}
+
 function isScheduled(schedule: Schedule, date: string) {
   const dayIndex =
     (Date.parse(date) - Date.parse(schedule.startDate)) / MILLISECONDS_PER_DAY;
@@ -31,45 +35,67 @@ function isScheduled(schedule: Schedule, date: string) {
 
 function scanDay({ supplements, history }: UserData, date: string) {
   const doseLogs = history[date.slice(0, 7)]?.[date]?.doseLogs ?? [];
-  const listedSlots = supplements.flatMap(({ revisions, activations }) => {
-    const revision = revisions
-      .filter(({ effectiveFrom }) => effectiveFrom <= date)
-      .at(-1);
-    if (
-      revision?.status !== 'active' ||
-      !revision.schedule ||
-      !isScheduled(revision.schedule, date)
-    ) {
-      return [];
-    }
-    return revision.schedule.doseSlots.map(({ id, time }) => ({
-      time,
-      status: doseLogs.find(({ doseSlotId }) => doseSlotId === id)?.status,
-      isOptional: activations.some(
-        activation => activation.date === date && time < activation.time,
-      ),
-    }));
-  });
-  const dueSlots = listedSlots.filter(
-    slot => slot.status === 'taken' || !slot.isOptional,
+  const loggedSlots = doseLogs
+    .filter(({ doseSlotId }) => doseSlotId !== null)
+    .map(({ status }) => ({ status, time: '', isOptional: false }));
+  const unloggedSlots = Object.values(supplements).flatMap(
+    ({ revisions, pauses, optionalSlots }) => {
+      const schedule = revisions
+        .filter(({ effectiveFrom, effectiveUntil }) =>
+          isWithin(date, effectiveFrom, effectiveUntil),
+        )
+        .at(-1)?.schedule;
+      if (
+        !schedule ||
+        !isScheduled(schedule, date) ||
+        pauses.some(({ startDate, endDate }) =>
+          isWithin(date, startDate, endDate),
+        )
+      ) {
+        return [];
+      }
+      return schedule.doseSlots
+        .filter(
+          ({ id }) => !doseLogs.some(({ doseSlotId }) => doseSlotId === id),
+        )
+        .map(({ time }) => ({
+          status: undefined,
+          time,
+          isOptional: optionalSlots.some(
+            slot => slot.date === date && slot.time === time,
+          ),
+        }));
+    },
   );
-  const takenCount = dueSlots.filter(slot => slot.status === 'taken').length;
-  return { date, listedSlots, dueSlots, takenCount };
+  const listedSlots = [...loggedSlots, ...unloggedSlots];
+  return {
+    date,
+    listedSlots,
+    dueSlots: listedSlots.filter(slot => !slot.isOptional),
+    takenCount: loggedSlots.filter(slot => slot.status === 'taken').length,
+    hasTakenDose: doseLogs.some(({ status }) => status === 'taken'),
+  };
 }
 
 type ScannedDay = ReturnType<typeof scanDay>;
 
 function getStatus(
-  { date, listedSlots, dueSlots, takenCount }: ScannedDay,
+  { date, listedSlots, dueSlots, takenCount, hasTakenDose }: ScannedDay,
   today: string,
 ) {
-  if (date > today || (date === today && takenCount === 0)) {
-    return listedSlots.length > 0 ? 'upcoming' : 'none';
+  const slots = date === today ? listedSlots : dueSlots;
+  if (slots.length === 0) {
+    return hasTakenDose ? 'extraOnly' : 'none';
+  }
+  if (date > today) {
+    return 'upcoming';
   }
   if (takenCount === 0) {
-    return dueSlots.length > 0 ? 'missed' : 'none';
+    return date === today && slots.some(({ status }) => !status)
+      ? 'upcoming'
+      : 'missed';
   }
-  return takenCount === dueSlots.length ? 'full' : 'partial';
+  return takenCount === slots.length ? 'full' : 'partial';
 }
 
 function getStreaks(elapsedDays: ScannedDay[], today: string) {
@@ -87,10 +113,10 @@ function getStreaks(elapsedDays: ScannedDay[], today: string) {
 }
 
 function getCompletion(elapsedDays: ScannedDay[], now: LocalDateTime) {
-  const countedSlots = elapsedDays.flatMap(({ date, dueSlots }) =>
-    dueSlots.filter(
-      ({ status, time }) => date < now.date || status || time < now.time,
-    ),
+  const countedSlots = elapsedDays.flatMap(({ date, dueSlots, listedSlots }) =>
+    date < now.date
+      ? dueSlots
+      : listedSlots.filter(({ status, time }) => status || time < now.time),
   );
   return {
     takenCount: countedSlots.filter(({ status }) => status === 'taken').length,
@@ -105,7 +131,9 @@ export function scanStatistics(
 ) {
   const firstDate = [
     now.date,
-    ...userData.supplements.map(({ revisions }) => revisions[0]!.effectiveFrom),
+    ...Object.values(userData.supplements).flatMap(({ revisions }) =>
+      revisions.map(({ effectiveFrom }) => effectiveFrom),
+    ),
   ].sort()[0]!;
   const lastDate = shiftDate(now.date, FUTURE_DAY_COUNT);
   const days: ScannedDay[] = [];

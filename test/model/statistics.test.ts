@@ -1,13 +1,9 @@
 import fc from 'fast-check';
 import {
-  getDayStatus,
-  sumCompletions,
-} from '../../src/domain/adherence/adherence';
-import {
-  selectAdherenceSource,
   selectCurrentStreak,
+  selectDayStatus,
   selectLongestStreak,
-  selectRecentCompletions,
+  selectRecentCompletion,
 } from '../../src/store/selectors/adherenceSelectors';
 import { readUserData } from '../../src/store/thunks/exportThunks';
 import { editSessionsArbitrary, runEditSessions } from './editSessions';
@@ -26,16 +22,12 @@ async function expectStatisticsToEqualScan({ store }: ModelApp) {
   expect({
     dayStatuses: expected.dayStatuses.map(({ date }) => ({
       date,
-      status: getDayStatus(
-        selectAdherenceSource(state),
-        date,
-        state.clock.date,
-      ),
+      status: selectDayStatus(state, date),
     })),
     currentStreak: selectCurrentStreak(state),
     longestStreak: selectLongestStreak(state),
     completions: COMPLETION_DAY_COUNTS.map(dayCount =>
-      sumCompletions(selectRecentCompletions(state, dayCount).values()),
+      selectRecentCompletion(state, dayCount),
     ),
   }).toEqual(expected);
 }

@@ -16,8 +16,9 @@ const draftOptions = fc.record({
   ),
   pattern: fc.option(schedulePatternArbitrary),
   times: fc.subarray(['06:00', '08:00', '13:00', '23:30'], { minLength: 1 }),
-  startOffset: fc.constantFrom(0, -3, -40, 2),
-  endOffset: fc.constantFrom(null, null, 2),
+  startOffset: fc.constantFrom(null, null, 0, -3, -40, 2),
+  replacesSlots: fc.boolean(),
+  endOffset: fc.constantFrom(null, null, null, 2, -2),
   servingUnitLabel: fc.constantFrom('capsule', 'capsule', 'mL'),
   zincMilligrams: units,
   units,
@@ -35,7 +36,7 @@ function defineAction<Type extends string, Fields extends object>(
   return { weight, arbitrary };
 }
 
-export const editActionArbitrary = fc.oneof(
+const forwardActions = [
   defineAction('logDose', 5, { dayOffset, index, status }),
   defineAction('takeAll', 6, { dayOffset }),
   defineAction('logExtraDose', 2, { dayOffset, index, units }),
@@ -60,6 +61,15 @@ export const editActionArbitrary = fc.oneof(
     dayOffset,
     action: fc.constantFrom('take', 'snooze'),
   }),
+  defineAction('wait', 4, { minuteCount: fc.constantFrom(1, 90, 400, 1440) }),
+];
+
+/** Actions under a clock that is right. */
+export const forwardActionArbitrary = fc.oneof(...forwardActions);
+
+export const editActionArbitrary = fc.oneof(
+  ...forwardActions,
+  defineAction('confirmClock', 1, {}),
   defineAction('changeClock', 4, {
     hourCount: fc.constantFrom(0, 9, 24, 24, -24, -72, 720),
     timeZone: fc.constantFrom('UTC', 'UTC', 'Pacific/Honolulu', 'Asia/Tokyo'),

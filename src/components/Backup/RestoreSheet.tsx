@@ -20,7 +20,7 @@ function describeBackup(
   { exportedOn, supplements, history }: Backup,
   locale: LocaleSettings,
 ): string {
-  const supplementCount = supplements.filter(
+  const supplementCount = Object.values(supplements).filter(
     ({ archivedAt }) => archivedAt === null,
   ).length;
   const logCount = Object.values(history)

@@ -11,6 +11,7 @@ interface IconButtonProps {
   color?: ColorName;
   isOutlined?: boolean;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   onPress: () => void;
 }
 
@@ -20,6 +21,7 @@ export function IconButton({
   color,
   isOutlined = false,
   isDisabled,
+  isRepeatable,
   onPress,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
@@ -27,7 +29,8 @@ export function IconButton({
     <PressableArea
       aria-label={accessibilityLabel}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       style={[styles.button, isOutlined && styles.outlined]}
     >
       <Icon name={icon} color={color} />

@@ -14,7 +14,7 @@ export interface LinkAction {
 
 interface LinkButtonProps extends LinkAction {
   color?: ColorName;
-  /** False keeps the touch when a parent asks for it. */
+  /** False rejects responder termination requests. */
   isCancelable?: boolean;
 }
 
@@ -30,7 +30,7 @@ export function LinkButton({
     <PressableArea
       aria-label={accessibilityLabel}
       cancelable={isCancelable}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.link}
     >
       <AppText variant="bodyStrong" color={color}>

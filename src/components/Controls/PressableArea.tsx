@@ -6,8 +6,15 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useDoubleTapGuard } from '../../hooks/common/useDoubleTapGuard';
 
-interface PressableAreaProps extends Omit<PressableProps, 'style'> {
+export interface PressableAreaProps extends Omit<
+  PressableProps,
+  'style' | 'onPress'
+> {
+  /** Accepts quick successive taps, as a stepper must. Otherwise a double tap is one press. */
+  isRepeatable?: boolean;
+  onPress?: () => unknown;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -15,12 +22,16 @@ interface PressableAreaProps extends Omit<PressableProps, 'style'> {
 export function PressableArea({
   style,
   disabled,
+  isRepeatable,
+  onPress,
   ...pressableProps
 }: PressableAreaProps): ReactElement {
+  const handlePress = useDoubleTapGuard(onPress, { isRepeatable });
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={handlePress}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

@@ -46,10 +46,21 @@ export function DividedList({ children }: PropsWithChildren): ReactElement {
 }
 
 /** A card whose children are rows. */
-export function CardList({ children }: PropsWithChildren): ReactElement {
+export function CardList({
+  isHighlighted = false,
+  children,
+}: PropsWithChildren<{ isHighlighted?: boolean }>): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.sides, styles.top, styles.bottom, styles.shadow]}>
+    <View
+      style={[
+        styles.sides,
+        styles.top,
+        styles.bottom,
+        styles.shadow,
+        isHighlighted && styles.highlighted,
+      ]}
+    >
       <DividedList>{children}</DividedList>
     </View>
   );
@@ -100,6 +111,7 @@ const useStyles = createStylesHook(colors => ({
     borderBottomLeftRadius: RADII.card,
     borderBottomRightRadius: RADII.card,
   },
+  highlighted: { borderColor: colors.brand },
   shadow: { boxShadow: SHADOWS.card },
   padded: { padding: CARD_PADDING, gap: SPACING.sm },
   divider: { height: 1, backgroundColor: colors.divider },

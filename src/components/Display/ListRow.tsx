@@ -1,15 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type PressableProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import { SPACING } from '../../constants/dimensions';
 import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
-import { PressableArea } from '../Controls/PressableArea';
+import {
+  PressableArea,
+  type PressableAreaProps,
+} from '../Controls/PressableArea';
 import { Column } from '../Layout/Flex';
 import { AppText, Caption } from './AppText';
 import { Icon } from './Icon';
 
 export interface ListRowProps extends Omit<
-  PressableProps,
+  PressableAreaProps,
   'style' | 'children'
 > {
   leading?: ReactNode;

@@ -4,11 +4,13 @@ import { SIZES } from '../../constants/dimensions';
 import { LinkButton, type LinkAction } from '../Controls/LinkButton';
 import { Column, Row, SpacedRow } from '../Layout/Flex';
 import { AppText } from './AppText';
+import { Badge, type BadgeProps } from './Badge';
 import { Icon, type IconName } from './Icon';
 
 interface SectionHeaderProps {
   title: string;
   icon?: IconName;
+  badge?: BadgeProps;
   action?: LinkAction;
   /** A figure at the end of the line. */
   value?: string;
@@ -17,6 +19,7 @@ interface SectionHeaderProps {
 export function SectionHeader({
   title,
   icon,
+  badge,
   action,
   value,
 }: SectionHeaderProps): ReactElement {
@@ -27,6 +30,7 @@ export function SectionHeader({
         <AppText role="heading" variant="section">
           {title}
         </AppText>
+        {badge && <Badge {...badge} />}
       </Row>
       {value !== undefined && (
         <AppText variant="bodyStrong" color="action">

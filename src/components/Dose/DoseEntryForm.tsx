@@ -1,14 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { checkAdditionalDose } from '../../domain/safety/limitChecks';
 import {
   createDoseEntrySchema,
+  getInitialTakenAt,
+  isLoggedTime,
   resolveTakenAt,
   type DoseEntryTarget,
 } from '../../forms/doseEntryForm';
 import { createAmountSchema, toFieldText } from '../../forms/numberFields';
-import { formatDate } from '../../helpers/date.helper';
+import { formatRelativeDate } from '../../helpers/date.helper';
 import { formatUnitFieldLabel } from '../../helpers/fieldLabel.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
@@ -16,18 +18,11 @@ import { useRunOnce } from '../../hooks/common/useRunOnce';
 import { selectNow } from '../../store/selectors/baseSelectors';
 import { selectDoses } from '../../store/selectors/doseSelectors';
 import { selectLimitContext } from '../../store/selectors/nutrientSelectors';
-import {
-  getDefaultTakenAt,
-  type DoseEntry,
-} from '../../store/thunks/doseThunks';
-import type { Dose } from '../../types/history.type';
-import type {
-  Decimal,
-  LocalDateTime,
-  LocalTime,
-} from '../../types/primitive.type';
+import type { DoseEntry } from '../../store/thunks/doseThunks';
+import type { Decimal } from '../../types/primitive.type';
 import type { Portion } from '../../types/timing.type';
 import { Button } from '../Controls/Button';
+import { DateTimeField } from '../Form/DateTimeField';
 import { FieldRow } from '../Form/FieldRow';
 import { StepperField } from '../Form/StepperField';
 import { TimeField } from '../Form/TimeField';
@@ -37,13 +32,6 @@ interface DoseEntryFormProps extends DoseEntryTarget {
   /** The product, and the amount that the form starts with. */
   portion: Portion;
   onSubmit: (entry: DoseEntry & { units: Decimal }) => void;
-}
-
-function getInitialTime(dose: Dose | undefined, now: LocalDateTime): LocalTime {
-  if (dose?.status === 'taken') {
-    return dose.time;
-  }
-  return ((dose && getDefaultTakenAt(dose, now)) ?? now).time;
 }
 
 /** The time and amount of a taken dose. It warns about a limit, but never blocks. */
@@ -62,15 +50,21 @@ export function DoseEntryForm({
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(createDoseEntrySchema(target, now, locale)),
     defaultValues: {
-      time: getInitialTime(dose, now),
+      ...getInitialTakenAt(target, now),
       units: toFieldText(portion.units, locale),
     },
   });
 
   const submitEntry = useRunOnce(onSubmit);
 
+  const { field: dateField, fieldState: dateState } = useController({
+    control,
+    name: 'date',
+    rules: { deps: 'time' },
+  });
   const [time, unitsText] = useWatch({ control, name: ['time', 'units'] });
-  const takenAt = resolveTakenAt(time, target, now.date);
+  const takenAt = resolveTakenAt({ date: dateField.value, time }, target, now);
+  const minimumDate = dose?.doseSlot ? plannedDate : undefined;
   const typedUnits = createAmountSchema(locale).safeParse(unitsText).data;
   const warnings = typedUnits
     ? checkAdditionalDose(
@@ -80,20 +74,25 @@ export function DoseEntryForm({
       )
     : [];
   // An unchanged time keeps the log's instant and its UTC offset.
-  const isTimeUnchanged = dose?.status === 'taken' && dose.time === time;
+  const isTimeUnchanged = isLoggedTime(takenAt, target);
   const logLabel = warnings.length > 0 ? 'Log it anyway' : 'Log dose';
   return (
     <>
-      <FieldRow>
-        <TimeField
-          control={control}
-          name="time"
-          hint={
-            takenAt.date === plannedDate
-              ? undefined
-              : `After midnight, on ${formatDate(takenAt.date, 'short', now.date)}`
-          }
+      {minimumDate !== now.date && (
+        <DateTimeField
+          mode="date"
+          label="Date"
+          icon="calendar-blank-outline"
+          text={formatRelativeDate(takenAt.date, now.date)}
+          value={takenAt.date}
+          minimumDate={minimumDate}
+          maximumDate={now.date}
+          error={dateState.error?.message}
+          onChange={dateField.onChange}
         />
+      )}
+      <FieldRow>
+        <TimeField control={control} name="time" />
         <StepperField
           control={control}
           name="units"

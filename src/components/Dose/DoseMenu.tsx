@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useDoseActions } from '../../hooks/doses/useDoseActions';
-import { selectToday } from '../../store/selectors/baseSelectors';
+import { selectNow } from '../../store/selectors/baseSelectors';
 import { selectDoseTips } from '../../store/selectors/timingSelectors';
 import type { Dose } from '../../types/history.type';
 import { Button } from '../Controls/Button';
@@ -37,7 +37,8 @@ export function DoseMenu({
 }: DoseMenuProps): ReactElement {
   const navigation = useAppNavigation();
   const { saveDose, deleteLog } = useDoseActions();
-  const isToday = useAppSelector(selectToday) === dose.plannedDate;
+  const now = useAppSelector(selectNow);
+  const isToday = now.date === dose.plannedDate;
   const tips = useAppSelector(state =>
     isToday ? selectDoseTips(state, dose.plannedDate).get(dose.id) : undefined,
   );
@@ -49,9 +50,11 @@ export function DoseMenu({
   };
   const takeDose = closeAndRun(() => saveDose(dose, { status: 'taken' }));
   const skipDose = closeAndRun(() => saveDose(dose, { status: 'skipped' }));
-  const openSupplement = closeAndRun(() =>
-    navigation.navigate('SupplementDetail', { supplementId: supplement.id }),
-  );
+  const openSupplement = closeAndRun(() => {
+    // iOS presents a screen that is pushed over a modal route as a modal too.
+    navigation.popTo('Tabs');
+    navigation.navigate('SupplementDetail', { supplementId: supplement.id });
+  });
   return (
     <>
       {tips?.map(tip => (
@@ -60,6 +63,13 @@ export function DoseMenu({
       <DividedList>
         {status === 'skipped' && (
           <MenuRow icon="check" title="Mark as taken" onPress={takeDose} />
+        )}
+        {!isToday && status === 'pending' && (
+          <MenuRow
+            icon="clock-check-outline"
+            title="Taken just now"
+            onPress={closeAndRun(() => saveDose(dose, { takenAt: now }))}
+          />
         )}
         <MenuRow
           icon="clock-edit-outline"

@@ -29,36 +29,46 @@ const ACCESSIBILITY_ACTIONS = [
 
 interface DoseRowProps {
   dose: Dose;
-  badges: readonly BadgeProps[];
+  badge?: BadgeProps;
+  /** For a row under a heading of its planned time, which logs the dose as taken now. */
+  isInTimeGroup?: boolean;
   /** Opens the dose sheet. Without it, the row is read-only. */
   onOpen?: (dose: Dose) => void;
 }
 
-export function DoseRow({ dose, badges, onOpen }: DoseRowProps): ReactElement {
+export function DoseRow({
+  dose,
+  badge,
+  isInTimeGroup = false,
+  onOpen,
+}: DoseRowProps): ReactElement {
   const locale = useLocale();
-  const { saveDose } = useDoseActions();
+  const { saveDose, takeDosesNow } = useDoseActions();
   const longPress = useLongPressGesture({
     minDuration: LONG_PRESS_DURATION_MS,
-    runOnJS: true,
+    disableReanimated: true,
     testID: `longPress:${dose.id}`,
     onActivate: () => onOpen?.(dose),
   });
 
   const { supplement, revision, status, units } = dose;
+  const isPending = status === 'pending';
+  const timeText = formatDoseTime(dose, locale);
   const details = [
-    formatDoseTime(dose, locale),
     formatPortion(revision, units, locale),
+    isPending && dose.doseSlot?.withFood && 'with food',
   ];
+  const takeDose = (): void =>
+    isInTimeGroup
+      ? takeDosesNow(dose.plannedDate, [dose.id])
+      : saveDose(dose, { status: 'taken' });
   const controlProps: Partial<ListRowProps> | undefined = onOpen && {
     role: 'checkbox',
     'aria-checked': status === 'taken',
-    'aria-label': [
-      supplement.name,
-      ...details,
-      ...badges.map(({ label }) => label),
-    ].join(', '),
-    accessibilityActions:
-      status === 'pending' ? ACCESSIBILITY_ACTIONS : undefined,
+    'aria-label': [supplement.name, timeText, ...details, badge?.label]
+      .filter(Boolean)
+      .join(', '),
+    accessibilityActions: isPending ? ACCESSIBILITY_ACTIONS : undefined,
     onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
       nativeEvent.actionName === 'skip'
         ? saveDose(dose, { status: 'skipped' })
@@ -66,26 +76,28 @@ export function DoseRow({ dose, badges, onOpen }: DoseRowProps): ReactElement {
     // Without a long-press handler, Pressable would report the gesture's release as a press.
     onLongPress: () => undefined,
     delayLongPress: LONG_PRESS_DURATION_MS - PRESS_DELAY_MS,
-    onPress: () =>
-      status === 'pending' ? saveDose(dose, { status: 'taken' }) : onOpen(dose),
+    onPress: () => (isPending ? takeDose() : onOpen(dose)),
   };
   return (
-    <GestureDetector gesture={longPress} touchAction="pan-y">
+    <GestureDetector gesture={longPress}>
       <View collapsable={false}>
         <ListRow
           leading={
             <SupplementAvatar form={revision.form} tint={supplement.tint} />
           }
           title={supplement.name}
-          subtitle={insertNonBreakingSpaces(joinDetails(details))}
+          subtitle={insertNonBreakingSpaces(
+            joinDetails([
+              (status === 'taken' || !isInTimeGroup) && timeText,
+              ...details,
+            ]),
+          )}
           trailing={onOpen && <CheckMark isChecked={status === 'taken'} />}
           {...controlProps}
         >
-          {badges.length > 0 && (
-            <Row wraps gap="xs" style={styles.badges}>
-              {badges.map(badge => (
-                <Badge key={badge.label} {...badge} />
-              ))}
+          {badge && (
+            <Row style={styles.badge}>
+              <Badge {...badge} />
             </Row>
           )}
         </ListRow>
@@ -95,5 +107,5 @@ export function DoseRow({ dose, badges, onOpen }: DoseRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  badges: { marginTop: 4 },
+  badge: { marginTop: 4 },
 });

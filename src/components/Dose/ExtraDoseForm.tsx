@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
-import { getRevisionOnDate } from '../../domain/supplements/revisions';
+import {
+  getDefaultDoseUnits,
+  getRevisionOnDate,
+} from '../../domain/supplements/revisions';
 import { formatRelativeDate } from '../../helpers/date.helper';
 import { joinDetails } from '../../helpers/text.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
@@ -25,7 +28,7 @@ export function ExtraDoseForm({
   const today = useAppSelector(selectToday);
   const { takeExtraDose } = useDoseActions();
   const revision = getRevisionOnDate(supplement, plannedDate);
-  const units = revision.schedule?.doseSlots[0]?.units ?? revision.servingSize;
+  const units = getDefaultDoseUnits(revision);
   return (
     <>
       <SupplementHeading
@@ -41,7 +44,7 @@ export function ExtraDoseForm({
         portion={{ supplement, revision, units }}
         onSubmit={entry => {
           onClose();
-          takeExtraDose(plannedDate, supplement.id, entry);
+          takeExtraDose(supplement.id, entry);
         }}
       />
     </>

@@ -12,6 +12,7 @@ import { Section } from '../Display/Section';
 import { ControlledTextField } from '../Form/ControlledTextField';
 import { Field } from '../Form/Field';
 import { Column, Row } from '../Layout/Flex';
+import { LowStockField } from '../Stock/LowStockField';
 
 function TintField({ control }: { control: EditorControl }): ReactElement {
   const { field } = useController({ control, name: 'tint' });
@@ -54,13 +55,7 @@ export const PreferencesSection = memo(function PreferencesSection({
 }): ReactElement {
   return (
     <Section title="More">
-      <ControlledTextField
-        control={control}
-        name="lowStockDays"
-        label="Low-stock alert at"
-        suffix="days left"
-        inputMode="numeric"
-      />
+      <LowStockField control={control} />
       <TintField control={control} />
       <ControlledTextField
         control={control}

@@ -1,9 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatDateInSentence } from '../../helpers/date.helper';
 import { formatCount, formatList } from '../../helpers/text.helper';
-import { useAppSelector } from '../../hooks/app/useAppStore';
-import { selectToday } from '../../store/selectors/baseSelectors';
-import { selectEditDate } from '../../store/selectors/doseSelectors';
 import type { ParsedLabel } from '../../types/label.type';
 import type { EditorSource } from '../../types/navigation.type';
 import { Caption } from '../Display/AppText';
@@ -50,24 +46,7 @@ function ParsedLabelNotice({ label }: { label: ParsedLabel }): ReactElement {
   );
 }
 
-function EditDateNotice({
-  supplementId,
-}: {
-  supplementId: string;
-}): ReactElement {
-  const today = useAppSelector(selectToday);
-  const editDate = useAppSelector(state => selectEditDate(state, supplementId));
-  const reason =
-    editDate > today ? ', because you have already logged it today' : '';
-  return (
-    <Banner
-      tone="info"
-      message={`Label and schedule changes apply from ${formatDateInSentence(editDate, today)}${reason}. Earlier days stay as they are.`}
-    />
-  );
-}
-
-/** Says where the editor's values came from, or when an edit takes effect. */
+/** Says where the editor's values came from. */
 export function SourceNotice({
   source,
 }: {
@@ -75,6 +54,7 @@ export function SourceNotice({
 }): ReactElement | null {
   switch (source.kind) {
     case 'custom':
+    case 'existing':
       return null;
     case 'catalog':
       return (
@@ -85,7 +65,5 @@ export function SourceNotice({
       );
     case 'label':
       return <ParsedLabelNotice label={source.label} />;
-    case 'existing':
-      return <EditDateNotice supplementId={source.supplementId} />;
   }
 }

@@ -62,7 +62,7 @@ export function Banner({
     </>
   );
   return onPress ? (
-    <PressableArea onPress={() => onPress()} style={style}>
+    <PressableArea onPress={onPress} style={style}>
       {content}
       <Icon name="chevron-right" color={foreground} />
     </PressableArea>

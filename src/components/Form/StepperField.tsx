@@ -19,6 +19,7 @@ export function StepperField<Values extends FieldValues, Output>({
     const steppedText = stepTypedNumber(field.value, step, locale);
     return (
       <IconButton
+        isRepeatable
         icon={step === '1' ? 'plus' : 'minus'}
         accessibilityLabel={`${step === '1' ? 'Increase' : 'Decrease'} ${fieldProps.label}`}
         isDisabled={steppedText === null}

@@ -1,18 +1,17 @@
-import { memo, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { SPACING } from '../../constants/dimensions';
 import { getMonth } from '../../domain/common/localDate';
+import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
+import { selectToday } from '../../store/selectors/baseSelectors';
 import type { DayStatus } from '../../types/adherence.type';
+import type { LocalMonth } from '../../types/primitive.type';
 import { Caption, LimitedFontScale } from '../Display/AppText';
 import { Card } from '../Display/Card';
 import { Row } from '../Layout/Flex';
-import {
-  CalendarDay,
-  CalendarSelectionContext,
-  type CalendarSelection,
-} from './CalendarDay';
+import { CalendarDay } from './CalendarDay';
 import { CalendarHeader } from './CalendarHeader';
 import { DAY_STATUS_STYLES, DayMarker } from './DayMarker';
 
@@ -20,6 +19,7 @@ const LEGEND_STATUSES: DayStatus[] = [
   'full',
   'partial',
   'missed',
+  'extraOnly',
   'none',
   'upcoming',
 ];
@@ -29,26 +29,35 @@ const CALENDAR_THEME = {
   weekVerticalMargin: 0,
 };
 
-export const AdherenceCalendar = memo(function AdherenceCalendar(
-  selection: CalendarSelection,
-): ReactElement {
+/** `CalendarHeader` replaces the library's header. */
+const EmptyHeader = (): null => null;
+
+export function AdherenceCalendar(): ReactElement {
   const { firstWeekday } = useLocale();
-  const month = getMonth(selection.selectedDate);
+  const currentMonth = getMonth(useAppSelector(selectToday));
+  // Null follows the current month, also when that changes.
+  const [pagedMonth, setPagedMonth] = useState<LocalMonth | null>(null);
+  const month = pagedMonth ?? currentMonth;
   return (
     <Card>
-      <CalendarSelectionContext value={selection}>
-        <LimitedFontScale>
-          <Calendar
-            initialDate={`${month}-01`}
-            firstDay={firstWeekday}
-            hideExtraDays
-            theme={CALENDAR_THEME}
-            customHeader={CalendarHeader}
-            dayComponent={CalendarDay}
-            style={styles.calendar}
-          />
-        </LimitedFontScale>
-      </CalendarSelectionContext>
+      <LimitedFontScale>
+        <CalendarHeader
+          month={month}
+          onChange={nextMonth =>
+            setPagedMonth(nextMonth === currentMonth ? null : nextMonth)
+          }
+        />
+        <Calendar
+          initialDate={`${month}-01`}
+          firstDay={firstWeekday}
+          hideExtraDays
+          theme={CALENDAR_THEME}
+          customHeader={EmptyHeader}
+          dayComponent={CalendarDay}
+          style={styles.calendar}
+        />
+      </LimitedFontScale>
+
       <Row wraps justify="center" gap="lg" rowGap="none">
         {LEGEND_STATUSES.map(status => (
           <Row key={status} gap="xs">
@@ -59,7 +68,7 @@ export const AdherenceCalendar = memo(function AdherenceCalendar(
       </Row>
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   calendar: {

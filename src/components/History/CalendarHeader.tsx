@@ -1,42 +1,37 @@
-import { useContext, type ReactElement } from 'react';
-import {
-  addMonths,
-  getMonth,
-  getMonthRange,
-} from '../../domain/common/localDate';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/dimensions';
+import { addMonths, getMonth } from '../../domain/common/localDate';
 import { formatMonth, listWeekdays } from '../../helpers/date.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import { selectToday } from '../../store/selectors/baseSelectors';
+import type { LocalMonth } from '../../types/primitive.type';
 import { IconButton } from '../Controls/IconButton';
 import { LinkButton } from '../Controls/LinkButton';
 import { AppText, Caption } from '../Display/AppText';
 import { Column, Row } from '../Layout/Flex';
-import { CalendarSelectionContext } from './CalendarDay';
 
-export function CalendarHeader(): ReactElement | null {
+interface CalendarHeaderProps {
+  month: LocalMonth;
+  onChange: (month: LocalMonth) => void;
+}
+
+export function CalendarHeader({
+  month,
+  onChange,
+}: CalendarHeaderProps): ReactElement {
   const locale = useLocale();
   const today = useAppSelector(selectToday);
-  const selection = useContext(CalendarSelectionContext);
-  if (!selection) {
-    return null;
-  }
-  const { selectedDate, onSelect } = selection;
-  /** Selects the day of the other month that is nearest to today. */
-  const changeMonth = (monthCount: number): void => {
-    const { startDate, endDate } = getMonthRange(
-      addMonths(getMonth(selectedDate), monthCount),
-    );
-    const latestDate = today < endDate ? today : endDate;
-    onSelect(startDate > today ? startDate : latestDate);
-  };
+
   return (
-    <Column>
+    <Column style={styles.header}>
       <Row gap="none">
         <IconButton
           icon="chevron-left"
           accessibilityLabel="Previous month"
-          onPress={() => changeMonth(-1)}
+          isRepeatable
+          onPress={() => onChange(addMonths(month, -1))}
         />
         <Row fills wraps justify="center">
           <AppText
@@ -45,20 +40,21 @@ export function CalendarHeader(): ReactElement | null {
             align="center"
             aria-live="polite"
           >
-            {formatMonth(selectedDate)}
+            {formatMonth(`${month}-01`)}
           </AppText>
-          {getMonth(selectedDate) !== getMonth(today) && (
+          {month !== getMonth(today) && (
             <LinkButton
               label="Today"
               accessibilityLabel="Today, show in the calendar"
-              onPress={() => onSelect(today)}
+              onPress={() => onChange(getMonth(today))}
             />
           )}
         </Row>
         <IconButton
           icon="chevron-right"
           accessibilityLabel="Next month"
-          onPress={() => changeMonth(1)}
+          isRepeatable
+          onPress={() => onChange(addMonths(month, 1))}
         />
       </Row>
       <Row aria-hidden gap="none">
@@ -71,3 +67,8 @@ export function CalendarHeader(): ReactElement | null {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // As wide as the grid, whose touch targets extend into the card's padding.
+  header: { marginHorizontal: -SPACING.sm, marginTop: -SPACING.sm },
+});

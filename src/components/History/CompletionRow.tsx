@@ -1,16 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { getCompletionPercent } from '../../domain/adherence/adherence';
+import { getCompletionPercent } from '../../domain/adherence/completion';
 import { getLatestRevision } from '../../domain/supplements/revisions';
 import { formatPercent, joinDetails } from '../../helpers/text.helper';
-import type { Completion } from '../../types/adherence.type';
-import type { Supplement } from '../../types/supplement.type';
+import type { SupplementCompletion } from '../../store/selectors/adherenceSelectors';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
 import { ListRow } from '../Display/ListRow';
-
-export interface SupplementCompletion extends Completion {
-  id: string;
-  supplement: Supplement;
-}
 
 export const CompletionRow = memo(function CompletionRow({
   supplement,

@@ -13,6 +13,7 @@ export const DAY_STATUS_STYLES: Record<
   partial: { label: 'Some taken', textColor: 'text' },
   missed: { label: 'Missed', textColor: 'danger' },
   none: { label: 'Nothing due', textColor: 'textSecondary' },
+  extraOnly: { label: 'As needed', textColor: 'info' },
   upcoming: { label: 'Upcoming', textColor: 'text' },
 };
 
@@ -28,6 +29,7 @@ export function DayMarker({
       style={[styles.circle, styles[status], { width: size, height: size }]}
     >
       {status === 'partial' && <View style={styles.lowerHalf} />}
+      {status === 'extraOnly' && <View style={styles.dot} />}
       {children}
     </View>
   );
@@ -51,6 +53,15 @@ const useStyles = createStylesHook(colors => ({
   },
   missed: { borderWidth: 2, borderColor: colors.barOver },
   none: { backgroundColor: colors.track },
+  extraOnly: { backgroundColor: colors.infoContainer },
+  dot: {
+    position: 'absolute',
+    bottom: 3,
+    width: 5,
+    height: 5,
+    borderRadius: RADII.full,
+    backgroundColor: colors.info,
+  },
   upcoming: {
     borderWidth: 1,
     borderStyle: 'dashed',

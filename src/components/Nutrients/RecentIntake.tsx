@@ -1,9 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
-import { getRangeEndingOn, listDates } from '../../domain/common/localDate';
-import { listDoses } from '../../domain/doses/doses';
+import { getRangeEndingOn } from '../../domain/common/localDate';
 import {
-  filterDosesByBasis,
-  getNutrientTotal,
   hasIntake,
   hasSeparateLimitIntake,
   isOverLimit,
@@ -14,11 +11,8 @@ import { formatCount } from '../../helpers/text.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import { useHistoryMonths } from '../../hooks/doses/useHistoryMonths';
-import {
-  selectAllSupplements,
-  selectToday,
-} from '../../store/selectors/baseSelectors';
-import { selectDoseLogLookup } from '../../store/selectors/doseSelectors';
+import { selectToday } from '../../store/selectors/baseSelectors';
+import { selectDailyTakenTotals } from '../../store/selectors/nutrientSelectors';
 import type {
   NutrientReference,
   NutrientTotal,
@@ -48,20 +42,8 @@ function IntakeCard({
   range: DateRange;
 }): ReactElement {
   const locale = useLocale();
-  const supplements = useAppSelector(selectAllSupplements);
-  const getDoseLogs = useAppSelector(selectDoseLogLookup);
-  const totals = useMemo(
-    () =>
-      listDates(range).map(date =>
-        getNutrientTotal(
-          filterDosesByBasis(
-            listDoses(supplements, date, getDoseLogs(date)),
-            'taken',
-          ),
-          reference,
-        ),
-      ),
-    [range, supplements, getDoseLogs, reference],
+  const totals = useAppSelector(state =>
+    selectDailyTakenTotals(state, reference, range),
   );
   if (!totals.some(hasIntake)) {
     return (

@@ -5,14 +5,15 @@ import { createScheduleFormSchema } from '../../forms/scheduleForm';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import { selectToday } from '../../store/selectors/baseSelectors';
+import type { Supplement } from '../../types/supplement.type';
 import { ChipGroup } from '../Controls/ChipGroup';
 import { Caption } from '../Display/AppText';
 import { Card } from '../Display/Card';
 import { Section } from '../Display/Section';
-import { Banner } from '../Feedback/Banner';
 import { FieldRow } from '../Form/FieldRow';
 import { StepperField } from '../Form/StepperField';
 import { DoseSlotsSection } from './DoseSlotsSection';
+import { PastDatesNotice } from './PastDatesNotice';
 import { ScheduleDates } from './ScheduleDates';
 import { SchedulePreview } from './SchedulePreview';
 import { WeekdaysField } from './WeekdaysField';
@@ -27,12 +28,13 @@ const TYPE_OPTIONS = [
 
 interface ScheduleEditorProps {
   control: EditorControl;
-  isNewSupplement: boolean;
+  /** Undefined for a new supplement. */
+  supplement: Supplement | undefined;
 }
 
 export const ScheduleEditor = memo(function ScheduleEditor({
   control,
-  isNewSupplement,
+  supplement,
 }: ScheduleEditorProps): ReactElement {
   const locale = useLocale();
   const today = useAppSelector(selectToday);
@@ -88,10 +90,11 @@ export const ScheduleEditor = memo(function ScheduleEditor({
         </Card>
       )}
       {isScheduled && <ScheduleDates control={control} today={today} />}
-      {isScheduled && isNewSupplement && values.startDate < today && (
-        <Banner
-          tone="info"
-          message="The days before today will appear in History for you to fill in. Until then they count as missed."
+      {isScheduled && (
+        <PastDatesNotice
+          supplement={supplement}
+          startDate={values.startDate}
+          endDate={values.endDate}
         />
       )}
       {isScheduled && <DoseSlotsSection control={control} />}

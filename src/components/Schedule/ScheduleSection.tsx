@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { isPausedOnDate } from '../../domain/schedule/pauses';
 import { getCyclePosition } from '../../domain/schedule/schedule';
 import { getLatestRevision } from '../../domain/supplements/revisions';
 import { formatDateInSentence, formatTime } from '../../helpers/date.helper';
 import { formatUnits } from '../../helpers/number.helper';
 import { formatSchedulePattern } from '../../helpers/schedule.helper';
 import { joinDetails } from '../../helpers/text.helper';
+import { showChangeFailedToast } from '../../helpers/toast.helper';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import { selectToday } from '../../store/selectors/baseSelectors';
@@ -46,14 +48,14 @@ export function ScheduleSection({
   const areRemindersEnabled = useAppSelector(
     state => state.profile?.remindersOn,
   );
-  const { schedule, status, servingUnitLabel } = getLatestRevision(supplement);
-  const isPaused = status === 'paused';
+  const { schedule, servingUnitLabel } = getLatestRevision(supplement);
+  const isPaused = isPausedOnDate(supplement, today);
   const statusAction = {
     label: isPaused ? 'Resume' : 'Pause',
     onPress: () =>
       dispatch(
         setSupplementStatus(supplement.id, isPaused ? 'active' : 'paused'),
-      ),
+      ).catch(showChangeFailedToast),
   };
   return (
     <Section title="Schedule" action={statusAction}>

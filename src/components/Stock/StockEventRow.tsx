@@ -1,40 +1,72 @@
 import type { ReactElement } from 'react';
 import type { Tone } from '../../constants/colors';
-import type { DatedStockEvent } from '../../domain/stock/stockHistory';
-import { formatRelativeDate } from '../../helpers/date.helper';
-import { formatNumber } from '../../helpers/number.helper';
+import { isGreaterThan } from '../../domain/common/decimal';
+import type { StockHistoryEntry } from '../../domain/stock/stockHistory';
+import {
+  formatDateInSentence,
+  formatRelativeDate,
+} from '../../helpers/date.helper';
+import { formatNumber, formatUnits } from '../../helpers/number.helper';
 import { useLocale } from '../../hooks/app/useLocale';
 import type { LocalDate } from '../../types/primitive.type';
+import type { LocaleSettings } from '../../types/services.type';
 import type { IconName } from '../Display/Icon';
 import { IconTile } from '../Display/IconTile';
 import { ListRow } from '../Display/ListRow';
 
-const REASONS: Record<
-  DatedStockEvent['reason'],
-  { title: string; icon: IconName; tone: Tone }
+const REASON_STYLES: Record<
+  StockHistoryEntry['reason'],
+  { icon: IconName; tone: Tone }
 > = {
-  refill: { title: 'Refill', icon: 'package-variant-plus', tone: 'action' },
-  dose: { title: 'Dose taken', icon: 'pill', tone: 'neutral' },
-  undo: { title: 'Dose undone or changed', icon: 'undo', tone: 'neutral' },
-  adjust: { title: 'Changed by a count', icon: 'counter', tone: 'info' },
+  refill: { icon: 'package-variant-plus', tone: 'action' },
+  dose: { icon: 'pill', tone: 'neutral' },
+  adjust: { icon: 'counter', tone: 'info' },
+  stop: { icon: 'package-variant-remove', tone: 'neutral' },
 };
 
+function describeEntry(
+  { reason, delta, resultingUnits, unitLabel }: StockHistoryEntry,
+  locale: LocaleSettings,
+): string {
+  const deltaText = formatUnits(delta.replace('-', ''), unitLabel, locale);
+  switch (reason) {
+    case 'refill':
+      return `Refilled ${deltaText}`;
+    case 'dose':
+      return isGreaterThan(delta, '0')
+        ? `Put back ${deltaText}`
+        : `Took ${deltaText}`;
+    case 'adjust':
+      return `Counted ${formatUnits(resultingUnits, unitLabel, locale)}`;
+    case 'stop':
+      return 'Stopped counting';
+  }
+}
+
 export function StockEventRow({
-  event,
+  entry,
   today,
 }: {
-  event: DatedStockEvent;
+  entry: StockHistoryEntry;
   today: LocalDate;
 }): ReactElement {
   const locale = useLocale();
-  const { title, icon, tone } = REASONS[event.reason];
-  const sign = event.delta.startsWith('-') ? '−' : '+';
+  const { reason, startDate, date, resultingUnits } = entry;
+  const startText = formatRelativeDate(startDate, today);
   return (
     <ListRow
-      leading={<IconTile icon={icon} tone={tone} />}
-      title={title}
-      subtitle={formatRelativeDate(event.date, today)}
-      value={sign + formatNumber(event.delta.replace('-', ''), locale)}
+      leading={<IconTile {...REASON_STYLES[reason]} />}
+      title={describeEntry(entry, locale)}
+      subtitle={
+        startDate === date
+          ? startText
+          : `${startText} to ${formatDateInSentence(date, today)}`
+      }
+      value={
+        reason === 'refill' || reason === 'dose'
+          ? `${formatNumber(resultingUnits, locale)} left`
+          : undefined
+      }
     />
   );
 }

@@ -19,7 +19,7 @@ export function StockSection({
   supplement: Supplement;
   stock: Stock;
 }): ReactElement {
-  const position = useAppSelector(state =>
+  const input = useAppSelector(state =>
     selectStockForecastInput(state, supplement.id),
   );
   const forecast = useAppSelector(state =>
@@ -28,9 +28,9 @@ export function StockSection({
   const [sheetMode, setSheetMode] = useState<StockSheetMode | null>(null);
   return (
     <>
-      {position && forecast ? (
+      {input && forecast ? (
         <StockSummary
-          position={position}
+          input={input}
           forecast={forecast}
           lastRefill={stock.lastRefill}
           onOpenSheet={setSheetMode}

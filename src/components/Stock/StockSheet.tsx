@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { getDefaultRefillUnits } from '../../domain/stock/stockCounts';
 import { getLatestRevision } from '../../domain/supplements/revisions';
 import { toFieldText } from '../../forms/numberFields';
 import {
@@ -49,13 +50,14 @@ interface StockSheetProps {
 export function StockSheet({
   mode,
   supplement,
-  stock: { stockUnits, lastRefill },
+  stock,
   onClose,
 }: StockSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const locale = useLocale();
   const { fieldLabel, buttonLabel, outcome, changeStock } = MODES[mode];
   const { form, servingUnitLabel } = getLatestRevision(supplement);
+  const { stockUnits } = stock;
   const isRefill = mode === 'refill';
   const unitsSchema = isRefill
     ? createRefillSchema(stockUnits ?? '0', locale)
@@ -63,7 +65,10 @@ export function StockSheet({
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ units: unitsSchema })),
     defaultValues: {
-      units: toFieldText(isRefill ? lastRefill?.units : stockUnits, locale),
+      units: toFieldText(
+        isRefill ? getDefaultRefillUnits(supplement, stock) : stockUnits,
+        locale,
+      ),
     },
   });
 

@@ -1,16 +1,11 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
-import {
-  getLastCoveredDate,
-  getStockDepletionDate,
-  type StockForecastInput,
-} from '../../domain/stock/stockForecast';
+import type { StockForecastInput } from '../../domain/stock/stockForecast';
 import { getLatestRevision } from '../../domain/supplements/revisions';
 import { formatDateInSentence } from '../../helpers/date.helper';
-import { formatNumber, formatUnits } from '../../helpers/number.helper';
+import { formatUnits } from '../../helpers/number.helper';
 import { formatStockForecast } from '../../helpers/stock.helper';
-import { joinDetails } from '../../helpers/text.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useLocale } from '../../hooks/app/useLocale';
 import type { Stock, StockForecast } from '../../types/stock.type';
@@ -23,47 +18,40 @@ import type { StockSheetMode } from './StockSheet';
 import { StockTrend } from './StockTrend';
 
 interface StockSummaryProps {
-  position: StockForecastInput;
+  input: StockForecastInput;
   forecast: StockForecast;
   lastRefill: Stock['lastRefill'];
   onOpenSheet: (mode: StockSheetMode) => void;
 }
 
 export function StockSummary({
-  position,
+  input,
   forecast,
   lastRefill,
   onOpenSheet,
 }: StockSummaryProps): ReactElement {
   const navigation = useAppNavigation();
   const locale = useLocale();
-  const depletionDate = useMemo(
-    () => getStockDepletionDate(position),
-    [position],
-  );
-  const lastCoveredDate =
-    depletionDate && getLastCoveredDate(position, depletionDate);
-  const { supplement, stockUnits, today } = position;
+
+  const { supplement, stockUnits, today } = input;
   const unitsText = formatUnits(
     stockUnits,
     getLatestRevision(supplement).servingUnitLabel,
     locale,
   );
-  const hasForecast = forecast.daysRemaining !== null || forecast.isLow;
+  const hasForecast = forecast.runOut.kind !== 'nothingDue';
   const headline = hasForecast
     ? formatStockForecast(forecast, today)
     : unitsText;
-  const details = joinDetails([
-    hasForecast ? unitsText : 'Stock',
-    lastCoveredDate &&
-      `lasts through ${formatDateInSentence(lastCoveredDate, today)}`,
-  ]);
+
   return (
     <SummaryCard>
       <Column>
         <Row wraps>
           <Column minWidth={140}>
-            <Caption color="onSummarySecondary">{details}</Caption>
+            <Caption color="onSummarySecondary">
+              {hasForecast ? unitsText : 'Stock'}
+            </Caption>
             <AppText
               variant="heading"
               color={forecast.isLow ? 'summaryAmber' : 'onSummary'}
@@ -79,11 +67,11 @@ export function StockSummary({
             onPress={() => onOpenSheet('refill')}
           />
         </Row>
-        <StockTrend position={position} depletionDate={depletionDate} />
+        <StockTrend input={input} depletionDate={forecast.depletionDate} />
         {lastRefill && (
           <Caption color="onSummarySecondary">
             Refilled {formatDateInSentence(lastRefill.date, today)} · +
-            {formatNumber(lastRefill.units, locale)}
+            {formatUnits(lastRefill.units, lastRefill.unitLabel, locale)}
           </Caption>
         )}
         <SpacedRow style={styles.links}>

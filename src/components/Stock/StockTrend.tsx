@@ -5,8 +5,7 @@ import {
   listStockEvents,
   listStockLevels,
 } from '../../domain/stock/stockHistory';
-import { isInStockUnit } from '../../domain/supplements/revisions';
-import { formatDateInSentence } from '../../helpers/date.helper';
+import { getLatestRevision } from '../../domain/supplements/revisions';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useHistoryMonths } from '../../hooks/doses/useHistoryMonths';
 import type { LocalDate } from '../../types/primitive.type';
@@ -16,13 +15,13 @@ import { StockChart } from './StockChart';
 const DAY_COUNT = 60;
 
 interface StockTrendProps {
-  position: StockForecastInput;
+  input: StockForecastInput;
   depletionDate: LocalDate | null;
 }
 
 /** Renders nothing while there is neither a past nor a forecast to draw. */
 export function StockTrend({
-  position: { supplement, stockUnits, today },
+  input: { supplement, stockUnits, today },
   depletionDate,
 }: StockTrendProps): ReactElement | null {
   const range = getRangeEndingOn(today, DAY_COUNT);
@@ -32,28 +31,26 @@ export function StockTrend({
     return <HistoryLoadState load={load} />;
   }
 
-  const allLevels = listStockLevels(
-    stockUnits,
-    listStockEvents(history, supplement.id, range.startDate),
+  const levels = listStockLevels(
+    listStockEvents(
+      history,
+      { supplementId: supplement.id, stockUnits },
+      range,
+    ),
+    { stockUnits, unitLabel: getLatestRevision(supplement).servingUnitLabel },
     range,
-  ).filter(({ date }) => date === today || isInStockUnit(supplement, date));
-  // Without any stock in the range the index is -1, which keeps only today.
-  const levels = allLevels.slice(
-    allLevels.findIndex(({ units }) => units !== '0'),
   );
   const forecastDate =
     depletionDate !== null && depletionDate > today ? depletionDate : null;
   if (levels.length === 1 && !forecastDate) {
     return null;
   }
-  const forecastText = forecastDate
-    ? `, running out ${formatDateInSentence(forecastDate, today)}`
-    : '';
+
   return (
     <StockChart
       levels={levels}
       depletionDate={forecastDate}
-      accessibilityLabel={`Chart of your stock${forecastText}`}
+      accessibilityLabel="Chart of your stock"
     />
   );
 }

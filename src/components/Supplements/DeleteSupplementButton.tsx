@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { shortenName } from '../../helpers/text.helper';
-import { showToast } from '../../helpers/toast.helper';
+import { showChangeFailedToast, showToast } from '../../helpers/toast.helper';
 import { useAppDispatch } from '../../hooks/app/useAppStore';
 import { setSupplementStatus } from '../../store/thunks/supplementThunks';
 import type { Supplement } from '../../types/supplement.type';
@@ -20,9 +20,10 @@ export function DeleteSupplementButton({
   const [isConfirming, setIsConfirming] = useState(false);
   const deleteSupplement = (): void => {
     setIsConfirming(false);
-    dispatch(setSupplementStatus(supplement.id, 'deleted'));
-    onDeleted();
-    showToast({ message: `${shortenName(supplement.name)} deleted` });
+    dispatch(setSupplementStatus(supplement.id, 'deleted')).then(() => {
+      onDeleted();
+      showToast({ message: `${shortenName(supplement.name)} deleted` });
+    }, showChangeFailedToast);
   };
   return (
     <>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { getCatalogItem } from '../../domain/catalog/catalog';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
@@ -7,7 +7,7 @@ import { DoseFormArtwork } from '../Artwork/DoseFormArtwork';
 import { Button } from '../Controls/Button';
 import { Chip } from '../Controls/Chip';
 import { EmptyState } from '../Feedback/EmptyState';
-import { Row } from '../Layout/Flex';
+import { Column, Row } from '../Layout/Flex';
 import { useScrollContentStyle } from '../Layout/Screen';
 
 const SUGGESTIONS = [
@@ -21,14 +21,17 @@ const SUGGESTIONS = [
 export function NoSupplements({
   title = 'No supplements yet',
   message,
+  notices,
 }: {
   title?: string;
   message: string;
+  notices?: ReactNode;
 }): ReactElement {
   const navigation = useAppNavigation();
   const contentStyle = useScrollContentStyle();
   return (
     <ScrollView contentContainerStyle={contentStyle}>
+      <Column gap="card">{notices}</Column>
       <EmptyState
         illustration={<BrandIllustration maxSize={250} />}
         title={title}

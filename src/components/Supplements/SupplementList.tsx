@@ -1,76 +1,83 @@
-import { sortBy } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { SPACING } from '../../constants/dimensions';
 import { useAppSelector } from '../../hooks/app/useAppStore';
-import type { RootState } from '../../store/rootReducer';
-import { selectSupplementsByName } from '../../store/selectors/baseSelectors';
-import type { Supplement } from '../../types/supplement.type';
+import {
+  selectVisibleSupplements,
+  type SupplementListOptions,
+} from '../../store/selectors/supplementListSelectors';
 import { Button } from '../Controls/Button';
-import { ChipGroup } from '../Controls/ChipGroup';
+import { CardSegment } from '../Display/Card';
 import { IconTile } from '../Display/IconTile';
 import { EmptyState } from '../Feedback/EmptyState';
 import { useScrollContentStyle } from '../Layout/Screen';
-import { SupplementCard } from './SupplementCard';
-import {
-  FILTER_OPTIONS,
-  matchesFilter,
-  NO_MATCH_TITLES,
-  type SupplementFilter,
-} from './supplementFilters';
+import { SupplementListControls } from './SupplementListControls';
+import { SupplementRow } from './SupplementRow';
 
-/** Low stock first and paused last, otherwise by name. */
-function selectVisibleSupplements(
-  state: RootState,
-  filter: SupplementFilter,
-): Supplement[] {
-  const matches = selectSupplementsByName(state).filter(
-    supplement =>
-      supplement.archivedAt === null &&
-      matchesFilter(state, supplement, filter),
+const DEFAULT_OPTIONS: SupplementListOptions = {
+  filter: 'all',
+  order: 'runOut',
+  query: '',
+};
+
+function NoMatches({
+  options,
+  onChange,
+}: {
+  options: SupplementListOptions;
+  onChange: (options: SupplementListOptions) => void;
+}): ReactElement {
+  const hasOnlyEnded = options.filter === 'all' && options.query.trim() === '';
+  return hasOnlyEnded ? (
+    <EmptyState
+      illustration={<IconTile icon="flag-checkered" size="hero" />}
+      title="Every course has ended"
+      message="Add a supplement, or open an ended one to start it again."
+    >
+      <Button
+        variant="tonal"
+        label="Show ended"
+        onPress={() => onChange({ ...options, filter: 'ended' })}
+      />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      illustration={<IconTile icon="filter-check-outline" size="hero" />}
+      title="No matches"
+      message="None of your supplements match this search or filter."
+    >
+      <Button
+        variant="tonal"
+        label="Show all"
+        onPress={() => onChange({ ...options, filter: 'all', query: '' })}
+      />
+    </EmptyState>
   );
-  return sortBy(matches, [
-    supplement => matchesFilter(state, supplement, 'paused'),
-    supplement => !matchesFilter(state, supplement, 'lowStock'),
-  ]);
 }
 
 export function SupplementList(): ReactElement {
   const contentStyle = useScrollContentStyle();
-  const [filter, setFilter] = useState<SupplementFilter>('all');
+  const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const supplements = useAppSelector(
-    state => selectVisibleSupplements(state, filter),
+    state => selectVisibleSupplements(state, options),
     shallowEqual,
   );
   return (
     <FlatList
       data={supplements}
       initialNumToRender={7}
-      contentContainerStyle={[contentStyle, { gap: SPACING.card }]}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={contentStyle}
       ListHeaderComponent={
-        <ChipGroup
-          isScrollable
-          label="Show"
-          options={FILTER_OPTIONS}
-          value={filter}
-          onChange={setFilter}
-        />
+        <SupplementListControls options={options} onChange={setOptions} />
       }
-      ListEmptyComponent={
-        <EmptyState
-          illustration={<IconTile icon="filter-check-outline" size="hero" />}
-          title={NO_MATCH_TITLES[filter]}
-          message="None of your supplements match this filter."
-        >
-          <Button
-            variant="tonal"
-            label="Show all"
-            onPress={() => setFilter('all')}
-          />
-        </EmptyState>
-      }
-      renderItem={({ item }) => <SupplementCard supplement={item} />}
+      ListEmptyComponent={<NoMatches options={options} onChange={setOptions} />}
+      renderItem={({ item, index }) => (
+        <CardSegment index={index} rowCount={supplements.length}>
+          <SupplementRow supplement={item} />
+        </CardSegment>
+      )}
     />
   );
 }

@@ -17,6 +17,9 @@ import { AppText } from '../Display/AppText';
 import { Icon } from '../Display/Icon';
 import { Row } from '../Layout/Flex';
 
+/** The toast stays clear of the check circles, so that a tap on the next dose cannot hit Undo. */
+const CHECK_COLUMN_WIDTH = 84;
+
 const ICONS = {
   success: { name: 'check-circle', color: 'summaryGreen' },
   warning: { name: 'alert', color: 'summaryAmber' },
@@ -69,7 +72,8 @@ export function ToastCard({
 const useStyles = createStylesHook(colors => ({
   card: {
     alignSelf: 'stretch',
-    marginHorizontal: SPACING.md,
+    marginLeft: SPACING.md,
+    marginRight: CHECK_COLUMN_WIDTH,
     overflow: 'hidden',
     borderRadius: RADII.card,
     backgroundColor: colors.toastSurface,

@@ -1,4 +1,4 @@
-import { memo, useRef, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { checkAdditionalDose } from '../../domain/safety/limitChecks';
 import { getRevisionOnDate } from '../../domain/supplements/revisions';
 import { formatPortion } from '../../helpers/supplement.helper';
@@ -13,8 +13,6 @@ import { SupplementAvatar } from '../Artwork/SupplementAvatar';
 import { Button } from '../Controls/Button';
 import { ListRow } from '../Display/ListRow';
 import { Column, Row } from '../Layout/Flex';
-
-const DOUBLE_TAP_INTERVAL_MS = 700;
 
 interface AsNeededRowProps {
   supplement: Supplement;
@@ -31,14 +29,11 @@ export const AsNeededRow = memo(function AsNeededRow({
   const store = useAppStore();
   const today = useAppSelector(selectToday);
   const { takeExtraDose } = useDoseActions();
-  const isThrottled = useRef(false);
+
   const revision = getRevisionOnDate(supplement, today);
   const units = revision.servingSize;
 
   const logServing = (): void => {
-    if (isThrottled.current) {
-      return;
-    }
     const state = store.getState();
     const warnings = checkAdditionalDose(
       { supplement, revision, units },
@@ -49,9 +44,8 @@ export const AsNeededRow = memo(function AsNeededRow({
       onOpen(supplement);
       return;
     }
-    isThrottled.current = true;
-    setTimeout(() => (isThrottled.current = false), DOUBLE_TAP_INTERVAL_MS);
-    takeExtraDose(today, supplement.id, { units });
+
+    takeExtraDose(supplement.id, { units });
   };
   return (
     <Row>

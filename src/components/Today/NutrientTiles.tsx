@@ -1,44 +1,45 @@
-import type { ReactElement } from 'react';
+import isDeepEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
+import { formatNumber } from '../../helpers/number.helper';
 import { formatIntake } from '../../helpers/nutrient.helper';
+import { joinDetails } from '../../helpers/text.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
-import { useEffectiveWidth } from '../../hooks/appearance/useFontScale';
-import type { NutrientHighlight } from '../../store/selectors/nutrientSelectors';
-import { AppText } from '../Display/AppText';
+import {
+  selectNutrientHighlights,
+  type NutrientHighlight,
+} from '../../store/selectors/nutrientSelectors';
+import { AppText, Caption } from '../Display/AppText';
+import { SummaryCard } from '../Display/Card';
 import { MeterBar } from '../Display/MeterBar';
+import { Section } from '../Display/Section';
 import { SummaryTile } from '../Display/SummaryTile';
 import { Row } from '../Layout/Flex';
 import { STATUS_STYLES } from '../Nutrients/statusStyles';
 
-const MIN_TILE_WIDTHS = { oneLine: 70, twoColumns: 112 };
-/** The margins, padding and gaps around the text of four tiles. */
-const NON_TEXT_WIDTH = 136;
-const AVERAGE_CHARACTER_WIDTH = 6.8;
-const MIN_CHARACTER_COUNT = 8;
+const MIN_TILE_WIDTH = 120;
 
-/** How much of today's planned amount has been taken. */
-function NutrientTile({
+const NutrientTile = memo(function NutrientTile({
   planned,
   taken,
-  isInOneLine,
-}: NutrientHighlight & { isInOneLine: boolean }): ReactElement {
+}: NutrientHighlight): ReactElement {
   const navigation = useAppNavigation();
   const locale = useLocale();
   const { nutrient } = planned;
   const isOver = planned.status === 'over';
-  const takenText = formatIntake(taken, locale);
-  const description = `${takenText} taken of ${formatIntake(planned, locale)} planned${isOver ? ', over limit' : ''}`;
+  const plannedText = formatIntake(planned, locale);
+  const description = `${formatIntake(taken, locale)} taken of ${plannedText} planned${isOver ? ', over limit' : ''}`;
   return (
     <SummaryTile
-      minWidth={MIN_TILE_WIDTHS[isInOneLine ? 'oneLine' : 'twoColumns']}
-      fitsContent={isInOneLine}
+      minWidth={MIN_TILE_WIDTH}
       accessibilityLabel={`${nutrient.name}, ${description}`}
       onPress={() =>
         navigation.navigate('NutrientDetail', { nutrientId: nutrient.id })
       }
     >
       <AppText variant="badge" color={isOver ? 'summaryRed' : 'onSummary'}>
-        {nutrient.name}
+        {joinDetails([nutrient.name, isOver && 'over limit'])}
       </AppText>
       <MeterBar
         isOnSummary
@@ -50,40 +51,35 @@ function NutrientTile({
         accessibilityLabel={description}
       />
       <AppText variant="badge" color="onSummarySecondary">
-        {takenText}
+        {formatNumber(taken.intakeTowardTarget, locale)} of {plannedText}
       </AppText>
     </SummaryTile>
   );
-}
+}, isDeepEqual);
 
-/** On one line when their text fits, else two and two rather than three and one. */
-export function NutrientTiles({
-  highlights,
-}: {
-  highlights: readonly NutrientHighlight[];
-}): ReactElement {
-  const locale = useLocale();
-  const characterCount = highlights
-    .map(({ planned }) =>
-      Math.max(
-        planned.nutrient.name.length,
-        formatIntake(planned, locale).length,
-        MIN_CHARACTER_COUNT,
-      ),
-    )
-    .reduce((sum, count) => sum + count, 0);
-  const fitsOneLine =
-    characterCount * AVERAGE_CHARACTER_WIDTH + NON_TEXT_WIDTH <=
-    useEffectiveWidth();
+export function NutrientTiles(): ReactElement | null {
+  const navigation = useAppNavigation();
+  const highlights = useAppSelector(selectNutrientHighlights, isDeepEqual);
+  if (highlights.length === 0) {
+    return null;
+  }
+  const seeAll = {
+    label: 'See all',
+    accessibilityLabel: 'See all nutrients',
+    onPress: () => navigation.navigate('Tabs', { screen: 'Nutrients' }),
+  };
   return (
-    <Row wraps gap="xs">
-      {highlights.map(highlight => (
-        <NutrientTile
-          key={highlight.planned.nutrient.id}
-          {...highlight}
-          isInOneLine={fitsOneLine}
-        />
-      ))}
-    </Row>
+    <Section title="Nutrients so far" action={seeAll}>
+      <SummaryCard>
+        <Caption color="onSummarySecondary">
+          What you’ve taken of today’s planned amount
+        </Caption>
+        <Row wraps gap="xs" align="stretch">
+          {highlights.map(highlight => (
+            <NutrientTile key={highlight.planned.nutrient.id} {...highlight} />
+          ))}
+        </Row>
+      </SummaryCard>
+    </Section>
   );
 }

@@ -1,33 +1,56 @@
-import isDeepEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
+import { formatStockForecast } from '../../helpers/stock.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
+import type { RootState } from '../../store/rootReducer';
 import { selectToday } from '../../store/selectors/baseSelectors';
-import { selectStockForecast } from '../../store/selectors/stockSelectors';
+import { selectDose } from '../../store/selectors/doseSelectors';
+import {
+  selectIsStockLow,
+  selectStockForecast,
+} from '../../store/selectors/stockSelectors';
 import { selectDoseTips } from '../../store/selectors/timingSelectors';
 import type { Dose } from '../../types/history.type';
-import { listDoseBadges } from '../Dose/doseBadges';
+import type { LocalDate } from '../../types/primitive.type';
+import type { BadgeProps } from '../Display/Badge';
+import { findHintBadge, findLogBadge } from '../Dose/doseBadges';
 import { DoseRow } from '../Dose/DoseRow';
 
 interface TodayDoseRowProps {
-  dose: Dose;
+  plannedDate: LocalDate;
+  doseId: string;
   onOpen: (dose: Dose) => void;
 }
 
-/** Every log rebuilds the day's tips and extra doses, so props and badges are compared by value. */
-export const TodayDoseRow = memo(function TodayDoseRow({
-  dose,
-  onOpen,
-}: TodayDoseRowProps): ReactElement {
-  const badges = useAppSelector(
-    state =>
-      listDoseBadges(dose, {
-        tips: selectDoseTips(state, dose.plannedDate).get(dose.id),
-        forecast:
-          dose.plannedDate === selectToday(state)
-            ? selectStockForecast(state, dose.supplement.id)
-            : null,
-      }),
-    isDeepEqual,
+function selectBadge(state: RootState, dose: Dose): BadgeProps | undefined {
+  const { id, plannedDate, supplement } = dose;
+  const forecast = selectIsStockLow(state, supplement.id)
+    ? selectStockForecast(state, supplement.id)
+    : null;
+  return (
+    findLogBadge(dose) ??
+    findHintBadge(
+      selectDoseTips(state, plannedDate).get(id) ?? [],
+      forecast && formatStockForecast(forecast, selectToday(state)),
+    )
   );
-  return <DoseRow dose={dose} badges={badges} onOpen={onOpen} />;
-}, isDeepEqual);
+}
+
+/** Selects its own dose, so that a log renders only the row that it changes. */
+export const TodayDoseRow = memo(function TodayDoseRow({
+  plannedDate,
+  doseId,
+  onOpen,
+}: TodayDoseRowProps): ReactElement | null {
+  const dose = useAppSelector(
+    state => selectDose(state, plannedDate, doseId),
+    shallowEqual,
+  );
+  const badge = useAppSelector(
+    state => dose && selectBadge(state, dose),
+    shallowEqual,
+  );
+  return dose ? (
+    <DoseRow isInTimeGroup dose={dose} badge={badge} onOpen={onOpen} />
+  ) : null;
+});

@@ -1,100 +1,87 @@
+import isDeepEqual from 'fast-deep-equal';
 import { useState, type ReactElement } from 'react';
-import { SectionList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
+import { groupDosesByTime } from '../../domain/doses/doseGroups';
 import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useCollapsedDoseIds } from '../../hooks/doses/useCollapsedDoseIds';
 import {
-  selectAsNeededSupplements,
   selectLateEveningDoses,
-  selectTodayDoses,
-} from '../../store/selectors/doseSelectors';
-import { selectTimingPlan } from '../../store/selectors/timingSelectors';
+  selectTodaySlots,
+} from '../../store/selectors/todaySelectors';
 import type { Dose } from '../../types/history.type';
-import type { Supplement } from '../../types/supplement.type';
-import { CardSegment } from '../Display/Card';
 import { DoseSheet } from '../Dose/DoseSheet';
-import { ExtraDoseSheet } from '../Dose/ExtraDoseSheet';
 import { Column } from '../Layout/Flex';
 import { useScrollContentStyle } from '../Layout/Screen';
-import { AsNeededRow } from './AsNeededRow';
+import { ClockQuestion } from './ClockQuestion';
+import { DoseGroupSection } from './DoseGroupSection';
+import { EarlierToday } from './EarlierToday';
 import { ExcessBanner } from './ExcessBanner';
-import { TodayDoseRow } from './TodayDoseRow';
+import { NutrientTiles } from './NutrientTiles';
 import {
   DayCompleteNotice,
   TimingPlanNotice,
   UnsavedChangesNotice,
+  YesterdayNotice,
 } from './TodayNotices';
-import { TodaySectionHeader } from './TodaySectionHeader';
-import {
-  buildTodaySections,
-  isDose,
-  type TodayItem,
-  type TodaySection,
-} from './todaySections';
 import { TodaySummary } from './TodaySummary';
-
-function ListHeader(): ReactElement {
-  return (
-    <Column gap="card">
-      <UnsavedChangesNotice />
-      <TodaySummary />
-      <ExcessBanner />
-    </Column>
-  );
-}
+import { UnscheduledDoses } from './UnscheduledDoses';
 
 export function TodayList(): ReactElement {
   const contentStyle = useScrollContentStyle();
-  const doses = useAppSelector(selectTodayDoses);
-  const lateEveningDoses = useAppSelector(selectLateEveningDoses);
-  const asNeededSupplements = useAppSelector(selectAsNeededSupplements);
+  const collapsedIds = useCollapsedDoseIds();
+  const [isExpanded, setIsExpanded] = useState(false);
   const [openedDose, setOpenedDose] = useState<Dose | null>(null);
-  const [openedSupplement, setOpenedSupplement] = useState<Supplement | null>(
-    null,
+  const groups = useAppSelector(
+    state => [
+      ...groupDosesByTime(selectLateEveningDoses(state)),
+      ...groupDosesByTime(
+        selectTodaySlots(state).filter(
+          ({ id }) => isExpanded || !collapsedIds.includes(id),
+        ),
+      ),
+    ],
+    isDeepEqual,
   );
-  const sections = buildTodaySections({
-    doses,
-    lateEveningDoses,
-    asNeededSupplements,
-  });
-  const movedSlotId =
-    useAppSelector(selectTimingPlan).moves[0]?.slot.doseSlot.id;
-  const planSectionKey = sections.find(({ data }) =>
-    data.some(({ id }) => id === movedSlotId),
-  )?.key;
   return (
     <>
-      <SectionList<TodayItem, TodaySection>
-        sections={sections}
-        stickySectionHeadersEnabled={false}
-        initialNumToRender={14}
+      <FlatList
+        data={groups}
+        keyExtractor={({ plannedDate, time }) => `${plannedDate} ${time}`}
+        initialNumToRender={4}
         contentContainerStyle={contentStyle}
-        ListHeaderComponent={ListHeader}
-        ListFooterComponent={
-          // Below the rows, so that a notice that appears on logging moves no row under the finger.
-          <Column gap="card" style={styles.footer}>
-            <DayCompleteNotice />
-            {planSectionKey === undefined && <TimingPlanNotice />}
+        ListHeaderComponent={
+          <Column gap="card">
+            <UnsavedChangesNotice />
+            <ClockQuestion />
+            <TodaySummary />
+            <ExcessBanner />
+            <YesterdayNotice />
+            {collapsedIds.length > 0 && (
+              <EarlierToday
+                doseIds={collapsedIds}
+                isExpanded={isExpanded}
+                onToggle={() => setIsExpanded(!isExpanded)}
+              />
+            )}
           </Column>
         }
-        renderSectionFooter={({ section }) =>
-          section.key === planSectionKey ? (
-            <Column style={styles.footer}>
-              <TimingPlanNotice />
-            </Column>
-          ) : null
+        renderItem={({ item }) => (
+          <DoseGroupSection
+            group={item}
+            isRevealed={isExpanded}
+            onOpenDose={setOpenedDose}
+          />
+        )}
+        ListFooterComponent={
+          // Notices follow the rows, so that one that appears on logging moves no row.
+          <Column gap="card" style={styles.footer}>
+            <UnscheduledDoses onOpenDose={setOpenedDose} />
+            <DayCompleteNotice />
+            <TimingPlanNotice />
+            <NutrientTiles />
+          </Column>
         }
-        renderSectionHeader={({ section }) => (
-          <TodaySectionHeader section={section} />
-        )}
-        renderItem={({ item, index, section }) => (
-          <CardSegment index={index} rowCount={section.data.length}>
-            {isDose(item) ? (
-              <TodayDoseRow dose={item} onOpen={setOpenedDose} />
-            ) : (
-              <AsNeededRow supplement={item} onOpen={setOpenedSupplement} />
-            )}
-          </CardSegment>
-        )}
       />
       {openedDose && (
         <DoseSheet
@@ -102,16 +89,8 @@ export function TodayList(): ReactElement {
           onClose={() => setOpenedDose(null)}
         />
       )}
-      {openedSupplement && (
-        <ExtraDoseSheet
-          supplement={openedSupplement}
-          onClose={() => setOpenedSupplement(null)}
-        />
-      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  footer: { paddingTop: SPACING.card },
-});
+const styles = StyleSheet.create({ footer: { paddingTop: SPACING.card } });

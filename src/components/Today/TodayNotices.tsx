@@ -1,17 +1,24 @@
 import type { ReactElement } from 'react';
-import { getDayCompletion } from '../../domain/adherence/adherence';
+import { shallowEqual } from 'react-redux';
+import { getCompletion } from '../../domain/adherence/completion';
 import { formatDoseDateTime } from '../../helpers/dose.helper';
+import { formatCount } from '../../helpers/text.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import {
-  selectNextDose,
   selectTodayDoses,
+  selectYesterday,
 } from '../../store/selectors/doseSelectors';
 import { selectTimingPlan } from '../../store/selectors/timingSelectors';
+import {
+  selectNextDose,
+  selectYesterdayOfferCount,
+} from '../../store/selectors/todaySelectors';
 import { saveState } from '../../store/thunks/persistenceThunks';
-import { Banner } from '../Feedback/Banner';
+import type { Completion } from '../../types/adherence.type';
+import { Banner, type BannerProps } from '../Feedback/Banner';
 import { describePlanEffect } from '../Planner/planText';
 
 export function UnsavedChangesNotice(): ReactElement | null {
@@ -30,22 +37,59 @@ export function UnsavedChangesNotice(): ReactElement | null {
   ) : null;
 }
 
+export function YesterdayNotice(): ReactElement | null {
+  const navigation = useAppNavigation();
+  const date = useAppSelector(selectYesterday);
+  const doseCount = useAppSelector(selectYesterdayOfferCount);
+  return doseCount > 0 ? (
+    <Banner
+      tone="neutral"
+      icon="history"
+      message={`${formatCount(doseCount, 'dose')} not logged yesterday`}
+      onPress={() => navigation.navigate('HistoryDay', { date })}
+    />
+  ) : null;
+}
+
+function describeFinishedDay({
+  takenCount,
+  dueCount,
+}: Completion): BannerProps {
+  if (dueCount === 0) {
+    return {
+      tone: 'action',
+      icon: 'calendar-blank-outline',
+      title: 'Nothing due today',
+    };
+  }
+  return takenCount === dueCount
+    ? {
+        tone: 'action',
+        icon: 'check-decagram-outline',
+        title: 'All done for today',
+      }
+    : {
+        tone: 'neutral',
+        icon: 'playlist-check',
+        title: 'Nothing left to log today',
+      };
+}
+
 /** Shown when no slot of today is left to log. */
 export function DayCompleteNotice(): ReactElement | null {
   const locale = useLocale();
   const today = useAppSelector(selectToday);
   const nextDose = useAppSelector(selectNextDose);
-  const isAnyDue = useAppSelector(
-    state => getDayCompletion(selectTodayDoses(state)).dueCount > 0,
+  const completion = useAppSelector(
+    state => getCompletion(selectTodayDoses(state)),
+    shallowEqual,
   );
   if (nextDose?.plannedDate === today) {
     return null;
   }
   return (
     <Banner
-      tone="action"
-      icon={isAnyDue ? 'check-decagram-outline' : 'calendar-blank-outline'}
-      title={isAnyDue ? 'All done for today' : 'Nothing due today'}
+      {...describeFinishedDay(completion)}
       message={
         nextDose
           ? `Your next dose is ${formatDoseDateTime(nextDose, today, locale)}.`

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import Svg, { Line } from 'react-native-svg';
 import type { ColorName } from '../../constants/colors';
-import { getDayCompletion } from '../../domain/adherence/adherence';
+import { getCompletion } from '../../domain/adherence/completion';
 import { formatRelativeDate, formatTime } from '../../helpers/date.helper';
 import {
   formatCount,
@@ -10,23 +9,21 @@ import {
 } from '../../helpers/text.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
-import { useTheme } from '../../hooks/appearance/useTheme';
 import {
   selectCurrentStreak,
   selectRecentCompletionPercent,
 } from '../../store/selectors/adherenceSelectors';
-import { selectNow } from '../../store/selectors/baseSelectors';
+import { selectToday } from '../../store/selectors/baseSelectors';
+import { selectTodayDoses } from '../../store/selectors/doseSelectors';
 import {
+  selectHasDueDose,
   selectNextDose,
-  selectTodayDoses,
-} from '../../store/selectors/doseSelectors';
-import { selectNutrientHighlights } from '../../store/selectors/nutrientSelectors';
+} from '../../store/selectors/todaySelectors';
 import { AppText } from '../Display/AppText';
 import { SummaryCard } from '../Display/Card';
 import { Icon, type IconName } from '../Display/Icon';
 import { ProgressRing } from '../Display/ProgressRing';
 import { Column, Row, SpacedRow } from '../Layout/Flex';
-import { NutrientTiles } from './NutrientTiles';
 
 const COMPLETION_DAY_COUNT = 30;
 const MIN_METRICS_WIDTH = 150;
@@ -63,12 +60,8 @@ function useNextDoseText(): string {
   const locale = useLocale();
   return useAppSelector(state => {
     const dose = selectNextDose(state);
-    const { date: today, time } = selectNow(state);
-    if (
-      selectTodayDoses(state).some(
-        todayDose => todayDose.status === 'pending' && todayDose.time <= time,
-      )
-    ) {
+    const today = selectToday(state);
+    if (selectHasDueDose(state)) {
       return 'Due now';
     }
     if (!dose) {
@@ -81,15 +74,14 @@ function useNextDoseText(): string {
 }
 
 export function TodaySummary(): ReactElement {
-  const { colors } = useTheme();
-  const { takenCount, dueCount } = getDayCompletion(
+  const { takenCount, dueCount } = getCompletion(
     useAppSelector(selectTodayDoses),
   );
   const streak = useAppSelector(selectCurrentStreak);
   const percent = useAppSelector(state =>
     selectRecentCompletionPercent(state, COMPLETION_DAY_COUNT),
   );
-  const highlights = useAppSelector(selectNutrientHighlights);
+
   const nextDoseText = useNextDoseText();
   return (
     <SummaryCard>
@@ -130,21 +122,6 @@ export function TodaySummary(): ReactElement {
           />
         </Column>
       </Row>
-      {highlights.length > 0 && (
-        <>
-          <Svg aria-hidden width="100%" height={5}>
-            <Line
-              x1={0}
-              x2="100%"
-              y1={2.5}
-              y2={2.5}
-              stroke={colors.summaryTrack}
-              strokeDasharray="3 3"
-            />
-          </Svg>
-          <NutrientTiles highlights={highlights} />
-        </>
-      )}
     </SummaryCard>
   );
 }

@@ -1,33 +1,36 @@
 import {
-  buildAdherenceSource,
   buildDoseLog,
+  buildHistory,
   buildSupplement,
 } from '../../../test/builders';
-import { hasTakenDoses, updateMonthIndex } from './adherenceIndex';
+import {
+  buildMonthIndex,
+  hasTakenDoses,
+  updateMonthIndex,
+} from './adherenceIndex';
 
-describe('updateMonthIndex', () => {
-  it('sets the bit of the date for a taken slot', () => {
-    const doseLogs = [
-      buildDoseLog(buildSupplement(), '2027-01-03', { doseSlotId: 'morning' }),
-    ];
+describe('the index of February, with two slots from the 27th', () => {
+  const supplement = buildSupplement({
+    startDate: '2027-02-27',
+    times: ['08:00', '20:00'],
+  });
+  const historyMonth = buildHistory([buildDoseLog(supplement, '2027-02-28')])[
+    '2027-02'
+  ];
+  const monthIndex = buildMonthIndex('2027-02', historyMonth, [supplement]);
 
-    expect(
-      updateMonthIndex({ morning: 0b1 }, '2027-01-03', {
-        doseLogs,
-        stockEvents: [],
-      }),
-    ).toEqual({ morning: 0b101 });
+  it('counts the due slots of days with and without logs', () => {
+    expect(monthIndex.dueCounts.slice(25)).toEqual([0, 2, 2]);
   });
 
-  it('clears the bit of removed logs, and drops a slot without days', () => {
-    const monthIndex = { morning: 0b101, evening: 0b100 };
+  it('counts the taken slots', () => {
+    expect(monthIndex.takenCounts.slice(25)).toEqual([0, 0, 1]);
+  });
 
+  it('equals a rebuilt index after an update of one date', () => {
     expect(
-      updateMonthIndex(monthIndex, '2027-01-03', {
-        doseLogs: [],
-        stockEvents: [],
-      }),
-    ).toEqual({ morning: 0b1 });
+      updateMonthIndex(monthIndex, ['2027-02-28'], {}, [supplement]),
+    ).toEqual(buildMonthIndex('2027-02', {}, [supplement]));
   });
 });
 
@@ -38,11 +41,13 @@ describe('hasTakenDoses', () => {
     ['a skipped slot', false, { status: 'skipped' }],
   ])('after %s is %s', (_name, expected, overrides) => {
     const supplement = buildSupplement();
-    const { index } = buildAdherenceSource(
-      [supplement],
-      [buildDoseLog(supplement, '2027-01-11', overrides)],
-    );
+    const history = buildHistory([
+      buildDoseLog(supplement, '2027-01-11', overrides),
+    ]);
+    const index = {
+      '2027-01': buildMonthIndex('2027-01', history['2027-01'], [supplement]),
+    };
 
-    expect(hasTakenDoses(supplement, index)).toBe(expected);
+    expect(hasTakenDoses(supplement.id, index)).toBe(expected);
   });
 });

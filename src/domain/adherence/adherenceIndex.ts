@@ -1,49 +1,77 @@
+import { uniq } from 'es-toolkit/array';
 import type {
   AdherenceIndex,
-  HistoryDay,
   HistoryMonth,
   MonthIndex,
 } from '../../types/history.type';
-import type { LocalDate } from '../../types/primitive.type';
+import type { LocalDate, LocalMonth } from '../../types/primitive.type';
 import type { Supplement } from '../../types/supplement.type';
-import { listSlotIds } from '../supplements/revisions';
-import { getDayBit } from './dayMask';
+import { getDayOfMonth, getMonthRange, listDates } from '../common/localDate';
+import { listDoses } from '../doses/doses';
+import { getCompletion } from './completion';
 
-/** Replaces what `monthIndex` says about `date` with the taken logs of `day`. */
+/** Recounts `dates` of a month in a copy of `monthIndex`. */
 export function updateMonthIndex(
   monthIndex: MonthIndex,
-  date: LocalDate,
-  day: HistoryDay,
+  dates: readonly LocalDate[],
+  historyMonth: HistoryMonth,
+  supplements: readonly Supplement[],
 ): MonthIndex {
-  const dayBit = getDayBit(date);
-  const updatedIndex: MonthIndex = {};
-  for (const [key, takenDays] of Object.entries(monthIndex)) {
-    if (takenDays !== dayBit) {
-      updatedIndex[key] = takenDays & ~dayBit;
-    }
+  const takenCounts = [...monthIndex.takenCounts];
+  const dueCounts = [...monthIndex.dueCounts];
+
+  for (const date of dates) {
+    const doses = listDoses(
+      supplements,
+      date,
+      historyMonth[date]?.doseLogs ?? [],
+    );
+    const { takenCount, dueCount } = getCompletion(
+      doses.filter(({ isOptional }) => !isOptional),
+    );
+    const dayIndex = getDayOfMonth(date) - 1;
+    takenCounts[dayIndex] = takenCount;
+    dueCounts[dayIndex] = dueCount;
   }
-  for (const { status, doseSlotId, supplementId } of day.doseLogs) {
-    if (status === 'taken') {
-      const key = doseSlotId ?? supplementId;
-      updatedIndex[key] = (updatedIndex[key] ?? 0) | dayBit;
-    }
-  }
-  return updatedIndex;
+  const takenLogs = Object.values(historyMonth)
+    .flatMap(day => day.doseLogs)
+    .filter(({ status }) => status === 'taken');
+  const extraDoseDates = takenLogs
+    .filter(({ doseSlotId }) => doseSlotId === null)
+    .map(({ plannedDate }) => plannedDate);
+  return {
+    takenCounts,
+    dueCounts,
+    extraDoseDays: uniq(extraDoseDates).sort().map(getDayOfMonth),
+    takenSupplementIds: uniq(
+      takenLogs.map(({ supplementId }) => supplementId),
+    ).sort(),
+  };
 }
 
-export function buildMonthIndex(historyMonth: HistoryMonth): MonthIndex {
-  return Object.entries(historyMonth).reduce<MonthIndex>(
-    (monthIndex, [date, day]) => updateMonthIndex(monthIndex, date, day),
-    {},
+export function buildMonthIndex(
+  month: LocalMonth,
+  historyMonth: HistoryMonth,
+  supplements: readonly Supplement[],
+): MonthIndex {
+  return updateMonthIndex(
+    {
+      takenCounts: [],
+      dueCounts: [],
+      extraDoseDays: [],
+      takenSupplementIds: [],
+    },
+    listDates(getMonthRange(month)),
+    historyMonth,
+    supplements,
   );
 }
 
 export function hasTakenDoses(
-  supplement: Supplement,
+  supplementId: string,
   index: AdherenceIndex,
 ): boolean {
-  const keys = [supplement.id, ...listSlotIds(supplement)];
-  return Object.values(index).some(monthIndex =>
-    keys.some(key => key in monthIndex),
+  return Object.values(index).some(({ takenSupplementIds }) =>
+    takenSupplementIds.includes(supplementId),
   );
 }

@@ -1,4 +1,5 @@
 import { uniq } from 'es-toolkit/array';
+import { once } from 'es-toolkit/function';
 import type { CatalogItem } from '../../types/catalog.type';
 import { splitSearchWords } from '../common/searchWords';
 import { CATALOG_ITEMS, getCatalogItem } from './catalog';
@@ -37,8 +38,6 @@ export interface IndexEntry {
   compactText: string;
 }
 
-let searchIndex: IndexEntry[] | undefined;
-
 export function listItemsCommonFirst(): CatalogItem[] {
   return uniq([...COMMON_CATALOG_IDS.map(getCatalogItem), ...CATALOG_ITEMS]);
 }
@@ -61,7 +60,6 @@ function createIndexEntry(item: CatalogItem): IndexEntry {
 }
 
 /** Built on first use, to keep it out of the launch time. */
-export function getSearchIndex(): IndexEntry[] {
-  searchIndex ??= listItemsCommonFirst().map(createIndexEntry);
-  return searchIndex;
-}
+export const getSearchIndex = once((): IndexEntry[] =>
+  listItemsCommonFirst().map(createIndexEntry),
+);

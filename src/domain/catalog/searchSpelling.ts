@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit/function';
 import Fuse from 'fuse.js';
 import { LABEL_DETAIL_WORDS } from '../common/searchWords';
 import { getSearchIndex } from './searchIndex';
@@ -12,8 +13,6 @@ interface Vocabulary {
   fuse: Fuse<string>;
 }
 
-let vocabulary: Vocabulary | undefined;
-
 function createVocabulary(): Vocabulary {
   const words = new Set(
     getSearchIndex().flatMap(entry => entry.spacedText.trim().split(' ')),
@@ -25,10 +24,7 @@ function createVocabulary(): Vocabulary {
   return { words, fuse };
 }
 
-function getVocabulary(): Vocabulary {
-  vocabulary ??= createVocabulary();
-  return vocabulary;
-}
+const getVocabulary = once(createVocabulary);
 
 function isKnownPrefix(word: string): boolean {
   return (

@@ -35,6 +35,22 @@ export function countDaysBetween(
   return toDayNumber(endDate) - toDayNumber(startDate);
 }
 
+export function getEarlierDate(left: LocalDate, right: LocalDate): LocalDate {
+  return left < right ? left : right;
+}
+
+export function getLaterDate(left: LocalDate, right: LocalDate): LocalDate {
+  return left > right ? left : right;
+}
+
+/** Has `startDate` after `endDate` when the ranges share no date. */
+export function intersectRanges(left: DateRange, right: DateRange): DateRange {
+  return {
+    startDate: getLaterDate(left.startDate, right.startDate),
+    endDate: getEarlierDate(left.endDate, right.endDate),
+  };
+}
+
 export function getRangeStartingOn(
   startDate: LocalDate,
   dayCount: number,

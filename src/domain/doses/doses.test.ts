@@ -1,11 +1,11 @@
 import {
-  appendRevision,
   buildDoseLog,
   buildSupplement,
+  changeStatusOn,
 } from '../../../test/builders';
 import {
   findNextScheduledDose,
-  isLateEveningDose,
+  isInFollowingNight,
   listDoses,
   listScheduledDoses,
 } from './doses';
@@ -30,12 +30,8 @@ describe('listScheduledDoses', () => {
   ])(
     'on %s lists %i doses, given a pause from the 13th to the 14th',
     (date, doseCount) => {
-      const paused = appendRevision(buildSupplement(), '2027-01-13', {
-        status: 'paused',
-      });
-      const resumed = appendRevision(paused, '2027-01-15', {
-        status: 'active',
-      });
+      const paused = changeStatusOn(buildSupplement(), '2027-01-13', 'paused');
+      const resumed = changeStatusOn(paused, '2027-01-15', 'active');
 
       expect(listScheduledDoses([resumed], date)).toHaveLength(doseCount);
     },
@@ -97,19 +93,21 @@ describe('listDoses', () => {
     ]);
   });
 
-  it('shows a log whose slot is no longer due as an extra dose', () => {
-    const supplement = appendRevision(buildSupplement(), '2027-01-12', {
-      status: 'paused',
-    });
+  it('preserves the slot of a log that is no longer due', () => {
+    const supplement = changeStatusOn(
+      buildSupplement(),
+      '2027-01-12',
+      'paused',
+    );
     const doseLog = buildDoseLog(supplement, '2027-01-12');
 
     expect(listDoses([supplement], '2027-01-12', [doseLog])).toMatchObject([
-      { doseSlot: null, status: 'taken' },
+      { doseSlot: { time: '08:00' }, status: 'taken' },
     ]);
   });
 });
 
-describe('isLateEveningDose', () => {
+describe('isInFollowingNight', () => {
   it.each([
     ['21:00', '2027-01-12', '03:59', true],
     ['21:00', '2027-01-12', '04:00', false],
@@ -123,7 +121,7 @@ describe('isLateEveningDose', () => {
         '2027-01-11',
       );
 
-      expect(isLateEveningDose(dose, { date, time })).toBe(expected);
+      expect(isInFollowingNight(dose, { date, time })).toBe(expected);
     },
   );
 });

@@ -1,12 +1,13 @@
+import { groupBy, partition, sortBy } from 'es-toolkit/array';
 import type { Dose, DoseLog } from '../../types/history.type';
-import type { LocalDate, LocalDateTime } from '../../types/primitive.type';
+import type {
+  LocalDate,
+  LocalDateTime,
+  LocalTime,
+} from '../../types/primitive.type';
+import type { DoseSlot } from '../../types/schedule.type';
 import type { Supplement } from '../../types/supplement.type';
-import {
-  addDays,
-  countDaysBetween,
-  fromDayNumber,
-  toDayNumber,
-} from '../common/localDate';
+import { addDays, countDaysBetween } from '../common/localDate';
 import {
   getDayPeriod,
   MINUTES_PER_DAY,
@@ -14,7 +15,8 @@ import {
   toMinuteOfDay,
 } from '../common/localTime';
 import { listDueSlots } from '../schedule/dueDays';
-import { getRevisionOnDate } from '../supplements/revisions';
+import { findDoseSlot } from '../schedule/schedule';
+import { getRevisionAt, getRevisionOnDate } from '../supplements/revisions';
 
 /** Until this time, yesterday's evening doses can still be taken late. */
 const LATE_DOSE_CUTOFF_TIME = '04:00';
@@ -38,8 +40,88 @@ function getLogTiming(doseLog: DoseLog): Pick<Dose, 'time' | 'minuteOffset'> {
   };
 }
 
-function compareByMinuteOffset(left: Dose, right: Dose): number {
-  return left.minuteOffset - right.minuteOffset;
+function createPendingDose(
+  supplement: Supplement,
+  doseSlot: DoseSlot,
+  plannedDate: LocalDate,
+): Dose {
+  return {
+    id: doseSlot.id,
+    plannedDate,
+    supplement,
+    revision: getRevisionOnDate(supplement, plannedDate),
+    doseSlot,
+    doseLog: null,
+    status: 'pending',
+    isOptional: supplement.optionalSlots.some(
+      ({ date, time }) => date === plannedDate && time === doseSlot.time,
+    ),
+    units: doseSlot.units,
+    time: doseSlot.time,
+    minuteOffset: toMinuteOfDay(doseSlot.time),
+  };
+}
+
+/** Depends on the log's own revision only, so no later edit, pause or deletion changes it. */
+function createLoggedDose(supplement: Supplement, doseLog: DoseLog): Dose {
+  const revision = getRevisionAt(supplement, doseLog.revisionIndex);
+  const doseSlot = findDoseSlot(revision.schedule, doseLog.doseSlotId) ?? null;
+  const { time, minuteOffset } =
+    doseSlot && doseLog.status === 'skipped'
+      ? { time: doseSlot.time, minuteOffset: toMinuteOfDay(doseSlot.time) }
+      : getLogTiming(doseLog);
+  return {
+    id: doseSlot?.id ?? doseLog.id,
+    plannedDate: doseLog.plannedDate,
+    supplement,
+    revision,
+    doseSlot,
+    doseLog,
+    status: doseLog.status,
+    isOptional: false,
+    units: doseLog.units,
+    time,
+    minuteOffset,
+  };
+}
+
+function listSupplementDoses(
+  supplement: Supplement,
+  date: LocalDate,
+  doseLogs: readonly DoseLog[] = [],
+): Dose[] {
+  const pendingSlots = listDueSlots(supplement, date).filter(({ id }) =>
+    doseLogs.every(({ doseSlotId }) => doseSlotId !== id),
+  );
+  return [
+    ...doseLogs.map(doseLog => createLoggedDose(supplement, doseLog)),
+    ...pendingSlots.map(doseSlot =>
+      createPendingDose(supplement, doseSlot, date),
+    ),
+  ];
+}
+
+/**
+ * The slots of `date` in order of planned time, then its extra doses in order
+ * of logged time. `doseLogs` are the logs of `date`.
+ */
+export function listDoses(
+  supplements: readonly Supplement[],
+  date: LocalDate,
+  doseLogs: readonly DoseLog[],
+): Dose[] {
+  const logsBySupplementId = groupBy(doseLogs, doseLog => doseLog.supplementId);
+  const doses = supplements.flatMap(supplement =>
+    listSupplementDoses(supplement, date, logsBySupplementId[supplement.id]),
+  );
+  const [scheduledDoses, extraDoses] = partition(
+    doses,
+    ({ doseSlot }) => doseSlot !== null,
+  );
+  return [
+    ...sortBy(scheduledDoses, [getPlannedTime]),
+    ...sortBy(extraDoses, ['minuteOffset']),
+  ];
 }
 
 /** Every due slot of `date` as a pending dose, in order of planned time. */
@@ -47,83 +129,32 @@ export function listScheduledDoses(
   supplements: readonly Supplement[],
   date: LocalDate,
 ): Dose[] {
-  const dayNumber = toDayNumber(date);
-  return supplements
-    .flatMap(supplement =>
-      listDueSlots(supplement, dayNumber).map((doseSlot): Dose => ({
-        id: doseSlot.id,
-        plannedDate: date,
-        supplement,
-        revision: getRevisionOnDate(supplement, date),
-        doseSlot,
-        doseLog: null,
-        status: 'pending',
-        units: doseSlot.units,
-        time: doseSlot.time,
-        minuteOffset: toMinuteOfDay(doseSlot.time),
-      })),
-    )
-    .sort(compareByMinuteOffset);
+  return listDoses(supplements, date, []);
 }
 
-/** By pending dose. */
-const loggedDoses = new WeakMap<Dose, Dose>();
-
-function attachLog(dose: Dose, doseLog: DoseLog): Dose {
-  let loggedDose = loggedDoses.get(dose);
-  if (loggedDose?.doseLog !== doseLog) {
-    loggedDose = {
-      ...dose,
-      ...(doseLog.status === 'taken' && getLogTiming(doseLog)),
-      doseLog,
-      status: doseLog.status,
-      units: doseLog.units,
-    };
-    loggedDoses.set(dose, loggedDose);
-  }
-  return loggedDose;
+/** The time of the slot. For an extra dose, the time at which it was taken. */
+export function getPlannedTime({ doseSlot, time }: Dose): LocalTime {
+  return doseSlot?.time ?? time;
 }
 
-function createExtraDose(supplement: Supplement, doseLog: DoseLog): Dose {
-  return {
-    id: doseLog.id,
-    plannedDate: doseLog.plannedDate,
-    supplement,
-    revision: getRevisionOnDate(supplement, doseLog.plannedDate),
-    doseSlot: null,
-    doseLog,
-    status: doseLog.status,
-    units: doseLog.units,
-    ...getLogTiming(doseLog),
-  };
-}
-
-/**
- * The due slots of `date` in order of planned time, then its extra doses in
- * order of logged time. `doseLogs` are the logs of `date`. A caller that passes
- * the same `pendingDoses` again gets the same object for each unchanged slot.
- */
-export function listDoses(
-  supplements: readonly Supplement[],
-  date: LocalDate,
-  doseLogs: readonly DoseLog[],
-  pendingDoses: readonly Dose[] = listScheduledDoses(supplements, date),
+/** `doses` without the optional slots whose date has ended. */
+export function removeExpiredDoses(
+  doses: readonly Dose[],
+  today: LocalDate,
 ): Dose[] {
-  const unmatchedLogs = new Map(
-    doseLogs.map(doseLog => [doseLog.doseSlotId ?? doseLog.id, doseLog]),
+  return doses.filter(
+    ({ isOptional, plannedDate }) => !isOptional || plannedDate >= today,
   );
-  const scheduledDoses = pendingDoses.map(dose => {
-    const doseLog = unmatchedLogs.get(dose.id);
-    unmatchedLogs.delete(dose.id);
-    return doseLog ? attachLog(dose, doseLog) : dose;
-  });
-  const extraDoses = [...unmatchedLogs.values()].flatMap(doseLog => {
-    const supplement = supplements.find(
-      ({ id }) => id === doseLog.supplementId,
-    );
-    return supplement ? [createExtraDose(supplement, doseLog)] : [];
-  });
-  return [...scheduledDoses, ...extraDoses.sort(compareByMinuteOffset)];
+}
+
+/** When a dose counts as taken unless the user says otherwise: now, or at its planned time on a past date. */
+export function getDefaultTakenAt(
+  dose: Dose,
+  now: LocalDateTime,
+): LocalDateTime {
+  return dose.plannedDate < now.date
+    ? { date: dose.plannedDate, time: getPlannedTime(dose) }
+    : now;
 }
 
 /** True when `dose` is an evening slot, and `moment` is before 04:00 of the next date. */
@@ -139,25 +170,17 @@ export function isInFollowingNight(
   );
 }
 
-/** True for a pending slot of yesterday evening, until 04:00. */
-export function isLateEveningDose(dose: Dose, now: LocalDateTime): boolean {
-  return dose.status === 'pending' && isInFollowingNight(dose, now);
-}
-
 /** The dates from `startDate` on which any of `supplements` is due, for two years. */
 export function* iterateDueDates(
   supplements: readonly Supplement[],
   startDate: LocalDate,
 ): Generator<LocalDate, undefined> {
-  const startDayNumber = toDayNumber(startDate);
   for (let offset = 0; offset < LOOKAHEAD_DAY_COUNT; offset += 1) {
-    const dayNumber = startDayNumber + offset;
+    const date = addDays(startDate, offset);
     if (
-      supplements.some(
-        supplement => listDueSlots(supplement, dayNumber).length > 0,
-      )
+      supplements.some(supplement => listDueSlots(supplement, date).length > 0)
     ) {
-      yield fromDayNumber(dayNumber);
+      yield date;
     }
   }
 }

@@ -1,6 +1,9 @@
 import { FakeClock } from '../../../dev/fakes/FakeClock';
-import { buildDoseLog, buildSupplement } from '../../../test/builders';
-import { listSlotIds } from '../supplements/revisions';
+import {
+  buildDoseLog,
+  buildSupplement,
+  listSlotIds,
+} from '../../../test/builders';
 import { buildReminderPlan } from './reminderPlan';
 
 /** By default: on 11 January at 07:00 in UTC. */

@@ -1,11 +1,6 @@
 import type { Intake, Nutrient } from '../../types/nutrient.type';
 import type { Decimal } from '../../types/primitive.type';
-import type {
-  AmountUnit,
-  NutrientAmount,
-  RevisionContent,
-} from '../../types/supplement.type';
-import { memoizeByIdentity } from '../common/collections';
+import type { AmountUnit, NutrientAmount } from '../../types/supplement.type';
 import {
   divideDecimals,
   multiplyDecimals,
@@ -87,11 +82,12 @@ export function getServingIntake(row: NutrientAmount): NutrientIntake {
   return toIntake(row, convertToNutrientUnit(row));
 }
 
-/** The intake of each label row from `units` physical units of a product. */
-export const listDoseIntakes = memoizeByIdentity(
-  (content: RevisionContent, units: Decimal): NutrientIntake[] =>
-    content.nutrients.map(row => {
-      const product = multiplyDecimals(convertToNutrientUnit(row), units);
-      return toIntake(row, divideDecimals(product, content.servingSize));
-    }),
-);
+/** The intake of one label row from `units` physical units of a product. */
+export function getDoseIntake(
+  row: NutrientAmount,
+  units: Decimal,
+  servingSize: Decimal,
+): NutrientIntake {
+  const product = multiplyDecimals(convertToNutrientUnit(row), units);
+  return toIntake(row, divideDecimals(product, servingSize));
+}

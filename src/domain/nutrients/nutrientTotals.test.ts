@@ -4,9 +4,9 @@ import {
   buildProfile,
   buildSingleNutrientSupplement,
   buildSupplement,
+  listSlotIds,
 } from '../../../test/builders';
 import { listDoses, listScheduledDoses } from '../doses/doses';
-import { listSlotIds } from '../supplements/revisions';
 import {
   filterDosesByBasis,
   getNutrientIntake,

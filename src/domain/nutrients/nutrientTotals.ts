@@ -17,7 +17,7 @@ import {
   roundDecimal,
   sumDecimals,
 } from '../common/decimal';
-import { listDoseIntakes, type NutrientIntake } from './nutrientIntake';
+import { getDoseIntake, type NutrientIntake } from './nutrientIntake';
 
 /**
  * Quotients are truncated at 12 places, so three thirds of 15 mg can sum to
@@ -44,8 +44,19 @@ function sumIntakes(intakes: readonly Intake[] = []): Intake {
 
 function listIntakes(portions: readonly Portion[]): NutrientIntake[] {
   return portions.flatMap(({ revision, units }) =>
-    listDoseIntakes(revision, units),
+    revision.nutrients.map(row =>
+      getDoseIntake(row, units, revision.servingSize),
+    ),
   );
+}
+
+function listNutrientIntakes(
+  { revision, units }: Portion,
+  nutrientId: string,
+): NutrientIntake[] {
+  return revision.nutrients
+    .filter(row => row.nutrientId === nutrientId)
+    .map(row => getDoseIntake(row, units, revision.servingSize));
 }
 
 /** "Over" is tested first, because magnesium's RDA can exceed its UL. */
@@ -92,15 +103,9 @@ export function getNutrientIntake(
   portions: readonly Portion[],
   nutrientId: string,
 ): Intake {
-  const intakes: Intake[] = [];
-  for (const { revision, units } of portions) {
-    for (const intake of listDoseIntakes(revision, units)) {
-      if (intake.nutrientId === nutrientId) {
-        intakes.push(intake);
-      }
-    }
-  }
-  return sumIntakes(intakes);
+  return sumIntakes(
+    portions.flatMap(portion => listNutrientIntakes(portion, nutrientId)),
+  );
 }
 
 /** The products of `portions` that count toward the nutrient's limit, each once. */
@@ -108,11 +113,9 @@ export function listLimitContributors(
   portions: readonly Portion[],
   nutrientId: string,
 ): Supplement[] {
-  const contributingPortions = portions.filter(({ revision, units }) =>
-    listDoseIntakes(revision, units).some(
-      intake =>
-        intake.nutrientId === nutrientId &&
-        intake.intakeTowardUpperLimit !== '0',
+  const contributingPortions = portions.filter(portion =>
+    listNutrientIntakes(portion, nutrientId).some(
+      intake => intake.intakeTowardUpperLimit !== '0',
     ),
   );
   return uniq(contributingPortions.map(({ supplement }) => supplement));

@@ -1,9 +1,9 @@
 import {
-  appendRevision,
   buildDailyDoseLogs,
   buildDoseLog,
   buildSingleNutrientSupplement,
   buildSupplement,
+  changeStatusOn,
 } from '../../../test/builders';
 import { buildReportSummary } from '../../../test/buildReportSummary';
 
@@ -32,15 +32,20 @@ describe('the supplements of a range that ends on 11 January', () => {
     ['2027-01-05', []],
     [
       '2027-01-06',
-      [{ isOngoing: false, displayedRevision: { status: 'active' } }],
+      [
+        {
+          isOngoing: false,
+          displayedRevision: { effectiveFrom: '2027-01-01' },
+        },
+      ],
     ],
   ])(
     'from 5 January, with one deleted on %s, are %j',
     (deletionDate, expected) => {
-      const supplement = appendRevision(
+      const supplement = changeStatusOn(
         buildSupplement({ startDate: '2027-01-01' }),
         deletionDate,
-        { status: 'deleted' },
+        'deleted',
       );
 
       expect(
@@ -57,9 +62,7 @@ describe('the supplements of a range that ends on 11 January', () => {
       startDate: '2027-01-01',
       schedule: { startDate: '2027-01-10' },
     });
-    const supplements = [
-      appendRevision(planned, '2027-01-05', { status: 'deleted' }),
-    ];
+    const supplements = [changeStatusOn(planned, '2027-01-05', 'deleted')];
 
     expect(
       buildReportSummary({ supplements, startDate: '2027-01-01' }).supplements,

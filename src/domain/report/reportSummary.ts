@@ -1,6 +1,10 @@
-import { groupBy } from 'es-toolkit/array';
-import type { AdherenceSource, Completion } from '../../types/adherence.type';
-import type { Dose, HistoryMonth } from '../../types/history.type';
+import { countBy, groupBy } from 'es-toolkit/array';
+import type {
+  AdherenceSource,
+  Completion,
+  CurrentDay,
+} from '../../types/adherence.type';
+import type { Dose, History } from '../../types/history.type';
 import type {
   LimitExcess,
   NutrientReference,
@@ -10,7 +14,7 @@ import type {
   DateRange,
   Decimal,
   LocalDate,
-  LocalDateTime,
+  LocalMonth,
 } from '../../types/primitive.type';
 import type {
   Supplement,
@@ -18,13 +22,23 @@ import type {
 } from '../../types/supplement.type';
 import {
   getCompletionBySupplement,
+  sumCompletions,
+} from '../adherence/completion';
+import {
   getCurrentStreak,
   getLongestStreak,
   getTrackedRange,
-  sumCompletions,
-} from '../adherence/adherence';
+} from '../adherence/streaks';
 import { getMaxDecimal } from '../common/decimal';
-import { countDaysBetween, getRangeEndingOn } from '../common/localDate';
+import { getHistoryDay } from '../common/historyDays';
+import {
+  countDaysBetween,
+  getMonth,
+  getMonthRange,
+  intersectRanges,
+  listDates,
+  listMonths,
+} from '../common/localDate';
 import { listDoses } from '../doses/doses';
 import {
   filterDosesByBasis,
@@ -34,10 +48,7 @@ import {
   listLimitContributors,
   listNutrientTotals,
 } from '../nutrients/nutrientTotals';
-import {
-  listRevisionsInRange,
-  listRevisionsInUse,
-} from '../supplements/revisionPeriods';
+import { isInUseOnDate } from '../schedule/dueDays';
 import { getRevisionOnDate } from '../supplements/revisions';
 
 interface ReportScope {
@@ -47,10 +58,7 @@ interface ReportScope {
   range: DateRange;
 }
 
-interface ReportContext extends ReportScope {
-  now: LocalDateTime;
-  todayDoses: readonly Dose[];
-}
+type ReportContext = ReportScope & CurrentDay;
 
 /** A product that counted toward a limit on a day when that limit was passed. */
 interface ExcessSource {
@@ -58,20 +66,17 @@ interface ExcessSource {
   supplementName: string;
 }
 
-/** What was taken on one date that has logs. */
+/** What was due and taken on one date. */
 interface DailyTotals {
   date: LocalDate;
   totals: NutrientTotal[];
   excessSources: ExcessSource[];
-  /** One supplement id per extra dose. */
-  extraDoseSupplementIds: string[];
+  doses: Dose[];
 }
 
 export interface SupplementSummary {
   supplement: Supplement;
-  /** The revisions in force within the range, oldest first. */
-  revisions: SupplementRevision[];
-  /** The last active one of `revisions`, else the last. */
+  /** The last one in use within the range, else the one in force on its last day. */
   displayedRevision: SupplementRevision;
   /** False when it was paused, finished or deleted by the range's last day. */
   isOngoing: boolean;
@@ -114,61 +119,68 @@ function listExcessSources(
   );
 }
 
+/** The months of the range from the first supplement or record on. */
+export function listReportMonths(
+  history: History,
+  { source, range }: ReportScope,
+): LocalMonth[] {
+  const firstMonth = getMonth(
+    getTrackedRange(source.supplements, range.endDate).startDate,
+  );
+  return listMonths(range).filter(
+    month => month >= firstMonth || month in history,
+  );
+}
+
 export function listDailyTotals(
-  historyMonth: HistoryMonth,
+  month: LocalMonth,
+  history: History,
   { source, references, range }: ReportScope,
 ): DailyTotals[] {
-  return Object.entries(historyMonth)
-    .filter(
-      ([date, day]) =>
-        date >= range.startDate &&
-        date <= range.endDate &&
-        day.doseLogs.length > 0,
-    )
-    .map(([date, { doseLogs }]) => {
-      const doses = filterDosesByBasis(
-        listDoses(source.supplements, date, doseLogs),
-        'taken',
-      );
-      const totals = listNutrientTotals(doses, references).filter(hasIntake);
-      return {
-        date,
-        totals,
-        excessSources: listExcessSources(doses, totals),
-        extraDoseSupplementIds: doses
-          .filter(({ doseSlot }) => doseSlot === null)
-          .map(({ supplement }) => supplement.id),
-      };
-    });
+  return listDates(intersectRanges(getMonthRange(month), range)).map(date => {
+    const doses = listDoses(
+      source.supplements,
+      date,
+      getHistoryDay(history, date).doseLogs,
+    );
+    const takenDoses = filterDosesByBasis(doses, 'taken');
+    const totals = listNutrientTotals(takenDoses, references).filter(hasIntake);
+    return {
+      date,
+      doses,
+      totals,
+      excessSources: listExcessSources(takenDoses, totals),
+    };
+  });
 }
 
 function summarizeSupplements(
   days: readonly DailyTotals[],
-  context: ReportContext,
+  { source, range, now }: ReportContext,
 ): SupplementSummary[] {
-  const { source, range } = context;
-  const lastDay = getRangeEndingOn(range.endDate, 1);
-  const completions = getCompletionBySupplement(source, range, context);
-  const extraDoses = groupBy(
-    days.flatMap(day => day.extraDoseSupplementIds),
-    id => id,
+  const doses = days.flatMap(day => day.doses);
+  const completions = getCompletionBySupplement(doses, now);
+  const extraDoseCounts = countBy(
+    doses.filter(({ doseSlot, status }) => !doseSlot && status === 'taken'),
+    ({ supplement }) => supplement.id,
   );
   return source.supplements.flatMap(supplement => {
-    const lastActiveRevision = listRevisionsInUse(supplement, range).at(-1);
-    const extraDoseCount = extraDoses[supplement.id]?.length ?? 0;
-    if (!lastActiveRevision && extraDoseCount === 0) {
+    const lastDayInUse = days.findLast(({ date }) =>
+      isInUseOnDate(supplement, date),
+    );
+    const completion = completions[supplement.id];
+    const extraDoseCount = extraDoseCounts[supplement.id] ?? 0;
+    if (!lastDayInUse && !completion && extraDoseCount === 0) {
       return [];
     }
     return {
       supplement,
-      revisions: listRevisionsInRange(supplement, range),
-      isOngoing: listRevisionsInUse(supplement, lastDay).length > 0,
-      displayedRevision:
-        lastActiveRevision ?? getRevisionOnDate(supplement, range.endDate),
-      completion: completions.get(supplement.id) ?? {
-        takenCount: 0,
-        dueCount: 0,
-      },
+      isOngoing: isInUseOnDate(supplement, range.endDate),
+      displayedRevision: getRevisionOnDate(
+        supplement,
+        lastDayInUse?.date ?? range.endDate,
+      ),
+      completion: completion ?? { takenCount: 0, dueCount: 0 },
       extraDoseCount,
     };
   });
@@ -213,9 +225,12 @@ export function summarizeRange(
   ).startDate;
   const firstDate =
     trackedSince > range.startDate ? trackedSince : range.startDate;
+  const loggedDayCount = days.filter(({ doses }) =>
+    doses.some(({ doseLog }) => doseLog),
+  ).length;
   const trackedDayCount = Math.max(
     countDaysBetween(firstDate, range.endDate) + 1,
-    days.length,
+    loggedDayCount,
   );
   const supplements = summarizeSupplements(days, context);
   const plannedDoses =
@@ -223,7 +238,7 @@ export function summarizeRange(
   const plannedTotals = listNutrientTotals(plannedDoses, references);
   return {
     range,
-    hasRecords: days.length > 0,
+    hasRecords: loggedDayCount > 0,
     trackedDayCount,
     completion: sumCompletions(supplements.map(({ completion }) => completion)),
     endingStreak: getCurrentStreak(source, range, now.date),

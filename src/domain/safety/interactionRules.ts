@@ -1,6 +1,5 @@
 import ruleRows from '../../data/interactionRules.json';
 import type { InteractionRule, Portion } from '../../types/timing.type';
-import { memoizeByIdentity } from '../common/collections';
 import { isGreaterThan } from '../common/decimal';
 import { isNutrientId } from '../nutrients/nutrients';
 import {
@@ -32,25 +31,27 @@ function containsSubject(portion: Portion, nutrientOrItemId: string): boolean {
     : portion.supplement.catalogId === nutrientOrItemId;
 }
 
-export const matchesSubjectA = memoizeByIdentity(
-  (portion: Portion, rule: InteractionRule): boolean => {
-    const { aNutrientOrItemId, aMinAmount } = rule;
-    if (!containsSubject(portion, aNutrientOrItemId)) {
-      return false;
-    }
-    if (aMinAmount === null) {
-      return true;
-    }
-    const intake = getNutrientIntake([portion], aNutrientOrItemId);
-    return !isGreaterThan(aMinAmount, intake.intakeTowardTarget);
-  },
-);
+export function matchesSubjectA(
+  portion: Portion,
+  rule: InteractionRule,
+): boolean {
+  const { aNutrientOrItemId, aMinAmount } = rule;
+  if (!containsSubject(portion, aNutrientOrItemId)) {
+    return false;
+  }
+  if (aMinAmount === null) {
+    return true;
+  }
+  const intake = getNutrientIntake([portion], aNutrientOrItemId);
+  return !isGreaterThan(aMinAmount, intake.intakeTowardTarget);
+}
 
-const matchesSubjectB = memoizeByIdentity(
-  (portion: Portion, rule: InteractionRule): boolean =>
+function matchesSubjectB(portion: Portion, rule: InteractionRule): boolean {
+  return (
     rule.bNutrientOrItemId !== null &&
-    containsSubject(portion, rule.bNutrientOrItemId),
-);
+    containsSubject(portion, rule.bNutrientOrItemId)
+  );
+}
 
 /** Every unordered pair of different products to which `rule` applies. */
 export function listMatchingPairs<Item extends Portion>(

@@ -23,7 +23,7 @@ import {
   listNutrientTotals,
 } from '../nutrients/nutrientTotals';
 import { PROJECTION_DAY_COUNT } from '../schedule/schedule';
-import { getActiveSchedule, getLatestRevision } from '../supplements/revisions';
+import { getLatestRevision } from '../supplements/revisions';
 
 export interface LimitContext {
   references: readonly NutrientReference[];
@@ -150,9 +150,7 @@ export function getPlannedDailyAverage(
   const doses = listDates(getRangeStartingOn(today, PROJECTION_DAY_COUNT))
     .flatMap(date => listScheduledDoses(supplements, date))
     .filter(dose => containsNutrient(dose, nutrientId));
-  if (
-    doses.every(({ revision }) => getActiveSchedule(revision)?.type === 'daily')
-  ) {
+  if (doses.every(({ revision }) => revision.schedule?.type === 'daily')) {
     return null;
   }
   const intake = getNutrientIntake(doses, nutrientId);

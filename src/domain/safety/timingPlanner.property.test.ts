@@ -1,6 +1,10 @@
 import { uniq } from 'es-toolkit/array';
 import fc from 'fast-check';
-import { buildNutrientAmount, buildSupplement } from '../../../test/builders';
+import {
+  buildClockReading,
+  buildNutrientAmount,
+  buildSupplement,
+} from '../../../test/builders';
 import { schedulePatternArbitrary } from '../../../test/scheduleArbitraries';
 import { addDays, getRangeStartingOn, listDates } from '../common/localDate';
 import { fromMinuteOfDay } from '../common/localTime';
@@ -43,7 +47,7 @@ function assertForRandomPlans(assertPlan) {
         assertPlan({
           plan,
           before: supplements,
-          after: applyTimingPlan(supplements, plan, TODAY),
+          after: applyTimingPlan(supplements, plan, buildClockReading(TODAY)),
         });
       },
     ),

@@ -11,7 +11,7 @@ import {
 } from '../common/localTime';
 import { listDueDays } from '../schedule/dueDays';
 import { PROJECTION_DAY_COUNT } from '../schedule/schedule';
-import { getActiveSchedule, getLatestRevision } from '../supplements/revisions';
+import { getLatestRevision } from '../supplements/revisions';
 import { GAP_RULES, listMatchingPairs, type GapRule } from './interactionRules';
 
 const STEP_MINUTES = 30;
@@ -57,7 +57,7 @@ function listPlannedSlots(
     supplement,
     getRangeStartingOn(today, PROJECTION_DAY_COUNT + 1),
   );
-  return (getActiveSchedule(revision)?.doseSlots ?? [])
+  return (revision.schedule?.doseSlots ?? [])
     .map(doseSlot => ({
       supplement,
       revision,
@@ -66,7 +66,7 @@ function listPlannedSlots(
       plannedMinute: toMinuteOfDay(doseSlot.time),
       dueDayNumbers: dueDays
         .filter(({ doseSlots }) => doseSlots.includes(doseSlot))
-        .map(({ dayNumber }) => dayNumber),
+        .map(({ date }) => toDayNumber(date)),
     }))
     .filter(({ dueDayNumbers }) => dueDayNumbers.length > 0);
 }

@@ -65,19 +65,6 @@ export function listDoseConflicts(doses: readonly Dose[]): DoseConflict[] {
   );
 }
 
-/**
- * The pending `doses` of one date that can be logged together: all of them,
- * unless that would join slots planned apart. Then only those of the first time.
- */
-export function listCombinableDoses(doses: readonly Dose[]): readonly Dose[] {
-  const pairCount = GAP_RULES.flatMap(rule =>
-    listMatchingPairs(doses, rule),
-  ).length;
-  return pairCount > listDoseConflicts(doses).length
-    ? doses.filter(({ time }) => time === doses[0]?.time)
-    : doses;
-}
-
 /** The conflicts of `dose`, then at most one food hint while it is pending. */
 export function listDoseTips(
   dose: Dose,

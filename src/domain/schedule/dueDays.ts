@@ -1,83 +1,63 @@
-import type { DateRange } from '../../types/primitive.type';
-import type { DoseSlot, Schedule } from '../../types/schedule.type';
+import type { DateRange, LocalDate } from '../../types/primitive.type';
+import type { DoseSlot } from '../../types/schedule.type';
 import type { Supplement } from '../../types/supplement.type';
-import { getOrCreate } from '../common/collections';
-import { toDayNumber } from '../common/localDate';
-import { getActiveSchedule } from '../supplements/revisions';
-import { createDuePredicate } from './schedule';
-
-/** The inclusive day numbers during which one schedule is in force. */
-export interface ScheduleSpan {
-  schedule: Schedule;
-  firstDayNumber: number;
-  /** Infinity when the schedule has no end. */
-  lastDayNumber: number;
-  isDue: (dayNumber: number) => boolean;
-}
+import { listDates } from '../common/localDate';
+import {
+  findRevisionOnDate,
+  getLatestRevision,
+} from '../supplements/revisions';
+import { findPauseOnDate, isPausedOnDate } from './pauses';
+import { isDueOnDate, isWithinSchedule } from './schedule';
 
 export interface DueDay {
-  dayNumber: number;
+  date: LocalDate;
   doseSlots: DoseSlot[];
-}
-
-const spanCache = new WeakMap<Supplement, ScheduleSpan[]>();
-
-function createScheduleSpans({ revisions }: Supplement): ScheduleSpan[] {
-  return revisions.flatMap((revision, index) => {
-    const schedule = getActiveSchedule(revision);
-    if (!schedule) {
-      return [];
-    }
-    const nextRevision = revisions[index + 1];
-    return {
-      schedule,
-      firstDayNumber: Math.max(
-        toDayNumber(revision.effectiveFrom),
-        toDayNumber(schedule.startDate),
-      ),
-      lastDayNumber: Math.min(
-        nextRevision ? toDayNumber(nextRevision.effectiveFrom) - 1 : Infinity,
-        schedule.endDate ? toDayNumber(schedule.endDate) : Infinity,
-      ),
-      isDue: createDuePredicate(schedule),
-    };
-  });
-}
-
-/** In ascending order, without overlaps. */
-export function listScheduleSpans(supplement: Supplement): ScheduleSpan[] {
-  return getOrCreate(spanCache, supplement, () =>
-    createScheduleSpans(supplement),
-  );
 }
 
 export function listDueSlots(
   supplement: Supplement,
-  dayNumber: number,
+  date: LocalDate,
 ): DoseSlot[] {
-  const span = listScheduleSpans(supplement).find(
-    ({ firstDayNumber, lastDayNumber }) =>
-      firstDayNumber <= dayNumber && dayNumber <= lastDayNumber,
-  );
-  return span?.isDue(dayNumber) ? span.schedule.doseSlots : [];
+  const schedule = findRevisionOnDate(supplement, date)?.schedule;
+  return schedule &&
+    !isPausedOnDate(supplement, date) &&
+    isDueOnDate(schedule, date)
+    ? schedule.doseSlots
+    : [];
 }
 
-/** The days of `range` on which `supplement` is due, in ascending order. */
+/** The dates of `range` on which `supplement` is due, in ascending order. */
 export function listDueDays(
   supplement: Supplement,
   range: DateRange,
 ): DueDay[] {
-  const dueDays: DueDay[] = [];
-  const lastDayNumber = toDayNumber(range.endDate);
-  for (
-    let dayNumber = toDayNumber(range.startDate);
-    dayNumber <= lastDayNumber;
-    dayNumber += 1
-  ) {
-    const doseSlots = listDueSlots(supplement, dayNumber);
-    if (doseSlots.length > 0) {
-      dueDays.push({ dayNumber, doseSlots });
-    }
-  }
-  return dueDays;
+  return listDates(range)
+    .map(date => ({ date, doseSlots: listDueSlots(supplement, date) }))
+    .filter(({ doseSlots }) => doseSlots.length > 0);
+}
+
+/** True when `supplement` is not paused on `date`, and is as needed or within its schedule's dates. */
+export function isInUseOnDate(
+  supplement: Supplement,
+  date: LocalDate,
+): boolean {
+  const revision = findRevisionOnDate(supplement, date);
+  return (
+    revision !== undefined &&
+    !isPausedOnDate(supplement, date) &&
+    (revision.schedule === null || isWithinSchedule(revision.schedule, date))
+  );
+}
+
+export function hasEnded(supplement: Supplement, today: LocalDate): boolean {
+  return (getLatestRevision(supplement).schedule?.endDate ?? today) < today;
+}
+
+/** False when `supplement` has ended, is deleted or is paused without an end date. */
+export function isOngoing(supplement: Supplement, today: LocalDate): boolean {
+  return (
+    supplement.archivedAt === null &&
+    findPauseOnDate(supplement, today)?.endDate !== null &&
+    !hasEnded(supplement, today)
+  );
 }

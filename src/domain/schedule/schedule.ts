@@ -6,16 +6,13 @@ import { countDaysBetween, getWeekday, toDayNumber } from '../common/localDate';
 /** How many days ahead averages, limit checks and the timing planner look. */
 export const PROJECTION_DAY_COUNT = 28;
 
-function matchesPattern(
-  schedule: Schedule,
-  dayNumber: number,
-  daysSinceStart: number,
-): boolean {
+function matchesPattern(schedule: Schedule, date: LocalDate): boolean {
+  const daysSinceStart = countDaysBetween(schedule.startDate, date);
   switch (schedule.type) {
     case 'daily':
       return true;
     case 'weekdays':
-      return schedule.weekdays.includes(getWeekday(dayNumber));
+      return schedule.weekdays.includes(getWeekday(toDayNumber(date)));
     case 'interval':
       return daysSinceStart % schedule.intervalDays === 0;
     case 'cycle':
@@ -40,21 +37,22 @@ export function getPeriodDayCount(schedule: Schedule): number {
   }
 }
 
-/** Parses the dates of `schedule` once, for loops over many day numbers. */
-export function createDuePredicate(
-  schedule: Schedule,
-): (dayNumber: number) => boolean {
-  const startDayNumber = toDayNumber(schedule.startDate);
-  const endDayNumber =
-    schedule.endDate === null ? Infinity : toDayNumber(schedule.endDate);
-  return dayNumber =>
-    dayNumber >= startDayNumber &&
-    dayNumber <= endDayNumber &&
-    matchesPattern(schedule, dayNumber, dayNumber - startDayNumber);
+export function isWithinSchedule(
+  { startDate, endDate }: Schedule,
+  date: LocalDate,
+): boolean {
+  return startDate <= date && date <= (endDate ?? date);
 }
 
 export function isDueOnDate(schedule: Schedule, date: LocalDate): boolean {
-  return createDuePredicate(schedule)(toDayNumber(date));
+  return isWithinSchedule(schedule, date) && matchesPattern(schedule, date);
+}
+
+export function findDoseSlot(
+  schedule: Schedule | null,
+  doseSlotId: string | null,
+): DoseSlot | undefined {
+  return schedule?.doseSlots.find(({ id }) => id === doseSlotId);
 }
 
 export function sortDoseSlots(doseSlots: readonly DoseSlot[]): DoseSlot[] {
@@ -73,11 +71,7 @@ export function getCyclePosition(
   schedule: Schedule,
   date: LocalDate,
 ): CyclePosition | null {
-  if (
-    schedule.type !== 'cycle' ||
-    date < schedule.startDate ||
-    date > (schedule.endDate ?? date)
-  ) {
+  if (schedule.type !== 'cycle' || !isWithinSchedule(schedule, date)) {
     return null;
   }
   const { cycleOnDays, cycleOffDays } = schedule;

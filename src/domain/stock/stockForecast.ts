@@ -1,6 +1,10 @@
 import type { Decimal, LocalDate } from '../../types/primitive.type';
 import type { DoseSlot } from '../../types/schedule.type';
-import type { StockForecast } from '../../types/stock.type';
+import type {
+  LowStockThresholds,
+  RunOut,
+  StockForecast,
+} from '../../types/stock.type';
 import type { Supplement } from '../../types/supplement.type';
 import {
   divideDecimals,
@@ -13,117 +17,171 @@ import {
 import {
   addDays,
   countDaysBetween,
-  fromDayNumber,
   getRangeStartingOn,
-  toDayNumber,
+  listDates,
 } from '../common/localDate';
-import { listDueDays, type DueDay } from '../schedule/dueDays';
+import { isOngoing, listDueSlots } from '../schedule/dueDays';
 import { PROJECTION_DAY_COUNT } from '../schedule/schedule';
-import { getLatestRevision, isInStockUnit } from '../supplements/revisions';
+import {
+  getLatestRevision,
+  getRevisionOnDate,
+  isInStockUnit,
+} from '../supplements/revisions';
 
-const DEPLETION_HORIZON_DAY_COUNT = 366;
+const HORIZON_DAY_COUNT = 366;
+/** The days remaining stand for the depletion date while they differ by no more than either. */
+const TOLERANCE = { dayCount: 3, fraction: 0.1 };
 
-export interface StockForecastInput {
+export interface StockForecastInput extends LowStockThresholds {
   supplement: Supplement;
   stockUnits: Decimal;
   today: LocalDate;
-  /** Today's slots that are already logged, and so need no more stock. */
-  loggedSlotIds: readonly string[];
+  /** The units of today's slots that are not yet logged. */
+  pendingUnits: Decimal;
+}
+
+/** The slots of `date` that draw on the stock. */
+function listStockSlots(supplement: Supplement, date: LocalDate): DoseSlot[] {
+  return isInStockUnit(supplement, getRevisionOnDate(supplement, date))
+    ? listDueSlots(supplement, date)
+    : [];
 }
 
 function sumSlotUnits(doseSlots: readonly DoseSlot[]): Decimal {
   return sumDecimals(doseSlots.map(({ units }) => units));
 }
 
-function sumDueUnits(dueDays: readonly DueDay[]): Decimal {
-  return sumSlotUnits(dueDays.flatMap(({ doseSlots }) => doseSlots));
-}
-
-/** Starts today, or on the date of a pending change of unit, in which stock is already counted. */
-function listUpcomingDueDays(
-  { supplement, today }: StockForecastInput,
-  dayCount: number,
-): DueDay[] {
-  const startDate = isInStockUnit(supplement, today)
-    ? today
-    : getLatestRevision(supplement).effectiveFrom;
-  return listDueDays(supplement, getRangeStartingOn(startDate, dayCount));
-}
-
 /** Stock ÷ average daily units of the next 28 days, rounded down. Null when that average is 0. */
-function getDaysRemaining(position: StockForecastInput): number | null {
-  const dueDays = listUpcomingDueDays(position, PROJECTION_DAY_COUNT);
-  const projectedUnits = sumDueUnits(dueDays);
+function getDaysRemaining({
+  supplement,
+  stockUnits,
+  today,
+}: StockForecastInput): number | null {
+  const projectedUnits = sumSlotUnits(
+    listDates(getRangeStartingOn(today, PROJECTION_DAY_COUNT)).flatMap(date =>
+      listStockSlots(supplement, date),
+    ),
+  );
   if (isZero(projectedUnits)) {
     return null;
   }
-  const product = multiplyDecimals(
-    position.stockUnits,
-    String(PROJECTION_DAY_COUNT),
-  );
+  const product = multiplyDecimals(stockUnits, String(PROJECTION_DAY_COUNT));
   return Number.parseInt(divideDecimals(product, projectedUnits), 10);
 }
 
-/** The date of the first unlogged slot that stock cannot cover, within `dayCount` days. */
-export function getStockDepletionDate(
-  position: StockForecastInput,
-  dayCount = DEPLETION_HORIZON_DAY_COUNT,
-): LocalDate | null {
-  const { stockUnits, today, loggedSlotIds } = position;
-  const todayNumber = toDayNumber(today);
-  const dueDays = listUpcomingDueDays(position, dayCount);
-  if (!isGreaterThan(sumDueUnits(dueDays), stockUnits)) {
-    return null;
-  }
+interface Depletion {
+  /** The date of the first unlogged slot that stock cannot cover. */
+  date: LocalDate;
+  /** Days from today to `date`. */
+  dayCount: number;
+  /** The last earlier date with an unlogged slot. */
+  lastCoveredDate: LocalDate | null;
+}
+
+function findDepletion(
+  { supplement, stockUnits, today, pendingUnits }: StockForecastInput,
+  horizonDayCount: number,
+): Depletion | null {
   let remainingUnits = stockUnits;
-  for (const { dayNumber, doseSlots } of dueDays) {
-    const unloggedSlots = doseSlots.filter(
-      ({ id }) => dayNumber > todayNumber || !loggedSlotIds.includes(id),
-    );
-    const dueUnits = sumSlotUnits(unloggedSlots);
+  let lastCoveredDate: LocalDate | null = null;
+  for (let dayCount = 0; dayCount <= horizonDayCount; dayCount += 1) {
+    const date = addDays(today, dayCount);
+    const dueUnits =
+      dayCount === 0
+        ? pendingUnits
+        : sumSlotUnits(listStockSlots(supplement, date));
     if (isGreaterThan(dueUnits, remainingUnits)) {
-      return fromDayNumber(dayNumber);
+      return { date, dayCount, lastCoveredDate };
     }
-    remainingUnits = subtractDecimals(remainingUnits, dueUnits);
+    if (!isZero(dueUnits)) {
+      remainingUnits = subtractDecimals(remainingUnits, dueUnits);
+      lastCoveredDate = date;
+    }
   }
   return null;
 }
 
-/** The last due date before `depletionDate`. Null when stock covers no further day. */
-export function getLastCoveredDate(
-  position: StockForecastInput,
-  depletionDate: LocalDate,
-): LocalDate | null {
-  const range = {
-    startDate: position.today,
-    endDate: addDays(depletionDate, -1),
-  };
-  const lastDueDay = listDueDays(position.supplement, range).at(-1);
-  return lastDueDay && !isZero(position.stockUnits)
-    ? fromDayNumber(lastDueDay.dayNumber)
-    : null;
+/** The figure for stock that does not run out within the horizon. */
+function getDistantRunOut(input: StockForecastInput): RunOut {
+  const { supplement, today } = input;
+  const { schedule } = getLatestRevision(supplement);
+  if (
+    schedule?.endDate &&
+    countDaysBetween(today, schedule.endDate) <= HORIZON_DAY_COUNT
+  ) {
+    return { kind: 'enoughToFinish' };
+  }
+  const dayCount = getDaysRemaining(input) ?? 0;
+  return dayCount >= HORIZON_DAY_COUNT
+    ? { kind: 'daysRemaining', dayCount }
+    : { kind: 'overOneYear' };
+}
+
+function getRunOut(
+  input: StockForecastInput,
+  { dayCount, lastCoveredDate }: Depletion,
+): RunOut {
+  const daysRemaining = getDaysRemaining(input);
+  const toleratedDayCount = Math.max(
+    TOLERANCE.dayCount,
+    TOLERANCE.fraction * dayCount,
+  );
+  return daysRemaining !== null &&
+    Math.abs(daysRemaining - dayCount) <= toleratedDayCount
+    ? { kind: 'daysRemaining', dayCount: daysRemaining }
+    : { kind: 'date', dayCount, lastCoveredDate };
 }
 
 /**
- * Stock is low when either the days remaining or the depletion date is within
- * `lowStockDays`. The average alone would miss a run-out during a cycle.
+ * Scheduled stock is low when it runs out, and either the days remaining or the
+ * depletion date is within `lowStockDays`. The average alone would miss a run-out during a cycle.
  */
-export function getStockForecast(
-  position: StockForecastInput,
-  lowStockDays: number,
-): StockForecast {
-  const daysRemaining = getDaysRemaining(position);
-  const averageDayCount = daysRemaining ?? Infinity;
-  const depletionDate = getStockDepletionDate(
-    position,
-    Math.min(lowStockDays + 1, DEPLETION_HORIZON_DAY_COUNT),
+export function isStockLow(input: StockForecastInput): boolean {
+  const { supplement, stockUnits, today, lowStockDays, lowStockServings } =
+    input;
+  if (!isOngoing(supplement, today)) {
+    return false;
+  }
+  const { schedule, servingSize } = getLatestRevision(supplement);
+  if (!schedule) {
+    return !isGreaterThan(
+      stockUnits,
+      multiplyDecimals(servingSize, String(lowStockServings)),
+    );
+  }
+  const isLowOnAverage = (getDaysRemaining(input) ?? Infinity) <= lowStockDays;
+  return (
+    findDepletion(
+      input,
+      isLowOnAverage
+        ? HORIZON_DAY_COUNT
+        : Math.min(lowStockDays, HORIZON_DAY_COUNT),
+    ) !== null
   );
-  const isDepletionEarly =
-    depletionDate !== null &&
-    countDaysBetween(position.today, depletionDate) < averageDayCount;
+}
+
+export function getStockForecast(input: StockForecastInput): StockForecast {
+  const { supplement, stockUnits, today } = input;
+  const { schedule, servingSize } = getLatestRevision(supplement);
+  const isLow = isStockLow(input);
+  if (!schedule && isLow) {
+    const servingCount = Number.parseInt(
+      divideDecimals(stockUnits, servingSize),
+      10,
+    );
+    return {
+      runOut: { kind: 'servingsRemaining', servingCount },
+      depletionDate: null,
+      isLow,
+    };
+  }
+  if (!schedule || !isOngoing(supplement, today)) {
+    return { runOut: { kind: 'nothingDue' }, depletionDate: null, isLow };
+  }
+  const depletion = findDepletion(input, HORIZON_DAY_COUNT);
   return {
-    daysRemaining,
-    isLow: depletionDate !== null || averageDayCount <= lowStockDays,
-    earlyDepletionDate: isDepletionEarly ? depletionDate : null,
+    runOut: depletion ? getRunOut(input, depletion) : getDistantRunOut(input),
+    depletionDate: depletion?.date ?? null,
+    isLow,
   };
 }

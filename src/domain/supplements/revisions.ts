@@ -1,12 +1,16 @@
-import { uniq } from 'es-toolkit/array';
-import type { LocalDate } from '../../types/primitive.type';
-import type { Schedule } from '../../types/schedule.type';
 import type {
+  ClockReading,
+  Decimal,
+  LocalDate,
+} from '../../types/primitive.type';
+import type {
+  RevisionContent,
   Supplement,
   SupplementRevision,
 } from '../../types/supplement.type';
+import { getEarlierDate } from '../common/localDate';
 
-function getRevisionAt(
+export function getRevisionAt(
   supplement: Supplement,
   index: number,
 ): SupplementRevision {
@@ -19,64 +23,71 @@ function getRevisionAt(
   return revision;
 }
 
-export function getFirstRevision(supplement: Supplement): SupplementRevision {
-  return getRevisionAt(supplement, 0);
-}
-
-/** The revision that an edit starts from. It may take effect only tomorrow. */
+/** The revision that an edit starts from. */
 export function getLatestRevision(supplement: Supplement): SupplementRevision {
   return getRevisionAt(supplement, -1);
 }
 
-/**
- * The revision in force on `date`. Before the first revision it returns that
- * one, so that a log of an earlier date still has a label.
- */
+/** The last revision that covers `date`. Undefined before the supplement's first date. */
+export function findRevisionOnDate(
+  { revisions }: Supplement,
+  date: LocalDate,
+): SupplementRevision | undefined {
+  return revisions.findLast(
+    ({ effectiveFrom, effectiveUntil }) =>
+      effectiveFrom <= date && date <= (effectiveUntil ?? date),
+  );
+}
+
+/** Falls back to the first revision, so that a dose of an earlier date still has a label. */
 export function getRevisionOnDate(
   supplement: Supplement,
   date: LocalDate,
 ): SupplementRevision {
-  let index = supplement.revisions.length - 1;
-  while (index > 0 && getRevisionAt(supplement, index).effectiveFrom > date) {
-    index -= 1;
-  }
-  return getRevisionAt(supplement, index);
+  return findRevisionOnDate(supplement, date) ?? getRevisionAt(supplement, 0);
 }
 
-/** True when the doses of `date` are in the unit of the stock: that of the latest revision. */
+/** The earliest date that a revision covers. */
+export function getFirstDate({ revisions }: Supplement): LocalDate {
+  return revisions
+    .map(({ effectiveFrom }) => effectiveFrom)
+    .reduce(getEarlierDate);
+}
+
+/** True when `revision` counts in the unit of the stock: that of the latest revision. */
 export function isInStockUnit(
   supplement: Supplement,
-  date: LocalDate,
+  revision: SupplementRevision,
 ): boolean {
   return (
-    getRevisionOnDate(supplement, date).servingUnitLabel ===
-    getLatestRevision(supplement).servingUnitLabel
+    revision.servingUnitLabel === getLatestRevision(supplement).servingUnitLabel
   );
 }
 
-/** Null when the revision is paused, deleted or "as needed". */
-export function getActiveSchedule(
-  revision: SupplementRevision,
-): Schedule | null {
-  return revision.status === 'active' ? revision.schedule : null;
+/** The amount that an extra dose starts with: the first slot's, else one serving. */
+export function getDefaultDoseUnits({
+  schedule,
+  servingSize,
+}: RevisionContent): Decimal {
+  return schedule?.doseSlots[0]?.units ?? servingSize;
 }
 
-/** The id of every slot of every revision. */
-export function listSlotIds({ revisions }: Supplement): string[] {
-  return uniq(
-    revisions.flatMap(
-      ({ schedule }) => schedule?.doseSlots.map(({ id }) => id) ?? [],
-    ),
-  );
-}
-
-/** Appends `revision`, replacing those effective on or after its date. */
+/** Appends a copy of the latest revision with `changes`, by default effective from `now.date`. */
 export function addRevision(
   supplement: Supplement,
-  revision: SupplementRevision,
+  changes: Partial<SupplementRevision>,
+  { now, timestamp }: ClockReading,
 ): Supplement {
-  const earlierRevisions = supplement.revisions.filter(
-    ({ effectiveFrom }) => effectiveFrom < revision.effectiveFrom,
-  );
-  return { ...supplement, revisions: [...earlierRevisions, revision] };
+  const revision = {
+    ...getLatestRevision(supplement),
+    effectiveFrom: now.date,
+    effectiveUntil: null,
+    ...changes,
+    createdAt: timestamp,
+  };
+  return {
+    ...supplement,
+    revisions: [...supplement.revisions, revision],
+    updatedAt: timestamp,
+  };
 }

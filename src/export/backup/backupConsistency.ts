@@ -1,24 +1,36 @@
+import { uniq } from 'es-toolkit/array';
 import { isGreaterThan } from '../../domain/common/decimal';
 import { getMonth } from '../../domain/common/localDate';
 import { listAmountUnits } from '../../domain/nutrients/nutrientIntake';
 import { getNutrient, isNutrientId } from '../../domain/nutrients/nutrients';
-import {
-  getLatestRevision,
-  listSlotIds,
-} from '../../domain/supplements/revisions';
-import type {
-  DoseLog,
-  HistoryDay,
-  HistoryMonth,
-} from '../../types/history.type';
+import { findDoseSlot } from '../../domain/schedule/schedule';
+import type { DoseLog, HistoryMonth } from '../../types/history.type';
 import type { LocalDate, LocalMonth } from '../../types/primitive.type';
+import type { DoseSlot } from '../../types/schedule.type';
 import type { NutrientAmount, Supplement } from '../../types/supplement.type';
+import type { UserData } from '../../types/userData.type';
 
 // The rules that span several records, which a schema of one record cannot check.
 // Each `find` function returns a phrase for the user, or undefined.
 
-/** Per supplement id, the ids of its slots. */
-type SlotIdsBySupplement = Map<string, string[]>;
+/** The fields that the days of every format version share. */
+interface RecordedDay {
+  doseLogs: Omit<DoseLog, 'revisionIndex'>[];
+  stockEvents: { supplementId: string }[];
+}
+
+interface ScheduledRecord {
+  id: string;
+  revisions: { schedule: { doseSlots: DoseSlot[] } | null }[];
+}
+
+function listSlotIds({ revisions }: ScheduledRecord): string[] {
+  return uniq(
+    revisions.flatMap(
+      ({ schedule }) => schedule?.doseSlots.map(({ id }) => id) ?? [],
+    ),
+  );
+}
 
 function hasDuplicates(values: readonly string[]): boolean {
   return new Set(values).size < values.length;
@@ -41,15 +53,8 @@ function isConvertibleRow({
 }
 
 function findRevisionInconsistency(supplement: Supplement): string | undefined {
-  const { name, revisions, archivedAt } = supplement;
-  const dates = revisions.map(({ effectiveFrom }) => effectiveFrom);
-  if (dates.some((date, index) => date <= (dates[index - 1] ?? ''))) {
-    return `the changes to “${name}” are out of order`;
-  }
-  if (
-    (archivedAt !== null) !==
-    (getLatestRevision(supplement).status === 'deleted')
-  ) {
+  const { name, revisions, pauses, archivedAt } = supplement;
+  if (archivedAt !== null && pauses.every(({ endDate }) => endDate !== null)) {
     return `“${name}” is both deleted and in use`;
   }
   if (
@@ -69,36 +74,47 @@ function findRevisionInconsistency(supplement: Supplement): string | undefined {
   );
 }
 
-export function findSupplementInconsistency(
-  supplements: readonly Supplement[],
+export function findDuplicateIds(
+  supplements: readonly ScheduledRecord[],
 ): string | undefined {
-  if (
-    hasDuplicates(
-      supplements.flatMap(supplement => [
-        supplement.id,
-        ...listSlotIds(supplement),
-      ]),
-    )
-  ) {
-    return 'a supplement or one of its dose times appears twice';
-  }
-  return supplements.map(findRevisionInconsistency).find(Boolean);
+  const ids = supplements.flatMap(supplement => [
+    supplement.id,
+    ...listSlotIds(supplement),
+  ]);
+  return hasDuplicates(ids)
+    ? 'a supplement or one of its dose times appears twice'
+    : undefined;
+}
+
+export function findSupplementInconsistency({
+  supplements,
+  stocks,
+}: Pick<UserData, 'supplements' | 'stocks'>): string | undefined {
+  const findEntryInconsistency = ([id, supplement]: [string, Supplement]):
+    string | undefined =>
+    id === supplement.id && id in stocks
+      ? findRevisionInconsistency(supplement)
+      : `“${supplement.name}” has no stock record of its own`;
+  return (
+    findDuplicateIds(Object.values(supplements)) ??
+    Object.entries(supplements).map(findEntryInconsistency).find(Boolean)
+  );
 }
 
 function findDayInconsistency(
   date: LocalDate,
-  { doseLogs, stockEvents }: HistoryDay,
-  slotIds: SlotIdsBySupplement,
+  { doseLogs, stockEvents }: RecordedDay,
+  ownerIds: Map<string | null, string>,
 ): string | undefined {
-  const hasUnknownSlot = ({ supplementId, doseSlotId }: DoseLog): boolean =>
-    doseSlotId !== null && !slotIds.get(supplementId)?.includes(doseSlotId);
-  const hasForeignSlot = (doseLog: DoseLog): boolean =>
-    hasUnknownSlot(doseLog) &&
-    [...slotIds.values()].flat().some(id => id === doseLog.doseSlotId);
+  const hasForeignSlot = ({
+    supplementId,
+    doseSlotId,
+  }: RecordedDay['doseLogs'][number]): boolean =>
+    (ownerIds.get(doseSlotId) ?? supplementId) !== supplementId;
 
   if (
     [...doseLogs, ...stockEvents].some(
-      ({ supplementId }) => !slotIds.has(supplementId),
+      ({ supplementId }) => ownerIds.get(supplementId) !== supplementId,
     )
   ) {
     return `a record of ${date} belongs to a supplement that is missing`;
@@ -124,17 +140,46 @@ function findDayInconsistency(
 
 export function findHistoryInconsistency(
   month: LocalMonth,
-  historyMonth: HistoryMonth,
-  supplements: readonly Supplement[],
+  historyMonth: Record<LocalDate, RecordedDay>,
+  supplements: Record<string, Supplement>,
 ): string | undefined {
-  const slotIds = new Map(
-    supplements.map(supplement => [supplement.id, listSlotIds(supplement)]),
+  // The supplement id for each supplement id and slot id.
+  const ownerIds = new Map<string | null, string>(
+    Object.values(supplements).flatMap(supplement =>
+      [supplement.id, ...listSlotIds(supplement)].map(
+        id => [id, supplement.id] as const,
+      ),
+    ),
   );
   return Object.entries(historyMonth)
     .map(([date, day]) =>
       getMonth(date) === month
-        ? findDayInconsistency(date, day, slotIds)
+        ? findDayInconsistency(date, day, ownerIds)
         : `${date} is filed under the month ${month}`,
     )
     .find(Boolean);
+}
+
+export function findDanglingLog(
+  historyMonth: HistoryMonth,
+  supplements: Record<string, Supplement>,
+): string | undefined {
+  const isDangling = ({
+    supplementId,
+    revisionIndex,
+    doseSlotId,
+  }: DoseLog): boolean => {
+    const revision = supplements[supplementId]?.revisions[revisionIndex];
+    return (
+      !revision ||
+      (doseSlotId !== null && !findDoseSlot(revision.schedule, doseSlotId))
+    );
+  };
+  const doseLog = Object.values(historyMonth)
+    .flatMap(day => day.doseLogs)
+    .find(isDangling);
+  return (
+    doseLog &&
+    `a dose of ${doseLog.plannedDate} belongs to a label or time that is missing`
+  );
 }

@@ -62,7 +62,9 @@ export async function serializeDoseHistory(
   const monthChunks = await mapWithProgress(
     sortBy(Object.entries(history), [([month]) => month]),
     ([, historyMonth]) =>
-      serializeRows(listMonthRows(historyMonth, supplements, locale)),
+      serializeRows(
+        listMonthRows(historyMonth, Object.values(supplements), locale),
+      ),
     onProgress,
   );
   const chunks = [

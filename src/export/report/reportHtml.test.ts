@@ -7,6 +7,7 @@ import {
   buildProfile,
   buildSingleNutrientSupplement,
   buildSupplement,
+  changeStatusOn,
 } from '../../../test/builders';
 import { buildReportSummary } from '../../../test/buildReportSummary';
 import { renderReportHtml } from './reportHtml';
@@ -123,10 +124,10 @@ describe('the supplement table of the report', () => {
   });
 
   it('lists a paused supplement apart from those in use', () => {
-    const paused = appendRevision(
+    const paused = changeStatusOn(
       buildSupplement({ name: 'Ginger', startDate: '2027-01-01' }),
       '2027-01-08',
-      { status: 'paused' },
+      'paused',
     );
 
     const text = renderText({

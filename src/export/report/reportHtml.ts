@@ -1,5 +1,5 @@
 import { REFERENCE_SOURCE } from '../../constants/legalText';
-import { getCompletionPercent } from '../../domain/adherence/adherence';
+import { getCompletionPercent } from '../../domain/adherence/completion';
 import type {
   ReportSummary,
   SupplementSummary,

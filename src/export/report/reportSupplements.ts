@@ -1,16 +1,25 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy, uniq } from 'es-toolkit/array';
 import isDeepEqual from 'fast-deep-equal';
-import { getCompletionPercent } from '../../domain/adherence/adherence';
+import { getCompletionPercent } from '../../domain/adherence/completion';
+import { addDays } from '../../domain/common/localDate';
 import type { SupplementSummary } from '../../domain/report/reportSummary';
+import { findPauseOnDate, isPausedOnDate } from '../../domain/schedule/pauses';
 import { sortDoseSlots } from '../../domain/schedule/schedule';
-import { hasSameLabelAmounts } from '../../domain/supplements/supplementEdits';
+import { hasSameLabelAmounts } from '../../domain/supplements/labelCorrections';
+import {
+  findRevisionOnDate,
+  getRevisionOnDate,
+} from '../../domain/supplements/revisions';
 import { formatDate, formatTime } from '../../helpers/date.helper';
 import { formatUnits } from '../../helpers/number.helper';
 import { formatSchedulePattern } from '../../helpers/schedule.helper';
 import { describeLabelRows } from '../../helpers/supplement.helper';
 import { formatCount, formatPercent } from '../../helpers/text.helper';
-import type { DateRange } from '../../types/primitive.type';
-import type { SupplementRevision } from '../../types/supplement.type';
+import type { DateRange, LocalDate } from '../../types/primitive.type';
+import type {
+  Supplement,
+  SupplementRevision,
+} from '../../types/supplement.type';
 import { renderHtml, type Markup } from './markup';
 import { formatCompletionCounts, type ReportFormat } from './reportFormat';
 
@@ -24,13 +33,8 @@ function describeChange(
   revision: SupplementRevision,
   previous: SupplementRevision | undefined,
 ): string | null {
-  if (revision.status !== previous?.status) {
-    const statusTexts = {
-      active: previous ? 'Resumed' : 'Added',
-      paused: 'Paused',
-      deleted: 'Deleted',
-    };
-    return statusTexts[revision.status];
+  if (!previous) {
+    return 'Added';
   }
   if (
     revision.servingUnitLabel !== previous.servingUnitLabel ||
@@ -43,19 +47,44 @@ function describeChange(
     : 'Schedule changed';
 }
 
+function describePauseChange(
+  supplement: Supplement,
+  date: LocalDate,
+): string | null {
+  const pause = findPauseOnDate(supplement, date);
+  const wasPaused = isPausedOnDate(supplement, addDays(date, -1));
+  if (pause && !wasPaused) {
+    return supplement.archivedAt !== null && pause.endDate === null
+      ? 'Deleted'
+      : 'Paused';
+  }
+  return !pause && wasPaused ? 'Resumed' : null;
+}
+
 function renderChanges(
-  { supplement, revisions }: SupplementSummary,
+  { supplement }: SupplementSummary,
   range: DateRange,
   { today }: ReportFormat,
 ): Markup[] {
-  return revisions
-    .filter(({ effectiveFrom }) => effectiveFrom >= range.startDate)
-    .flatMap(revision => {
-      const previous =
-        supplement.revisions[supplement.revisions.indexOf(revision) - 1];
-      const change = describeChange(revision, previous);
-      const date = formatDate(revision.effectiveFrom, 'short', today);
-      return change ? renderHtml`<small>${change} ${date}</small>` : [];
+  const changeDates = [
+    ...supplement.revisions.map(({ effectiveFrom }) => effectiveFrom),
+    ...supplement.pauses.flatMap(({ startDate, endDate }) =>
+      endDate ? [startDate, addDays(endDate, 1)] : startDate,
+    ),
+  ];
+  return uniq(changeDates)
+    .filter(date => range.startDate <= date && date <= range.endDate)
+    .sort()
+    .flatMap(date => {
+      const change =
+        describePauseChange(supplement, date) ??
+        describeChange(
+          getRevisionOnDate(supplement, date),
+          findRevisionOnDate(supplement, addDays(date, -1)),
+        );
+      return change
+        ? renderHtml`<small>${change} ${formatDate(date, 'short', today)}</small>`
+        : [];
     })
     .slice(-MAX_LISTED_CHANGE_COUNT);
 }

@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit/array';
 import { useMemo } from 'react';
-import { getAffectedStockUnits } from '../../domain/doses/dayChanges';
+import { affectsStock, type LogChange } from '../../domain/doses/logChanges';
+import { getStock } from '../../domain/stock/stockCounts';
 import {
   formatCount,
   formatList,
@@ -11,18 +12,17 @@ import {
   showToast,
   type ToastContent,
 } from '../../helpers/toast.helper';
-import type { AppThunk, RootState } from '../../store/rootReducer';
+import type { RootState } from '../../store/rootReducer';
+import { requireSupplement } from '../../store/selectors/baseSelectors';
+import { readClock } from '../../store/thunks/clockThunks';
 import {
-  requireSupplement,
-  selectStock,
-} from '../../store/selectors/baseSelectors';
-import {
-  deleteDoseLogs,
+  deleteDoseLog,
   editDoseLog,
   logExtraDose,
   logScheduledDoses,
-  restoreDoseLog,
+  undoLogChanges,
   type DoseEntry,
+  type LogThunk,
 } from '../../store/thunks/doseThunks';
 import type { Dose, DoseLog } from '../../types/history.type';
 import type { Decimal, LocalDate } from '../../types/primitive.type';
@@ -31,9 +31,10 @@ import { useServices } from '../app/useServices';
 
 /** Each action gives its own feedback, including on failure. */
 interface DoseActions {
-  takeDoses: (plannedDate: LocalDate, doses: readonly Dose[]) => void;
+  /** On a past date, at their planned times. */
+  takeDoses: (plannedDate: LocalDate, doseSlotIds: readonly string[]) => void;
+  takeDosesNow: DoseActions['takeDoses'];
   takeExtraDose: (
-    plannedDate: LocalDate,
     supplementId: string,
     entry: DoseEntry & { units: Decimal },
   ) => void;
@@ -42,27 +43,16 @@ interface DoseActions {
   deleteLog: (doseLog: DoseLog) => void;
 }
 
-function hasEmptiedStock(
-  state: RootState,
-  { supplementId, plannedDate, status }: DoseLog,
-): boolean {
-  const stock = selectStock(state, supplementId);
+function hasEmptiedStock(state: RootState, doseLog: DoseLog): boolean {
+  const stock = getStock(state, doseLog.supplementId);
+  const supplement = requireSupplement(state, doseLog.supplementId);
   return (
-    status === 'taken' &&
-    stock !== undefined &&
-    getAffectedStockUnits(
-      requireSupplement(state, supplementId),
-      stock,
-      plannedDate,
-    ) === '0'
+    stock.stockUnits === '0' &&
+    affectsStock(doseLog, stock, { supplement, timestamp: doseLog.createdAt })
   );
 }
 
-function describeNewLogs(
-  state: RootState,
-  doseLogs: DoseLog[],
-  status: DoseLog['status'],
-): ToastContent {
+function describeNewLogs(state: RootState, doseLogs: DoseLog[]): ToastContent {
   const formatNames = (logs: DoseLog[]): string =>
     formatList(
       uniq(
@@ -72,7 +62,7 @@ function describeNewLogs(
       ),
     );
   const isSingle = doseLogs.length === 1;
-  const summary = `${isSingle ? formatNames(doseLogs) : formatCount(doseLogs.length, 'dose')} ${status}`;
+  const summary = `${isSingle ? formatNames(doseLogs) : formatCount(doseLogs.length, 'dose')} ${doseLogs[0]?.status}`;
   const emptiedLogs = doseLogs.filter(doseLog =>
     hasEmptiedStock(state, doseLog),
   );
@@ -86,60 +76,56 @@ function describeNewLogs(
 /** The returned object is stable, so memoized rows can receive its functions. */
 export function useDoseActions(): DoseActions {
   const { dispatch, getState } = useAppStore();
-  const { haptics } = useServices();
+  const { haptics, clock } = useServices();
 
   return useMemo(() => {
-    const createUndoAction = (thunk: AppThunk): ToastContent['action'] => ({
-      label: 'Undo',
-      onPress: () => dispatch(thunk).catch(showChangeFailedToast),
-    });
-    const confirmNewLogs = (doseLogs: DoseLog[]): void => {
-      const [firstLog] = doseLogs;
-      if (!firstLog) {
-        return;
-      }
-      haptics.triggerFeedback(
-        firstLog.status === 'taken' ? 'success' : 'selection',
-      );
-      showToast({
-        ...describeNewLogs(getState(), doseLogs, firstLog.status),
-        action: createUndoAction(
-          deleteDoseLogs(firstLog.plannedDate, doseLogs),
+    const runLogChange = (
+      thunk: LogThunk,
+      describeChanges: (changes: LogChange[]) => ToastContent,
+    ): void => {
+      dispatch(thunk).then(changes => {
+        if (changes.length > 0) {
+          const undoChanges = (): unknown =>
+            dispatch(undoLogChanges(changes)).catch(showChangeFailedToast);
+          showToast({
+            ...describeChanges(changes),
+            action: { label: 'Undo', onPress: undoChanges },
+          });
+          haptics.triggerFeedback(
+            changes[0]?.after?.status === 'taken' ? 'success' : 'selection',
+          );
+        }
+      }, showChangeFailedToast);
+    };
+    const addLogs = (thunk: LogThunk): void =>
+      runLogChange(thunk, changes =>
+        describeNewLogs(
+          getState(),
+          changes.flatMap(({ after }) => after ?? []),
         ),
-      });
-    };
-    const reportLogging = (logging: Promise<DoseLog[]>): void => {
-      logging.then(confirmNewLogs, showChangeFailedToast);
-    };
-    const reportChange = (change: Promise<void>, toast: ToastContent): void => {
-      change.then(() => showToast(toast), showChangeFailedToast);
-    };
+      );
 
     return {
-      takeDoses: (plannedDate, doses) =>
-        reportLogging(
-          dispatch(
-            logScheduledDoses(
-              plannedDate,
-              doses.map(({ id }) => id),
-            ),
-          ),
+      takeDoses: (plannedDate, doseSlotIds) =>
+        addLogs(logScheduledDoses(plannedDate, doseSlotIds)),
+      takeDosesNow: (plannedDate, doseSlotIds) =>
+        addLogs(
+          logScheduledDoses(plannedDate, doseSlotIds, {
+            takenAt: readClock(clock).now,
+          }),
         ),
-      takeExtraDose: (plannedDate, supplementId, entry) =>
-        reportLogging(dispatch(logExtraDose(plannedDate, supplementId, entry))),
+      takeExtraDose: (supplementId, entry) =>
+        addLogs(logExtraDose(supplementId, entry)),
       saveDose: ({ id, plannedDate, doseLog }, entry) =>
         doseLog
-          ? reportChange(dispatch(editDoseLog(doseLog, entry)), {
+          ? runLogChange(editDoseLog(doseLog, entry), () => ({
               message: 'Dose updated',
-            })
-          : reportLogging(
-              dispatch(logScheduledDoses(plannedDate, [id], entry)),
-            ),
+            }))
+          : addLogs(logScheduledDoses(plannedDate, [id], entry)),
       deleteLog: doseLog =>
-        reportChange(dispatch(deleteDoseLogs(doseLog.plannedDate, [doseLog])), {
+        runLogChange(deleteDoseLog(doseLog), () => ({
           message: 'Log removed',
-          action: createUndoAction(restoreDoseLog(doseLog)),
-        }),
+        })),
     };
-  }, [dispatch, getState, haptics]);
+  }, [dispatch, getState, haptics, clock]);
 }

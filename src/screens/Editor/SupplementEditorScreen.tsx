@@ -83,7 +83,7 @@ export function SupplementEditorScreen({
       <MissingLimitBanner references={checks.references} />
       <OtherIngredientsSection control={control} />
       <Deferred>
-        <ScheduleEditor control={control} isNewSupplement={!supplement} />
+        <ScheduleEditor control={control} supplement={supplement} />
         <PreferencesSection control={control} />
         {supplement && (
           <DeleteSupplementButton

@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { HistoryList } from '../../components/History/HistoryList';
 import { Screen } from '../../components/Layout/Screen';
 import { TabHeader } from '../../components/Layout/TabHeader';
@@ -8,26 +8,15 @@ import {
   selectCurrentStreak,
   selectLongestStreak,
 } from '../../store/selectors/adherenceSelectors';
-import { selectToday } from '../../store/selectors/baseSelectors';
-import type { TabScreenProps } from '../../types/navigation.type';
-import type { LocalDate } from '../../types/primitive.type';
 
-export function HistoryScreen({
-  route,
-  navigation,
-}: TabScreenProps<'History'>): ReactElement {
-  const today = useAppSelector(selectToday);
+export function HistoryScreen(): ReactElement {
   const currentStreak = useAppSelector(selectCurrentStreak);
   const longestStreak = useAppSelector(selectLongestStreak);
-  const selectedDate = route.params?.date ?? today;
-  const selectDate = useCallback(
-    (date: LocalDate) => navigation.setParams({ date }),
-    [navigation],
-  );
+
   const subtitle = `Streak ${formatCount(currentStreak, 'day')} · longest ${longestStreak}`;
   return (
     <Screen header={<TabHeader title="History" subtitle={subtitle} />}>
-      <HistoryList selectedDate={selectedDate} onSelect={selectDate} />
+      <HistoryList />
     </Screen>
   );
 }

@@ -10,14 +10,9 @@ import { PlannedDay } from '../../components/Planner/PlannedDay';
 import { PlanSummary } from '../../components/Planner/PlanSummary';
 import { UnresolvedConflicts } from '../../components/Planner/UnresolvedConflicts';
 import type { TimingPlan } from '../../domain/safety/timingPlanner';
-import { formatDateInSentence } from '../../helpers/date.helper';
-import { showToast } from '../../helpers/toast.helper';
+import { showChangeFailedToast, showToast } from '../../helpers/toast.helper';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/useAppStore';
-import { selectToday } from '../../store/selectors/baseSelectors';
-import {
-  selectTimingPlan,
-  selectTimingPlanStartDate,
-} from '../../store/selectors/timingSelectors';
+import { selectTimingPlan } from '../../store/selectors/timingSelectors';
 import { acceptTimingPlan } from '../../store/thunks/supplementThunks';
 import type { ScreenProps } from '../../types/navigation.type';
 
@@ -26,9 +21,7 @@ export function TimingPlannerScreen({
 }: ScreenProps<'TimingPlanner'>): ReactElement {
   const dispatch = useAppDispatch();
   const currentPlan = useAppSelector(selectTimingPlan);
-  const startText = useAppSelector(state =>
-    formatDateInSentence(selectTimingPlanStartDate(state), selectToday(state)),
-  );
+
   // The accepted plan stays on screen during the closing transition.
   const [acceptedPlan, setAcceptedPlan] = useState<TimingPlan | null>(null);
   const plan = acceptedPlan ?? currentPlan;
@@ -37,9 +30,11 @@ export function TimingPlannerScreen({
 
   const acceptPlan = (): void => {
     setAcceptedPlan(plan);
-    dispatch(acceptTimingPlan());
     navigation.popToTop();
-    showToast({ message: `Your new times start ${startText}` });
+    dispatch(acceptTimingPlan()).then(
+      () => showToast({ message: 'Your new times are saved' }),
+      showChangeFailedToast,
+    );
   };
 
   if (!hasMoves && plan.unresolvedConflicts.length === 0) {
@@ -81,7 +76,7 @@ export function TimingPlannerScreen({
         <PlannedDay plan={plan} />
       </Section>
       <Caption align="center">
-        {hasMoves && `The new times start ${startText}. `}Medicines aren’t
+        {hasMoves && 'Doses you have logged stay as they are. '}Medicines aren’t
         checked.
       </Caption>
     </ScrollScreen>

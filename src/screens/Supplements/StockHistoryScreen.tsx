@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../components/Controls/Button';
 import { CardSegment } from '../../components/Display/Card';
@@ -11,12 +11,16 @@ import { StackHeader } from '../../components/Layout/StackHeader';
 import { StockEventRow } from '../../components/Stock/StockEventRow';
 import { SPACING } from '../../constants/dimensions';
 import { addDays } from '../../domain/common/localDate';
-import { listStockEvents } from '../../domain/stock/stockHistory';
-import { getFirstRevision } from '../../domain/supplements/revisions';
+import {
+  listStockEvents,
+  mergeDoseEvents,
+} from '../../domain/stock/stockHistory';
+import { getFirstDate } from '../../domain/supplements/revisions';
 import { formatDate } from '../../helpers/date.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useHistoryMonths } from '../../hooks/doses/useHistoryMonths';
 import {
+  selectStock,
   selectSupplement,
   selectToday,
 } from '../../store/selectors/baseSelectors';
@@ -38,21 +42,26 @@ export function StockHistoryScreen({
     addDays(today, 1 - PAGE_DAY_COUNT),
   );
   const load = useHistoryMonths({ startDate, endDate: today });
-  const events = useMemo(
-    () => listStockEvents(history, supplementId, startDate),
-    [history, supplementId, startDate],
+  const stockUnits = useAppSelector(
+    state => selectStock(state, supplementId)?.stockUnits ?? '0',
+  );
+  const entries = mergeDoseEvents(
+    listStockEvents(
+      history,
+      { supplementId, stockUnits },
+      { startDate, endDate: today },
+    ),
   );
   const isLoaded = load.status === 'loaded';
-  const hasEarlierDays =
-    supplement && getFirstRevision(supplement).effectiveFrom < startDate;
+  const hasEarlierDays = supplement && getFirstDate(supplement) < startDate;
   return (
     <Screen header={<StackHeader title="Stock history" />}>
       <FlatList
-        data={events}
+        data={entries}
         contentContainerStyle={contentStyle}
         renderItem={({ item, index }) => (
-          <CardSegment index={index} rowCount={events.length}>
-            <StockEventRow event={item} today={today} />
+          <CardSegment index={index} rowCount={entries.length}>
+            <StockEventRow entry={item} today={today} />
           </CardSegment>
         )}
         ListEmptyComponent={

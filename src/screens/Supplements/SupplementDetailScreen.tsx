@@ -6,7 +6,6 @@ import { Card } from '../../components/Display/Card';
 import { Section } from '../../components/Display/Section';
 import { ExtraDoseSheet } from '../../components/Dose/ExtraDoseSheet';
 import { SupplementHeading } from '../../components/Dose/SupplementHeading';
-import { Banner } from '../../components/Feedback/Banner';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
 import { ScheduleSection } from '../../components/Schedule/ScheduleSection';
@@ -17,7 +16,6 @@ import { DeleteSupplementButton } from '../../components/Supplements/DeleteSuppl
 import { LifeStageCautions } from '../../components/Supplements/LifeStageCautions';
 import { listLifeStageCautions } from '../../domain/safety/lifeStageCautions';
 import { getLatestRevision } from '../../domain/supplements/revisions';
-import { formatDateInSentence } from '../../helpers/date.helper';
 import { formatUnits } from '../../helpers/number.helper';
 import { formatStrength } from '../../helpers/supplement.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
@@ -80,12 +78,7 @@ export function SupplementDetailScreen({
         )}
         lifeStage={lifeStage}
       />
-      {revision.effectiveFrom > today && (
-        <Banner
-          tone="info"
-          message={`The label and schedule below apply from ${formatDateInSentence(revision.effectiveFrom, today)}.`}
-        />
-      )}
+
       <StockSection supplement={supplement} stock={stock} />
       <ScheduleSection supplement={supplement} />
       <Button

@@ -3,29 +3,20 @@ import { Screen } from '../../components/Layout/Screen';
 import { TabHeader } from '../../components/Layout/TabHeader';
 import { NoSupplements } from '../../components/Supplements/NoSupplements';
 import { SupplementList } from '../../components/Supplements/SupplementList';
-import { getLatestRevision } from '../../domain/supplements/revisions';
 import { joinDetails } from '../../helpers/text.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
+import { selectListedSupplements } from '../../store/selectors/baseSelectors';
 import {
-  selectActiveSupplements,
-  selectListedSupplements,
-  selectToday,
-} from '../../store/selectors/baseSelectors';
-import { selectIsStockLow } from '../../store/selectors/stockSelectors';
+  selectLowStockCount,
+  selectUnpausedCount,
+} from '../../store/selectors/supplementListSelectors';
 
 export function SupplementsScreen(): ReactElement {
   const supplementCount = useAppSelector(selectListedSupplements).length;
-  const today = useAppSelector(selectToday);
-  const activeSupplements = useAppSelector(selectActiveSupplements).filter(
-    supplement =>
-      (getLatestRevision(supplement).schedule?.endDate ?? today) >= today,
-  );
-  const lowStockCount = useAppSelector(
-    state =>
-      activeSupplements.filter(({ id }) => selectIsStockLow(state, id)).length,
-  );
+  const activeCount = useAppSelector(selectUnpausedCount);
+  const lowStockCount = useAppSelector(selectLowStockCount);
   const subtitle = joinDetails([
-    `${activeSupplements.length} active`,
+    `${activeCount} active`,
     lowStockCount > 0 && `${lowStockCount} running low`,
   ]);
   return (

@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../components/Layout/Screen';
 import { TabHeader } from '../../components/Layout/TabHeader';
 import { NoSupplements } from '../../components/Supplements/NoSupplements';
+import { ClockQuestion } from '../../components/Today/ClockQuestion';
 import { TodayList } from '../../components/Today/TodayList';
+import { UnsavedChangesNotice } from '../../components/Today/TodayNotices';
 import { formatDate } from '../../helpers/date.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import {
@@ -28,7 +30,15 @@ export function TodayScreen(): ReactElement {
       }
     >
       {isEmpty ? (
-        <NoSupplements message="Add what you take, and your doses for the day will appear here." />
+        <NoSupplements
+          message="Add what you take, and your doses for the day will appear here."
+          notices={
+            <>
+              <UnsavedChangesNotice />
+              <ClockQuestion />
+            </>
+          }
+        />
       ) : (
         <TodayList />
       )}

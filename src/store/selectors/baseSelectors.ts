@@ -1,5 +1,6 @@
 import { createSelectorCreator, weakMapMemoize } from '@reduxjs/toolkit';
-import { getLatestRevision } from '../../domain/supplements/revisions';
+import { isClockBehind } from '../../domain/schedule/clockCorrection';
+import { isOngoing } from '../../domain/schedule/dueDays';
 import { sortByName } from '../../helpers/supplement.helper';
 import type { LocalDate, LocalDateTime } from '../../types/primitive.type';
 import type { Profile } from '../../types/profile.type';
@@ -56,13 +57,15 @@ export const selectListedSupplements = createAppSelector(
   supplements => supplements.filter(({ archivedAt }) => archivedAt === null),
 );
 
+/** Those with a dose to come: not ended, deleted or paused without an end date. */
 export const selectActiveSupplements = createAppSelector(
-  [selectAllSupplements],
-  supplements =>
-    supplements.filter(
-      supplement => getLatestRevision(supplement).status === 'active',
-    ),
+  [selectAllSupplements, selectToday],
+  (supplements, today) =>
+    supplements.filter(supplement => isOngoing(supplement, today)),
 );
+
+export const selectIsClockBehind = (state: RootState): boolean =>
+  isClockBehind(state.clock.date, state.lastChange);
 
 /** For thunks, which are only dispatched for a supplement that exists. */
 export function requireSupplement(

@@ -1,6 +1,6 @@
 import { buildSupplement } from '../../../test/builders';
 import { createTestStore, logFirstSlot } from '../../../test/createTestStore';
-import { selectAsNeededSupplements, selectNextDose } from './doseSelectors';
+import { selectAsNeededSupplements, selectNextDose } from './todaySelectors';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

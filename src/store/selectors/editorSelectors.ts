@@ -3,14 +3,9 @@ import {
   checkSchedule,
   type LimitWarning,
 } from '../../domain/safety/limitChecks';
-import {
-  getFirstRevision,
-  getLatestRevision,
-} from '../../domain/supplements/revisions';
-import {
-  createSupplement,
-  hasSameLabelAmounts,
-} from '../../domain/supplements/supplementEdits';
+import { hasSameLabelAmounts } from '../../domain/supplements/labelCorrections';
+import { getLatestRevision } from '../../domain/supplements/revisions';
+import { createSupplement } from '../../domain/supplements/supplementEdits';
 import type {
   RevisionContent,
   SupplementDraft,
@@ -21,7 +16,7 @@ import {
   selectAllSupplements,
   selectToday,
 } from './baseSelectors';
-import { selectDoseLogLookup, selectEditDate } from './doseSelectors';
+import { selectDoseLogLookup } from './doseSelectors';
 import { selectLimitContext } from './nutrientSelectors';
 
 /** The limits that saving `draft` would pass. `supplementId` is absent for a new supplement. */
@@ -30,14 +25,14 @@ export function selectDraftWarnings(
   draft: SupplementDraft,
   supplementId?: string,
 ): LimitWarning[] {
-  const date = supplementId
-    ? selectEditDate(state, supplementId)
-    : selectToday(state);
+  const today = selectToday(state);
+  const created = createSupplement('draft', draft, {
+    now: state.clock,
+    timestamp: 0,
+  });
   const candidate = {
-    ...createSupplement('draft', draft, { now: state.clock, timestamp: 0 }),
-    revisions: [
-      { ...draft.content, status: 'active' as const, effectiveFrom: date },
-    ],
+    ...created,
+    revisions: [{ ...getLatestRevision(created), effectiveFrom: today }],
   };
   return checkSchedule(
     candidate,
@@ -47,7 +42,7 @@ export function selectDraftWarnings(
 }
 
 /**
- * What a change of label amounts means for earlier days. Without a taken dose it
+ * What a change of label amounts means for logged doses. Without a taken dose it
  * can only be a correction; otherwise it is `ambiguous`, and the user decides.
  */
 export function selectLabelChangeKind(
@@ -56,16 +51,10 @@ export function selectLabelChangeKind(
   content: RevisionContent,
 ): 'none' | 'correction' | 'ambiguous' {
   const supplement = requireSupplement(state, supplementId);
-  const hasEarlierDays =
-    getFirstRevision(supplement).effectiveFrom <
-    selectEditDate(state, supplementId);
-  if (
-    !hasEarlierDays ||
-    hasSameLabelAmounts(getLatestRevision(supplement), content)
-  ) {
+  if (hasSameLabelAmounts(getLatestRevision(supplement), content)) {
     return 'none';
   }
-  return hasTakenDoses(supplement, state.adherenceIndex)
+  return hasTakenDoses(supplementId, state.adherenceIndex)
     ? 'ambiguous'
     : 'correction';
 }

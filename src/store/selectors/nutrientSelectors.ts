@@ -1,3 +1,5 @@
+import { listDates } from '../../domain/common/localDate';
+import { listDoses } from '../../domain/doses/doses';
 import {
   filterDosesByBasis,
   getNutrientTotal,
@@ -10,11 +12,21 @@ import {
   isExcessAccepted,
   type LimitContext,
 } from '../../domain/safety/limitChecks';
-import type { IntakeBasis, NutrientTotal } from '../../types/nutrient.type';
+import type {
+  IntakeBasis,
+  NutrientReference,
+  NutrientTotal,
+} from '../../types/nutrient.type';
+import type { DateRange } from '../../types/primitive.type';
 import type { Portion } from '../../types/timing.type';
 import type { RootState } from '../rootReducer';
-import { createAppSelector, selectProfile, selectToday } from './baseSelectors';
-import { selectTodayDoses } from './doseSelectors';
+import {
+  createAppSelector,
+  selectAllSupplements,
+  selectProfile,
+  selectToday,
+} from './baseSelectors';
+import { selectDoseLogLookup, selectTodayDoses } from './doseSelectors';
 
 const HIGHLIGHT_COUNT = 4;
 
@@ -93,4 +105,24 @@ export const selectNutrientHighlights = createAppSelector(
       planned,
       taken: getNutrientTotal(takenPortions, planned),
     })),
+);
+
+/** The taken total of each date of `range`, whose months must be loaded. */
+export const selectDailyTakenTotals = createAppSelector(
+  [
+    selectAllSupplements,
+    selectDoseLogLookup,
+    (_state, reference: NutrientReference) => reference,
+    (_state, _reference, range: DateRange) => range,
+  ],
+  (supplements, getDoseLogs, reference, range) =>
+    listDates(range).map(date =>
+      getNutrientTotal(
+        filterDosesByBasis(
+          listDoses(supplements, date, getDoseLogs(date)),
+          'taken',
+        ),
+        reference,
+      ),
+    ),
 );

@@ -1,8 +1,11 @@
-import { groupBy } from 'es-toolkit/array';
+import { sumDecimals } from '../../domain/common/decimal';
 import {
   getStockForecast,
+  isStockLow,
   type StockForecastInput,
 } from '../../domain/stock/stockForecast';
+import { isInStockUnit } from '../../domain/supplements/revisions';
+import type { Decimal } from '../../types/primitive.type';
 import type { RootState } from '../rootReducer';
 import {
   createAppSelector,
@@ -10,48 +13,44 @@ import {
   selectSupplement,
   selectToday,
 } from './baseSelectors';
-import { selectDoseLogs } from './doseSelectors';
+import { selectTodayDoses } from './doseSelectors';
 
-const selectSlotLogsBySupplement = createAppSelector(
-  [state => selectDoseLogs(state, selectToday(state))],
-  doseLogs =>
-    groupBy(
-      doseLogs.filter(({ doseSlotId }) => doseSlotId !== null),
-      ({ supplementId }) => supplementId,
-    ),
-);
-
-/** A string, so that another supplement's log does not invalidate this one's forecast. */
-function selectLoggedSlotIdsJson(
-  state: RootState,
-  supplementId: string,
-): string {
-  const doseLogs = selectSlotLogsBySupplement(state)[supplementId] ?? [];
-  return JSON.stringify(doseLogs.map(({ doseSlotId }) => doseSlotId));
+/** The units of the supplement's unlogged slots today that draw on its stock. */
+function selectPendingUnits(state: RootState, supplementId: string): Decimal {
+  return sumDecimals(
+    selectTodayDoses(state)
+      .filter(
+        ({ supplement, revision, status }) =>
+          supplement.id === supplementId &&
+          status === 'pending' &&
+          isInStockUnit(supplement, revision),
+      )
+      .map(({ units }) => units),
+  );
 }
 
 /** Null when stock is not counted. */
 export const selectStockForecastInput = createAppSelector(
-  [selectSupplement, selectStock, selectToday, selectLoggedSlotIdsJson],
-  (supplement, stock, today, slotIdsJson): StockForecastInput | null =>
+  [selectSupplement, selectStock, selectToday, selectPendingUnits],
+  (supplement, stock, today, pendingUnits): StockForecastInput | null =>
     supplement && stock && stock.stockUnits !== null
       ? {
-          supplement,
+          ...stock,
           stockUnits: stock.stockUnits,
+          supplement,
           today,
-          loggedSlotIds: JSON.parse(slotIdsJson),
+          pendingUnits,
         }
       : null,
 );
 
-/** Null when stock is not counted. */
+/** Null when stock is not counted. It looks a year ahead, so prefer `selectIsStockLow` where that suffices. */
 export const selectStockForecast = createAppSelector(
-  [selectStockForecastInput, selectStock],
-  (position, stock) =>
-    position && stock ? getStockForecast(position, stock.lowStockDays) : null,
+  [selectStockForecastInput],
+  input => input && getStockForecast(input),
 );
 
-export const selectIsStockLow = (
-  state: RootState,
-  supplementId: string,
-): boolean => selectStockForecast(state, supplementId)?.isLow ?? false;
+export const selectIsStockLow = createAppSelector(
+  [selectStockForecastInput],
+  input => input !== null && isStockLow(input),
+);

@@ -1,31 +1,30 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { UNCOUNTED_STOCK } from '../../domain/stock/stockCounts';
 import { EMPTY_STATE } from '../../storage/emptyState';
-import type { Stock } from '../../types/stock.type';
-import { dayChanged, stateHydrated, supplementSaved } from '../actions';
+import type { LowStockThresholds } from '../../types/stock.type';
+import { ledgerChanged, stateHydrated, supplementsChanged } from '../actions';
 
-const UNCOUNTED_STOCK = {
-  stockUnits: null,
-  lastRefill: null,
-  lastCountDate: null,
-};
+export const stocksSlice = createSlice({
+  name: 'stocks',
+  initialState: EMPTY_STATE.stocks,
+  reducers: {
+    lowStockThresholdsChanged(
+      state,
+      { payload }: PayloadAction<LowStockThresholds & { supplementId: string }>,
+    ) {
+      const { supplementId, ...thresholds } = payload;
+      Object.assign(state[supplementId] ?? {}, thresholds);
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(stateHydrated, (_state, { payload }) => payload.stocks)
+      .addCase(ledgerChanged, (_state, { payload }) => payload.stocks)
+      .addCase(supplementsChanged, (state, { payload }) => {
+        for (const { id } of payload.supplements) {
+          state[id] ??= UNCOUNTED_STOCK;
+        }
+      }),
+});
 
-/** A plain reducer: Immer would traverse and freeze the stocks on every dose. */
-function reduceStocks(
-  state = EMPTY_STATE.stocks,
-  action: UnknownAction,
-): Record<string, Stock> {
-  if (stateHydrated.match(action) || dayChanged.match(action)) {
-    return action.payload.stocks;
-  }
-  if (supplementSaved.match(action)) {
-    const { supplement, lowStockDays } = action.payload;
-    const stock = { ...UNCOUNTED_STOCK, ...state[supplement.id], lowStockDays };
-    return { ...state, [supplement.id]: stock };
-  }
-  return state;
-}
-
-export const stocksSlice = {
-  reducerPath: 'stocks',
-  reducer: reduceStocks,
-} as const;
+export const { lowStockThresholdsChanged } = stocksSlice.actions;

@@ -4,25 +4,22 @@ import {
   buildSupplement,
 } from '../../../test/builders';
 import {
+  buildDraft,
   createTestStore,
   flushPendingWork,
   getStoredRows,
   logFirstSlot,
   relaunchStore,
 } from '../../../test/createTestStore';
-import { getDayStatus } from '../../domain/adherence/adherence';
 import {
-  selectAdherenceSource,
   selectCurrentStreak,
+  selectDayStatus,
 } from '../selectors/adherenceSelectors';
 import { selectNow } from '../selectors/baseSelectors';
-import {
-  selectDoses,
-  selectEditDate,
-  selectLateEveningDoses,
-  selectTodayDoses,
-} from '../selectors/doseSelectors';
+import { selectDoses, selectTodayDoses } from '../selectors/doseSelectors';
+import { selectLateEveningDoses } from '../selectors/todaySelectors';
 import { refreshClock } from './clockThunks';
+import { updateSupplement } from './supplementThunks';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -36,12 +33,13 @@ describe('around midnight', () => {
     });
     services.clock.setLocalDateTime({ date: '2027-01-12', time: '00:20' });
 
-    const doseLog = await logFirstSlot(store, supplement, '2027-01-11');
+    const doseLog = await logFirstSlot(store, supplement, '2027-01-11', {
+      takenAt: { date: '2027-01-12', time: '00:20' },
+    });
     store.dispatch(refreshClock());
 
-    const source = selectAdherenceSource(store.getState());
     expect(doseLog.takenAt).toBe(Date.parse('2027-01-12T00:20Z'));
-    expect(getDayStatus(source, '2027-01-11', '2027-01-12')).toBe('full');
+    expect(selectDayStatus(store.getState(), '2027-01-11')).toBe('full');
     expect(selectTodayDoses(store.getState())).toMatchObject([
       { plannedDate: '2027-01-12', status: 'pending' },
     ]);
@@ -125,10 +123,19 @@ describe('after a dose at 08:00 on the 12th in Tokyo and travel to the 11th in H
     );
   });
 
-  it('starts an edit after the log', async () => {
+  it('preserves the label of the log through an edit', async () => {
     const { store, supplement } = await travelWest();
 
-    expect(selectEditDate(store.getState(), supplement.id)).toBe('2027-01-13');
+    await store.dispatch(
+      updateSupplement(
+        supplement.id,
+        buildDraft(supplement, { servingSize: '2' }),
+      ),
+    );
+
+    expect(selectDoses(store.getState(), '2027-01-12')).toMatchObject([
+      { status: 'taken', revision: { servingSize: '1' } },
+    ]);
   });
 });
 

@@ -1,5 +1,6 @@
 import { addDays, listMonths } from '../../domain/common/localDate';
 import { toLocalDateTime } from '../../domain/common/localTime';
+import { isClockBehind } from '../../domain/schedule/clockCorrection';
 import type {
   ClockReading,
   LocalDate,
@@ -31,4 +32,14 @@ export const refreshClock =
     const reading = readClock(clock);
     dispatch(clockRefreshed(reading.now));
     return reading;
+  };
+
+/** The reading that dates a change. While the clock is behind, it is that of the last change, so that no history is overwritten. */
+export const readChangeClock =
+  (): AppThunk<ClockReading> => (dispatch, getState) => {
+    const reading = dispatch(refreshClock());
+    const { lastChange } = getState();
+    return lastChange && isClockBehind(reading.now.date, lastChange)
+      ? lastChange
+      : reading;
   };

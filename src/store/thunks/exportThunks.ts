@@ -1,6 +1,8 @@
+import { pick } from 'es-toolkit/object';
 import { getMonth } from '../../domain/common/localDate';
 import {
   listDailyTotals,
+  listReportMonths,
   summarizeRange,
 } from '../../domain/report/reportSummary';
 import {
@@ -10,6 +12,7 @@ import {
 import { serializeDoseHistory } from '../../export/csv/doseHistoryCsv';
 import { renderReportHtml } from '../../export/report/reportHtml';
 import { mapWithProgress, splitProgress } from '../../helpers/async.helper';
+import { BACKUP_SLICE_NAMES } from '../../storage/rowDescriptors';
 import type { History } from '../../types/history.type';
 import type { DateRange, LocalMonth } from '../../types/primitive.type';
 import type {
@@ -17,15 +20,10 @@ import type {
   SaveResult,
   TextFile,
 } from '../../types/services.type';
-import { supplementWithStockSchema } from '../../types/supplement.type';
 import type { ProgressListener, UserData } from '../../types/userData.type';
 import type { AppThunk, RootState } from '../rootReducer';
 import { selectAdherenceSource } from '../selectors/adherenceSelectors';
-import {
-  requireProfile,
-  selectAllSupplements,
-  selectNow,
-} from '../selectors/baseSelectors';
+import { requireProfile, selectNow } from '../selectors/baseSelectors';
 import {
   selectIsMonthLoaded,
   selectTodayDoses,
@@ -65,7 +63,10 @@ const readSnapshot =
         listStoredMonths(getState(), range),
         async month => {
           if (!selectIsMonthLoaded(getState(), month)) {
-            readMonths[month] = await repository.readHistoryMonth(month);
+            readMonths[month] = await repository.readHistoryMonth(
+              month,
+              getState().supplements,
+            );
           }
         },
         onProgress,
@@ -84,13 +85,8 @@ export const readUserData =
   async dispatch => {
     const { state, history } = await dispatch(readSnapshot(null, onProgress));
     return {
+      ...pick(state, BACKUP_SLICE_NAMES),
       profile: requireProfile(state),
-      supplements: selectAllSupplements(state).map(supplement =>
-        supplementWithStockSchema.parse({
-          ...supplement,
-          ...state.stocks[supplement.id],
-        }),
-      ),
       history,
     };
   };
@@ -104,13 +100,12 @@ export const exportBackup =
   (onProgress?: ProgressListener): AppThunk<Promise<SaveResult>> =>
   async dispatch => {
     const today = dispatch(refreshClock()).now.date;
-    const [onReadProgress, onWriteProgress] = splitProgress(onProgress);
-    const userData = await dispatch(readUserData(onReadProgress));
+    const userData = await dispatch(readUserData(onProgress));
     const result = await dispatch(
       saveTextFile({
         fileName: `Vitasprig-backup-${today}.json`,
         mimeType: 'application/json',
-        text: await serializeBackup(userData, today, onWriteProgress),
+        text: serializeBackup(userData, today),
       }),
     );
     if (result === 'saved') {
@@ -141,13 +136,16 @@ export const exportDoseHistory =
 /** Works without a successful hydration. */
 export const exportRawData =
   (): AppThunk<Promise<SaveResult>> =>
-  async (dispatch, _getState, { repository }) => {
+  async (dispatch, _getState, { repository, errorLog }) => {
     const today = dispatch(refreshClock()).now.date;
     return dispatch(
       saveTextFile({
         fileName: `Vitasprig-raw-data-${today}.json`,
         mimeType: 'application/json',
-        text: serializeRawRows(await repository.readRawRows()),
+        text: serializeRawRows(
+          await repository.readRawRows(),
+          errorLog.listEntries(),
+        ),
       }),
     );
   };
@@ -169,9 +167,8 @@ export const generateReport =
     const source = selectAdherenceSource(state);
     const references = selectNutrientReferences(state);
     const monthlyTotals = await mapWithProgress(
-      Object.values(history),
-      historyMonth =>
-        listDailyTotals(historyMonth, { source, references, range }),
+      listReportMonths(history, { source, references, range }),
+      month => listDailyTotals(month, history, { source, references, range }),
       onSumProgress,
     );
     const summary = summarizeRange(monthlyTotals.flat(), {

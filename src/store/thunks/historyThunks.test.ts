@@ -61,7 +61,7 @@ it('keeps the other days of a month that is changed before it is loaded', async 
   await flushPendingWork();
 
   const storedMonth = JSON.parse(getStoredRows(services)['history:2026-11']!);
-  expect(Object.keys(storedMonth)).toEqual(['2026-11-01', '2026-11-20']);
+  expect(Object.keys(storedMonth.value)).toEqual(['2026-11-01', '2026-11-20']);
 });
 
 it('refuses to change a month that cannot be read', async () => {

@@ -1,17 +1,14 @@
 import { getMonth } from '../../domain/common/localDate';
-import type { ChangeContext, DayState } from '../../domain/doses/dayChanges';
+import type { ChangeContext } from '../../domain/stock/stockCounts';
 import { createId } from '../../helpers/id.helper';
+import type { Ledger } from '../../types/history.type';
 import type { LocalDate, LocalMonth } from '../../types/primitive.type';
-import { dayChanged } from '../actions';
-import type { AppThunk, RootState } from '../rootReducer';
+import { ledgerChanged } from '../actions';
+import type { AppThunk } from '../rootReducer';
 import { requireSupplement } from '../selectors/baseSelectors';
 import { selectIsMonthLoaded } from '../selectors/doseSelectors';
-import { historyMonthLoaded } from '../slices/historyReducers';
-
-type DayChange = (
-  day: DayState,
-  createContext: (supplementId: string) => ChangeContext,
-) => DayState;
+import { historyMonthLoaded } from '../slices/historyReducer';
+import { readChangeClock } from './clockThunks';
 
 export const loadHistoryMonths =
   (months: readonly LocalMonth[]): AppThunk =>
@@ -25,36 +22,52 @@ export const loadHistoryMonths =
     }
   };
 
-function getDayState(state: RootState, date: LocalDate): DayState {
-  const month = getMonth(date);
-  if (!selectIsMonthLoaded(state, month)) {
-    throw new Error(
-      `Month ${month} is not loaded, so a change would overwrite it`,
+export const loadMonthsFrom =
+  (startDate: LocalDate): AppThunk =>
+  (dispatch, getState) =>
+    dispatch(
+      loadHistoryMonths(
+        Object.keys(getState().adherenceIndex).filter(
+          month => month >= getMonth(startDate),
+        ),
+      ),
     );
-  }
-  const day = state.history[month]?.[date] ?? { doseLogs: [], stockEvents: [] };
-  return { ...day, date, stocks: state.stocks };
-}
+
+/** Loads the months of `dates`, and the month in which stock events are recorded. */
+export const loadLedgerMonths =
+  (dates: readonly LocalDate[]): AppThunk =>
+  dispatch =>
+    dispatch(
+      loadHistoryMonths(
+        [...dates, dispatch(readChangeClock()).now.date].map(getMonth),
+      ),
+    );
 
 /**
- * The only way to change logs or stock. It loads the month of `date` first, then
- * runs `changeDay` synchronously on the latest state. What `afterChange`
- * dispatches reaches storage in the same write.
+ * The only way to change logs or stock. Throws when the change touches a stored
+ * month that is not loaded, so await `loadLedgerMonths` first. Changes that are
+ * dispatched in one tick reach storage in one write.
  */
-export const updateHistoryMonth =
-  (date: LocalDate, changeDay: DayChange, afterChange?: () => void): AppThunk =>
-  async (dispatch, getState, { clock }) => {
-    if (!selectIsMonthLoaded(getState(), getMonth(date))) {
-      await dispatch(loadHistoryMonths([getMonth(date)]));
-    }
-    const day = getDayState(getState(), date);
-    const changedDay = changeDay(day, supplementId => ({
-      supplement: requireSupplement(getState(), supplementId),
-      timestamp: clock.getTimestamp(),
+export const changeLedger =
+  (
+    supplementId: string,
+    applyChange: (ledger: Ledger, context: ChangeContext) => Ledger,
+  ): AppThunk<void> =>
+  (dispatch, getState) => {
+    const reading = dispatch(readChangeClock());
+    const state = getState();
+    const { history, stocks } = applyChange(state, {
+      ...reading,
+      supplement: requireSupplement(state, supplementId),
       createId,
-    }));
-    if (changedDay !== day) {
-      dispatch(dayChanged(changedDay));
-      afterChange?.();
+    });
+    const unloadedMonth = Object.keys(history).find(
+      month => !selectIsMonthLoaded(state, month),
+    );
+    if (unloadedMonth) {
+      throw new Error(
+        `Month ${unloadedMonth} is not loaded, so a change would overwrite it`,
+      );
     }
+    dispatch(ledgerChanged({ history, stocks, reading }));
   };

@@ -4,6 +4,7 @@ import type { NotificationEvent } from '../../types/reminder.type';
 import type { AppThunk } from '../rootReducer';
 import { reminderSnoozed } from '../slices/remindersSlice';
 import { notificationOpened } from '../slices/sessionSlice';
+import { readClock } from './clockThunks';
 import { logScheduledDoses } from './doseThunks';
 import { syncNotifications } from './notificationSyncThunks';
 import { loadData, saveState } from './persistenceThunks';
@@ -23,7 +24,11 @@ const applyReminderAction =
     }
     const { plannedDate, doseSlotIds } = subject;
     if (action === 'take') {
-      await dispatch(logScheduledDoses(plannedDate, doseSlotIds));
+      await dispatch(
+        logScheduledDoses(plannedDate, doseSlotIds, {
+          takenAt: readClock(clock).now,
+        }),
+      );
     } else {
       const timestamp = clock.getTimestamp();
       const snooze = {

@@ -1,4 +1,4 @@
-import { buildSupplement } from '../../../test/builders';
+import { buildSupplement, listSlotIds } from '../../../test/builders';
 import {
   createTestStore,
   flushPendingWork,
@@ -6,10 +6,9 @@ import {
   relaunchStore,
   type DeviceOptions,
 } from '../../../test/createTestStore';
-import { listSlotIds } from '../../domain/supplements/revisions';
 import { selectStockForecast } from '../selectors/stockSelectors';
 import { profileChanged } from '../slices/profileSlice';
-import { deleteDoseLogs } from './doseThunks';
+import { deleteDoseLog } from './doseThunks';
 import {
   requestNotificationPermission,
   syncNotifications,
@@ -53,7 +52,7 @@ it('drops a logged slot from its reminder, and restores it on undo', async () =>
   await flushPendingWork();
   expect(notifications.scheduled[0]?.body).toBe('Vitamin C (1 capsule)');
 
-  await store.dispatch(deleteDoseLogs('2027-01-11', [doseLog]));
+  await store.dispatch(deleteDoseLog(doseLog));
   await flushPendingWork();
   expect(notifications.scheduled[0]?.body).toBe(
     'Zinc (1 capsule) and Vitamin C (1 capsule)',
@@ -98,8 +97,8 @@ it('schedules a dose that is 60 days away, while days remaining is unknown', asy
     Date.parse('2027-03-12T08:00Z'),
   );
   expect(
-    selectStockForecast(store.getState(), supplement.id)?.daysRemaining,
-  ).toBeNull();
+    selectStockForecast(store.getState(), supplement.id)?.runOut.kind,
+  ).toBe('overOneYear');
 });
 
 it('keeps 08:00 local time across a daylight saving change', async () => {

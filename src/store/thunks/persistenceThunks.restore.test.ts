@@ -2,6 +2,7 @@ import {
   buildDoseLog,
   buildSupplement,
   buildUserData,
+  listSlotIds,
 } from '../../../test/builders';
 import {
   createTestServices,
@@ -14,7 +15,6 @@ import {
   logFirstSlot,
   relaunchStore,
 } from '../../../test/createTestStore';
-import { listSlotIds } from '../../domain/supplements/revisions';
 import { serializeUserData } from '../../storage/serialization';
 import { readUserData } from './exportThunks';
 import { restoreUserData } from './persistenceThunks';

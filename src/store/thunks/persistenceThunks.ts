@@ -15,13 +15,14 @@ import { syncNotifications } from './notificationSyncThunks';
 
 const hydrateState =
   (): AppThunk =>
-  async (dispatch, _getState, { repository }) => {
+  async (dispatch, _getState, { repository, errorLog }) => {
     const { now } = dispatch(refreshClock());
     try {
       await repository.loadState(listCurrentMonths(now.date), state =>
         dispatch(stateHydrated(state)),
       );
     } catch (error) {
+      errorLog.recordError(error);
       dispatch(
         readFailed(
           error instanceof NewerFormatError ? 'newerFormat' : 'unreadable',
@@ -44,10 +45,11 @@ export const loadData =
 /** Writes what is unsaved. Resolves to whether storage now holds the state. */
 export const saveState =
   (): AppThunk<Promise<boolean>> =>
-  async (dispatch, getState, { repository }) => {
+  async (dispatch, getState, { repository, errorLog }) => {
     try {
       await repository.saveChanges(getState);
-    } catch {
+    } catch (error) {
+      errorLog.recordError(error);
       dispatch(writeFailed());
       return false;
     }

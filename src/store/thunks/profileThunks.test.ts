@@ -49,7 +49,7 @@ describe('after a clinician advised 50 mg of zinc', () => {
     },
     {
       change: 'the total rises',
-      thunk: logExtraDose('2027-01-11', zinc.id, { units: '1' }),
+      thunk: logExtraDose(zinc.id, { units: '1' }),
       warningCount: 1,
     },
     {

@@ -11,7 +11,7 @@ import {
 import { selectIsStockLow } from '../selectors/stockSelectors';
 import { profileChanged } from '../slices/profileSlice';
 import { refreshClock } from './clockThunks';
-import { deleteDoseLogs } from './doseThunks';
+import { deleteDoseLog } from './doseThunks';
 import { recountStock, refillStock } from './stockThunks';
 import { addSupplement, updateSupplement } from './supplementThunks';
 
@@ -36,21 +36,37 @@ async function launchWithStock(stockUnits: string, options?: DeviceOptions) {
   return { store, services, supplement, listAlertBodies };
 }
 
-it('sends one alert per crossing', async () => {
-  const { store, services, supplement, listAlertBodies } =
-    await launchWithStock('8');
+it('sends no alert above the threshold', async () => {
+  const { listAlertBodies } = await launchWithStock('8');
+
   expect(await listAlertBodies()).toEqual([]);
+});
+
+it('sends an alert when a dose crosses the threshold', async () => {
+  const { store, supplement, listAlertBodies } = await launchWithStock('8');
 
   await logFirstSlot(store, supplement, '2027-01-11');
-  expect(await listAlertBodies()).toEqual(['7 days left']);
 
-  services.clock.setLocalDateTime({ date: '2027-01-12', time: '08:00' });
-  await logFirstSlot(store, supplement, '2027-01-12');
   expect(await listAlertBodies()).toEqual(['7 days left']);
+});
+
+it('sends no second alert for a dose while stock is low', async () => {
+  const { store, supplement, listAlertBodies } = await launchWithStock('7');
+  await flushPendingWork();
+
+  await logFirstSlot(store, supplement, '2027-01-11');
+
+  expect(await listAlertBodies()).toEqual(['7 days left']);
+});
+
+it('sends another alert when stock falls again after a refill', async () => {
+  const { store, supplement, listAlertBodies } = await launchWithStock('7');
+  await flushPendingWork();
 
   await store.dispatch(refillStock(supplement.id, '24'));
-  await store.dispatch(recountStock(supplement.id, '7'));
-  expect(await listAlertBodies()).toEqual(['7 days left', '7 days left']);
+  await store.dispatch(recountStock(supplement.id, '6'));
+
+  expect(await listAlertBodies()).toEqual(['7 days left', '6 days left']);
 });
 
 it('does not repeat the alert after a restart', async () => {
@@ -62,11 +78,11 @@ it('does not repeat the alert after a restart', async () => {
   expect(await listAlertBodies()).toEqual(['5 days left']);
 });
 
-it('does not re-arm the alert on undo', async () => {
+it('does not reset the alert on undo', async () => {
   const { store, supplement, listAlertBodies } = await launchWithStock('8');
   const doseLog = await logFirstSlot(store, supplement, '2027-01-11');
   await flushPendingWork();
-  await store.dispatch(deleteDoseLogs('2027-01-11', [doseLog]));
+  await store.dispatch(deleteDoseLog(doseLog));
   await flushPendingWork();
 
   await logFirstSlot(store, supplement, '2027-01-11');
@@ -74,7 +90,7 @@ it('does not re-arm the alert on undo', async () => {
   expect(await listAlertBodies()).toEqual(['7 days left']);
 });
 
-it('does not re-arm the alert on a refill that leaves stock low', async () => {
+it('does not reset the alert on a refill that leaves stock low', async () => {
   const { store, supplement, listAlertBodies } = await launchWithStock('2');
   await flushPendingWork();
 
@@ -83,7 +99,7 @@ it('does not re-arm the alert on a refill that leaves stock low', async () => {
   expect(await listAlertBodies()).toEqual(['2 days left']);
 });
 
-it('re-arms the alert when an edit lifts stock above the threshold', async () => {
+it('resets the alert when an edit lifts stock above the threshold', async () => {
   const { store, supplement, listAlertBodies } = await launchWithStock('5');
   await flushPendingWork();
   await store.dispatch(
@@ -98,7 +114,7 @@ it('re-arms the alert when an edit lifts stock above the threshold', async () =>
   expect(await listAlertBodies()).toEqual(['5 days left', '4 days left']);
 });
 
-it('writes a refill and its re-armed alert together', async () => {
+it('writes a refill and its reset alert together', async () => {
   const { store, services, supplement } = await launchWithStock('5');
   await flushPendingWork();
   const setMany = jest.spyOn(services.keyValueStorage, 'setMany');
@@ -111,7 +127,7 @@ it('writes a refill and its re-armed alert together', async () => {
   );
 });
 
-it('re-arms the alert when a refill happens while it is being displayed', async () => {
+it('resets the alert when a refill happens while it is being displayed', async () => {
   const { store, services, supplement } = await launchWithStock('5');
   jest
     .spyOn(services.notifications, 'displayNotification')

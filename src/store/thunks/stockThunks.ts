@@ -1,17 +1,11 @@
-import {
-  applyCount,
-  applyRefill,
-  type ChangeContext,
-  type DayState,
-} from '../../domain/doses/dayChanges';
+import { applyCount, applyRefill } from '../../domain/stock/stockCounts';
 import type { Decimal } from '../../types/primitive.type';
 import type { AppThunk } from '../rootReducer';
 import { selectIsStockLow } from '../selectors/stockSelectors';
 import { lowStockAlertReset } from '../slices/remindersSlice';
-import { refreshClock } from './clockThunks';
-import { updateHistoryMonth } from './historyThunks';
+import { changeLedger, loadLedgerMonths } from './historyThunks';
 
-/** Follows a refill, recount or edit. An undo must not re-arm the alert. */
+/** Follows a refill, recount or edit. An undo must not reset the alert. */
 export const resetLowStockAlert =
   (supplementId: string): AppThunk<void> =>
   (dispatch, getState) => {
@@ -22,32 +16,33 @@ export const resetLowStockAlert =
     }
   };
 
-const changeStockToday =
-  (
-    supplementId: string,
-    changeDay: (day: DayState, context: ChangeContext) => DayState,
-  ): AppThunk =>
-  dispatch => {
-    const { now } = dispatch(refreshClock());
-    return dispatch(
-      updateHistoryMonth(
-        now.date,
-        (day, createContext) => changeDay(day, createContext(supplementId)),
-        () => dispatch(resetLowStockAlert(supplementId)),
+export const refillStock =
+  (supplementId: string, units: Decimal): AppThunk =>
+  async dispatch => {
+    await dispatch(loadLedgerMonths([]));
+    dispatch(
+      changeLedger(supplementId, (ledger, context) =>
+        applyRefill(ledger, units, context),
       ),
     );
+    dispatch(resetLowStockAlert(supplementId));
   };
 
-export const refillStock = (supplementId: string, units: Decimal): AppThunk =>
-  changeStockToday(supplementId, (day, context) =>
-    applyRefill(day, units, context),
-  );
+/** Requires `loadLedgerMonths`. Null stops counting. */
+export const commitCount =
+  (supplementId: string, stockUnits: Decimal | null): AppThunk<void> =>
+  dispatch => {
+    dispatch(
+      changeLedger(supplementId, (ledger, context) =>
+        applyCount(ledger, stockUnits, context),
+      ),
+    );
+    dispatch(resetLowStockAlert(supplementId));
+  };
 
-/** Null stops counting. */
-export const recountStock = (
-  supplementId: string,
-  stockUnits: Decimal | null,
-): AppThunk =>
-  changeStockToday(supplementId, (day, context) =>
-    applyCount(day, stockUnits, context),
-  );
+export const recountStock =
+  (supplementId: string, stockUnits: Decimal | null): AppThunk =>
+  async dispatch => {
+    await dispatch(loadLedgerMonths([]));
+    dispatch(commitCount(supplementId, stockUnits));
+  };

@@ -17,12 +17,12 @@ import {
 import type { RootState } from '../rootReducer';
 import {
   selectCurrentStreak,
+  selectRecentCompletion,
   selectRecentCompletionPercent,
-  selectRecentCompletions,
 } from '../selectors/adherenceSelectors';
 import { selectListedSupplements } from '../selectors/baseSelectors';
 import { selectDoses, selectTodayDoses } from '../selectors/doseSelectors';
-import { deleteDoseLogs } from './doseThunks';
+import { deleteDoseLog } from './doseThunks';
 import {
   acceptTimingPlan,
   addSupplement,
@@ -103,7 +103,7 @@ describe('changing zinc from 15 mg to 30 mg on 11 January', () => {
   });
 
   it.each(['taken', 'skipped'] as const)(
-    'takes effect tomorrow after a %s dose',
+    'preserves the label of a dose that is %s today',
     async status => {
       const { store } = await createTestStore({ supplements: [zinc] });
       await logFirstSlot(store, zinc, '2027-01-11', { status });
@@ -135,15 +135,15 @@ describe('changing zinc from 15 mg to 30 mg on 11 January', () => {
     });
   });
 
-  it('keeps tomorrow’s edit through a pause and a resume', async () => {
+  it('preserves the edit and the logged label through a pause and a resume', async () => {
     const { store } = await createTestStore({ supplements: [zinc] });
     await logFirstSlot(store, zinc, '2027-01-11');
     await store.dispatch(updateSupplement(zinc.id, draft));
 
-    store.dispatch(setSupplementStatus(zinc.id, 'paused'));
+    await store.dispatch(setSupplementStatus(zinc.id, 'paused'));
     expect(selectDoses(store.getState(), '2027-01-12')).toEqual([]);
 
-    store.dispatch(setSupplementStatus(zinc.id, 'active'));
+    await store.dispatch(setSupplementStatus(zinc.id, 'active'));
     expect(getAmountsByDay(store.getState())).toMatchObject({
       11: '15',
       12: '30',
@@ -170,9 +170,10 @@ describe('updateSupplement', () => {
       updateSupplement(supplement.id, buildDraft(supplement, { schedule })),
     );
 
-    expect(
-      selectRecentCompletions(store.getState(), 30).get(supplement.id),
-    ).toEqual({ takenCount: 6, dueCount: 6 });
+    expect(selectRecentCompletion(store.getState(), 30)).toEqual({
+      takenCount: 6,
+      dueCount: 6,
+    });
     expect(selectCurrentStreak(store.getState())).toBe(6);
   });
 
@@ -199,22 +200,22 @@ describe('updateSupplement', () => {
       updateSupplement(supplement.id, { ...draft, stockUnits: '200' }),
     );
 
-    await store.dispatch(deleteDoseLogs('2027-01-11', [doseLog]));
+    await store.dispatch(deleteDoseLog(doseLog));
 
     expect(getStockUnits(store, supplement)).toBe('200');
   });
 });
 
 describe('setSupplementStatus', () => {
-  it('shows today’s log as an extra dose after a pause', async () => {
+  it('removes only today’s unlogged slot with a pause', async () => {
     const supplement = buildSupplement({ times: ['06:00', '20:00'] });
     const { store } = await createTestStore({ supplements: [supplement] });
     await logFirstSlot(store, supplement, '2027-01-11');
 
-    store.dispatch(setSupplementStatus(supplement.id, 'paused'));
+    await store.dispatch(setSupplementStatus(supplement.id, 'paused'));
 
     expect(selectTodayDoses(store.getState())).toMatchObject([
-      { status: 'taken', doseSlot: null },
+      { status: 'taken', doseSlot: { time: '06:00' } },
     ]);
   });
 
@@ -229,7 +230,7 @@ describe('setSupplementStatus', () => {
       ],
     });
 
-    store.dispatch(setSupplementStatus(deleted.id, 'deleted'));
+    await store.dispatch(setSupplementStatus(deleted.id, 'deleted'));
 
     expect(selectListedSupplements(store.getState())).toMatchObject([
       { id: kept.id },
@@ -247,8 +248,10 @@ describe('acceptTimingPlan', () => {
       ],
     });
 
-    store.dispatch(acceptTimingPlan());
-    store.dispatch(acceptTimingPlan());
+    await Promise.all([
+      store.dispatch(acceptTimingPlan()),
+      store.dispatch(acceptTimingPlan()),
+    ]);
 
     expect(selectTodayDoses(store.getState()).map(({ time }) => time)).toEqual([
       '08:00',

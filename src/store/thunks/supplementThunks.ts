@@ -1,123 +1,227 @@
+import { difference } from 'es-toolkit/array';
+import { getEarlierDate } from '../../domain/common/localDate';
+import { reconcileWithToday } from '../../domain/doses/sameDayChanges';
 import { applyTimingPlan } from '../../domain/safety/timingPlanRevisions';
+import { getFirstChangedDate } from '../../domain/schedule/changedDates';
 import {
-  changeSupplementStatus,
+  clampDraftDates,
+  redateSupplement,
+} from '../../domain/schedule/clockCorrection';
+import { changeSupplementStatus } from '../../domain/schedule/pauses';
+import {
   createSupplement,
   editSupplement,
-  isProvisional,
-  removeEarlierDays,
 } from '../../domain/supplements/supplementEdits';
 import { createId } from '../../helpers/id.helper';
-import type { ClockReading } from '../../types/primitive.type';
+import type { ClockReading, LocalDate } from '../../types/primitive.type';
 import type {
   Supplement,
   SupplementDraft,
   SupplementStatus,
 } from '../../types/supplement.type';
-import { supplementSaved } from '../actions';
-import type { AppThunk } from '../rootReducer';
+import { supplementsChanged } from '../actions';
+import type { AppThunk, RootState } from '../rootReducer';
 import {
   requireProfile,
   requireSupplement,
   selectActiveSupplements,
+  selectAllSupplements,
+  selectIsClockBehind,
+  selectSupplement,
 } from '../selectors/baseSelectors';
-import { selectEditDate } from '../selectors/doseSelectors';
-import {
-  selectTimingPlan,
-  selectTimingPlanStartDate,
-} from '../selectors/timingSelectors';
-import { supplementsChanged } from '../slices/supplementsSlice';
-import { listCurrentMonths, refreshClock } from './clockThunks';
-import { loadHistoryMonths } from './historyThunks';
-import { recountStock, resetLowStockAlert } from './stockThunks';
+import { selectDoseLogs } from '../selectors/doseSelectors';
+import { selectTimingPlan } from '../selectors/timingSelectors';
+import { clockConfirmed } from '../slices/lastChangeSlice';
+import { lowStockThresholdsChanged } from '../slices/stocksSlice';
+import { readChangeClock, refreshClock } from './clockThunks';
+import { loadMonthsFrom } from './historyThunks';
+import { commitCount, resetLowStockAlert } from './stockThunks';
 
-/** With the month loaded first, the supplement and its count reach storage in one write. */
-const saveDraft =
-  (
-    draft: SupplementDraft,
-    buildSupplement: (reading: ClockReading) => Supplement,
-  ): AppThunk<Promise<Supplement>> =>
-  async (dispatch, getState) => {
-    const reading = dispatch(refreshClock());
-    await dispatch(loadHistoryMonths(listCurrentMonths(reading.now.date)));
-    // All data may have been deleted during the read.
-    requireProfile(getState());
-    const supplement = buildSupplement(reading);
-    dispatch(supplementSaved({ supplement, lowStockDays: draft.lowStockDays }));
-    if (draft.stockUnits === undefined) {
-      dispatch(resetLowStockAlert(supplement.id));
-    } else {
-      await dispatch(recountStock(supplement.id, draft.stockUnits));
-    }
-    return supplement;
+/** A pure function that returns the new or changed supplements. */
+type SupplementChange = (
+  state: RootState,
+  reading: ClockReading,
+) => Supplement[];
+
+function getChangeStartDate(
+  state: RootState,
+  supplements: readonly Supplement[],
+  today: LocalDate,
+): LocalDate {
+  return supplements
+    .map(supplement =>
+      getFirstChangedDate(
+        selectSupplement(state, supplement.id),
+        supplement,
+        today,
+      ),
+    )
+    .reduce(getEarlierDate, today);
+}
+
+/** Loads every stored month whose adherence `change` can affect. */
+const loadAffectedMonths =
+  (change: SupplementChange): AppThunk =>
+  (dispatch, getState) => {
+    const reading = dispatch(readChangeClock());
+    const state = getState();
+    const startDate = getChangeStartDate(
+      state,
+      change(state, reading),
+      reading.now.date,
+    );
+    return dispatch(loadMonthsFrom(startDate));
   };
 
-export const addSupplement = (
-  draft: SupplementDraft,
-): AppThunk<Promise<Supplement>> =>
-  saveDraft(draft, reading => createSupplement(createId(), draft, reading));
+/** Requires `loadAffectedMonths`. It runs `change` on the latest state. */
+const commitChange =
+  (change: SupplementChange): AppThunk<void> =>
+  (dispatch, getState) => {
+    const reading = dispatch(readChangeClock());
+    const { now } = reading;
+    const state = getState();
+    // All data may have been deleted during the read.
+    requireProfile(state);
+    const todayLogs = selectDoseLogs(state, now.date);
+    const supplements = change(state, reading).map(changed =>
+      reconcileWithToday(selectSupplement(state, changed.id), changed, {
+        now,
+        todayLogs,
+      }),
+    );
+    dispatch(
+      supplementsChanged({
+        supplements,
+        startDate: getChangeStartDate(state, supplements, now.date),
+        reading,
+      }),
+    );
+  };
 
-export const updateSupplement =
+/** Applies `change` at once to every dose that is not yet logged. */
+export const changeSupplements =
+  (change: SupplementChange): AppThunk =>
+  async dispatch => {
+    await dispatch(loadAffectedMonths(change));
+    dispatch(commitChange(change));
+  };
+
+/** The supplement and its count reach storage in one write. */
+const saveDraft =
   (
     supplementId: string,
     draft: SupplementDraft,
-    { isCorrection = false } = {},
+    change: SupplementChange,
   ): AppThunk<Promise<Supplement>> =>
-  (dispatch, getState) =>
+  async (dispatch, getState) => {
+    const { lowStockDays, lowStockServings, stockUnits } = draft;
+    await dispatch(loadAffectedMonths(change));
+    dispatch(commitChange(change));
     dispatch(
-      saveDraft(draft, reading => {
-        const state = getState();
-        const supplement = requireSupplement(state, supplementId);
-        if (isProvisional(supplement, state.adherenceIndex, reading.now.date)) {
-          return createSupplement(supplementId, draft, reading);
-        }
-        const effectiveFrom = selectEditDate(state, supplementId);
-        return editSupplement(supplement, draft, {
-          ...reading,
-          effectiveFrom,
-          isCorrection,
-        });
+      lowStockThresholdsChanged({
+        supplementId,
+        lowStockDays,
+        lowStockServings,
       }),
     );
-
-/** Pauses, resumes or deletes. */
-export const setSupplementStatus =
-  (supplementId: string, status: SupplementStatus): AppThunk<void> =>
-  (dispatch, getState) => {
-    const reading = dispatch(refreshClock());
-    const today = reading.now.date;
-    let supplement = requireSupplement(getState(), supplementId);
-    if (
-      status === 'deleted' &&
-      isProvisional(supplement, getState().adherenceIndex, today)
-    ) {
-      supplement = removeEarlierDays(supplement, today);
-    }
     dispatch(
-      supplementsChanged([changeSupplementStatus(supplement, status, reading)]),
+      stockUnits === undefined
+        ? resetLowStockAlert(supplementId)
+        : commitCount(supplementId, stockUnits),
     );
+    return requireSupplement(getState(), supplementId);
   };
 
-export const setSupplementReminders =
-  (supplementId: string, remindersOn: boolean): AppThunk<void> =>
-  (dispatch, getState, { clock }) => {
-    const supplement = requireSupplement(getState(), supplementId);
-    dispatch(
-      supplementsChanged([
-        { ...supplement, remindersOn, updatedAt: clock.getTimestamp() },
+function guardDraftDates(
+  state: RootState,
+  supplementId: string,
+  draft: SupplementDraft,
+  { now }: ClockReading,
+): SupplementDraft {
+  return selectIsClockBehind(state)
+    ? clampDraftDates(draft, selectSupplement(state, supplementId), now.date)
+    : draft;
+}
+
+export const addSupplement =
+  (draft: SupplementDraft): AppThunk<Promise<Supplement>> =>
+  dispatch => {
+    const id = createId();
+    return dispatch(
+      saveDraft(id, draft, (state, reading) => [
+        createSupplement(
+          id,
+          guardDraftDates(state, id, draft, reading),
+          reading,
+        ),
       ]),
     );
   };
 
-export const acceptTimingPlan = (): AppThunk<void> => (dispatch, getState) => {
-  const { timestamp } = dispatch(refreshClock());
-  const state = getState();
-  const supplements = selectActiveSupplements(state);
-  const movedSupplements = applyTimingPlan(
-    supplements,
-    selectTimingPlan(state),
-    selectTimingPlanStartDate(state),
-  )
-    .filter(supplement => !supplements.includes(supplement))
-    .map(supplement => ({ ...supplement, updatedAt: timestamp }));
-  dispatch(supplementsChanged(movedSupplements));
+export const updateSupplement = (
+  id: string,
+  draft: SupplementDraft,
+  { isCorrection = false } = {},
+): AppThunk<Promise<Supplement>> =>
+  saveDraft(id, draft, (state, reading) => [
+    editSupplement(
+      requireSupplement(state, id),
+      guardDraftDates(state, id, draft, reading),
+      { ...reading, isCorrection },
+    ),
+  ]);
+
+/** Pauses, resumes or deletes. */
+export const setSupplementStatus = (
+  supplementId: string,
+  status: SupplementStatus,
+): AppThunk =>
+  changeSupplements((state, reading) => [
+    changeSupplementStatus(
+      requireSupplement(state, supplementId),
+      status,
+      reading,
+    ),
+  ]);
+
+export const setSupplementReminders = (
+  supplementId: string,
+  remindersOn: boolean,
+): AppThunk =>
+  changeSupplements((state, { timestamp }) => [
+    {
+      ...requireSupplement(state, supplementId),
+      remindersOn,
+      updatedAt: timestamp,
+    },
+  ]);
+
+export const acceptTimingPlan = (): AppThunk =>
+  changeSupplements((state, reading) => {
+    const supplements = selectActiveSupplements(state);
+    return difference(
+      applyTimingPlan(supplements, selectTimingPlan(state), reading),
+      supplements,
+    );
+  });
+
+/** Accepts the clock's date as right, so the changes that were dated after it take effect today. */
+export const confirmClockDate = (): AppThunk => async (dispatch, getState) => {
+  const reading = dispatch(refreshClock());
+  await dispatch(loadMonthsFrom(reading.now.date));
+  dispatch(clockConfirmed(reading));
+  dispatch(
+    commitChange(state =>
+      selectAllSupplements(state).map(supplement =>
+        redateSupplement(supplement, reading),
+      ),
+    ),
+  );
+  for (const [id, { countedAt, stockUnits }] of Object.entries(
+    getState().stocks,
+  )) {
+    if (countedAt !== null && countedAt > reading.timestamp) {
+      dispatch(commitCount(id, stockUnits));
+    }
+  }
 };

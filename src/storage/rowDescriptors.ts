@@ -1,0 +1,111 @@
+import type { z } from 'zod';
+import { historyMonthSchema, monthIndexSchema } from '../types/history.type';
+import type { PersistedState } from '../types/persistedState.type';
+import { clockReadingSchema } from '../types/primitive.type';
+import { profileSchema } from '../types/profile.type';
+import { purchaseSchema } from '../types/purchase.type';
+import { reminderStateSchema } from '../types/reminder.type';
+import { stockSchema } from '../types/stock.type';
+import { supplementSchema } from '../types/supplement.type';
+import type { UserData } from '../types/userData.type';
+
+export type SliceName = keyof PersistedState;
+
+/** A slice that is stored as one row. */
+interface SingleRowDescriptor<Value> {
+  kind: 'single';
+  key: string;
+  schema: z.ZodType<Value>;
+}
+
+/** A record that is stored as one row per entry, under the key `<keyPrefix>:<id>`. */
+export interface CollectionDescriptor<Entry> {
+  kind: 'collection';
+  keyPrefix: string;
+  schema: z.ZodType<Entry>;
+  /** For a collection that is loaded on demand: the ids of all entries, loaded or not. */
+  listStoredIds?: (state: PersistedState) => string[];
+  /** Wraps each entry with its format version, so that it can be migrated when it is read. */
+  isVersioned?: boolean;
+}
+
+export type RowDescriptor<Value = Record<string, unknown>> =
+  | SingleRowDescriptor<Value>
+  | (Value extends Record<string, infer Entry>
+      ? CollectionDescriptor<Entry>
+      : never);
+
+/** How each slice of `PersistedState` is stored. Reading, writing, deleting and backups follow this table. */
+export const ROW_DESCRIPTORS = {
+  profile: {
+    kind: 'single',
+    key: 'profile',
+    schema: profileSchema,
+    isBackedUp: true,
+  },
+  supplements: {
+    kind: 'collection',
+    keyPrefix: 'supplement',
+    schema: supplementSchema,
+    isBackedUp: true,
+  },
+  stocks: {
+    kind: 'collection',
+    keyPrefix: 'stock',
+    schema: stockSchema,
+    isBackedUp: true,
+  },
+  lastChange: {
+    kind: 'single',
+    key: 'lastChange',
+    schema: clockReadingSchema.nullable(),
+    isBackedUp: true,
+  },
+  history: {
+    kind: 'collection',
+    keyPrefix: 'history',
+    schema: historyMonthSchema,
+    listStoredIds: state => Object.keys(state.adherenceIndex),
+    isVersioned: true,
+    isBackedUp: true,
+  },
+  adherenceIndex: {
+    kind: 'collection',
+    keyPrefix: 'adherenceIndex',
+    schema: monthIndexSchema,
+    isBackedUp: false,
+  },
+  reminders: {
+    kind: 'single',
+    key: 'reminders',
+    schema: reminderStateSchema,
+    isBackedUp: false,
+  },
+  purchase: {
+    kind: 'single',
+    key: 'purchase',
+    schema: purchaseSchema,
+    isBackedUp: false,
+  },
+} as const satisfies {
+  [Name in SliceName]: RowDescriptor<PersistedState[Name]> & {
+    isBackedUp: Name extends keyof UserData ? true : false;
+  };
+};
+
+export const SLICE_NAMES = Object.keys(ROW_DESCRIPTORS) as SliceName[];
+
+/** The purchase belongs to the app store account, so it outlives a restore and a deletion. */
+export const USER_SLICE_NAMES = SLICE_NAMES.filter(name => name !== 'purchase');
+export const PURCHASE_KEY = ROW_DESCRIPTORS.purchase.key;
+
+export const BACKUP_SLICE_NAMES = SLICE_NAMES.filter(
+  (name): name is keyof UserData => ROW_DESCRIPTORS[name].isBackedUp,
+);
+
+export function getEntryKey(
+  { keyPrefix }: CollectionDescriptor<unknown>,
+  id: string,
+): string {
+  return `${keyPrefix}:${id}`;
+}

@@ -1,0 +1,23 @@
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { EMPTY_STATE } from '../../storage/emptyState';
+import type { ClockReading } from '../../types/primitive.type';
+import { ledgerChanged, stateHydrated, supplementsChanged } from '../actions';
+
+export const lastChangeSlice = createSlice({
+  name: 'lastChange',
+  initialState: EMPTY_STATE.lastChange,
+  reducers: {
+    clockConfirmed: (_state, { payload }: PayloadAction<ClockReading>) =>
+      payload,
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(stateHydrated, (_state, { payload }) => payload.lastChange)
+      .addMatcher(
+        isAnyOf(ledgerChanged, supplementsChanged),
+        (state, { payload: { reading } }) =>
+          state && state.timestamp >= reading.timestamp ? state : reading,
+      ),
+});
+
+export const { clockConfirmed } = lastChangeSlice.actions;

@@ -1,0 +1,57 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { createPickedFile } from '../dev/fakes/FakeFileServices';
+import { readBackup } from '../src/export/backup/backupParser';
+import { restoreUserData } from '../src/store/thunks/persistenceThunks';
+import {
+  createTestServices,
+  createTestStore,
+  launchStore,
+  type DeviceOptions,
+} from './createTestStore';
+
+// Release 1.0.0 wrote these files. Every later release must open them, so never regenerate them.
+
+export const BASIC_FIXTURE = {
+  name: 'version1',
+  date: '2027-01-01',
+  time: '20:00',
+};
+export const PREGNANCY_FIXTURE = {
+  name: 'version1Pregnancy',
+  date: '2027-01-08',
+  time: '13:01',
+  timeZone: 'America/New_York',
+};
+
+type Fixture = DeviceOptions & { name: string };
+
+export function readFixture(fileName: string) {
+  return readFileSync(join(__dirname, 'fixtures', fileName), 'utf8');
+}
+
+export async function createFixtureServices({ name, ...options }: Fixture) {
+  const services = await createTestServices({
+    ...options,
+    isFirstLaunch: true,
+    purchaseOutcome: 'cancelled',
+  });
+  await services.keyValueStorage.setMany(
+    JSON.parse(readFixture(`${name}Storage.json`)),
+  );
+  return services;
+}
+
+export async function openStorageSnapshot(fixture: Fixture) {
+  return launchStore(await createFixtureServices(fixture));
+}
+
+export async function restoreBackupFile({ name, ...options }: Fixture) {
+  const { store } = await createTestStore({ ...options, isFirstLaunch: true });
+  await store.dispatch(
+    restoreUserData(
+      await readBackup(createPickedFile(readFixture(`${name}Backup.json`))),
+    ),
+  );
+  return store;
+}
