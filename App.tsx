@@ -13,6 +13,7 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import { CrashScreen } from './src/screens/Startup/CrashScreen';
 import type { AppStore } from './src/store/createAppStore';
 import { startSession } from './src/store/thunks/lifecycleThunks';
+import { recordError } from './src/store/thunks/persistenceThunks';
 import type { Services } from './src/types/services.type';
 
 interface AppProps {
@@ -27,7 +28,10 @@ function AppContent(): ReactElement {
   useEffect(() => void dispatch(startSession()), [dispatch]);
   return (
     <ColorSchemeContext value={colorScheme}>
-      <ErrorBoundary FallbackComponent={CrashScreen}>
+      <ErrorBoundary
+        FallbackComponent={CrashScreen}
+        onError={error => dispatch(recordError(error))}
+      >
         <RootNavigator />
       </ErrorBoundary>
     </ColorSchemeContext>

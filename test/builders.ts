@@ -48,6 +48,8 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     namesInNotificationsOn: false,
     acceptedTotals: {},
     lastBackupDate: null,
+    backupNoticeDismissedOn: null,
+    visitQuestions: '',
     ...overrides,
   };
 }

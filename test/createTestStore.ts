@@ -6,9 +6,12 @@ import { FakeAppLifecycle } from '../dev/fakes/FakeAppLifecycle';
 import { FakeClock } from '../dev/fakes/FakeClock';
 import { createPickedFile } from '../dev/fakes/FakeFileServices';
 import { FakePurchase, type PurchaseOutcome } from '../dev/fakes/FakePurchase';
+import { nodeCrypto } from '../dev/fakes/nodeCrypto';
 import { getLatestRevision } from '../src/domain/supplements/revisions';
-import { readBackup } from '../src/export/backup/backupParser';
+import { serializeBackup } from '../src/export/backup/backupFile';
+import { readBackup, type Backup } from '../src/export/backup/backupParser';
 import { ErrorLog } from '../src/helpers/errorLog.helper';
+import { readState } from '../src/storage/hydration';
 import { PURCHASE_KEY } from '../src/storage/rowDescriptors';
 import { serializeUserData } from '../src/storage/serialization';
 import { createAppStore, type AppStore } from '../src/store/createAppStore';
@@ -19,13 +22,18 @@ import {
 import { exportBackup } from '../src/store/thunks/exportThunks';
 import { loadData } from '../src/store/thunks/persistenceThunks';
 import type { DoseLog } from '../src/types/history.type';
-import type { LocaleSettings } from '../src/types/services.type';
+import type {
+  KeyValueStorage,
+  LocaleSettings,
+} from '../src/types/services.type';
 import type {
   RevisionContent,
   Supplement,
   SupplementDraft,
 } from '../src/types/supplement.type';
+import type { UserData } from '../src/types/userData.type';
 import {
+  buildClockReading,
   buildUserData,
   DEFAULT_DATE,
   listSlotIds,
@@ -146,9 +154,9 @@ export async function exportAndReadBackup({
   store: AppStore;
   services: FakeServices;
 }) {
-  await store.dispatch(exportBackup());
+  await store.dispatch(exportBackup(null));
   const { text } = services.fileSystem.savedFiles.at(-1)!;
-  return readBackup(createPickedFile(text));
+  return readBackupText(text);
 }
 
 /** Makes each write take `delayMs`. Returns the spy on `setMany`. */
@@ -167,4 +175,31 @@ export function delayWrites(
 
 export function createErrorLog() {
   return new ErrorLog(new FakeClock({ date: DEFAULT_DATE, time: '07:00' }));
+}
+
+export function hydrateStorage(
+  storage: KeyValueStorage,
+  historyMonths: string[],
+) {
+  return readState(
+    storage,
+    { historyMonths, reading: buildClockReading() },
+    createErrorLog(),
+  );
+}
+
+export function createBackupText(
+  userData: UserData,
+  exportedOn: string,
+  password: string | null = null,
+) {
+  return serializeBackup(userData, {
+    exportedOn,
+    password,
+    crypto: nodeCrypto,
+  });
+}
+
+export function readBackupText(text: string) {
+  return readBackup(createPickedFile(text), nodeCrypto) as Promise<Backup>;
 }

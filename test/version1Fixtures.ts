@@ -1,12 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { createPickedFile } from '../dev/fakes/FakeFileServices';
-import { readBackup } from '../src/export/backup/backupParser';
 import { restoreUserData } from '../src/store/thunks/persistenceThunks';
 import {
   createTestServices,
   createTestStore,
   launchStore,
+  readBackupText,
   type DeviceOptions,
 } from './createTestStore';
 
@@ -49,9 +48,7 @@ export async function openStorageSnapshot(fixture: Fixture) {
 export async function restoreBackupFile({ name, ...options }: Fixture) {
   const { store } = await createTestStore({ ...options, isFirstLaunch: true });
   await store.dispatch(
-    restoreUserData(
-      await readBackup(createPickedFile(readFixture(`${name}Backup.json`))),
-    ),
+    restoreUserData(await readBackupText(readFixture(`${name}Backup.json`))),
   );
   return store;
 }

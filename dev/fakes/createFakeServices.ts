@@ -1,30 +1,13 @@
 import type { ThemePreference } from '../../src/types/profile.type';
-import type {
-  DeviceServices,
-  LocaleSettings,
-} from '../../src/types/services.type';
+import type { DeviceServices } from '../../src/types/services.type';
 import { FakeAppLifecycle } from './FakeAppLifecycle';
 import type { FakeClock } from './FakeClock';
 import { FakeFileServices } from './FakeFileServices';
 import { FakeNotifications } from './FakeNotifications';
 import { FakePurchase } from './FakePurchase';
 import { FakeStorage } from './FakeStorage';
-
-export const US_LOCALE: LocaleSettings = {
-  decimalSeparator: '.',
-  groupingSeparator: ',',
-  uses24HourClock: false,
-  firstWeekday: 0,
-  paperSize: 'Letter',
-};
-
-export const GERMAN_LOCALE: LocaleSettings = {
-  decimalSeparator: ',',
-  groupingSeparator: '.',
-  uses24HourClock: true,
-  firstWeekday: 1,
-  paperSize: 'A4',
-};
+import { US_LOCALE } from './locales';
+import { nodeCrypto } from './nodeCrypto';
 
 export interface FakeServices extends DeviceServices {
   clock: FakeClock;
@@ -48,6 +31,7 @@ export function createFakeServices(
     clock,
     locale: { getSettings: () => localeSettings },
     keyValueStorage: new FakeStorage(),
+    loadCrypto: async () => nodeCrypto,
     notifications: new FakeNotifications(),
     purchase: new FakePurchase(),
     fileSystem: fileServices,

@@ -5,9 +5,10 @@ import type {
   KeyValueStorage,
   Services,
 } from '../../src/types/services.type';
-import { GERMAN_LOCALE, US_LOCALE } from '../fakes/createFakeServices';
 import { FakeNotifications } from '../fakes/FakeNotifications';
 import { FakePurchase, PURCHASE_OUTCOMES } from '../fakes/FakePurchase';
+import { GERMAN_LOCALE, US_LOCALE } from '../fakes/locales';
+import { browserCrypto } from './browserCrypto';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import {
   browserFileSystem,
@@ -72,6 +73,7 @@ export async function createBrowserServices(
       getSettings: () => (usesDecimalComma ? GERMAN_LOCALE : US_LOCALE),
     },
     keyValueStorage: injectFault(storage, parameters.get('storage')),
+    loadCrypto: async () => browserCrypto,
     purchase: new FakePurchase(purchaseOutcome),
     fileSystem: browserFileSystem,
     pdfGenerator: browserPdfGenerator,

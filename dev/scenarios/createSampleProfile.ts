@@ -23,6 +23,8 @@ export function createSampleProfile(today: LocalDate): Profile {
     namesInNotificationsOn: false,
     acceptedTotals: {},
     lastBackupDate: null,
+    backupNoticeDismissedOn: null,
+    visitQuestions: '',
   };
 }
 

@@ -1,4 +1,4 @@
-import { GERMAN_LOCALE, US_LOCALE } from '../../dev/fakes/createFakeServices';
+import { GERMAN_LOCALE, US_LOCALE } from '../../dev/fakes/locales';
 import { buildNutrientAmount, buildSupplement } from '../../test/builders';
 import { CATALOG_ITEMS } from '../domain/catalog/catalog';
 import { createEditorSchema } from './editorForm';

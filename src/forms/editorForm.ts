@@ -5,6 +5,8 @@ import { formatUnitFieldLabel } from '../helpers/fieldLabel.helper';
 import type { LocaleSettings } from '../types/services.type';
 import {
   DOSE_FORMS,
+  MAX_NAME_LENGTH,
+  MAX_TEXT_LENGTH,
   nutrientAmountSchema,
   SERVING_UNIT_LABELS,
   TINTS,
@@ -27,9 +29,6 @@ import {
 } from './numberFields';
 import { createScheduleFormSchema } from './scheduleForm';
 import { createStockCountSchema } from './stockForm';
-
-const MAX_NAME_LENGTH = 80;
-const MAX_TEXT_LENGTH = 2000;
 
 export type EditorForm = UseFormReturn<EditorValues, unknown, SupplementDraft>;
 export type EditorControl = Control<EditorValues, unknown, SupplementDraft>;

@@ -1,4 +1,4 @@
-import { GERMAN_LOCALE } from '../../dev/fakes/createFakeServices';
+import { GERMAN_LOCALE } from '../../dev/fakes/locales';
 import { stepTypedNumber } from './numberFields';
 
 it.each([

@@ -7,9 +7,7 @@ import {
 import { formatNumber } from '../helpers/number.helper';
 import type { Decimal } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
-import { MAX_AMOUNT } from '../types/supplement.type';
-
-const MAX_DAY_COUNT = 365;
+import { MAX_AMOUNT, MAX_DAY_COUNT } from '../types/supplement.type';
 
 export type TextSchema<Output> = z.ZodType<Output, string>;
 

@@ -1,4 +1,4 @@
-import { US_LOCALE } from '../../dev/fakes/createFakeServices';
+import { US_LOCALE } from '../../dev/fakes/locales';
 import { buildNutrientAmount, buildSupplement } from '../../test/builders';
 import { getCustomValues, getSupplementValues } from './editorValues';
 import { getQuantitiesInUnit } from './unitChange';

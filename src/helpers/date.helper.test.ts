@@ -1,4 +1,4 @@
-import { GERMAN_LOCALE, US_LOCALE } from '../../dev/fakes/createFakeServices';
+import { GERMAN_LOCALE, US_LOCALE } from '../../dev/fakes/locales';
 import { formatDateRange, formatRelativeDate, formatTime } from './date.helper';
 
 describe('formatRelativeDate on 11 January 2027', () => {

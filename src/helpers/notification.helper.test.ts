@@ -1,4 +1,4 @@
-import { US_LOCALE } from '../../dev/fakes/createFakeServices';
+import { US_LOCALE } from '../../dev/fakes/locales';
 import { buildSupplement } from '../../test/builders';
 import { listScheduledDoses } from '../domain/doses/doses';
 import {

@@ -1,4 +1,4 @@
-import { GERMAN_LOCALE, US_LOCALE } from '../../dev/fakes/createFakeServices';
+import { GERMAN_LOCALE, US_LOCALE } from '../../dev/fakes/locales';
 import { formatNumber, formatUnits } from './number.helper';
 
 describe('formatNumber', () => {

@@ -1,4 +1,4 @@
-import { US_LOCALE } from '../../dev/fakes/createFakeServices';
+import { US_LOCALE } from '../../dev/fakes/locales';
 import { buildProfile } from '../../test/builders';
 import { getNutrient } from '../domain/nutrients/nutrients';
 import { listNutrientReferences } from '../domain/nutrients/referenceValues';

@@ -1,4 +1,4 @@
-import { US_LOCALE } from '../../dev/fakes/createFakeServices';
+import { US_LOCALE } from '../../dev/fakes/locales';
 import { buildSchedule } from '../../test/builders';
 import { formatSchedulePattern } from './schedule.helper';
 

@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { CapacityError } from './error.helper';
 import { createId } from './id.helper';
 
 export const TOAST_TYPE = 'app';
@@ -22,9 +23,12 @@ export function showToast(content: ToastContent): void {
 }
 
 /** For a change that was refused before it reached the state. */
-export function showChangeFailedToast(): void {
+export function showChangeFailedToast(error: unknown): void {
   showToast({
     kind: 'error',
-    message: 'That didn’t work, and nothing was changed. Please try again.',
+    message:
+      error instanceof CapacityError
+        ? 'That is more than this phone can store, so nothing was changed.'
+        : 'That didn’t work, and nothing was changed. Please try again.',
   });
 }

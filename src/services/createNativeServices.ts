@@ -4,6 +4,7 @@ import type { Services } from '../types/services.type';
 import { appearance } from './appearance.service';
 import { appLifecycle } from './appLifecycle.service';
 import { clock } from './clock.service';
+import { loadCrypto } from './crypto.service';
 import {
   DialogDateTimeInput,
   InlineDateTimeInput,
@@ -24,6 +25,7 @@ export function createNativeServices(): Services {
     clock,
     locale,
     keyValueStorage: createKeyValueStorage(),
+    loadCrypto,
     notifications,
     purchase: createPurchaseService(),
     pdfGenerator: createPdfGenerator(),

@@ -8,6 +8,7 @@ export const EMPTY_STATE: PersistedState = {
   history: {},
   adherenceIndex: {},
   lastChange: null,
+  missingRecords: [],
   reminders: { snoozes: [], alertedSupplementIds: [] },
   purchase: { lifetimeUnlocked: false, verifiedAt: null },
 };

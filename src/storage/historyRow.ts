@@ -1,17 +1,21 @@
 import { z } from 'zod';
+import { ErrorLog } from '../helpers/errorLog.helper';
 import type { HistoryMonth } from '../types/history.type';
 import type { LocalMonth } from '../types/primitive.type';
 import type { KeyValueStorage } from '../types/services.type';
 import type { Supplement } from '../types/supplement.type';
+import { findHistoryInconsistency } from './consistency';
 import { convertHistoryMonth } from './migrations/version1History';
 import { version1HistoryRowSchema } from './migrations/version1Schemas';
 import { getEntryKey, ROW_DESCRIPTORS } from './rowDescriptors';
-import { NewerFormatError, parseRow, STORAGE_VERSION } from './rows';
+import { DamagedRowError, parseRow, STORAGE_VERSION } from './rows';
 
 /** A row of version 1 is the month itself, without a version. */
-const envelopeSchema = z.looseObject({ formatVersion: z.int().optional() });
+const envelopeSchema = z.looseObject({
+  formatVersion: z.literal(STORAGE_VERSION).optional(),
+});
 
-/** Reads one month, and converts it if it has an earlier format version. */
+/** Reads one month, and converts it if it has an earlier format version. Rejects with `DamagedRowError` for wrong content. */
 export async function readHistoryRow(
   storage: KeyValueStorage,
   month: LocalMonth,
@@ -20,16 +24,31 @@ export async function readHistoryRow(
   const descriptor = ROW_DESCRIPTORS.history;
   const key = getEntryKey(descriptor, month);
   const rowSchema = envelopeSchema.transform(row => {
-    if (row.formatVersion === undefined) {
-      return convertHistoryMonth(
-        version1HistoryRowSchema.parse(row),
-        supplements,
-      );
+    const historyMonth =
+      row.formatVersion === undefined
+        ? convertHistoryMonth(version1HistoryRowSchema.parse(row), supplements)
+        : descriptor.schema.parse(row.value);
+    const inconsistency = findHistoryInconsistency(
+      month,
+      historyMonth,
+      supplements,
+    );
+    if (inconsistency) {
+      throw new Error(`Month ${month} is inconsistent: ${inconsistency}`);
     }
-    if (row.formatVersion > STORAGE_VERSION) {
-      throw new NewerFormatError(row.formatVersion);
-    }
-    return descriptor.schema.parse(row.value);
+    return historyMonth;
   });
   return parseRow(await storage.getMany([key]), key, rowSchema);
+}
+
+/** A rejection handler that records a `DamagedRowError` and rethrows any other error. */
+export function createDamageHandler(
+  errorLog: ErrorLog,
+): (error: unknown) => undefined {
+  return error => {
+    if (!(error instanceof DamagedRowError)) {
+      throw error;
+    }
+    return errorLog.recordError(error);
+  };
 }

@@ -4,7 +4,7 @@ import {
   buildSupplement,
   buildUserData,
 } from '../../test/builders';
-import { createErrorLog } from '../../test/createTestStore';
+import { createErrorLog, hydrateStorage } from '../../test/createTestStore';
 import { EMPTY_STATE } from './emptyState';
 import { readState } from './hydration';
 import { serializeUserData } from './serialization';
@@ -26,52 +26,79 @@ it('reads empty storage as a first launch', async () => {
 });
 
 it('reads every index but only the requested stored history', async () => {
-  const state = await readState(
-    await createStorage(),
-    ['2027-01', '2027-02'],
-    createErrorLog(),
-  );
+  const state = await hydrateStorage(await createStorage(), [
+    '2027-01',
+    '2027-02',
+  ]);
 
   expect(Object.keys(state.adherenceIndex)).toEqual(['2026-12', '2027-01']);
   expect(Object.keys(state.history)).toEqual(['2027-01']);
 });
 
-describe.each([
-  'manifest',
-  'profile',
-  'reminders',
-  'supplement:zinc',
-  'stock:zinc',
-  'history:2027-01',
-  'adherenceIndex:2026-12',
-])('the row %s', key => {
-  it('is required', async () => {
-    const storage = await createStorage();
-    storage.rows.delete(key);
-
-    await expect(
-      readState(storage, ['2027-01'], createErrorLog()),
-    ).rejects.toThrow(key);
-  });
-
-  it.each(['{"truncated":', '[1]'])(
-    'is rejected with the value %s',
-    async value => {
+describe.each(['profile', 'supplement:zinc', 'stock:zinc', 'history:2027-01'])(
+  'the row %s',
+  key => {
+    it('is required', async () => {
       const storage = await createStorage();
-      storage.rows.set(key, value);
+      storage.rows.delete(key);
 
-      await expect(
-        readState(storage, ['2027-01'], createErrorLog()),
-      ).rejects.toThrow(key);
-    },
-  );
-});
+      await expect(hydrateStorage(storage, ['2027-01'])).rejects.toThrow(key);
+    });
+
+    it.each(['{"truncated":', '[1]'])(
+      'is rejected with the value %s',
+      async value => {
+        const storage = await createStorage();
+        storage.rows.set(key, value);
+
+        await expect(hydrateStorage(storage, ['2027-01'])).rejects.toThrow(key);
+      },
+    );
+  },
+);
 
 it('reads an invalid purchase row as locked', async () => {
   const storage = await createStorage();
   storage.rows.set('purchase', '{');
 
-  const { purchase } = await readState(storage, [], createErrorLog());
+  const { purchase } = await hydrateStorage(storage, []);
 
   expect(purchase.lifetimeUnlocked).toBe(false);
+});
+
+describe.each([
+  'manifest',
+  'reminders',
+  'lastChange',
+  'missingRecords',
+  'adherenceIndex:2026-12',
+])('the derived or disposable row %s', key => {
+  it.each([undefined, '', '{"truncated":', '[1]'])(
+    'is rewritten without asking when its value is %j',
+    async value => {
+      const storage = await createStorage();
+      const intactValue = JSON.parse(storage.rows.get(key));
+      await (value === undefined
+        ? storage.removeMany([key])
+        : storage.setMany({ [key]: value }));
+
+      await hydrateStorage(storage, ['2027-01']);
+
+      expect(JSON.parse(storage.rows.get(key))).toEqual(intactValue);
+    },
+  );
+});
+
+it('does not take one damaged digit of the manifest for a newer format', async () => {
+  const storage = await createStorage();
+  storage.rows.set(
+    'manifest',
+    storage.rows
+      .get('manifest')
+      .replace('"formatVersion":2', '"formatVersion":7'),
+  );
+
+  expect(Object.keys((await hydrateStorage(storage, [])).supplements)).toEqual([
+    'zinc',
+  ]);
 });

@@ -1,5 +1,6 @@
 import { FakeStorage } from '../../dev/fakes/FakeStorage';
 import {
+  buildClockReading,
   buildProfile,
   buildSupplement,
   buildUserData,
@@ -10,10 +11,10 @@ import {
   delayWrites,
   flushPendingWork,
   getStoredRows,
+  hydrateStorage,
 } from '../../test/createTestStore';
 import { profileChanged } from '../store/slices/profileSlice';
 import { EMPTY_STATE } from './emptyState';
-import { readState } from './hydration';
 import { Repository } from './repository';
 import { serializeUserData } from './serialization';
 
@@ -48,9 +49,14 @@ it('merges the changes made during a slow write into one later write', async () 
 
 it('returns the other raw rows when one cannot be read', async () => {
   const storage = new FakeStorage({ manifest: '{}', profile: '{"id":' });
+  const getMany = storage.getMany.bind(storage);
   jest
     .spyOn(storage, 'getMany')
-    .mockRejectedValueOnce(new Error('Row too big'));
+    .mockImplementation(keys =>
+      keys.includes('manifest')
+        ? Promise.reject(new Error('Row too big'))
+        : getMany(keys),
+    );
 
   expect(await new Repository(storage, createErrorLog()).readRawRows()).toEqual(
     {
@@ -69,7 +75,10 @@ describe('after a supplement is removed from the state', () => {
     );
     const repository = new Repository(storage, createErrorLog());
     const applyState = jest.fn();
-    await repository.loadState([], applyState);
+    await repository.loadState(
+      { historyMonths: [], reading: buildClockReading() },
+      applyState,
+    );
     await repository.saveChanges(() => ({
       ...applyState.mock.lastCall[0],
       supplements: {},
@@ -95,8 +104,6 @@ describe('after a supplement is removed from the state', () => {
 
     await saveRemoval(storage);
 
-    expect(
-      (await readState(storage, [], createErrorLog())).supplements,
-    ).toEqual({});
+    expect((await hydrateStorage(storage, [])).supplements).toEqual({});
   });
 });

@@ -2,13 +2,20 @@ import { createSerialQueue } from '../helpers/async.helper';
 import { ErrorLog } from '../helpers/errorLog.helper';
 import type { HistoryMonth } from '../types/history.type';
 import type { PersistedState } from '../types/persistedState.type';
-import type { LocalMonth } from '../types/primitive.type';
+import type { LocalMonth, Timestamp } from '../types/primitive.type';
 import type { KeyValueStorage } from '../types/services.type';
 import type { Supplement } from '../types/supplement.type';
+import { createGuardedStorage } from './guardedStorage';
 import { readHistoryRow } from './historyRow';
-import { listUserDataKeys, readState } from './hydration';
+import { listUserDataKeys, readState, type ReadOptions } from './hydration';
+import { readQuarantineRows } from './repair';
+import { getEntryKey, ROW_DESCRIPTORS } from './rowDescriptors';
 import { TOMBSTONE, type ReadRows, type Rows } from './rows';
 import { getChangedRows } from './serialization';
+
+function isUnloadedMonth(state: PersistedState, month: LocalMonth): boolean {
+  return month in state.adherenceIndex && !(month in state.history);
+}
 
 /** The only access to storage. Its operations run one at a time, in call order. */
 export class Repository {
@@ -19,7 +26,7 @@ export class Repository {
   private savedState: PersistedState | null = null;
 
   constructor(storage: KeyValueStorage, errorLog: ErrorLog) {
-    this.storage = storage;
+    this.storage = createGuardedStorage(storage);
     this.errorLog = errorLog;
   }
 
@@ -28,15 +35,11 @@ export class Repository {
    * compare an older store state with the rows just read.
    */
   loadState(
-    historyMonths: LocalMonth[],
+    options: ReadOptions,
     applyState: (state: PersistedState) => void,
   ): Promise<void> {
     return this.enqueueTask(async () => {
-      this.savedState = await readState(
-        this.storage,
-        historyMonths,
-        this.errorLog,
-      );
+      this.savedState = await readState(this.storage, options, this.errorLog);
       applyState(this.savedState);
     });
   }
@@ -59,11 +62,7 @@ export class Repository {
     return this.enqueueTask(async () => {
       const { savedState } = this;
       // An earlier operation may have loaded, replaced or erased the month.
-      if (
-        savedState === null ||
-        month in savedState.history ||
-        !(month in savedState.adherenceIndex)
-      ) {
+      if (savedState === null || !isUnloadedMonth(savedState, month)) {
         return;
       }
       const historyMonth = await readHistoryRow(
@@ -74,6 +73,23 @@ export class Repository {
       const history = { ...savedState.history, [month]: historyMonth };
       this.savedState = { ...savedState, history };
       applyMonth(historyMonth);
+    });
+  }
+
+  /** Keeps the bytes of a damaged month, and then has `replaceMonth` put an empty one into the state. */
+  quarantineMonth(
+    month: LocalMonth,
+    timestamp: Timestamp,
+    replaceMonth: () => void,
+  ): Promise<void> {
+    return this.enqueueTask(async () => {
+      if (this.savedState && isUnloadedMonth(this.savedState, month)) {
+        const key = getEntryKey(ROW_DESCRIPTORS.history, month);
+        await this.storage.setMany(
+          await readQuarantineRows(this.storage, [{ key }], timestamp),
+        );
+        replaceMonth();
+      }
     });
   }
 

@@ -1,4 +1,5 @@
-import type { z } from 'zod';
+import { z } from 'zod';
+import { missingRecordSchema } from '../types/damage.type';
 import { historyMonthSchema, monthIndexSchema } from '../types/history.type';
 import type { PersistedState } from '../types/persistedState.type';
 import { clockReadingSchema } from '../types/primitive.type';
@@ -40,7 +41,9 @@ export const ROW_DESCRIPTORS = {
   profile: {
     kind: 'single',
     key: 'profile',
-    schema: profileSchema,
+
+    // Null after a damaged profile, until it is entered again.
+    schema: profileSchema.nullable(),
     isBackedUp: true,
   },
   supplements: {
@@ -59,6 +62,12 @@ export const ROW_DESCRIPTORS = {
     kind: 'single',
     key: 'lastChange',
     schema: clockReadingSchema.nullable(),
+    isBackedUp: true,
+  },
+  missingRecords: {
+    kind: 'single',
+    key: 'missingRecords',
+    schema: z.array(missingRecordSchema),
     isBackedUp: true,
   },
   history: {

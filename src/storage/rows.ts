@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ErrorLog } from '../helpers/errorLog.helper';
 
 /** The version of the stored rows. A backup file has its own. */
 export const STORAGE_VERSION = 2;
@@ -14,9 +15,13 @@ export type ReadRows = Record<string, string | null>;
 
 export const versionSchema = z.object({ formatVersion: z.int().positive() });
 
+/** Repeats the version, so that one damaged digit is not taken for a newer format. */
+export const FORMAT_NAME = `vitasprig-${STORAGE_VERSION}`;
+
 export const manifestSchema = z.object({
   formatVersion: z.literal(STORAGE_VERSION),
-  /** Per collection name, the ids of its entries. */
+  formatName: z.literal(FORMAT_NAME),
+  /** Per collection name, the ids of its entries in order of creation. */
   entryIds: z.record(z.string(), z.array(z.string())),
 });
 
@@ -30,7 +35,14 @@ export class NewerFormatError extends Error {
   }
 }
 
-/** Throws when the row is missing, is not JSON or does not match `schema`. */
+/** The row was read, and its content is wrong. */
+export class DamagedRowError extends Error {
+  constructor(key: string, cause: unknown) {
+    super(`Storage row "${key}" is missing or invalid`, { cause });
+  }
+}
+
+/** Throws `DamagedRowError` when the row is missing, is not JSON or does not match `schema`. */
 export function parseRow<Value>(
   rows: ReadRows,
   key: string,
@@ -39,8 +51,30 @@ export function parseRow<Value>(
   try {
     return schema.parse(JSON.parse(rows[key] ?? ''));
   } catch (error) {
-    throw new Error(`Storage row "${key}" is missing or invalid`, {
-      cause: error,
-    });
+    throw new DamagedRowError(key, error);
   }
+}
+
+/** Like `parseRow`, but records the error and returns undefined. */
+export function tryParseRow<Value>(
+  rows: ReadRows,
+  key: string,
+  schema: z.ZodType<Value>,
+  errorLog: ErrorLog,
+): Value | undefined {
+  try {
+    return parseRow(rows, key, schema);
+  } catch (error) {
+    return errorLog.recordError(error);
+  }
+}
+
+/** The ids of those of `keys` that have the form `<keyPrefix>:<id>`. */
+export function listIdsOfKeys(
+  keys: readonly string[],
+  keyPrefix: string,
+): string[] {
+  return keys
+    .filter(key => key.startsWith(`${keyPrefix}:`))
+    .map(key => key.slice(keyPrefix.length + 1));
 }

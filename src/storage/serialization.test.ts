@@ -6,12 +6,11 @@ import {
   buildUserData,
 } from '../../test/builders';
 import {
-  createErrorLog,
   createTestStore,
+  hydrateStorage,
   logFirstSlot,
 } from '../../test/createTestStore';
 import { EMPTY_STATE } from './emptyState';
-import { readState } from './hydration';
 import { getChangedRows, serializeUserData } from './serialization';
 
 jest.useFakeTimers();
@@ -64,11 +63,7 @@ describe('a supplement in a state without a profile', () => {
   it('is written with the first profile, so that the manifest lists no missing row', async () => {
     const rows = getChangedRows(state, { ...state, profile: buildProfile() });
 
-    const { supplements } = await readState(
-      new FakeStorage(rows),
-      [],
-      createErrorLog(),
-    );
+    const { supplements } = await hydrateStorage(new FakeStorage(rows), []);
 
     expect(Object.keys(supplements)).toEqual(['zinc']);
   });

@@ -11,6 +11,7 @@ import {
   type SliceName,
 } from './rowDescriptors';
 import {
+  FORMAT_NAME,
   MANIFEST_KEY,
   STORAGE_VERSION,
   TOMBSTONE,
@@ -20,8 +21,12 @@ import {
 
 type Entries = Record<string, unknown>;
 
-function serializeManifest(state: PersistedState): string {
-  const manifest: Manifest = { formatVersion: STORAGE_VERSION, entryIds: {} };
+export function serializeManifest(state: PersistedState): string {
+  const manifest: Manifest = {
+    formatVersion: STORAGE_VERSION,
+    formatName: FORMAT_NAME,
+    entryIds: {},
+  };
   for (const name of USER_SLICE_NAMES) {
     const descriptor = ROW_DESCRIPTORS[name];
     if (descriptor.kind === 'collection') {
@@ -43,7 +48,7 @@ function serializeEntry(
   );
 }
 
-function diffCollection(
+export function diffCollection(
   descriptor: CollectionDescriptor<unknown>,
   saved: Entries,
   current: Entries,

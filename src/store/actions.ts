@@ -1,7 +1,11 @@
 import { createAction } from '@reduxjs/toolkit';
 import type { Ledger } from '../types/history.type';
 import type { PersistedState } from '../types/persistedState.type';
-import type { ClockReading, LocalDate } from '../types/primitive.type';
+import type {
+  ClockReading,
+  LocalDate,
+  LocalMonth,
+} from '../types/primitive.type';
 import type { Supplement } from '../types/supplement.type';
 
 // Actions that more than one slice handles.
@@ -18,3 +22,7 @@ export const supplementsChanged = createAction<{
   startDate: LocalDate;
   reading: ClockReading;
 }>('supplementsChanged');
+
+export const damagedMonthReplaced = createAction<LocalMonth>(
+  'damagedMonthReplaced',
+);

@@ -16,6 +16,7 @@ import {
 import { clockSlice } from './slices/clockSlice';
 import { reduceHistory } from './slices/historyReducer';
 import { lastChangeSlice } from './slices/lastChangeSlice';
+import { missingRecordsSlice } from './slices/missingRecordsSlice';
 import { profileSlice } from './slices/profileSlice';
 import { purchaseSlice } from './slices/purchaseSlice';
 import { remindersSlice } from './slices/remindersSlice';
@@ -30,6 +31,7 @@ const reduceSlices = combineSlices(
   supplementsSlice,
   stocksSlice,
   lastChangeSlice,
+  missingRecordsSlice,
   remindersSlice,
   purchaseSlice,
   { history: reduceHistory, adherenceIndex: hydrateAdherenceIndex },

@@ -1,3 +1,4 @@
+import type { MissingRecord } from './damage.type';
 import type { AdherenceIndex, History } from './history.type';
 import type { ClockReading } from './primitive.type';
 import type { Profile } from './profile.type';
@@ -19,6 +20,7 @@ export interface PersistedState {
   adherenceIndex: AdherenceIndex;
   /** The latest clock reading at which a supplement, log or count changed. */
   lastChange: ClockReading | null;
+  missingRecords: MissingRecord[];
   reminders: ReminderState;
   purchase: Purchase;
 }

@@ -31,9 +31,11 @@ export interface DateRange {
 /** 9999-12-30T00:00Z: later instants have no `yyyy-MM-dd` form in every zone. */
 const MAX_TIMESTAMP = 253_402_128_000_000;
 
-export const idSchema = z.string().min(1);
-export const decimalSchema = z.string().regex(/^\d+(\.\d+)?$/);
-export const signedDecimalSchema = z.string().regex(/^-?\d+(\.\d+)?$/);
+export const idSchema = z.string().min(1).max(200);
+export const decimalSchema = z.string().regex(/^\d{1,24}(\.\d{1,24})?$/);
+export const signedDecimalSchema = z
+  .string()
+  .regex(/^-?\d{1,24}(\.\d{1,24})?$/);
 export const localDateSchema = z.iso.date();
 export const localMonthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
 export const localTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);

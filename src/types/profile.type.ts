@@ -19,6 +19,9 @@ export const profileSchema = z.object({
   /** Per nutrient id, the daily total above its limit that a clinician advised. */
   acceptedTotals: z.record(idSchema, decimalSchema),
   lastBackupDate: localDateSchema.nullable(),
+  backupNoticeDismissedOn: localDateSchema.nullable(),
+  /** The optional questions that the report ends with. */
+  visitQuestions: z.string(),
 });
 
 export type Profile = z.infer<typeof profileSchema>;

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { CryptoService } from './crypto.type';
 import type { LocalDate, LocalTime, Timestamp } from './primitive.type';
 import type { ThemePreference } from './profile.type';
 import type { PurchaseService } from './purchase.type';
@@ -115,6 +116,7 @@ export interface DeviceServices {
   clock: Clock;
   locale: LocaleService;
   keyValueStorage: KeyValueStorage;
+  loadCrypto: () => Promise<CryptoService>;
   notifications: NotificationService;
   purchase: PurchaseService;
   pdfGenerator: PdfGenerator;

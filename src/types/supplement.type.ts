@@ -12,6 +12,12 @@ import type { LowStockThresholds, Stock } from './stock.type';
 /** The largest label amount, serving size or dose that can be entered. */
 export const MAX_AMOUNT = '1000000';
 
+/** In code points. */
+export const MAX_NAME_LENGTH = 80;
+export const MAX_TEXT_LENGTH = 2000;
+/** The longest interval, cycle part or threshold. */
+export const MAX_DAY_COUNT = 365;
+
 export const DOSE_FORMS = [
   'tablet',
   'capsule',

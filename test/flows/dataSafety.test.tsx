@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { serializeBackup } from '../../src/export/backup/backupFile';
 import { buildDoseLog, buildSupplement, buildUserData } from '../builders';
-import { createTestServices } from '../createTestStore';
+import { createBackupText, createTestServices } from '../createTestStore';
 import { launchApp, relaunchApp, renderApp } from '../renderApp';
 import { fillField, getDoseRow, pressButtons, pressDose } from '../userActions';
 
@@ -11,8 +10,8 @@ const zincData = {
   doseLogs: [buildDoseLog(zinc, '2027-01-10')],
 };
 
-const createBackupText = () =>
-  serializeBackup(buildUserData(zincData), '2027-01-10');
+const createZincBackup = () =>
+  createBackupText(buildUserData(zincData), '2027-01-10');
 
 describe('a backup', () => {
   it.each([
@@ -28,6 +27,7 @@ describe('a backup', () => {
         'Settings',
         'Back up and restore',
         'Back up now',
+        'Save without a password',
         'Back',
       );
 
@@ -57,7 +57,7 @@ describe('a restore on a new phone', () => {
   }
 
   it('shows what the file holds before it changes anything', async () => {
-    await pickBackup(await createBackupText());
+    await pickBackup(await createZincBackup());
 
     expect(
       screen.getByText(
@@ -67,7 +67,7 @@ describe('a restore on a new phone', () => {
   });
 
   it('leads through the permission step to the restored streak', async () => {
-    await pickBackup(await createBackupText());
+    await pickBackup(await createZincBackup());
 
     await pressButtons('Restore', 'Turn on reminders');
 
@@ -75,7 +75,7 @@ describe('a restore on a new phone', () => {
   });
 
   it('counts the file as the last backup', async () => {
-    await pickBackup(await createBackupText());
+    await pickBackup(await createZincBackup());
 
     await pressButtons('Restore', 'Not now', 'Settings');
 
@@ -83,7 +83,7 @@ describe('a restore on a new phone', () => {
   });
 
   it('names the cause when the file is truncated', async () => {
-    await pickBackup((await createBackupText()).slice(0, -10));
+    await pickBackup((await createZincBackup()).slice(0, -10));
 
     expect(screen.getByText(/cut short/)).toBeOnTheScreen();
   });
@@ -99,7 +99,7 @@ it('keeps the current data when a restore cannot be written', async () => {
   const { fileSystem, keyValueStorage } = await renderApp({
     supplements: [buildSupplement({ name: 'Iron' })],
   });
-  fileSystem.pickedText = await createBackupText();
+  fileSystem.pickedText = await createZincBackup();
   keyValueStorage.failsWrites = true;
 
   await pressButtons(
@@ -169,7 +169,7 @@ describe('the recovery screen', () => {
 
   it('restores a backup', async () => {
     const { fileSystem } = await launchWithCorruptProfile();
-    fileSystem.pickedText = await createBackupText();
+    fileSystem.pickedText = await createZincBackup();
 
     await pressButtons('Restore from a backup', 'Replace my data', 'Not now');
 

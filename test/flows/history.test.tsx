@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { GERMAN_LOCALE } from '../../dev/fakes/createFakeServices';
+import { GERMAN_LOCALE } from '../../dev/fakes/locales';
 import type { DoseLog } from '../../src/types/history.type';
 import { buildDoseLog, buildSupplement } from '../builders';
 import { renderApp } from '../renderApp';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { readUserData } from '../../src/store/thunks/exportThunks';
 import { restoreUserData } from '../../src/store/thunks/persistenceThunks';
+import { readUserData } from '../../src/store/thunks/snapshotThunks';
 import { createTestStore, exportAndReadBackup } from '../createTestStore';
 import { editSessionsArbitrary, runEditSessions } from './editSessions';
 import { MODEL_PARAMETERS } from './modelApp';

@@ -13,7 +13,7 @@ import {
 } from '../../src/store/selectors/adherenceSelectors';
 import { selectToday } from '../../src/store/selectors/baseSelectors';
 import { selectTodayDoses } from '../../src/store/selectors/doseSelectors';
-import { readUserData } from '../../src/store/thunks/exportThunks';
+import { readUserData } from '../../src/store/thunks/snapshotThunks';
 import {
   launchInitialApp,
   listDoseLogs,

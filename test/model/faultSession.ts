@@ -18,6 +18,13 @@ import {
 const STALE_TARGET_MESSAGE =
   /Unknown supplementId|is not loaded|profile is null/;
 
+function isInjectedError(error: unknown): boolean {
+  return (
+    error instanceof InjectedError ||
+    (error instanceof Error && isInjectedError(error.cause))
+  );
+}
+
 const stepArbitrary = fc.record({
   action: userActionArbitrary,
   tapCount: fc.constantFrom(1, 1, 1, 2),
@@ -108,7 +115,7 @@ export async function runFaultSession(
     isDeadlocked: hasFinished && unsettledCount > 0,
     unexpectedErrors: errors.filter(
       error =>
-        !(error instanceof InjectedError) &&
+        !isInjectedError(error) &&
         !(hasReplacement && STALE_TARGET_MESSAGE.test(String(error))),
     ),
   };

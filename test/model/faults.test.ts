@@ -1,16 +1,14 @@
 import fc from 'fast-check';
 import isDeepEqual from 'fast-deep-equal';
-import { createPickedFile } from '../../dev/fakes/FakeFileServices';
 import { buildMonthIndex } from '../../src/domain/adherence/adherenceIndex';
 import { sumDecimals } from '../../src/domain/common/decimal';
-import { readBackup } from '../../src/export/backup/backupParser';
-import { readState } from '../../src/storage/hydration';
 import type { PersistedState } from '../../src/types/persistedState.type';
 import type { UserData } from '../../src/types/userData.type';
 import {
-  createErrorLog,
   exportAndReadBackup,
   flushPendingWork,
+  hydrateStorage,
+  readBackupText,
 } from '../createTestStore';
 import { faultSessionArbitrary, runFaultSession } from './faultSession';
 import {
@@ -34,7 +32,7 @@ jest.useFakeTimers();
 
 function readStoredState({ store, services }: ModelApp) {
   const months = Object.keys(store.getState().adherenceIndex);
-  return readState(services.keyValueStorage, months, createErrorLog());
+  return hydrateStorage(services.keyValueStorage, months);
 }
 
 function isStoredFormOf(stored: PersistedState, state: PersistedState) {
@@ -116,7 +114,7 @@ it('keeps acknowledged writes and consistent data through storage faults and rel
           expectIndexToEqualLogs(stored);
           expectOneLogPerSlot(stored);
           for (const { text } of services.fileSystem.savedFiles) {
-            expectStockToEqualEvents(await readBackup(createPickedFile(text)));
+            expectStockToEqualEvents(await readBackupText(text));
           }
           if (stored.profile !== null) {
             expectStockToEqualEvents(await exportAndReadBackup(app));

@@ -180,7 +180,7 @@ export async function performAction(app: ModelApp, action: UserAction) {
       services.clock.advanceMinutes(action.hourCount * 60);
       return services.appLifecycle.emitForegroundChange(true);
     case 'exportBackup':
-      return dispatch(exportBackup());
+      return dispatch(exportBackup(null));
     case 'restoreBackup':
       return dispatch(restoreUserData(INITIAL_USER_DATA));
     case 'deleteAll':

@@ -5,7 +5,7 @@ import {
   selectLongestStreak,
   selectRecentCompletion,
 } from '../../src/store/selectors/adherenceSelectors';
-import { readUserData } from '../../src/store/thunks/exportThunks';
+import { readUserData } from '../../src/store/thunks/snapshotThunks';
 import { editSessionsArbitrary, runEditSessions } from './editSessions';
 import { MODEL_PARAMETERS, type ModelApp } from './modelApp';
 import { scanStatistics } from './scanStatistics';

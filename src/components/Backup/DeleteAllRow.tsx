@@ -13,7 +13,14 @@ import { PromptSheet } from '../Sheet/PromptSheet';
 
 const CONFIRMATION_WORD = 'DELETE';
 
-function DeleteAllSheet({ onClose }: { onClose: () => void }): ReactElement {
+interface DeleteAllProps {
+  onDeleted?: () => void;
+}
+
+function DeleteAllSheet({
+  onDeleted,
+  onClose,
+}: DeleteAllProps & { onClose: () => void }): ReactElement {
   const dispatch = useAppDispatch();
   const supplementCount = useAppSelector(selectListedSupplements).length;
   const task = useTask();
@@ -25,6 +32,7 @@ function DeleteAllSheet({ onClose }: { onClose: () => void }): ReactElement {
   const deleteData = (): Promise<void> =>
     task.runOperation(async () => {
       await dispatch(deleteAllData());
+      onDeleted?.();
       showToast({ message: 'All data deleted' });
     });
   return (
@@ -59,7 +67,7 @@ function DeleteAllSheet({ onClose }: { onClose: () => void }): ReactElement {
   );
 }
 
-export function DeleteAllRow(): ReactElement {
+export function DeleteAllRow({ onDeleted }: DeleteAllProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -70,7 +78,10 @@ export function DeleteAllRow(): ReactElement {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <DeleteAllSheet onClose={() => setIsConfirming(false)} />
+        <DeleteAllSheet
+          onDeleted={onDeleted}
+          onClose={() => setIsConfirming(false)}
+        />
       )}
     </>
   );

@@ -11,7 +11,7 @@ export function RawExportRow({
     <ListRow
       leading={<IconTile icon="file-export-outline" />}
       title="Export the raw data"
-      subtitle="A copy of whatever can be read"
+      subtitle="Unprotected, for repairing damage"
       onPress={() => exportFile(exportRawData, 'Raw data saved')}
     />
   );

@@ -4,8 +4,12 @@ import { IconTile } from '../Display/IconTile';
 import { ListRow } from '../Display/ListRow';
 import { RestoreSheet } from './RestoreSheet';
 
-export function RestoreRow(): ReactElement {
-  const restore = useRestore();
+export function RestoreRow({
+  onRestored,
+}: {
+  onRestored?: () => void;
+}): ReactElement {
+  const restore = useRestore(onRestored);
   return (
     <>
       <ListRow

@@ -1,20 +1,18 @@
-import { useMemo, type ReactElement } from 'react';
-import {
-  InvalidBackupError,
-  type Backup,
-} from '../../export/backup/backupParser';
+import type { ReactElement } from 'react';
+import { countDoseLogs } from '../../domain/common/historyDays';
+import { DecryptionError } from '../../export/backup/backupEncryption';
+import type { Backup } from '../../export/backup/backupParser';
 import { formatDate } from '../../helpers/date.helper';
+import { UserFacingError } from '../../helpers/error.helper';
 import { formatNumber } from '../../helpers/number.helper';
 import { formatCount } from '../../helpers/text.helper';
-import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import type { Restore } from '../../hooks/backup/useRestore';
-import { selectIsDataReady } from '../../store/selectors/baseSelectors';
 import type { LocaleSettings } from '../../types/services.type';
-import { Button } from '../Controls/Button';
-import { Banner } from '../Feedback/Banner';
 import { TaskProgress } from '../Feedback/TaskProgress';
 import { PromptSheet } from '../Sheet/PromptSheet';
+import { RestoreConfirmation } from './RestoreConfirmation';
+import { UnlockForm } from './UnlockForm';
 
 function describeBackup(
   { exportedOn, supplements, history }: Backup,
@@ -23,9 +21,7 @@ function describeBackup(
   const supplementCount = Object.values(supplements).filter(
     ({ archivedAt }) => archivedAt === null,
   ).length;
-  const logCount = Object.values(history)
-    .flatMap(historyMonth => Object.values(historyMonth))
-    .reduce((count, { doseLogs }) => count + doseLogs.length, 0);
+  const logCount = countDoseLogs(history);
   const logs = `${formatNumber(String(logCount), locale)} logged ${logCount === 1 ? 'dose' : 'doses'}`;
   return `Made on ${formatDate(exportedOn, 'long')}. It holds a profile, ${formatCount(supplementCount, 'supplement')} and ${logs}.`;
 }
@@ -36,28 +32,32 @@ export function RestoreSheet({
 }: {
   restore: Restore;
 }): ReactElement | null {
-  const { isOpen, backup, task, confirmRestore, closeRestore } = restore;
+  const { step, task, submitPassword, confirmRestore, closeRestore } = restore;
   const locale = useLocale();
-  const replacesData = useAppSelector(
-    state => state.profile !== null || !selectIsDataReady(state),
-  );
-  const description = useMemo(
-    () => (backup ? describeBackup(backup, locale) : ''),
-    [backup, locale],
-  );
-  const isRunning = task.status === 'running';
   const sheetProps = {
     icon: 'tray-arrow-down',
-    isDismissible: !isRunning,
+    isDismissible: task.status !== 'running',
     onClose: closeRestore,
   } as const;
 
-  if (!isOpen) {
-    return null;
+  if (step.name === 'confirmation') {
+    return (
+      <PromptSheet
+        {...sheetProps}
+        title="Restore this backup?"
+        message={describeBackup(step.backup, locale)}
+      >
+        <RestoreConfirmation
+          backup={step.backup}
+          task={task}
+          onConfirm={() => confirmRestore(step.backup)}
+        />
+      </PromptSheet>
+    );
   }
-  if (!backup && task.status === 'failed') {
+  if (task.status === 'failed' && !(task.error instanceof DecryptionError)) {
     const cause =
-      task.error instanceof InvalidBackupError
+      task.error instanceof UserFacingError
         ? task.error.message
         : 'The file couldn’t be opened.';
     return (
@@ -71,44 +71,28 @@ export function RestoreSheet({
       />
     );
   }
-  if (!backup) {
+  if (step.name === 'password') {
     return (
       <PromptSheet
         {...sheetProps}
-        title="Checking the backup"
-        message="Nothing changes until you confirm."
+        icon="lock-outline"
+        title="This backup is protected"
+        message="Enter the password that you chose when you saved it."
       >
-        <TaskProgress label="Reading…" progress={task.progress} />
+        <UnlockForm
+          task={task}
+          onSubmit={password => submitPassword(step.protectedBackup, password)}
+        />
       </PromptSheet>
     );
   }
-  return (
+  return step.name === 'reading' ? (
     <PromptSheet
       {...sheetProps}
-      title="Restore this backup?"
-      message={description}
+      title="Checking the backup"
+      message="Nothing changes until you confirm."
     >
-      {task.status === 'failed' && (
-        <Banner
-          tone="danger"
-          title="It couldn’t be restored"
-          message="Nothing was changed. Free up some space, then try again."
-        />
-      )}
-      {task.status === 'idle' && replacesData && (
-        <Banner
-          tone="warning"
-          message="It replaces everything that is in Vitasprig on this phone."
-        />
-      )}
-      {isRunning && (
-        <TaskProgress label="Restoring…" progress={task.progress} />
-      )}
-      <Button
-        label={replacesData ? 'Replace my data' : 'Restore'}
-        isBusy={isRunning}
-        onPress={() => confirmRestore(backup)}
-      />
+      <TaskProgress label="Reading…" progress={task.progress} />
     </PromptSheet>
-  );
+  ) : null;
 }

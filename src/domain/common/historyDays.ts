@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { History, HistoryDay } from '../../types/history.type';
 import type { LocalDate } from '../../types/primitive.type';
 import { getMonth } from './localDate';
@@ -17,4 +18,11 @@ export function updateHistoryDay(
   const month = getMonth(date);
   const day = { ...getHistoryDay(history, date), ...changes };
   return { ...history, [month]: { ...history[month], [date]: day } };
+}
+
+export function countDoseLogs(history: History): number {
+  return sumBy(
+    Object.values(history).flatMap(historyMonth => Object.values(historyMonth)),
+    day => day.doseLogs.length,
+  );
 }

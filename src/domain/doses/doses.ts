@@ -16,7 +16,7 @@ import {
 } from '../common/localTime';
 import { listDueSlots } from '../schedule/dueDays';
 import { findDoseSlot } from '../schedule/schedule';
-import { getRevisionAt, getRevisionOnDate } from '../supplements/revisions';
+import { getLogRevision, getRevisionOnDate } from '../supplements/revisions';
 
 /** Until this time, yesterday's evening doses can still be taken late. */
 const LATE_DOSE_CUTOFF_TIME = '04:00';
@@ -64,7 +64,7 @@ function createPendingDose(
 
 /** Depends on the log's own revision only, so no later edit, pause or deletion changes it. */
 function createLoggedDose(supplement: Supplement, doseLog: DoseLog): Dose {
-  const revision = getRevisionAt(supplement, doseLog.revisionIndex);
+  const revision = getLogRevision(supplement, doseLog);
   const doseSlot = findDoseSlot(revision.schedule, doseLog.doseSlotId) ?? null;
   const { time, minuteOffset } =
     doseSlot && doseLog.status === 'skipped'

@@ -14,7 +14,7 @@ import {
   getStock,
   type ChangeContext,
 } from '../stock/stockCounts';
-import { getRevisionAt, isInStockUnit } from '../supplements/revisions';
+import { getLogRevision, isInStockUnit } from '../supplements/revisions';
 
 /** One log before and after a change. Null means that it does not exist. */
 export interface LogChange {
@@ -33,7 +33,7 @@ export function affectsStock(
   if (
     stockUnits === null ||
     doseLog.takenAt === null ||
-    !isInStockUnit(supplement, getRevisionAt(supplement, doseLog.revisionIndex))
+    !isInStockUnit(supplement, getLogRevision(supplement, doseLog))
   ) {
     return false;
   }

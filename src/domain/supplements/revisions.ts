@@ -1,3 +1,4 @@
+import type { DoseLog } from '../../types/history.type';
 import type {
   ClockReading,
   Decimal,
@@ -10,7 +11,7 @@ import type {
 } from '../../types/supplement.type';
 import { getEarlierDate } from '../common/localDate';
 
-export function getRevisionAt(
+function getRevisionAt(
   supplement: Supplement,
   index: number,
 ): SupplementRevision {
@@ -26,6 +27,14 @@ export function getRevisionAt(
 /** The revision that an edit starts from. */
 export function getLatestRevision(supplement: Supplement): SupplementRevision {
   return getRevisionAt(supplement, -1);
+}
+
+/** Falls back to the latest revision, which is all that remains of a damaged supplement. */
+export function getLogRevision(
+  supplement: Supplement,
+  { revisionIndex }: DoseLog,
+): SupplementRevision {
+  return supplement.revisions[revisionIndex] ?? getLatestRevision(supplement);
 }
 
 /** The last revision that covers `date`. Undefined before the supplement's first date. */

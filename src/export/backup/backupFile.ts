@@ -1,24 +1,67 @@
 import { pick } from 'es-toolkit/object';
+import { UserFacingError } from '../../helpers/error.helper';
 import type { ErrorLogEntry } from '../../helpers/errorLog.helper';
+import { capitalizeText } from '../../helpers/text.helper';
+import { exceedsByteCount } from '../../storage/guardedStorage';
 import { BACKUP_SLICE_NAMES } from '../../storage/rowDescriptors';
 import type { ReadRows } from '../../storage/rows';
+import type { CryptoService } from '../../types/crypto.type';
 import type { LocalDate } from '../../types/primitive.type';
-import type { UserData } from '../../types/userData.type';
+import type { ProgressListener, UserData } from '../../types/userData.type';
+import { computeChecksum } from './backupChecksum';
+import { encryptBackup } from './backupEncryption';
+import { BACKUP_FORMAT, BACKUP_VERSION, RAW_DATA_FORMAT } from './backupFormat';
+import {
+  findLimitViolation,
+  hasTooManyValues,
+  MAX_BACKUP_BYTE_COUNT,
+} from './backupLimits';
 
-export const BACKUP_FORMAT = 'vitasprig-backup';
-export const BACKUP_VERSION = 2;
-export const RAW_DATA_FORMAT = 'vitasprig-raw-data';
+interface BackupOptions {
+  exportedOn: LocalDate;
+  /** Null writes an unprotected file, with a checksum. */
+  password: string | null;
+  crypto: CryptoService;
+}
 
-export function serializeBackup(
+const TOO_LARGE_MESSAGE =
+  'Your data is larger than 100 MB, the most that a backup can hold.';
+
+/** Rejects with `UserFacingError` rather than produce a file that a restore would refuse. */
+export async function serializeBackup(
   userData: UserData,
-  exportedOn: LocalDate,
-): string {
-  return JSON.stringify({
+  { exportedOn, password, crypto }: BackupOptions,
+  onProgress?: ProgressListener,
+): Promise<string> {
+  const violation = findLimitViolation(userData);
+  if (violation) {
+    throw new UserFacingError(
+      `${capitalizeText(violation)}. Edit it, then back up again.`,
+    );
+  }
+  const content = {
     format: BACKUP_FORMAT,
     formatVersion: BACKUP_VERSION,
     exportedOn,
     ...pick(userData, BACKUP_SLICE_NAMES),
-  });
+  };
+  const checksum =
+    password === null
+      ? await computeChecksum(content, crypto, onProgress)
+      : undefined;
+  const plainText = JSON.stringify({ ...content, checksum });
+  const text =
+    password === null
+      ? plainText
+      : JSON.stringify(await encryptBackup(plainText, password, crypto));
+  if (
+    hasTooManyValues(plainText) ||
+    exceedsByteCount(text, MAX_BACKUP_BYTE_COUNT)
+  ) {
+    throw new UserFacingError(TOO_LARGE_MESSAGE);
+  }
+  onProgress?.(1);
+  return text;
 }
 
 /** The stored rows as they are, and the errors of this process, for manual repair. This is not a backup. */

@@ -1,72 +1,38 @@
-import { z } from 'zod';
-import { mapWithProgress } from '../../helpers/async.helper';
-import { convertHistoryMonth } from '../../storage/migrations/version1History';
-import {
-  convertSupplements,
-  convertUserData,
-} from '../../storage/migrations/version1Records';
-import {
-  version1BackupSchema,
-  version1HistoryMonthSchema,
-} from '../../storage/migrations/version1Schemas';
-import {
-  BACKUP_SLICE_NAMES,
-  ROW_DESCRIPTORS,
-} from '../../storage/rowDescriptors';
+import { isPlainObject } from 'es-toolkit/predicate';
+import { splitProgress } from '../../helpers/async.helper';
 import { versionSchema } from '../../storage/rows';
-import {
-  historyMonthSchema,
-  type History,
-  type HistoryMonth,
-} from '../../types/history.type';
-import {
-  idSchema,
-  localDateSchema,
-  localMonthSchema,
-  type LocalDate,
-  type LocalMonth,
-} from '../../types/primitive.type';
+import type { CryptoService } from '../../types/crypto.type';
 import type { PickedFile } from '../../types/services.type';
-import type { ProgressListener, UserData } from '../../types/userData.type';
+import type { ProgressListener } from '../../types/userData.type';
+import { computeChecksum } from './backupChecksum';
+import { parseBackupContent, type BackupContent } from './backupContent';
 import {
-  findDanglingLog,
-  findDuplicateIds,
-  findHistoryInconsistency,
-  findSupplementInconsistency,
-} from './backupConsistency';
-import { BACKUP_FORMAT, BACKUP_VERSION, RAW_DATA_FORMAT } from './backupFile';
+  decryptBackup,
+  protectedBackupSchema,
+  type ProtectedBackup,
+} from './backupEncryption';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  InvalidBackupError,
+  RAW_DATA_FORMAT,
+} from './backupFormat';
+import { hasTooManyValues, MAX_BACKUP_BYTE_COUNT } from './backupLimits';
 
-const MAX_BACKUP_BYTE_COUNT = 100_000_000;
-
-const formatSchema = z.object({ format: z.string() });
-
-function getSliceSchema(name: keyof UserData): z.ZodType {
-  const { kind, schema } = ROW_DESCRIPTORS[name];
-  return kind === 'single' ? schema : z.record(idSchema, schema);
+export interface Backup extends BackupContent {
+  /** True when the checksum of an unprotected file is wrong or absent. */
+  isAltered: boolean;
 }
-
-/** The months are validated one at a time, so that progress can be shown. */
-const backupSchema = z.object({
-  ...Object.fromEntries(
-    BACKUP_SLICE_NAMES.map(name => [name, getSliceSchema(name)]),
-  ),
-  exportedOn: localDateSchema,
-  history: z.record(localMonthSchema, z.unknown()),
-}) as z.ZodType as z.ZodType<
-  Omit<Backup, 'history'> & { history: Record<LocalMonth, unknown> }
->;
-
-export interface Backup extends UserData {
-  exportedOn: LocalDate;
-}
-
-/** Its message names the cause in the user's words, and is shown as it is. */
-export class InvalidBackupError extends Error {}
 
 const FOREIGN_FILE_MESSAGE =
   'This file isn’t a Vitasprig backup. Look for one whose name starts with “Vitasprig-backup”.';
 
 function parseJson(text: string): unknown {
+  if (hasTooManyValues(text)) {
+    throw new InvalidBackupError(
+      'This file has more records than can be restored.',
+    );
+  }
   try {
     // trim() also removes a byte order mark.
     return JSON.parse(text.trim());
@@ -83,126 +49,75 @@ function parseJson(text: string): unknown {
   }
 }
 
-function parsePart<Value>(
-  schema: z.ZodType<Value>,
-  value: unknown,
-  path: string[] = [],
-): Value {
-  const result = schema.safeParse(value);
-  if (!result.success) {
-    const fullPath = [...path, ...(result.error.issues[0]?.path ?? [])].join(
-      ' › ',
-    );
-    throw new InvalidBackupError(
-      `This backup has a missing or invalid value at “${fullPath}”.`,
-      { cause: result.error },
-    );
-  }
-  return result.data;
-}
-
-function readFormatVersion(json: unknown): number {
-  const format = formatSchema.safeParse(json).data?.format;
-  if (format === RAW_DATA_FORMAT) {
+/** The top-level object of a backup whose version this release reads. */
+function parseBackupJson(text: string): Record<string, unknown> {
+  const value = parseJson(text);
+  const json = isPlainObject(value) ? value : {};
+  if (json.format === RAW_DATA_FORMAT) {
     throw new InvalidBackupError(
       'This file is a raw data export, not a backup.',
     );
   }
-  if (format !== BACKUP_FORMAT) {
+  const formatVersion = versionSchema.safeParse(json).data?.formatVersion;
+  if (json.format !== BACKUP_FORMAT || formatVersion === undefined) {
     throw new InvalidBackupError(FOREIGN_FILE_MESSAGE);
   }
-  const { formatVersion } = parsePart(versionSchema, json);
   if (formatVersion > BACKUP_VERSION) {
     throw new InvalidBackupError(
       'This backup was made by a newer version of Vitasprig. Update the app, then try again.',
     );
   }
-  return formatVersion;
+  return json;
 }
 
-function assertConsistent(inconsistency: string | undefined): void {
-  if (inconsistency !== undefined) {
-    throw new InvalidBackupError(
-      `This backup is inconsistent: ${inconsistency}.`,
-    );
+function parseProtectedBackup(json: unknown): ProtectedBackup {
+  const { data, error } = protectedBackupSchema.safeParse(json);
+  if (!data) {
+    throw new InvalidBackupError('The protection of this backup is damaged.', {
+      cause: error,
+    });
   }
+  return data;
 }
 
-async function parseHistory(
-  values: Record<LocalMonth, unknown>,
-  parseMonth: (month: LocalMonth, value: unknown) => HistoryMonth,
-  onProgress?: ProgressListener,
-): Promise<History> {
-  const entries = await mapWithProgress(
-    Object.entries(values),
-    ([month, value]) => [month, parseMonth(month, value)] as const,
-    onProgress,
-  );
-  return Object.fromEntries(entries);
-}
-
-async function parseVersion1Backup(
-  json: unknown,
-  onProgress?: ProgressListener,
-): Promise<Backup> {
-  const backup = parsePart(version1BackupSchema, json);
-  assertConsistent(findDuplicateIds(backup.supplements));
-  const supplements = convertSupplements(backup.supplements);
-  const history = await parseHistory(
-    backup.history,
-    (month, value) => {
-      const historyMonth = parsePart(version1HistoryMonthSchema, value, [
-        'history',
-        month,
-      ]);
-      assertConsistent(
-        findHistoryInconsistency(month, historyMonth, supplements),
-      );
-      return convertHistoryMonth(historyMonth, supplements);
-    },
-    onProgress,
-  );
-  const userData = convertUserData(backup, history);
-  assertConsistent(findSupplementInconsistency(userData));
-  return { ...userData, exportedOn: backup.exportedOn };
-}
-
-async function parseCurrentBackup(
-  json: unknown,
-  onProgress?: ProgressListener,
-): Promise<Backup> {
-  const backup = parsePart(backupSchema, json);
-  assertConsistent(findSupplementInconsistency(backup));
-  const history = await parseHistory(
-    backup.history,
-    (month, value) => {
-      const historyMonth = parsePart(historyMonthSchema, value, [
-        'history',
-        month,
-      ]);
-      assertConsistent(
-        findHistoryInconsistency(month, historyMonth, backup.supplements) ??
-          findDanglingLog(historyMonth, backup.supplements),
-      );
-      return historyMonth;
-    },
-    onProgress,
-  );
-  return { ...backup, history };
-}
-
-/** Reads and validates the whole file. Rejects with `InvalidBackupError` for bad content. */
+/** Validates an unprotected file whole, and returns a protected one for `unlockBackup`. Rejects with `InvalidBackupError` for bad content. */
 export async function readBackup(
   file: PickedFile,
+  crypto: CryptoService,
   onProgress?: ProgressListener,
-): Promise<Backup> {
+): Promise<Backup | ProtectedBackup> {
   if (file.byteCount > MAX_BACKUP_BYTE_COUNT) {
     throw new InvalidBackupError(
       'This file is larger than 100 MB, the most that can be restored.',
     );
   }
-  const json = parseJson(await file.readText());
-  return readFormatVersion(json) === 1
-    ? parseVersion1Backup(json, onProgress)
-    : parseCurrentBackup(json, onProgress);
+  const { checksum, ...json } = parseBackupJson(await file.readText());
+  if ('encryption' in json) {
+    return parseProtectedBackup(json);
+  }
+  if (json.formatVersion === 1) {
+    return {
+      ...(await parseBackupContent(json, onProgress)),
+      isAltered: false,
+    };
+  }
+  const [onParseProgress, onChecksumProgress] = splitProgress(onProgress);
+  const content = await parseBackupContent(json, onParseProgress);
+  return {
+    ...content,
+    isAltered:
+      checksum !== (await computeChecksum(json, crypto, onChecksumProgress)),
+  };
+}
+
+/** Rejects with `DecryptionError` for a wrong password. */
+export async function unlockBackup(
+  protectedBackup: ProtectedBackup,
+  { password, crypto }: { password: string; crypto: CryptoService },
+  onProgress?: ProgressListener,
+): Promise<Backup> {
+  const json = parseBackupJson(
+    await decryptBackup(protectedBackup, password, crypto),
+  );
+  return { ...(await parseBackupContent(json, onProgress)), isAltered: false };
 }

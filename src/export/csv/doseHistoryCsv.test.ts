@@ -1,8 +1,5 @@
 import Papa from 'papaparse';
-import {
-  GERMAN_LOCALE,
-  US_LOCALE,
-} from '../../../dev/fakes/createFakeServices';
+import { GERMAN_LOCALE, US_LOCALE } from '../../../dev/fakes/locales';
 import {
   buildDoseLog,
   buildSupplement,

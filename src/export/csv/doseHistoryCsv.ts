@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit/array';
 import Papa from 'papaparse';
 import { getLogDateTime, listDoses } from '../../domain/doses/doses';
 import { mapWithProgress } from '../../helpers/async.helper';
+import type { MissingRecord } from '../../types/damage.type';
 import type { Dose, DoseLog, HistoryMonth } from '../../types/history.type';
 import type { LocaleSettings } from '../../types/services.type';
 import type { Supplement } from '../../types/supplement.type';
@@ -37,6 +38,15 @@ function toRow(dose: Dose, doseLog: DoseLog, locale: LocaleSettings): string[] {
   ];
 }
 
+/** A last line that names what was lost to damage, and has no other value. */
+function toMissingRow(record: MissingRecord): string[] {
+  const cells =
+    record.kind === 'month'
+      ? [record.month, '', 'missing']
+      : ['', record.name, 'missing'];
+  return COLUMN_NAMES.map((_name, index) => cells[index] ?? '');
+}
+
 function listMonthRows(
   historyMonth: HistoryMonth,
   supplements: readonly Supplement[],
@@ -49,7 +59,7 @@ function listMonthRows(
 
 /** One row per log, oldest first. Spreadsheets with a decimal comma expect semicolons between cells. */
 export async function serializeDoseHistory(
-  { supplements, history }: UserData,
+  { supplements, history, missingRecords }: UserData,
   locale: LocaleSettings,
   onProgress?: ProgressListener,
 ): Promise<string> {
@@ -69,7 +79,9 @@ export async function serializeDoseHistory(
   );
   const chunks = [
     serializeRows([COLUMN_NAMES]),
-    ...monthChunks.filter(Boolean),
+    ...[...monthChunks, serializeRows(missingRecords.map(toMissingRow))].filter(
+      Boolean,
+    ),
   ];
   return BYTE_ORDER_MARK + chunks.join(NEWLINE) + NEWLINE;
 }

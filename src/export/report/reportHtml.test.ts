@@ -1,4 +1,4 @@
-import { US_LOCALE } from '../../../dev/fakes/createFakeServices';
+import { US_LOCALE } from '../../../dev/fakes/locales';
 import {
   appendRevision,
   buildDailyDoseLogs,

@@ -1,5 +1,7 @@
 import { useRef, useState } from 'react';
+import { recordError } from '../../store/thunks/persistenceThunks';
 import type { ProgressListener } from '../../types/userData.type';
+import { useAppDispatch } from '../app/useAppStore';
 
 /** Progress moves in steps of 5%, because each step renders the screen. */
 const PROGRESS_STEP_COUNT = 20;
@@ -10,15 +12,16 @@ export interface Task {
   progress: number;
   /** Why the last run failed. */
   error: unknown;
-  /** Ignored while a run is in progress. Never rejects. */
-  runOperation: (
-    operation: (onProgress: ProgressListener) => Promise<unknown>,
-  ) => Promise<void>;
+  /** Resolves to undefined when `operation` fails, or is ignored because a run is in progress. */
+  runOperation: <Result>(
+    operation: (onProgress: ProgressListener) => Promise<Result>,
+  ) => Promise<Result | undefined>;
   clearFailure: () => void;
 }
 
 /** The state of an asynchronous operation that the user starts and waits for. */
 export function useTask(): Task {
+  const dispatch = useAppDispatch();
   const [status, setStatus] = useState<Task['status']>('idle');
   const [progress, setProgress] = useState(0);
   const [error, setError] = useState<unknown>(null);
@@ -26,23 +29,27 @@ export function useTask(): Task {
 
   const runOperation: Task['runOperation'] = async operation => {
     if (isRunning.current) {
-      return;
+      return undefined;
     }
     isRunning.current = true;
     setStatus('running');
     setProgress(0);
     try {
-      await operation(fraction =>
+      const result = await operation(fraction =>
         setProgress(
           Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT,
         ),
       );
       setStatus('idle');
+      return result;
     } catch (cause) {
       setError(cause);
       setStatus('failed');
+      dispatch(recordError(cause));
+      return undefined;
+    } finally {
+      isRunning.current = false;
     }
-    isRunning.current = false;
   };
   return {
     status,

@@ -1,12 +1,14 @@
 import { useEffect, useMemo, useState } from 'react';
 import { listMonths } from '../../domain/common/localDate';
 import { selectIsMonthLoaded } from '../../store/selectors/doseSelectors';
-import { loadHistoryMonths } from '../../store/thunks/historyThunks';
+import { loadIntactMonths } from '../../store/thunks/historyThunks';
 import type { DateRange, LocalMonth } from '../../types/primitive.type';
 import { useAppDispatch, useAppSelector } from '../app/useAppStore';
 
 export interface HistoryLoad {
   status: 'loading' | 'loaded' | 'failed';
+  /** Empty when the read itself failed, which says nothing about the months. */
+  damagedMonths: LocalMonth[];
   retryLoad: () => void;
 }
 
@@ -23,18 +25,26 @@ export function useHistoryMonths({
   const isLoaded = useAppSelector(state =>
     months.every(month => selectIsMonthLoaded(state, month)),
   );
-  const [failedMonths, setFailedMonths] = useState<LocalMonth[] | null>(null);
-  const hasFailed = failedMonths === months;
+  const [failure, setFailure] = useState<{
+    months: LocalMonth[];
+    damagedMonths: LocalMonth[];
+  } | null>(null);
+  const hasFailed = failure?.months === months;
 
   useEffect(() => {
     if (!isLoaded && !hasFailed) {
-      dispatch(loadHistoryMonths(months)).catch(() => setFailedMonths(months));
+      dispatch(loadIntactMonths(months)).then(
+        damagedMonths =>
+          damagedMonths.length > 0 && setFailure({ months, damagedMonths }),
+        () => setFailure({ months, damagedMonths: [] }),
+      );
     }
   }, [dispatch, months, isLoaded, hasFailed]);
 
   const unloadedStatus = hasFailed ? 'failed' : 'loading';
   return {
     status: isLoaded ? 'loaded' : unloadedStatus,
-    retryLoad: () => setFailedMonths(null),
+    damagedMonths: hasFailed ? failure.damagedMonths : [],
+    retryLoad: () => setFailure(null),
   };
 }

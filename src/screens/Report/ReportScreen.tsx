@@ -18,7 +18,7 @@ import { formatDateRange } from '../../helpers/date.helper';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/useAppStore';
 import { useTask } from '../../hooks/common/useTask';
 import { selectToday } from '../../store/selectors/baseSelectors';
-import { generateReport } from '../../store/thunks/exportThunks';
+import { generateReport } from '../../store/thunks/reportThunks';
 import type { ScreenProps } from '../../types/navigation.type';
 import type { Option } from '../../types/option.type';
 

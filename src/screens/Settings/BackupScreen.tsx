@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { BackupSheet } from '../../components/Backup/BackupSheet';
 import { ExportStatus } from '../../components/Backup/ExportStatus';
 import { RawExportRow } from '../../components/Backup/RawExportRow';
 import { RestoreRow } from '../../components/Backup/RestoreRow';
@@ -14,28 +15,28 @@ import { formatRelativeDate } from '../../helpers/date.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useFileExport } from '../../hooks/backup/useFileExport';
 import { selectToday } from '../../store/selectors/baseSelectors';
-import {
-  exportBackup,
-  exportDoseHistory,
-} from '../../store/thunks/exportThunks';
+import { exportDoseHistory } from '../../store/thunks/exportThunks';
 
 export function BackupScreen(): ReactElement {
   const today = useAppSelector(selectToday);
   const lastBackupDate = useAppSelector(state => state.profile?.lastBackupDate);
-  const { task, exportFile } = useFileExport();
+
+  const fileExport = useFileExport();
+  const { task, exportFile } = fileExport;
+  const [isBackingUp, setIsBackingUp] = useState(false);
   return (
     <ScrollScreen
       header={<StackHeader title="Back up and restore" />}
       footer={
-        <>
-          <ExportStatus task={task} />
-          <Button
-            icon="tray-arrow-up"
-            label="Back up now"
-            isBusy={task.status === 'running'}
-            onPress={() => exportFile(exportBackup, 'Backup saved')}
-          />
-        </>
+        <Button
+          icon="tray-arrow-up"
+          label="Back up now"
+          isBusy={task.status === 'running'}
+          onPress={() => {
+            task.clearFailure();
+            setIsBackingUp(true);
+          }}
+        />
       }
     >
       <SummaryCard>
@@ -55,6 +56,7 @@ export function BackupScreen(): ReactElement {
           A backup file is how you move it to a new phone.
         </Caption>
       </SummaryCard>
+      {!isBackingUp && <ExportStatus {...fileExport} />}
       <CardList>
         <RestoreRow />
         <ListRow
@@ -63,11 +65,18 @@ export function BackupScreen(): ReactElement {
           subtitle="A CSV file for spreadsheets"
           onPress={() => exportFile(exportDoseHistory, 'Dose history saved')}
         />
-        {task.status === 'failed' && <RawExportRow exportFile={exportFile} />}
+        <RawExportRow exportFile={exportFile} />
       </CardList>
       <Caption>
-        These files aren’t encrypted, so keep them somewhere private.
+        A CSV file, or a backup without a password, can be read by anyone who
+        gets it.
       </Caption>
+      {isBackingUp && (
+        <BackupSheet
+          fileExport={fileExport}
+          onClose={() => setIsBackingUp(false)}
+        />
+      )}
     </ScrollScreen>
   );
 }

@@ -6,33 +6,73 @@ import { RestoreRow } from '../../components/Backup/RestoreRow';
 import { Button } from '../../components/Controls/Button';
 import { CardList } from '../../components/Display/Card';
 import { IconTile } from '../../components/Display/IconTile';
+import { Banner } from '../../components/Feedback/Banner';
 import { EmptyState } from '../../components/Feedback/EmptyState';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
+import { describeDamagedRow } from '../../helpers/damage.helper';
+import { capitalizeText, formatList } from '../../helpers/text.helper';
 import { showToast } from '../../helpers/toast.helper';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/useAppStore';
 import { useFileExport } from '../../hooks/backup/useFileExport';
+import { useTask } from '../../hooks/common/useTask';
+import type { ReadFailure } from '../../store/slices/sessionSlice';
 import { loadData } from '../../store/thunks/persistenceThunks';
+
+const UNOPENED_TITLE = 'Your data couldn’t be opened';
+
+const FAILURE_TEXTS: Record<ReadFailure, { title: string; message: string }> = {
+  unreadable: {
+    title: UNOPENED_TITLE,
+    message:
+      'This phone’s storage isn’t answering. Restarting your phone often helps.',
+  },
+  unwritable: {
+    title: UNOPENED_TITLE,
+    message:
+      'It needs an update that couldn’t be saved. Free up some space, then try again.',
+  },
+  newerFormat: {
+    title: UNOPENED_TITLE,
+    message: 'It was saved by a newer version of Vitasprig, so update the app.',
+  },
+  damaged: {
+    title: 'Some of your data is damaged',
+    message:
+      'You can continue with everything else. The damaged part stays in the raw export.',
+  },
+};
 
 export function RecoveryScreen(): ReactElement {
   const dispatch = useAppDispatch();
-  const isNewerFormat = useAppSelector(
-    state => state.session.dataStatus === 'newerFormat',
-  );
+  const dataStatus = useAppSelector(state => state.session.dataStatus);
+  const damagedRows = useAppSelector(state => state.session.damagedRows);
   const { task, exportFile } = useFileExport();
-  const retryLoading = async (): Promise<void> => {
-    if (!(await dispatch(loadData()))) {
-      showToast({ kind: 'error', message: 'Your data still can’t be opened' });
-    }
-  };
-  const advice = isNewerFormat
-    ? 'It was saved by a newer version of Vitasprig, so update the app.'
-    : 'Restarting your phone often helps.';
+  const loading = useTask();
+  const isDamaged = dataStatus === 'damaged';
+  const retryLoading = (): Promise<void> =>
+    loading.runOperation(async () => {
+      if (!(await dispatch(loadData({ acceptsLoss: isDamaged })))) {
+        showToast({
+          kind: 'error',
+          message: 'Your data still can’t be opened',
+        });
+      }
+    });
+  // The screen stays mounted during its closing transition.
+  const failure =
+    dataStatus === 'ready' || dataStatus === 'loading'
+      ? 'unreadable'
+      : dataStatus;
   return (
     <ScrollScreen
       footer={
         <>
           <ExportStatus task={task} />
-          <Button label="Try again" onPress={retryLoading} />
+          <Button
+            label={isDamaged ? 'Continue with the rest' : 'Try again'}
+            isBusy={loading.status === 'running'}
+            onPress={retryLoading}
+          />
         </>
       }
     >
@@ -40,9 +80,15 @@ export function RecoveryScreen(): ReactElement {
         illustration={
           <IconTile icon="database-alert-outline" tone="warning" size="hero" />
         }
-        title="Your data couldn’t be opened"
-        message={`Nothing has been changed or deleted. ${advice}`}
+        {...FAILURE_TEXTS[failure]}
       />
+      {isDamaged && (
+        <Banner
+          tone="warning"
+          title="What can’t be read"
+          message={`${capitalizeText(formatList(damagedRows.map(describeDamagedRow)))}.`}
+        />
+      )}
       <CardList>
         <RawExportRow exportFile={exportFile} />
         <RestoreRow />

@@ -27,11 +27,9 @@ import {
   selectTodayDoses,
 } from '../../store/selectors/doseSelectors';
 import { deleteDoseLog } from '../../store/thunks/doseThunks';
-import {
-  exportDoseHistory,
-  readUserData,
-} from '../../store/thunks/exportThunks';
+import { exportDoseHistory } from '../../store/thunks/exportThunks';
 import { loadMonthsFrom } from '../../store/thunks/historyThunks';
+import { readUserData } from '../../store/thunks/snapshotThunks';
 import { convertHistoryMonth } from './version1History';
 
 jest.useFakeTimers();

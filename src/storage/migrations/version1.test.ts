@@ -15,7 +15,7 @@ import {
 } from '../../store/selectors/adherenceSelectors';
 import { selectAllSupplements } from '../../store/selectors/baseSelectors';
 import { selectDoses } from '../../store/selectors/doseSelectors';
-import { readUserData } from '../../store/thunks/exportThunks';
+import { readUserData } from '../../store/thunks/snapshotThunks';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

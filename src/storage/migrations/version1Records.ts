@@ -147,13 +147,14 @@ export function convertUserData(
     supplements.map(source => [source.id, convertStock(source, history)]),
   );
   return {
-    profile,
+    profile: { ...profile, backupNoticeDismissedOn: null, visitQuestions: '' },
     supplements: convertSupplements(supplements),
     stocks,
     lastChange: getLastChange([
       ...supplements.map(({ updatedAt }) => updatedAt),
       ...Object.values(stocks).flatMap(({ countedAt }) => countedAt ?? []),
     ]),
+    missingRecords: [],
     history,
   };
 }

@@ -1,3 +1,5 @@
+import { omit } from 'es-toolkit/object';
+import type { z } from 'zod';
 import { ErrorLog } from '../../helpers/errorLog.helper';
 import type { History } from '../../types/history.type';
 import type { LocalMonth } from '../../types/primitive.type';
@@ -5,7 +7,8 @@ import type { KeyValueStorage } from '../../types/services.type';
 import type { Supplement } from '../../types/supplement.type';
 import { EMPTY_STATE } from '../emptyState';
 import { readHistoryRow } from '../historyRow';
-import { parseRow, type Rows } from '../rows';
+import { listEntryIds, listStoredMonths, type LaunchRows } from '../launchRows';
+import { tryParseRow } from '../rows';
 import { serializeState } from '../serialization';
 import { convertMonthIndex } from './version1History';
 import {
@@ -20,7 +23,30 @@ import {
   version1RemindersSchema,
   version1StockSchema,
   version1SupplementSchema,
+  type Version1Profile,
+  type Version1Stock,
 } from './version1Schemas';
+
+/** Lets the other records convert when the profile is damaged. It is never stored. */
+const FALLBACK_PROFILE: Version1Profile = {
+  id: 'damaged',
+  birthDate: '1970-01-01',
+  sex: 'female',
+  lifeStage: 'none',
+  theme: 'system',
+  disclaimerAcceptedAt: 0,
+  remindersOn: false,
+  lowStockAlertsOn: false,
+  namesInNotificationsOn: false,
+  acceptedTotals: {},
+  lastBackupDate: null,
+};
+const FALLBACK_STOCK: Version1Stock = {
+  stockUnits: null,
+  lowStockDays: 7,
+  lastRefill: null,
+  lastCountDate: null,
+};
 
 /** Omits a month that cannot be read, so that it does not block the migration. */
 async function readAvailableMonths(
@@ -41,38 +67,68 @@ async function readAvailableMonths(
 }
 
 /**
- * Converts every row that a launch reads, except history, and resolves to the new
- * rows. They replace the old ones in one atomic write, so any failure leaves version 1 intact.
+ * Converts every row that a launch reads, except history, in one atomic write, so any
+ * failure leaves version 1 intact. A damaged row stays as it is, for the launch to report.
  */
 export async function migrateVersion1Rows(
   storage: KeyValueStorage,
+  launchRows: LaunchRows,
   errorLog: ErrorLog,
-): Promise<Rows> {
-  const launchKeys = (await storage.getAllKeys()).filter(
-    key => !key.startsWith('history:'),
-  );
-  const rows = await storage.getMany(launchKeys);
-  const { supplementIds, months } = parseRow(
-    rows,
+): Promise<void> {
+  const damagedKeys: string[] = [];
+  const parseValue = <Value>(
+    key: string,
+    schema: z.ZodType<Value>,
+  ): Value | undefined => {
+    const value = tryParseRow(launchRows.rows, key, schema, errorLog);
+    if (value === undefined) {
+      damagedKeys.push(key);
+    }
+    return value;
+  };
+
+  const manifest = tryParseRow(
+    launchRows.rows,
     'manifest',
     version1ManifestSchema,
+    errorLog,
   );
+  const months = listStoredMonths(launchRows, manifest?.months);
   const records: Version1Records = {
-    profile: parseRow(rows, 'profile', version1ProfileSchema),
-    supplements: supplementIds.map(id => ({
-      ...parseRow(rows, `supplement:${id}`, version1SupplementSchema),
-      ...parseRow(rows, `stock:${id}`, version1StockSchema),
-    })),
+    profile: parseValue('profile', version1ProfileSchema) ?? FALLBACK_PROFILE,
+    supplements: listEntryIds(
+      launchRows,
+      ['supplement'],
+      manifest?.supplementIds,
+    ).flatMap(id => {
+      const supplement = parseValue(
+        `supplement:${id}`,
+        version1SupplementSchema.refine(record => record.id === id),
+      );
+      return supplement
+        ? {
+            ...supplement,
+            ...(parseValue(`stock:${id}`, version1StockSchema) ??
+              FALLBACK_STOCK),
+          }
+        : [];
+    }),
   };
   const supplements = convertSupplements(records.supplements);
-  const indexEntries = months.map(month => [
-    month,
-    convertMonthIndex(
-      parseRow(rows, `adherenceIndex:${month}`, version1MonthIndexSchema),
-      month,
-      Object.values(supplements),
-    ),
-  ]);
+  const indexEntries = months.flatMap(month => {
+    const takenDaysById = parseValue(
+      `adherenceIndex:${month}`,
+      version1MonthIndexSchema,
+    );
+    return takenDaysById
+      ? [
+          [
+            month,
+            convertMonthIndex(takenDaysById, month, Object.values(supplements)),
+          ],
+        ]
+      : [];
+  });
   const countMonths = months.filter(month =>
     records.supplements.some(({ lastCountDate }) =>
       lastCountDate?.startsWith(month),
@@ -90,8 +146,17 @@ export async function migrateVersion1Rows(
     ...convertUserData(records, countHistory),
     history: {},
     adherenceIndex: Object.fromEntries(indexEntries),
-    reminders: parseRow(rows, 'reminders', version1RemindersSchema),
+    reminders: {
+      ...EMPTY_STATE.reminders,
+      ...parseValue('reminders', version1RemindersSchema),
+    },
   });
-  await storage.setMany(migratedRows);
-  return migratedRows;
+  // An emptied index row would pass for a tombstone, and hide its month.
+  const invalidIndexRows = damagedKeys
+    .filter(key => key.startsWith('adherenceIndex:'))
+    .map(key => [key, '{}']);
+  await storage.setMany({
+    ...omit(migratedRows, damagedKeys),
+    ...Object.fromEntries(invalidIndexRows),
+  });
 }

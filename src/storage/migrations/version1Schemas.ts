@@ -191,15 +191,9 @@ export const version1HistoryRowSchema = z.record(
   }),
 );
 
-/** Its months are validated one at a time, with `version1HistoryMonthSchema`. */
-export const version1BackupSchema = z.object({
-  exportedOn: date,
-  profile: version1ProfileSchema,
-  supplements: z.array(
-    version1SupplementSchema.extend(version1StockSchema.shape),
-  ),
-  history: z.record(month, z.unknown()),
-});
+export const version1BackupSupplementsSchema = z.array(
+  version1SupplementSchema.extend(version1StockSchema.shape),
+);
 
 export type Version1Profile = z.infer<typeof version1ProfileSchema>;
 export type Version1Supplement = z.infer<typeof version1SupplementSchema>;

@@ -10,7 +10,12 @@ import { EMPTY_STATE } from '../../storage/emptyState';
 import type { AdherenceIndex, History } from '../../types/history.type';
 import type { PersistedState } from '../../types/persistedState.type';
 import type { LocalDate } from '../../types/primitive.type';
-import { ledgerChanged, stateHydrated, supplementsChanged } from '../actions';
+import {
+  damagedMonthReplaced,
+  ledgerChanged,
+  stateHydrated,
+  supplementsChanged,
+} from '../actions';
 
 type IndexInputs = Pick<
   PersistedState,
@@ -67,6 +72,9 @@ export function reduceAdherenceIndex(
   previousHistory: History,
   action: UnknownAction,
 ): AdherenceIndex {
+  if (damagedMonthReplaced.match(action)) {
+    return rebuildMonthsFrom(state, `${action.payload}-01`);
+  }
   if (ledgerChanged.match(action)) {
     return updateChangedDays(state, previousHistory);
   }

@@ -2,7 +2,7 @@ import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { EMPTY_STATE } from '../../storage/emptyState';
 import type { History, HistoryMonth } from '../../types/history.type';
 import type { LocalMonth } from '../../types/primitive.type';
-import { ledgerChanged, stateHydrated } from '../actions';
+import { damagedMonthReplaced, ledgerChanged, stateHydrated } from '../actions';
 
 // A plain reducer: Immer would traverse and freeze every record of a loaded month.
 
@@ -21,6 +21,9 @@ export function reduceHistory(
   if (historyMonthLoaded.match(action)) {
     const { month, historyMonth } = action.payload;
     return { ...state, [month]: historyMonth };
+  }
+  if (damagedMonthReplaced.match(action)) {
+    return { ...state, [action.payload]: {} };
   }
   if (ledgerChanged.match(action)) {
     return action.payload.history;

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { DamagedRow } from '../../types/damage.type';
 import type {
   NotificationPermissions,
   NotificationSubject,
@@ -6,11 +7,15 @@ import type {
 import { stateHydrated } from '../actions';
 import { unlockStateReceived } from './purchaseSlice';
 
-type ReadFailure = 'unreadable' | 'newerFormat';
+/** `unwritable` means that a migration or repair could not be stored. */
+export type ReadFailure =
+  'unreadable' | 'unwritable' | 'newerFormat' | 'damaged';
 
 /** State that lasts for one run of the app. */
 interface SessionState {
   dataStatus: 'loading' | 'ready' | ReadFailure;
+  /** Non-empty while `dataStatus` is `damaged`. */
+  damagedRows: DamagedRow[];
   /** Failed writes since the last successful one. */
   writeFailureCount: number;
   isPurchasePending: boolean;
@@ -25,6 +30,7 @@ interface SessionState {
 
 const initialState: SessionState = {
   dataStatus: 'loading',
+  damagedRows: [],
   writeFailureCount: 0,
   isPurchasePending: false,
   isPermissionStepPending: false,
@@ -37,8 +43,14 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    readFailed(state, action: PayloadAction<ReadFailure>) {
-      state.dataStatus = action.payload;
+    readFailed(
+      state,
+      {
+        payload,
+      }: PayloadAction<{ failure: ReadFailure; damagedRows: DamagedRow[] }>,
+    ) {
+      state.dataStatus = payload.failure;
+      state.damagedRows = payload.damagedRows;
     },
     writeFailed(state) {
       state.writeFailureCount += 1;

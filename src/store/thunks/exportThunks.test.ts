@@ -14,17 +14,14 @@ import {
   logFirstSlot,
   relaunchStore,
 } from '../../../test/createTestStore';
+import { StorageReadError } from '../../storage/guardedStorage';
 import { selectCurrentStreak } from '../selectors/adherenceSelectors';
 import { selectIsUnlocked } from '../selectors/baseSelectors';
-import {
-  exportBackup,
-  exportDoseHistory,
-  exportRawData,
-  generateReport,
-  readUserData,
-} from './exportThunks';
+import { exportBackup, exportDoseHistory, exportRawData } from './exportThunks';
 import { startSession } from './lifecycleThunks';
 import { restoreUserData } from './persistenceThunks';
+import { generateReport } from './reportThunks';
+import { readUserData } from './snapshotThunks';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -82,44 +79,53 @@ describe('exportBackup', () => {
       const { store, services } = await createTestStore();
       services.fileSystem.saveResult = saveResult;
 
-      await store.dispatch(exportBackup());
+      await store.dispatch(exportBackup(null));
 
       expect(store.getState().profile).toMatchObject({ lastBackupDate });
     },
   );
 
-  it('saves no file when a month cannot be read', async () => {
+  it('saves no partial file when a read merely fails', async () => {
     const { store, services } = await createTestStore(zincData);
-    services.keyValueStorage.rows.delete('history:2026-11');
+    services.keyValueStorage.failsReads = true;
 
-    await expect(store.dispatch(exportBackup())).rejects.toThrow(
-      'history:2026-11',
+    await expect(store.dispatch(exportBackup(null))).rejects.toBeInstanceOf(
+      StorageReadError,
     );
 
     expect(services.fileSystem.savedFiles).toEqual([]);
   });
 
-  it('reports progress per month read', async () => {
+  it('reports progress per month read and per part checksummed', async () => {
     const { store } = await createTestStore(zincData);
     const onProgress = jest.fn();
 
     await Promise.all([
-      store.dispatch(exportBackup(onProgress)),
+      store.dispatch(exportBackup(null, onProgress)),
       flushPendingWork(),
     ]);
 
-    expect(onProgress.mock.calls.flat()).toEqual([0.5, 1]);
+    expect(onProgress.mock.calls.flat()).toEqual([
+      1 / 4,
+      2 / 4,
+      4 / 6,
+      expect.closeTo(5 / 6),
+      1,
+      1,
+    ]);
   });
 
-  it('leaves its temporary file only until the next launch', async () => {
-    const { store, services } = await createTestStore();
-    await store.dispatch(exportBackup());
-    expect(services.fileSystem.temporaryFiles.size).toBe(1);
+  it.each(['saved', 'cancelled'] as const)(
+    'leaves no copy in the cache once the dialog reports %s',
+    async saveResult => {
+      const { store, services } = await createTestStore();
+      services.fileSystem.saveResult = saveResult;
 
-    await (await relaunchStore(services)).dispatch(startSession());
+      await store.dispatch(exportBackup(null));
 
-    expect(services.fileSystem.temporaryFiles.size).toBe(0);
-  });
+      expect(services.fileSystem.temporaryFiles.size).toBe(0);
+    },
+  );
 });
 
 describe('readUserData', () => {
@@ -197,4 +203,16 @@ it('reports on months that are not loaded', async () => {
   const html = services.fileSystem.temporaryFiles.get(uri)?.text;
   expect(html).toContain('21 of 42');
   expect(html).not.toMatch(/no records/i);
+});
+
+it('deletes a report at the next launch', async () => {
+  const { store, services } = await createTestStore(zincData);
+  await store.dispatch(
+    generateReport({ startDate: '2027-01-01', endDate: '2027-01-10' }),
+  );
+  expect(services.fileSystem.temporaryFiles.size).toBe(1);
+
+  await (await relaunchStore(services)).dispatch(startSession());
+
+  expect(services.fileSystem.temporaryFiles.size).toBe(0);
 });

@@ -1,192 +1,117 @@
-import { pick } from 'es-toolkit/object';
-import { getMonth } from '../../domain/common/localDate';
-import {
-  listDailyTotals,
-  listReportMonths,
-  summarizeRange,
-} from '../../domain/report/reportSummary';
+import { countDoseLogs } from '../../domain/common/historyDays';
 import {
   serializeBackup,
   serializeRawRows,
 } from '../../export/backup/backupFile';
 import { serializeDoseHistory } from '../../export/csv/doseHistoryCsv';
-import { renderReportHtml } from '../../export/report/reportHtml';
-import { mapWithProgress, splitProgress } from '../../helpers/async.helper';
-import { BACKUP_SLICE_NAMES } from '../../storage/rowDescriptors';
-import type { History } from '../../types/history.type';
-import type { DateRange, LocalMonth } from '../../types/primitive.type';
-import type {
-  ExportFile,
-  SaveResult,
-  TextFile,
-} from '../../types/services.type';
-import type { ProgressListener, UserData } from '../../types/userData.type';
-import type { AppThunk, RootState } from '../rootReducer';
-import { selectAdherenceSource } from '../selectors/adherenceSelectors';
-import { requireProfile, selectNow } from '../selectors/baseSelectors';
-import {
-  selectIsMonthLoaded,
-  selectTodayDoses,
-} from '../selectors/doseSelectors';
-import { selectNutrientReferences } from '../selectors/nutrientSelectors';
+import { splitProgress } from '../../helpers/async.helper';
+import { UserFacingError } from '../../helpers/error.helper';
+import { StorageReadError } from '../../storage/guardedStorage';
+import type { MissingRecord } from '../../types/damage.type';
+import type { SaveResult, TextFile } from '../../types/services.type';
+import type { ProgressListener } from '../../types/userData.type';
+import type { AppThunk } from '../rootReducer';
 import { profileChanged } from '../slices/profileSlice';
 import { refreshClock } from './clockThunks';
-import { saveState } from './persistenceThunks';
+import { readUserData } from './snapshotThunks';
 
-function listStoredMonths(
-  state: RootState,
-  range: DateRange | null,
-): LocalMonth[] {
-  return Object.keys(state.adherenceIndex)
-    .filter(
-      month =>
-        !range ||
-        (month >= getMonth(range.startDate) &&
-          month <= getMonth(range.endDate)),
-    )
-    .sort();
+export interface ExportResult {
+  status: SaveResult;
+  /** What the file lacks because of damage. */
+  missingRecords: MissingRecord[];
 }
 
-/**
- * The state and the months that `range` touches, or all, as of one moment. The
- * months that it reads are not kept in the store.
- */
-const readSnapshot =
-  (
-    range: DateRange | null,
-    onProgress?: ProgressListener,
-  ): AppThunk<Promise<{ state: RootState; history: History }>> =>
-  (_dispatch, getState, { repository, enqueueDataTask }) =>
-    enqueueDataTask(async () => {
-      const readMonths: History = {};
-      await mapWithProgress(
-        listStoredMonths(getState(), range),
-        async month => {
-          if (!selectIsMonthLoaded(getState(), month)) {
-            readMonths[month] = await repository.readHistoryMonth(
-              month,
-              getState().supplements,
-            );
-          }
-        },
-        onProgress,
-      );
-      // A month that changed during the reads is in the store, which takes precedence.
-      const state = getState();
-      const entries = listStoredMonths(state, range).map(month => [
-        month,
-        state.history[month] ?? readMonths[month],
-      ]);
-      return { state, history: Object.fromEntries(entries) };
-    });
+export type ExportThunk = AppThunk<Promise<ExportResult>>;
 
-export const readUserData =
-  (onProgress?: ProgressListener): AppThunk<Promise<UserData>> =>
-  async dispatch => {
-    const { state, history } = await dispatch(readSnapshot(null, onProgress));
-    return {
-      ...pick(state, BACKUP_SLICE_NAMES),
-      profile: requireProfile(state),
-      history,
-    };
+/** The system has its own copy when the dialog closes, so none stays in the cache. */
+const saveTextFile =
+  (file: TextFile, missingRecords: MissingRecord[] = []): ExportThunk =>
+  async (_dispatch, _getState, { fileSystem, errorLog }) => {
+    try {
+      return {
+        status: await fileSystem.saveFile(
+          await fileSystem.writeExportFile(file),
+        ),
+        missingRecords,
+      };
+    } catch (cause) {
+      throw new UserFacingError(
+        'Check that there is free space, or choose another location.',
+        { cause },
+      );
+    } finally {
+      await fileSystem.deleteTemporaryFiles().catch(errorLog.recordError);
+    }
   };
 
-const saveTextFile =
-  (file: TextFile): AppThunk<Promise<SaveResult>> =>
-  async (_dispatch, _getState, { fileSystem }) =>
-    fileSystem.saveFile(await fileSystem.writeExportFile(file));
-
+/** A null `password` saves an unprotected file. */
 export const exportBackup =
-  (onProgress?: ProgressListener): AppThunk<Promise<SaveResult>> =>
-  async dispatch => {
+  (password: string | null, onProgress?: ProgressListener): ExportThunk =>
+  async (dispatch, _getState, { loadCrypto }) => {
     const today = dispatch(refreshClock()).now.date;
-    const userData = await dispatch(readUserData(onProgress));
-    const result = await dispatch(
-      saveTextFile({
-        fileName: `Vitasprig-backup-${today}.json`,
-        mimeType: 'application/json',
-        text: serializeBackup(userData, today),
-      }),
+    const [onReadProgress, onWriteProgress] = splitProgress(onProgress);
+    const userData = await dispatch(readUserData(onReadProgress));
+    const text = await serializeBackup(
+      userData,
+      { exportedOn: today, password, crypto: await loadCrypto() },
+      onWriteProgress,
     );
-    if (result === 'saved') {
+    const result = await dispatch(
+      saveTextFile(
+        {
+          fileName: `Vitasprig-backup-${today}.json`,
+          mimeType: 'application/json',
+          text,
+        },
+        userData.missingRecords,
+      ),
+    );
+    if (result.status === 'saved') {
       dispatch(profileChanged({ lastBackupDate: today }));
     }
     return result;
   };
 
 export const exportDoseHistory =
-  (onProgress?: ProgressListener): AppThunk<Promise<SaveResult>> =>
+  (onProgress?: ProgressListener): ExportThunk =>
   async (dispatch, _getState, { locale }) => {
     const today = dispatch(refreshClock()).now.date;
     const [onReadProgress, onWriteProgress] = splitProgress(onProgress);
     const userData = await dispatch(readUserData(onReadProgress));
+    if (countDoseLogs(userData.history) === 0) {
+      throw new UserFacingError('There are no logged doses to export.');
+    }
+    const text = await serializeDoseHistory(
+      userData,
+      locale.getSettings(),
+      onWriteProgress,
+    );
     return dispatch(
-      saveTextFile({
-        fileName: `Vitasprig-doses-${today}.csv`,
-        mimeType: 'text/csv',
-        text: await serializeDoseHistory(
-          userData,
-          locale.getSettings(),
-          onWriteProgress,
-        ),
-      }),
+      saveTextFile(
+        {
+          fileName: `Vitasprig-doses-${today}.csv`,
+          mimeType: 'text/csv',
+          text,
+        },
+        userData.missingRecords,
+      ),
     );
   };
 
 /** Works without a successful hydration. */
 export const exportRawData =
-  (): AppThunk<Promise<SaveResult>> =>
+  (): ExportThunk =>
   async (dispatch, _getState, { repository, errorLog }) => {
     const today = dispatch(refreshClock()).now.date;
+    const rows = await repository.readRawRows();
+    if (!Object.values(rows).some(Boolean)) {
+      throw new StorageReadError('No storage row could be read');
+    }
     return dispatch(
       saveTextFile({
         fileName: `Vitasprig-raw-data-${today}.json`,
         mimeType: 'application/json',
-        text: serializeRawRows(
-          await repository.readRawRows(),
-          errorLog.listEntries(),
-        ),
+        text: serializeRawRows(rows, errorLog.listEntries()),
       }),
     );
-  };
-
-export const generateReport =
-  (
-    range: DateRange,
-    onProgress?: ProgressListener,
-  ): AppThunk<Promise<ExportFile>> =>
-  async (dispatch, _getState, { locale, pdfGenerator }) => {
-    // The native PDF viewer can crash the process, so pending changes are written first.
-    await dispatch(saveState());
-    dispatch(refreshClock());
-    const [onReadProgress, onSumProgress] = splitProgress(onProgress);
-    const { state, history } = await dispatch(
-      readSnapshot(range, onReadProgress),
-    );
-    const now = selectNow(state);
-    const source = selectAdherenceSource(state);
-    const references = selectNutrientReferences(state);
-    const monthlyTotals = await mapWithProgress(
-      listReportMonths(history, { source, references, range }),
-      month => listDailyTotals(month, history, { source, references, range }),
-      onSumProgress,
-    );
-    const summary = summarizeRange(monthlyTotals.flat(), {
-      source,
-      references,
-      range,
-      now,
-      todayDoses: selectTodayDoses(state),
-    });
-
-    const localeSettings = locale.getSettings();
-    return pdfGenerator.generatePdf({
-      html: renderReportHtml(summary, {
-        profile: requireProfile(state),
-        today: now.date,
-        locale: localeSettings,
-      }),
-      fileName: `Vitasprig-report-${range.startDate}-to-${range.endDate}.pdf`,
-      paperSize: localeSettings.paperSize,
-    });
   };

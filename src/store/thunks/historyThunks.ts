@@ -1,9 +1,11 @@
 import { getMonth } from '../../domain/common/localDate';
 import type { ChangeContext } from '../../domain/stock/stockCounts';
 import { createId } from '../../helpers/id.helper';
+import { assertMonthsFit } from '../../storage/capacity';
+import { createDamageHandler } from '../../storage/historyRow';
 import type { Ledger } from '../../types/history.type';
 import type { LocalDate, LocalMonth } from '../../types/primitive.type';
-import { ledgerChanged } from '../actions';
+import { damagedMonthReplaced, ledgerChanged } from '../actions';
 import type { AppThunk } from '../rootReducer';
 import { requireSupplement } from '../selectors/baseSelectors';
 import { selectIsMonthLoaded } from '../selectors/doseSelectors';
@@ -22,15 +24,41 @@ export const loadHistoryMonths =
     }
   };
 
+/** Loads `months`, and resolves to those that are damaged. */
+export const loadIntactMonths =
+  (months: readonly LocalMonth[]): AppThunk<Promise<LocalMonth[]>> =>
+  async (dispatch, getState, { errorLog }) => {
+    for (const month of months) {
+      await dispatch(loadHistoryMonths([month])).catch(
+        createDamageHandler(errorLog),
+      );
+    }
+    return months.filter(month => !selectIsMonthLoaded(getState(), month));
+  };
+
+/** Skips a damaged month, whose index then stays as it is. */
 export const loadMonthsFrom =
   (startDate: LocalDate): AppThunk =>
-  (dispatch, getState) =>
-    dispatch(
-      loadHistoryMonths(
+  async (dispatch, getState) => {
+    await dispatch(
+      loadIntactMonths(
         Object.keys(getState().adherenceIndex).filter(
           month => month >= getMonth(startDate),
         ),
       ),
+    );
+  };
+
+/** Continues with an empty month. The damaged bytes stay for the raw export. */
+export const replaceDamagedMonth =
+  (month: LocalMonth): AppThunk =>
+  (dispatch, getState, { repository, clock }) =>
+    repository.quarantineMonth(
+      month,
+      clock.getTimestamp(),
+      () =>
+        selectIsMonthLoaded(getState(), month) ||
+        dispatch(damagedMonthReplaced(month)),
     );
 
 /** Loads the months of `dates`, and the month in which stock events are recorded. */
@@ -69,5 +97,6 @@ export const changeLedger =
         `Month ${unloadedMonth} is not loaded, so a change would overwrite it`,
       );
     }
+    assertMonthsFit(state.history, history);
     dispatch(ledgerChanged({ history, stocks, reading }));
   };

@@ -16,8 +16,8 @@ import {
   relaunchStore,
 } from '../../../test/createTestStore';
 import { serializeUserData } from '../../storage/serialization';
-import { readUserData } from './exportThunks';
 import { restoreUserData } from './persistenceThunks';
+import { readUserData } from './snapshotThunks';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

@@ -117,7 +117,7 @@ describe('after the write of a dose has failed', () => {
 describe('deleteAllData', () => {
   it('removes rows, notifications and exported files, and keeps the purchase', async () => {
     const { store, services } = await createTestStore(zincData);
-    await store.dispatch(exportBackup());
+    await store.dispatch(exportBackup(null));
     await flushPendingWork();
 
     await store.dispatch(deleteAllData());

@@ -1,3 +1,6 @@
+import { StorageWriteError } from '../../storage/guardedStorage';
+import type { ReadOptions } from '../../storage/hydration';
+import { DamagedDataError } from '../../storage/repair';
 import { NewerFormatError } from '../../storage/rows';
 import { serializeUserData } from '../../storage/serialization';
 import type { ProgressListener, UserData } from '../../types/userData.type';
@@ -9,35 +12,53 @@ import {
   readFailed,
   writeFailed,
   writeRecovered,
+  type ReadFailure,
 } from '../slices/sessionSlice';
 import { listCurrentMonths, refreshClock } from './clockThunks';
 import { syncNotifications } from './notificationSyncThunks';
 
+function classifyReadFailure(error: unknown): ReadFailure {
+  if (error instanceof DamagedDataError) {
+    return 'damaged';
+  }
+  if (error instanceof StorageWriteError) {
+    return 'unwritable';
+  }
+  return error instanceof NewerFormatError ? 'newerFormat' : 'unreadable';
+}
+
 const hydrateState =
-  (): AppThunk =>
+  ({ acceptsLoss = false } = {}): AppThunk =>
   async (dispatch, _getState, { repository, errorLog }) => {
-    const { now } = dispatch(refreshClock());
+    const reading = dispatch(refreshClock());
+    const options = {
+      historyMonths: listCurrentMonths(reading.now.date),
+      reading,
+      acceptsLoss,
+    };
     try {
-      await repository.loadState(listCurrentMonths(now.date), state =>
+      await repository.loadState(options, state =>
         dispatch(stateHydrated(state)),
       );
     } catch (error) {
       errorLog.recordError(error);
       dispatch(
-        readFailed(
-          error instanceof NewerFormatError ? 'newerFormat' : 'unreadable',
-        ),
+        readFailed({
+          failure: classifyReadFailure(error),
+          damagedRows:
+            error instanceof DamagedDataError ? error.damagedRows : [],
+        }),
       );
     }
   };
 
-/** Reads storage unless that has already succeeded. Resolves to whether the data is ready. */
+/** Reads storage unless that has already succeeded. Resolves to whether the data is ready. With `acceptsLoss` it continues without damaged records. */
 export const loadData =
-  (): AppThunk<Promise<boolean>> =>
+  (options?: Pick<ReadOptions, 'acceptsLoss'>): AppThunk<Promise<boolean>> =>
   (dispatch, getState, { enqueueDataTask }) =>
     enqueueDataTask(async () => {
       if (!selectIsDataReady(getState())) {
-        await dispatch(hydrateState());
+        await dispatch(hydrateState(options));
       }
       return selectIsDataReady(getState());
     });
@@ -96,3 +117,9 @@ export const deleteAllData =
       throw error;
     }
   };
+
+/** Keeps an error that did not pass through a thunk for the raw export. */
+export const recordError =
+  (error: unknown): AppThunk<void> =>
+  (_dispatch, _getState, { errorLog }) =>
+    errorLog.recordError(error);

@@ -19,6 +19,8 @@ export const createProfile =
         namesInNotificationsOn: false,
         acceptedTotals: {},
         lastBackupDate: null,
+        backupNoticeDismissedOn: null,
+        visitQuestions: '',
       }),
     );
   };

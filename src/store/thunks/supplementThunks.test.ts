@@ -14,6 +14,7 @@ import {
   logFirstSlot,
   relaunchStore,
 } from '../../../test/createTestStore';
+import { CapacityError } from '../../helpers/error.helper';
 import type { RootState } from '../rootReducer';
 import {
   selectCurrentStreak,
@@ -258,4 +259,21 @@ describe('acceptTimingPlan', () => {
       '10:00',
     ]);
   });
+});
+
+it('refuses a supplement that is too large to store, without adding it to the state', async () => {
+  const { store } = await createTestStore();
+  const otherIngredients = Array(1000).fill({
+    name: 'x'.repeat(2000),
+    amount: null,
+    unit: '',
+  });
+
+  await expect(
+    store.dispatch(
+      addSupplement(buildDraft(buildSupplement({ otherIngredients }))),
+    ),
+  ).rejects.toBeInstanceOf(CapacityError);
+
+  expect(store.getState().supplements).toEqual({});
 });

@@ -13,6 +13,7 @@ import {
   editSupplement,
 } from '../../domain/supplements/supplementEdits';
 import { createId } from '../../helpers/id.helper';
+import { assertSupplementsFit } from '../../storage/capacity';
 import type { ClockReading, LocalDate } from '../../types/primitive.type';
 import type {
   Supplement,
@@ -89,6 +90,7 @@ const commitChange =
         todayLogs,
       }),
     );
+    assertSupplementsFit(state.supplements, supplements);
     dispatch(
       supplementsChanged({
         supplements,

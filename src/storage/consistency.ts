@@ -1,20 +1,19 @@
 import { uniq } from 'es-toolkit/array';
-import { isGreaterThan } from '../../domain/common/decimal';
-import { getMonth } from '../../domain/common/localDate';
-import { listAmountUnits } from '../../domain/nutrients/nutrientIntake';
-import { getNutrient, isNutrientId } from '../../domain/nutrients/nutrients';
-import { findDoseSlot } from '../../domain/schedule/schedule';
-import type { DoseLog, HistoryMonth } from '../../types/history.type';
-import type { LocalDate, LocalMonth } from '../../types/primitive.type';
-import type { DoseSlot } from '../../types/schedule.type';
-import type { NutrientAmount, Supplement } from '../../types/supplement.type';
-import type { UserData } from '../../types/userData.type';
+import { isGreaterThan } from '../domain/common/decimal';
+import { getMonth } from '../domain/common/localDate';
+import { listAmountUnits } from '../domain/nutrients/nutrientIntake';
+import { getNutrient, isNutrientId } from '../domain/nutrients/nutrients';
+import type { DoseLog } from '../types/history.type';
+import type { LocalDate, LocalMonth } from '../types/primitive.type';
+import type { DoseSlot } from '../types/schedule.type';
+import type { NutrientAmount, Supplement } from '../types/supplement.type';
+import type { UserData } from '../types/userData.type';
 
 // The rules that span several records, which a schema of one record cannot check.
 // Each `find` function returns a phrase for the user, or undefined.
 
 /** The fields that the days of every format version share. */
-interface RecordedDay {
+export interface RecordedDay {
   doseLogs: Omit<DoseLog, 'revisionIndex'>[];
   stockEvents: { supplementId: string }[];
 }
@@ -52,8 +51,13 @@ function isConvertibleRow({
   );
 }
 
-function findRevisionInconsistency(supplement: Supplement): string | undefined {
+export function findRevisionInconsistency(
+  supplement: Supplement,
+): string | undefined {
   const { name, revisions, pauses, archivedAt } = supplement;
+  if (supplement.id in Object.prototype) {
+    return `“${name}” has a reserved identifier`;
+  }
   if (archivedAt !== null && pauses.every(({ endDate }) => endDate !== null)) {
     return `“${name}” is both deleted and in use`;
   }
@@ -158,28 +162,4 @@ export function findHistoryInconsistency(
         : `${date} is filed under the month ${month}`,
     )
     .find(Boolean);
-}
-
-export function findDanglingLog(
-  historyMonth: HistoryMonth,
-  supplements: Record<string, Supplement>,
-): string | undefined {
-  const isDangling = ({
-    supplementId,
-    revisionIndex,
-    doseSlotId,
-  }: DoseLog): boolean => {
-    const revision = supplements[supplementId]?.revisions[revisionIndex];
-    return (
-      !revision ||
-      (doseSlotId !== null && !findDoseSlot(revision.schedule, doseSlotId))
-    );
-  };
-  const doseLog = Object.values(historyMonth)
-    .flatMap(day => day.doseLogs)
-    .find(isDangling);
-  return (
-    doseLog &&
-    `a dose of ${doseLog.plannedDate} belongs to a label or time that is missing`
-  );
 }

@@ -1,0 +1,12 @@
+import { buildSupplement, buildUserData } from '../../../test/builders';
+import { createBackupText } from '../../../test/createTestStore';
+
+it('refuses to write a backup that a restore would refuse', async () => {
+  const userData = buildUserData({
+    supplements: [buildSupplement({ name: 'Zinc', notes: 'x'.repeat(2001) })],
+  });
+
+  await expect(createBackupText(userData, '2027-01-11')).rejects.toThrow(
+    'The notes of “Zinc” are longer than 2000 characters. Edit it',
+  );
+});
