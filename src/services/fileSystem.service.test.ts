@@ -17,7 +17,7 @@ jest.mock('@react-native-documents/picker', () => ({
   saveDocuments: jest.fn(),
 }));
 jest.mock('react-native-blob-util', () => ({
-  fs: { readFile: jest.fn(), writeFile: jest.fn() },
+  fs: { appendFile: jest.fn(), readFile: jest.fn(), writeFile: jest.fn() },
 }));
 
 const { exists, readdir, stat, unlink } = jest.requireMock(
@@ -26,7 +26,9 @@ const { exists, readdir, stat, unlink } = jest.requireMock(
 const { keepLocalCopy, pick, saveDocuments } = jest.requireMock(
   '@react-native-documents/picker',
 );
-const { readFile, writeFile } = jest.requireMock('react-native-blob-util').fs;
+const { appendFile, readFile, writeFile } = jest.requireMock(
+  'react-native-blob-util',
+).fs;
 
 const CANCELLATION = { code: 'OPERATION_CANCELED' };
 const BACKUP = { fileName: 'backup.json', mimeType: 'application/json' };
@@ -44,6 +46,24 @@ describe('writeExportFile', () => {
       '5 µg',
       'utf8',
     );
+  });
+
+  it('preserves a byte order mark that the iOS string conversion drops', async () => {
+    const chunks: Buffer[] = [];
+    const writeChunk = (_path, data, encoding) =>
+      chunks.push(Buffer.from(data.replace(/^\uFEFF/, ''), encoding));
+    writeFile.mockImplementation(writeChunk);
+    appendFile.mockImplementation(writeChunk);
+
+    await fileSystem.writeExportFile({
+      fileName: 'doses.csv',
+      mimeType: 'text/csv',
+      text: '\uFEFFµg',
+    });
+
+    expect([...Buffer.concat(chunks)]).toEqual([
+      0xef, 0xbb, 0xbf, 0xc2, 0xb5, 0x67,
+    ]);
   });
 
   it('deletes an earlier export of the same name', async () => {

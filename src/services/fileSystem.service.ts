@@ -25,7 +25,11 @@ import { EXPORT_DIRECTORY_NAME, prepareExportPath } from './exportDirectory';
 
 // These convert UTF-8 natively. react-native-fs converts it in JavaScript, which
 // takes about 30 times the file's size in memory.
-const { readFile, writeFile } = BlobUtil.fs;
+const { appendFile, readFile, writeFile } = BlobUtil.fs;
+
+const BYTE_ORDER_MARK = '\uFEFF';
+/** The bytes EF BB BF. */
+const BYTE_ORDER_MARK_BASE64 = '77u/';
 
 /** `keepLocalCopy` puts each copy in a directory named by a UUID. */
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
@@ -37,12 +41,22 @@ function recoverFromCancellation(error: unknown): null {
   throw error;
 }
 
+/** iOS drops a leading byte order mark when it converts `text` to an NSString. */
+async function writeTextFile(path: string, text: string): Promise<void> {
+  if (text.startsWith(BYTE_ORDER_MARK)) {
+    await writeFile(path, BYTE_ORDER_MARK_BASE64, 'base64');
+    await appendFile(path, text.slice(BYTE_ORDER_MARK.length), 'utf8');
+  } else {
+    await writeFile(path, text, 'utf8');
+  }
+}
+
 async function writeExportFile({
   text,
   ...file
 }: TextFile): Promise<ExportFile> {
   const path = await prepareExportPath(file.fileName);
-  await writeFile(path, text, 'utf8');
+  await writeTextFile(path, text);
   return { ...file, uri: `file://${path}` };
 }
 
