@@ -91,7 +91,7 @@ test('History survives a scroll right after a day is selected', async ({
 test('the report lists the supplements', async ({ page }) => {
   await openApp(page, 'scenario=sample');
 
-  await pressButtons(page, 'Settings', 'Report for your doctor', 'Create PDF');
+  await pressButtons(page, 'Settings', 'Report for your doctor', 'Preview');
 
   await expect(page.frameLocator('iframe').locator('body')).toContainText(
     'Magnesium glycinate',

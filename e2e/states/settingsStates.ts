@@ -31,7 +31,7 @@ export const SETTINGS_SEQUENCES: Record<string, StateSequence> = {
     await pressButtons(page, 'Settings', 'Report for your doctor');
     await selectOption(page, 'Custom');
     await inspectState('report');
-    await pressButtons(page, 'Create PDF');
+    await pressButtons(page, 'Preview');
     await page.getByTitle('Report').waitFor();
     await inspectState('report-preview');
     await pressButtons(page, 'Back', 'Back', 'Back up and restore');

@@ -82,10 +82,7 @@ export async function measureFeatures(page: Page) {
   );
 
   await selectOption(page, '90 days');
-  durations['Report, 90 days'] = await measureButton(
-    'Create PDF',
-    'Your report',
-  );
+  durations['Report, 90 days'] = await measureButton('Preview', 'Your report');
   await pressButtons(page, 'Back', 'Back', 'Back up and restore');
   let backupText = '';
   const saveBackup = async () =>

@@ -50,7 +50,7 @@ describe('Acceptance check 11: offline export', () => {
 
     await pressButtons('Settings', 'Report for your doctor');
     await selectOption('30 days');
-    await pressButtons('Create PDF', 'Share');
+    await pressButtons('Share');
 
     expect(fileSystem.sharedFiles).toEqual([
       {

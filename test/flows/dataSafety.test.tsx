@@ -193,7 +193,7 @@ it('recovers from a screen that throws', async () => {
     throw new Error('Simulated render failure');
   };
   await launchApp(await createTestServices(zincData), { PdfViewer });
-  await pressButtons('Settings', 'Report for your doctor', 'Create PDF');
+  await pressButtons('Settings', 'Report for your doctor', 'Preview');
   consoleError.mockRestore();
 
   await pressButtons('Try again');

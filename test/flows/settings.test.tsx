@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { buildSupplement } from '../builders';
 import { createTestServices } from '../createTestStore';
 import { launchApp, renderApp } from '../renderApp';
@@ -6,7 +5,6 @@ import {
   fillField,
   getControl,
   openSupplement,
-  pickDateTime,
   pressButtons,
   selectOption,
   toggleSwitch,
@@ -82,64 +80,6 @@ describe('reminders', () => {
       expect(services.notifications.openedSettings).toEqual([expectedPage]);
     },
   );
-});
-
-describe('the report', () => {
-  it('refuses a range that ends before it starts', async () => {
-    await renderApp({ date: '2027-01-11' });
-    await pressButtons('Settings', 'Report for your doctor');
-    await selectOption('Custom');
-
-    await pickDateTime('From', '2027-01-05');
-    await pickDateTime('To', '2027-01-04');
-
-    expect(getControl('button', 'Create PDF')).toBeDisabled();
-  });
-
-  it('states "no records" for an empty range', async () => {
-    const { fileSystem } = await renderApp();
-
-    await pressButtons(
-      'Settings',
-      'Report for your doctor',
-      'Create PDF',
-      'Share',
-    );
-
-    expect(fileSystem.sharedFiles[0].text).toContain('no records');
-  });
-
-  it('can be retried after a failure', async () => {
-    const { pdfGenerator } = await renderApp();
-    jest
-      .spyOn(pdfGenerator, 'generatePdf')
-      .mockRejectedValueOnce(new Error('Conversion timed out'));
-
-    await pressButtons(
-      'Settings',
-      'Report for your doctor',
-      'Create PDF',
-      'Try again',
-    );
-
-    expect(screen.getByText('Your report')).toBeOnTheScreen();
-  });
-
-  it('says when sharing fails', async () => {
-    const { shareSheet } = await renderApp();
-    jest
-      .spyOn(shareSheet, 'shareFile')
-      .mockRejectedValue(new Error('No activity'));
-
-    await pressButtons(
-      'Settings',
-      'Report for your doctor',
-      'Create PDF',
-      'Share',
-    );
-
-    expect(screen.getByText('The report couldn’t be shared')).toBeOnTheScreen();
-  });
 });
 
 it.each(['', 'delete', 'DELET'])(

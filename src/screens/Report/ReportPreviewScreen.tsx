@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Controls/Button';
 import { IconTile } from '../../components/Display/IconTile';
-import { Banner } from '../../components/Feedback/Banner';
 import { EmptyState } from '../../components/Feedback/EmptyState';
 import { Screen, ScreenFooter } from '../../components/Layout/Screen';
 import { StackHeader } from '../../components/Layout/StackHeader';
+import { ShareFailedBanner } from '../../components/Report/ShareFailedBanner';
 import { RADII, SPACING } from '../../constants/dimensions';
 import { useServices } from '../../hooks/app/useServices';
 import { createStylesHook } from '../../hooks/appearance/useTheme';
@@ -34,13 +34,7 @@ export function ReportPreviewScreen({
         )}
       </View>
       <ScreenFooter>
-        {sharing.status === 'failed' && (
-          <Banner
-            tone="danger"
-            title="The report couldn’t be shared"
-            message="Please try again."
-          />
-        )}
+        {sharing.status === 'failed' && <ShareFailedBanner />}
         <Button
           icon="export-variant"
           label="Share"

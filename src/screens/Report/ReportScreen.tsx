@@ -1,28 +1,23 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../../components/Controls/Button';
 import { SegmentedControl } from '../../components/Controls/SegmentedControl';
 import {
   FeatureList,
   type Feature,
 } from '../../components/Display/FeatureList';
 import { Section } from '../../components/Display/Section';
-import { Banner } from '../../components/Feedback/Banner';
-import { TaskProgress } from '../../components/Feedback/TaskProgress';
 import { Field } from '../../components/Form/Field';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
 import { RangeFields } from '../../components/Report/RangeFields';
+import { ReportActions } from '../../components/Report/ReportActions';
 import { getRangeEndingOn } from '../../domain/common/localDate';
 import { findRangeError } from '../../forms/reportRange';
 import { formatDateRange } from '../../helpers/date.helper';
-import { useAppDispatch, useAppSelector } from '../../hooks/app/useAppStore';
-import { useTask } from '../../hooks/common/useTask';
+import { useAppSelector } from '../../hooks/app/useAppStore';
 import { selectToday } from '../../store/selectors/baseSelectors';
-import { generateReport } from '../../store/thunks/exportThunks';
-import type { ScreenProps } from '../../types/navigation.type';
 import type { Option } from '../../types/option.type';
 
-/** A number of days that end today, or a range of the user's own. */
+/** A number of days that end today, or a custom range. */
 type Period = number | 'custom';
 
 const DEFAULT_DAY_COUNT = 30;
@@ -56,12 +51,8 @@ const CONTENTS: Feature[] = [
   },
 ];
 
-export function ReportScreen({
-  navigation,
-}: ScreenProps<'Report'>): ReactElement {
-  const dispatch = useAppDispatch();
+export function ReportScreen(): ReactElement {
   const today = useAppSelector(selectToday);
-  const task = useTask();
   const [period, setPeriod] = useState<Period>(DEFAULT_DAY_COUNT);
   const [customRange, setCustomRange] = useState(
     getRangeEndingOn(today, DEFAULT_DAY_COUNT),
@@ -70,38 +61,11 @@ export function ReportScreen({
     period === 'custom' ? customRange : getRangeEndingOn(today, period);
   const rangeError = findRangeError(range, today);
 
-  const createReport = (): Promise<void> =>
-    task.runOperation(async onProgress => {
-      const file = await dispatch(generateReport(range, onProgress));
-      if (navigation.isFocused()) {
-        navigation.navigate('ReportPreview', { file });
-      }
-    });
   return (
     <ScrollScreen
       header={<StackHeader title="Report for your doctor" />}
       footer={
-        <>
-          {task.status === 'running' && (
-            <TaskProgress
-              label="Making your report…"
-              progress={task.progress}
-            />
-          )}
-          {task.status === 'failed' && (
-            <Banner
-              tone="danger"
-              title="The report couldn’t be made"
-              message="Check that this phone has some free space."
-            />
-          )}
-          <Button
-            label={task.status === 'failed' ? 'Try again' : 'Create PDF'}
-            isBusy={task.status === 'running'}
-            isDisabled={rangeError !== undefined}
-            onPress={createReport}
-          />
-        </>
+        <ReportActions range={range} isDisabled={rangeError !== undefined} />
       }
     >
       <Field

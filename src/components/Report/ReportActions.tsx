@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useAppDispatch } from '../../hooks/app/useAppStore';
+import { useServices } from '../../hooks/app/useServices';
+import { useTask } from '../../hooks/common/useTask';
+import { generateReport } from '../../store/thunks/exportThunks';
+import type { DateRange } from '../../types/primitive.type';
+import { Button } from '../Controls/Button';
+import { Banner } from '../Feedback/Banner';
+import { TaskProgress } from '../Feedback/TaskProgress';
+import { FieldRow } from '../Form/FieldRow';
+import { ShareFailedBanner } from './ShareFailedBanner';
+
+type ReportAction = 'preview' | 'share';
+
+interface ReportActionsProps {
+  range: DateRange;
+  isDisabled: boolean;
+}
+
+/** Share mounts no PDF viewer, because unmounting one can crash Android. */
+export function ReportActions({
+  range,
+  isDisabled,
+}: ReportActionsProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { shareSheet } = useServices();
+  const generation = useTask();
+  const sharing = useTask();
+  const [lastAction, setLastAction] = useState<ReportAction | null>(null);
+  const runningAction = generation.status === 'running' ? lastAction : null;
+
+  const runAction = (action: ReportAction): Promise<void> =>
+    generation.runOperation(async onProgress => {
+      setLastAction(action);
+      sharing.clearFailure();
+      const file = await dispatch(generateReport(range, onProgress));
+      if (!navigation.isFocused()) {
+        return;
+      }
+      if (action === 'preview') {
+        navigation.navigate('ReportPreview', { file });
+      } else {
+        void sharing.runOperation(() => shareSheet.shareFile(file));
+      }
+    });
+  return (
+    <>
+      {generation.status === 'running' && (
+        <TaskProgress
+          label="Making your report…"
+          progress={generation.progress}
+        />
+      )}
+      {generation.status === 'failed' && (
+        <Banner
+          tone="danger"
+          title="The report couldn’t be made"
+          message="Check that this phone has some free space, then try again."
+        />
+      )}
+      {sharing.status === 'failed' && <ShareFailedBanner />}
+      <FieldRow>
+        <Button
+          variant="tonal"
+          icon="eye-outline"
+          label="Preview"
+          isBusy={runningAction === 'preview'}
+          isDisabled={isDisabled || runningAction === 'share'}
+          onPress={() => runAction('preview')}
+        />
+        <Button
+          icon="export-variant"
+          label="Share"
+          isBusy={runningAction === 'share'}
+          isDisabled={isDisabled || runningAction === 'preview'}
+          onPress={() => runAction('share')}
+        />
+      </FieldRow>
+    </>
+  );
+}
