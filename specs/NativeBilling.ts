@@ -12,6 +12,7 @@ export interface Spec extends TurboModule {
   getUnlockState(): Promise<string>;
   /** Resolves to a state, or to `cancelled`. */
   purchaseUnlock(): Promise<string>;
+  /** Resolves to a state, or to `cancelled`. */
   restoreUnlock(): Promise<string>;
   getLocalizedPrice(): Promise<string>;
   /** Starts `onUnlockStateChange`. Call it after subscribing; it is idempotent. */

@@ -1,5 +1,6 @@
 import type {
   PurchaseService,
+  UnlockResult,
   UnlockState,
 } from '../../src/types/purchase.type';
 
@@ -9,6 +10,7 @@ export const PURCHASE_OUTCOMES = [
   'pending',
   'error',
   'delayed',
+  'revoked',
 ] as const;
 
 export type PurchaseOutcome = (typeof PURCHASE_OUTCOMES)[number];
@@ -16,7 +18,10 @@ export type PurchaseOutcome = (typeof PURCHASE_OUTCOMES)[number];
 /** Longer than the paywall's 30 s timeout. */
 const PURCHASE_DELAY_MS = 40_000;
 
-/** An app store. Without `outcome` it starts unlocked; with one it starts locked. */
+/**
+ * An app store. Without `outcome` it starts unlocked; with one it starts locked.
+ * `revoked` starts after a refund, and a new purchase succeeds.
+ */
 export class FakePurchase implements PurchaseService {
   outcome: PurchaseOutcome;
   unlockState: UnlockState;
@@ -25,7 +30,8 @@ export class FakePurchase implements PurchaseService {
 
   constructor(outcome?: PurchaseOutcome) {
     this.outcome = outcome ?? 'unlocked';
-    this.unlockState = outcome ? 'notPurchased' : 'unlocked';
+    const lockedState = outcome === 'revoked' ? 'revoked' : 'notPurchased';
+    this.unlockState = outcome ? lockedState : 'unlocked';
   }
 
   async getUnlockState(): Promise<UnlockState> {
@@ -33,7 +39,7 @@ export class FakePurchase implements PurchaseService {
     return this.unlockState;
   }
 
-  restore(): Promise<UnlockState> {
+  restore(): Promise<UnlockResult> {
     return this.getUnlockState();
   }
 
@@ -42,7 +48,7 @@ export class FakePurchase implements PurchaseService {
     return '$9.99';
   }
 
-  async purchaseUnlock(): Promise<UnlockState | 'cancelled'> {
+  async purchaseUnlock(): Promise<UnlockResult> {
     this.assertReachable();
     const { outcome } = this;
     if (outcome === 'error') {

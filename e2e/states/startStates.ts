@@ -52,6 +52,9 @@ export const START_SEQUENCES: Record<string, StateSequence> = {
     await inspectState('cancelled');
     await pressButtons(page, 'Restore purchase');
     await inspectState('nothing-to-restore');
+    await openApp(page, 'purchase=revoked');
+    await page.getByText('Your purchase was').waitFor();
+    await inspectState('revoked');
   },
 
   async failures(page, inspectState) {

@@ -59,7 +59,7 @@ it.each(['unlocked', 'pending', 'cancelled'])(
   },
 );
 
-it('joins a retry to the unanswered purchase', async () => {
+it('deduplicates concurrent purchaseUnlock calls', async () => {
   billing.purchaseUnlock.mockResolvedValue('unlocked');
   const purchase = createPurchaseService();
 
@@ -72,7 +72,7 @@ it('joins a retry to the unanswered purchase', async () => {
   expect(billing.purchaseUnlock).toHaveBeenCalledTimes(1);
 });
 
-it('starts a new purchase after a refusal', async () => {
+it('starts a new purchase after a rejection', async () => {
   billing.purchaseUnlock
     .mockRejectedValueOnce(new Error('Declined'))
     .mockResolvedValueOnce('unlocked');
@@ -82,11 +82,14 @@ it('starts a new purchase after a refusal', async () => {
   expect(await purchase.purchaseUnlock()).toBe('unlocked');
 });
 
-it('reports the restored state', async () => {
-  billing.restoreUnlock.mockResolvedValue('unlocked');
+it.each(['unlocked', 'notPurchased', 'cancelled'])(
+  'reports the restore result %s',
+  async result => {
+    billing.restoreUnlock.mockResolvedValue(result);
 
-  expect(await createPurchaseService().restore()).toBe('unlocked');
-});
+    expect(await createPurchaseService().restore()).toBe(result);
+  },
+);
 
 it('returns the price as the store formats it', async () => {
   billing.getLocalizedPrice.mockResolvedValue('4,99 €');

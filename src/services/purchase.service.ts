@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import NativeBilling from '../../specs/NativeBilling';
-import type { PurchaseService, UnlockState } from '../types/purchase.type';
+import type { PurchaseService, UnlockResult } from '../types/purchase.type';
 
 const unlockStateSchema = z.enum([
   'unlocked',
@@ -8,17 +8,17 @@ const unlockStateSchema = z.enum([
   'notPurchased',
   'revoked',
 ]);
-const purchaseResultSchema = unlockStateSchema.or(z.literal('cancelled'));
+const unlockResultSchema = unlockStateSchema.or(z.literal('cancelled'));
 
 export function createPurchaseService(): PurchaseService {
   let activePurchase: Promise<string> | null = null;
 
-  /** A retry joins the unanswered request, so that one payment sheet opens. */
-  async function purchaseUnlock(): Promise<UnlockState | 'cancelled'> {
+  /** Deduplicates concurrent calls, so that one payment sheet opens. */
+  async function purchaseUnlock(): Promise<UnlockResult> {
     activePurchase ??= NativeBilling.purchaseUnlock().finally(() => {
       activePurchase = null;
     });
-    return purchaseResultSchema.parse(await activePurchase);
+    return unlockResultSchema.parse(await activePurchase);
   }
 
   return {
@@ -26,7 +26,7 @@ export function createPurchaseService(): PurchaseService {
     getUnlockState: async () =>
       unlockStateSchema.parse(await NativeBilling.getUnlockState()),
     restore: async () =>
-      unlockStateSchema.parse(await NativeBilling.restoreUnlock()),
+      unlockResultSchema.parse(await NativeBilling.restoreUnlock()),
     getLocalizedPrice: () => NativeBilling.getLocalizedPrice(),
     addUnlockListener: listener => {
       const subscription = NativeBilling.onUnlockStateChange(unlockState =>

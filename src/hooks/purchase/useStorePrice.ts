@@ -6,7 +6,7 @@ export type StorePrice =
   | { status: 'unavailable' }
   | { status: 'loaded'; text: string };
 
-/** Asks again on every return to the foreground, when a connection may be back. */
+/** Reloads on every return to the foreground, since connectivity may have changed. */
 export function useStorePrice(): StorePrice {
   const { purchase, appLifecycle } = useServices();
   const [price, setPrice] = useState<StorePrice>({ status: 'loading' });

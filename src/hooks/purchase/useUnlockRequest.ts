@@ -1,16 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
 import { requestUnlock } from '../../store/thunks/purchaseThunks';
-import type { UnlockState } from '../../types/purchase.type';
+import type { UnlockMethod, UnlockResult } from '../../types/purchase.type';
 import { useAppDispatch } from '../app/useAppStore';
 
 const TIMEOUT_MS = 30_000;
 
-export type UnlockMethod = 'purchaseUnlock' | 'restore';
-
 export interface UnlockRequest {
   method: UnlockMethod;
-  status: 'running' | 'timedOut' | 'failed' | 'cancelled' | UnlockState;
-  /** The app store's own words, when `status` is `failed`. */
+  status: 'running' | 'timedOut' | 'failed' | UnlockResult;
+  /** The app store's error message, when `status` is `failed`. */
   failureMessage?: string;
 }
 

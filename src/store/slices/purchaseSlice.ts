@@ -25,7 +25,7 @@ export const purchaseSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    // An answer that the app store gave during this run is newer than the stored one.
+    // A state that the app store reported in this process is newer than the stored one.
     builder.addCase(stateHydrated, (state, { payload }) =>
       state.verifiedAt === null ? payload.purchase : state,
     ),

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Timestamp } from '../../types/primitive.type';
 import type {
   NotificationPermissions,
   NotificationSubject,
@@ -13,7 +14,8 @@ interface SessionState {
   dataStatus: 'loading' | 'ready' | ReadFailure;
   /** Failed writes since the last successful one. */
   writeFailureCount: number;
-  isPurchasePending: boolean;
+  /** When the app store last reported `pending`. Null after any other state. */
+  purchasePendingAt: Timestamp | null;
   /** True between a restore on a phone without a profile and the permission step. */
   isPermissionStepPending: boolean;
   /** Null until they are first read. */
@@ -26,7 +28,7 @@ interface SessionState {
 const initialState: SessionState = {
   dataStatus: 'loading',
   writeFailureCount: 0,
-  isPurchasePending: false,
+  purchasePendingAt: null,
   isPermissionStepPending: false,
   notificationPermissions: null,
   hasNotificationSyncFailed: false,
@@ -81,7 +83,8 @@ export const sessionSlice = createSlice({
         state.dataStatus = 'ready';
       })
       .addCase(unlockStateReceived, (state, { payload }) => {
-        state.isPurchasePending = payload.unlockState === 'pending';
+        state.purchasePendingAt =
+          payload.unlockState === 'pending' ? payload.timestamp : null;
       }),
 });
 

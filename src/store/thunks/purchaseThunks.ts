@@ -1,6 +1,17 @@
-import type { UnlockState } from '../../types/purchase.type';
+import type {
+  UnlockMethod,
+  UnlockResult,
+  UnlockState,
+} from '../../types/purchase.type';
 import type { AppThunk } from '../rootReducer';
 import { unlockStateReceived } from '../slices/purchaseSlice';
+
+/**
+ * A StoreKit query cannot distinguish a pending request from a declined one, so
+ * it ends the pending state. Closing the payment sheet causes such a query,
+ * which this period excludes.
+ */
+const PENDING_GRACE_PERIOD_MS = 10_000;
 
 export const applyUnlockState =
   (unlockState: UnlockState): AppThunk<void> =>
@@ -12,23 +23,24 @@ export const applyUnlockState =
 
 export const verifyPurchase =
   (): AppThunk =>
-  async (dispatch, _getState, { purchase }) => {
+  async (dispatch, getState, { clock, purchase }) => {
     try {
       const unlockState = await purchase.getUnlockState();
-      // StoreKit also answers `notPurchased` while a purchase awaits approval.
-      if (unlockState !== 'notPurchased') {
+      const { purchasePendingAt } = getState().session;
+      const isInGracePeriod =
+        purchasePendingAt !== null &&
+        clock.getTimestamp() - purchasePendingAt < PENDING_GRACE_PERIOD_MS;
+      if (unlockState === 'unlocked' || !isInGracePeriod) {
         dispatch(applyUnlockState(unlockState));
       }
     } catch {
-      // An unreachable app store leaves the cached unlock as it is.
+      // An unreachable app store does not change the cached unlock.
     }
   };
 
-/** Rejects with the app store's message when it refuses. */
+/** Rejects with the app store's message when the request fails. */
 export const requestUnlock =
-  (
-    method: 'purchaseUnlock' | 'restore',
-  ): AppThunk<Promise<UnlockState | 'cancelled'>> =>
+  (method: UnlockMethod): AppThunk<Promise<UnlockResult>> =>
   async (dispatch, _getState, { purchase }) => {
     const result = await purchase[method]();
     if (result !== 'cancelled') {
