@@ -31,6 +31,7 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     theme: 'system',
     disclaimerAcceptedAt: Date.parse('2026-01-01'),
     remindersOn: true,
+    followUpMinutes: null,
     lowStockAlertsOn: true,
     namesInNotificationsOn: false,
     acceptedTotals: {},

@@ -26,7 +26,6 @@ export const DELIVERED_REMINDER = {
 function createNativeModule() {
   const mockMethod = (result?: unknown) => jest.fn().mockResolvedValue(result);
   return {
-    ANDROID_API_LEVEL: 36,
     addListener: jest.fn(),
     removeListeners: jest.fn(),
     cancelAllNotifications: mockMethod(),
@@ -43,6 +42,7 @@ function createNativeModule() {
       android: { alarm: 1 },
     }),
     getTriggerNotificationIds: mockMethod([]),
+    isChannelBlocked: mockMethod(false),
     openAlarmPermissionSettings: mockMethod(),
     openNotificationSettings: mockMethod(),
     requestPermission: mockMethod(),
@@ -54,13 +54,20 @@ function createNativeModule() {
  * Mocks only the native module, so that Notifee's own validation runs. Notifee
  * reads the platform when it loads.
  */
-export function loadService(platform: 'ios' | 'android') {
+export function loadService(
+  platform: 'ios' | 'android',
+  { apiLevel = 36, native = createNativeModule() } = {},
+) {
   jest.resetModules();
   const { Linking, NativeModules, Platform } =
     jest.requireActual('react-native');
-  const native = createNativeModule();
   Platform.OS = platform;
-  NativeModules.NotifeeApiModule = native;
+  Object.defineProperty(Platform, 'Version', {
+    value: platform === 'ios' ? '26.0' : apiLevel,
+  });
+  NativeModules.NotifeeApiModule = Object.assign(native, {
+    ANDROID_API_LEVEL: apiLevel,
+  });
   const library = jest.requireActual('@notifee/react-native');
   const service: NotificationService = jest.requireActual(
     '../src/notifications/notifications.service',

@@ -1,26 +1,35 @@
 import type {
+  DeliveredNotification,
   LocalNotification,
+  NotificationChannel,
   NotificationEvent,
   NotificationPermissions,
   NotificationService,
-  NotificationSubject,
   ScheduledNotification,
 } from '../../src/types/reminder.type';
+import type { Clock } from '../../src/types/services.type';
 
 /** Records what is scheduled and displayed, and emits the user's actions. */
 export class FakeNotifications implements NotificationService {
+  supportsActions = true;
   permissions: NotificationPermissions = {
     canNotify: true,
     canScheduleExactly: true,
+    canUseReminderChannel: true,
+    canUseLowStockChannel: true,
   };
   permissionRequestCount = 0;
   scheduled: ScheduledNotification[] = [];
   /** What is in the notification center now. */
-  delivered: LocalNotification[] = [];
+  delivered: DeliveredNotification[] = [];
   /** Every call of `displayNotification`, dismissed or not. */
   readonly displayed: LocalNotification[] = [];
-  readonly openedSettings: ('notifications' | 'exactAlarms')[] = [];
+  readonly openedSettings: (
+    'notifications' | 'exactAlarms' | NotificationChannel
+  )[] = [];
   private eventHandler?: (event: NotificationEvent) => Promise<void>;
+
+  constructor(private readonly clock: Clock) {}
 
   async getPermissions(): Promise<NotificationPermissions> {
     return { ...this.permissions };
@@ -31,12 +40,19 @@ export class FakeNotifications implements NotificationService {
     return this.getPermissions();
   }
 
-  async openNotificationSettings(): Promise<void> {
-    this.openedSettings.push('notifications');
+  async openNotificationSettings(channel?: NotificationChannel): Promise<void> {
+    this.openedSettings.push(channel ?? 'notifications');
   }
 
   async openExactAlarmSettings(): Promise<void> {
     this.openedSettings.push('exactAlarms');
+  }
+
+  /** No delivery is late. */
+  async getScheduledIds(): Promise<string[]> {
+    return this.scheduled
+      .filter(({ triggerAt }) => triggerAt > this.clock.getTimestamp())
+      .map(({ id }) => id);
   }
 
   async replaceScheduled(
@@ -47,14 +63,25 @@ export class FakeNotifications implements NotificationService {
 
   async displayNotification(notification: LocalNotification): Promise<void> {
     this.displayed.push(notification);
-    this.delivered.push(notification);
+    this.delivered = [
+      ...this.delivered.filter(({ id }) => id !== notification.id),
+      { ...notification, deliveredAt: this.clock.getTimestamp() },
+    ];
   }
 
-  async dismissDelivered(
-    isObsolete: (subject: NotificationSubject) => boolean,
-  ): Promise<void> {
+  async getDelivered(): Promise<DeliveredNotification[]> {
+    return this.delivered;
+  }
+
+  async updateDelivered(update: DeliveredNotification): Promise<void> {
+    this.delivered = this.delivered.map(notification =>
+      notification.id === update.id ? update : notification,
+    );
+  }
+
+  async dismissDelivered(id: string): Promise<void> {
     this.delivered = this.delivered.filter(
-      ({ subject }) => !isObsolete(subject),
+      notification => notification.id !== id,
     );
   }
 

@@ -48,7 +48,7 @@ export function createFakeServices(
     clock,
     locale: { getSettings: () => localeSettings },
     keyValueStorage: new FakeStorage(),
-    notifications: new FakeNotifications(),
+    notifications: new FakeNotifications(clock),
     purchase: new FakePurchase(),
     fileSystem: fileServices,
     pdfGenerator: fileServices,

@@ -60,9 +60,13 @@ export async function createBrowserServices(
     isLocked: purchaseOutcome !== undefined,
   });
 
-  const notifications = new FakeNotifications();
-  notifications.permissions.canNotify =
-    parameters.get('notifications') !== 'denied';
+  const notifications = new FakeNotifications(clock);
+  const notificationFault = parameters.get('notifications');
+  notifications.permissions.canNotify = notificationFault !== 'denied';
+  notifications.permissions.canScheduleExactly =
+    notificationFault !== 'inexact';
+  notifications.permissions.canUseReminderChannel =
+    notificationFault !== 'blocked';
   const usesDecimalComma = (0.5).toLocaleString().includes(',');
   return {
     clock,

@@ -15,6 +15,7 @@ export function createSampleProfile(today: LocalDate): Profile {
     theme: 'system',
     disclaimerAcceptedAt: Date.parse(today),
     remindersOn: true,
+    followUpMinutes: null,
     lowStockAlertsOn: true,
     namesInNotificationsOn: false,
     acceptedTotals: {},

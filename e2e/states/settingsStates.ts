@@ -22,8 +22,19 @@ export const SETTINGS_SEQUENCES: Record<string, StateSequence> = {
     await inspectState('delete-all');
     await openApp(page, 'notifications=denied');
     await pressButtons(page, 'Settings');
-    await page.getByText('Notifications are off').waitFor();
+    await page.getByText('Tap to allow them').waitFor();
     await inspectState('permission-denied');
+  },
+
+  async reminders(page, inspectState) {
+    await openApp(page, 'scenario=sample&notifications=inexact');
+    await page.getByText('Reminders may arrive late').waitFor();
+    await inspectState('today-notice');
+    await openApp(page, 'notifications=blocked');
+    await pressButtons(page, 'Settings', 'Remind me again');
+    await inspectState('follow-up');
+    await selectOption(page, 'After 30 minutes');
+    await inspectState('channel-blocked');
   },
 
   async data(page, inspectState) {

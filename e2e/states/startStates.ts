@@ -33,6 +33,17 @@ export const START_SEQUENCES: Record<string, StateSequence> = {
     await inspectState('history-empty');
   },
 
+  async alarms(page, inspectState) {
+    await openApp(page, 'scenario=first-launch&notifications=inexact');
+    await pressButtons(page, 'Get started');
+    await getControl(page, 'checkbox', 'I understand').click();
+    await pressButtons(page, 'Continue');
+    await pickDateTime(page, 'Date of birth', '1992-03-14');
+    await selectOption(page, 'Female');
+    await pressButtons(page, 'Continue', 'Turn on reminders');
+    await inspectState('request');
+  },
+
   async paywall(page, inspectState) {
     await openApp(page, 'scenario=first-launch&purchase=error');
     await inspectState('offer');

@@ -1,4 +1,5 @@
 import type { Reminder, ReminderPlan } from '../domain/doses/reminderPlan';
+import type { Dose } from '../types/history.type';
 import type { LocalDate } from '../types/primitive.type';
 import type {
   LocalNotification,
@@ -12,7 +13,7 @@ import { formatUnits } from './number.helper';
 import { formatStockForecast } from './stock.helper';
 import { formatCount, formatList } from './text.helper';
 
-interface ReminderTextOptions {
+export interface ReminderTextOptions {
   /** False keeps supplement names off the lock screen. */
   showsNames: boolean;
   locale: LocaleSettings;
@@ -26,7 +27,7 @@ export const ACTION_FAILED_NOTIFICATION: LocalNotification = {
 };
 
 function describeDoses(
-  { doses }: Reminder,
+  doses: readonly Dose[],
   { showsNames, locale }: ReminderTextOptions,
 ): string {
   if (showsNames) {
@@ -41,28 +42,43 @@ function describeDoses(
   return `${formatCount(doses.length, 'dose')} planned for ${formatList([...times])}`;
 }
 
+/** `doses` are the unlogged slots of `plannedDate` that the reminder is about. */
+export function createReminderContent(
+  { plannedDate, doses }: Pick<Reminder, 'plannedDate' | 'doses'>,
+  options: ReminderTextOptions,
+): Pick<LocalNotification, 'body' | 'subject'> {
+  return {
+    body: describeDoses(doses, options),
+    subject: {
+      kind: 'dose',
+      plannedDate,
+      doseSlotIds: doses.map(({ id }) => id),
+    },
+  };
+}
+
 /** The last notification of a truncated plan asks the user to open the app. */
 export function createReminderNotifications(
   { reminders, isTruncated }: ReminderPlan,
   options: ReminderTextOptions,
 ): ScheduledNotification[] {
   return reminders.map(reminder => {
-    const { id, triggerAt, plannedDate, doses } = reminder;
-    const notification = { id, triggerAt, title: 'Time for your supplements' };
-    const body = describeDoses(reminder, options);
+    const notification = {
+      id: reminder.id,
+      triggerAt: reminder.triggerAt,
+      title: reminder.isFollowUp
+        ? 'Your supplements aren’t logged yet'
+        : 'Time for your supplements',
+      ...createReminderContent(reminder, options),
+    };
     if (isTruncated && reminder === reminders.at(-1)) {
       return {
         ...notification,
-        body: `${body}. Open Vitasprig to keep your reminders coming.`,
+        body: `${notification.body}. Open Vitasprig to keep your reminders coming.`,
         subject: { kind: 'openApp' },
       };
     }
-    const doseSlotIds = doses.map(dose => dose.id);
-    return {
-      ...notification,
-      body,
-      subject: { kind: 'dose', plannedDate, doseSlotIds },
-    };
+    return notification;
   });
 }
 

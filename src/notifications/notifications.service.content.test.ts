@@ -31,7 +31,7 @@ describe('content', () => {
     });
   });
 
-  it('leaves text unchanged on iOS', async () => {
+  it('does not escape text on iOS', async () => {
     const text = { title: 'D3 & K2', body: 'Iron <b>' };
 
     expect(await getDisplayedContent('ios', text)).toMatchObject(text);
@@ -51,6 +51,23 @@ describe('content', () => {
       { title: 'Snooze', pressAction: { id: 'snooze' } },
     ]);
   });
+
+  it.each([
+    [30, undefined],
+    [31, ['Take', 'Snooze']],
+  ])(
+    'gives a reminder at API level %i the buttons %j',
+    async (apiLevel, expectedTitles) => {
+      const { service, native } = loadService('android', { apiLevel });
+
+      await service.displayNotification(REMINDER);
+
+      const [{ android }] = native.displayNotification.mock.lastCall;
+      expect(android.actions?.map(({ title }) => title)).toEqual(
+        expectedTitles,
+      );
+    },
+  );
 
   it('gives an iOS reminder a sound and the dose category', async () => {
     const { ios } = await getDisplayedContent('ios', REMINDER);

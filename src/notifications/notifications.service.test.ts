@@ -24,6 +24,8 @@ describe('permissions', () => {
       expect(await service.requestPermission()).toEqual({
         canNotify,
         canScheduleExactly: true,
+        canUseReminderChannel: true,
+        canUseLowStockChannel: true,
       });
     },
   );
@@ -35,6 +37,32 @@ describe('permissions', () => {
     });
 
     expect((await service.getPermissions()).canScheduleExactly).toBe(false);
+  });
+
+  it.each([
+    [
+      'dose-reminders',
+      { canUseReminderChannel: false, canUseLowStockChannel: true },
+    ],
+    [
+      'low-stock',
+      { canUseReminderChannel: true, canUseLowStockChannel: false },
+    ],
+  ])('reports the blocked channel %s', async (blockedId, expected) => {
+    const { service, native } = loadService('android');
+    native.isChannelBlocked.mockImplementation(async id => id === blockedId);
+
+    expect(await service.getPermissions()).toMatchObject(expected);
+  });
+
+  it('opens the settings of a channel on Android', async () => {
+    const { service, native } = loadService('android');
+
+    await service.openNotificationSettings('reminders');
+
+    expect(native.openNotificationSettings).toHaveBeenCalledWith(
+      'dose-reminders',
+    );
   });
 
   it("opens the app's system settings on iOS", async () => {
@@ -97,7 +125,7 @@ describe('replaceScheduled', () => {
     ]);
   });
 
-  it('creates a trigger again although its id is listed', async () => {
+  it('recreates a trigger whose id is already scheduled', async () => {
     const { service, native } = loadService('android');
     native.getTriggerNotificationIds.mockResolvedValue([REMINDER.id]);
 
@@ -116,6 +144,17 @@ describe('replaceScheduled', () => {
 
     const { calls } = native.createTriggerNotification.mock;
     expect(calls.map(([{ id }]) => id)).toEqual([REMINDER.id]);
+  });
+
+  it('creates no trigger on iOS without the permission', async () => {
+    const { service, native, library } = loadService('ios');
+    native.getNotificationSettings.mockResolvedValue({
+      authorizationStatus: library.AuthorizationStatus.DENIED,
+    });
+
+    await service.replaceScheduled([REMINDER]);
+
+    expect(native.createTriggerNotification).not.toHaveBeenCalled();
   });
 
   it('creates audible channels on Android', async () => {

@@ -1,48 +1,33 @@
 import notifee, {
   AlarmType,
-  AndroidCategory,
-  AndroidImportance,
   AndroidNotificationSetting,
-  AndroidStyle,
   AuthorizationStatus,
+  EventType,
   TriggerType,
-  type AndroidChannel,
-  type EventDetail,
-  type Notification,
+  type Event,
   type NotificationSettings,
 } from '@notifee/react-native';
+import { compact } from 'es-toolkit/array';
 import { Linking, Platform } from 'react-native';
-import { escapeHtml } from '../helpers/text.helper';
 import type {
+  DeliveredNotification,
   LocalNotification,
   NotificationEvent,
   NotificationPermissions,
   NotificationService,
-  NotificationSubject,
   ScheduledNotification,
 } from '../types/reminder.type';
-import { decodeSubject, encodeSubject } from './notificationData';
+import {
+  ANDROID_CHANNELS,
+  fromDisplayedNotification,
+  IOS_DOSE_CATEGORY,
+  isSilentUpdate,
+  SUPPORTS_ACTIONS,
+  toNotifeeNotification,
+  toSilentUpdate,
+} from './notificationContent';
+import { decodeSubject } from './notificationData';
 
-// Android fixes the sound and importance of a channel id when it is created.
-const DOSE_CHANNEL: AndroidChannel = {
-  id: 'dose-reminders',
-  name: 'Dose reminders',
-  importance: AndroidImportance.HIGH,
-  sound: 'default',
-};
-const LOW_STOCK_CHANNEL: AndroidChannel = {
-  id: 'low-stock',
-  name: 'Low-stock alerts',
-  importance: AndroidImportance.DEFAULT,
-  sound: 'default',
-};
-const ANDROID_ACCENT_COLOR = '#047857';
-const IOS_DOSE_CATEGORY_ID = 'dose';
-
-const DOSE_BUTTONS = [
-  { id: 'take', title: 'Take' },
-  { id: 'snooze', title: 'Snooze' },
-];
 /** `default` is Notifee's id for a tap on the notification itself. */
 const ACTIONS_BY_PRESS_ID: Record<string, NotificationEvent['action']> = {
   default: 'open',
@@ -51,94 +36,34 @@ const ACTIONS_BY_PRESS_ID: Record<string, NotificationEvent['action']> = {
 };
 
 /** Notifee throws for a trigger that is not in the future. */
-const MINIMUM_LEAD_MILLISECONDS = 1000;
+const MIN_LEAD_TIME_MS = 1000;
 
-function toHtml(text: string): string {
-  return escapeHtml(text).replaceAll('\n', '<br>');
-}
-
-/** On Android, Notifee parses `title` and `body` as HTML. */
-function toAndroidContent({
-  title,
-  body,
-  subject,
-}: LocalNotification): Notification {
-  const channel =
-    subject.kind === 'lowStock' ? LOW_STOCK_CHANNEL : DOSE_CHANNEL;
-  const buttons = subject.kind === 'dose' ? DOSE_BUTTONS : [];
-  return {
-    title: toHtml(title),
-    body: toHtml(body),
-    android: {
-      channelId: channel.id,
-      category: AndroidCategory.REMINDER,
-      smallIcon: 'ic_notification',
-      color: ANDROID_ACCENT_COLOR,
-      showTimestamp: true,
-      // Notifee rejects a style with an empty `text`.
-      ...(body && {
-        style: { type: AndroidStyle.BIGTEXT, text: toHtml(body) },
-      }),
-      pressAction: { id: 'default' },
-      actions: buttons.map(button => ({
-        title: button.title,
-        pressAction: { id: button.id },
-      })),
-    },
-  };
-}
-
-function toIosContent({
-  title,
-  body,
-  subject,
-}: LocalNotification): Notification {
-  return {
-    title,
-    body,
-    ios: {
-      sound: 'default',
-      ...(subject.kind === 'dose' && { categoryId: IOS_DOSE_CATEGORY_ID }),
-    },
-  };
-}
-
-function toNotifeeNotification(notification: LocalNotification): Notification {
-  const toContent = Platform.OS === 'ios' ? toIosContent : toAndroidContent;
-  return {
-    ...toContent(notification),
-    id: notification.id,
-    data: encodeSubject(notification.subject),
-  };
-}
-
-function toPermissions({
+async function readPermissions({
   authorizationStatus,
   android,
-}: NotificationSettings): NotificationPermissions {
+}: NotificationSettings): Promise<NotificationPermissions> {
+  const { reminders, lowStock } = ANDROID_CHANNELS;
   return {
     canNotify: authorizationStatus >= AuthorizationStatus.AUTHORIZED,
     canScheduleExactly: android.alarm !== AndroidNotificationSetting.DISABLED,
+    canUseReminderChannel: !(await notifee.isChannelBlocked(reminders.id)),
+    canUseLowStockChannel: !(await notifee.isChannelBlocked(lowStock.id)),
   };
 }
 
-/** Idempotent. Each call does nothing on the other platform. */
+async function getPermissions(): Promise<NotificationPermissions> {
+  return readPermissions(await notifee.getNotificationSettings());
+}
+
+/** Idempotent. Each call is a no-op on the other platform. */
 async function registerNotificationTypes(): Promise<void> {
-  await notifee.createChannels([DOSE_CHANNEL, LOW_STOCK_CHANNEL]);
-  await notifee.setNotificationCategories([
-    {
-      id: IOS_DOSE_CATEGORY_ID,
-      // iOS starts JavaScript only with a scene, so a background action is lost.
-      actions: DOSE_BUTTONS.map(button => ({ ...button, foreground: true })),
-    },
-  ]);
+  await notifee.createChannels(Object.values(ANDROID_CHANNELS));
+  await notifee.setNotificationCategories([IOS_DOSE_CATEGORY]);
 }
 
 async function replaceScheduled(plan: ScheduledNotification[]): Promise<void> {
   await registerNotificationTypes();
-  const { canScheduleExactly } = toPermissions(
-    await notifee.getNotificationSettings(),
-  );
+  const { canNotify, canScheduleExactly } = await getPermissions();
   // Without the permission, an exact trigger silently schedules nothing.
   const alarmType = canScheduleExactly
     ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
@@ -147,14 +72,18 @@ async function replaceScheduled(plan: ScheduledNotification[]): Promise<void> {
   // Cancel only obsolete ids. On Android, Notifee deletes its rows after the
   // promise resolves, and could delete a trigger that was just created again.
   const plannedIds = new Set(plan.map(notification => notification.id));
-  const pendingIds = await notifee.getTriggerNotificationIds();
+  const scheduledIds = await notifee.getTriggerNotificationIds();
   await notifee.cancelTriggerNotifications(
-    pendingIds.filter(id => !plannedIds.has(id)),
+    scheduledIds.filter(id => !plannedIds.has(id)),
   );
 
-  // Create pending ids again: a force-stop cancels alarms that stay listed.
+  // Without the permission iOS can reject a request, while Android only hides its delivery.
+  if (Platform.OS === 'ios' && !canNotify) {
+    return;
+  }
+  // Recreate scheduled ids: a force-stop cancels their alarms but not their rows.
   for (const notification of plan) {
-    if (notification.triggerAt >= Date.now() + MINIMUM_LEAD_MILLISECONDS) {
+    if (notification.triggerAt >= Date.now() + MIN_LEAD_TIME_MS) {
       await notifee.createTriggerNotification(
         toNotifeeNotification(notification),
         {
@@ -174,56 +103,72 @@ async function displayNotification(
   await notifee.displayNotification(toNotifeeNotification(notification));
 }
 
-async function dismissDelivered(
-  isObsolete: (subject: NotificationSubject) => boolean,
-): Promise<void> {
-  for (const { notification } of await notifee.getDisplayedNotifications()) {
-    const subject = decodeSubject(notification.data);
-    if (notification.id && subject && isObsolete(subject)) {
-      await notifee.cancelDisplayedNotification(notification.id);
-    }
-  }
+async function getDelivered(): Promise<DeliveredNotification[]> {
+  const displayed = await notifee.getDisplayedNotifications();
+  return compact(displayed.map(fromDisplayedNotification));
 }
 
+async function updateDelivered(
+  notification: DeliveredNotification,
+): Promise<void> {
+  await notifee.displayNotification(toSilentUpdate(notification));
+}
+
+/** Returns null for an event that needs no handling. */
+function toNotificationEvent({
+  type,
+  detail,
+}: Event): NotificationEvent | null {
+  const { notification, pressAction } = detail;
+  const subject = decodeSubject(notification?.data);
+  if (!notification || !subject) {
+    return null;
+  }
+  if (type === EventType.DELIVERED) {
+    // Notifee reports an update as a delivery, so a sync would trigger another.
+    return isSilentUpdate(notification) ? null : { action: 'deliver', subject };
+  }
+  // The launch intent that Android replays from the recent apps list has no `pressAction`.
+  const action = pressAction && ACTIONS_BY_PRESS_ID[pressAction.id];
+  return action ? { action, subject } : null;
+}
+
+/** The pressed notification needs no dismissal: iOS and Notifee's `autoCancel` remove it. */
 function setEventHandler(
   handler: (event: NotificationEvent) => Promise<void>,
 ): void {
-  /**
-   * Ignores a detail without `pressAction`: a delivery, a dismissal, or the old
-   * launch intent that Android replays on each start from the recent apps list.
-   */
-  async function handlePress({
-    notification,
-    pressAction,
-  }: EventDetail): Promise<void> {
-    const action = pressAction && ACTIONS_BY_PRESS_ID[pressAction.id];
-    const subject = decodeSubject(notification?.data);
-    if (notification?.id && action && subject) {
-      await handler({ action, subject });
-      await notifee.cancelDisplayedNotification(notification.id);
+  async function handleEvent(notifeeEvent: Event): Promise<void> {
+    const event = toNotificationEvent(notifeeEvent);
+    if (event) {
+      await handler(event);
     }
   }
 
-  notifee.onBackgroundEvent(({ detail }) => handlePress(detail));
-  notifee.onForegroundEvent(({ detail }) => void handlePress(detail));
+  notifee.onBackgroundEvent(handleEvent);
+  notifee.onForegroundEvent(event => void handleEvent(event));
   void notifee
     .getInitialNotification()
-    .then(detail => detail && handlePress(detail));
+    .then(detail => detail && handleEvent({ type: EventType.PRESS, detail }));
 }
 
 export const notifications: NotificationService = {
-  getPermissions: async () =>
-    toPermissions(await notifee.getNotificationSettings()),
+  supportsActions: SUPPORTS_ACTIONS,
+  getPermissions,
   requestPermission: async () =>
-    toPermissions(await notifee.requestPermission()),
-  openNotificationSettings: () =>
+    readPermissions(await notifee.requestPermission()),
+  openNotificationSettings: channel =>
     Platform.OS === 'ios'
       ? Linking.openSettings()
-      : notifee.openNotificationSettings(),
+      : notifee.openNotificationSettings(
+          channel && ANDROID_CHANNELS[channel].id,
+        ),
   openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
+  getScheduledIds: () => notifee.getTriggerNotificationIds(),
   replaceScheduled,
   displayNotification,
-  dismissDelivered,
+  getDelivered,
+  updateDelivered,
+  dismissDelivered: id => notifee.cancelDisplayedNotification(id),
   cancelAll: () => notifee.cancelAllNotifications(),
   setEventHandler,
 };

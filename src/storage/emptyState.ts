@@ -7,6 +7,6 @@ export const EMPTY_STATE: PersistedState = {
   stocks: {},
   history: {},
   adherenceIndex: {},
-  reminders: { snoozes: [], alertedSupplementIds: [] },
+  reminders: { snoozes: [], alertedSupplementIds: [], dismissedProblem: null },
   purchase: { lifetimeUnlocked: false, verifiedAt: null },
 };

@@ -6,6 +6,9 @@ import {
   timestampSchema,
 } from './primitive.type';
 
+/** In minutes. */
+export const FOLLOW_UP_INTERVALS = [15, 30, 60] as const;
+
 export const profileSchema = z.object({
   id: idSchema,
   birthDate: localDateSchema,
@@ -14,6 +17,8 @@ export const profileSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']),
   disclaimerAcceptedAt: timestampSchema,
   remindersOn: z.boolean(),
+  /** The interval after which an unlogged dose's reminder repeats. Null is off. */
+  followUpMinutes: z.literal(FOLLOW_UP_INTERVALS).nullable(),
   lowStockAlertsOn: z.boolean(),
   namesInNotificationsOn: z.boolean(),
   /** Per nutrient id, the daily total above its limit that a clinician advised. */

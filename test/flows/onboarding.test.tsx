@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { relaunchApp, renderApp } from '../renderApp';
 import {
+  getControl,
   pickDateTime,
   pressButtons,
   pressControl,
   selectOption,
+  toggleSwitch,
 } from '../userActions';
 
 async function openProfileStep() {
@@ -80,6 +82,71 @@ describe('the notification step', () => {
     await completeProfileStep();
 
     await pressButtons('Turn on reminders');
+
+    expect(screen.getByText('No supplements yet')).toBeOnTheScreen();
+  });
+});
+
+describe('"Not now"', () => {
+  async function declineAndOpenSettings() {
+    const services = await openProfileStep();
+    await completeProfileStep();
+    await pressButtons('Not now', 'Settings');
+    return services;
+  }
+
+  it.each(['Dose reminders', 'Low-stock alerts'])(
+    'turns %s off',
+    async name => {
+      await declineAndOpenSettings();
+
+      expect(getControl('switch', name)).not.toBeChecked();
+    },
+  );
+
+  it('defers the permission request until reminders are turned on', async () => {
+    const { notifications } = await declineAndOpenSettings();
+
+    await toggleSwitch('Dose reminders');
+
+    expect(notifications.permissionRequestCount).toBe(1);
+  });
+});
+
+describe('without the exact-alarm permission', () => {
+  async function turnOnReminders(permissions = {}) {
+    const { notifications } = await openProfileStep();
+    Object.assign(
+      notifications.permissions,
+      { canScheduleExactly: false },
+      permissions,
+    );
+    await completeProfileStep();
+    await pressButtons('Turn on reminders');
+    return notifications;
+  }
+
+  it('opens the system setting on request', async () => {
+    const notifications = await turnOnReminders();
+
+    await pressButtons('Open phone settings');
+
+    expect(notifications.openedSettings).toEqual(['exactAlarms']);
+  });
+
+  it.each(['Open phone settings', 'Skip'])(
+    'finishes with reminders on after "%s"',
+    async label => {
+      await turnOnReminders();
+
+      await pressButtons(label, 'Settings');
+
+      expect(getControl('switch', 'Dose reminders')).toBeChecked();
+    },
+  );
+
+  it('skips the request when notifications are denied', async () => {
+    await turnOnReminders({ canNotify: false });
 
     expect(screen.getByText('No supplements yet')).toBeOnTheScreen();
   });

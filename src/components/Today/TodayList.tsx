@@ -15,6 +15,7 @@ import { DoseSheet } from '../Dose/DoseSheet';
 import { ExtraDoseSheet } from '../Dose/ExtraDoseSheet';
 import { Column } from '../Layout/Flex';
 import { useScrollContentStyle } from '../Layout/Screen';
+import { ReminderProblemNotice } from '../Reminders/ReminderProblemNotice';
 import { AsNeededRow } from './AsNeededRow';
 import { ExcessBanner } from './ExcessBanner';
 import { TodayDoseRow } from './TodayDoseRow';
@@ -38,6 +39,7 @@ function ListHeader(): ReactElement {
       <UnsavedChangesNotice />
       <TodaySummary />
       <ExcessBanner />
+      <ReminderProblemNotice />
     </Column>
   );
 }

@@ -1,39 +1,10 @@
-import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { buildDoseLog, buildSupplement } from '../../../test/builders';
+import {
+  buildPlan,
+  listNames,
+  listUtcTimes,
+} from '../../../test/reminderPlanFixtures';
 import { listSlotIds } from '../supplements/revisions';
-import { buildReminderPlan } from './reminderPlan';
-
-/** By default: on 11 January at 07:00 in UTC. */
-function buildPlan(
-  supplements,
-  {
-    date = '2027-01-11',
-    time = '07:00',
-    timeZone = 'UTC',
-    doseLogs = [],
-    snoozes = [],
-  } = {},
-) {
-  const clock = new FakeClock({ date, time }, timeZone);
-  return buildReminderPlan({
-    supplements,
-    getDoseLogs: logDate =>
-      doseLogs.filter(({ plannedDate }) => plannedDate === logDate),
-    snoozes,
-    timestamp: clock.getTimestamp(),
-    timeZone: clock,
-  });
-}
-
-function listUtcTimes({ reminders }) {
-  return reminders.map(({ triggerAt }) =>
-    new Date(triggerAt).toISOString().slice(0, 16),
-  );
-}
-
-function listNames({ doses }) {
-  return doses.map(({ supplement }) => supplement.name);
-}
 
 describe('buildReminderPlan', () => {
   const zinc = buildSupplement({ name: 'Zinc', times: ['08:00'] });
@@ -63,11 +34,27 @@ describe('buildReminderPlan', () => {
     },
   );
 
-  it('omits a time that has been reached', () => {
+  it('omits a due reminder that is no longer scheduled', () => {
     expect(listUtcTimes(buildPlan([zinc], { time: '08:00' }))[0]).toBe(
       '2027-01-12T08:00',
     );
   });
+
+  it.each([
+    ['08:40', '2027-01-11T08:00'],
+    ['20:00', '2027-01-11T08:00'],
+    ['20:01', '2027-01-12T08:00'],
+  ])(
+    'with the 08:00 reminder still scheduled at %s starts at %s',
+    (time, expected) => {
+      const plan = buildPlan([zinc], {
+        time,
+        scheduledIds: ['dose:2027-01-11:08:00'],
+      });
+
+      expect(listUtcTimes(plan)[0]).toBe(expected);
+    },
+  );
 
   it('keeps the id of a reminder when the plan is rebuilt later', () => {
     const [, tomorrowReminder] = buildPlan([zinc], {

@@ -11,7 +11,7 @@ import { Field } from '../../components/Form/Field';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
 import { NotificationStatus } from '../../components/Settings/NotificationStatus';
-import { ReminderToggles } from '../../components/Settings/ReminderToggles';
+import { ReminderSettings } from '../../components/Settings/ReminderSettings';
 import {
   formatAge,
   LIFE_STAGE_NAMES,
@@ -64,9 +64,9 @@ export function SettingsScreen({
         />
       </Field>
       <Field label="Reminders">
-        <ReminderToggles profile={profile} />
+        <ReminderSettings profile={profile} />
       </Field>
-      <NotificationStatus profile={profile} />
+      <NotificationStatus />
       <Field label="Your data">
         <CardList>
           <ListRow

@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { isTriggerExpired } from '../../domain/doses/reminderPlan';
 import { EMPTY_STATE } from '../../storage/emptyState';
 import type { Timestamp } from '../../types/primitive.type';
-import type { Snooze } from '../../types/reminder.type';
+import type { NotificationProblem, Snooze } from '../../types/reminder.type';
 import { stateHydrated } from '../actions';
 
 function isSameReminder(left: Snooze, right: Snooze): boolean {
@@ -15,14 +16,14 @@ export const remindersSlice = createSlice({
   name: 'reminders',
   initialState: EMPTY_STATE.reminders,
   reducers: {
-    /** Replaces an earlier snooze of the same reminder, and drops those that have fired. */
+    /** Replaces an earlier snooze of the same reminder, and drops expired ones. */
     reminderSnoozed(
       state,
       { payload }: PayloadAction<{ snooze: Snooze; timestamp: Timestamp }>,
     ) {
       const otherSnoozes = state.snoozes.filter(
         snooze =>
-          snooze.triggerAt > payload.timestamp &&
+          !isTriggerExpired(snooze.triggerAt, payload.timestamp) &&
           !isSameReminder(snooze, payload.snooze),
       );
       state.snoozes = [...otherSnoozes, payload.snooze];
@@ -38,10 +39,24 @@ export const remindersSlice = createSlice({
         id => id !== supplementId,
       );
     },
+    reminderProblemDismissed(
+      state,
+      { payload }: PayloadAction<NotificationProblem>,
+    ) {
+      state.dismissedProblem = payload;
+    },
+    reminderProblemResolved(state) {
+      state.dismissedProblem = null;
+    },
   },
   extraReducers: builder =>
     builder.addCase(stateHydrated, (_state, { payload }) => payload.reminders),
 });
 
-export const { reminderSnoozed, lowStockAlerted, lowStockAlertReset } =
-  remindersSlice.actions;
+export const {
+  reminderSnoozed,
+  lowStockAlerted,
+  lowStockAlertReset,
+  reminderProblemDismissed,
+  reminderProblemResolved,
+} = remindersSlice.actions;

@@ -1,7 +1,8 @@
 import type { AppThunk } from '../rootReducer';
 import { refreshClock } from './clockThunks';
+import { dismissOpenAppNotifications } from './deliveredNotificationThunks';
 import {
-  dismissOpenAppNotifications,
+  refreshNotificationPermissions,
   syncNotifications,
 } from './notificationSyncThunks';
 import { saveState } from './persistenceThunks';
@@ -13,9 +14,11 @@ export const startSession =
   async (dispatch, _getState, { fileSystem }) => {
     await Promise.all([
       dispatch(verifyPurchase()),
+      // Before the first sync, so that Today renders with its notice. The sync reports a failure.
+      dispatch(refreshNotificationPermissions()).catch(() => undefined),
       dispatch(dismissOpenAppNotifications()),
       // The OS does not say when a share has finished, so exports stay until the
-      // next launch. A failed deletion is repeated then.
+      // next launch. A failed deletion is retried then.
       fileSystem.deleteTemporaryFiles().catch(() => undefined),
     ]);
   };

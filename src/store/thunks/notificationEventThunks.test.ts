@@ -94,20 +94,35 @@ describe('Take', () => {
     expect((await rowsAtTaskEnd).reminders).toContain(supplement.id);
   });
 
-  it.each(['failsReads', 'failsWrites'] as const)(
-    'shows a failure until the app is opened when storage %s',
-    async failure => {
-      const { services, emitEvent } = await startAfterReminder();
-      services.keyValueStorage[failure] = true;
+  describe.each(['failsReads', 'failsWrites'] as const)(
+    'when storage %s',
+    failure => {
+      async function failTake() {
+        const { services, emitEvent } = await startAfterReminder();
+        services.keyValueStorage[failure] = true;
+        await emitEvent('take');
+        await flushPendingWork();
+        return services;
+      }
 
-      await emitEvent('take');
-      await flushPendingWork();
-      expect(services.notifications.delivered).toEqual([
-        ACTION_FAILED_NOTIFICATION,
-      ]);
+      it('displays a failure notification', async () => {
+        const { notifications } = await failTake();
 
-      await services.appLifecycle.emitForegroundChange(true);
-      expect(services.notifications.delivered).toEqual([]);
+        expect(notifications.delivered).toEqual([
+          {
+            ...ACTION_FAILED_NOTIFICATION,
+            deliveredAt: Date.parse('2027-01-11T08:01Z'),
+          },
+        ]);
+      });
+
+      it('dismisses the failure notification on the next foreground', async () => {
+        const { notifications, appLifecycle } = await failTake();
+
+        await appLifecycle.emitForegroundChange(true);
+
+        expect(notifications.delivered).toEqual([]);
+      });
     },
   );
 });
@@ -131,7 +146,7 @@ describe('Snooze', () => {
     expect(listSnoozeTimes()).toEqual(['08:16']);
   });
 
-  it('disappears once the dose is logged', async () => {
+  it('is cancelled once the dose is logged', async () => {
     const { store, supplement, emitEvent, listSnoozeTimes } =
       await startAfterReminder();
     await emitEvent('snooze');
@@ -157,21 +172,31 @@ describe('Snooze', () => {
   });
 });
 
-it('keeps the subject of a tapped notification through hydration, and logs nothing', async () => {
-  const { store, emitEvent } = await startAfterReminder();
+describe('a tap on the notification', () => {
+  it('preserves its subject through hydration', async () => {
+    const { store, emitEvent } = await startAfterReminder();
 
-  await emitEvent('open');
-  await flushPendingWork();
+    await emitEvent('open');
+    await flushPendingWork();
 
-  expect(store.getState().session.openedSubject).toMatchObject({
-    kind: 'dose',
-    plannedDate: '2027-01-11',
+    expect(store.getState().session.openedSubject).toMatchObject({
+      kind: 'dose',
+      plannedDate: '2027-01-11',
+    });
   });
-  expect(selectDoseLogs(store.getState(), '2027-01-11')).toEqual([]);
+
+  it('logs nothing', async () => {
+    const { store, emitEvent } = await startAfterReminder();
+
+    await emitEvent('open');
+    await flushPendingWork();
+
+    expect(selectDoseLogs(store.getState(), '2027-01-11')).toEqual([]);
+  });
 });
 
 it.each(['take', 'snooze'] as const)(
-  'keeps nothing of a %s that arrives after delete-all',
+  'persists nothing for a %s that arrives after delete-all',
   async action => {
     const { store, services, emitEvent } = await startAfterReminder();
     await store.dispatch(deleteAllData());

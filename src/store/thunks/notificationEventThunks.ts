@@ -1,4 +1,5 @@
 import { MILLISECONDS_PER_MINUTE } from '../../domain/common/localTime';
+import { getSnoozeMinutes } from '../../domain/doses/reminderPlan';
 import { ACTION_FAILED_NOTIFICATION } from '../../helpers/notification.helper';
 import type { NotificationEvent } from '../../types/reminder.type';
 import type { AppThunk } from '../rootReducer';
@@ -8,17 +9,16 @@ import { logScheduledDoses } from './doseThunks';
 import { syncNotifications } from './notificationSyncThunks';
 import { loadData, saveState } from './persistenceThunks';
 
-const SNOOZE_DURATION_MS = 15 * MILLISECONDS_PER_MINUTE;
-
-/** Resolves to whether the action reached storage. */
+/** Resolves to whether the action was persisted. */
 const applyReminderAction =
   ({ action, subject }: NotificationEvent): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, { clock }) => {
     if (subject.kind !== 'dose' || !(await dispatch(loadData()))) {
       return false;
     }
-    // A reminder that outlived the deletion of all data has nothing to change.
-    if (getState().profile === null) {
+    const { profile } = getState();
+    // An action can arrive after all data was deleted.
+    if (profile === null) {
       return true;
     }
     const { plannedDate, doseSlotIds } = subject;
@@ -29,32 +29,50 @@ const applyReminderAction =
       const snooze = {
         plannedDate,
         doseSlotIds,
-        triggerAt: timestamp + SNOOZE_DURATION_MS,
+        triggerAt:
+          timestamp +
+          getSnoozeMinutes(profile.followUpMinutes) * MILLISECONDS_PER_MINUTE,
       };
       dispatch(reminderSnoozed({ snooze, timestamp }));
     }
     return dispatch(saveState());
   };
 
-/**
- * Idempotent, because an event can be delivered twice. It resolves only after the
- * write and the rescheduling, since the OS may then end a headless process.
- */
-export const handleNotificationEvent =
+/** The sync can record a low-stock alert, which must be persisted too. */
+const syncAndSave = (): AppThunk => async dispatch => {
+  await dispatch(syncNotifications());
+  await dispatch(saveState());
+};
+
+const handleReminderAction =
   (event: NotificationEvent): AppThunk =>
   async (dispatch, _getState, { notifications }) => {
-    if (event.action === 'open') {
-      dispatch(notificationOpened(event.subject));
-      return;
-    }
     const isSaved = await dispatch(applyReminderAction(event)).catch(
       () => false,
     );
-    await dispatch(syncNotifications());
-    if (isSaved) {
-      // The sync may have recorded a low-stock alert.
-      await dispatch(saveState());
-    } else {
+    await dispatch(syncAndSave());
+    if (!isSaved) {
       await notifications.displayNotification(ACTION_FAILED_NOTIFICATION);
+    }
+  };
+
+/**
+ * Idempotent, because an event can be reported twice. It resolves only after the
+ * write and the sync: timers, such as the sync's debounce, stop with a headless task.
+ */
+export const handleNotificationEvent =
+  (event: NotificationEvent): AppThunk =>
+  async dispatch => {
+    switch (event.action) {
+      case 'open':
+        dispatch(notificationOpened(event.subject));
+        break;
+      case 'deliver':
+        await dispatch(loadData());
+        await dispatch(syncAndSave());
+        break;
+      case 'take':
+      case 'snooze':
+        await dispatch(handleReminderAction(event));
     }
   };

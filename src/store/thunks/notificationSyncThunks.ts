@@ -1,75 +1,60 @@
 import { getMonth } from '../../domain/common/localDate';
-import { buildReminderPlan } from '../../domain/doses/reminderPlan';
+import {
+  buildReminderPlan,
+  isTriggerExpired,
+} from '../../domain/doses/reminderPlan';
 import {
   createLowStockNotification,
   createReminderNotifications,
 } from '../../helpers/notification.helper';
-import type { NotificationSubject } from '../../types/reminder.type';
 import type { Supplement } from '../../types/supplement.type';
-import type { AppThunk, RootState } from '../rootReducer';
+import type { AppThunk } from '../rootReducer';
 import {
   selectActiveSupplements,
   selectIsDataReady,
   selectIsUnlocked,
 } from '../selectors/baseSelectors';
+import { selectDoseLogLookup } from '../selectors/doseSelectors';
 import {
-  selectDoseLogLookup,
-  selectDoses,
-  selectIsMonthLoaded,
-} from '../selectors/doseSelectors';
+  selectCanNotify,
+  selectReminderProblem,
+} from '../selectors/notificationSelectors';
 import {
   selectIsStockLow,
   selectStockForecast,
 } from '../selectors/stockSelectors';
-import { lowStockAlerted } from '../slices/remindersSlice';
+import {
+  lowStockAlerted,
+  reminderProblemResolved,
+} from '../slices/remindersSlice';
 import {
   notificationPermissionsRead,
   notificationSyncEnded,
 } from '../slices/sessionSlice';
 import { listCurrentMonths, refreshClock } from './clockThunks';
+import { syncDeliveredNotifications } from './deliveredNotificationThunks';
 import { loadHistoryMonths } from './historyThunks';
-
-function canNotify(state: RootState): boolean {
-  return (
-    selectIsUnlocked(state) &&
-    state.session.notificationPermissions?.canNotify === true
-  );
-}
-
-function isObsolete(state: RootState, subject: NotificationSubject): boolean {
-  switch (subject.kind) {
-    case 'dose':
-      return (
-        !selectIsMonthLoaded(state, getMonth(subject.plannedDate)) ||
-        !selectDoses(state, subject.plannedDate).some(
-          ({ id, status }) =>
-            status === 'pending' && subject.doseSlotIds.includes(id),
-        )
-      );
-    case 'lowStock':
-      return !selectIsStockLow(state, subject.supplementId);
-    case 'openApp':
-      // A sync also runs in the background, before the user has seen the request.
-      return false;
-  }
-}
 
 /** A snoozed reminder can be of any earlier date. */
 const loadReminderMonths = (): AppThunk => (dispatch, getState) => {
   const { now, timestamp } = dispatch(refreshClock());
   const snoozedMonths = getState()
-    .reminders.snoozes.filter(({ triggerAt }) => triggerAt > timestamp)
+    .reminders.snoozes.filter(
+      ({ triggerAt }) => !isTriggerExpired(triggerAt, timestamp),
+    )
     .map(({ plannedDate }) => getMonth(plannedDate));
   return dispatch(
     loadHistoryMonths([...listCurrentMonths(now.date), ...snoozedMonths]),
   );
 };
 
+/** Ignores the permission, which the user can grant without returning to the app. */
 const scheduleReminders =
   (): AppThunk =>
-  (_dispatch, getState, { clock, locale, notifications }) => {
+  async (_dispatch, getState, { clock, locale, notifications }) => {
+    const scheduledIds = await notifications.getScheduledIds();
     const state = getState();
-    if (!state.profile?.remindersOn || !canNotify(state)) {
+    if (!state.profile?.remindersOn || !selectIsUnlocked(state)) {
       return notifications.replaceScheduled([]);
     }
     const plan = buildReminderPlan({
@@ -78,6 +63,8 @@ const scheduleReminders =
       ),
       getDoseLogs: selectDoseLogLookup(state),
       snoozes: state.reminders.snoozes,
+      followUpMinutes: state.profile.followUpMinutes,
+      scheduledIds,
       timestamp: clock.getTimestamp(),
       timeZone: clock,
     });
@@ -96,7 +83,7 @@ const sendAlertIfStockLow =
     const forecast = selectStockForecast(state, supplement.id);
     if (
       !state.profile?.lowStockAlertsOn ||
-      !canNotify(state) ||
+      !selectCanNotify(state) ||
       !forecast?.isLow ||
       state.reminders.alertedSupplementIds.includes(supplement.id)
     ) {
@@ -114,22 +101,26 @@ const sendAlertIfStockLow =
     }
   };
 
-/** Makes the OS's notifications match the state. Settings reports a failure. */
+export const refreshNotificationPermissions =
+  (): AppThunk =>
+  async (dispatch, _getState, { notifications }) => {
+    dispatch(notificationPermissionsRead(await notifications.getPermissions()));
+  };
+
+/** Makes the OS's notifications match the state. Today and Settings report a failure. */
 export const syncNotifications =
   (): AppThunk =>
-  (dispatch, getState, { notifications, enqueueNotificationTask }) =>
+  (dispatch, getState, { enqueueNotificationTask }) =>
     enqueueNotificationTask(async () => {
       if (!selectIsDataReady(getState())) {
         return;
       }
       try {
-        dispatch(
-          notificationPermissionsRead(await notifications.getPermissions()),
-        );
+        await dispatch(refreshNotificationPermissions());
         await dispatch(loadReminderMonths());
-        await dispatch(scheduleReminders());
-        await notifications.dismissDelivered(subject =>
-          isObsolete(getState(), subject),
+        // On iOS an update cancels a trigger with the same id, so scheduling follows it.
+        await dispatch(syncDeliveredNotifications()).finally(() =>
+          dispatch(scheduleReminders()),
         );
         for (const supplement of selectActiveSupplements(getState())) {
           await dispatch(sendAlertIfStockLow(supplement));
@@ -138,21 +129,7 @@ export const syncNotifications =
       } catch {
         dispatch(notificationSyncEnded({ hasFailed: true }));
       }
+      if (selectReminderProblem(getState()) === null) {
+        dispatch(reminderProblemResolved());
+      }
     });
-
-/** Removes the requests to open the app. A failure is repeated on the next foreground. */
-export const dismissOpenAppNotifications =
-  (): AppThunk =>
-  (_dispatch, _getState, { notifications }) =>
-    notifications
-      .dismissDelivered(({ kind }) => kind === 'openApp')
-      .catch(() => undefined);
-
-/** Shows the system prompt where the OS still allows it. Resolves to the answer. */
-export const requestNotificationPermission =
-  (): AppThunk<Promise<boolean>> =>
-  async (dispatch, _getState, { notifications }) => {
-    const permissions = await notifications.requestPermission();
-    void dispatch(syncNotifications());
-    return permissions.canNotify;
-  };

@@ -15,6 +15,7 @@ export const createProfile =
         theme: 'system',
         disclaimerAcceptedAt: clock.getTimestamp(),
         remindersOn: true,
+        followUpMinutes: null,
         lowStockAlertsOn: true,
         namesInNotificationsOn: false,
         acceptedTotals: {},
