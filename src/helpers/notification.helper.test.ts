@@ -31,7 +31,7 @@ describe('createReminderNotifications', () => {
   it.each([
     [false, '2 doses planned for 8:00 AM'],
     [true, 'Prenatal (1 capsule) and Iron (2 capsules)'],
-  ])('with showsNames %s says "%s"', (showsNames, body) => {
+  ])('with showsNames %s has the body "%s"', (showsNames, body) => {
     expect(createNotifications({ showsNames })[0]).toMatchObject({
       title: 'Time for your supplements',
       body,
@@ -48,7 +48,7 @@ describe('createReminderNotifications', () => {
     ]);
   });
 
-  it('ends a complete plan with an ordinary reminder', () => {
+  it('ends a complete plan with a dose reminder', () => {
     expect(
       createNotifications({ isTruncated: false }).at(-1).subject,
     ).toMatchObject({ kind: 'dose', plannedDate: '2027-01-12' });
@@ -59,7 +59,7 @@ describe('createLowStockNotification', () => {
   it.each([
     [false, 'A supplement is running low'],
     [true, 'Prenatal is running low'],
-  ])('with showsNames %s says "%s"', (showsNames, title) => {
+  ])('with showsNames %s has the title "%s"', (showsNames, title) => {
     const forecast = {
       daysRemaining: 7,
       isLow: true,

@@ -14,7 +14,7 @@ import { formatStockForecast } from './stock.helper';
 import { formatCount, formatList } from './text.helper';
 
 export interface ReminderTextOptions {
-  /** False keeps supplement names off the lock screen. */
+  /** False omits supplement names, which the lock screen would display. */
   showsNames: boolean;
   locale: LocaleSettings;
 }

@@ -117,7 +117,7 @@ async function toPickedFile({
 }
 
 async function pickFile(): Promise<PickedFile | null> {
-  // No type filter: document providers disagree on the MIME type of JSON.
+  // No type filter: document providers report different MIME types for JSON.
   const documents = await pick().catch(recoverFromCancellation);
   return documents && toPickedFile(documents[0]);
 }

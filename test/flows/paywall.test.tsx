@@ -6,7 +6,7 @@ import { fillField, getControl, pressButtons } from '../userActions';
 const createUnsettledPromise = () => new Promise<never>(() => undefined);
 
 describe('the price', () => {
-  it('is announced as loading until the store answers', async () => {
+  it('is announced as loading until the store responds', async () => {
     const services = await createTestServices({ purchaseOutcome: 'unlocked' });
     jest
       .spyOn(services.purchase, 'getLocalizedPrice')
@@ -91,7 +91,7 @@ describe('Restore purchase', () => {
     { unlockState: 'unlocked', expectedText: 'Get started' },
     { unlockState: 'notPurchased', expectedText: 'No purchase to restore' },
   ] as const)(
-    'shows "$expectedText" when the store says $unlockState',
+    'shows "$expectedText" when the store reports $unlockState',
     async ({ unlockState, expectedText }) => {
       const { purchase } = await renderApp({
         isFirstLaunch: true,
@@ -118,7 +118,7 @@ describe('a cached unlock', () => {
     expect(screen.getByText('No supplements yet')).toBeOnTheScreen();
   });
 
-  it('gives way to the paywall after a revocation', async () => {
+  it('is cleared by a revocation', async () => {
     const { purchase } = await renderApp();
 
     await act(async () => purchase.emitUnlockState('revoked'));

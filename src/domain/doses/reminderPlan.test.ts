@@ -152,7 +152,7 @@ describe('buildReminderPlan with the 23:50 slot snoozed until 00:05', () => {
 });
 
 describe('buildReminderPlan across daylight saving in Berlin', () => {
-  it('keeps the local time when the clocks go forward', () => {
+  it('keeps the local time when daylight saving starts', () => {
     const supplement = buildSupplement({
       startDate: '2027-03-27',
       times: ['08:00'],

@@ -17,7 +17,7 @@ export const startSession =
       // Before the first sync, so that Today renders with its notice. The sync reports a failure.
       dispatch(refreshNotificationPermissions()).catch(() => undefined),
       dispatch(dismissOpenAppNotifications()),
-      // The OS does not say when a share has finished, so exports stay until the
+      // The OS does not report when a share has finished, so exports remain until the
       // next launch. A failed deletion is retried then.
       fileSystem.deleteTemporaryFiles().catch(() => undefined),
     ]);

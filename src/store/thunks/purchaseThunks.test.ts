@@ -46,7 +46,7 @@ it.each([
   { unlockState: 'pending', isUnlocked: true },
   { unlockState: 'revoked', isUnlocked: false },
 ] as const)(
-  'leaves a cached unlock $isUnlocked when the app store reports $unlockState',
+  'has isUnlocked $isUnlocked after a cached unlock when the app store reports $unlockState',
   async ({ unlockState, isUnlocked }) => {
     const { services } = await createTestStore();
 
