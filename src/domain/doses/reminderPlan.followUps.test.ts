@@ -1,10 +1,13 @@
-import { buildDoseLog, buildSupplement } from '../../../test/builders';
+import {
+  buildDoseLog,
+  buildSupplement,
+  listSlotIds,
+} from '../../../test/builders';
 import {
   buildPlan,
   listNames,
   listUtcTimes,
 } from '../../../test/reminderPlanFixtures';
-import { listSlotIds } from '../supplements/revisions';
 
 const zinc = buildSupplement({ name: 'Zinc', times: ['08:00'] });
 

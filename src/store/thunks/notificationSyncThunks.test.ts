@@ -1,4 +1,4 @@
-import { buildSupplement } from '../../../test/builders';
+import { buildSupplement, listSlotIds } from '../../../test/builders';
 import {
   createTestStore,
   flushPendingWork,
@@ -6,10 +6,9 @@ import {
   relaunchStore,
   type DeviceOptions,
 } from '../../../test/createTestStore';
-import { listSlotIds } from '../../domain/supplements/revisions';
 import { selectReminderProblem } from '../selectors/notificationSelectors';
 import { profileChanged } from '../slices/profileSlice';
-import { deleteDoseLogs } from './doseThunks';
+import { deleteDoseLog } from './doseThunks';
 import { requestNotificationPermission } from './notificationPermissionThunks';
 import { syncNotifications } from './notificationSyncThunks';
 import {
@@ -64,7 +63,7 @@ describe('after one of two 08:00 doses is logged at 07:00', () => {
     const { store, notifications, doseLog } = await launchAndLogZinc();
     await flushPendingWork();
 
-    await store.dispatch(deleteDoseLogs('2027-01-11', [doseLog]));
+    await store.dispatch(deleteDoseLog(doseLog));
     await flushPendingWork();
 
     expect(notifications.scheduled[0]?.body).toBe(
