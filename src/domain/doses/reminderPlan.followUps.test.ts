@@ -50,6 +50,17 @@ it('omits a logged dose from a follow-up', () => {
   expect(listNames(reminders[0])).toEqual(['Iron']);
 });
 
+it('adds no follow-up for a slot that was created after its time', () => {
+  const supplement = {
+    ...zinc,
+    optionalSlots: [{ date: '2027-01-11', time: '08:00' }],
+  };
+
+  const plan = buildPlan([supplement], { time: '08:10', followUpMinutes: 30 });
+
+  expect(listUtcTimes(plan)[0]).toBe('2027-01-12T08:00');
+});
+
 it("preserves the follow-ups of yesterday's reminder after midnight", () => {
   const plan = buildPlan([buildSupplement({ times: ['23:30'] })], {
     date: '2027-01-12',

@@ -90,6 +90,11 @@ function isInSnooze(dose: Dose, snooze: Snooze): boolean {
   );
 }
 
+/** An optional slot was created after its time, so it had no reminder to repeat. */
+function needsFollowUp({ snoozes }: ReminderPlanInput, dose: Dose): boolean {
+  return !dose.isOptional && !snoozes.some(snooze => isInSnooze(dose, snooze));
+}
+
 function listFollowUps(
   { followUpMinutes, timestamp }: ReminderPlanInput,
   reminder: Reminder,
@@ -144,14 +149,12 @@ function listDateReminders(
       doses,
       isFollowUp: false,
     };
-    const unsnoozedDoses = doses.filter(
-      dose => !input.snoozes.some(snooze => isInSnooze(dose, snooze)),
-    );
+    const followUpDoses = doses.filter(dose => needsFollowUp(input, dose));
     return [
       reminder,
       ...listFollowUps(
         input,
-        { ...reminder, doses: unsnoozedDoses },
+        { ...reminder, doses: followUpDoses },
         FOLLOW_UP_COUNT,
       ),
     ];

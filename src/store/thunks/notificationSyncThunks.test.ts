@@ -127,6 +127,24 @@ it('schedules a dose that is 60 days away', async () => {
   );
 });
 
+it('schedules the follow-up of a schedule that ended yesterday', async () => {
+  const { notifications } = await launchAndSync({
+    supplements: [
+      buildSupplement({
+        times: ['23:30'],
+        schedule: { endDate: '2027-01-11' },
+      }),
+    ],
+    profile: { followUpMinutes: 30 },
+    date: '2027-01-12',
+    time: '00:10',
+  });
+
+  expect(notifications.scheduled).toMatchObject([
+    { triggerAt: Date.parse('2027-01-12T00:30Z') },
+  ]);
+});
+
 it('keeps 08:00 local time across a daylight saving change', async () => {
   const { notifications } = await launchAndSync({
     supplements: [

@@ -13,6 +13,7 @@ import {
   selectActiveSupplements,
   selectIsDataReady,
   selectIsUnlocked,
+  selectListedSupplements,
 } from '../selectors/baseSelectors';
 import { selectDoseLogLookup } from '../selectors/doseSelectors';
 import {
@@ -58,7 +59,8 @@ const scheduleReminders =
       return notifications.replaceScheduled([]);
     }
     const plan = buildReminderPlan({
-      supplements: selectActiveSupplements(state).filter(
+      // A schedule that ended yesterday can still have a follow-up or a snooze.
+      supplements: selectListedSupplements(state).filter(
         ({ remindersOn }) => remindersOn,
       ),
       getDoseLogs: selectDoseLogLookup(state),
