@@ -1,4 +1,5 @@
 import {
+  fillProfileStep,
   getControl,
   openApp,
   openTab,
@@ -35,11 +36,7 @@ export const START_SEQUENCES: Record<string, StateSequence> = {
 
   async alarms(page, inspectState) {
     await openApp(page, 'scenario=first-launch&notifications=inexact');
-    await pressButtons(page, 'Get started');
-    await getControl(page, 'checkbox', 'I understand').click();
-    await pressButtons(page, 'Continue');
-    await pickDateTime(page, 'Date of birth', '1992-03-14');
-    await selectOption(page, 'Female');
+    await fillProfileStep(page);
     await pressButtons(page, 'Continue', 'Turn on reminders');
     await inspectState('request');
   },

@@ -8,8 +8,10 @@ import type { DateRange } from '../../types/primitive.type';
 import { Button } from '../Controls/Button';
 import { Banner } from '../Feedback/Banner';
 import { TaskProgress } from '../Feedback/TaskProgress';
-import { FieldRow } from '../Form/FieldRow';
+import { Column, Row } from '../Layout/Flex';
 import { ShareFailedBanner } from './ShareFailedBanner';
+
+const MIN_BUTTON_WIDTH = 150;
 
 type ReportAction = 'preview' | 'share';
 
@@ -61,23 +63,27 @@ export function ReportActions({
         />
       )}
       {sharing.status === 'failed' && <ShareFailedBanner />}
-      <FieldRow>
-        <Button
-          variant="tonal"
-          icon="eye-outline"
-          label="Preview"
-          isBusy={runningAction === 'preview'}
-          isDisabled={isDisabled || runningAction === 'share'}
-          onPress={() => runAction('preview')}
-        />
-        <Button
-          icon="export-variant"
-          label="Share"
-          isBusy={runningAction === 'share'}
-          isDisabled={isDisabled || runningAction === 'preview'}
-          onPress={() => runAction('share')}
-        />
-      </FieldRow>
+      <Row wraps rowGap="xs">
+        <Column minWidth={MIN_BUTTON_WIDTH}>
+          <Button
+            variant="tonal"
+            icon="eye-outline"
+            label="Preview"
+            isBusy={runningAction === 'preview'}
+            isDisabled={isDisabled || runningAction === 'share'}
+            onPress={() => runAction('preview')}
+          />
+        </Column>
+        <Column minWidth={MIN_BUTTON_WIDTH}>
+          <Button
+            icon="export-variant"
+            label="Share"
+            isBusy={runningAction === 'share'}
+            isDisabled={isDisabled || runningAction === 'preview'}
+            onPress={() => runAction('share')}
+          />
+        </Column>
+      </Row>
     </>
   );
 }
