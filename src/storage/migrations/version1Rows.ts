@@ -1,4 +1,4 @@
-import { ErrorLog } from '../../helpers/errorLog.helper';
+import type { ErrorLog } from '../../helpers/errorLog.helper';
 import type { History } from '../../types/history.type';
 import type { LocalMonth } from '../../types/primitive.type';
 import type { KeyValueStorage } from '../../types/services.type';

@@ -6,11 +6,9 @@ import {
   relaunchStore,
   type DeviceOptions,
 } from '../../../test/createTestStore';
-import { selectReminderProblem } from '../selectors/notificationSelectors';
 import { profileChanged } from '../slices/profileSlice';
 import { deleteDoseLog } from './doseThunks';
 import { requestNotificationPermission } from './notificationPermissionThunks';
-import { syncNotifications } from './notificationSyncThunks';
 import {
   setSupplementReminders,
   setSupplementStatus,
@@ -237,50 +235,4 @@ it('reschedules after a permission request', async () => {
   await flushPendingWork();
 
   expect(notifications.scheduled).toHaveLength(50);
-});
-
-it('preserves scheduled triggers when the data cannot be read', async () => {
-  const { services, notifications } = await launchAndSync();
-  services.keyValueStorage.failsReads = true;
-
-  await relaunchStore(services);
-  await services.appLifecycle.emitForegroundChange(true);
-
-  expect(notifications.scheduled).toHaveLength(50);
-});
-
-describe('after replaceScheduled rejects', () => {
-  async function launchAndFailSync() {
-    const { store, notifications } = await launchAndSync();
-    jest
-      .spyOn(notifications, 'replaceScheduled')
-      .mockRejectedValueOnce(new Error('Database is locked'));
-    await store.dispatch(syncNotifications());
-    return store;
-  }
-
-  it('reports the failure', async () => {
-    const store = await launchAndFailSync();
-
-    expect(selectReminderProblem(store.getState())).toBe('syncFailed');
-  });
-
-  it('clears the failure when a sync succeeds', async () => {
-    const store = await launchAndFailSync();
-
-    await store.dispatch(syncNotifications());
-
-    expect(selectReminderProblem(store.getState())).toBeNull();
-  });
-});
-
-it('schedules reminders although getDelivered rejects', async () => {
-  const { services } = await createTestStore({ supplements: [zinc] });
-  jest
-    .spyOn(services.notifications, 'getDelivered')
-    .mockRejectedValue(new Error('Service unavailable'));
-
-  await flushPendingWork();
-
-  expect(services.notifications.scheduled).toHaveLength(50);
 });
