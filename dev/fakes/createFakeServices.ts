@@ -32,7 +32,7 @@ export function createFakeServices(
     locale: { getSettings: () => localeSettings },
     keyValueStorage: new FakeStorage(),
     loadCrypto: async () => nodeCrypto,
-    notifications: new FakeNotifications(),
+    notifications: new FakeNotifications(clock),
     purchase: new FakePurchase(),
     fileSystem: fileServices,
     pdfGenerator: fileServices,

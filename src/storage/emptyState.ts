@@ -9,6 +9,6 @@ export const EMPTY_STATE: PersistedState = {
   adherenceIndex: {},
   lastChange: null,
   missingRecords: [],
-  reminders: { snoozes: [], alertedSupplementIds: [] },
+  reminders: { snoozes: [], alertedSupplementIds: [], dismissedProblem: null },
   purchase: { lifetimeUnlocked: false, verifiedAt: null },
 };

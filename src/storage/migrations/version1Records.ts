@@ -147,7 +147,12 @@ export function convertUserData(
     supplements.map(source => [source.id, convertStock(source, history)]),
   );
   return {
-    profile: { ...profile, backupNoticeDismissedOn: null, visitQuestions: '' },
+    profile: {
+      ...profile,
+      followUpMinutes: null,
+      backupNoticeDismissedOn: null,
+      visitQuestions: '',
+    },
     supplements: convertSupplements(supplements),
     stocks,
     lastChange: getLastChange([

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { DamagedRow } from '../../types/damage.type';
+import type { Timestamp } from '../../types/primitive.type';
 import type {
   NotificationPermissions,
   NotificationSubject,
@@ -18,7 +19,8 @@ interface SessionState {
   damagedRows: DamagedRow[];
   /** Failed writes since the last successful one. */
   writeFailureCount: number;
-  isPurchasePending: boolean;
+  /** When the app store last reported `pending`. Null after any other state. */
+  purchasePendingAt: Timestamp | null;
   /** True between a restore on a phone without a profile and the permission step. */
   isPermissionStepPending: boolean;
   /** Null until they are first read. */
@@ -32,7 +34,7 @@ const initialState: SessionState = {
   dataStatus: 'loading',
   damagedRows: [],
   writeFailureCount: 0,
-  isPurchasePending: false,
+  purchasePendingAt: null,
   isPermissionStepPending: false,
   notificationPermissions: null,
   hasNotificationSyncFailed: false,
@@ -93,7 +95,8 @@ export const sessionSlice = createSlice({
         state.dataStatus = 'ready';
       })
       .addCase(unlockStateReceived, (state, { payload }) => {
-        state.isPurchasePending = payload.unlockState === 'pending';
+        state.purchasePendingAt =
+          payload.unlockState === 'pending' ? payload.timestamp : null;
       }),
 });
 
