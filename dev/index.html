@@ -23,6 +23,7 @@
       <a href="?notifications=denied">Permission denied</a>
       <a href="?storage=read-error">Read error</a>
       <a href="?storage=write-error">Write error</a>
+      <a href="?scenario=sample&storage=damaged">Damaged row</a>
       <a href="?">Nothing</a>
     </nav>
     <script type="module" src="./main.tsx"></script>

@@ -1,5 +1,6 @@
 import {
   downloadFile,
+  fillBackupPassword,
   fillField,
   fillProfileStep,
   getControl,
@@ -12,8 +13,9 @@ import {
   pressButtons,
   selectOption,
   tapControl,
+  unlockBackup,
 } from './support/actions';
-import { test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 test('a new user pastes a label, logs it and finds the totals after a reload', async ({
   page,
@@ -99,17 +101,19 @@ test('the report lists the supplements', async ({ page }) => {
   );
 });
 
-test('a backup brings the streak back after all data is deleted', async ({
+test('a protected backup restores the streak after all data is deleted', async ({
   page,
 }) => {
   await openApp(page, 'scenario=sample');
   await pressButtons(page, 'Settings', 'Back up and restore');
-  const backupText = await downloadFile(page, 'Back up now');
+  await fillBackupPassword(page);
+  const backupText = await downloadFile(page, 'Save backup');
   await pressButtons(page, 'Back', 'Delete all data');
   await fillField(page, 'Type DELETE', 'DELETE');
   await pressButtons(page, 'Delete everything');
 
   await pickFile(page, 'Restore from a backup', backupText);
+  await unlockBackup(page);
   await page.getByRole('button', { name: 'Restore', exact: true }).click();
   await pressButtons(page, 'Not now');
 

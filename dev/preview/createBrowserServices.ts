@@ -16,7 +16,7 @@ import {
   browserShareSheet,
 } from './browserFiles';
 import { BrowserPdfViewer } from './BrowserPdfViewer';
-import { seedStorage } from './seedStorage';
+import { damageStorage, seedStorage } from './seedStorage';
 
 const clock: Clock = {
   getTimestamp: () => Date.now(),
@@ -60,6 +60,9 @@ export async function createBrowserServices(
     scenario: parameters.get('scenario'),
     isLocked: purchaseOutcome !== undefined,
   });
+  if (parameters.get('storage') === 'damaged') {
+    await damageStorage(storage);
+  }
 
   const notifications = new FakeNotifications(clock);
   const notificationFault = parameters.get('notifications');

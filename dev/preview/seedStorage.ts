@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit/object';
 import { PURCHASE_KEY } from '../../src/storage/rowDescriptors';
 import { serializeUserData } from '../../src/storage/serialization';
 import { readClock } from '../../src/store/thunks/clockThunks';
@@ -38,4 +39,13 @@ export async function seedStorage(
     verifiedAt: isLocked ? null : clock.getTimestamp(),
   };
   await storage.setMany({ [PURCHASE_KEY]: JSON.stringify(purchase) });
+}
+
+/** Truncates the row of one supplement. */
+export async function damageStorage(storage: KeyValueStorage): Promise<void> {
+  const keys = await storage.getAllKeys();
+  const rows = await storage.getMany(
+    keys.filter(key => key.startsWith('supplement:')).slice(0, 1),
+  );
+  await storage.setMany(mapValues(rows, text => text?.slice(0, -20) ?? ''));
 }

@@ -8,6 +8,7 @@ import type { Profile } from '../../src/types/profile.type';
 import type { UserData } from '../../src/types/userData.type';
 
 const AGE_IN_DAYS = Math.round(30.5 * 365.25);
+const BACKUP_AGE_IN_DAYS = 80;
 
 /** Female and 30 years old on `today`. */
 export function createSampleProfile(today: LocalDate): Profile {
@@ -23,7 +24,7 @@ export function createSampleProfile(today: LocalDate): Profile {
     lowStockAlertsOn: true,
     namesInNotificationsOn: false,
     acceptedTotals: {},
-    lastBackupDate: null,
+    lastBackupDate: addDays(today, -BACKUP_AGE_IN_DAYS),
     backupNoticeDismissedOn: null,
     visitQuestions: '',
   };

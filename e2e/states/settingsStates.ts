@@ -1,10 +1,12 @@
 import {
   downloadFile,
+  fillBackupPassword,
   fillField,
   openApp,
   pickFile,
   pressButtons,
   selectOption,
+  unlockBackup,
 } from '../support/actions';
 import type { StateSequence } from './stateSequence';
 
@@ -47,13 +49,21 @@ export const SETTINGS_SEQUENCES: Record<string, StateSequence> = {
     await inspectState('report-preview');
     await pressButtons(page, 'Back', 'Back', 'Back up and restore');
     await inspectState('backup');
-    const backupText = await downloadFile(page, 'Back up now');
+    await fillBackupPassword(page);
+    await inspectState('password');
+    const backupText = await downloadFile(page, 'Save backup');
     await pickFile(page, 'Restore from a backup', backupText);
+    await unlockBackup(page, 'incorrect');
+    await page.getByText('That password is wrong').waitFor();
+    await inspectState('wrong-password');
+    await unlockBackup(page);
     await page.getByText('Restore this backup?').waitFor();
     await inspectState('restore');
     await pressButtons(page, 'Cancel');
     await pickFile(page, 'Restore from a backup', backupText.slice(0, 500));
     await page.getByText('This can’t be restored').waitFor();
     await inspectState('restore-refused');
+    await openApp(page, '', '2027-04-20T09:00:00-04:00');
+    await inspectState('backup-notice');
   },
 };

@@ -72,5 +72,9 @@ export const START_SEQUENCES: Record<string, StateSequence> = {
     await getControl(page, 'checkbox', 'Iron').click();
     await scrollToText(page, 'Your latest changes aren’t saved');
     await inspectState('write-error');
+    await openApp(page, 'scenario=sample&storage=damaged');
+    await inspectState('damaged');
+    await pressButtons(page, 'Continue with the rest');
+    await inspectState('repaired');
   },
 };

@@ -10,6 +10,7 @@ import {
   pressButtons,
   scrollToText,
   selectOption,
+  tapControl,
 } from '../support/actions';
 import type { StateSequence } from './stateSequence';
 
@@ -104,9 +105,9 @@ export const SUPPLEMENT_SEQUENCES: Record<string, StateSequence> = {
     await inspectState('detail');
     await pressButtons(page, 'Back');
     await openTab(page, 'Today');
-    await getControl(page, 'checkbox', 'Ultra').click();
+    await tapControl(getControl(page, 'checkbox', 'Ultra'));
     await inspectState('today');
-    await getControl(page, 'checkbox', 'Ultra').click();
+    await tapControl(getControl(page, 'checkbox', 'Ultra'));
     await inspectState('dose-sheet');
   },
 

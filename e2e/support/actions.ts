@@ -6,6 +6,8 @@ const DEFAULT_TIME = '2027-01-08T12:24:00-05:00';
 /** Longer than any transition of the app. */
 const ANIMATION_DURATION_MS = 700;
 
+const BACKUP_PASSWORD = 'correct horse battery';
+
 const DOUBLE_TAP = { distance: 32, intervalMs: 420 };
 
 export const MULTIVITAMIN_LABEL = `Supplement Facts
@@ -106,6 +108,20 @@ export async function downloadFile(page: Page, buttonName: string) {
   const download = page.waitForEvent('download');
   await pressButtons(page, buttonName);
   return readFile(await (await download).path(), 'utf8');
+}
+
+/** Opens the backup sheet and types `BACKUP_PASSWORD` twice. */
+export async function fillBackupPassword(page: Page) {
+  await pressButtons(page, 'Back up now');
+  await page.getByLabel('Password', { exact: true }).fill(BACKUP_PASSWORD);
+  await page
+    .getByLabel('Password again', { exact: true })
+    .fill(BACKUP_PASSWORD);
+}
+
+export async function unlockBackup(page: Page, password = BACKUP_PASSWORD) {
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await pressButtons(page, 'Open backup');
 }
 
 export async function fillProfileStep(page: Page) {

@@ -33,15 +33,6 @@ export function formatPercent(percent: number | null): string {
   return percent === null ? NO_VALUE : `${percent}%`;
 }
 
-export function escapeHtml(text: string): string {
-  return text
-    .replaceAll('&', '&amp;')
-    .replaceAll('<', '&lt;')
-    .replaceAll('>', '&gt;')
-    .replaceAll('"', '&quot;')
-    .replaceAll("'", '&#39;');
-}
-
 /** Stops a line from breaking after a number, as in "8:00 AM" or "2 capsules". */
 export function insertNonBreakingSpaces(text: string): string {
   return text.replace(/(\d) /g, '$1\u00A0');

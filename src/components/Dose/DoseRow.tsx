@@ -30,6 +30,8 @@ const ACCESSIBILITY_ACTIONS = [
 interface DoseRowProps {
   dose: Dose;
   badge?: BadgeProps;
+  /** Laid out invisibly without `badge`, so that the rows below do not move when a badge is removed. */
+  placeholderBadge?: BadgeProps;
   /** For a row under a heading of its planned time, which logs the dose as taken now. */
   isInTimeGroup?: boolean;
   /** Opens the dose sheet. Without it, the row is read-only. */
@@ -39,6 +41,7 @@ interface DoseRowProps {
 export function DoseRow({
   dose,
   badge,
+  placeholderBadge,
   isInTimeGroup = false,
   onOpen,
 }: DoseRowProps): ReactElement {
@@ -53,6 +56,7 @@ export function DoseRow({
 
   const { supplement, revision, status, units } = dose;
   const isPending = status === 'pending';
+  const layoutBadge = badge ?? placeholderBadge;
   const timeText = formatDoseTime(dose, locale);
   const details = [
     formatPortion(revision, units, locale),
@@ -95,9 +99,12 @@ export function DoseRow({
           trailing={onOpen && <CheckMark isChecked={status === 'taken'} />}
           {...controlProps}
         >
-          {badge && (
-            <Row style={styles.badge}>
-              <Badge {...badge} />
+          {layoutBadge && (
+            <Row
+              aria-hidden={!badge}
+              style={[styles.badge, !badge && styles.invisible]}
+            >
+              <Badge {...layoutBadge} />
             </Row>
           )}
         </ListRow>
@@ -108,4 +115,5 @@ export function DoseRow({
 
 const styles = StyleSheet.create({
   badge: { marginTop: 4 },
+  invisible: { opacity: 0 },
 });

@@ -5,6 +5,7 @@ import { useServices } from '../../hooks/app/useServices';
 import { useTask } from '../../hooks/common/useTask';
 import { generateReport } from '../../store/thunks/reportThunks';
 import type { DateRange } from '../../types/primitive.type';
+import { describeExportFailure } from '../Backup/ExportStatus';
 import { Button } from '../Controls/Button';
 import { Banner } from '../Feedback/Banner';
 import { TaskProgress } from '../Feedback/TaskProgress';
@@ -59,7 +60,7 @@ export function ReportActions({
         <Banner
           tone="danger"
           title="The report couldn’t be made"
-          message="Check that this phone has some free space, then try again."
+          message={describeExportFailure(generation.error)}
         />
       )}
       {sharing.status === 'failed' && <ShareFailedBanner />}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import { formatStockForecast } from '../../helpers/stock.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
@@ -50,7 +50,14 @@ export const TodayDoseRow = memo(function TodayDoseRow({
     state => dose && selectBadge(state, dose),
     shallowEqual,
   );
+  const [initialBadge] = useState(badge);
   return dose ? (
-    <DoseRow isInTimeGroup dose={dose} badge={badge} onOpen={onOpen} />
+    <DoseRow
+      isInTimeGroup
+      dose={dose}
+      badge={badge}
+      placeholderBadge={initialBadge}
+      onOpen={onOpen}
+    />
   ) : null;
 });

@@ -10,6 +10,7 @@ import {
   selectTodaySlots,
 } from '../../store/selectors/todaySelectors';
 import type { Dose } from '../../types/history.type';
+import { BackupNotice } from '../Backup/BackupNotice';
 import { DoseSheet } from '../Dose/DoseSheet';
 import { Column } from '../Layout/Flex';
 import { useScrollContentStyle } from '../Layout/Screen';
@@ -59,6 +60,7 @@ export function TodayList(): ReactElement {
             <ExcessBanner />
             <ReminderProblemNotice />
             <YesterdayNotice />
+            <BackupNotice />
             {collapsedIds.length > 0 && (
               <EarlierToday
                 doseIds={collapsedIds}

@@ -1,4 +1,4 @@
-import { escapeHtml } from '../../helpers/text.helper';
+import { escape } from 'es-toolkit/string';
 
 /** HTML that is safe to embed. Only `renderHtml` creates it. */
 export interface Markup {
@@ -10,7 +10,7 @@ type MarkupValue =
 
 function renderValue(value: MarkupValue | undefined): string {
   if (typeof value === 'string' || typeof value === 'number') {
-    return escapeHtml(String(value));
+    return escape(String(value));
   }
   if (!value) {
     return '';

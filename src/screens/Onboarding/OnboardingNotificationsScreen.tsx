@@ -32,8 +32,8 @@ export function OnboardingNotificationsScreen({
   };
   // A denied or failed request also ends onboarding: Today reports the missing permission.
   const requestPermission = async (): Promise<void> => {
-    const permissions = await dispatch(requestNotificationPermission()).catch(
-      () => null,
+    const permissions = await request.runOperation(() =>
+      dispatch(requestNotificationPermission()),
     );
     if (permissions?.canNotify && !permissions.canScheduleExactly) {
       setNeedsExactAlarms(true);
@@ -47,7 +47,7 @@ export function OnboardingNotificationsScreen({
   ) : (
     <ReminderOfferStep
       isRequesting={request.status === 'running'}
-      onAccept={() => request.runOperation(requestPermission)}
+      onAccept={requestPermission}
       onDecline={() => finishOnboarding(DECLINED_SETTINGS)}
     />
   );

@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import isDeepEqual from 'fast-deep-equal';
 import { getMonth } from '../../domain/common/localDate';
 import { omitStaleReminders } from '../../domain/doses/deliveredReminders';
 import {
@@ -16,6 +16,7 @@ import {
 } from '../selectors/notificationSelectors';
 import { selectStockForecast } from '../selectors/stockSelectors';
 import { loadHistoryMonths } from './historyThunks';
+import { recordError } from './persistenceThunks';
 
 /** Returns `notification` with the content that matches `state`, or null when it is obsolete. */
 function rebuildNotification(
@@ -87,7 +88,7 @@ export const syncDeliveredNotifications =
       );
       if (!expected) {
         await notifications.dismissDelivered(notification.id);
-      } else if (!isEqual(expected, notification)) {
+      } else if (!isDeepEqual(expected, notification)) {
         await notifications.updateDelivered(expected);
       }
     }
@@ -96,14 +97,15 @@ export const syncDeliveredNotifications =
 /** Removes the requests to open the app. */
 export const dismissOpenAppNotifications =
   (): AppThunk =>
-  async (_dispatch, _getState, { notifications }) => {
+  async (dispatch, _getState, { notifications }) => {
     try {
       for (const { id, subject } of await notifications.getDelivered()) {
         if (subject.kind === 'openApp') {
           await notifications.dismissDelivered(id);
         }
       }
-    } catch {
+    } catch (error) {
       // The next foreground event retries.
+      dispatch(recordError(error));
     }
   };

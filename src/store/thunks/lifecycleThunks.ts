@@ -11,15 +11,15 @@ import { verifyPurchase } from './purchaseThunks';
 /** The start-up work of the user interface, which a headless start skips. */
 export const startSession =
   (): AppThunk =>
-  async (dispatch, _getState, { fileSystem }) => {
+  async (dispatch, _getState, { errorLog, fileSystem }) => {
     await Promise.all([
       dispatch(verifyPurchase()),
       // Before the first sync, so that Today renders with its notice. The sync reports a failure.
-      dispatch(refreshNotificationPermissions()).catch(() => undefined),
+      dispatch(refreshNotificationPermissions()).catch(errorLog.recordError),
       dispatch(dismissOpenAppNotifications()),
       // The OS does not report when a share has finished, so exports remain until the
       // next launch. A failed deletion is retried then.
-      fileSystem.deleteTemporaryFiles().catch(() => undefined),
+      fileSystem.deleteTemporaryFiles().catch(errorLog.recordError),
     ]);
   };
 

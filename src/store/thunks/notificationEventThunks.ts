@@ -51,9 +51,9 @@ const syncAndSave = (): AppThunk => async dispatch => {
 
 const handleReminderAction =
   (event: NotificationEvent): AppThunk =>
-  async (dispatch, _getState, { notifications }) => {
+  async (dispatch, _getState, { errorLog, notifications }) => {
     const isSaved = await dispatch(applyReminderAction(event)).catch(
-      () => false,
+      errorLog.recordError,
     );
     await dispatch(syncAndSave());
     if (!isSaved) {

@@ -35,6 +35,7 @@ import {
 import { listCurrentMonths, refreshClock } from './clockThunks';
 import { syncDeliveredNotifications } from './deliveredNotificationThunks';
 import { loadHistoryMonths } from './historyThunks';
+import { recordError } from './persistenceThunks';
 
 /** A snoozed reminder can be of any earlier date. */
 const loadReminderMonths = (): AppThunk => (dispatch, getState) => {
@@ -128,7 +129,8 @@ export const syncNotifications =
           await dispatch(sendAlertIfStockLow(supplement));
         }
         dispatch(notificationSyncEnded({ hasFailed: false }));
-      } catch {
+      } catch (error) {
+        dispatch(recordError(error));
         dispatch(notificationSyncEnded({ hasFailed: true }));
       }
       if (selectReminderProblem(getState()) === null) {

@@ -5,6 +5,7 @@ import type {
 } from '../../types/purchase.type';
 import type { AppThunk } from '../rootReducer';
 import { unlockStateReceived } from '../slices/purchaseSlice';
+import { recordError } from './persistenceThunks';
 
 /**
  * A StoreKit query cannot distinguish a pending request from a declined one, so
@@ -33,8 +34,9 @@ export const verifyPurchase =
       if (unlockState === 'unlocked' || !isInGracePeriod) {
         dispatch(applyUnlockState(unlockState));
       }
-    } catch {
+    } catch (error) {
       // An unreachable app store does not change the cached unlock.
+      dispatch(recordError(error));
     }
   };
 
