@@ -3,6 +3,7 @@ import { mapValues, omit, pick } from 'es-toolkit/object';
 import { buildMonthIndex } from '../src/domain/adherence/adherenceIndex';
 import { getMonth, listDates } from '../src/domain/common/localDate';
 import { changeSupplementStatus } from '../src/domain/schedule/pauses';
+import { listDoseSlots } from '../src/domain/schedule/phases';
 import { UNCOUNTED_STOCK } from '../src/domain/stock/stockCounts';
 import { getRevisionOnDate } from '../src/domain/supplements/revisions';
 import { EMPTY_STATE } from '../src/storage/emptyState';
@@ -188,8 +189,8 @@ export function changeStatusOn(
 
 export function listSlotIds({ revisions }: Supplement): string[] {
   return uniq(
-    revisions.flatMap(
-      ({ schedule }) => schedule?.doseSlots.map(({ id }) => id) ?? [],
+    revisions.flatMap(({ schedule }) =>
+      listDoseSlots(schedule).map(({ id }) => id),
     ),
   );
 }

@@ -3,13 +3,12 @@ import { addDecimals, isGreaterThan } from '../domain/common/decimal';
 import { formatNumber } from '../helpers/number.helper';
 import type { Decimal } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
+import { MAX_STOCK_UNITS } from '../types/stock.type';
 import {
   createAmountSchema,
   createNumberSchema,
   type TextSchema,
 } from './numberFields';
-
-const MAX_STOCK_UNITS = '100000';
 
 export function createStockCountSchema(
   locale: LocaleSettings,

@@ -9,6 +9,7 @@ const MAX_RELATIVE_DAY_COUNT = 14;
 
 const FIXED_TEXTS = {
   enoughToFinish: 'Enough to finish',
+  enoughUntilPause: 'Enough until paused',
   overOneYear: 'Over a year left',
   nothingDue: NO_VALUE,
 };

@@ -33,6 +33,10 @@ const MAX_TIMESTAMP = 253_402_128_000_000;
 
 export const idSchema = z.string().min(1);
 export const decimalSchema = z.string().regex(/^\d+(\.\d+)?$/);
+/** A decimal that is not zero within the 12 places of the arithmetic. */
+export const divisorSchema = decimalSchema.regex(
+  /^(\d*[1-9]|0+\.\d{0,11}[1-9])/,
+);
 export const signedDecimalSchema = z.string().regex(/^-?\d+(\.\d+)?$/);
 export const localDateSchema = z.iso.date();
 export const localMonthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);

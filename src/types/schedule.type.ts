@@ -7,7 +7,7 @@ import {
 } from './primitive.type';
 
 const doseSlotSchema = z.object({
-  /** Stable across revisions, and unique among all supplements. */
+  /** Stable across revisions, and unique among all phases and supplements. */
   id: idSchema,
   time: localTimeSchema,
   units: decimalSchema,
@@ -16,30 +16,56 @@ const doseSlotSchema = z.object({
 
 const dayCountSchema = z.int().positive();
 
-const scheduleBaseSchema = z.object({
-  /** The first date that can be due. It also anchors intervals and cycles. */
-  startDate: localDateSchema,
-  endDate: localDateSchema.nullable(),
-  doseSlots: z.array(doseSlotSchema).min(1),
-});
+export const MAX_PHASE_COUNT = 6;
+/** Of a phase or a course. It allows a phase to be added to a schedule that started ten years ago. */
+export const MAX_DURATION_DAY_COUNT = 7000;
 
-export const scheduleSchema = z.discriminatedUnion('type', [
-  scheduleBaseSchema.extend({ type: z.literal('daily') }),
-  scheduleBaseSchema.extend({
+const phaseBaseSchema = z.object({ doseSlots: z.array(doseSlotSchema).min(1) });
+
+/** A pattern and its doses. Intervals and cycles count from the first date of the phase. */
+const phaseSchema = z.discriminatedUnion('type', [
+  phaseBaseSchema.extend({ type: z.literal('daily') }),
+  phaseBaseSchema.extend({
     type: z.literal('weekdays'),
     /** 0 is Sunday. */
     weekdays: z.array(z.int().min(0).max(6)),
   }),
-  scheduleBaseSchema.extend({
+  phaseBaseSchema.extend({
     type: z.literal('interval'),
     intervalDays: dayCountSchema,
   }),
-  scheduleBaseSchema.extend({
+  phaseBaseSchema.extend({
     type: z.literal('cycle'),
     cycleOnDays: dayCountSchema,
     cycleOffDays: dayCountSchema,
   }),
 ]);
 
+const laterPhaseSchema = phaseSchema.and(
+  z.object({
+    /** The duration of the preceding phase. */
+    startsAfterDays: dayCountSchema.max(MAX_DURATION_DAY_COUNT),
+  }),
+);
+
+/** The first phase, and the fields that apply to all phases. */
+export const scheduleSchema = phaseSchema.and(
+  z.object({
+    /** The first date of the first phase. */
+    startDate: localDateSchema,
+    endDate: localDateSchema.nullable(),
+    /** Absent rather than empty, so that equal schedules are deeply equal. */
+    laterPhases: z
+      .array(laterPhaseSchema)
+      .min(1)
+      .max(MAX_PHASE_COUNT - 1)
+      .optional(),
+    /** The supplement whose end date determines `startDate`, until that date has passed. */
+    predecessorId: idSchema.optional(),
+  }),
+);
+
 export type DoseSlot = z.infer<typeof doseSlotSchema>;
+export type Phase = z.infer<typeof phaseSchema>;
+export type LaterPhase = z.infer<typeof laterPhaseSchema>;
 export type Schedule = z.infer<typeof scheduleSchema>;

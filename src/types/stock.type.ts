@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   decimalSchema,
+  divisorSchema,
   idSchema,
   localDateSchema,
   signedDecimalSchema,
@@ -10,6 +11,15 @@ import {
 import { SERVING_UNIT_LABELS } from './supplement.type';
 
 const unitLabelSchema = z.enum(SERVING_UNIT_LABELS);
+
+export const MAX_STOCK_UNITS = '100000';
+
+const packSchema = z.object({
+  /** In the unit of the latest revision. */
+  units: divisorSchema,
+  /** In the currency of the device. */
+  price: decimalSchema.nullable(),
+});
 
 export const stockSchema = z.object({
   /** In the unit of the latest revision. Null when the user does not count this supplement. */
@@ -27,6 +37,7 @@ export const stockSchema = z.object({
     .nullable(),
   /** The last count reflects every dose that was taken before this instant. */
   countedAt: timestampSchema.nullable(),
+  pack: packSchema.nullable(),
 });
 
 export const stockEventSchema = z.object({
@@ -41,6 +52,7 @@ export const stockEventSchema = z.object({
   resultingUnits: decimalSchema.nullable(),
 });
 
+export type Pack = z.infer<typeof packSchema>;
 export type Stock = z.infer<typeof stockSchema>;
 export type StockEvent = z.infer<typeof stockEventSchema>;
 export type LowStockThresholds = Pick<
@@ -53,7 +65,10 @@ export type RunOut =
   | { kind: 'daysRemaining'; dayCount: number }
   | { kind: 'servingsRemaining'; servingCount: number }
   | { kind: 'date'; dayCount: number; lastCoveredDate: LocalDate | null }
-  | { kind: 'enoughToFinish' | 'overOneYear' | 'nothingDue' };
+  | {
+      kind:
+        'enoughToFinish' | 'enoughUntilPause' | 'overOneYear' | 'nothingDue';
+    };
 
 export interface StockForecast {
   runOut: RunOut;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   decimalSchema,
+  divisorSchema,
   idSchema,
   localDateSchema,
   localDateTimeSchema,
@@ -77,8 +78,8 @@ const supplementRevisionSchema = z.object({
   createdAt: timestampSchema.nullable(),
   form: z.enum(DOSE_FORMS),
   servingUnitLabel: z.enum(SERVING_UNIT_LABELS),
-  /** Units per serving. It is a divisor, so it is not zero within 12 places. */
-  servingSize: decimalSchema.regex(/^(\d*[1-9]|0+\.\d{0,11}[1-9])/),
+  /** Units per serving. */
+  servingSize: divisorSchema,
   nutrients: z.array(nutrientAmountSchema),
   otherIngredients: z.array(otherIngredientSchema),
   /** Null means "as needed". */
@@ -103,6 +104,7 @@ export const supplementSchema = z.object({
   remindersOn: z.boolean(),
   /** Append-only, because logs refer to them by index. A later one overrides an earlier one. */
   revisions: z.array(supplementRevisionSchema).min(1),
+  /** In the order of `sortPauses`. They can overlap. */
   pauses: z.array(pauseSchema),
   /** Slots that were created after their planned time. They count only if logged. */
   optionalSlots: z.array(localDateTimeSchema),
@@ -140,4 +142,6 @@ export interface SupplementDraft
   content: RevisionContent;
   /** A new count. Null stops counting; absent preserves the current count. */
   stockUnits?: Stock['stockUnits'];
+  /** Absent preserves the current pack. */
+  pack?: Stock['pack'];
 }

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import {
-  getDefaultDoseUnits,
-  getRevisionOnDate,
-} from '../../domain/supplements/revisions';
+import { getDefaultDoseUnits } from '../../domain/schedule/phases';
+import { getRevisionOnDate } from '../../domain/supplements/revisions';
 import { formatRelativeDate } from '../../helpers/date.helper';
 import { joinDetails } from '../../helpers/text.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
@@ -28,7 +26,7 @@ export function ExtraDoseForm({
   const today = useAppSelector(selectToday);
   const { takeExtraDose } = useDoseActions();
   const revision = getRevisionOnDate(supplement, plannedDate);
-  const units = getDefaultDoseUnits(revision);
+  const units = getDefaultDoseUnits(revision, plannedDate);
   return (
     <>
       <SupplementHeading

@@ -31,7 +31,9 @@ function describeEntry(
   const deltaText = formatUnits(delta.replace('-', ''), unitLabel, locale);
   switch (reason) {
     case 'refill':
-      return `Refilled ${deltaText}`;
+      return isGreaterThan(delta, '0')
+        ? `Refilled ${deltaText}`
+        : `Undid a refill of ${deltaText}`;
     case 'dose':
       return isGreaterThan(delta, '0')
         ? `Put back ${deltaText}`

@@ -59,6 +59,14 @@ export function divideDecimals(dividend: Decimal, divisor: Decimal): Decimal {
   );
 }
 
+/** The quotient, rounded up to a whole number. Both operands are positive. */
+export function divideRoundingUp(dividend: Decimal, divisor: Decimal): number {
+  const scaledDivisor = toScaledInteger(divisor);
+  return Number(
+    (toScaledInteger(dividend) + scaledDivisor - 1n) / scaledDivisor,
+  );
+}
+
 /** Returns -1, 0 or 1 as `left` is less than, equal to or greater than `right`. */
 export function compareDecimals(left: Decimal, right: Decimal): number {
   return Math.sign(Number(toScaledInteger(left) - toScaledInteger(right)));

@@ -5,6 +5,7 @@ import type {
 } from '../../types/primitive.type';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
+export const DAYS_PER_WEEK = 7;
 const MONTHS_PER_YEAR = 12;
 /** Day number 0, 1970-01-01, was a Thursday. */
 const EPOCH_WEEKDAY = 4;

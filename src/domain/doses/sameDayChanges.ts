@@ -1,20 +1,30 @@
 import { minBy } from 'es-toolkit/array';
 import type { Dose, DoseLog } from '../../types/history.type';
-import type { LocalDateTime, LocalTime } from '../../types/primitive.type';
-import type { DoseSlot } from '../../types/schedule.type';
+import type {
+  LocalDate,
+  LocalDateTime,
+  LocalTime,
+} from '../../types/primitive.type';
+import type { DoseSlot, Schedule } from '../../types/schedule.type';
 import type { Supplement } from '../../types/supplement.type';
 import { toMinuteOfDay } from '../common/localTime';
 import { listDueSlots } from '../schedule/dueDays';
-import { findDoseSlot } from '../schedule/schedule';
+import { getPhasePosition, mapPhaseSlots } from '../schedule/phases';
 import { getLatestRevision } from '../supplements/revisions';
 import { getPlannedTime, listDoses } from './doses';
+
+function listPhaseSlots(schedule: Schedule, date: LocalDate): DoseSlot[] {
+  return getPhasePosition(schedule, date).phase.doseSlots;
+}
 
 /** How a slot of a changed schedule can continue a logged dose, best match first. */
 const SLOT_MATCHERS: ((doseSlot: DoseSlot, dose: Dose) => boolean)[] = [
   (doseSlot, dose) => doseSlot.time === getPlannedTime(dose),
   (doseSlot, dose) => doseSlot.id === dose.id,
-  // A slot that was added after the dose was logged replaces the dose's removed slot.
-  (doseSlot, dose) => !findDoseSlot(dose.revision.schedule, doseSlot.id),
+  // A slot that was not planned when the dose was logged replaces the dose's removed slot.
+  (doseSlot, { revision: { schedule }, plannedDate }) =>
+    !schedule ||
+    listPhaseSlots(schedule, plannedDate).every(({ id }) => id !== doseSlot.id),
 ];
 
 function swapSlotIds(
@@ -31,28 +41,30 @@ function swapSlotIds(
 
 /** Gives the id of each logged dose to the slot that continues it, so that the slot is not due again. */
 function assignLoggedSlotIds(
-  initialSlots: DoseSlot[],
+  initialSchedule: Schedule,
   loggedDoses: readonly Dose[],
-): DoseSlot[] {
+): Schedule {
   const assignedIds = new Set<string>();
-  let doseSlots = initialSlots;
+  let schedule = initialSchedule;
   for (const matchesDose of SLOT_MATCHERS) {
     for (const dose of loggedDoses.filter(({ id }) => !assignedIds.has(id))) {
       const plannedMinute = toMinuteOfDay(getPlannedTime(dose));
       const nearestSlot = minBy(
-        doseSlots.filter(
+        listPhaseSlots(schedule, dose.plannedDate).filter(
           doseSlot =>
             !assignedIds.has(doseSlot.id) && matchesDose(doseSlot, dose),
         ),
         ({ time }) => Math.abs(toMinuteOfDay(time) - plannedMinute),
       );
       if (nearestSlot) {
-        doseSlots = swapSlotIds(doseSlots, nearestSlot.id, dose.id);
+        schedule = mapPhaseSlots(schedule, doseSlots =>
+          swapSlotIds(doseSlots, nearestSlot.id, dose.id),
+        );
         assignedIds.add(dose.id);
       }
     }
   }
-  return doseSlots;
+  return schedule;
 }
 
 function preserveLoggedSlots(
@@ -63,16 +75,13 @@ function preserveLoggedSlots(
   if (!revision.schedule) {
     return changed;
   }
-  const doseSlots = assignLoggedSlotIds(
-    revision.schedule.doseSlots,
+  const schedule = assignLoggedSlotIds(
+    revision.schedule,
     previousDoses.filter(({ doseSlot, doseLog }) => doseSlot && doseLog),
   );
   return {
     ...changed,
-    revisions: [
-      ...changed.revisions.slice(0, -1),
-      { ...revision, schedule: { ...revision.schedule, doseSlots } },
-    ],
+    revisions: [...changed.revisions.slice(0, -1), { ...revision, schedule }],
   };
 }
 

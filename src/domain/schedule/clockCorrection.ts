@@ -16,6 +16,7 @@ import {
   findRevisionOnDate,
   getLatestRevision,
 } from '../supplements/revisions';
+import { sortPauses } from './pauses';
 
 /** Travel across the date line moves the local date back by at most this much. */
 const TOLERATED_DAY_COUNT = 2;
@@ -115,7 +116,9 @@ export function redateSupplement(
   const today = reading.now.date;
   return {
     ...redateRevisions(supplement, reading),
-    pauses: supplement.pauses.flatMap(pause => redatePause(pause, today)),
+    pauses: sortPauses(
+      supplement.pauses.flatMap(pause => redatePause(pause, today)),
+    ),
     addedOn: getEarlierDate(supplement.addedOn, today),
   };
 }

@@ -6,8 +6,8 @@ import {
   findRevisionOnDate,
   getLatestRevision,
 } from '../supplements/revisions';
-import { findPauseOnDate, isPausedOnDate } from './pauses';
-import { isDueOnDate, isWithinSchedule } from './schedule';
+import { getResumeDate, isPausedOnDate } from './pauses';
+import { isWithinSchedule, listScheduledSlots } from './schedule';
 
 export interface DueDay {
   date: LocalDate;
@@ -19,10 +19,8 @@ export function listDueSlots(
   date: LocalDate,
 ): DoseSlot[] {
   const schedule = findRevisionOnDate(supplement, date)?.schedule;
-  return schedule &&
-    !isPausedOnDate(supplement, date) &&
-    isDueOnDate(schedule, date)
-    ? schedule.doseSlots
+  return schedule && !isPausedOnDate(supplement, date)
+    ? listScheduledSlots(schedule, date)
     : [];
 }
 
@@ -57,7 +55,7 @@ export function hasEnded(supplement: Supplement, today: LocalDate): boolean {
 export function isOngoing(supplement: Supplement, today: LocalDate): boolean {
   return (
     supplement.archivedAt === null &&
-    findPauseOnDate(supplement, today)?.endDate !== null &&
+    getResumeDate(supplement, today) !== null &&
     !hasEnded(supplement, today)
   );
 }

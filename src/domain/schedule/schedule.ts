@@ -1,39 +1,40 @@
 import { sortBy } from 'es-toolkit/array';
-import type { LocalDate } from '../../types/primitive.type';
-import type { DoseSlot, Schedule } from '../../types/schedule.type';
-import { countDaysBetween, getWeekday, toDayNumber } from '../common/localDate';
+import type { Decimal, LocalDate } from '../../types/primitive.type';
+import type { DoseSlot, Phase, Schedule } from '../../types/schedule.type';
+import { sumDecimals } from '../common/decimal';
+import { DAYS_PER_WEEK, getWeekday, toDayNumber } from '../common/localDate';
+import { getPhasePosition, listDoseSlots, type PhasePosition } from './phases';
 
 /** How many days ahead averages, limit checks and the timing planner look. */
 export const PROJECTION_DAY_COUNT = 28;
 
-function matchesPattern(schedule: Schedule, date: LocalDate): boolean {
-  const daysSinceStart = countDaysBetween(schedule.startDate, date);
-  switch (schedule.type) {
+function matchesPattern(
+  { phase, dayIndex }: PhasePosition,
+  date: LocalDate,
+): boolean {
+  switch (phase.type) {
     case 'daily':
       return true;
     case 'weekdays':
-      return schedule.weekdays.includes(getWeekday(toDayNumber(date)));
+      return phase.weekdays.includes(getWeekday(toDayNumber(date)));
     case 'interval':
-      return daysSinceStart % schedule.intervalDays === 0;
+      return dayIndex % phase.intervalDays === 0;
     case 'cycle':
-      return (
-        daysSinceStart % (schedule.cycleOnDays + schedule.cycleOffDays) <
-        schedule.cycleOnDays
-      );
+      return dayIndex % getPeriodDayCount(phase) < phase.cycleOnDays;
   }
 }
 
-/** The number of days after which the pattern of `schedule` repeats. */
-export function getPeriodDayCount(schedule: Schedule): number {
-  switch (schedule.type) {
+/** The number of days after which the pattern of `phase` repeats. */
+export function getPeriodDayCount(phase: Phase): number {
+  switch (phase.type) {
     case 'daily':
       return 1;
     case 'weekdays':
-      return 7;
+      return DAYS_PER_WEEK;
     case 'interval':
-      return schedule.intervalDays;
+      return phase.intervalDays;
     case 'cycle':
-      return schedule.cycleOnDays + schedule.cycleOffDays;
+      return phase.cycleOnDays + phase.cycleOffDays;
   }
 }
 
@@ -44,15 +45,33 @@ export function isWithinSchedule(
   return startDate <= date && date <= (endDate ?? date);
 }
 
+/** The slots that `schedule` has on `date`, regardless of pauses. */
+export function listScheduledSlots(
+  schedule: Schedule,
+  date: LocalDate,
+): DoseSlot[] {
+  if (!isWithinSchedule(schedule, date)) {
+    return [];
+  }
+  const position = getPhasePosition(schedule, date);
+  return matchesPattern(position, date) ? position.phase.doseSlots : [];
+}
+
 export function isDueOnDate(schedule: Schedule, date: LocalDate): boolean {
-  return isWithinSchedule(schedule, date) && matchesPattern(schedule, date);
+  return listScheduledSlots(schedule, date).length > 0;
 }
 
 export function findDoseSlot(
   schedule: Schedule | null,
   doseSlotId: string | null,
 ): DoseSlot | undefined {
-  return schedule?.doseSlots.find(({ id }) => id === doseSlotId);
+  const hasId = ({ id }: DoseSlot): boolean => id === doseSlotId;
+  // This runs once per log, so the common case allocates no list.
+  return schedule?.doseSlots.find(hasId) ?? listDoseSlots(schedule).find(hasId);
+}
+
+export function sumUnits(doses: readonly Pick<DoseSlot, 'units'>[]): Decimal {
+  return sumDecimals(doses.map(({ units }) => units));
 }
 
 export function sortDoseSlots(doseSlots: readonly DoseSlot[]): DoseSlot[] {
@@ -66,19 +85,17 @@ interface CyclePosition {
   phaseDayCount: number;
 }
 
-/** Null unless `schedule` is a cycle that runs on `date`. */
+/** Null unless `schedule` runs a cycle on `date`. */
 export function getCyclePosition(
   schedule: Schedule,
   date: LocalDate,
 ): CyclePosition | null {
-  if (schedule.type !== 'cycle' || !isWithinSchedule(schedule, date)) {
+  const { phase, dayIndex } = getPhasePosition(schedule, date);
+  if (phase.type !== 'cycle' || !isWithinSchedule(schedule, date)) {
     return null;
   }
-  const { cycleOnDays, cycleOffDays } = schedule;
-  const dayOfCycle =
-    (countDaysBetween(schedule.startDate, date) %
-      (cycleOnDays + cycleOffDays)) +
-    1;
+  const { cycleOnDays, cycleOffDays } = phase;
+  const dayOfCycle = (dayIndex % getPeriodDayCount(phase)) + 1;
   return dayOfCycle <= cycleOnDays
     ? { phase: 'on', dayOfPhase: dayOfCycle, phaseDayCount: cycleOnDays }
     : {

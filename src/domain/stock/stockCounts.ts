@@ -2,7 +2,11 @@ import type { Ledger } from '../../types/history.type';
 import type { ClockReading, Decimal } from '../../types/primitive.type';
 import type { Stock, StockEvent } from '../../types/stock.type';
 import type { Supplement } from '../../types/supplement.type';
-import { addDecimals, subtractDecimals } from '../common/decimal';
+import {
+  addDecimals,
+  getMaxDecimal,
+  subtractDecimals,
+} from '../common/decimal';
 import { getHistoryDay, updateHistoryDay } from '../common/historyDays';
 import { getLatestRevision } from '../supplements/revisions';
 
@@ -17,6 +21,7 @@ export const UNCOUNTED_STOCK: Stock = {
   lowStockServings: 5,
   lastRefill: null,
   countedAt: null,
+  pack: null,
 };
 
 export function getStock({ stocks }: Ledger, supplementId: string): Stock {
@@ -75,6 +80,30 @@ export function applyRefill(
   return changeStock(ledger, changes, 'refill', context);
 }
 
+/** What the undo of a refill needs. */
+export interface Refill {
+  supplementId: string;
+  units: Decimal;
+  previousStock: Stock;
+}
+
+/** Subtracts `refill` again, unless a later count has replaced the stock. */
+export function revertRefill(
+  ledger: Ledger,
+  { units, previousStock }: Refill,
+  context: ChangeContext,
+): Ledger {
+  const { stockUnits, countedAt } = getStock(ledger, context.supplement.id);
+  if (stockUnits === null || countedAt !== previousStock.countedAt) {
+    return ledger;
+  }
+  const changes = {
+    stockUnits: getMaxDecimal(subtractDecimals(stockUnits, units), '0'),
+    lastRefill: previousStock.lastRefill,
+  };
+  return changeStock(ledger, changes, 'refill', context);
+}
+
 /** Sets an absolute count. Null stops counting. */
 export function applyCount(
   ledger: Ledger,
@@ -95,11 +124,14 @@ export function applyCount(
   );
 }
 
-/** The amount that a refill starts with: that of the last one, if it was in the current unit. */
+/** The amount that a refill starts with: a full pack, else that of the last refill in the current unit. */
 export function getDefaultRefillUnits(
   supplement: Supplement,
-  { lastRefill }: Stock,
+  { pack, lastRefill }: Stock,
 ): Decimal | null {
+  if (pack) {
+    return pack.units;
+  }
   return lastRefill?.unitLabel ===
     getLatestRevision(supplement).servingUnitLabel
     ? lastRefill.units

@@ -12,7 +12,6 @@ import {
   isZero,
   multiplyDecimals,
   subtractDecimals,
-  sumDecimals,
 } from '../common/decimal';
 import {
   addDays,
@@ -21,7 +20,8 @@ import {
   listDates,
 } from '../common/localDate';
 import { isOngoing, listDueSlots } from '../schedule/dueDays';
-import { PROJECTION_DAY_COUNT } from '../schedule/schedule';
+import { getResumeDate } from '../schedule/pauses';
+import { PROJECTION_DAY_COUNT, sumUnits } from '../schedule/schedule';
 import {
   getLatestRevision,
   getRevisionOnDate,
@@ -47,17 +47,13 @@ function listStockSlots(supplement: Supplement, date: LocalDate): DoseSlot[] {
     : [];
 }
 
-function sumSlotUnits(doseSlots: readonly DoseSlot[]): Decimal {
-  return sumDecimals(doseSlots.map(({ units }) => units));
-}
-
 /** Stock ÷ average daily units of the next 28 days, rounded down. Null when that average is 0. */
 function getDaysRemaining({
   supplement,
   stockUnits,
   today,
 }: StockForecastInput): number | null {
-  const projectedUnits = sumSlotUnits(
+  const projectedUnits = sumUnits(
     listDates(getRangeStartingOn(today, PROJECTION_DAY_COUNT)).flatMap(date =>
       listStockSlots(supplement, date),
     ),
@@ -78,7 +74,8 @@ interface Depletion {
   lastCoveredDate: LocalDate | null;
 }
 
-function findDepletion(
+/** Searches today and the `horizonDayCount` days after it. */
+export function findDepletion(
   { supplement, stockUnits, today, pendingUnits }: StockForecastInput,
   horizonDayCount: number,
 ): Depletion | null {
@@ -89,7 +86,7 @@ function findDepletion(
     const dueUnits =
       dayCount === 0
         ? pendingUnits
-        : sumSlotUnits(listStockSlots(supplement, date));
+        : sumUnits(listStockSlots(supplement, date));
     if (isGreaterThan(dueUnits, remainingUnits)) {
       return { date, dayCount, lastCoveredDate };
     }
@@ -110,6 +107,9 @@ function getDistantRunOut(input: StockForecastInput): RunOut {
     countDaysBetween(today, schedule.endDate) <= HORIZON_DAY_COUNT
   ) {
     return { kind: 'enoughToFinish' };
+  }
+  if (getResumeDate(supplement, addDays(today, HORIZON_DAY_COUNT)) === null) {
+    return { kind: 'enoughUntilPause' };
   }
   const dayCount = getDaysRemaining(input) ?? 0;
   return dayCount >= HORIZON_DAY_COUNT

@@ -1,10 +1,5 @@
+import type { ClockReading, LocalDate } from '../../types/primitive.type';
 import type {
-  ClockReading,
-  Decimal,
-  LocalDate,
-} from '../../types/primitive.type';
-import type {
-  RevisionContent,
   Supplement,
   SupplementRevision,
 } from '../../types/supplement.type';
@@ -62,14 +57,6 @@ export function isInStockUnit(
   return (
     revision.servingUnitLabel === getLatestRevision(supplement).servingUnitLabel
   );
-}
-
-/** The amount that an extra dose starts with: the first slot's, else one serving. */
-export function getDefaultDoseUnits({
-  schedule,
-  servingSize,
-}: RevisionContent): Decimal {
-  return schedule?.doseSlots[0]?.units ?? servingSize;
 }
 
 /** Appends a copy of the latest revision with `changes`, by default effective from `now.date`. */

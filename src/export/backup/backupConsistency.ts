@@ -1,12 +1,15 @@
 import { uniq } from 'es-toolkit/array';
+import isDeepEqual from 'fast-deep-equal';
 import { isGreaterThan } from '../../domain/common/decimal';
 import { getMonth } from '../../domain/common/localDate';
 import { listAmountUnits } from '../../domain/nutrients/nutrientIntake';
 import { getNutrient, isNutrientId } from '../../domain/nutrients/nutrients';
+import { sortPauses } from '../../domain/schedule/pauses';
+import { listDoseSlots } from '../../domain/schedule/phases';
 import { findDoseSlot } from '../../domain/schedule/schedule';
 import type { DoseLog, HistoryMonth } from '../../types/history.type';
 import type { LocalDate, LocalMonth } from '../../types/primitive.type';
-import type { DoseSlot } from '../../types/schedule.type';
+import type { Schedule } from '../../types/schedule.type';
 import type { NutrientAmount, Supplement } from '../../types/supplement.type';
 import type { UserData } from '../../types/userData.type';
 
@@ -21,13 +24,13 @@ interface RecordedDay {
 
 interface ScheduledRecord {
   id: string;
-  revisions: { schedule: { doseSlots: DoseSlot[] } | null }[];
+  revisions: { schedule: Schedule | null }[];
 }
 
 function listSlotIds({ revisions }: ScheduledRecord): string[] {
   return uniq(
-    revisions.flatMap(
-      ({ schedule }) => schedule?.doseSlots.map(({ id }) => id) ?? [],
+    revisions.flatMap(({ schedule }) =>
+      listDoseSlots(schedule).map(({ id }) => id),
     ),
   );
 }
@@ -57,10 +60,12 @@ function findRevisionInconsistency(supplement: Supplement): string | undefined {
   if (archivedAt !== null && pauses.every(({ endDate }) => endDate !== null)) {
     return `“${name}” is both deleted and in use`;
   }
+  if (!isDeepEqual(pauses, sortPauses(pauses))) {
+    return `“${name}” lists its pauses out of order`;
+  }
   if (
-    revisions.some(
-      ({ schedule }) =>
-        schedule && hasDuplicates(schedule.doseSlots.map(({ id }) => id)),
+    revisions.some(({ schedule }) =>
+      hasDuplicates(listDoseSlots(schedule).map(({ id }) => id)),
     )
   ) {
     return `“${name}” lists a dose time twice`;

@@ -123,6 +123,7 @@ function convertStock(
       lastCountDate === null
         ? null
         : findCountInstant(id, lastCountDate, history),
+    pack: null,
   };
 }
 

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { UNCOUNTED_STOCK } from '../../domain/stock/stockCounts';
 import { EMPTY_STATE } from '../../storage/emptyState';
-import type { LowStockThresholds } from '../../types/stock.type';
+import type { LowStockThresholds, Pack } from '../../types/stock.type';
 import { ledgerChanged, stateHydrated, supplementsChanged } from '../actions';
 
 export const stocksSlice = createSlice({
@@ -15,6 +15,12 @@ export const stocksSlice = createSlice({
       const { supplementId, ...thresholds } = payload;
       Object.assign(state[supplementId] ?? {}, thresholds);
     },
+    packChanged(
+      state,
+      { payload }: PayloadAction<{ supplementId: string; pack: Pack | null }>,
+    ) {
+      Object.assign(state[payload.supplementId] ?? {}, { pack: payload.pack });
+    },
   },
   extraReducers: builder =>
     builder
@@ -27,4 +33,4 @@ export const stocksSlice = createSlice({
       }),
 });
 
-export const { lowStockThresholdsChanged } = stocksSlice.actions;
+export const { lowStockThresholdsChanged, packChanged } = stocksSlice.actions;

@@ -1,4 +1,10 @@
-import { applyCount, applyRefill } from '../../domain/stock/stockCounts';
+import {
+  applyCount,
+  applyRefill,
+  getStock,
+  revertRefill,
+  type Refill,
+} from '../../domain/stock/stockCounts';
 import type { Decimal } from '../../types/primitive.type';
 import type { AppThunk } from '../rootReducer';
 import { selectIsStockLow } from '../selectors/stockSelectors';
@@ -17,15 +23,28 @@ export const resetLowStockAlert =
   };
 
 export const refillStock =
-  (supplementId: string, units: Decimal): AppThunk =>
-  async dispatch => {
+  (supplementId: string, units: Decimal): AppThunk<Promise<Refill>> =>
+  async (dispatch, getState) => {
     await dispatch(loadLedgerMonths([]));
+    const previousStock = getStock(getState(), supplementId);
     dispatch(
       changeLedger(supplementId, (ledger, context) =>
         applyRefill(ledger, units, context),
       ),
     );
     dispatch(resetLowStockAlert(supplementId));
+    return { supplementId, units, previousStock };
+  };
+
+export const undoRefill =
+  (refill: Refill): AppThunk =>
+  async dispatch => {
+    await dispatch(loadLedgerMonths([]));
+    dispatch(
+      changeLedger(refill.supplementId, (ledger, context) =>
+        revertRefill(ledger, refill, context),
+      ),
+    );
   };
 
 /** Requires `loadLedgerMonths`. Null stops counting. */

@@ -8,6 +8,7 @@ import {
   redateSupplement,
 } from '../../domain/schedule/clockCorrection';
 import { changeSupplementStatus } from '../../domain/schedule/pauses';
+import { includeMovedSuccessors } from '../../domain/schedule/successors';
 import {
   createSupplement,
   editSupplement,
@@ -32,7 +33,7 @@ import {
 import { selectDoseLogs } from '../selectors/doseSelectors';
 import { selectTimingPlan } from '../selectors/timingSelectors';
 import { clockConfirmed } from '../slices/lastChangeSlice';
-import { lowStockThresholdsChanged } from '../slices/stocksSlice';
+import { lowStockThresholdsChanged, packChanged } from '../slices/stocksSlice';
 import { readChangeClock, refreshClock } from './clockThunks';
 import { loadMonthsFrom } from './historyThunks';
 import { commitCount, resetLowStockAlert } from './stockThunks';
@@ -42,6 +43,18 @@ type SupplementChange = (
   state: RootState,
   reading: ClockReading,
 ) => Supplement[];
+
+function listChangedSupplements(
+  change: SupplementChange,
+  state: RootState,
+  reading: ClockReading,
+): Supplement[] {
+  return includeMovedSuccessors(
+    change(state, reading),
+    state.supplements,
+    reading,
+  );
+}
 
 function getChangeStartDate(
   state: RootState,
@@ -67,7 +80,7 @@ const loadAffectedMonths =
     const state = getState();
     const startDate = getChangeStartDate(
       state,
-      change(state, reading),
+      listChangedSupplements(change, state, reading),
       reading.now.date,
     );
     return dispatch(loadMonthsFrom(startDate));
@@ -83,11 +96,12 @@ const commitChange =
     // All data may have been deleted during the read.
     requireProfile(state);
     const todayLogs = selectDoseLogs(state, now.date);
-    const supplements = change(state, reading).map(changed =>
-      reconcileWithToday(selectSupplement(state, changed.id), changed, {
-        now,
-        todayLogs,
-      }),
+    const supplements = listChangedSupplements(change, state, reading).map(
+      changed =>
+        reconcileWithToday(selectSupplement(state, changed.id), changed, {
+          now,
+          todayLogs,
+        }),
     );
     dispatch(
       supplementsChanged({
@@ -114,7 +128,7 @@ const saveDraft =
     change: SupplementChange,
   ): AppThunk<Promise<Supplement>> =>
   async (dispatch, getState) => {
-    const { lowStockDays, lowStockServings, stockUnits } = draft;
+    const { lowStockDays, lowStockServings, stockUnits, pack } = draft;
     await dispatch(loadAffectedMonths(change));
     dispatch(commitChange(change));
     dispatch(
@@ -124,6 +138,9 @@ const saveDraft =
         lowStockServings,
       }),
     );
+    if (pack !== undefined) {
+      dispatch(packChanged({ supplementId, pack }));
+    }
     dispatch(
       stockUnits === undefined
         ? resetLowStockAlert(supplementId)

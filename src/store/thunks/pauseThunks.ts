@@ -1,0 +1,97 @@
+import {
+  addPause,
+  removePause,
+  unpauseRange,
+  type PauseDates,
+} from '../../domain/schedule/pauses';
+import type {
+  ClockReading,
+  DateRange,
+  LocalDate,
+} from '../../types/primitive.type';
+import type { Supplement } from '../../types/supplement.type';
+import { supplementsChanged } from '../actions';
+import type { AppThunk } from '../rootReducer';
+import {
+  requireSupplement,
+  selectListedSupplements,
+  selectSupplement,
+} from '../selectors/baseSelectors';
+import { readChangeClock } from './clockThunks';
+import { loadMonthsFrom } from './historyThunks';
+import { changeSupplements } from './supplementThunks';
+
+/** What the undo of a pause needs. */
+export interface PauseChange {
+  startDate: LocalDate;
+  supplements: { before: Supplement; after: Supplement }[];
+}
+
+/** Applies `change` to those of `supplementIds` that are not deleted. */
+const changePauses = (
+  supplementIds: readonly string[],
+  change: (supplement: Supplement, reading: ClockReading) => Supplement,
+): AppThunk =>
+  changeSupplements((state, reading) =>
+    selectListedSupplements(state)
+      .filter(({ id }) => supplementIds.includes(id))
+      .map(supplement => change(supplement, reading)),
+  );
+
+export const pauseSupplements =
+  (
+    supplementIds: readonly string[],
+    dates: PauseDates,
+  ): AppThunk<Promise<PauseChange>> =>
+  async (dispatch, getState) => {
+    const previousState = getState();
+    await dispatch(
+      changePauses(supplementIds, (supplement, reading) =>
+        addPause(supplement, dates, reading),
+      ),
+    );
+    return {
+      startDate: dates.startDate,
+      supplements: supplementIds.map(id => ({
+        before: requireSupplement(previousState, id),
+        after: requireSupplement(getState(), id),
+      })),
+    };
+  };
+
+/**
+ * Restores each supplement that has not changed since. Unlike a resumption, it
+ * makes no slot optional.
+ */
+export const undoPause =
+  ({ startDate, supplements }: PauseChange): AppThunk =>
+  async (dispatch, getState) => {
+    await dispatch(loadMonthsFrom(startDate));
+    dispatch(
+      supplementsChanged({
+        supplements: supplements
+          .filter(
+            ({ after }) => selectSupplement(getState(), after.id) === after,
+          )
+          .map(({ before }) => before),
+        startDate,
+        reading: dispatch(readChangeClock()),
+      }),
+    );
+  };
+
+export const cancelPause = (
+  supplementId: string,
+  dates: PauseDates,
+): AppThunk =>
+  changePauses([supplementId], (supplement, reading) =>
+    removePause(supplement, dates, reading),
+  );
+
+export const resumeDuringRange = (
+  supplementId: string,
+  range: DateRange,
+): AppThunk =>
+  changePauses([supplementId], (supplement, reading) =>
+    unpauseRange(supplement, range, reading),
+  );
