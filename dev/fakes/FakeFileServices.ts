@@ -14,6 +14,7 @@ export class FakeFileServices implements FileSystem, PdfGenerator, ShareSheet {
   readonly temporaryFiles = new Map<string, TextFile>();
   readonly savedFiles: TextFile[] = [];
   readonly sharedFiles: TextFile[] = [];
+  readonly sharedTexts: string[] = [];
   saveResult: SaveResult = 'saved';
   /** The content of the file that the user picks. Null cancels the picker. */
   pickedText: string | null = null;
@@ -47,6 +48,10 @@ export class FakeFileServices implements FileSystem, PdfGenerator, ShareSheet {
 
   async shareFile(file: ExportFile): Promise<void> {
     this.sharedFiles.push(this.readFile(file));
+  }
+
+  async shareText(text: string): Promise<void> {
+    this.sharedTexts.push(text);
   }
 
   async pickFile(): Promise<PickedFile | null> {

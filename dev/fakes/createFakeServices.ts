@@ -16,6 +16,8 @@ export const US_LOCALE: LocaleSettings = {
   uses24HourClock: false,
   firstWeekday: 0,
   paperSize: 'Letter',
+  languageTag: 'en-US',
+  currencyCode: 'USD',
 };
 
 export const GERMAN_LOCALE: LocaleSettings = {
@@ -24,6 +26,8 @@ export const GERMAN_LOCALE: LocaleSettings = {
   uses24HourClock: true,
   firstWeekday: 1,
   paperSize: 'A4',
+  languageTag: 'de-DE',
+  currencyCode: 'EUR',
 };
 
 export interface FakeServices extends DeviceServices {

@@ -68,4 +68,12 @@ export const browserShareSheet: ShareSheet = {
     const reportWindow = window.open(uri);
     reportWindow?.addEventListener('load', () => reportWindow.print());
   },
+  async shareText(text) {
+    const { uri } = await writeExportFile({
+      fileName: 'shared.txt',
+      mimeType: 'text/plain;charset=utf-8',
+      text,
+    });
+    window.open(uri);
+  },
 };

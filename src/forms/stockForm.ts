@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addDecimals, isGreaterThan } from '../domain/common/decimal';
+import { canRefill } from '../domain/stock/stockCounts';
 import { formatNumber } from '../helpers/number.helper';
 import type { Decimal } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
@@ -21,13 +21,11 @@ export function createRefillSchema(
   stockUnits: Decimal,
   locale: LocaleSettings,
 ): TextSchema<Decimal> {
-  const isWithinLimit = (units: Decimal): boolean =>
-    !isGreaterThan(addDecimals(stockUnits, units), MAX_STOCK_UNITS);
   return createAmountSchema(locale).pipe(
     z
       .string()
       .refine(
-        isWithinLimit,
+        units => canRefill(stockUnits, units),
         `Stock can’t go above ${formatNumber(MAX_STOCK_UNITS, locale)}.`,
       ),
   );

@@ -1,7 +1,17 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { countDaysBetween } from '../domain/common/localDate';
-import type { DateRange, LocalDate, LocalTime } from '../types/primitive.type';
+import { uniq } from 'es-toolkit/array';
+import {
+  countDaysBetween,
+  getWeekday,
+  toDayNumber,
+} from '../domain/common/localDate';
+import type {
+  DateRange,
+  LocalDate,
+  LocalTime,
+  OpenDateRange,
+} from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
 
 const DATE_PATTERNS = {
@@ -64,6 +74,23 @@ export function formatDateRange({ startDate, endDate }: DateRange): string {
   return startDate === endDate
     ? formatDate(endDate, 'long')
     : `${formatDate(startDate, 'long')} to ${formatDate(endDate, 'long')}`;
+}
+
+/** "Jan 8 to Jan 12", "Jan 8" for a single date, or "from Jan 8" without an end. */
+export function formatShortRange(
+  { startDate, endDate }: OpenDateRange,
+  today: LocalDate,
+): string {
+  return endDate === null
+    ? `from ${formatDate(startDate, 'short', today)}`
+    : uniq([startDate, endDate])
+        .map(date => formatDate(date, 'short', today))
+        .join(' to ');
+}
+
+/** "Friday". */
+export function formatWeekday(date: LocalDate): string {
+  return WEEKDAY_NAMES[getWeekday(toDayNumber(date))] ?? '';
 }
 
 /** "January 2027", for any date of that month. */

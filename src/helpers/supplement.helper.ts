@@ -1,8 +1,13 @@
 import { divideDecimals, multiplyDecimals } from '../domain/common/decimal';
 import { getNutrient } from '../domain/nutrients/nutrients';
+import { getLatestRevision } from '../domain/supplements/revisions';
 import type { Decimal } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
-import type { NutrientAmount, RevisionContent } from '../types/supplement.type';
+import type {
+  NutrientAmount,
+  RevisionContent,
+  Supplement,
+} from '../types/supplement.type';
 import { formatLabelAmount, formatNumber, formatUnits } from './number.helper';
 import { joinDetails } from './text.helper';
 
@@ -23,6 +28,19 @@ export function formatStrength(
     label.servingSize,
   );
   return formatLabelAmount(amount, row.unit, locale);
+}
+
+/** "14 capsules", in the unit of the latest revision. */
+export function formatStockUnits(
+  units: Decimal,
+  supplement: Supplement,
+  locale: LocaleSettings,
+): string {
+  return formatUnits(
+    units,
+    getLatestRevision(supplement).servingUnitLabel,
+    locale,
+  );
 }
 
 /** "2 capsules · 200 mg". */

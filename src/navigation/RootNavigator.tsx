@@ -17,6 +17,8 @@ import { OnboardingDisclaimerScreen } from '../screens/Onboarding/OnboardingDisc
 import { OnboardingNotificationsScreen } from '../screens/Onboarding/OnboardingNotificationsScreen';
 import { OnboardingProfileScreen } from '../screens/Onboarding/OnboardingProfileScreen';
 import { WelcomeScreen } from '../screens/Onboarding/WelcomeScreen';
+import { OrganizerScreen } from '../screens/Planning/OrganizerScreen';
+import { ShoppingListScreen } from '../screens/Planning/ShoppingListScreen';
 import { ReportPreviewScreen } from '../screens/Report/ReportPreviewScreen';
 import { ReportScreen } from '../screens/Report/ReportScreen';
 import { TimingPlannerScreen } from '../screens/Safety/TimingPlannerScreen';
@@ -110,6 +112,8 @@ const ROUTES_BY_PHASE: Record<AppPhase, ReactElement> = {
         options={{ presentation: 'transparentModal', animation: 'none' }}
       />
       <Stack.Screen name="StockHistory" component={StockHistoryScreen} />
+      <Stack.Screen name="Organizer" component={OrganizerScreen} />
+      <Stack.Screen name="ShoppingList" component={ShoppingListScreen} />
       <Stack.Screen name="NutrientDetail" component={NutrientDetailScreen} />
       <Stack.Screen name="TimingPlanner" component={TimingPlannerScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -6,6 +6,8 @@ jest.mock('../../specs/NativeDeviceCalendar', () => ({
 }));
 jest.mock('react-native-localize', () => ({
   getCountry: jest.fn(),
+  getCurrencies: () => ['EUR', 'USD'],
+  getLocales: () => [{ languageTag: 'de-DE' }, { languageTag: 'en-US' }],
   getNumberFormatSettings: () => ({
     decimalSeparator: ',',
     groupingSeparator: '.',
@@ -31,4 +33,11 @@ it.each([
   jest.mocked(getCountry).mockReturnValue(region);
 
   expect(locale.getSettings().paperSize).toBe(expectedPaperSize);
+});
+
+it("reports the device's preferred language and currency", () => {
+  expect(locale.getSettings()).toMatchObject({
+    languageTag: 'de-DE',
+    currencyCode: 'EUR',
+  });
 });

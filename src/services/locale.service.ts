@@ -15,5 +15,7 @@ export const locale: LocaleService = {
     uses24HourClock: uses24HourClock(),
     firstWeekday: NativeDeviceCalendar.getFirstWeekday(),
     paperSize: LETTER_REGIONS.includes(getCountry()) ? 'Letter' : 'A4',
+    languageTag: getLocales()[0]?.languageTag ?? 'en-US',
+    currencyCode: getCurrencies()[0] ?? 'USD',
   }),
 };

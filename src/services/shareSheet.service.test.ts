@@ -24,3 +24,12 @@ it('rejects when the share sheet fails', async () => {
 
   await expect(shareSheet.shareFile(FILE)).rejects.toThrow('activityError');
 });
+
+it('shares text as a message', async () => {
+  await shareSheet.shareText('Shopping list');
+
+  expect(Share.open).toHaveBeenLastCalledWith({
+    message: 'Shopping list',
+    failOnCancel: false,
+  });
+});

@@ -37,6 +37,8 @@ export type StackRoutes = {
   SupplementDetail: { supplementId: string };
   HistoryDay: { date: LocalDate };
   StockHistory: { supplementId: string };
+  Organizer: undefined;
+  ShoppingList: undefined;
   NutrientDetail: { nutrientId: string; basis?: IntakeBasis };
   TimingPlanner: undefined;
   Settings: undefined;

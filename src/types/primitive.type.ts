@@ -28,6 +28,12 @@ export interface DateRange {
   endDate: LocalDate;
 }
 
+/** Both bounds are inclusive. A null `endDate` means no end. */
+export interface OpenDateRange {
+  startDate: LocalDate;
+  endDate: LocalDate | null;
+}
+
 /** 9999-12-30T00:00Z: later instants have no `yyyy-MM-dd` form in every zone. */
 const MAX_TIMESTAMP = 253_402_128_000_000;
 

@@ -19,6 +19,10 @@ export interface LocaleSettings {
   /** 0 is Sunday. */
   firstWeekday: number;
   paperSize: PaperSize;
+  /** BCP 47, such as `en-US`. */
+  languageTag: string;
+  /** ISO 4217, such as `USD`. */
+  currencyCode: string;
 }
 
 export interface LocaleService {
@@ -76,6 +80,7 @@ export interface PdfGenerator {
 export interface ShareSheet {
   /** Also resolves when the user cancels: the OS does not confirm delivery. */
   shareFile(file: ExportFile): Promise<void>;
+  shareText(text: string): Promise<void>;
 }
 
 export interface Haptics {

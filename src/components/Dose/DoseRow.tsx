@@ -5,6 +5,7 @@ import {
   useLongPressGesture,
 } from 'react-native-gesture-handler';
 import { formatDoseTime } from '../../helpers/dose.helper';
+import { formatPhaseDay } from '../../helpers/schedule.helper';
 import { formatPortion } from '../../helpers/supplement.helper';
 import {
   insertNonBreakingSpaces,
@@ -57,6 +58,7 @@ export function DoseRow({
   const details = [
     formatPortion(revision, units, locale),
     isPending && dose.doseSlot?.withFood && 'with food',
+    dose.doseSlot && formatPhaseDay(revision.schedule, dose.plannedDate),
   ];
   const takeDose = (): void =>
     isInTimeGroup

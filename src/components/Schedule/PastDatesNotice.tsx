@@ -1,26 +1,15 @@
-import { uniq } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import {
   getBackdatedRange,
   getTruncatedRange,
   getWithdrawnRange,
 } from '../../domain/supplements/pastDateChanges';
-import { formatDate } from '../../helpers/date.helper';
+import { formatShortRange } from '../../helpers/date.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { selectToday } from '../../store/selectors/baseSelectors';
-import type { DateRange, LocalDate } from '../../types/primitive.type';
 import type { Schedule } from '../../types/schedule.type';
 import type { Supplement } from '../../types/supplement.type';
 import { Banner } from '../Feedback/Banner';
-
-function formatDays(
-  { startDate, endDate }: DateRange,
-  today: LocalDate,
-): string {
-  return uniq([startDate, endDate])
-    .map(date => formatDate(date, 'short', today))
-    .join(' to ');
-}
 
 interface PastDatesNoticeProps extends Pick<Schedule, 'startDate' | 'endDate'> {
   /** Undefined for a new supplement. */
@@ -42,11 +31,11 @@ export function PastDatesNotice({
     : [];
   const sentences = [
     addedRange &&
-      `This adds ${formatDays(addedRange, today)} to History. Those doses count as missed until you fill them in.`,
+      `This adds ${formatShortRange(addedRange, today)} to History. Those doses count as missed until you fill them in.`,
     ...removedRanges.map(
       range =>
         range &&
-        `Nothing will be due ${range.startDate === range.endDate ? 'on' : 'from'} ${formatDays(range, today)}. Doses you logged stay.`,
+        `Nothing will be due ${range.startDate === range.endDate ? 'on' : 'from'} ${formatShortRange(range, today)}. Doses you logged stay.`,
     ),
   ].filter(Boolean);
   return sentences.length > 0 ? (

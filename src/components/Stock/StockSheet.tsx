@@ -2,7 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { getDefaultRefillUnits } from '../../domain/stock/stockCounts';
+import {
+  getDefaultRefillUnits,
+  type Refill,
+} from '../../domain/stock/stockCounts';
 import { getLatestRevision } from '../../domain/supplements/revisions';
 import { toFieldText } from '../../forms/numberFields';
 import {
@@ -28,13 +31,11 @@ const MODES = {
     fieldLabel: 'Amount to add',
     buttonLabel: 'Add to stock',
     outcome: 'added',
-    changeStock: refillStock,
   },
   recount: {
     fieldLabel: 'Amount you have now',
     buttonLabel: 'Save count',
     outcome: 'in stock',
-    changeStock: recountStock,
   },
 };
 
@@ -44,6 +45,7 @@ interface StockSheetProps {
   mode: StockSheetMode;
   supplement: Supplement;
   stock: Stock;
+  onRefilled?: (refill: Refill) => void;
   onClose: () => void;
 }
 
@@ -51,11 +53,12 @@ export function StockSheet({
   mode,
   supplement,
   stock,
+  onRefilled,
   onClose,
 }: StockSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const locale = useLocale();
-  const { fieldLabel, buttonLabel, outcome, changeStock } = MODES[mode];
+  const { fieldLabel, buttonLabel, outcome } = MODES[mode];
   const { form, servingUnitLabel } = getLatestRevision(supplement);
   const { stockUnits } = stock;
   const isRefill = mode === 'refill';
@@ -72,9 +75,13 @@ export function StockSheet({
     },
   });
 
+  const saveUnits = (units: Decimal): Promise<unknown> =>
+    isRefill
+      ? dispatch(refillStock(supplement.id, units)).then(onRefilled)
+      : dispatch(recountStock(supplement.id, units));
   const submitUnits = useRunOnce(({ units }: { units: Decimal }) => {
     onClose();
-    dispatch(changeStock(supplement.id, units)).then(
+    saveUnits(units).then(
       () =>
         showToast({
           message: `${formatUnits(units, servingUnitLabel, locale)} ${outcome}`,

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
 import { SPACING } from '../../constants/dimensions';
-import { getDayPeriod, type DayPeriod } from '../../domain/common/localTime';
+import { getDayPeriod } from '../../domain/common/localTime';
 import {
   getGroupUrgency,
   type DoseGroup,
@@ -20,15 +20,9 @@ import { selectPendingGroupDoses } from '../../store/selectors/todaySelectors';
 import type { Dose } from '../../types/history.type';
 import type { BadgeProps } from '../Display/Badge';
 import { CardList } from '../Display/Card';
-import type { IconName } from '../Display/Icon';
 import { SectionHeader } from '../Display/Section';
+import { PERIOD_ICONS } from '../Dose/periodIcons';
 import { TodayDoseRow } from './TodayDoseRow';
-
-const PERIOD_ICONS: Record<DayPeriod, IconName> = {
-  morning: 'weather-sunset-up',
-  afternoon: 'white-balance-sunny',
-  evening: 'weather-night',
-};
 
 function getUrgencyBadge(urgency: GroupUrgency): BadgeProps | undefined {
   switch (urgency.kind) {

@@ -21,6 +21,9 @@ import { listDueDays } from '../schedule/dueDays';
 import { sumUnits } from '../schedule/schedule';
 import { findDepletion, type StockForecastInput } from '../stock/stockForecast';
 
+/** How far ahead a week or a trip can start, and how long a trip can last. */
+export const MAX_PLANNING_DAY_COUNT = 365;
+
 /** All that the organizer, the packing list and the shopping list read. */
 export interface PlanSource {
   /** Without deleted ones, in display order. */

@@ -61,3 +61,7 @@ export function findFirstDepletion(
   );
   return minBy(depletions, ({ date }) => toDayNumber(date));
 }
+
+export function listItemIds(items: readonly TripItem[]): string[] {
+  return items.map(({ supplement }) => supplement.id);
+}

@@ -94,3 +94,7 @@ export function buildWeekPlan(
     bulkGrids: listGrids(bulkDemands, range),
   };
 }
+
+export function isWeekPlanEmpty({ pillGrids, bulkGrids }: WeekPlan): boolean {
+  return pillGrids.length + bulkGrids.length === 0;
+}

@@ -3,6 +3,7 @@ import type {
   ClockReading,
   DateRange,
   LocalDate,
+  OpenDateRange,
   Timestamp,
 } from '../../types/primitive.type';
 import type {
@@ -12,8 +13,6 @@ import type {
 } from '../../types/supplement.type';
 import { addDays, getLaterDate } from '../common/localDate';
 import { getFirstDate } from '../supplements/revisions';
-
-export type PauseDates = Pick<Pause, 'startDate' | 'endDate'>;
 
 /** The order of `Supplement.pauses`: by end date, and those without one last. */
 export function sortPauses(pauses: readonly Pause[]): Pause[] {
@@ -76,7 +75,7 @@ export function getSupplementStatus(
 /** The parts of `pause` before and after `dates`. */
 function subtractDates(
   pause: Pause,
-  { startDate, endDate }: PauseDates,
+  { startDate, endDate }: OpenDateRange,
   today: LocalDate,
 ): Pause[] {
   if (
@@ -109,7 +108,7 @@ function replacePauses(
  */
 export function addPause(
   supplement: Supplement,
-  dates: PauseDates,
+  dates: OpenDateRange,
   { now, timestamp }: ClockReading,
 ): Supplement {
   const startDate = getLaterDate(dates.startDate, now.date);
@@ -138,7 +137,7 @@ function endPauses(
 /** Ends the one pause that has exactly these dates. */
 export function removePause(
   supplement: Supplement,
-  { startDate, endDate }: PauseDates,
+  { startDate, endDate }: OpenDateRange,
   reading: ClockReading,
 ): Supplement {
   return endPauses(

@@ -1,10 +1,15 @@
 import type { Ledger } from '../../types/history.type';
 import type { ClockReading, Decimal } from '../../types/primitive.type';
-import type { Stock, StockEvent } from '../../types/stock.type';
+import {
+  MAX_STOCK_UNITS,
+  type Stock,
+  type StockEvent,
+} from '../../types/stock.type';
 import type { Supplement } from '../../types/supplement.type';
 import {
   addDecimals,
   getMaxDecimal,
+  isGreaterThan,
   subtractDecimals,
 } from '../common/decimal';
 import { getHistoryDay, updateHistoryDay } from '../common/historyDays';
@@ -58,6 +63,10 @@ export function changeStock(
     }),
     stocks: { ...ledger.stocks, [supplement.id]: stock },
   };
+}
+
+export function canRefill(stockUnits: Decimal, units: Decimal): boolean {
+  return !isGreaterThan(addDecimals(stockUnits, units), MAX_STOCK_UNITS);
 }
 
 /** A refill of uncounted stock starts the count. */

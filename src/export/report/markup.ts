@@ -29,3 +29,21 @@ export function renderHtml(
       .join(''),
   };
 }
+
+/** A self-contained document. Its policy blocks scripts and every request. */
+export function renderDocument(
+  title: string,
+  styles: Markup,
+  body: Markup,
+): string {
+  return renderHtml`<!DOCTYPE html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8">
+        <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+        <title>${title}</title>
+        ${styles}
+      </head>
+      <body>${body}</body>
+    </html>`.html;
+}

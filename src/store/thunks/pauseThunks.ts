@@ -2,12 +2,12 @@ import {
   addPause,
   removePause,
   unpauseRange,
-  type PauseDates,
 } from '../../domain/schedule/pauses';
 import type {
   ClockReading,
   DateRange,
   LocalDate,
+  OpenDateRange,
 } from '../../types/primitive.type';
 import type { Supplement } from '../../types/supplement.type';
 import { supplementsChanged } from '../actions';
@@ -41,7 +41,7 @@ const changePauses = (
 export const pauseSupplements =
   (
     supplementIds: readonly string[],
-    dates: PauseDates,
+    dates: OpenDateRange,
   ): AppThunk<Promise<PauseChange>> =>
   async (dispatch, getState) => {
     const previousState = getState();
@@ -82,16 +82,16 @@ export const undoPause =
 
 export const cancelPause = (
   supplementId: string,
-  dates: PauseDates,
+  dates: OpenDateRange,
 ): AppThunk =>
   changePauses([supplementId], (supplement, reading) =>
     removePause(supplement, dates, reading),
   );
 
 export const resumeDuringRange = (
-  supplementId: string,
+  supplementIds: readonly string[],
   range: DateRange,
 ): AppThunk =>
-  changePauses([supplementId], (supplement, reading) =>
+  changePauses(supplementIds, (supplement, reading) =>
     unpauseRange(supplement, range, reading),
   );

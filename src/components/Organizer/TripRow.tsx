@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { TripItem } from '../../domain/planning/tripPlan';
+import { getLatestRevision } from '../../domain/supplements/revisions';
+import {
+  describePackedAmount,
+  describeTripShortage,
+} from '../../helpers/organizer.helper';
+import { joinDetails } from '../../helpers/text.helper';
+import { useLocale } from '../../hooks/app/useLocale';
+import type { LocalDate } from '../../types/primitive.type';
+import { SupplementAvatar } from '../Artwork/SupplementAvatar';
+import { CheckMark } from '../Display/CheckMark';
+import { ListRow } from '../Display/ListRow';
+import { Row } from '../Layout/Flex';
+import { ShortageBadge } from './ShortageBadge';
+
+interface TripRowProps {
+  item: TripItem;
+  isPacked: boolean;
+  today: LocalDate;
+  onToggle: () => void;
+}
+
+export function TripRow({
+  item,
+  isPacked,
+  today,
+  onToggle,
+}: TripRowProps): ReactElement {
+  const locale = useLocale();
+  const { supplement, shortage, isPaused } = item;
+  const subtitle = isPacked
+    ? describePackedAmount(item, locale)
+    : joinDetails(['Stays at home', isPaused && 'paused']);
+  const shortageText =
+    shortage && describeTripShortage(shortage, today, locale);
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isPacked}
+      aria-label={[supplement.name, subtitle, shortageText]
+        .filter(Boolean)
+        .join(', ')}
+      leading={
+        <SupplementAvatar
+          form={getLatestRevision(supplement).form}
+          tint={supplement.tint}
+        />
+      }
+      title={supplement.name}
+      subtitle={subtitle}
+      trailing={<CheckMark isChecked={isPacked} />}
+      onPress={onToggle}
+    >
+      {shortageText !== null && (
+        <Row style={styles.badge}>
+          <ShortageBadge label={shortageText} />
+        </Row>
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ badge: { marginTop: 4 } });

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/dimensions';
+import type { ShoppingItem } from '../../domain/planning/shoppingList';
+import type { Refill } from '../../domain/stock/stockCounts';
+import { getLatestRevision } from '../../domain/supplements/revisions';
+import { formatRelativeDate } from '../../helpers/date.helper';
+import {
+  describeOrder,
+  type ShoppingFormat,
+} from '../../helpers/shopping.helper';
+import { formatStockUnits } from '../../helpers/supplement.helper';
+import { joinDetails } from '../../helpers/text.helper';
+import { useAnnouncement } from '../../hooks/appearance/useAnnouncement';
+import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
+import { SupplementAvatar } from '../Artwork/SupplementAvatar';
+import { Button } from '../Controls/Button';
+import { ListRow } from '../Display/ListRow';
+import { Row } from '../Layout/Flex';
+
+interface ShoppingRowProps {
+  item: ShoppingItem;
+  /** Set once the item is bought. */
+  refill: Refill | undefined;
+  format: ShoppingFormat;
+  onBuy: () => void;
+  onUndo: (refill: Refill) => void;
+}
+
+export function ShoppingRow({
+  item,
+  refill,
+  format,
+  onBuy,
+  onUndo,
+}: ShoppingRowProps): ReactElement {
+  const isCompact = useIsCompactLayout();
+  const { supplement, shortage } = item;
+  const refillText =
+    refill &&
+    `${formatStockUnits(refill.units, supplement, format.locale)} added`;
+  useAnnouncement(refillText);
+  const needText = joinDetails([
+    shortage
+      ? formatRelativeDate(shortage.depletionDate, format.today)
+      : 'Running low',
+    describeOrder(item, format),
+  ]);
+  const label = refill ? 'Undo' : 'Bought';
+  const button = (
+    <Button
+      variant={refill ? 'text' : 'tonal'}
+      size="small"
+      label={label}
+      accessibilityLabel={`${label}, ${supplement.name}`}
+      onPress={refill ? () => onUndo(refill) : onBuy}
+    />
+  );
+  return (
+    <ListRow
+      leading={
+        <SupplementAvatar
+          form={getLatestRevision(supplement).form}
+          tint={supplement.tint}
+        />
+      }
+      title={supplement.name}
+      titleColor={refill && 'textSecondary'}
+      subtitle={refillText ?? needText}
+      trailing={!isCompact && button}
+    >
+      {isCompact && <Row style={styles.button}>{button}</Row>}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ button: { marginTop: SPACING.xs } });
