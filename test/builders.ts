@@ -12,7 +12,12 @@ import type { AdherenceSource } from '../src/types/adherence.type';
 import type { DoseLog, History } from '../src/types/history.type';
 import type { ClockReading } from '../src/types/primitive.type';
 import type { Profile } from '../src/types/profile.type';
-import type { DoseSlot, Schedule } from '../src/types/schedule.type';
+import type {
+  DoseSlot,
+  LaterPhase,
+  Phase,
+  Schedule,
+} from '../src/types/schedule.type';
 import { stockSchema, type Stock } from '../src/types/stock.type';
 import type {
   NutrientAmount,
@@ -80,6 +85,19 @@ export function buildSchedule(overrides: Partial<Schedule> = {}): Schedule {
     doseSlots: [buildDoseSlot()],
     ...overrides,
   } as Schedule;
+}
+
+/** By default: one unit daily at 08:00. */
+export function buildLaterPhase(
+  startsAfterDays: number,
+  overrides: Partial<Phase> = {},
+): LaterPhase {
+  return {
+    type: 'daily',
+    doseSlots: [buildDoseSlot()],
+    startsAfterDays,
+    ...overrides,
+  } as LaterPhase;
 }
 
 /** A supplement with its stock, which `buildUserData` separates. */

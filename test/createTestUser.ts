@@ -13,6 +13,7 @@ import {
   logScheduledDoses,
   type DoseEntry,
 } from '../src/store/thunks/doseThunks';
+import { pauseSupplements } from '../src/store/thunks/pauseThunks';
 import {
   setSupplementStatus,
   updateSupplement,
@@ -71,6 +72,11 @@ export async function createTestUser(options?: DeviceOptions) {
       }),
     setStatus: ({ id }: Supplement, status: SupplementStatus) =>
       dispatch(setSupplementStatus(id, status)),
+    pauseDates: (
+      { id }: Supplement,
+      startDate: string,
+      endDate: string | null,
+    ) => dispatch(pauseSupplements([id], { startDate, endDate })),
     /** Such as "08:00 taken". */
     describeDoses: (date = getToday()) =>
       selectDoses(getState(), date).map(

@@ -1,5 +1,7 @@
 import {
   getCountry,
+  getCurrencies,
+  getLocales,
   getNumberFormatSettings,
   uses24HourClock,
 } from 'react-native-localize';

@@ -6,8 +6,12 @@ import {
   logScheduledDoses,
   undoLogChanges,
 } from '../../src/store/thunks/doseThunks';
-import { recountStock, refillStock } from '../../src/store/thunks/stockThunks';
-import { buildDoseSlot, buildSupplement } from '../builders';
+import {
+  recountStock,
+  refillStock,
+  undoRefill,
+} from '../../src/store/thunks/stockThunks';
+import { buildDoseSlot, buildLaterPhase, buildSupplement } from '../builders';
 import { createTestUser } from '../createTestUser';
 import { MODEL_PARAMETERS } from './modelApp';
 
@@ -27,6 +31,9 @@ const stepArbitrary = fc.record({
     'edit',
     'pause',
     'resume',
+    'pauseToday',
+    'addPhase',
+    'refillByMistake',
   ),
   unitCount: fc.integer({ min: 1, max: 3 }),
   minuteCount: fc.constantFrom(1, 45, 600, 1440),
@@ -102,6 +109,20 @@ it('ends with the stock of a simulated bottle once every record is true', () =>
               }),
             pause: () => user.setStatus(supplement, 'paused'),
             resume: () => user.setStatus(supplement, 'active'),
+            pauseToday: () =>
+              user.pauseDates(
+                supplement,
+                entry.takenAt.date,
+                entry.takenAt.date,
+              ),
+            addPhase: () =>
+              user.editSchedule(supplement, {
+                laterPhases: [buildLaterPhase(unitCount)],
+              }),
+            refillByMistake: async () =>
+              dispatch(
+                undoRefill(await dispatch(refillStock(supplement.id, '30'))),
+              ),
           };
           await stepActions[type]();
         }

@@ -101,6 +101,8 @@ it('lowers an earned streak by no edit, pause or deletion, except by an earlier 
         'addSupplement',
         'editSupplement',
         'setStatus',
+        'pauseDates',
+        'resumeDates',
         'acceptTimingPlan',
       ].includes(action.type);
       if (!isPlanChange || action.draftOptions?.startOffset < 0) {

@@ -1,4 +1,9 @@
-import { addDays, getMonth } from '../../src/domain/common/localDate';
+import {
+  addDays,
+  getMonth,
+  getRangeStartingOn,
+} from '../../src/domain/common/localDate';
+import { listPredecessorOptions } from '../../src/domain/schedule/successors';
 import { getLatestRevision } from '../../src/domain/supplements/revisions';
 import type { RootState } from '../../src/store/rootReducer';
 import {
@@ -18,6 +23,11 @@ import { exportBackup } from '../../src/store/thunks/exportThunks';
 import { loadHistoryMonths } from '../../src/store/thunks/historyThunks';
 import { handleNotificationEvent } from '../../src/store/thunks/notificationEventThunks';
 import {
+  pauseSupplements,
+  resumeDuringRange,
+  undoPause,
+} from '../../src/store/thunks/pauseThunks';
+import {
   deleteAllData,
   loadData,
   restoreUserData,
@@ -34,6 +44,7 @@ import {
 import type { Supplement } from '../../src/types/supplement.type';
 import {
   buildDoseSlot,
+  buildLaterPhase,
   buildSingleNutrientSupplement,
   listSlotIds,
 } from '../builders';
@@ -49,6 +60,7 @@ function pickItem<Item>(items: Item[], index: number): Item | undefined {
 function createDraft(
   options: DraftOptions,
   today: string,
+  supplements: Supplement[],
   edited?: Supplement,
 ) {
   const { name, pattern, units, servingUnitLabel, endOffset } = options;
@@ -56,6 +68,19 @@ function createDraft(
   const previousSlots = options.replacesSlots
     ? undefined
     : savedSchedule?.doseSlots;
+  const laterPhases = options.laterPhases.map((phase, phaseIndex) =>
+    buildLaterPhase(phase.startsAfterDays, {
+      ...phase.pattern,
+      doseSlots: phase.times.map((time, index) =>
+        buildDoseSlot({
+          ...savedSchedule?.laterPhases?.[phaseIndex]?.doseSlots[index],
+          time,
+          units,
+        }),
+      ),
+    }),
+  );
+  const [option] = listPredecessorOptions(supplements, edited?.id, today);
   const supplement = buildSingleNutrientSupplement(
     'zinc',
     options.zincMilligrams,
@@ -69,6 +94,13 @@ function createDraft(
             ? (savedSchedule?.startDate ?? today)
             : addDays(today, options.startOffset),
         endDate: endOffset === null ? null : addDays(today, endOffset),
+        ...(laterPhases.length > 0 && { laterPhases }),
+        ...(options.hasPredecessor &&
+          option && {
+            predecessorId: option.predecessor.id,
+            startDate: option.startDate,
+            endDate: addDays(option.startDate, 2),
+          }),
         doseSlots: options.times.map((time, index) =>
           buildDoseSlot({ ...previousSlots?.[index], time, units }),
         ),
@@ -145,9 +177,22 @@ export async function performAction(app: ModelApp, action: UserAction) {
         supplement && dispatch(recountStock(supplement.id, action.stockUnits))
       );
     case 'addSupplement':
-      return dispatch(addSupplement(createDraft(action.draftOptions, date)));
+      return dispatch(
+        addSupplement(
+          createDraft(
+            action.draftOptions,
+            date,
+            selectAllSupplements(getState()),
+          ),
+        ),
+      );
     case 'editSupplement': {
-      const draft = createDraft(action.draftOptions, date, supplement);
+      const draft = createDraft(
+        action.draftOptions,
+        date,
+        selectAllSupplements(getState()),
+        supplement,
+      );
       return (
         supplement && dispatch(updateSupplement(supplement.id, draft, action))
       );
@@ -156,6 +201,23 @@ export async function performAction(app: ModelApp, action: UserAction) {
       return (
         supplement &&
         dispatch(setSupplementStatus(supplement.id, action.status))
+      );
+    case 'pauseDates': {
+      const range = getRangeStartingOn(date, action.dayCount);
+      const change =
+        supplement &&
+        (await dispatch(pauseSupplements([supplement.id], range)));
+      return change && action.isUndone && dispatch(undoPause(change));
+    }
+    case 'resumeDates':
+      return (
+        supplement &&
+        dispatch(
+          resumeDuringRange(
+            [supplement.id],
+            getRangeStartingOn(date, action.dayCount),
+          ),
+        )
       );
     case 'acceptTimingPlan':
       return dispatch(acceptTimingPlan());

@@ -1,5 +1,5 @@
 import type { LocalDateTime } from '../../src/types/primitive.type';
-import type { Schedule } from '../../src/types/schedule.type';
+import type { Phase, Schedule } from '../../src/types/schedule.type';
 import type { UserData } from '../../src/types/userData.type';
 
 // The adherence rules as a day-by-day scan of the logs. It is a test oracle, so
@@ -17,20 +17,38 @@ function isWithin(date: string, startDate: string, endDate: string | null) {
   return startDate <= date && (endDate === null || date <= endDate);
 }
 
-function isScheduled(schedule: Schedule, date: string) {
+function matchesPattern(phase: Phase, startDate: string, date: string) {
   const dayIndex =
-    (Date.parse(date) - Date.parse(schedule.startDate)) / MILLISECONDS_PER_DAY;
-  if (dayIndex < 0 || (schedule.endDate !== null && date > schedule.endDate)) {
-    return false;
+    (Date.parse(date) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
+  if (phase.type === 'weekdays') {
+    return phase.weekdays.includes(new Date(date).getUTCDay());
   }
-  if (schedule.type === 'weekdays') {
-    return schedule.weekdays.includes(new Date(date).getUTCDay());
-  }
-  if (schedule.type === 'cycle') {
-    const { cycleOnDays, cycleOffDays } = schedule;
+  if (phase.type === 'cycle') {
+    const { cycleOnDays, cycleOffDays } = phase;
     return dayIndex % (cycleOnDays + cycleOffDays) < cycleOnDays;
   }
-  return schedule.type === 'daily' || dayIndex % schedule.intervalDays === 0;
+  return phase.type === 'daily' || dayIndex % phase.intervalDays === 0;
+}
+
+function scanSlots(schedule: Schedule, date: string) {
+  const datedPhases = [
+    { phase: schedule as Phase, startDate: schedule.startDate },
+  ];
+  for (const phase of schedule.laterPhases ?? []) {
+    datedPhases.push({
+      phase,
+      startDate: shiftDate(
+        datedPhases.at(-1)!.startDate,
+        phase.startsAfterDays,
+      ),
+    });
+  }
+  const current = datedPhases
+    .filter(({ startDate }) => isWithin(date, startDate, schedule.endDate))
+    .at(-1);
+  return current && matchesPattern(current.phase, current.startDate, date)
+    ? current.phase.doseSlots
+    : [];
 }
 
 function scanDay({ supplements, history }: UserData, date: string) {
@@ -47,14 +65,13 @@ function scanDay({ supplements, history }: UserData, date: string) {
         .at(-1)?.schedule;
       if (
         !schedule ||
-        !isScheduled(schedule, date) ||
         pauses.some(({ startDate, endDate }) =>
           isWithin(date, startDate, endDate),
         )
       ) {
         return [];
       }
-      return schedule.doseSlots
+      return scanSlots(schedule, date)
         .filter(
           ({ id }) => !doseLogs.some(({ doseSlotId }) => doseSlotId === id),
         )

@@ -9,13 +9,28 @@ const units = fc.constantFrom('1', '2', '0.5', '0.333', '200');
 const status = fc.constantFrom('taken', 'taken', 'skipped');
 const stockUnits = fc.constantFrom(null, '0', '1', '8', '30.5');
 
+const pauseRange = {
+  dayOffset: fc.constantFrom(0, 0, 1, 3, -2),
+  dayCount: fc.constantFrom(1, 1, 2, 14),
+};
+const times = fc.subarray(['06:00', '08:00', '13:00', '23:30'], {
+  minLength: 1,
+});
+const laterPhase = fc.record({
+  startsAfterDays: fc.constantFrom(1, 2, 3, 38),
+  pattern: schedulePatternArbitrary,
+  times,
+});
+
 const draftOptions = fc.record({
   name: fc.oneof(
     fc.constantFrom('Zinc', '<b>D3</b> & "K2"\r\n\\'),
     fc.string({ unit: 'grapheme', minLength: 1 }),
   ),
   pattern: fc.option(schedulePatternArbitrary),
-  times: fc.subarray(['06:00', '08:00', '13:00', '23:30'], { minLength: 1 }),
+  times,
+  laterPhases: fc.array(laterPhase, { maxLength: 2 }),
+  hasPredecessor: fc.boolean(),
   startOffset: fc.constantFrom(null, null, 0, -3, -40, 2),
   replacesSlots: fc.boolean(),
   endOffset: fc.constantFrom(null, null, null, 2, -2),
@@ -54,6 +69,12 @@ const forwardActions = [
     index,
     status: fc.constantFrom('active', 'paused', 'deleted'),
   }),
+  defineAction('pauseDates', 3, {
+    index,
+    ...pauseRange,
+    isUndone: fc.constantFrom(false, false, true),
+  }),
+  defineAction('resumeDates', 1, { index, ...pauseRange }),
   defineAction('acceptTimingPlan', 1, {}),
   defineAction('setTheme', 1, { theme: fc.constantFrom('light', 'dark') }),
   defineAction('openMonth', 1, { dayOffset }),

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
+import { getRangeStartingOn } from '../../domain/common/localDate';
+import { shortenName } from '../../helpers/text.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useDoseActions } from '../../hooks/doses/useDoseActions';
+import { usePauseActions } from '../../hooks/planning/usePauseActions';
 import { selectNow } from '../../store/selectors/baseSelectors';
 import { selectDoseTips } from '../../store/selectors/timingSelectors';
 import type { Dose } from '../../types/history.type';
@@ -24,6 +27,7 @@ function MenuRow({
 }: {
   icon: IconName;
   title: string;
+  subtitle?: string;
   onPress: () => void;
 }): ReactElement {
   return <ListRow leading={<IconTile icon={icon} />} {...rowProps} />;
@@ -37,6 +41,7 @@ export function DoseMenu({
 }: DoseMenuProps): ReactElement {
   const navigation = useAppNavigation();
   const { saveDose, deleteLog } = useDoseActions();
+  const { pauseWithUndo } = usePauseActions();
   const now = useAppSelector(selectNow);
   const isToday = now.date === dose.plannedDate;
   const tips = useAppSelector(state =>
@@ -50,6 +55,13 @@ export function DoseMenu({
   };
   const takeDose = closeAndRun(() => saveDose(dose, { status: 'taken' }));
   const skipDose = closeAndRun(() => saveDose(dose, { status: 'skipped' }));
+  const pauseForToday = closeAndRun(() =>
+    pauseWithUndo(
+      [supplement.id],
+      getRangeStartingOn(dose.plannedDate, 1),
+      `${shortenName(supplement.name)} isn’t needed today`,
+    ),
+  );
   const openSupplement = closeAndRun(() => {
     // iOS presents a screen that is pushed over a modal route as a modal too.
     navigation.popTo('Tabs');
@@ -86,6 +98,14 @@ export function DoseMenu({
             icon="debug-step-over"
             title={doseLog ? 'Mark as skipped' : 'Skip this dose'}
             onPress={skipDose}
+          />
+        )}
+        {isToday && status === 'pending' && (
+          <MenuRow
+            icon="pause"
+            title="Not needed today"
+            subtitle="Pauses it until tomorrow, and keeps your streak"
+            onPress={pauseForToday}
           />
         )}
         {supplement.archivedAt === null && (

@@ -157,6 +157,9 @@ export function unpauseRange(
     ...range,
     startDate: getLaterDate(range.startDate, now.date),
   };
+  if (dates.endDate < dates.startDate) {
+    return supplement;
+  }
   return replacePauses(
     supplement,
     supplement.pauses.flatMap(pause => subtractDates(pause, dates, now.date)),
