@@ -21,6 +21,9 @@
       <a href="?purchase=error">Paywall: refusal</a>
       <a href="?purchase=delayed">Paywall: slow store</a>
       <a href="?notifications=denied">Permission denied</a>
+      <a href="?camera=denied">Camera denied</a>
+      <a href="?camera=unavailable">No camera</a>
+      <a href="?camera=error">Camera error</a>
       <a href="?storage=read-error">Read error</a>
       <a href="?storage=write-error">Write error</a>
       <a href="?">Nothing</a>

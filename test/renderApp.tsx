@@ -1,7 +1,11 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { App } from '../App';
 import type { FakeServices } from '../dev/fakes/createFakeServices';
-import { FakeDateTimeInput, FakePdfViewer } from '../dev/fakes/FakeViews';
+import {
+  createFakeCameraView,
+  FakeDateTimeInput,
+  FakePdfViewer,
+} from '../dev/fakes/FakeViews';
 import { createAppStore } from '../src/store/createAppStore';
 import type { Services } from '../src/types/services.type';
 import { createTestServices, type DeviceOptions } from './createTestStore';
@@ -27,6 +31,7 @@ export async function launchApp(
     dateTimeInputPresentation: 'dialog',
     DateTimeInput: FakeDateTimeInput,
     PdfViewer: FakePdfViewer,
+    CameraView: createFakeCameraView(services.camera),
     ...overrides,
   };
   render(<App services={allServices} store={createAppStore(allServices)} />);

@@ -4,6 +4,7 @@ import type {
   LocaleSettings,
 } from '../../src/types/services.type';
 import { FakeAppLifecycle } from './FakeAppLifecycle';
+import { FakeCamera } from './FakeCamera';
 import type { FakeClock } from './FakeClock';
 import { FakeFileServices } from './FakeFileServices';
 import { FakeNotifications } from './FakeNotifications';
@@ -33,6 +34,7 @@ export interface FakeServices extends DeviceServices {
   purchase: FakePurchase;
   fileSystem: FakeFileServices;
   appLifecycle: FakeAppLifecycle;
+  camera: FakeCamera;
   triggeredHaptics: string[];
   appliedThemes: ThemePreference[];
 }
@@ -42,6 +44,7 @@ export function createFakeServices(
   localeSettings = US_LOCALE,
 ): FakeServices {
   const fileServices = new FakeFileServices();
+  const camera = new FakeCamera();
   const triggeredHaptics: string[] = [];
   const appliedThemes: ThemePreference[] = [];
   return {
@@ -56,6 +59,9 @@ export function createFakeServices(
     haptics: { triggerFeedback: kind => triggeredHaptics.push(kind) },
     appLifecycle: new FakeAppLifecycle(),
     appearance: { setTheme: theme => appliedThemes.push(theme) },
+    camera,
+    photos: camera,
+    imageRecognition: camera,
     triggeredHaptics,
     appliedThemes,
   };

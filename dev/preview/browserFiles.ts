@@ -18,26 +18,28 @@ async function writeExportFile({
   return { ...file, uri };
 }
 
-function pickFile(): Promise<PickedFile | null> {
+/** Resolves to null when the user cancels. */
+export function chooseFile(acceptedTypes = ''): Promise<File | null> {
   return new Promise(resolve => {
     const input = Object.assign(document.createElement('input'), {
       type: 'file',
+      accept: acceptedTypes,
     });
     input.oncancel = () => resolve(null);
-    input.onchange = () => {
-      const file = input.files?.[0];
-      resolve(
-        file
-          ? {
-              fileName: file.name,
-              byteCount: file.size,
-              readText: () => file.text(),
-            }
-          : null,
-      );
-    };
+    input.onchange = () => resolve(input.files?.[0] ?? null);
     input.click();
   });
+}
+
+async function pickFile(): Promise<PickedFile | null> {
+  const file = await chooseFile();
+  return (
+    file && {
+      fileName: file.name,
+      byteCount: file.size,
+      readText: () => file.text(),
+    }
+  );
 }
 
 /** Saving downloads the file. */

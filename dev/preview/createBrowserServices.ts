@@ -8,6 +8,11 @@ import type {
 import { GERMAN_LOCALE, US_LOCALE } from '../fakes/createFakeServices';
 import { FakeNotifications } from '../fakes/FakeNotifications';
 import { FakePurchase, PURCHASE_OUTCOMES } from '../fakes/FakePurchase';
+import {
+  BrowserCameraView,
+  browserPhotos,
+  createBrowserCamera,
+} from './browserCamera';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import {
   browserFileSystem,
@@ -15,6 +20,7 @@ import {
   browserShareSheet,
 } from './browserFiles';
 import { BrowserPdfViewer } from './BrowserPdfViewer';
+import { browserImageRecognition } from './browserRecognition';
 import { seedStorage } from './seedStorage';
 
 const clock: Clock = {
@@ -78,8 +84,12 @@ export async function createBrowserServices(
     shareSheet: browserShareSheet,
     haptics: { triggerFeedback: () => undefined },
     appearance: { setTheme: () => undefined },
+    camera: createBrowserCamera(parameters.get('camera')),
+    photos: browserPhotos,
+    imageRecognition: browserImageRecognition,
     dateTimeInputPresentation: 'inline',
     DateTimeInput: BrowserDateTimeInput,
     PdfViewer: BrowserPdfViewer,
+    CameraView: BrowserCameraView,
   };
 }

@@ -7,6 +7,7 @@ import {
 
 jest.mock('../../specs/NativeBilling', () => ({}));
 jest.mock('../../specs/NativeDeviceCalendar', () => ({}));
+jest.mock('../../specs/NativeImageRecognition', () => ({}));
 jest.mock('@dr.pogodin/react-native-fs', () => ({ mkdir: async () => {} }));
 jest.mock('@notifee/react-native', () => ({ AndroidImportance: {} }));
 jest.mock('@react-native-async-storage/async-storage', () => ({
@@ -17,9 +18,11 @@ jest.mock('@react-native-documents/picker', () => ({}));
 jest.mock('react-native-blob-util', () => ({ fs: {} }));
 jest.mock('react-native-haptic-feedback', () => ({}));
 jest.mock('react-native-html-to-pdf', () => ({}));
+jest.mock('react-native-image-picker', () => ({}));
 jest.mock('react-native-localize', () => ({}));
 jest.mock('react-native-pdf', () => ({}));
 jest.mock('react-native-share', () => ({}));
+jest.mock('react-native-vision-camera', () => ({}));
 
 it.each([
   ['ios', 'inline', InlineDateTimeInput],

@@ -3,6 +3,7 @@ import { notifications } from '../notifications/notifications.service';
 import type { Services } from '../types/services.type';
 import { appearance } from './appearance.service';
 import { appLifecycle } from './appLifecycle.service';
+import { camera, CameraView } from './camera.service';
 import { clock } from './clock.service';
 import {
   DialogDateTimeInput,
@@ -10,10 +11,12 @@ import {
 } from './dateTimeInput.service';
 import { fileSystem } from './fileSystem.service';
 import { haptics } from './haptics.service';
+import { createImageRecognition } from './imageRecognition.service';
 import { createKeyValueStorage } from './keyValueStorage.service';
 import { locale } from './locale.service';
 import { createPdfGenerator } from './pdfGenerator.service';
 import { PdfViewer } from './pdfViewer.service';
+import { photos } from './photos.service';
 import { createPurchaseService } from './purchase.service';
 import { shareSheet } from './shareSheet.service';
 
@@ -32,8 +35,12 @@ export function createNativeServices(): Services {
     haptics,
     appLifecycle,
     appearance,
+    camera,
+    photos,
+    imageRecognition: createImageRecognition(),
     dateTimeInputPresentation: isIos ? 'inline' : 'dialog',
     DateTimeInput: isIos ? InlineDateTimeInput : DialogDateTimeInput,
     PdfViewer,
+    CameraView,
   };
 }

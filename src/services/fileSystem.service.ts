@@ -27,8 +27,10 @@ import { EXPORT_DIRECTORY_NAME, prepareExportPath } from './exportDirectory';
 // takes about 30 times the file's size in memory.
 const { readFile, writeFile } = BlobUtil.fs;
 
-/** `keepLocalCopy` puts each copy in a directory named by a UUID. */
-const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+/** The name of each directory from `keepLocalCopy`, and on iOS of each photo. */
+const UUID_PATTERN =
+  /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}(\.(jpe?g|png|gif))?$/i;
+const ANDROID_PHOTO_PATTERN = /^(VisionCamera|rn_image_picker_lib_temp)_/;
 
 function recoverFromCancellation(error: unknown): null {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
@@ -114,7 +116,8 @@ function isTemporaryUserData(entryName: string): boolean {
     entryName.endsWith('.pdf') ||
     // The iOS picker imports into `<bundle identifier>-Inbox`.
     entryName.endsWith('-Inbox') ||
-    UUID_PATTERN.test(entryName)
+    UUID_PATTERN.test(entryName) ||
+    ANDROID_PHOTO_PATTERN.test(entryName)
   );
 }
 

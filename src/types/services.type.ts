@@ -1,4 +1,10 @@
 import type { ComponentType } from 'react';
+import type {
+  CameraService,
+  CameraViewProps,
+  ImageRecognition,
+  PhotoService,
+} from './camera.type';
 import type { LocalDate, LocalTime, Timestamp } from './primitive.type';
 import type { ThemePreference } from './profile.type';
 import type { PurchaseService } from './purchase.type';
@@ -61,7 +67,7 @@ export interface FileSystem {
   saveFile(file: ExportFile): Promise<SaveResult>;
   /** Opens the system's file picker. Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
-  /** Deletes exported files, temporary PDFs and copies of picked files. */
+  /** Deletes exported files, temporary PDFs, photos and copies of picked files. */
   deleteTemporaryFiles(): Promise<void>;
 }
 
@@ -123,6 +129,9 @@ export interface DeviceServices {
   haptics: Haptics;
   appLifecycle: AppLifecycle;
   appearance: AppearanceService;
+  camera: CameraService;
+  photos: PhotoService;
+  imageRecognition: ImageRecognition;
 }
 
 /** Everything that the app needs from the device. An entry point supplies it. */
@@ -134,4 +143,5 @@ export interface Services extends DeviceServices {
   dateTimeInputPresentation: 'inline' | 'dialog';
   DateTimeInput: ComponentType<DateTimeInputProps>;
   PdfViewer: ComponentType<PdfViewerProps>;
+  CameraView: ComponentType<CameraViewProps>;
 }
