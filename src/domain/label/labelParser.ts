@@ -1,4 +1,5 @@
-import type { ParsedLabel } from '../../types/label.type';
+import type { ParsedLabel, RecognizedLine } from '../../types/label.type';
+import { combineLabels } from './combineLabels';
 import { classifyRows } from './rows/classifyRows';
 import { createRow } from './rows/rows';
 import { findPanelStartIndex, removeBoilerplate } from './text/boilerplate';
@@ -40,6 +41,8 @@ export function parseLabelText(text: string): ParsedLabel {
   return {
     ...serving,
     nutrients,
+    confirmedNutrientIds: [],
+    questions: [],
     otherIngredients,
     unparsedLines: [
       ...linesBeforePanel,
@@ -49,4 +52,20 @@ export function parseLabelText(text: string): ParsedLabel {
       .map(collapseWhitespace)
       .filter(hasContent),
   };
+}
+
+/** Reads the text recognition output of one photo. */
+export function parseRecognizedLines(
+  lines: readonly RecognizedLine[],
+): ParsedLabel {
+  return parseLabelText(lines.map(({ text }) => text).join('\n'));
+}
+
+/** Reads several photos of one panel, such as the two sides of a panel that wraps around a bottle. */
+export function parseRecognizedPhotos(
+  photos: readonly (readonly RecognizedLine[])[],
+): ParsedLabel {
+  return photos
+    .map(parseRecognizedLines)
+    .reduce(combineLabels, parseLabelText(''));
 }
