@@ -11,7 +11,10 @@ export interface RecognizedWord {
   box: readonly number[];
 }
 
-/** One line of text recognition output. */
+/**
+ * One line of text recognition output. Run Tesseract in sparse text mode (PSM 11):
+ * its block modes lose most rows of a tilted table with rules.
+ */
 export interface RecognizedLine {
   text: string;
   /** The x and y of four corners in pixels, clockwise from the text's top left. */
