@@ -4,10 +4,9 @@ import {
   fillProfileStep,
   getControl,
   longPressDose,
-  MULTIVITAMIN_LABEL,
   openApp,
   openTab,
-  pasteLabel,
+  pasteMultivitamin,
   pickFile,
   pressButtons,
   selectOption,
@@ -20,7 +19,7 @@ test('a new user pastes a label, logs it and finds the totals after a reload', a
   await openApp(page, '');
   await fillProfileStep(page);
   await pressButtons(page, 'Continue', 'Turn on reminders');
-  await pasteLabel(page, MULTIVITAMIN_LABEL);
+  await pasteMultivitamin(page);
   await fillField(page, 'Name', 'My multi');
   await pressButtons(page, 'Save');
   await openTab(page, 'Today');
@@ -118,7 +117,7 @@ test('a backup brings the streak back after all data is deleted', async ({
 test('Save scrolls to the first error', async ({ page }) => {
   await openApp(page, 'scenario=no-supplements');
   await pressButtons(page, 'Multivitamin');
-  await fillField(page, 'Zinc amount', 'some');
+  await fillField(page, 'In stock', 'some');
   await fillField(page, 'Name', 'My multi');
 
   await pressButtons(page, 'Save');

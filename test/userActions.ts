@@ -77,7 +77,9 @@ export async function addNutrientRow(
   amount: string,
   unit?: string,
 ) {
-  await pressButtons('Add nutrient', nutrientName);
+  await pressButtons('Add nutrient');
+  await pressControl('checkbox', nutrientName);
+  await pressButtons('Add 1 nutrient');
   await fillField(`${nutrientName} amount`, amount);
   if (unit) {
     await pressButtons(new RegExp(`^${nutrientName} unit`));

@@ -4,6 +4,7 @@ import type {
   ImageRecognition,
   PhotoService,
 } from '../../src/types/camera.type';
+import type { RecognizedLine } from '../../src/types/label.type';
 import type { ProgressListener } from '../../src/types/userData.type';
 
 const CHARACTER_WIDTH = 10;

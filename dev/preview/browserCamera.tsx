@@ -7,7 +7,7 @@ import {
 } from 'react';
 import type {
   CameraAccess,
-  CameraControls,
+  CameraHandle,
   CameraService,
   CameraViewProps,
   PhotoService,
@@ -61,8 +61,10 @@ export function BrowserCameraView({
   isTorchOn,
 }: CameraViewProps): ReactElement {
   const canvasRef = useRef<HTMLCanvasElement>(null);
-  const [controls, setControls] = useState<CameraControls | null>(null);
-  useImperativeHandle(ref, () => controls, [controls]);
+  const [controls, setControls] = useState<CameraHandle>(null);
+  useImperativeHandle<CameraHandle, CameraHandle>(ref, () => controls, [
+    controls,
+  ]);
   useEffect(() => {
     const canvas = canvasRef.current;
     if (canvas) {

@@ -2,6 +2,7 @@ import type { Line } from 'tesseract.js';
 import workerPath from 'tesseract.js/dist/worker.min.js?url';
 import corePath from 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js?url';
 import type { ImageRecognition } from '../../src/types/camera.type';
+import type { RecognizedLine } from '../../src/types/label.type';
 
 /** A local threshold, which tolerates the shading of a curved bottle. */
 const SAUVOLA_THRESHOLDING = '2';
@@ -35,7 +36,7 @@ export const browserImageRecognition: ImageRecognition = {
     });
     try {
       await worker.setParameters({
-        tessedit_pageseg_mode: PSM.SINGLE_BLOCK,
+        tessedit_pageseg_mode: PSM.SPARSE_TEXT,
         thresholding_method: SAUVOLA_THRESHOLDING,
         debug_file: '/dev/null',
       });

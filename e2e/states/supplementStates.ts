@@ -1,11 +1,10 @@
 import {
   fillField,
   getControl,
-  MULTIVITAMIN_LABEL,
   openApp,
   openSupplement,
   openTab,
-  pasteLabel,
+  pasteMultivitamin,
   pickDateTime,
   pressButtons,
   scrollToText,
@@ -55,11 +54,6 @@ export const SUPPLEMENT_SEQUENCES: Record<string, StateSequence> = {
     await inspectState('no-results');
     await pressButtons(page, 'Paste a label');
     await inspectState('paste');
-    await fillField(page, 'Supplement Facts text', MULTIVITAMIN_LABEL);
-    await pressButtons(page, 'Read label');
-    await inspectState('pasted');
-    await scrollToText(page, 'In each serving');
-    await inspectState('pasted-rows');
   },
 
   async editor(page, inspectState) {
@@ -81,12 +75,31 @@ export const SUPPLEMENT_SEQUENCES: Record<string, StateSequence> = {
     await pressButtons(page, 'Save');
     await inspectState('errors');
     await pressButtons(page, 'Add nutrient');
+    await getControl(page, 'checkbox', 'Vitamin E').click();
+    await getControl(page, 'checkbox', 'Folate').click();
     await inspectState('nutrient-picker');
-    await pressButtons(page, 'Folate', 'Folate unit');
+    await pressButtons(page, 'Add 2 nutrients', 'Folate unit');
     await inspectState('unit-picker');
     await selectOption(page, 'mcg DFE');
+    await fillField(page, 'Name', 'Mine');
+    await fillField(page, 'Vitamin E amount', '3000');
+    await pressButtons(page, 'Save');
+    await inspectState('unusual-amount');
     await pressButtons(page, 'Back');
     await inspectState('discard');
+  },
+
+  async collapsedLabel(page, inspectState) {
+    await openApp(page, 'scenario=no-supplements');
+    await pressButtons(page, 'Multivitamin');
+    await inspectState('card');
+    await pressButtons(page, 'Edit label');
+    await inspectState('editor');
+    await fillField(page, 'Zinc amount', 'some');
+    await pressButtons(page, 'Done');
+    await inspectState('row-error');
+    await pressButtons(page, 'Back');
+    await inspectState('card-error');
   },
 
   async longName(page, inspectState) {
@@ -94,7 +107,7 @@ export const SUPPLEMENT_SEQUENCES: Record<string, StateSequence> = {
     await pressButtons(page, 'Settings', 'Female');
     await selectOption(page, 'Pregnant');
     await pressButtons(page, 'Save', 'Back');
-    await pasteLabel(page, MULTIVITAMIN_LABEL);
+    await pasteMultivitamin(page);
     await fillField(page, 'Name', LONG_NAME);
     await inspectState('editor');
     await fillField(page, 'In stock', '2');

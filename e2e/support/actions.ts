@@ -14,7 +14,7 @@ Vitamin D3 (as cholecalciferol) 50 mcg (2,000 IU) 250%
 Vitamin E (as dl-alpha tocopheryl acetate) 30 IU 90%
 Folate 680 mcg DFE (400 mcg folic acid) 170%
 Zinc (as zinc citrate) 22 mg 200%
-Selenum 55 100%
+Selenium 55 mcg 100%
 Ashwagandha root extract 150 mg †`;
 
 export async function openApp(page: Page, query: string, time = DEFAULT_TIME) {
@@ -92,6 +92,46 @@ export async function fillProfileStep(page: Page) {
   await pressButtons(page, 'Continue');
   await pickDateTime(page, 'Date of birth', '1992-03-14');
   await selectOption(page, 'Female');
+}
+
+export async function choosePhoto(page: Page, buffer: Buffer) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButtons(page, 'Choose a photo');
+  await (
+    await fileChooser
+  ).setFiles({ name: 'label.png', mimeType: 'image/png', buffer });
+}
+
+/** A PNG of `text` in black on white. */
+export async function renderTextImage(page: Page, text: string) {
+  const dataUrl = await page.evaluate(lines => {
+    const canvas = Object.assign(document.createElement('canvas'), {
+      width: 1200,
+      height: 900,
+    });
+    const context = canvas.getContext('2d')!;
+    context.fillStyle = 'white';
+    context.fillRect(0, 0, canvas.width, canvas.height);
+    context.fillStyle = 'black';
+    context.font = '40px Literata-Regular';
+    lines.forEach((line, index) =>
+      context.fillText(line, 60, 100 + index * 70),
+    );
+    return canvas.toDataURL();
+  }, text.split('\n'));
+  return Buffer.from(dataUrl.split(',')[1], 'base64');
+}
+
+export function waitForLabelCheck(page: Page) {
+  return getControl(page, 'heading', 'Check the label').waitFor({
+    timeout: 90_000,
+  });
+}
+
+/** Opens the editor with `MULTIVITAMIN_LABEL`. */
+export async function pasteMultivitamin(page: Page) {
+  await pasteLabel(page, MULTIVITAMIN_LABEL);
+  await pressButtons(page, 'Continue');
 }
 
 export async function pasteLabel(page: Page, text: string) {

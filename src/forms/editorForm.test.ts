@@ -3,11 +3,12 @@ import { buildNutrientAmount, buildSupplement } from '../../test/builders';
 import { CATALOG_ITEMS } from '../domain/catalog/catalog';
 import { createEditorSchema } from './editorForm';
 import {
-  createNutrientValues,
   getCatalogValues,
   getCustomValues,
   getSupplementValues,
 } from './editorValues';
+import { createNutrientValues } from './nutrientForm';
+import { createNutrientValues } from './nutrientForm';
 
 const context = {
   today: '2027-01-11',
@@ -47,7 +48,11 @@ describe('createEditorSchema', () => {
   it.each([
     ['a name of 80 characters', { name: 'x'.repeat(80) }],
     ['a name of 80 emoji', { name: '💊'.repeat(80) }],
-    ['an amount of 1,000,000', buildRow('zinc', { amount: '1,000,000' })],
+    [
+      'a confirmed amount of 1,000,000',
+      buildRow('zinc', { amount: '1,000,000', isAmountAccepted: true }),
+    ],
+    ['vitamin E without a form', buildRow('vitamin-e', { amount: '15.8' })],
     ['a stock of 0', { stockUnits: '0' }],
     ['a stock of 100,000', { stockUnits: '100,000' }],
     [
@@ -80,11 +85,14 @@ describe('createEditorSchema', () => {
       buildRow('zinc', { amount: '1000001' }),
       'amount',
     ],
-    ['folate without a unit', buildRow('folate', {}), 'unit'],
-    ['vitamin E without a form', buildRow('vitamin-e', {}), 'eForm'],
+    [
+      'an unconfirmed 0.5 mcg of copper',
+      buildRow('copper', { amount: '0.5', unit: 'mcg' }),
+      'amount',
+    ],
     [
       '101% beta-carotene',
-      buildRow('vitamin-a', { betaCarotenePercent: '101' }),
+      buildRow('vitamin-a', { amount: '900', betaCarotenePercent: '101' }),
       'betaCarotenePercent',
     ],
     ['no weekday', { schedule: { type: 'weekdays' } }, 'weekdays'],
@@ -120,6 +128,47 @@ describe('createEditorSchema', () => {
     );
 
     expect(fields).toEqual([expectedField]);
+  });
+
+  it('reports field and cross-field errors together', () => {
+    const { error } = parseValues({
+      name: '',
+      content: buildRow('copper', { amount: '0.5', unit: 'mcg' }).content,
+      schedule: {
+        type: 'weekdays',
+        endDate: '2027-01-10',
+        doseSlots: [buildSlot('08:00', 'x'), buildSlot('08:00')],
+      },
+    });
+
+    expect(error?.issues.map(({ path }) => path.at(-1)).sort()).toEqual([
+      'amount',
+      'endDate',
+      'name',
+      'time',
+      'units',
+      'weekdays',
+    ]);
+  });
+
+  it('reports a missing recount together with a field error', () => {
+    const supplement = buildSupplement({ stockUnits: '20' });
+    const savedValues = getSupplementValues(supplement, supplement, context);
+
+    const { error } = createEditorSchema(US_LOCALE, savedValues).safeParse({
+      ...savedValues,
+      stockUnits: '',
+      content: {
+        ...savedValues.content,
+        servingUnitLabel: 'g',
+        servingSize: '',
+      },
+    });
+
+    expect(error?.issues.map(({ path }) => path.at(-1))).toEqual([
+      'servingSize',
+      'stockUnits',
+    ]);
   });
 
   it('names both readings of an ambiguous number', () => {

@@ -1,30 +1,27 @@
-import type { Control, UseFormReturn } from 'react-hook-form';
+import type { Control, FieldErrors, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { getOrCreate } from '../domain/common/collections';
 import { formatUnitFieldLabel } from '../helpers/fieldLabel.helper';
+import type { LabelRows } from '../helpers/label.helper';
+import type { LabelServing } from '../types/label.type';
+import type { Decimal } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
 import {
   DOSE_FORMS,
-  nutrientAmountSchema,
   SERVING_UNIT_LABELS,
   TINTS,
-  type NutrientAmount,
   type RevisionContent,
   type ServingUnitLabel,
   type SupplementDraft,
 } from '../types/supplement.type';
-import type {
-  ContentValues,
-  EditorValues,
-  NutrientValues,
-} from './editorValues';
+import type { ContentValues, EditorValues } from './editorValues';
 import {
   allowBlank,
   createAmountSchema,
   createDayCountSchema,
-  createNumberSchema,
   toFieldText,
 } from './numberFields';
+import { createNutrientRowSchema, parseNutrientRow } from './nutrientForm';
+import { DESPITE_OTHER_ERRORS } from './refinement';
 import { createScheduleFormSchema } from './scheduleForm';
 import { createStockCountSchema } from './stockForm';
 
@@ -42,34 +39,6 @@ function createTextSchema(maxLength: number): z.ZodString {
     .refine(
       text => [...text].length <= maxLength,
       `Use ${maxLength} characters or fewer.`,
-    );
-}
-
-function createNutrientRowSchema(
-  locale: LocaleSettings,
-): z.ZodType<NutrientAmount, NutrientValues> {
-  const { unit, eForm } = nutrientAmountSchema.shape;
-  return z
-    .object({
-      nutrientId: z.string(),
-      amount: createAmountSchema(locale),
-      unit: unit
-        .nullable()
-        .pipe(
-          z.enum(
-            unit.options,
-            'Choose the unit: mcg DFE, or an amount of folic acid.',
-          ),
-        ),
-      eForm,
-      betaCarotenePercent: allowBlank(createNumberSchema(locale, '100')),
-    })
-    .refine(row => row.nutrientId !== 'vitamin-e' || row.eForm !== null, {
-      path: ['eForm'],
-      message: 'Choose the form that your label names.',
-    })
-    .transform(({ betaCarotenePercent, ...row }) =>
-      betaCarotenePercent === null ? row : { ...row, betaCarotenePercent },
     );
 }
 
@@ -95,17 +64,34 @@ function createContentSchema(
   });
 }
 
-const rowSchemas = new WeakMap<LocaleSettings, z.ZodType<NutrientAmount>>();
-
-/** Undefined while the row is incomplete. It runs on every keystroke, so its schema is cached. */
-export function parseNutrientRow(
-  values: NutrientValues,
-  locale: LocaleSettings,
-): NutrientAmount | undefined {
-  const schema = getOrCreate(rowSchemas, locale, () =>
-    createNutrientRowSchema(locale),
+/** True when the serving or a label row has an error. */
+export function hasLabelErrors({
+  content,
+}: FieldErrors<EditorValues>): boolean {
+  return Boolean(
+    content?.servingSize ?? content?.nutrients ?? content?.otherIngredients,
   );
-  return schema.safeParse(values).data;
+}
+
+/** The label of an unfinished form, without its incomplete nutrient rows and invalid numbers. */
+export function parsePartialLabel(
+  content: ContentValues,
+  locale: LocaleSettings,
+): LabelServing & LabelRows {
+  const amountSchema = createAmountSchema(locale);
+  const parseAmount = (text: string): Decimal | null =>
+    amountSchema.safeParse(text).data ?? null;
+  return {
+    servingSize: parseAmount(content.servingSize),
+    servingUnitLabel: content.servingUnitLabel,
+    nutrients: content.nutrients.flatMap(
+      row => parseNutrientRow(row, locale) ?? [],
+    ),
+    otherIngredients: content.otherIngredients.map(row => ({
+      ...row,
+      amount: parseAmount(row.amount),
+    })),
+  };
 }
 
 /**
@@ -164,7 +150,7 @@ export function createEditorSchema(
         const message = `Count your stock again, in ${formatUnitFieldLabel(content.servingUnitLabel).toLowerCase()}.`;
         context.addIssue({ code: 'custom', path: ['stockUnits'], message });
       }
-    })
+    }, DESPITE_OTHER_ERRORS)
     .transform(({ stockUnits, ...draft }) => {
       // An untouched count is no recount: a dose may have been logged since it was read.
       const isRecount =

@@ -1,6 +1,5 @@
 import { UNIT_LABELS_BY_FORM } from '../constants/doseForms';
 import { multiplyDecimals } from '../domain/common/decimal';
-import { getNutrient } from '../domain/nutrients/nutrients';
 import { getLatestRevision } from '../domain/supplements/revisions';
 import type { CatalogItem } from '../types/catalog.type';
 import type { ParsedLabel } from '../types/label.type';
@@ -9,15 +8,14 @@ import type { LocaleSettings } from '../types/services.type';
 import type { Stock } from '../types/stock.type';
 import {
   DOSE_FORMS,
-  type AmountUnit,
   type DoseForm,
-  type NutrientAmount,
   type RevisionContent,
   type ServingUnitLabel,
   type Supplement,
   type Tint,
 } from '../types/supplement.type';
 import { toFieldText } from './numberFields';
+import { toNutrientValues, type NutrientValues } from './nutrientForm';
 import {
   createScheduleValues,
   toScheduleValues,
@@ -25,15 +23,6 @@ import {
 } from './scheduleValues';
 
 // Every number in these types is the text of its field.
-
-export interface NutrientValues {
-  nutrientId: string;
-  amount: string;
-  /** Null until the user says what a folate amount means. */
-  unit: AmountUnit | null;
-  eForm: NutrientAmount['eForm'];
-  betaCarotenePercent: string;
-}
 
 export interface ContentValues {
   form: DoseForm;
@@ -71,11 +60,6 @@ const BLANK_LABEL: Label = {
   otherIngredients: [],
 };
 
-export function createNutrientValues(nutrientId: string): NutrientValues {
-  const unit = nutrientId === 'folate' ? null : getNutrient(nutrientId).unit;
-  return { nutrientId, amount: '', unit, eForm: null, betaCarotenePercent: '' };
-}
-
 /** One serving of `label`, daily at 08:00. */
 function createEditorValues(
   name: string,
@@ -95,11 +79,7 @@ function createEditorValues(
       form: label.form,
       servingUnitLabel: label.servingUnitLabel,
       servingSize,
-      nutrients: label.nutrients.map(row => ({
-        ...row,
-        amount: toFieldText(row.amount, locale),
-        betaCarotenePercent: toFieldText(row.betaCarotenePercent, locale),
-      })),
+      nutrients: label.nutrients.map(row => toNutrientValues(row, locale)),
       otherIngredients: label.otherIngredients.map(row => ({
         ...row,
         amount: toFieldText(row.amount, locale),
@@ -157,7 +137,7 @@ export function getParsedLabelValues(
   return {
     ...values,
     stockUnits: toFieldText(containerUnits, context.locale),
-    // Every total depends on the serving size, so an unread one is asked for, not assumed.
+    // Every total depends on the serving size, so an unread one is left blank.
     content: {
       ...values.content,
       servingSize: toFieldText(servingSize, context.locale),

@@ -6,6 +6,7 @@ import {
 import { formatNumber } from '../helpers/number.helper';
 import type { ParsedLabel } from '../types/label.type';
 import type { LocaleSettings } from '../types/services.type';
+import { hasLabelContent } from './labelCoverage';
 
 export function createLabelTextSchema(
   locale: LocaleSettings,
@@ -21,7 +22,7 @@ export function createLabelTextSchema(
       })
       .transform(text => parseLabelText(text))
       .refine(
-        label => label.nutrients.length + label.otherIngredients.length > 0,
+        hasLabelContent,
         'No amounts could be read. Each ingredient needs its amount beside it, like “Zinc 15 mg”.',
       ),
   });

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { addDecimals, isGreaterThan, isZero } from '../domain/common/decimal';
+import {
+  addDecimals,
+  getMaxDecimal,
+  isGreaterThan,
+  isZero,
+  subtractDecimals,
+} from '../domain/common/decimal';
 import {
   formatTypedNumber,
   parseTypedNumber,
@@ -7,9 +13,16 @@ import {
 import { formatNumber } from '../helpers/number.helper';
 import type { Decimal } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
-import { MAX_AMOUNT } from '../types/supplement.type';
+import { MAX_AMOUNT, type ServingUnitLabel } from '../types/supplement.type';
 
 const MAX_DAY_COUNT = 365;
+/** Units that are rarely split, so that their stepper goes from 1 straight to 2. */
+const INDIVISIBLE_UNITS: readonly ServingUnitLabel[] = [
+  'capsule',
+  'softgel',
+  'drop',
+  'spray',
+];
 
 export type TextSchema<Output> = z.ZodType<Output, string>;
 
@@ -85,16 +98,36 @@ export function toFieldText(
   return value ? formatTypedNumber(value, locale.decimalSeparator) : '';
 }
 
-/** `text` plus `step`, or null when that is not above 0. Unreadable text counts as 0. */
+export type StepDirection = 'increase' | 'decrease';
+
+/** The value up to which a stepper moves in halves. */
+function getHalfStepLimit(unitLabel?: ServingUnitLabel): Decimal {
+  if (!unitLabel) {
+    return '0';
+  }
+  return INDIVISIBLE_UNITS.includes(unitLabel) ? '1' : '3';
+}
+
+/**
+ * `text` after one step, or null when that is not above 0. Invalid text counts
+ * as 0. Without `unitLabel`, every step is 1.
+ */
 export function stepTypedNumber(
   text: string,
-  step: Decimal,
+  direction: StepDirection,
   locale: LocaleSettings,
+  unitLabel?: ServingUnitLabel,
 ): string | null {
   const parsed = parseTypedNumber(text, locale.decimalSeparator);
-  const value = addDecimals(
-    parsed.kind === 'number' ? parsed.value : '0',
-    step,
-  );
-  return isGreaterThan(value, '0') ? toFieldText(value, locale) : null;
+  const value = parsed.kind === 'number' ? parsed.value : '0';
+  const applyStep = direction === 'increase' ? addDecimals : subtractDecimals;
+  const halfStepValue = applyStep(value, '0.5');
+  const isWholeStep =
+    isZero(value) ||
+    isGreaterThan(
+      getMaxDecimal(value, halfStepValue),
+      getHalfStepLimit(unitLabel),
+    );
+  const result = isWholeStep ? applyStep(value, '1') : halfStepValue;
+  return isGreaterThan(result, '0') ? toFieldText(result, locale) : null;
 }

@@ -4,10 +4,11 @@ import { localDateSchema, localTimeSchema } from '../types/primitive.type';
 import type { Schedule } from '../types/schedule.type';
 import type { LocaleSettings } from '../types/services.type';
 import { createAmountSchema, createDayCountSchema } from './numberFields';
+import { DESPITE_OTHER_ERRORS } from './refinement';
 import type { DoseSlotValues, ScheduleValues } from './scheduleValues';
 
 function rejectDuplicateTimes(
-  slots: DoseSlotValues[],
+  slots: Pick<DoseSlotValues, 'time'>[],
   context: z.RefinementCtx,
 ): void {
   slots.forEach(({ time }, index) => {
@@ -38,7 +39,7 @@ export function createScheduleFormSchema(
     doseSlots: z
       .array(doseSlot)
       .min(1, 'Add at least one time.')
-      .superRefine(rejectDuplicateTimes)
+      .superRefine(rejectDuplicateTimes, DESPITE_OTHER_ERRORS)
       .transform(slots =>
         sortDoseSlots(
           slots.map(({ slotId, ...slot }) => ({ id: slotId, ...slot })),
@@ -65,7 +66,11 @@ export function createScheduleFormSchema(
         value.type === 'asNeeded' ||
         value.endDate === null ||
         value.endDate >= value.startDate,
-      { path: ['endDate'], message: 'This can’t be before the start.' },
+      {
+        ...DESPITE_OTHER_ERRORS,
+        path: ['endDate'],
+        message: 'This can’t be before the start.',
+      },
     );
   return z
     .custom<ScheduleValues>()

@@ -20,6 +20,8 @@ export interface DoseSlotValues {
   slotId: string;
   time: LocalTime;
   units: string;
+  /** True until the user sets `units`, which until then equal the serving size. */
+  isDefaultDose: boolean;
   withFood: boolean;
 }
 
@@ -35,19 +37,28 @@ export interface ScheduleValues {
   doseSlots: DoseSlotValues[];
 }
 
-/** A slot at a time that `otherSlots` do not use. */
-export function createDoseSlotValues(
-  units: string,
-  otherSlots: readonly DoseSlotValues[],
-): DoseSlotValues {
-  const freeTime = SUGGESTED_TIMES.find(time =>
-    otherSlots.every(slot => slot.time !== time),
-  );
+function createDoseSlot(units: string): DoseSlotValues {
   return {
     slotId: createId(),
-    time: freeTime ?? DEFAULT_TIME,
+    time: DEFAULT_TIME,
     units,
+    isDefaultDose: true,
     withFood: false,
+  };
+}
+
+/** A slot with the dose of the last of `slots`, at a time that none of them uses. */
+export function createNextDoseSlot(
+  slots: readonly DoseSlotValues[],
+): DoseSlotValues {
+  const { units = '1', isDefaultDose = true } = slots.at(-1) ?? {};
+  const unusedTime = SUGGESTED_TIMES.find(time =>
+    slots.every(slot => slot.time !== time),
+  );
+  return {
+    ...createDoseSlot(units),
+    time: unusedTime ?? DEFAULT_TIME,
+    isDefaultDose,
   };
 }
 
@@ -63,7 +74,7 @@ export function createScheduleValues(
     cycleOffDays: '2',
     startDate,
     endDate: null,
-    doseSlots: [createDoseSlotValues(units, [])],
+    doseSlots: [createDoseSlot(units)],
   };
 }
 
@@ -85,6 +96,7 @@ export function toScheduleValues(
       slotId: id,
       time,
       units: toFieldText(units, locale),
+      isDefaultDose: false,
       withFood,
     })),
     ...(schedule.type === 'weekdays' && { weekdays: schedule.weekdays }),

@@ -17,7 +17,7 @@ const creatine = buildSupplement({
 });
 const savedValues = getSupplementValues(creatine, creatine, context);
 
-it('blanks every quantity on a change from scoops to grams', () => {
+it('blanks every unedited saved quantity on a change from scoops to grams', () => {
   expect(getQuantitiesInUnit(savedValues, 'g', savedValues)).toEqual({
     servingSize: '',
     stockUnits: '',
@@ -33,22 +33,42 @@ it('blanks only the saved count on a change from scoops to packets', () => {
   });
 });
 
-it('restores the saved quantities on a return from grams to scoops', () => {
-  const content = {
-    ...savedValues.content,
-    servingUnitLabel: 'g',
-    servingSize: '5',
-  };
-  const gramValues = { ...savedValues, stockUnits: '300', content };
+const buildGramValues = (servingSize, stockUnits) => ({
+  ...savedValues,
+  stockUnits,
+  content: { ...savedValues.content, servingUnitLabel: 'g', servingSize },
+});
 
-  expect(getQuantitiesInUnit(gramValues, 'scoop', savedValues)).toEqual({
+it('keeps a typed count on a change from scoops to grams', () => {
+  const values = { ...savedValues, stockUnits: '300' };
+
+  expect(getQuantitiesInUnit(values, 'g', savedValues).stockUnits).toBe('300');
+});
+
+it('restores blank quantities on a return from grams to scoops', () => {
+  expect(
+    getQuantitiesInUnit(buildGramValues('', ''), 'scoop', savedValues),
+  ).toEqual({
     servingSize: '1',
     stockUnits: '60',
     doseUnits: ['2'],
   });
 });
 
-it('keeps the defaults of a new supplement without label amounts', () => {
+it.each(['scoop', 'teaspoon'])(
+  'keeps typed quantities on a change from g to %s',
+  unit => {
+    expect(
+      getQuantitiesInUnit(buildGramValues('5', '300'), unit, savedValues),
+    ).toEqual({
+      servingSize: '5',
+      stockUnits: '300',
+      doseUnits: ['2'],
+    });
+  },
+);
+
+it('keeps the quantities of a new supplement', () => {
   expect(
     getQuantitiesInUnit(getCustomValues('Drops', context), 'mL', null),
   ).toEqual({ servingSize: '1', stockUnits: '', doseUnits: ['1'] });

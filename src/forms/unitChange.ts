@@ -1,7 +1,7 @@
 import type { ServingUnitLabel } from '../types/supplement.type';
 import type { EditorValues } from './editorValues';
 
-/** Units of mass or volume. A number of them says nothing about a number of any other unit. */
+/** Units of mass or volume, which have no one-to-one relation to any other unit. */
 const MEASURED_UNITS: readonly ServingUnitLabel[] = [
   'g',
   'mL',
@@ -24,39 +24,52 @@ function getQuantities({ stockUnits, content }: EditorValues): UnitQuantities {
   return { servingSize: content.servingSize, stockUnits, doseUnits };
 }
 
+function mergeQuantities(
+  current: UnitQuantities,
+  saved: UnitQuantities,
+  mergeTexts: (text: string, savedText: string) => string,
+): UnitQuantities {
+  return {
+    servingSize: mergeTexts(current.servingSize, saved.servingSize),
+    stockUnits: mergeTexts(current.stockUnits, saved.stockUnits),
+    doseUnits: current.doseUnits.map((text, index) =>
+      mergeTexts(text, saved.doseUnits[index] ?? ''),
+    ),
+  };
+}
+
 /**
- * The quantities of `values` after a change to `unit`. One that the change would
- * reinterpret becomes blank, so the user enters it again. A return to the saved
- * unit brings back the saved quantities.
+ * The quantities of `values` after a change to `unit`. Typed text is always kept.
+ * An unedited saved quantity that the change would reinterpret becomes blank,
+ * and is restored on a return to the saved unit.
  */
 export function getQuantitiesInUnit(
   values: EditorValues,
   unit: ServingUnitLabel,
   savedValues: EditorValues | null,
 ): UnitQuantities {
-  const { servingUnitLabel, nutrients, otherIngredients } = values.content;
   const current = getQuantities(values);
-  const saved =
-    savedValues?.content.servingUnitLabel === unit
-      ? getQuantities(savedValues)
-      : undefined;
-  const replacement = {
-    servingSize: saved?.servingSize ?? '',
-    stockUnits: saved?.stockUnits ?? '',
-    doseUnits: current.doseUnits.map(
-      (_units, index) => saved?.doseUnits[index] ?? '',
-    ),
-  };
-
-  const hasLabelAmounts = nutrients.length + otherIngredients.length > 0;
-  if (
-    hasLabelAmounts &&
-    [servingUnitLabel, unit].some(label => MEASURED_UNITS.includes(label))
-  ) {
-    return replacement;
+  if (!savedValues) {
+    return current;
   }
-  // Even between countable units, a saved count is of another product.
-  return savedValues?.stockUnits
-    ? { ...current, stockUnits: replacement.stockUnits }
-    : current;
+  const saved = getQuantities(savedValues);
+  const savedUnit = savedValues.content.servingUnitLabel;
+  if (unit === savedUnit) {
+    return mergeQuantities(
+      current,
+      saved,
+      (text, savedText) => text || savedText,
+    );
+  }
+  if (values.content.servingUnitLabel !== savedUnit) {
+    return current;
+  }
+
+  const typed = mergeQuantities(current, saved, (text, savedText) =>
+    text === savedText ? '' : text,
+  );
+  // Between countable units only the stock is invalid: it counts another product.
+  return [savedUnit, unit].some(label => MEASURED_UNITS.includes(label))
+    ? typed
+    : { ...current, stockUnits: typed.stockUnits };
 }

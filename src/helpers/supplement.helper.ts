@@ -45,9 +45,12 @@ export function describeNutrientForm(
   if (row.betaCarotenePercent !== undefined) {
     return `${formatNumber(row.betaCarotenePercent, locale)}% beta-carotene`;
   }
+  if (row.nutrientId === 'vitamin-e') {
+    return row.eForm ?? 'form not stated';
+  }
   return row.nutrientId === 'folate' && row.unit !== 'mcgDFE'
     ? 'folic acid'
-    : row.eForm;
+    : null;
 }
 
 /** One text per label row: "Zinc 15 mg", "Vitamin E 30 IU (synthetic)", "Herbal blend". */

@@ -9,8 +9,9 @@ import { ToastHost } from '../components/Toast/ToastHost';
 import { useAppSelector } from '../hooks/app/useAppStore';
 import { useTheme } from '../hooks/appearance/useTheme';
 import { CatalogScreen } from '../screens/Editor/CatalogScreen';
+import { LabelCheckScreen } from '../screens/Editor/LabelCheckScreen';
+import { LabelPhotoScreen } from '../screens/Editor/LabelPhotoScreen';
 import { PasteLabelScreen } from '../screens/Editor/PasteLabelScreen';
-import { SupplementEditorScreen } from '../screens/Editor/SupplementEditorScreen';
 import { NutrientDetailScreen } from '../screens/Nutrients/NutrientDetailScreen';
 import { OnboardingDisclaimerScreen } from '../screens/Onboarding/OnboardingDisclaimerScreen';
 import { OnboardingNotificationsScreen } from '../screens/Onboarding/OnboardingNotificationsScreen';
@@ -33,11 +34,14 @@ import {
   type AppPhase,
 } from '../store/selectors/phaseSelectors';
 import type { StackRoutes } from '../types/navigation.type';
+import { EditorNavigator } from './EditorNavigator';
 import { TabNavigator } from './TabNavigator';
+import { useStackScreenOptions } from './useStackScreenOptions';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 const PHASE_START = { animation: 'fade' } as const;
+const CAMERA_OPTIONS = { statusBarStyle: 'light' } as const;
 
 /** The routes that exist in each phase. The first is where the phase starts. */
 const ROUTES_BY_PHASE: Record<AppPhase, ReactElement> = {
@@ -96,9 +100,12 @@ const ROUTES_BY_PHASE: Record<AppPhase, ReactElement> = {
       <Stack.Screen name="Catalog" component={CatalogScreen} />
       <Stack.Screen name="PasteLabel" component={PasteLabelScreen} />
       <Stack.Screen
-        name="SupplementEditor"
-        component={SupplementEditorScreen}
+        name="LabelPhoto"
+        component={LabelPhotoScreen}
+        options={CAMERA_OPTIONS}
       />
+      <Stack.Screen name="LabelCheck" component={LabelCheckScreen} />
+      <Stack.Screen name="SupplementEditor" component={EditorNavigator} />
       <Stack.Screen
         name="SupplementDetail"
         component={SupplementDetailScreen}
@@ -119,6 +126,7 @@ const ROUTES_BY_PHASE: Record<AppPhase, ReactElement> = {
 export function RootNavigator(): ReactElement {
   const phase = useAppSelector(selectAppPhase);
   const { colors, colorScheme } = useTheme();
+  const screenOptions = useStackScreenOptions();
   const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
   const theme = {
     ...baseTheme,
@@ -133,10 +141,7 @@ export function RootNavigator(): ReactElement {
             <ToastHost isAboveTabBar={state.routes.at(-1)?.name === 'Tabs'} />
           </>
         )}
-        screenOptions={{
-          headerShown: false,
-          statusBarStyle: baseTheme.dark ? 'light' : 'dark',
-        }}
+        screenOptions={screenOptions}
       >
         <Stack.Group navigationKey={phase}>
           {ROUTES_BY_PHASE[phase]}

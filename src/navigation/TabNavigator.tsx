@@ -12,7 +12,12 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const FORM_ROUTES = ['PasteLabel', 'SupplementEditor', 'EditProfile'];
+const FORM_ROUTES = [
+  'PasteLabel',
+  'LabelCheck',
+  'SupplementEditor',
+  'EditProfile',
+];
 
 /** A tapped low-stock alert opens its supplement. Any other notification opens Today. */
 function useNotificationNavigation(

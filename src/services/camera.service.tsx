@@ -10,7 +10,7 @@ import {
 } from 'react-native-vision-camera';
 import type {
   CameraAccess,
-  CameraControls,
+  CameraHandle,
   CameraService,
   CameraViewProps,
 } from '../types/camera.type';
@@ -58,7 +58,7 @@ export function CameraView({
   });
   const [isRunning, setIsRunning] = useState(false);
 
-  useImperativeHandle(ref, (): CameraControls | null => {
+  useImperativeHandle<CameraHandle, CameraHandle>(ref, () => {
     const takePhoto = async (): Promise<string> => {
       const { filePath } = await photoOutput.capturePhotoToFile({}, {});
       return `file://${filePath}`;

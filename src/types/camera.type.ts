@@ -1,4 +1,5 @@
 import type { Ref } from 'react';
+import type { RecognizedLine } from './label.type';
 import type { ProgressListener } from './userData.type';
 
 /** `unavailable` means that the device has no back camera. */
@@ -18,9 +19,11 @@ export interface CameraControls {
   takePhoto(): Promise<string>;
 }
 
+/** Null while the camera is not running. */
+export type CameraHandle = CameraControls | null;
+
 export interface CameraViewProps {
-  /** Null until the camera runs. */
-  ref: Ref<CameraControls | null>;
+  ref: Ref<CameraHandle>;
   isActive: boolean;
   isTorchOn: boolean;
   onError: (error: unknown) => void;

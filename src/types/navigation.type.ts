@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { RecognizedPhoto } from './camera.type';
 import type { ParsedLabel } from './label.type';
 import type { IntakeBasis } from './nutrient.type';
 import type { LocalDate } from './primitive.type';
@@ -13,6 +14,16 @@ export type EditorSource =
   | { kind: 'catalog'; catalogId: string }
   | { kind: 'label'; label: ParsedLabel; name: string }
   | { kind: 'existing'; supplementId: string };
+
+/** What the label check reads. The check deletes its photos when it closes. */
+export type LabelSource =
+  | { kind: 'text'; label: ParsedLabel }
+  | { kind: 'photos'; photos: RecognizedPhoto[] };
+
+export type EditorRoutes = {
+  EditorOverview: undefined;
+  LabelEditor: undefined;
+};
 
 export type TabRoutes = {
   Today: undefined;
@@ -33,6 +44,9 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Catalog: undefined;
   PasteLabel: { name: string };
+  /** `earlierPhotos` show other parts of the same label. */
+  LabelPhoto: { name: string; earlierPhotos: RecognizedPhoto[] };
+  LabelCheck: { name: string; source: LabelSource };
   SupplementEditor: EditorSource;
   SupplementDetail: { supplementId: string };
   StockHistory: { supplementId: string };

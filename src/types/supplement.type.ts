@@ -55,7 +55,7 @@ export const nutrientAmountSchema = z.object({
   amount: decimalSchema,
   /** For folate, a mass unit means folic acid. */
   unit: z.enum(['g', 'mg', 'mcg', 'IU', 'mcgDFE']),
-  /** Required for vitamin E, otherwise null. */
+  /** Vitamin E only. Null there means not stated, and counts as synthetic. */
   eForm: z.enum(['natural', 'synthetic']).nullable(),
   /** Vitamin A only: 0 to 100. Absent means 0. */
   betaCarotenePercent: decimalSchema.optional(),

@@ -1,30 +1,30 @@
-import { memo, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { memo, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/dimensions';
 import { getHighlightWords } from '../../domain/catalog/searchHighlight';
 import { useCatalogSearch } from '../../hooks/catalog/useCatalogSearch';
 import type { CatalogCategory } from '../../types/catalog.type';
+import { ChipGroup } from '../Controls/ChipGroup';
 import { CardSegment } from '../Display/Card';
-import { SectionHeader } from '../Display/Section';
+import { Section, SectionHeader } from '../Display/Section';
 import { Banner } from '../Feedback/Banner';
 import { Column } from '../Layout/Flex';
 import { useScrollContentStyle } from '../Layout/Screen';
+import { CaptureChoices } from './CaptureChoices';
 import { CatalogRow } from './CatalogRow';
+import { CATEGORY_OPTIONS } from './categories';
 import { ManualEntryChoices } from './ManualEntryChoices';
-
-interface CatalogResultsProps {
-  query: string;
-  category: CatalogCategory | null;
-}
 
 export const CatalogResults = memo(function CatalogResults({
   query,
-  category,
-}: CatalogResultsProps): ReactElement {
+}: {
+  query: string;
+}): ReactElement {
   const contentStyle = useScrollContentStyle();
+  const [category, setCategory] = useState<CatalogCategory | null>(null);
   const { kind, matches } = useCatalogSearch(query, category);
   const highlightWords = getHighlightWords(query);
-  const isInitial = kind === 'common' && category === null;
-  const manualEntry = <ManualEntryChoices name={query.trim()} />;
+  const isInitial = kind === 'common';
   return (
     <FlatList
       data={matches}
@@ -36,8 +36,21 @@ export const CatalogResults = memo(function CatalogResults({
       contentContainerStyle={contentStyle}
       ListHeaderComponent={
         <Column>
-          {isInitial && manualEntry}
-          {isInitial && <SectionHeader title="Common supplements" />}
+          {isInitial && (
+            <Column gap="card" style={styles.start}>
+              <CaptureChoices />
+              <ManualEntryChoices name="" />
+              <Section title="Common supplements">
+                <ChipGroup
+                  isScrollable
+                  label="Category"
+                  options={CATEGORY_OPTIONS}
+                  value={category}
+                  onChange={setCategory}
+                />
+              </Section>
+            </Column>
+          )}
           {kind === 'corrected' && matches.length > 0 && (
             <SectionHeader title="Did you mean" />
           )}
@@ -46,11 +59,7 @@ export const CatalogResults = memo(function CatalogResults({
               tone="neutral"
               icon="magnify-close"
               title={`Nothing found for “${query.trim()}”`}
-              message={
-                category
-                  ? 'Try All, or add it yourself.'
-                  : 'Check the spelling, or add it yourself.'
-              }
+              message="Check the spelling, or add it yourself."
             />
           )}
         </Column>
@@ -64,10 +73,14 @@ export const CatalogResults = memo(function CatalogResults({
         isInitial ? undefined : (
           <Column>
             <SectionHeader title="Not in the list?" />
-            {manualEntry}
+            <ManualEntryChoices name={query.trim()} includesPhoto />
           </Column>
         )
       }
     />
   );
+});
+
+const styles = StyleSheet.create({
+  start: { marginBottom: SPACING.xs },
 });

@@ -4,11 +4,29 @@ import { CardList } from '../Display/Card';
 import { IconTile } from '../Display/IconTile';
 import { ListRow } from '../Display/ListRow';
 
-/** Both choices start the editor with `name` filled in. */
-export function ManualEntryChoices({ name }: { name: string }): ReactElement {
+interface ManualEntryChoicesProps {
+  /** Prefills the editor's name field. */
+  name: string;
+  includesPhoto?: boolean;
+}
+
+export function ManualEntryChoices({
+  name,
+  includesPhoto = false,
+}: ManualEntryChoicesProps): ReactElement {
   const navigation = useAppNavigation();
   return (
     <CardList>
+      {includesPhoto && (
+        <ListRow
+          leading={<IconTile icon="camera-outline" />}
+          title="Photo of label"
+          subtitle="Read on this phone"
+          onPress={() =>
+            navigation.navigate('LabelPhoto', { name, earlierPhotos: [] })
+          }
+        />
+      )}
       <ListRow
         leading={<IconTile icon="pencil-outline" />}
         title="Custom supplement"

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { EditorControl } from '../../forms/editorForm';
 import { formatExcessNames } from '../../helpers/limit.helper';
 import type { DraftChecks } from '../../hooks/editor/useDraftChecks';
 import { Button } from '../Controls/Button';
@@ -6,10 +7,12 @@ import { Caption } from '../Display/AppText';
 import { Icon } from '../Display/Icon';
 import { Row } from '../Layout/Flex';
 import { getCautionTitle } from '../Supplements/LifeStageCautions';
+import { PlanLine } from './PlanLine';
 
 const MAX_NAMED_EXCESS_COUNT = 3;
 
 interface EditorFooterProps {
+  control: EditorControl;
   checks: DraftChecks;
   onSave: () => void;
 }
@@ -35,8 +38,9 @@ function FooterNote({
   );
 }
 
-/** Repeats each warning in one line, because its banner may be scrolled out of view. */
+/** Summarizes the warnings and the plan, which may be scrolled out of view. */
 export function EditorFooter({
+  control,
   checks: { warnings, cautions, lifeStage },
   onSave,
 }: EditorFooterProps): ReactElement {
@@ -55,6 +59,7 @@ export function EditorFooter({
           text={`${getCautionTitle(lifeStage)} applies`}
         />
       )}
+      <PlanLine control={control} />
       <Button label="Save" onPress={onSave} />
     </>
   );

@@ -1,16 +1,45 @@
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { memo, useState, type ReactElement } from 'react';
+import { useController, useFieldArray } from 'react-hook-form';
 import type { EditorControl } from '../../forms/editorForm';
-import { createNutrientValues } from '../../forms/editorValues';
+import { createNutrientValues } from '../../forms/nutrientForm';
 import { LinkButton } from '../Controls/LinkButton';
 import { Caption } from '../Display/AppText';
 import { Card, CardList } from '../Display/Card';
 import { Section } from '../Display/Section';
-import { NutrientFields } from './NutrientFields';
-import { NutrientPicker } from './NutrientPicker';
+import { NutrientFields } from '../Label/NutrientFields';
+import { NutrientPicker } from '../Label/NutrientPicker';
 
 /** The rows that are in view together with the section's header. */
 const VISIBLE_ROW_COUNT = 3;
+
+interface NutrientRowProps {
+  control: EditorControl;
+  index: number;
+  autoFocus: boolean;
+  onRemove: (index: number) => void;
+}
+
+/** Subscribes to its own values only, so typing re-renders no other row. */
+const ControlledNutrientFields = memo(function ControlledNutrientFields({
+  control,
+  index,
+  autoFocus,
+  onRemove,
+}: NutrientRowProps): ReactElement {
+  const { field, formState } = useController({
+    control,
+    name: `content.nutrients.${index}`,
+  });
+  return (
+    <NutrientFields
+      values={field.value}
+      errors={formState.errors.content?.nutrients?.[index]}
+      autoFocus={autoFocus}
+      onChange={field.onChange}
+      onRemove={() => onRemove(index)}
+    />
+  );
+});
 
 export const NutrientsSection = memo(function NutrientsSection({
   control,
@@ -22,11 +51,11 @@ export const NutrientsSection = memo(function NutrientsSection({
     name: 'content.nutrients',
   });
   const [isPicking, setIsPicking] = useState(false);
-  // The remaining rows of a long label start out of view, so they follow the first frame.
-  const rowLimit = useDeferredValue(Infinity, VISIBLE_ROW_COUNT);
-  const addNutrient = (nutrientId: string): void => {
+  const [firstAddedId, setFirstAddedId] = useState<string>();
+  const addNutrients = (nutrientIds: string[]): void => {
     setIsPicking(false);
-    append(createNutrientValues(nutrientId));
+    setFirstAddedId(nutrientIds[0]);
+    append(nutrientIds.map(createNutrientValues));
   };
   return (
     <Section
@@ -42,12 +71,12 @@ export const NutrientsSection = memo(function NutrientsSection({
         </Card>
       ) : (
         <CardList>
-          {fields.slice(0, rowLimit).map(({ id, nutrientId }, index) => (
-            <NutrientFields
+          {fields.map(({ id, nutrientId }, index) => (
+            <ControlledNutrientFields
               key={id}
               control={control}
               index={index}
-              nutrientId={nutrientId}
+              autoFocus={nutrientId === firstAddedId}
               onRemove={remove}
             />
           ))}
@@ -61,9 +90,8 @@ export const NutrientsSection = memo(function NutrientsSection({
       )}
       {isPicking && (
         <NutrientPicker
-          usedIds={fields.map(({ nutrientId }) => nutrientId)}
-          onSelect={addNutrient}
-          onClose={() => setIsPicking(false)}
+          excludedIds={fields.map(({ nutrientId }) => nutrientId)}
+          onClose={addNutrients}
         />
       )}
     </Section>

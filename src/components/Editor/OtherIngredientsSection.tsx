@@ -7,8 +7,8 @@ import { Caption } from '../Display/AppText';
 import { Card, CardList } from '../Display/Card';
 import { Section } from '../Display/Section';
 import { ControlledTextField } from '../Form/ControlledTextField';
+import { RemoveButton } from '../Label/RemoveButton';
 import { Column, Row } from '../Layout/Flex';
-import { RemoveButton } from './RemoveButton';
 
 /** A longer prefilled name, such as a pasted blend, gets several lines. */
 const MAX_SINGLE_LINE_LENGTH = 36;

@@ -54,13 +54,6 @@ export const PreferencesSection = memo(function PreferencesSection({
 }): ReactElement {
   return (
     <Section title="More">
-      <ControlledTextField
-        control={control}
-        name="lowStockDays"
-        label="Low-stock alert at"
-        suffix="days left"
-        inputMode="numeric"
-      />
       <TintField control={control} />
       <ControlledTextField
         control={control}

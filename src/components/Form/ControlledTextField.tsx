@@ -18,13 +18,17 @@ export interface ControlledTextFieldProps<
 export function ControlledTextField<Values extends FieldValues, Output>({
   control,
   name,
+  onChangeText,
   ...fieldProps
 }: ControlledTextFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
     <TextField
       value={field.value}
-      onChangeText={field.onChange}
+      onChangeText={text => {
+        field.onChange(text);
+        onChangeText?.(text);
+      }}
       error={fieldState.error?.message}
       {...fieldProps}
     />

@@ -1,28 +1,49 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { stepTypedNumber } from '../../forms/numberFields';
+import { stepTypedNumber, type StepDirection } from '../../forms/numberFields';
+import { capitalizeText } from '../../helpers/text.helper';
 import { useLocale } from '../../hooks/app/useLocale';
+import type { ServingUnitLabel } from '../../types/supplement.type';
 import { IconButton } from '../Controls/IconButton';
 import type { ControlledTextFieldProps } from './ControlledTextField';
 import { TextField } from './TextField';
 
-/** A positive number that can be typed, or changed by 1 with the buttons beside it. */
+interface StepperFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends ControlledTextFieldProps<Values, Output> {
+  /** The unit of a dose, which enables half steps. */
+  unitLabel?: ServingUnitLabel;
+}
+
+/** A positive number that can be typed, or stepped with the buttons beside it. */
 export function StepperField<Values extends FieldValues, Output>({
   control,
   name,
+  unitLabel,
+  onChangeText,
   ...fieldProps
-}: ControlledTextFieldProps<Values, Output>): ReactElement {
+}: StepperFieldProps<Values, Output>): ReactElement {
   const locale = useLocale();
   const { field, fieldState } = useController({ control, name });
-  const renderButton = (step: '-1' | '1'): ReactElement => {
-    const steppedText = stepTypedNumber(field.value, step, locale);
+  const changeText = (text: string): void => {
+    field.onChange(text);
+    onChangeText?.(text);
+  };
+  const renderButton = (direction: StepDirection): ReactElement => {
+    const steppedText = stepTypedNumber(
+      field.value,
+      direction,
+      locale,
+      unitLabel,
+    );
     return (
       <IconButton
-        icon={step === '1' ? 'plus' : 'minus'}
-        accessibilityLabel={`${step === '1' ? 'Increase' : 'Decrease'} ${fieldProps.label}`}
+        icon={direction === 'increase' ? 'plus' : 'minus'}
+        accessibilityLabel={`${capitalizeText(direction)} ${fieldProps.label}`}
         isDisabled={steppedText === null}
-        onPress={() => field.onChange(steppedText)}
+        onPress={() => steppedText && changeText(steppedText)}
       />
     );
   };
@@ -31,10 +52,10 @@ export function StepperField<Values extends FieldValues, Output>({
       inputMode="decimal"
       selectTextOnFocus
       value={field.value}
-      onChangeText={field.onChange}
+      onChangeText={changeText}
       error={fieldState.error?.message}
-      leading={renderButton('-1')}
-      trailing={renderButton('1')}
+      leading={renderButton('decrease')}
+      trailing={renderButton('increase')}
       style={styles.input}
       {...fieldProps}
     />

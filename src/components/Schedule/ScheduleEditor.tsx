@@ -1,7 +1,8 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController, useFieldArray, useWatch } from 'react-hook-form';
 import type { EditorControl } from '../../forms/editorForm';
 import { createScheduleFormSchema } from '../../forms/scheduleForm';
+import { createNextDoseSlot } from '../../forms/scheduleValues';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import { selectToday } from '../../store/selectors/baseSelectors';
@@ -12,7 +13,7 @@ import { Section } from '../Display/Section';
 import { Banner } from '../Feedback/Banner';
 import { FieldRow } from '../Form/FieldRow';
 import { StepperField } from '../Form/StepperField';
-import { DoseSlotsSection } from './DoseSlotsSection';
+import { DoseSlotCard, SLOTS_NAME } from './DoseSlotCard';
 import { ScheduleDates } from './ScheduleDates';
 import { SchedulePreview } from './SchedulePreview';
 import { WeekdaysField } from './WeekdaysField';
@@ -46,8 +47,13 @@ export const ScheduleEditor = memo(function ScheduleEditor({
   const type = typeField.value;
   const isScheduled = type !== 'asNeeded';
   const dayCountProps = { control, inputMode: 'numeric' } as const;
+  const slots = useFieldArray({ control, name: SLOTS_NAME });
+  const addSlotAction = {
+    label: 'Add a time',
+    onPress: () => slots.append(createNextDoseSlot(values.doseSlots)),
+  };
   return (
-    <Section title="Schedule">
+    <Section title="Schedule" action={isScheduled ? addSlotAction : undefined}>
       <ChipGroup
         label="Schedule"
         options={TYPE_OPTIONS}
@@ -87,6 +93,15 @@ export const ScheduleEditor = memo(function ScheduleEditor({
           {schedule && <SchedulePreview schedule={schedule} today={today} />}
         </Card>
       )}
+      {isScheduled &&
+        slots.fields.map(({ id }, index) => (
+          <DoseSlotCard
+            key={id}
+            control={control}
+            index={index}
+            onRemove={slots.fields.length > 1 ? slots.remove : undefined}
+          />
+        ))}
       {isScheduled && <ScheduleDates control={control} today={today} />}
       {isScheduled && isNewSupplement && values.startDate < today && (
         <Banner
@@ -94,7 +109,6 @@ export const ScheduleEditor = memo(function ScheduleEditor({
           message="The days before today will appear in History for you to fill in. Until then they count as missed."
         />
       )}
-      {isScheduled && <DoseSlotsSection control={control} />}
     </Section>
   );
 });

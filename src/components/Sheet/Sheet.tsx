@@ -34,6 +34,8 @@ export interface SheetProps extends PropsWithChildren {
   isDismissible?: boolean;
   /** Keeps the full height, so that the sheet does not jump as its content changes. */
   isFullHeight?: boolean;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactElement;
   onClose: () => void;
 }
 
@@ -45,11 +47,13 @@ export function Sheet({
   accessibilityLabel,
   isDismissible = true,
   isFullHeight = false,
+  footer,
   onClose,
   children,
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomInsetStyle = { paddingBottom: insets.bottom + SPACING.md };
   const windowHeight = useWindowDimensions().height;
   const offset = useEasedValue(0, {
     initialValue: windowHeight,
@@ -121,11 +125,14 @@ export function Sheet({
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
                 styles.content,
-                { paddingBottom: insets.bottom + SPACING.md },
+                !footer && bottomInsetStyle,
               ]}
             >
               {children}
             </ScrollView>
+            {footer && (
+              <View style={[styles.footer, bottomInsetStyle]}>{footer}</View>
+            )}
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
@@ -150,5 +157,6 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: RADII.full,
     backgroundColor: colors.outline,
   },
-  content: { gap: SPACING.card, paddingHorizontal: SPACING.md },
+  content: { flexGrow: 1, gap: SPACING.card, paddingHorizontal: SPACING.md },
+  footer: { paddingTop: SPACING.card, paddingHorizontal: SPACING.md },
 }));

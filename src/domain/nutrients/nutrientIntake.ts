@@ -8,15 +8,18 @@ import type {
 import { memoizeByIdentity } from '../common/collections';
 import {
   divideDecimals,
+  isGreaterThan,
   multiplyDecimals,
   subtractDecimals,
 } from '../common/decimal';
 import { convertMass } from '../common/massUnits';
-import { getNutrient } from './nutrients';
+import { getNutrient, isNutrientId } from './nutrients';
 
 export interface NutrientIntake extends Intake {
   nutrientId: string;
 }
+
+export const MAX_BETA_CAROTENE_PERCENT = '100';
 
 const SYNTHETIC_VITAMIN_E_MG_PER_IU = '0.45';
 /** The UL counts all stereoisomers of synthetic vitamin E; a label mg counts half. */
@@ -34,6 +37,28 @@ export function listAmountUnits(nutrient: Nutrient): AmountUnit[] {
     : ['IU', 'mcg', 'mg', 'g'];
 }
 
+/** True when the nutrient exists, and the row's unit and chemical form apply to it. */
+export function isValidNutrientAmount({
+  nutrientId,
+  unit,
+  eForm,
+  betaCarotenePercent,
+}: NutrientAmount): boolean {
+  return (
+    isNutrientId(nutrientId) &&
+    listAmountUnits(getNutrient(nutrientId)).includes(unit) &&
+    (eForm === null || nutrientId === 'vitamin-e') &&
+    (betaCarotenePercent === undefined ||
+      (nutrientId === 'vitamin-a' &&
+        !isGreaterThan(betaCarotenePercent, MAX_BETA_CAROTENE_PERCENT)))
+  );
+}
+
+/** An unstated form counts as synthetic, which gives the higher intake toward the UL. */
+function isSyntheticVitaminE({ nutrientId, eForm }: NutrientAmount): boolean {
+  return nutrientId === 'vitamin-e' && eForm !== 'natural';
+}
+
 function convertToNutrientUnit(row: NutrientAmount): Decimal {
   const nutrient = getNutrient(row.nutrientId);
   if (row.unit === 'mcgDFE') {
@@ -47,7 +72,7 @@ function convertToNutrientUnit(row: NutrientAmount): Decimal {
   }
   return multiplyDecimals(
     row.amount,
-    row.eForm === 'synthetic'
+    isSyntheticVitaminE(row)
       ? SYNTHETIC_VITAMIN_E_MG_PER_IU
       : String(nutrient.iuFactor),
   );
@@ -60,7 +85,7 @@ function getAmountTowardUpperLimit(
   if (row.unit === 'mcgDFE') {
     return divideDecimals(amount, DFE_PER_MCG_FOLIC_ACID);
   }
-  if (row.eForm === 'synthetic') {
+  if (isSyntheticVitaminE(row)) {
     return multiplyDecimals(amount, SYNTHETIC_VITAMIN_E_LIMIT_FACTOR);
   }
   if (row.betaCarotenePercent !== undefined) {

@@ -1,7 +1,5 @@
-import { isGreaterThan } from '../../domain/common/decimal';
 import { getMonth } from '../../domain/common/localDate';
-import { listAmountUnits } from '../../domain/nutrients/nutrientIntake';
-import { getNutrient, isNutrientId } from '../../domain/nutrients/nutrients';
+import { isValidNutrientAmount } from '../../domain/nutrients/nutrientIntake';
 import {
   getLatestRevision,
   listSlotIds,
@@ -12,7 +10,7 @@ import type {
   HistoryMonth,
 } from '../../types/history.type';
 import type { LocalDate, LocalMonth } from '../../types/primitive.type';
-import type { NutrientAmount, Supplement } from '../../types/supplement.type';
+import type { Supplement } from '../../types/supplement.type';
 
 // The rules that span several records, which a schema of one record cannot check.
 // Each `find` function returns a phrase for the user, or undefined.
@@ -22,22 +20,6 @@ type SlotIdsBySupplement = Map<string, string[]>;
 
 function hasDuplicates(values: readonly string[]): boolean {
   return new Set(values).size < values.length;
-}
-
-function isConvertibleRow({
-  nutrientId,
-  unit,
-  eForm,
-  betaCarotenePercent,
-}: NutrientAmount): boolean {
-  return (
-    isNutrientId(nutrientId) &&
-    listAmountUnits(getNutrient(nutrientId)).includes(unit) &&
-    (eForm !== null) === (nutrientId === 'vitamin-e') &&
-    (betaCarotenePercent === undefined ||
-      (nutrientId === 'vitamin-a' &&
-        !isGreaterThan(betaCarotenePercent, '100')))
-  );
 }
 
 function findRevisionInconsistency(supplement: Supplement): string | undefined {
@@ -62,7 +44,7 @@ function findRevisionInconsistency(supplement: Supplement): string | undefined {
   }
   const invalidRow = revisions
     .flatMap(({ nutrients }) => nutrients)
-    .find(row => !isConvertibleRow(row));
+    .find(row => !isValidNutrientAmount(row));
   return (
     invalidRow &&
     `“${name}” has an amount of “${invalidRow.nutrientId}” that can’t be counted`

@@ -16,6 +16,7 @@ interface CatalogSearch {
   matches: CatalogMatch[];
 }
 
+/** `category` filters the list of a blank `query`. A search covers every category. */
 export function useCatalogSearch(
   query: string,
   category: CatalogCategory | null,
@@ -32,12 +33,12 @@ export function useCatalogSearch(
         })),
       };
     }
-    const matches = searchCatalog(query, category);
+    const matches = searchCatalog(query, null);
     if (matches.length > 0) {
       return { kind: 'exact', matches };
     }
     return isSettled
-      ? { kind: 'corrected', matches: searchCatalogFuzzy(query, category) }
+      ? { kind: 'corrected', matches: searchCatalogFuzzy(query, null) }
       : { kind: 'pending', matches };
   }, [query, category, isSettled]);
 }

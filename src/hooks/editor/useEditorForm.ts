@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type FieldPathByValue } from 'react-hook-form';
 import { getCatalogItem } from '../../domain/catalog/catalog';
 import { createEditorSchema, type EditorForm } from '../../forms/editorForm';
 import {
@@ -10,6 +10,7 @@ import {
   getSupplementValues,
   type EditorValues,
 } from '../../forms/editorValues';
+import { createAmountSchema } from '../../forms/numberFields';
 import { getQuantitiesInUnit } from '../../forms/unitChange';
 import type { RootState } from '../../store/rootReducer';
 import {
@@ -20,9 +21,16 @@ import {
 } from '../../store/selectors/baseSelectors';
 import type { EditorSource } from '../../types/navigation.type';
 import type { LocaleSettings } from '../../types/services.type';
-import { TINTS, type ServingUnitLabel } from '../../types/supplement.type';
+import {
+  TINTS,
+  type ServingUnitLabel,
+  type SupplementDraft,
+} from '../../types/supplement.type';
 import { useAppStore } from '../app/useAppStore';
 import { useLocale } from '../app/useLocale';
+import { useDefaultStartDate } from './useDefaultStartDate';
+
+const MAX_INLINE_ROW_COUNT = 4;
 
 function getInitialValues(
   state: RootState,
@@ -48,11 +56,17 @@ function getInitialValues(
   }
 }
 
-interface Editor {
+export interface Editor {
   form: EditorForm;
   /** The initial values of an existing supplement, or null for a new one. */
   savedValues: EditorValues | null;
+  /** True when the label is shown as a card and edited on its own screen. Constant. */
+  isLabelCollapsed: boolean;
   changeUnit: (unit: ServingUnitLabel) => void;
+  /** Copies a valid serving size to each dose that the user has not set. */
+  updateDefaultDoses: (servingSizeText: string) => void;
+  /** Calls `onValid` with the draft, or shows the errors. */
+  submitForm: (onValid: (draft: SupplementDraft) => void) => Promise<void>;
 }
 
 export function useEditorForm(source: EditorSource): Editor {
@@ -67,6 +81,20 @@ export function useEditorForm(source: EditorSource): Editor {
     [locale, savedValues],
   );
   const form = useForm({ resolver, defaultValues });
+  const refreshStartDate = useDefaultStartDate(
+    form,
+    !savedValues || savedValues.content.schedule.type === 'asNeeded',
+  );
+
+  /** Revalidates only a field that shows an error, so that a correction clears it. */
+  const setFieldText = (
+    name: FieldPathByValue<EditorValues, string>,
+    text: string,
+  ): void =>
+    form.setValue(name, text, {
+      shouldDirty: true,
+      shouldValidate: form.getFieldState(name).invalid,
+    });
 
   const changeUnit = (unit: ServingUnitLabel): void => {
     const values = form.getValues();
@@ -74,17 +102,39 @@ export function useEditorForm(source: EditorSource): Editor {
       return;
     }
     const quantities = getQuantitiesInUnit(values, unit, savedValues);
-    const options = { shouldDirty: true };
-    form.setValue('content.servingUnitLabel', unit, options);
-    form.setValue('content.servingSize', quantities.servingSize, options);
-    form.setValue('stockUnits', quantities.stockUnits, options);
+    setFieldText('content.servingUnitLabel', unit);
+    setFieldText('content.servingSize', quantities.servingSize);
+    setFieldText('stockUnits', quantities.stockUnits);
     quantities.doseUnits.forEach((units, index) =>
-      form.setValue(
-        `content.schedule.doseSlots.${index}.units`,
-        units,
-        options,
-      ),
+      setFieldText(`content.schedule.doseSlots.${index}.units`, units),
     );
   };
-  return { form, savedValues, changeUnit };
+
+  const updateDefaultDoses = (servingSizeText: string): void => {
+    if (!createAmountSchema(locale).safeParse(servingSizeText).success) {
+      return;
+    }
+    form.getValues('content.schedule.doseSlots').forEach((slot, index) => {
+      if (slot.isDefaultDose) {
+        setFieldText(
+          `content.schedule.doseSlots.${index}.units`,
+          servingSizeText,
+        );
+      }
+    });
+  };
+
+  const { nutrients, otherIngredients } = defaultValues.content;
+  return {
+    form,
+    savedValues,
+    isLabelCollapsed:
+      nutrients.length + otherIngredients.length > MAX_INLINE_ROW_COUNT,
+    changeUnit,
+    updateDefaultDoses,
+    submitForm: onValid => {
+      refreshStartDate();
+      return form.handleSubmit(onValid)();
+    },
+  };
 }

@@ -27,9 +27,8 @@ export function PasteLabelScreen({
     defaultValues: { label: '' },
   });
   const reviewLabel = handleSubmit(({ label }) =>
-    navigation.navigate('SupplementEditor', {
-      kind: 'label',
-      label,
+    navigation.navigate('LabelCheck', {
+      source: { kind: 'text', label },
       name: route.params.name,
     }),
   );
@@ -50,11 +49,6 @@ export function PasteLabelScreen({
         style={styles.input}
       />
       <CardList>
-        <ListRow
-          leading={<IconTile icon="camera-outline" />}
-          title="From a photo"
-          subtitle="Photograph the panel, then press and hold its text in your photos app to copy it"
-        />
         <ListRow
           leading={<IconTile icon="storefront-outline" />}
           title="From a shop page"

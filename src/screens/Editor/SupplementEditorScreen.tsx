@@ -1,12 +1,13 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+import { CollapsedLabel } from '../../components/Editor/CollapsedLabel';
 import { CorrectionSheet } from '../../components/Editor/CorrectionSheet';
 import { EditorFooter } from '../../components/Editor/EditorFooter';
-import { NutrientsSection } from '../../components/Editor/NutrientsSection';
-import { OtherIngredientsSection } from '../../components/Editor/OtherIngredientsSection';
+import { LabelFields } from '../../components/Editor/LabelFields';
+import { NameField } from '../../components/Editor/NameField';
 import { PreferencesSection } from '../../components/Editor/PreferencesSection';
-import { ProductFields } from '../../components/Editor/ProductFields';
-import { SourceNotice } from '../../components/Editor/SourceNotice';
-import { ControlledTextField } from '../../components/Form/ControlledTextField';
+import { StockFields } from '../../components/Editor/StockFields';
+import { Banner } from '../../components/Feedback/Banner';
 import { DiscardGuard } from '../../components/Form/DiscardGuard';
 import { Deferred } from '../../components/Layout/Deferred';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
@@ -16,26 +17,39 @@ import { MissingLimitBanner } from '../../components/Nutrients/MissingLimitBanne
 import { ScheduleEditor } from '../../components/Schedule/ScheduleEditor';
 import { DeleteSupplementButton } from '../../components/Supplements/DeleteSupplementButton';
 import { LifeStageCautions } from '../../components/Supplements/LifeStageCautions';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useDraftChecks } from '../../hooks/editor/useDraftChecks';
 import { useDraftSaving } from '../../hooks/editor/useDraftSaving';
-import { useEditorForm } from '../../hooks/editor/useEditorForm';
+import type { Editor } from '../../hooks/editor/useEditorForm';
 import { selectSupplement } from '../../store/selectors/baseSelectors';
-import type { ScreenProps } from '../../types/navigation.type';
+import type { EditorSource } from '../../types/navigation.type';
+
+const SOURCE_TEXTS: Partial<Record<EditorSource['kind'], string>> = {
+  catalog: 'Typical amounts · check your own label',
+  label: 'From the label you checked',
+};
+
+interface SupplementEditorScreenProps {
+  source: EditorSource;
+  editor: Editor;
+  onEditLabel: () => void;
+}
 
 export function SupplementEditorScreen({
-  route,
-  navigation,
-}: ScreenProps<'SupplementEditor'>): ReactElement {
-  const source = route.params;
+  source,
+  editor,
+  onEditLabel,
+}: SupplementEditorScreenProps): ReactElement {
+  const navigation = useAppNavigation();
   const supplement = useAppSelector(state =>
     source.kind === 'existing'
       ? selectSupplement(state, source.supplementId)
       : undefined,
   );
-  const { form, savedValues, changeUnit } = useEditorForm(source);
-  const { control, formState } = form;
-  const checks = useDraftChecks(form, supplement?.id);
+  const { control } = editor.form;
+  const { isDirty, submitCount } = useFormState({ control });
+  const checks = useDraftChecks(editor.form, supplement?.id);
   const [isFinished, setIsFinished] = useState(false);
   const finishEditing = (): void => setIsFinished(true);
   const { submitDraft, correctionQuestion } = useDraftSaving(
@@ -43,7 +57,7 @@ export function SupplementEditorScreen({
     finishEditing,
   );
 
-  // Leaving waits for the render in which the discard guard is off.
+  // Navigation must follow the render that disables the discard guard.
   useEffect(() => {
     if (isFinished) {
       navigation.popTo('Tabs', { screen: 'Supplements' });
@@ -58,32 +72,39 @@ export function SupplementEditorScreen({
         />
       }
       footer={
-        <EditorFooter checks={checks} onSave={form.handleSubmit(submitDraft)} />
+        <EditorFooter
+          control={control}
+          checks={checks}
+          onSave={() => editor.submitForm(submitDraft)}
+        />
       }
-      submitCount={formState.submitCount}
+      submitCount={submitCount}
     >
-      <SourceNotice source={source} />
-      <ControlledTextField
-        control={control}
-        name="name"
-        label="Name"
-        placeholder="What the bottle says"
-      />
+      {source.kind === 'catalog' && !editor.isLabelCollapsed && (
+        <Banner
+          tone="info"
+          message="These are typical amounts. Check them against your own label."
+        />
+      )}
+      <NameField control={control} />
       <LifeStageCautions
         cautions={checks.cautions}
         lifeStage={checks.lifeStage}
       />
-      <ProductFields
-        control={control}
-        savedValues={savedValues}
-        onUnitChange={changeUnit}
-      />
-      <NutrientsSection control={control} />
+      {editor.isLabelCollapsed ? (
+        <CollapsedLabel
+          control={control}
+          sourceText={SOURCE_TEXTS[source.kind]}
+          onEdit={onEditLabel}
+        />
+      ) : (
+        <LabelFields editor={editor} />
+      )}
       <LimitWarningBanner warnings={checks.warnings} />
       <MissingLimitBanner references={checks.references} />
-      <OtherIngredientsSection control={control} />
+      <ScheduleEditor control={control} isNewSupplement={!supplement} />
       <Deferred>
-        <ScheduleEditor control={control} isNewSupplement={!supplement} />
+        <StockFields editor={editor} />
         <PreferencesSection control={control} />
         {supplement && (
           <DeleteSupplementButton
@@ -92,7 +113,7 @@ export function SupplementEditorScreen({
           />
         )}
       </Deferred>
-      <DiscardGuard hasUnsavedInput={formState.isDirty && !isFinished} />
+      <DiscardGuard hasUnsavedInput={isDirty && !isFinished} />
       {correctionQuestion && <CorrectionSheet {...correctionQuestion} />}
     </ScrollScreen>
   );

@@ -1,30 +1,25 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { searchNutrients } from '../../domain/nutrients/nutrientSearch';
 import { DividedList } from '../Display/Card';
-import { Icon } from '../Display/Icon';
-import { ListRow } from '../Display/ListRow';
+import { ListRow, type ListRowProps } from '../Display/ListRow';
 import { Banner } from '../Feedback/Banner';
 import { SearchField } from '../Form/SearchField';
-import { TitledSheet } from '../Sheet/TitledSheet';
 
-interface NutrientPickerProps {
+interface NutrientSearchListProps {
   /** The nutrients that the label already has. */
-  usedIds: readonly string[];
-  onSelect: (nutrientId: string) => void;
-  onClose: () => void;
+  excludedIds: readonly string[];
+  getRowProps: (nutrientId: string) => Partial<ListRowProps>;
 }
 
-export function NutrientPicker({
-  usedIds,
-  onSelect,
-  onClose,
-}: NutrientPickerProps): ReactElement {
+export function NutrientSearchList({
+  excludedIds,
+  getRowProps,
+}: NutrientSearchListProps): ReactElement {
   const [query, setQuery] = useState('');
-  const nutrients = searchNutrients(query).filter(
-    ({ id }) => !usedIds.includes(id),
-  );
+  const matches = useMemo(() => searchNutrients(query), [query]);
+  const nutrients = matches.filter(({ id }) => !excludedIds.includes(id));
   return (
-    <TitledSheet title="Add a nutrient" isFullHeight onClose={onClose}>
+    <>
       <SearchField label="Search nutrients" query={query} onChange={setQuery} />
       {nutrients.length === 0 && (
         <Banner
@@ -41,11 +36,10 @@ export function NutrientPicker({
             aria-label={name}
             title={name}
             subtitle={aliases.join(', ')}
-            trailing={<Icon name="plus-circle-outline" size={26} />}
-            onPress={() => onSelect(id)}
+            {...getRowProps(id)}
           />
         ))}
       </DividedList>
-    </TitledSheet>
+    </>
   );
 }

@@ -19,15 +19,13 @@ const UNIT_DESCRIPTIONS: Record<AmountUnit, string> = {
 
 interface UnitFieldProps {
   nutrient: Nutrient;
-  value: AmountUnit | null;
-  isInvalid: boolean;
+  value: AmountUnit;
   onChange: (unit: AmountUnit) => void;
 }
 
 export function UnitField({
   nutrient,
   value,
-  isInvalid,
   onChange,
 }: UnitFieldProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
@@ -41,9 +39,7 @@ export function UnitField({
       <PickerField
         label={label}
         isLabelHidden
-        placeholder="Unit"
         text={value === 'mcgDFE' ? 'DFE' : value}
-        isInvalid={isInvalid}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

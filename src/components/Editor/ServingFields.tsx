@@ -1,55 +1,33 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { UNIT_LABELS_BY_FORM } from '../../constants/doseForms';
-import { needsRecount, type EditorControl } from '../../forms/editorForm';
-import type { EditorValues } from '../../forms/editorValues';
 import { formatUnitFieldLabel } from '../../helpers/fieldLabel.helper';
 import { pluralizeUnitLabel } from '../../helpers/number.helper';
 import { capitalizeText } from '../../helpers/text.helper';
-import {
-  DOSE_FORMS,
-  type DoseForm,
-  type ServingUnitLabel,
-} from '../../types/supplement.type';
+import type { Editor } from '../../hooks/editor/useEditorForm';
+import { DOSE_FORMS, type DoseForm } from '../../types/supplement.type';
 import { DoseFormArtwork } from '../Artwork/DoseFormArtwork';
 import { ChipGroup } from '../Controls/ChipGroup';
 import { ControlledTextField } from '../Form/ControlledTextField';
 import { Field } from '../Form/Field';
-import { FieldRow } from '../Form/FieldRow';
 import { OptionTile } from '../Form/OptionTile';
 import { Row } from '../Layout/Flex';
 
-interface ProductFieldsProps {
-  control: EditorControl;
-  /** Null for a new supplement. */
-  savedValues: EditorValues | null;
-  onUnitChange: (unit: ServingUnitLabel) => void;
-}
-
-/** The form, the unit, and the two quantities that are counted in that unit. */
-export function ProductFields({
-  control,
-  savedValues,
-  onUnitChange,
-}: ProductFieldsProps): ReactElement {
+/** The dose form, the unit, and the serving size in that unit. */
+export function ServingFields({ editor }: { editor: Editor }): ReactElement {
+  const { changeUnit, updateDefaultDoses } = editor;
+  const { control } = editor.form;
   const { field: formField } = useController({ control, name: 'content.form' });
-  const [tint, unit, servingSize, stockUnits] = useWatch({
+  const [tint, unit, servingSize] = useWatch({
     control,
-    name: [
-      'tint',
-      'content.servingUnitLabel',
-      'content.servingSize',
-      'stockUnits',
-    ],
+    name: ['tint', 'content.servingUnitLabel', 'content.servingSize'],
   });
   const unitLabels = UNIT_LABELS_BY_FORM[formField.value];
-  const unitName = formatUnitFieldLabel(unit).toLowerCase();
-  const isRecountNeeded = needsRecount(unit, savedValues);
 
   const changeForm = (form: DoseForm): void => {
     formField.onChange(form);
     if (!UNIT_LABELS_BY_FORM[form].includes(unit)) {
-      onUnitChange(UNIT_LABELS_BY_FORM[form][0]);
+      changeUnit(UNIT_LABELS_BY_FORM[form][0]);
     }
   };
   return (
@@ -79,31 +57,19 @@ export function ProductFields({
               label: formatUnitFieldLabel(value),
             }))}
             value={unit}
-            onChange={onUnitChange}
+            onChange={changeUnit}
           />
         </Field>
       )}
-      <FieldRow>
-        <ControlledTextField
-          control={control}
-          name="content.servingSize"
-          label="Serving size"
-          inputMode="decimal"
-          suffix={servingSize === '1' ? unit : pluralizeUnitLabel(unit)}
-          hint={
-            servingSize === '' ? `As on the label, in ${unitName}.` : undefined
-          }
-        />
-        <ControlledTextField
-          control={control}
-          name="stockUnits"
-          label="In stock"
-          placeholder={isRecountNeeded ? undefined : 'Optional'}
-          inputMode="decimal"
-          suffix={stockUnits === '' ? undefined : pluralizeUnitLabel(unit)}
-          hint={isRecountNeeded ? `Count it again, in ${unitName}.` : undefined}
-        />
-      </FieldRow>
+      <ControlledTextField
+        control={control}
+        name="content.servingSize"
+        label="Serving size"
+        placeholder="As on the label"
+        inputMode="decimal"
+        suffix={servingSize === '1' ? unit : pluralizeUnitLabel(unit)}
+        onChangeText={updateDefaultDoses}
+      />
     </>
   );
 }

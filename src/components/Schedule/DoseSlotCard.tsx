@@ -1,24 +1,22 @@
 import type { ReactElement } from 'react';
-import { useController, useFieldArray, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
 import { parseTypedNumber } from '../../domain/common/typedNumber';
 import { getNutrient } from '../../domain/nutrients/nutrients';
 import type { EditorControl } from '../../forms/editorForm';
-import { createDoseSlotValues } from '../../forms/scheduleValues';
 import { formatUnitFieldLabel } from '../../helpers/fieldLabel.helper';
 import { formatUnits } from '../../helpers/number.helper';
 import { useLocale } from '../../hooks/app/useLocale';
 import { LinkButton } from '../Controls/LinkButton';
 import { ToggleRow } from '../Controls/ToggleRow';
 import { CardList } from '../Display/Card';
-import { Section } from '../Display/Section';
 import { FieldRow } from '../Form/FieldRow';
 import { StepperField } from '../Form/StepperField';
 import { TimeField } from '../Form/TimeField';
 import { Column } from '../Layout/Flex';
 
-const SLOTS_NAME = 'content.schedule.doseSlots';
+export const SLOTS_NAME = 'content.schedule.doseSlots';
 
 function DoseSlotFields({
   control,
@@ -32,6 +30,10 @@ function DoseSlotFields({
   const { field: withFoodField } = useController({
     control,
     name: `${name}.withFood`,
+  });
+  const { field: isDefaultDoseField } = useController({
+    control,
+    name: `${name}.isDefaultDose`,
   });
   const unitLabel = useWatch({ control, name: 'content.servingUnitLabel' });
   const [servingText, unitsText] = useWatch({
@@ -61,7 +63,9 @@ function DoseSlotFields({
           control={control}
           name={`${name}.units`}
           label={formatUnitFieldLabel(unitLabel)}
+          unitLabel={unitLabel}
           hint={servingHint}
+          onChangeText={() => isDefaultDoseField.onChange(false)}
         />
       </FieldRow>
       <ToggleRow
@@ -76,34 +80,30 @@ function DoseSlotFields({
   );
 }
 
-export function DoseSlotsSection({
-  control,
-}: {
+interface DoseSlotCardProps {
   control: EditorControl;
-}): ReactElement {
-  const { fields, append, remove } = useFieldArray({
-    control,
-    name: SLOTS_NAME,
-  });
-  const slots = useWatch({ control, name: SLOTS_NAME });
-  const addSlot = (): void =>
-    append(createDoseSlotValues(slots.at(-1)?.units ?? '1', slots));
+  index: number;
+  /** Absent for the only slot. */
+  onRemove?: (index: number) => void;
+}
+
+export function DoseSlotCard({
+  control,
+  index,
+  onRemove,
+}: DoseSlotCardProps): ReactElement {
   return (
-    <Section title="Doses" action={{ label: 'Add a time', onPress: addSlot }}>
-      {fields.map(({ id }, index) => (
-        <CardList key={id}>
-          <DoseSlotFields control={control} index={index} />
-          {fields.length > 1 && (
-            <LinkButton
-              label="Remove this time"
-              accessibilityLabel={`Remove this time, dose ${index + 1}`}
-              color="danger"
-              onPress={() => remove(index)}
-            />
-          )}
-        </CardList>
-      ))}
-    </Section>
+    <CardList>
+      <DoseSlotFields control={control} index={index} />
+      {onRemove && (
+        <LinkButton
+          label="Remove this time"
+          accessibilityLabel={`Remove this time, dose ${index + 1}`}
+          color="danger"
+          onPress={() => onRemove(index)}
+        />
+      )}
+    </CardList>
   );
 }
 

@@ -1,40 +1,42 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
-import type { EditorControl } from '../../forms/editorForm';
+import type { SingleChoiceProps } from '../../types/option.type';
+import type { NutrientAmount } from '../../types/supplement.type';
 import { ChipGroup } from '../Controls/ChipGroup';
 import { Caption } from '../Display/AppText';
-import { ControlledTextField } from '../Form/ControlledTextField';
 import { Field } from '../Form/Field';
+import { TextField, type TextFieldProps } from '../Form/TextField';
 import { Column, Row } from '../Layout/Flex';
 
 const VITAMIN_E_FORMS = [
   { value: 'natural', label: 'Natural (d-alpha)' },
   { value: 'synthetic', label: 'Synthetic (dl-alpha)' },
+  { value: null, label: 'Not stated' },
 ] as const;
+const UNSTATED_FORM_HINT =
+  'Counted as synthetic, which reaches the limit sooner.';
 
-export interface RowProps {
-  control: EditorControl;
-  index: number;
-}
-
-export function VitaminEFormField({ control, index }: RowProps): ReactElement {
-  const { field, fieldState } = useController({
-    control,
-    name: `content.nutrients.${index}.eForm`,
-  });
+export function VitaminEFormField({
+  value,
+  onChange,
+}: Pick<
+  SingleChoiceProps<NutrientAmount['eForm']>,
+  'value' | 'onChange'
+>): ReactElement {
   return (
-    <Field error={fieldState.error?.message}>
+    <Field hint={value === null ? UNSTATED_FORM_HINT : undefined}>
       <ChipGroup
         label="Form of vitamin E"
         options={VITAMIN_E_FORMS}
-        value={field.value}
-        onChange={field.onChange}
+        value={value}
+        onChange={onChange}
       />
     </Field>
   );
 }
 
-export function BetaCaroteneField({ control, index }: RowProps): ReactElement {
+export function BetaCaroteneField(
+  fieldProps: Pick<TextFieldProps, 'value' | 'error' | 'onChangeText'>,
+): ReactElement {
   const label = 'Share as beta-carotene';
   return (
     <Row wraps gap="xs">
@@ -43,14 +45,13 @@ export function BetaCaroteneField({ control, index }: RowProps): ReactElement {
         <Caption>Not counted toward the limit</Caption>
       </Column>
       <Column minWidth={80}>
-        <ControlledTextField
-          control={control}
-          name={`content.nutrients.${index}.betaCarotenePercent`}
+        <TextField
           label={label}
           isLabelHidden
           placeholder="0"
           suffix="%"
           inputMode="decimal"
+          {...fieldProps}
         />
       </Column>
     </Row>

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useServices } from '../../hooks/app/useServices';
+import type { Camera } from '../../hooks/camera/useCamera';
+import { IconButton } from '../Controls/IconButton';
+import { CameraAccessState } from './CameraAccessState';
+import { CameraLayout } from './CameraLayout';
+import { FramingGuide, type FramingGuideProps } from './FramingGuide';
+
+interface ViewfinderProps {
+  camera: Camera;
+  title: string;
+  guide: FramingGuideProps;
+  /** A message that is shown with or without a camera. */
+  notice?: ReactNode;
+  footer: ReactNode;
+  /** Replaces `footer` while the camera cannot be used. */
+  fallbackFooter: ReactNode;
+}
+
+/** A whole screen: the live preview with its guide and torch, or the reason why there is none. */
+export function Viewfinder({
+  camera: { status, controls, viewProps, toggleTorch, requestAccess },
+  title,
+  guide,
+  notice,
+  footer,
+  fallbackFooter,
+}: ViewfinderProps): ReactElement {
+  const { CameraView } = useServices();
+  if (status !== 'granted' && status !== 'requesting') {
+    return (
+      <CameraLayout title={title} footer={fallbackFooter}>
+        <CameraAccessState status={status} onRetry={requestAccess}>
+          {notice}
+        </CameraAccessState>
+      </CameraLayout>
+    );
+  }
+  const { isTorchOn } = viewProps;
+  return (
+    <CameraLayout
+      title={title}
+      headerAction={
+        controls?.hasTorch && (
+          <IconButton
+            isOutlined
+            icon={isTorchOn ? 'flashlight-off' : 'flashlight'}
+            accessibilityLabel={`Turn ${isTorchOn ? 'off' : 'on'} the light`}
+            onPress={toggleTorch}
+          />
+        )
+      }
+      background={status === 'granted' && <CameraView {...viewProps} />}
+      footer={footer}
+    >
+      <FramingGuide {...guide}>{notice}</FramingGuide>
+    </CameraLayout>
+  );
+}

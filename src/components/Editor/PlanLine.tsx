@@ -1,0 +1,42 @@
+import { useMemo, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { EditorControl } from '../../forms/editorForm';
+import { createScheduleFormSchema } from '../../forms/scheduleForm';
+import { createStockCountSchema } from '../../forms/stockForm';
+import { formatNumber } from '../../helpers/number.helper';
+import { describePlan } from '../../helpers/plan.helper';
+import {
+  insertNonBreakingSpaces,
+  joinDetails,
+} from '../../helpers/text.helper';
+import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useLocale } from '../../hooks/app/useLocale';
+import { selectToday } from '../../store/selectors/baseSelectors';
+import { Caption } from '../Display/AppText';
+
+/** The schedule and stock that Save would store, in words. */
+export function PlanLine({
+  control,
+}: {
+  control: EditorControl;
+}): ReactElement {
+  const locale = useLocale();
+  const today = useAppSelector(selectToday);
+  const [scheduleValues, unitLabel, stockText] = useWatch({
+    control,
+    name: ['content.schedule', 'content.servingUnitLabel', 'stockUnits'],
+  });
+  const scheduleSchema = useMemo(
+    () => createScheduleFormSchema(locale),
+    [locale],
+  );
+  const schedule = scheduleSchema.safeParse(scheduleValues);
+  const stockUnits = createStockCountSchema(locale).safeParse(stockText).data;
+  const text = joinDetails([
+    schedule.success
+      ? describePlan(schedule.data, unitLabel, today, locale)
+      : 'The schedule isn’t complete yet',
+    stockUnits && `${formatNumber(stockUnits, locale)} in stock`,
+  ]);
+  return <Caption align="center">{insertNonBreakingSpaces(text)}</Caption>;
+}

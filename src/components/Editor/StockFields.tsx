@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { needsRecount } from '../../forms/editorForm';
+import { formatUnitFieldLabel } from '../../helpers/fieldLabel.helper';
+import { pluralizeUnitLabel } from '../../helpers/number.helper';
+import type { Editor } from '../../hooks/editor/useEditorForm';
+import { Section } from '../Display/Section';
+import { ControlledTextField } from '../Form/ControlledTextField';
+import { FieldRow } from '../Form/FieldRow';
+
+export function StockFields({ editor }: { editor: Editor }): ReactElement {
+  const { control } = editor.form;
+  const [unit, stockUnits] = useWatch({
+    control,
+    name: ['content.servingUnitLabel', 'stockUnits'],
+  });
+  const unitName = formatUnitFieldLabel(unit).toLowerCase();
+  const isRecountNeeded = needsRecount(unit, editor.savedValues);
+  return (
+    <Section title="Stock">
+      <FieldRow>
+        <ControlledTextField
+          control={control}
+          name="stockUnits"
+          label="In stock"
+          placeholder={isRecountNeeded ? undefined : 'Optional'}
+          inputMode="decimal"
+          suffix={stockUnits === '' ? undefined : pluralizeUnitLabel(unit)}
+          hint={isRecountNeeded ? `Count it again, in ${unitName}.` : undefined}
+        />
+        <ControlledTextField
+          control={control}
+          name="lowStockDays"
+          label="Low-stock alert at"
+          suffix="days left"
+          inputMode="numeric"
+        />
+      </FieldRow>
+    </Section>
+  );
+}

@@ -1,0 +1,32 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useEditorForm } from '../hooks/editor/useEditorForm';
+import { LabelEditorScreen } from '../screens/Editor/LabelEditorScreen';
+import { SupplementEditorScreen } from '../screens/Editor/SupplementEditorScreen';
+import type { EditorRoutes, ScreenProps } from '../types/navigation.type';
+import { useStackScreenOptions } from './useStackScreenOptions';
+
+const Stack = createNativeStackNavigator<EditorRoutes>();
+
+/** Owns the form that the editor's two screens share. */
+export function EditorNavigator({
+  route,
+}: ScreenProps<'SupplementEditor'>): ReactElement {
+  const editor = useEditorForm(route.params);
+  return (
+    <Stack.Navigator screenOptions={useStackScreenOptions()}>
+      <Stack.Screen name="EditorOverview">
+        {({ navigation }) => (
+          <SupplementEditorScreen
+            source={route.params}
+            editor={editor}
+            onEditLabel={() => navigation.navigate('LabelEditor')}
+          />
+        )}
+      </Stack.Screen>
+      <Stack.Screen name="LabelEditor">
+        {() => <LabelEditorScreen editor={editor} />}
+      </Stack.Screen>
+    </Stack.Navigator>
+  );
+}
