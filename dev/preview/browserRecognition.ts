@@ -1,3 +1,4 @@
+import { Image } from 'react-native';
 import type { Line } from 'tesseract.js';
 import workerPath from 'tesseract.js/dist/worker.min.js?url';
 import corePath from 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js?url';
@@ -19,9 +20,19 @@ function toRecognizedLine({ text, bbox, words }: Line): RecognizedLine {
   };
 }
 
+/** The browser decodes more formats than Tesseract, and applies the EXIF orientation. */
+async function decodeImage(uri: string): Promise<OffscreenCanvas> {
+  const image = Object.assign(new Image(), { src: uri });
+  await image.decode();
+  const canvas = new OffscreenCanvas(image.width, image.height);
+  canvas.getContext('2d')?.drawImage(image, 0, 0);
+  return canvas;
+}
+
 /** Tesseract as WebAssembly, with the model and the settings of the Android module. */
 export const browserImageRecognition: ImageRecognition = {
   async recognizeText(uri, onProgress) {
+    const image = await decodeImage(uri);
     const { createWorker, OEM, PSM } = await import('tesseract.js');
     // Each omitted path would default to a CDN. Vite's `publicDir` serves the model.
     const worker = await createWorker('eng', OEM.LSTM_ONLY, {
@@ -40,7 +51,7 @@ export const browserImageRecognition: ImageRecognition = {
         thresholding_method: SAUVOLA_THRESHOLDING,
         debug_file: '/dev/null',
       });
-      const { data } = await worker.recognize(uri, {}, { blocks: true });
+      const { data } = await worker.recognize(image, {}, { blocks: true });
       return (data.blocks ?? [])
         .flatMap(({ paragraphs }) => paragraphs)
         .flatMap(({ lines }) => lines)

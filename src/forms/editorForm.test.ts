@@ -8,7 +8,6 @@ import {
   getSupplementValues,
 } from './editorValues';
 import { createNutrientValues } from './nutrientForm';
-import { createNutrientValues } from './nutrientForm';
 
 const context = {
   today: '2027-01-11',

@@ -5,7 +5,11 @@ import {
   checkTypedAmount,
   getLabelUnit,
 } from '../domain/label/checks/plausibility';
-import { MAX_BETA_CAROTENE_PERCENT } from '../domain/nutrients/nutrientIntake';
+import {
+  listAmountUnits,
+  MAX_BETA_CAROTENE_PERCENT,
+} from '../domain/nutrients/nutrientIntake';
+import { getNutrient } from '../domain/nutrients/nutrients';
 import { formatAmountAnswer } from '../helpers/labelQuestion.helper';
 import { formatLabelAmount } from '../helpers/number.helper';
 import type { AmountQuestion } from '../types/label.type';
@@ -43,6 +47,18 @@ export function createNutrientValues(nutrientId: string): NutrientValues {
     betaCarotenePercent: '',
     isAmountAccepted: false,
   };
+}
+
+/** Carries over the amount of `values`, and its unit where that applies to `nutrientId`. */
+export function changeNutrient(
+  values: NutrientValues,
+  nutrientId: string,
+): NutrientValues {
+  const defaults = createNutrientValues(nutrientId);
+  const { amount, unit } = values;
+  const isUnitKept =
+    amount !== '' && listAmountUnits(getNutrient(nutrientId)).includes(unit);
+  return { ...defaults, amount, unit: isUnitKept ? unit : defaults.unit };
 }
 
 export function toNutrientValues(
@@ -101,7 +117,7 @@ export function createNutrientRowSchema(
     .custom<NutrientValues>()
     .refine(values => !findPlausibilityQuestion(values, locale), {
       path: ['amount'],
-      message: 'That is unusual for one serving. What does the label say?',
+      message: 'That is unusual for one serving. Is it right?',
     })
     .transform(({ isAmountAccepted, ...fields }) => fields)
     .pipe(createFieldsSchema(locale));

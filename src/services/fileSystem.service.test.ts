@@ -173,6 +173,9 @@ describe('deleteTemporaryFiles', () => {
     ['/cache', 'exports'],
     ['/cache', 'PDF_1234.pdf'],
     ['/cache', '0F8FAD5B-D9CB-469F-A165-70867728950E'],
+    ['/cache', 'VisionCamera_1234.jpg'],
+    ['/cache', 'rn_image_picker_lib_temp_1234.webp'],
+    ['/temporary', '0F8FAD5B-D9CB-469F-A165-70867728950E.jpeg'],
     ['/temporary', '1234.pdf'],
     ['/temporary', 'app.vitasprig-Inbox'],
   ])('deletes %s/%s', async (directoryPath, entryName) => {

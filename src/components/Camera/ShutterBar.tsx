@@ -38,7 +38,7 @@ export function ShutterBar({
         <View style={styles.shutterDisc} />
       </PressableArea>
       <View style={styles.side}>
-        <Caption align="center">Read on this phone only</Caption>
+        <Caption align="center">Stays on this phone</Caption>
       </View>
     </Row>
   );

@@ -38,7 +38,7 @@ export function ManualEntryChoices({
       <ListRow
         leading={<IconTile icon="text-box-plus-outline" />}
         title="Paste a label"
-        subtitle="Text you copied from a photo or page"
+        subtitle="Text from a shop page"
         onPress={() => navigation.navigate('PasteLabel', { name })}
       />
     </CardList>

@@ -9,8 +9,7 @@ import { useLocale } from '../../hooks/app/useLocale';
 import { Field } from '../Form/Field';
 import { LabelCard } from '../Label/LabelCard';
 
-const ERROR_MESSAGE =
-  'Something on the label needs correcting. Tap Edit to see it.';
+const ERROR_MESSAGE = 'The label needs correcting. Tap Edit.';
 
 interface CollapsedLabelProps {
   control: EditorControl;

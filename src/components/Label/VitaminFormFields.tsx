@@ -12,8 +12,7 @@ const VITAMIN_E_FORMS = [
   { value: 'synthetic', label: 'Synthetic (dl-alpha)' },
   { value: null, label: 'Not stated' },
 ] as const;
-const UNSTATED_FORM_HINT =
-  'Counted as synthetic, which reaches the limit sooner.';
+const UNSTATED_FORM_HINT = 'Counted as synthetic, to be on the safe side.';
 
 export function VitaminEFormField({
   value,

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import {
+  changeNutrient,
   createNutrientRowSchema,
   createNutrientValues,
   toNutrientValues,
@@ -31,13 +32,18 @@ interface NutrientSheetProps {
   onClose: () => void;
 }
 
+interface NutrientFormProps {
+  initialValues: NutrientValues;
+  onSubmit: (row: NutrientAmount) => void;
+  /** Receives the current values. Absent when the nutrient is fixed. */
+  onChangeNutrient?: (values: NutrientValues) => void;
+}
+
 function NutrientForm({
   initialValues,
   onSubmit,
-}: {
-  initialValues: NutrientValues;
-  onSubmit: (row: NutrientAmount) => void;
-}): ReactElement {
+  onChangeNutrient,
+}: NutrientFormProps): ReactElement {
   const locale = useLocale();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ row: createNutrientRowSchema(locale) })),
@@ -53,6 +59,13 @@ function NutrientForm({
         onChange={field.onChange}
       />
       <Button label="Done" onPress={handleSubmit(({ row }) => onSubmit(row))} />
+      {onChangeNutrient && (
+        <Button
+          variant="text"
+          label="Another nutrient"
+          onPress={() => onChangeNutrient(field.value)}
+        />
+      )}
     </>
   );
 }
@@ -62,16 +75,29 @@ export function NutrientSheet({
   title,
   lineText,
   initialRow,
-  initialNutrientId = null,
+  initialNutrientId,
   excludedIds,
   onSubmit,
   onRemove,
   onClose,
 }: NutrientSheetProps): ReactElement {
   const locale = useLocale();
-  const [nutrientId, setNutrientId] = useState(
-    initialRow?.nutrientId ?? initialNutrientId,
-  );
+  const [values, setValues] = useState(() => {
+    if (initialRow) {
+      return toNutrientValues(initialRow, locale);
+    }
+    return initialNutrientId ? createNutrientValues(initialNutrientId) : null;
+  });
+  const [isChoosing, setIsChoosing] = useState(values === null);
+
+  const showList = (currentValues: NutrientValues): void => {
+    setValues(currentValues);
+    setIsChoosing(true);
+  };
+  const chooseNutrient = (id: string): void => {
+    setValues(values ? changeNutrient(values, id) : createNutrientValues(id));
+    setIsChoosing(false);
+  };
   const submitRow = (row: NutrientAmount): void => {
     onSubmit(row);
     onClose();
@@ -81,41 +107,22 @@ export function NutrientSheet({
     onClose();
   };
   return (
-    <TitledSheet
-      title={title}
-      isFullHeight={nutrientId === null}
-      onClose={onClose}
-    >
+    <TitledSheet title={title} isFullHeight={isChoosing} onClose={onClose}>
       {lineText ? <Caption>It was read as “{lineText}”.</Caption> : null}
-      {nutrientId === null ? (
-        <NutrientSearchList
-          excludedIds={excludedIds.filter(id => id !== initialRow?.nutrientId)}
-          getRowProps={id => ({ onPress: () => setNutrientId(id) })}
+      {values && !isChoosing ? (
+        <NutrientForm
+          initialValues={values}
+          onSubmit={submitRow}
+          onChangeNutrient={onRemove ? undefined : showList}
         />
       ) : (
-        <>
-          <NutrientForm
-            initialValues={
-              initialRow?.nutrientId === nutrientId
-                ? toNutrientValues(initialRow, locale)
-                : createNutrientValues(nutrientId)
-            }
-            onSubmit={submitRow}
-          />
-          {onRemove ? (
-            <Button
-              variant="dangerText"
-              label="Leave out"
-              onPress={removeRow}
-            />
-          ) : (
-            <Button
-              variant="text"
-              label="Another nutrient"
-              onPress={() => setNutrientId(null)}
-            />
-          )}
-        </>
+        <NutrientSearchList
+          excludedIds={excludedIds.filter(id => id !== initialRow?.nutrientId)}
+          getRowProps={id => ({ onPress: () => chooseNutrient(id) })}
+        />
+      )}
+      {onRemove && (
+        <Button variant="dangerText" label="Leave out" onPress={removeRow} />
       )}
     </TitledSheet>
   );
