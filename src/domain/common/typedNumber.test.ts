@@ -63,6 +63,17 @@ describe.each(['.', ','])('with the decimal separator "%s"', separator => {
     });
   });
 
+  it.each(['5,0000', '5.0000'])(
+    'reports the extra zero of "%s" as ambiguous',
+    text => {
+      expect(parseTypedNumber(text, separator)).toEqual({
+        kind: 'ambiguous',
+        asInteger: '50000',
+        asFraction: '5',
+      });
+    },
+  );
+
   it('reads every formatted value back unchanged', () => {
     const decimalArbitrary = fc.oneof(
       fc.stringMatching(/^[0-9]{1,7}(\.[0-9]{1,12})?$/),
@@ -106,4 +117,20 @@ describe('one separator before exactly three digits', () => {
       });
     },
   );
+});
+
+describe('a comma that does not group thousands', () => {
+  it.each(['1,2345', '5000,000'])(
+    'makes "%s" ambiguous on a decimal-point device',
+    text => {
+      expect(parseTypedNumber(text, '.').kind).toBe('ambiguous');
+    },
+  );
+
+  it('starts a fraction on a decimal-comma device', () => {
+    expect(parseTypedNumber('1,2345', ',')).toEqual({
+      kind: 'number',
+      value: '1.2345',
+    });
+  });
 });

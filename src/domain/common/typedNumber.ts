@@ -23,6 +23,10 @@ const VULGAR_FRACTION = /[\u00BC-\u00BE\u2150-\u215E]/g;
 const FRACTION = /^(?:(\d+) )?(\d+) ?[/\u2044] ?(\d+)$/;
 /** `1,000` or `1.125`: the separator could group thousands or start a fraction. */
 const THREE_TRAILING_DIGITS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+/** `5,0000`: a grouped number with a digit too many, since nobody pads a fraction so. */
+const EXTRA_TRAILING_ZEROS = /^[1-9]\d*[.,]\d{2,}00$/;
+/** `1,2345` or `5000,000`: misplaced grouping on a device whose comma groups thousands. */
+const MISPLACED_COMMA = /^[1-9](?:\d*,\d{4,}|\d{3,},\d{3})$/;
 /** The first group is the integer part with its grouping; the second is the fraction. */
 const NUMBER_PATTERNS = [
   /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/,
@@ -41,14 +45,19 @@ function normalizeCharacters(text: string): string {
 }
 
 function isAmbiguous(text: string, decimalSeparator: string): boolean {
+  if (THREE_TRAILING_DIGITS.test(text)) {
+    return decimalSeparator === ',' || text.endsWith('.000');
+  }
   return (
-    THREE_TRAILING_DIGITS.test(text) &&
-    (decimalSeparator === ',' || text.endsWith('.000'))
+    EXTRA_TRAILING_ZEROS.test(text) ||
+    (decimalSeparator !== ',' && MISPLACED_COMMA.test(text))
   );
 }
 
-function parseFraction(text: string): Decimal | undefined {
-  const [, wholePart = '0', numerator, denominator] = FRACTION.exec(text) ?? [];
+/** Reads `1/2`, `1 1/2` or `1½`. Undefined for any other `text`. */
+export function parseFraction(text: string): Decimal | undefined {
+  const [, wholePart = '0', numerator, denominator] =
+    FRACTION.exec(normalizeCharacters(text)) ?? [];
   return numerator && denominator && !isZero(denominator)
     ? addDecimals(wholePart, divideDecimals(numerator, denominator))
     : undefined;

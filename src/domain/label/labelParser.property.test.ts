@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import dailyValues from '../../data/dailyValues.json';
+import labelAmountRanges from '../../data/labelAmountRanges.json';
 import {
   nutrientAmountSchema,
   otherIngredientSchema,
@@ -27,6 +29,10 @@ const LABEL_TOKENS = [
     'Servings per container',
     'Supplement Facts',
     'scoop',
+    'per',
+    'per 100 g',
+    'Zinc oxide',
+    'Selenum',
     'as',
     'providing',
     'and',
@@ -103,6 +109,27 @@ describe('parseLabelText on any text', () => {
     });
   });
 
+  it('never accepts a nutrient that it also asks about', () => {
+    assertForAnyText(({ nutrients, questions }) => {
+      const ids = [
+        ...nutrients.map(row => row.nutrientId),
+        ...questions.map(({ id }) => id),
+      ];
+
+      expect(new Set(ids).size).toBe(ids.length);
+    });
+  });
+
+  it('offers only answers that pass the row schema', () => {
+    assertForAnyText(({ questions }) => {
+      const nutrients = questions.flatMap(({ answers }) =>
+        answers.flatMap(answer => answer.nutrient ?? []),
+      );
+
+      expect(nutrientAmountSchema.array().parse(nutrients)).toEqual(nutrients);
+    });
+  });
+
   it('returns IU only for vitamins A, D and E', () => {
     assertForAnyText(({ nutrients }) => {
       const nutrientIds = nutrients
@@ -116,19 +143,33 @@ describe('parseLabelText on any text', () => {
   });
 });
 
+/** A plausible amount, with its percentage of the current adult daily value. */
+function createRow({ nutrient, note, rangePercent, footnoteMark, hasPercent }) {
+  const range = labelAmountRanges[nutrient.id];
+  const amount = (range.max * rangePercent) / 100;
+  const reference = hasPercent && dailyValues[0].values[nutrient.id];
+  const isConfirmed = reference?.unit === range.unit;
+  const dailyValue = isConfirmed
+    ? `${Math.ceil((100 * amount) / reference.amount).toLocaleString('en-US')}%`
+    : footnoteMark;
+  return { nutrient, note, amount, unit: range.unit, dailyValue, isConfirmed };
+}
+
 const arbitraryRows = fc.uniqueArray(
-  fc.record({
-    nutrient: fc.constantFrom(...NUTRIENTS),
-    note: fc.constantFrom(
-      '',
-      ' (as calcium salt)',
-      ' (from 250 mg extract [leaf], 10% active)',
-      '†',
-    ),
-    amount: fc.integer({ min: 1, max: 50_000 }).map(tenths => tenths / 10),
-    unit: fc.constantFrom('g', 'mg', 'mcg'),
-    dailyValue: fc.constantFrom('', '†', '**', '<1%', '45%', '1,250%'),
-  }),
+  fc
+    .record({
+      nutrient: fc.constantFrom(...NUTRIENTS),
+      note: fc.constantFrom(
+        '',
+        ' (as calcium salt)',
+        ' (from 250 mg extract [leaf], 10% active)',
+        '†',
+      ),
+      rangePercent: fc.integer({ min: 1, max: 100 }),
+      footnoteMark: fc.constantFrom('', '†', '**'),
+      hasPercent: fc.boolean(),
+    })
+    .map(createRow),
   { minLength: 1, maxLength: 30, selector: row => row.nutrient.id },
 );
 
@@ -140,7 +181,7 @@ function formatPanel(rows) {
     'Amount Per Serving\t% Daily Value',
     ...rows.map(
       ({ nutrient, note, amount, unit, dailyValue }) =>
-        `${nutrient.name}${note}\t${amount.toLocaleString('en-US')} ${unit}\t${dailyValue}`,
+        `${nutrient.name}${note}\t${amount.toLocaleString('en-US')} ${unit.replace('DFE', ' DFE')}\t${dailyValue}`,
     ),
     '† Daily Value not established.',
   ].join('\n');
@@ -180,6 +221,10 @@ describe('parseLabelText on a generated panel', () => {
             unit,
             eForm: null,
           })),
+          confirmedNutrientIds: rows
+            .filter(row => row.isConfirmed)
+            .map(row => row.nutrient.id),
+          questions: [],
           otherIngredients: [],
           unparsedLines: [],
         });

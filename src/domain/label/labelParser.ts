@@ -1,33 +1,36 @@
+import { sumBy } from 'es-toolkit/math';
 import type { ParsedLabel, RecognizedLine } from '../../types/label.type';
 import { combineLabels } from './combineLabels';
-import { classifyRows } from './rows/classifyRows';
-import { createRow } from './rows/rows';
+import { createEmptyLabel, readPanel } from './panel';
+import { joinWrappedRows } from './photo/joinPhotos';
+import { createPhotoPanel } from './photo/photoPanel';
+import { listPhotoRows } from './photo/photoRows';
 import { findPanelStartIndex, removeBoilerplate } from './text/boilerplate';
-import { hasContent } from './text/fragments';
 import { splitLines } from './text/lines';
-import { collapseWhitespace, normalizeText } from './text/normalizeText';
+import { normalizeText } from './text/normalizeText';
 import { pairFragments } from './text/pairFragments';
 import { extractServing } from './text/serving';
 import { splitFragments } from './text/splitFragments';
 
 export const MAX_LABEL_TEXT_LENGTH = 20_000;
 
-/**
- * Reads the text of a US Supplement Facts panel. Unreadable or ambiguous text is
- * returned in `unparsedLines`. Throws a RangeError when `text` is longer than
- * `MAX_LABEL_TEXT_LENGTH`.
- */
-export function parseLabelText(text: string): ParsedLabel {
-  if (text.length > MAX_LABEL_TEXT_LENGTH) {
+function assertTextLength(length: number): void {
+  if (length > MAX_LABEL_TEXT_LENGTH) {
     throw new RangeError(
-      `Label text length ${text.length} exceeds the limit of ${MAX_LABEL_TEXT_LENGTH} characters`,
+      `Label text length ${length} exceeds the limit of ${MAX_LABEL_TEXT_LENGTH} characters`,
     );
   }
-  const {
-    serving,
-    unparsedLines: unparsedServingLines,
-    remainingText,
-  } = extractServing(normalizeText(text));
+}
+
+/**
+ * Reads and checks the text of a supplement label. Throws a RangeError when `text`
+ * is longer than `MAX_LABEL_TEXT_LENGTH`.
+ */
+export function parseLabelText(text: string): ParsedLabel {
+  assertTextLength(text.length);
+  const { statements, unparsedLines, remainingText } = extractServing(
+    normalizeText(text),
+  );
   const panelStartIndex = findPanelStartIndex(remainingText);
   const linesBeforePanel = removeBoilerplate(
     remainingText.slice(0, panelStartIndex),
@@ -35,37 +38,36 @@ export function parseLabelText(text: string): ParsedLabel {
   const panelLines = splitLines(
     removeBoilerplate(remainingText.slice(panelStartIndex)),
   );
-  const rows = pairFragments(splitFragments(panelLines)).map(createRow);
-  const { nutrients, otherIngredients, unparsedLines } = classifyRows(rows);
-
-  return {
-    ...serving,
-    nutrients,
-    confirmedNutrientIds: [],
-    questions: [],
-    otherIngredients,
-    unparsedLines: [
-      ...linesBeforePanel,
-      ...unparsedServingLines,
-      ...unparsedLines,
-    ]
-      .map(collapseWhitespace)
-      .filter(hasContent),
-  };
+  return readPanel({
+    source: 'text',
+    statements,
+    fragments: pairFragments(splitFragments(panelLines)),
+    unparsedLines: [...linesBeforePanel, ...unparsedLines],
+  });
 }
 
-/** Reads the text recognition output of one photo. */
-export function parseRecognizedLines(
-  lines: readonly RecognizedLine[],
-): ParsedLabel {
-  return parseLabelText(lines.map(({ text }) => text).join('\n'));
-}
-
-/** Reads several photos of one panel, such as the two sides of a panel that wraps around a bottle. */
+/**
+ * Reads several photos of one panel. Unlike `combineLabels` alone, it completes rows
+ * whose name is in one photo and whose amount is in another. Throws a RangeError when
+ * the text of a photo is longer than `MAX_LABEL_TEXT_LENGTH`.
+ */
 export function parseRecognizedPhotos(
   photos: readonly (readonly RecognizedLine[])[],
 ): ParsedLabel {
-  return photos
-    .map(parseRecognizedLines)
-    .reduce(combineLabels, parseLabelText(''));
+  for (const lines of photos) {
+    assertTextLength(sumBy(lines, ({ text }) => text.length));
+  }
+  const [first = createEmptyLabel(), ...others] = joinWrappedRows(
+    photos.map(listPhotoRows),
+  )
+    .map(createPhotoPanel)
+    .map(readPanel);
+  return others.reduce(combineLabels, first);
+}
+
+/** Reads and checks the text recognition output of one photo. Throws as `parseRecognizedPhotos` does. */
+export function parseRecognizedLines(
+  lines: readonly RecognizedLine[],
+): ParsedLabel {
+  return parseRecognizedPhotos([lines]);
 }

@@ -1,15 +1,16 @@
+import { uniq } from 'es-toolkit/array';
 import labelAmountRanges from '../../../data/labelAmountRanges.json';
 import type { AmountQuestion } from '../../../types/label.type';
 import type {
   AmountUnit,
   NutrientAmount,
 } from '../../../types/supplement.type';
-import {
-  getServingIntake,
-  listAmountUnits,
-} from '../../nutrients/nutrientIntake';
+import { listAmountUnits } from '../../nutrients/nutrientIntake';
 import { getNutrient } from '../../nutrients/nutrients';
+import { listRatios } from './amountRatios';
+import { createAmountQuestion, createRankedAnswers } from './questions';
 
+/** The amounts that one serving of a real product can hold. */
 interface AmountRange {
   unit: AmountUnit;
   min: number;
@@ -23,19 +24,39 @@ export function getLabelUnit(nutrientId: string): AmountUnit {
   return RANGES[nutrientId]?.unit ?? getNutrient(nutrientId).unit;
 }
 
-function getIntake(nutrient: NutrientAmount): number {
-  return Number(getServingIntake(nutrient).intakeTowardTarget);
+/** The units that the nutrient allows, with the unit of labels first. */
+export function listLabelUnits(nutrientId: string): AmountUnit[] {
+  return uniq([
+    getLabelUnit(nutrientId),
+    ...listAmountUnits(getNutrient(nutrientId)),
+  ]);
 }
 
-function isPlausibleAmount(nutrient: NutrientAmount): boolean {
+/** Compares `nutrient` with the range of one serving. */
+export function getPlausibility(
+  nutrient: NutrientAmount,
+): 'tooLow' | 'plausible' | 'tooHigh' {
   const range = RANGES[nutrient.nutrientId];
   if (!range) {
-    return true;
+    return 'plausible';
   }
-  const amount =
-    getIntake(nutrient) /
-    getIntake({ ...nutrient, amount: '1', unit: range.unit });
-  return amount >= range.min && amount <= range.max;
+  const amounts = listRatios(nutrient, { amount: '1', unit: range.unit });
+  if (amounts.every(amount => amount < range.min)) {
+    return 'tooLow';
+  }
+  return amounts.every(amount => amount > range.max) ? 'tooHigh' : 'plausible';
+}
+
+export function isPlausibleAmount(nutrient: NutrientAmount): boolean {
+  return getPlausibility(nutrient) === 'plausible';
+}
+
+/** The number of `nutrient` in each unit that the nutrient allows. */
+export function listUnitVariants(nutrient: NutrientAmount): NutrientAmount[] {
+  return listLabelUnits(nutrient.nutrientId).map(unit => ({
+    ...nutrient,
+    unit,
+  }));
 }
 
 /** Null when `nutrient` is plausible for one serving. */
@@ -45,24 +66,15 @@ export function checkTypedAmount(
   if (isPlausibleAmount(nutrient)) {
     return null;
   }
-  const { nutrientId } = nutrient;
-  const likely = [
-    getLabelUnit(nutrientId),
-    ...listAmountUnits(getNutrient(nutrientId)),
-  ]
-    .map(unit => ({ ...nutrient, unit }))
-    .find(isPlausibleAmount);
-  return {
-    kind: 'amount',
-    id: nutrientId,
+  return createAmountQuestion({
     reason: 'implausibleAmount',
     lineText: '',
-    nutrientId,
-    percent: null,
-    answers: [
-      ...(likely ? [{ kind: 'likely' as const, nutrient: likely }] : []),
+    nutrientId: nutrient.nutrientId,
+    nutrientAnswers: [
+      ...createRankedAnswers(
+        listUnitVariants(nutrient).filter(isPlausibleAmount).slice(0, 2),
+      ),
       { kind: 'printed', nutrient },
-      { kind: 'omit' },
     ],
-  };
+  });
 }

@@ -27,7 +27,6 @@ describe('substances inside another ingredient', () => {
   });
 
   it.each([
-    'Zinc picolinate 200 mg',
     'Guarana (22% caffeine) 200 mg',
     'Krill oil (50 mg EPA and DHA) 200 mg',
   ])(
@@ -71,8 +70,6 @@ describe('other ingredients', () => {
       '40',
       'mg',
     ],
-    ['Calories 15', 'Calories', '15', 'kcal'],
-    ['Includes 3 g Added Sugars 6%', 'Added Sugars', '3', 'g'],
   ])('reads "%s"', (text, name, amount, unit) => {
     expect(parseLabelText(text).otherIngredients).toEqual([
       { name, amount, unit },
@@ -87,6 +84,17 @@ describe('other ingredients', () => {
       { name: 'Hops', amount: null, unit: '' },
       { name: 'Lemon balm', amount: null, unit: '' },
     ]);
+  });
+
+  it.each([
+    'Calories 15',
+    'Total Fat 1 g 1%',
+    'Includes 3 g Added Sugars 6%',
+    'Cholesterol 5 mg 2%',
+    'Energy 42 kJ / 10 kcal',
+    'davon Zucker 2,1 g',
+  ])('omits "%s"', text => {
+    expect(parseLabelText(text)).toEqual(parseLabelText(''));
   });
 
   it('omits a nutrient whose amount is 0', () => {

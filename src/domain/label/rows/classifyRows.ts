@@ -1,21 +1,144 @@
-import { groupBy } from 'es-toolkit/array';
-import type { ParsedLabel } from '../../../types/label.type';
-import { mergeNutrientRows } from './mergeRows';
-import { isKnownName, isSubstance } from './nutrientNames';
-import { listNutrientRows } from './nutrientRows';
+import { groupBy, partition, uniqBy } from 'es-toolkit/array';
+import type { AmountQuestion, ParsedLabel } from '../../../types/label.type';
+import { checkNutrient } from '../checks/checkNutrient';
+import type { LabelContext } from '../checks/checkRow';
 import {
+  createCompoundQuestion,
+  identifyCompoundNutrientId,
+} from '../checks/compounds';
+import { selectDailyValueTables } from '../checks/dailyValues';
+import { listReadings } from '../checks/readings';
+import {
+  createUnknownNameQuestion,
+  inferNutrientRow,
+  inferRowWithoutAmount,
+} from '../checks/unknownNames';
+import {
+  isKnownName,
+  isOmittedName,
+  isSubstance,
+} from '../names/nutrientNames';
+import { listNutrientRows, type NutrientRow } from './nutrientRows';
+import {
+  isUnknownNutrient,
   listContainedNutrientIds,
   parseOtherIngredients,
 } from './otherIngredients';
 import type { LabelRow } from './rows';
 
+/** The part of a label that its rows determine. */
+export interface LabelContent extends Pick<
+  ParsedLabel,
+  'nutrients' | 'confirmedNutrientIds' | 'otherIngredients' | 'unparsedLines'
+> {
+  questions: AmountQuestion[];
+}
+
+interface RowsQuestion {
+  rows: LabelRow[];
+  question: AmountQuestion;
+}
+
+const DFE_MENTION = /\bdfe\b|dietary folate equivalent/i;
+/** The number of a trace amount: `<1`. */
+const UPPER_BOUND = /^(?:[<≤]|less than)/i;
+/** The units of vitamins and minerals. An unknown name with grams and a %DV is a macronutrient. */
+const MICRONUTRIENT_UNITS = ['mg', 'mcg', 'IU'];
+
 /** True for `Sodium 0 mg`, which adds nothing to a supplement. */
-function isZeroRow({ baseName, quantities }: LabelRow): boolean {
+function isZeroRow({ baseName, quantities, percents }: LabelRow): boolean {
   return (
     quantities.length > 0 &&
     quantities.every(({ amount }) => amount === '0') &&
+    percents.every(({ value }) => Number(value) <= 2) &&
     isKnownName(baseName)
   );
+}
+
+function isTraceRow({ quantities: [quantity] }: LabelRow): boolean {
+  return quantity !== undefined && UPPER_BOUND.test(quantity.numberText);
+}
+
+function createContext(
+  rows: readonly LabelRow[],
+  nutrientRows: readonly NutrientRow[],
+): LabelContext {
+  const tables = selectDailyValueTables(
+    nutrientRows
+      .filter(row => row.percents.length > 0)
+      .map(row => ({ readings: listReadings(row), percents: row.percents })),
+  );
+  const statesFolateInDfe =
+    tables.every(({ standard }) => standard === 'us-current') ||
+    rows.some(row => row.quantities.length === 0 && DFE_MENTION.test(row.text));
+  return { tables, statesFolateInDfe };
+}
+
+function excludeNutrientRows(
+  rows: readonly LabelRow[],
+  nutrientRows: readonly NutrientRow[],
+): LabelRow[] {
+  const nutrientIndexes = new Set(
+    nutrientRows.filter(row => !row.isEmbedded).map(row => row.index),
+  );
+  return rows.filter(row => !nutrientIndexes.has(row.index));
+}
+
+/** The nutrient rows among `rows` whose name or amount is illegible. */
+function inferNutrientRows(
+  rows: readonly LabelRow[],
+  namedRows: readonly NutrientRow[],
+  { tables }: LabelContext,
+): NutrientRow[] {
+  const ownRows = namedRows.filter(row => !row.isEmbedded);
+  const namedIds = new Set(ownRows.map(row => row.nutrientId));
+  // One form without a percentage may be only a part of the illegible total.
+  const totalIds = new Set(
+    ownRows
+      .filter(row => !row.isForm || row.percents.length > 0)
+      .map(row => row.nutrientId),
+  );
+  return excludeNutrientRows(rows, namedRows)
+    .filter(row => !isTraceRow(row))
+    .flatMap(
+      row =>
+        (row.quantities.length > 0
+          ? inferNutrientRow(row, tables, namedIds)
+          : inferRowWithoutAmount(row, totalIds)) ?? [],
+    );
+}
+
+/** Questions about the `rows` that may state a nutrient outside `listedIds`. */
+function listMissingNutrientQuestions(
+  rows: readonly LabelRow[],
+  { tables }: LabelContext,
+  listedIds: ReadonlySet<string>,
+): RowsQuestion[] {
+  const { unknown: unknownRows = [], ...compoundRowsByNutrientId } = groupBy(
+    rows.filter(row => row.quantities.length > 0 && !isTraceRow(row)),
+    row => identifyCompoundNutrientId(row) ?? 'unknown',
+  );
+  return [
+    ...Object.entries(compoundRowsByNutrientId)
+      .filter(([nutrientId]) => !listedIds.has(nutrientId))
+      .map(([nutrientId, compoundRows]) => ({
+        rows: compoundRows,
+        question: createCompoundQuestion(
+          nutrientId,
+          uniqBy(compoundRows, row => row.text),
+        ),
+      })),
+    ...unknownRows
+      .filter(
+        row =>
+          isUnknownNutrient(row) &&
+          MICRONUTRIENT_UNITS.includes(row.quantities[0]?.unit ?? ''),
+      )
+      .map(row => ({
+        rows: [row],
+        question: createUnknownNameQuestion(row, tables, listedIds),
+      })),
+  ];
 }
 
 /**
@@ -35,45 +158,69 @@ function containsUncountedNutrient(
   });
 }
 
-/**
- * Sorts `allRows` into nutrients, other ingredients and unparsed lines. An
- * ingredient that contains a nutrient without a row of its own, such as
- * `Zinc picolinate 50 mg`, is also unparsed: that nutrient's amount is missing.
- */
-export function classifyRows(
-  allRows: readonly LabelRow[],
-): Pick<ParsedLabel, 'nutrients' | 'otherIngredients' | 'unparsedLines'> {
-  const rows = allRows.filter(row => !isZeroRow(row));
-  const nutrientRows = rows.flatMap(listNutrientRows);
-  const rowsByNutrient = groupBy(nutrientRows, row => row.nutrientId);
-  const results = Object.values(rowsByNutrient).map(mergeNutrientRows);
-  const nutrients = results.flatMap(({ nutrient }) => nutrient ?? []);
+/** An ingredient that contains a nutrient without an amount, such as `Guarana (22% caffeine)`, is also unparsed. */
+function classifyOtherRows(
+  rows: readonly LabelRow[],
+  nutrientRows: readonly NutrientRow[],
+): Pick<LabelContent, 'otherIngredients' | 'unparsedLines'> {
   const lastIndexByNutrientId = new Map(
     nutrientRows.map(row => [row.nutrientId, row.index]),
   );
-  const unparsedIndexes = new Set(
-    results.flatMap(({ unparsedRows }) => unparsedRows.map(row => row.index)),
-  );
-
-  const nutrientIndexes = new Set(
-    nutrientRows.filter(row => !row.isEmbedded).map(row => row.index),
-  );
-  const otherRows = rows.filter(row => !nutrientIndexes.has(row.index));
-  const ingredientsByIndex = parseOtherIngredients(otherRows);
-  for (const row of otherRows) {
-    if (
-      !ingredientsByIndex.has(row.index) ||
-      containsUncountedNutrient(row, lastIndexByNutrientId)
-    ) {
-      unparsedIndexes.add(row.index);
-    }
-  }
-
+  const ingredientsByIndex = parseOtherIngredients(rows);
   return {
-    nutrients,
-    otherIngredients: [...ingredientsByIndex.values()],
+    otherIngredients: uniqBy(
+      [...ingredientsByIndex.values()],
+      ({ name, amount }) => `${name} ${amount}`,
+    ),
     unparsedLines: rows
-      .filter(row => unparsedIndexes.has(row.index))
+      .filter(
+        row =>
+          !ingredientsByIndex.has(row.index) ||
+          containsUncountedNutrient(row, lastIndexByNutrientId),
+      )
       .map(row => row.text),
+  };
+}
+
+/** Sorts `allRows` into checked nutrients, questions, other ingredients and unparsed lines. */
+export function classifyRows(allRows: readonly LabelRow[]): LabelContent {
+  const rows = allRows.filter(
+    row => !isZeroRow(row) && !isOmittedName(row.baseName),
+  );
+  const namedRows = rows
+    .flatMap(listNutrientRows)
+    .filter(row => !isTraceRow(row));
+  const context = createContext(rows, namedRows);
+  const inferredRows = inferNutrientRows(rows, namedRows, context);
+  const nutrientRows = [...namedRows, ...inferredRows].sort(
+    (left, right) => left.index - right.index,
+  );
+
+  const [accepted, nutrientQuestions] = partition(
+    Object.entries(groupBy(nutrientRows, row => row.nutrientId)).map(
+      ([nutrientId, ownRows]) => checkNutrient(nutrientId, ownRows, context),
+    ),
+    check => check.kind === 'accepted',
+  );
+  const otherRows = excludeNutrientRows(rows, nutrientRows);
+  const rowsQuestions = listMissingNutrientQuestions(
+    otherRows,
+    context,
+    new Set(nutrientRows.map(row => row.nutrientId)),
+  );
+  const askedRows = new Set(rowsQuestions.flatMap(item => item.rows));
+  return {
+    nutrients: accepted.map(({ nutrient }) => nutrient),
+    confirmedNutrientIds: accepted
+      .filter(({ isConfirmed }) => isConfirmed)
+      .map(({ nutrient }) => nutrient.nutrientId),
+    questions: uniqBy(
+      [...nutrientQuestions, ...rowsQuestions.map(({ question }) => question)],
+      ({ id }) => id,
+    ),
+    ...classifyOtherRows(
+      otherRows.filter(row => !askedRows.has(row)),
+      nutrientRows,
+    ),
   };
 }

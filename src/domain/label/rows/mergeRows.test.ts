@@ -74,19 +74,56 @@ describe('several rows of one nutrient', () => {
       'an unreadable row and its sub-row',
       ['Folate 1.360 mcg DFE', 'Folic acid 200 mcg'],
     ],
-  ])('leaves %s unparsed', (_description, lines) => {
+  ])('asks about %s', (_description, lines) => {
     expect(parseLabelText(lines.join('\n'))).toMatchObject({
       nutrients: [],
-      unparsedLines: lines,
+      questions: [{ lineText: lines.join('; ') }],
     });
   });
 
-  it('reports a form that the total may not include', () => {
-    expect(
-      parseLabelText('Vitamin K (as K1) 90 mcg 75%\nVitamin K2 45 mcg'),
-    ).toMatchObject({
-      nutrients: [{ amount: '90' }],
-      unparsedLines: ['Vitamin K2 45 mcg'],
+  it.each([
+    [
+      'a form that the total may not include',
+      'Vitamin K (as K1) 90 mcg 75%\nVitamin K2 45 mcg',
+      ['90', '135', '45'],
+    ],
+    [
+      'a source that equals the sum of the others',
+      'Magnesium (as oxide) 200 mg\nMagnesium (as citrate) 100 mg\nMagnesium (as glycinate) 100 mg',
+      ['400', '200'],
+    ],
+    [
+      'forms that are named only in notes',
+      'Vitamin K (phylloquinone) 6.98 µg\nVitamin K (dihydrophylloquinone) 0.254 µg',
+      ['7.234', '6.98', '0.254'],
+    ],
+    [
+      'equal amounts of two forms',
+      'B6 (pyridoxine) 10 mg\nB6 (P-5-P) 10 mg',
+      ['20', '10'],
+    ],
+  ])('offers each total for %s', (_description, text, amounts) => {
+    expect(parseLabelText(text)).toMatchObject({
+      nutrients: [],
+      questions: [
+        {
+          reason: 'conflictingRows',
+          answers: [
+            ...amounts.map(amount => ({ nutrient: { amount } })),
+            { kind: 'omit' },
+          ],
+        },
+      ],
+    });
+  });
+
+  it('counts a panel that is pasted twice once', () => {
+    const panel =
+      'Supplement Facts\nVitamin K1 100 mcg\nVitamin K2 45 mcg\nAlfalfa 20 mg\n';
+
+    expect(parseLabelText(panel + panel)).toMatchObject({
+      nutrients: [{ amount: '145' }],
+      otherIngredients: [{ amount: '20' }],
     });
   });
 });

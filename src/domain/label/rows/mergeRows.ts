@@ -1,45 +1,37 @@
+import { compact, orderBy, uniqBy } from 'es-toolkit/array';
 import type { NutrientAmount } from '../../../types/supplement.type';
-import { parseNutrientAmount } from './nutrientAmounts';
-import { isSubstance } from './nutrientNames';
-import type { NutrientRow } from './nutrientRows';
+import { isSubstance } from '../names/nutrientNames';
+import { setVitaminForm } from './nutrientAmounts';
 import {
   areSeparateSources,
+  getRowKey,
   hasTotalMarker,
   isDuplicateRow,
   isFormWeight,
+  isSiblingRow,
   isSubRow,
   isSumOf,
   sumRows,
   type ParsedRow,
 } from './rowRelations';
 
-interface MergeResult {
-  nutrient: NutrientAmount | null;
-  /** The rows that `nutrient` does not account for. */
-  unparsedRows: NutrientRow[];
-}
+/** The signs that a row states the label's total, strongest first. */
+const TOTAL_CRITERIA: ((row: ParsedRow) => boolean)[] = [
+  row => !row.isEmbedded,
+  row => row.percents.length > 0,
+  hasTotalMarker,
+  row => !row.isForm,
+];
 
-/** Higher for a row that is more likely to state the label's total. */
-function getRank(row: NutrientRow): number {
-  const criteriaByPriority = [
-    !row.isEmbedded,
-    row.hasDailyValue,
-    hasTotalMarker(row),
-    !row.isForm,
-  ];
-  return criteriaByPriority.reduce(
-    (rank, isMet) => rank * 2 + Number(isMet),
-    0,
+/** The amount of the row that states the total, then the other readings when rows neither repeat nor divide it. */
+function listTotalReadings(rows: readonly ParsedRow[]): NutrientAmount[] {
+  const [total] = orderBy(
+    rows.filter(row => row.isConfirmed || !isFormWeight(row)),
+    TOTAL_CRITERIA,
+    ['desc'],
   );
-}
-
-/** Takes the row that states the total. Rows that neither repeat nor divide it are unparsed. */
-function selectTotal(rows: ParsedRow[]): MergeResult {
-  const [total] = rows
-    .filter(row => !isFormWeight(row))
-    .sort((left, right) => getRank(right) - getRank(left));
   if (!total) {
-    return { nutrient: null, unparsedRows: rows };
+    return [];
   }
   const others = rows.filter(row => row !== total);
   const isSumOfOthers = isSumOf(total, others);
@@ -59,26 +51,35 @@ function selectTotal(rows: ParsedRow[]): MergeResult {
     row =>
       !subRows.has(row) &&
       !(row.isEmbedded && includesEmbeddedRows) &&
+      !isFormWeight(row) &&
       !isDuplicateRow(row, total),
   );
-  return conflictingRows.some(row => getRank(row) === getRank(total))
-    ? { nutrient: null, unparsedRows: rows }
-    : {
-        nutrient: parseNutrientAmount(total, total.nutrientId, [...subRows]),
-        unparsedRows: conflictingRows,
-      };
+  const totalAmount = setVitaminForm(total.nutrient, total, [...subRows]);
+  if (conflictingRows.length === 0) {
+    return [totalAmount];
+  }
+  const sum = sumRows([total, ...conflictingRows]);
+  const likelyReadings = conflictingRows.some(row => isSiblingRow(row, total))
+    ? [sum, totalAmount]
+    : [totalAmount, sum];
+  return compact([
+    ...likelyReadings,
+    ...conflictingRows.map(row => row.nutrient),
+  ]);
 }
 
-/** Reduces the rows of one nutrient, in label order, to at most one amount. */
-export function mergeNutrientRows(rows: NutrientRow[]): MergeResult {
-  const parsedRows = rows.flatMap(row => {
-    const nutrient = parseNutrientAmount(row, row.nutrientId);
-    return nutrient ? [{ ...row, nutrient }] : [];
-  });
-  // An unreadable row may be the total, and its parts must not be taken for it.
-  if (parsedRows.length < rows.length) {
-    return { nutrient: null, unparsedRows: rows };
+/**
+ * The possible totals of one nutrient's rows, which are in label order: one when
+ * the rows agree, several when they conflict, and none when no row can be a total.
+ */
+export function mergeNutrientRows(
+  allRows: readonly ParsedRow[],
+): NutrientAmount[] {
+  const rows = uniqBy(allRows, getRowKey);
+  const [first, ...others] = rows;
+  const sum = areSeparateSources(rows) && sumRows(rows);
+  if (!first || !sum) {
+    return listTotalReadings(rows);
   }
-  const sum = areSeparateSources(parsedRows) && sumRows(parsedRows);
-  return sum ? { nutrient: sum, unparsedRows: [] } : selectTotal(parsedRows);
+  return isSumOf(first, others) ? [sum, first.nutrient] : [sum];
 }

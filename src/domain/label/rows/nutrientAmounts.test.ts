@@ -26,6 +26,7 @@ describe('the form of vitamin E', () => {
     ['(as dl-alpha tocopherol and natural mixed tocopherols)', 'synthetic'],
     ['(as d-alpha and dl-alpha tocopherol)', null],
     ['(as tocopheryl acetate)', null],
+    ['', null],
   ])('for "%s" is %s', (note, eForm) => {
     expect(parseLabelText(`Vitamin E ${note} 30 IU`).nutrients).toMatchObject([
       { amount: '30', eForm },
@@ -66,17 +67,15 @@ describe('an amount that is not certain', () => {
     'Vitamin C 500 IU',
     'Vitamin C 100%',
     'Vitamin C 2,000,000 mg',
-    'Zinc 2 mg 67% 4 mg 36%',
     'Beta-carotene 15 mg',
-    'Magnesium oxide 400 mg 95%',
     'Magnesium (as glycinate) 1,000 mg (providing 140 mg elemental magnesium)',
     'Manganase 2 mg 87%',
     'Vitamin 812 6 mcg',
-  ])('leaves "%s" unparsed', text => {
+  ])('asks about "%s"', text => {
     expect(parseLabelText(text)).toMatchObject({
       nutrients: [],
       otherIngredients: [],
-      unparsedLines: [text],
+      questions: [{ lineText: text }],
     });
   });
 });

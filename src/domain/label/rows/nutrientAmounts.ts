@@ -7,6 +7,7 @@ import { isGreaterThan, isZero, multiplyDecimals } from '../../common/decimal';
 import { convertMass } from '../../common/massUnits';
 import { getNutrient } from '../../nutrients/nutrients';
 import {
+  getScale,
   hasQuantity,
   isMassUnit,
   listQuantities,
@@ -45,9 +46,7 @@ function toMicrograms({ amount, unit }: Quantity): Decimal | null {
 export function getSingleQuantity({ quantities }: LabelRow): Quantity | null {
   const amountsByScale = new Map<string, Decimal>();
   for (const quantity of quantities) {
-    const scale = isMassUnit(quantity.unit)
-      ? `mass ${quantity.equivalent}`
-      : quantity.unit;
+    const scale = getScale(quantity);
     const amount = toMicrograms(quantity) ?? quantity.amount;
     if (amount === null || (amountsByScale.get(scale) ?? amount) !== amount) {
       return null;
@@ -119,19 +118,25 @@ function formatWithoutDailyValue({ name, quantities }: LabelRow): string {
   ].join(' ');
 }
 
-/** Null when `row` has no single valid amount in a unit that `nutrientId` allows. */
+/** The amount as printed. Null when `row` has no single valid amount in a unit that `nutrientId` allows. */
 export function parseNutrientAmount(
   row: LabelRow,
   nutrientId: string,
-  subRows: readonly LabelRow[] = [],
 ): NutrientAmount | null {
   const measurement = parseMeasurement(row, nutrientId);
-  if (!measurement || !isValidAmount(measurement.amount)) {
-    return null;
-  }
-  const nutrient: NutrientAmount = { nutrientId, ...measurement, eForm: null };
+  return measurement && isValidAmount(measurement.amount)
+    ? setVitaminForm({ nutrientId, ...measurement, eForm: null }, row)
+    : null;
+}
+
+/** Sets the beta-carotene share or the vitamin E form that `row` and its `subRows` state. */
+export function setVitaminForm(
+  nutrient: NutrientAmount,
+  row: LabelRow,
+  subRows: readonly LabelRow[] = [],
+): NutrientAmount {
   const subRowTexts = subRows.map(formatWithoutDailyValue);
-  switch (nutrientId) {
+  switch (nutrient.nutrientId) {
     case 'vitamin-a':
       return setBetaCarotenePercent(
         nutrient,
@@ -141,11 +146,12 @@ export function parseNutrientAmount(
           subRowTexts,
         ),
       );
-    case 'vitamin-e':
-      return {
-        ...nutrient,
-        eForm: parseVitaminEForm([row.text, ...subRowTexts].join(' ')),
-      };
+    case 'vitamin-e': {
+      const eForm = parseVitaminEForm([row.text, ...subRowTexts].join(' '));
+      // Text recognition often reads `dl-alpha` as `d-alpha`.
+      const isUnreliable = row.source === 'photo' && eForm === 'natural';
+      return { ...nutrient, eForm: isUnreliable ? null : eForm };
+    }
     default:
       return nutrient;
   }

@@ -1,9 +1,9 @@
+import { identifyNutrient } from '../names/nutrientNames';
 import {
   hasQuantity,
   listQuantities,
   removeQuantities,
 } from '../text/quantities';
-import { identifyNutrient } from './nutrientNames';
 import { parseName, type LabelRow } from './rows';
 
 /** A row, or a part of a row's note, that states an amount of a nutrient. */
@@ -13,6 +13,11 @@ export interface NutrientRow extends LabelRow {
   isForm: boolean;
   /** True when it comes from a note: the EPA of `Fish oil (180 mg EPA) 1 g`. */
   isEmbedded: boolean;
+  /**
+   * `mentioned` is a name that contains the nutrient's (`Zinc oxide`), `similar` a
+   * misspelling of it, and `ambiguous` a name that fits other nutrients as well.
+   */
+  nameMatch: 'exact' | 'mentioned' | 'similar' | 'ambiguous';
 }
 
 /** Separates the items of a note. A comma inside a number does not. */
@@ -27,6 +32,7 @@ function toNutrientRow(row: LabelRow, isEmbedded: boolean): NutrientRow[] {
           nutrientId: term.nutrientId,
           isForm: term.kind === 'form',
           isEmbedded,
+          nameMatch: 'exact',
         },
       ]
     : [];
@@ -43,7 +49,7 @@ function listEmbeddedRows(row: LabelRow): NutrientRow[] {
           ...parseName(removeQuantities(item)),
           name: row.name,
           quantities: listQuantities(item),
-          hasDailyValue: false,
+          percents: [],
         },
         true,
       ),

@@ -1,12 +1,12 @@
 import type { OtherIngredient } from '../../../types/supplement.type';
 import { divideDecimals, isGreaterThan } from '../../common/decimal';
-import { getSingleQuantity, isValidAmount } from './nutrientAmounts';
 import {
   isMacronutrientName,
   isSubstance,
   listMentionedNutrientIds,
-} from './nutrientNames';
-import { LEADING_SOURCE_WORD, type LabelRow } from './rows';
+} from '../names/nutrientNames';
+import { getSingleQuantity, isValidAmount } from './nutrientAmounts';
+import { LEADING_SOURCE_WORD, scaleToServing, type LabelRow } from './rows';
 
 const MILLION = '1000000';
 
@@ -14,8 +14,10 @@ const MILLION = '1000000';
 const BLEND_NAME = /\b(?:blend|complex|matrix|formula|proprietary)\b/i;
 /** Two consecutive letters, which every ingredient name has. */
 const WORD = /[a-z]{2}/i;
-/** A misread vitamin (`Vitamin 812`) or serving statement, which is no ingredient. */
-const MISREAD_NAME = /^vit(?:amin)?\.? ?\S{0,4}$|^servings?\b/i;
+/** A misread vitamin: `Vitamin 812`. */
+const MISREAD_VITAMIN_NAME = /^vit(?:amin ?|\.? )\S{0,4}$/i;
+/** A serving statement that could not be read, which is no ingredient. */
+const SERVING_NAME = /^servings?\b/i;
 /** A separate number in a name without an amount, whose unit was not recognized. */
 const STANDALONE_NUMBER = /(?:^| )\d[\d.,]{0,12}(?: |$)/;
 
@@ -24,25 +26,29 @@ function formatName({ name, cellNotes }: LabelRow): string {
   return [name, ...cellNotes.map(note => `(${note})`)].join(' ');
 }
 
-function parseMeasuredIngredient(row: LabelRow): OtherIngredient | null {
+/** Only nutrients have a %DV, so an unknown name with one is a misspelled nutrient or a compound. */
+export function isUnknownNutrient({ percents, baseName }: LabelRow): boolean {
+  return (
+    (percents.length > 0 && !isMacronutrientName(baseName)) ||
+    MISREAD_VITAMIN_NAME.test(baseName)
+  );
+}
+
+/** Null when `row` has no name or no single valid amount. */
+export function parseMeasuredIngredient(row: LabelRow): OtherIngredient | null {
   const quantity = getSingleQuantity(row);
-  // Only nutrients have a %DV, so such a row is a misspelled nutrient or a compound.
-  const isUnknownNutrient =
-    row.hasDailyValue && !isMacronutrientName(row.baseName);
   if (
     !quantity?.amount ||
-    isUnknownNutrient ||
-    MISREAD_NAME.test(row.baseName)
+    !WORD.test(row.name) ||
+    SERVING_NAME.test(row.baseName)
   ) {
     return null;
   }
+  const servingAmount = scaleToServing(quantity.amount, row);
   const { amount, unit } =
-    quantity.unit === 'CFU' && isGreaterThan(quantity.amount, MILLION)
-      ? {
-          amount: divideDecimals(quantity.amount, MILLION),
-          unit: 'million CFU',
-        }
-      : { amount: quantity.amount, unit: quantity.unit };
+    quantity.unit === 'CFU' && isGreaterThan(servingAmount, MILLION)
+      ? { amount: divideDecimals(servingAmount, MILLION), unit: 'million CFU' }
+      : { amount: servingAmount, unit: quantity.unit };
   return isValidAmount(amount) ? { name: formatName(row), amount, unit } : null;
 }
 
@@ -51,8 +57,11 @@ export function parseOtherIngredients(
   rows: readonly LabelRow[],
 ): Map<number, OtherIngredient> {
   const ingredientsByIndex = new Map<number, OtherIngredient>();
+  const ingredientRows = rows.filter(
+    row => WORD.test(row.name) && !isUnknownNutrient(row),
+  );
   let nextMemberIndex = -1;
-  for (const row of rows.filter(({ name }) => WORD.test(name))) {
+  for (const row of ingredientRows) {
     const isMember =
       row.index === nextMemberIndex &&
       row.quantities.length === 0 &&

@@ -1,18 +1,20 @@
 import type { NutrientAmount } from '../../../types/supplement.type';
 import { isGreaterThan } from '../../common/decimal';
+import { isSubstance } from '../names/nutrientNames';
+import { splitLabelWords } from '../names/nutrientTerms';
 import { convertAmount } from '../text/quantities';
 import { hasSameAmount, sumAmounts } from './amountArithmetic';
-import { isSubstance } from './nutrientNames';
 import type { NutrientRow } from './nutrientRows';
-import { splitLabelWords } from './nutrientTerms';
 import { LEADING_SOURCE_WORD } from './rows';
 
 export interface ParsedRow extends NutrientRow {
   nutrient: NutrientAmount;
+  /** True when a percentage or a second unit agrees with `nutrient`. */
+  isConfirmed: boolean;
 }
 
 /** Forms of vitamins A and E whose mass differs from their vitamin activity. */
-const FORM_WITH_ACTIVITY_FACTOR = /caroten|palmitate|acetate|tocopher/i;
+const FORM_WITH_ACTIVITY_FACTOR = /carot[ei]n|palmitate|acetate|tocopher/i;
 /** Marks a row as the amount of the whole nutrient. */
 const TOTAL_MARKER = /\b(?:total|elemental)\b/i;
 
@@ -38,8 +40,24 @@ export function hasTotalMarker({ baseName }: NutrientRow): boolean {
   return TOTAL_MARKER.test(baseName);
 }
 
+/** Equal for the copies of a row in a panel that was pasted twice. */
+export function getRowKey({ name, nutrient, isEmbedded }: ParsedRow): string {
+  return [toKey(name), nutrient.amount, nutrient.unit, isEmbedded].join(' ');
+}
+
+/** True for consecutive rows that differ only in their notes: `B2 (riboflavin)`, `B2 (R-5-P)`. */
+export function isSiblingRow(row: ParsedRow, other: ParsedRow): boolean {
+  return (
+    Math.abs(row.index - other.index) === 1 &&
+    row.baseName === other.baseName &&
+    row.notes.length > 0 &&
+    other.notes.length > 0
+  );
+}
+
 export function isDuplicateRow(row: ParsedRow, original: ParsedRow): boolean {
   return (
+    !isSiblingRow(row, original) &&
     row.isForm === original.isForm &&
     hasSameAmount(row.nutrient, original.nutrient) &&
     (row.nutrient.eForm === null ||
@@ -105,8 +123,8 @@ function hasRepeatedName(rows: readonly NutrientRow[]): boolean {
 
 /** An equal amount in a note or elsewhere on the page restates a row. */
 function hasRestatedAmount(rows: readonly ParsedRow[]): boolean {
-  return rows.some((row, position) => {
-    const previous = rows[position - 1];
+  return rows.some((row, index) => {
+    const previous = rows[index - 1];
     return (
       previous !== undefined &&
       hasSameAmount(row.nutrient, previous.nutrient) &&
@@ -115,7 +133,7 @@ function hasRestatedAmount(rows: readonly ParsedRow[]): boolean {
   });
 }
 
-/** True when each row gives a different source, and none is the total of the others. */
+/** True when each row gives a different source, and none is marked as the total. */
 export function areSeparateSources(rows: readonly ParsedRow[]): boolean {
   const [first, ...others] = rows;
   if (!first || others.length === 0) {
@@ -128,8 +146,7 @@ export function areSeparateSources(rows: readonly ParsedRow[]): boolean {
         !first.isEmbedded &&
         row.index === first.index + 1 &&
         isNestedUnder(row, first),
-    ) ||
-    isSumOf(first, others);
+    );
   return (
     !hasTotal &&
     !rows.some(isFormWeight) &&
@@ -142,7 +159,9 @@ export function areSeparateSources(rows: readonly ParsedRow[]): boolean {
 /** Copied text often loses its indentation, so a form without a %DV can also be a sub-row. */
 export function isSubRow(row: ParsedRow, parent: ParsedRow): boolean {
   if (isNestedUnder(row, parent) || hasTotalMarker(parent)) {
-    return toKey(row.name) !== toKey(parent.name);
+    const isFolicAcidOfDfe =
+      parent.nutrient.unit === 'mcgDFE' && row.nutrient.unit !== 'mcgDFE';
+    return isFolicAcidOfDfe || toKey(row.name) !== toKey(parent.name);
   }
   const amount = convertAmount(row.nutrient, parent.nutrient.unit) ?? '0';
   const isPossibleSource =
@@ -151,7 +170,7 @@ export function isSubRow(row: ParsedRow, parent: ParsedRow): boolean {
     toKey(...parent.notes).includes(toKey(row.baseName));
   return (
     row.isForm &&
-    !row.hasDailyValue &&
+    row.percents.length === 0 &&
     !isSubstance(row.nutrientId) &&
     isPossibleSource &&
     !isGreaterThan(amount, parent.nutrient.amount)

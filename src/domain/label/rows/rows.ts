@@ -1,3 +1,11 @@
+import type { Decimal } from '../../../types/primitive.type';
+import { multiplyDecimals, roundDecimal } from '../../common/decimal';
+import {
+  identifyNutrient,
+  isKnownName,
+  isSubstance,
+  listMentionedNutrientIds,
+} from '../names/nutrientNames';
 import {
   CLOSING_BRACKET,
   listBracketContents,
@@ -6,21 +14,32 @@ import {
 } from '../text/brackets';
 import { createUnparsedFragment, type Fragment } from '../text/fragments';
 import type { LabelLine } from '../text/lines';
+import { findRowBasis, maskBases, type Measure } from '../text/measures';
 import { collapseWhitespace } from '../text/normalizeText';
+import {
+  listPercents,
+  listRecognizedReadings,
+  type PrintedPercent,
+} from '../text/percents';
 import {
   listQuantities,
   listTextsBetweenQuantities,
   PERCENTAGE,
   QUANTITY,
+  REFERENCE_INTAKE,
+  removeQuantities,
   type Quantity,
 } from '../text/quantities';
-import { identifyNutrient, isKnownName, isSubstance } from './nutrientNames';
+import { SOURCE_WORD } from '../text/wording';
+
+export type LabelSource = 'text' | 'photo';
 
 /** One row of the table, such as `Zinc (as zinc oxide) 11 mg 100%`. */
 export interface LabelRow extends LabelLine {
-  /** Position among the rows of the label. */
+  /** Index among the rows of the label. */
   index: number;
-  /** As printed: `Zinc (as zinc oxide)`. Empty for prose and for a damaged name. */
+  source: LabelSource;
+  /** As printed: `Zinc (as zinc oxide)`. Empty for prose and for a name with unbalanced brackets. */
   name: string;
   /** Without brackets and source: `Zinc`. */
   baseName: string;
@@ -30,14 +49,23 @@ export interface LabelRow extends LabelLine {
   cellNotes: string[];
   /** The quantities outside brackets, one for each amount column. */
   quantities: Quantity[];
-  /** True when the row has a numeric %DV. */
-  hasDailyValue: boolean;
+  /** The percentages of a daily value, one for each population. */
+  percents: PrintedPercent[];
+  /** What the row itself says that its amount describes: `100 mg per capsule`. */
+  basis: Measure | null;
+  /** Multiplies the printed amount into the amount per serving. */
+  servingFactor: Decimal;
+  /** True when the row is accepted only if a percentage or a second unit confirms it. */
+  needsConfirmation: boolean;
   /** True when the row names only a source: `as beta-carotene 450 mcg`. */
   isSourceOnly: boolean;
 }
 
 /** Longer text is prose. The bound keeps the comparison of a row with its sub-rows linear. */
 const MAX_ROW_LENGTH = 1000;
+
+/** Rounding removes the truncation error of a factor such as 1/3. */
+const SCALED_FRACTION_DIGIT_COUNT = 6;
 
 /** Footnote marks. */
 const FOOTNOTE_MARK = /[*†‡]/g;
@@ -52,21 +80,49 @@ const NAME_SUFFIX = new RegExp(
   'i',
 );
 /** The start of a source phrase, or of a bracket that is never closed. */
-const SOURCE_START =
-  /\b(?:\d{1,3}% )?(?:as|from)\b|\b\d{1,3}% beta.?carotene|[([{]/i;
+const SOURCE_START = new RegExp(
+  `(?:\\b\\d{1,3}% )?${SOURCE_WORD}|\\b\\d{1,3}% beta.?carotene|[([{]`,
+  'i',
+);
 /** `as` or `from` at the start of a name. */
-export const LEADING_SOURCE_WORD = /^\(?(?:as|from)\b/i;
+export const LEADING_SOURCE_WORD = new RegExp(`^\\(?${SOURCE_WORD}`, 'i');
 /** A name that ends with an opening bracket, so that the amount after it is a sub-amount. */
 const TRAILING_OPENING_BRACKET = /[([{]$/;
 /** A name that ends with its only amount in brackets: `Vitamin D3 (1,000 IU)`. */
 const BRACKETED_AMOUNT = new RegExp(` ?\\((${QUANTITY})\\)$`, 'i');
 /** A note that holds only a %DV. */
 const DAILY_VALUE_NOTE = new RegExp(
-  `^${PERCENTAGE} ?(?:dv|daily value)?[*†‡]*$`,
+  `^${PERCENTAGE} ?(?:(?:[a-z]{2,3} ){0,2}${REFERENCE_INTAKE})?[*†‡]*$`,
   'i',
 );
-/** Any percentage. */
-const ANY_PERCENTAGE = new RegExp(PERCENTAGE);
+/** The number that starts cells without a legible unit. */
+const LEADING_NUMBER = /^\s?(\d[\d.,]*)/;
+/** The %DV of a row whose amount is missing. */
+const TRAILING_PERCENT = new RegExp(`\\s${PERCENTAGE}[\\s*†‡]*$`);
+/** A %DV whose sign is only in the column's heading, as on UK labels. */
+const UNSIGNED_PERCENT = /^[\s_]+\d[\d,]{1,6}$/;
+/** Canadian labels list vitamins by their letter: `C (from calcium ascorbate)`. */
+const VITAMIN_LETTER = /^[acdek]$/i;
+
+function expandVitaminLetter(
+  baseName: string,
+  notes: readonly string[],
+): string {
+  const isVitamin =
+    VITAMIN_LETTER.test(baseName) &&
+    notes
+      .flatMap(listMentionedNutrientIds)
+      .includes(`vitamin-${baseName.toLowerCase()}`);
+  return isVitamin ? `Vitamin ${baseName}` : baseName;
+}
+
+function listCellQuantities(maskedCells: string): Quantity[] {
+  const quantities = listQuantities(maskedCells);
+  const numberText = LEADING_NUMBER.exec(maskedCells)?.[1];
+  return quantities.length === 0 && numberText
+    ? [{ amount: null, numberText, unit: '', equivalent: '' }]
+    : quantities;
+}
 
 function cleanName(nameText: string): string {
   return collapseWhitespace(nameText.replace(FOOTNOTE_MARK, ' '))
@@ -89,7 +145,11 @@ export function parseName(
   const notes = [sourcePhrase, ...listBracketContents(name)].filter(Boolean);
   const baseName =
     leadingText.trim() || (notes[0] ?? '').replace(LEADING_SOURCE_WORD, '');
-  return { name, baseName: collapseWhitespace(baseName), notes };
+  return {
+    name,
+    baseName: expandVitaminLetter(collapseWhitespace(baseName), notes),
+    notes,
+  };
 }
 
 export function hasKnownName({ nameText }: Fragment): boolean {
@@ -110,11 +170,15 @@ function enclosesOtherRows({ nameText }: Fragment): boolean {
   );
 }
 
-export function createRow(source: Fragment, index: number): LabelRow {
+export function createRow(
+  candidate: Fragment,
+  index: number,
+  source: LabelSource,
+): LabelRow {
   const fragment =
-    source.text.length > MAX_ROW_LENGTH || enclosesOtherRows(source)
-      ? createUnparsedFragment(source)
-      : source;
+    candidate.text.length > MAX_ROW_LENGTH || enclosesOtherRows(candidate)
+      ? createUnparsedFragment(candidate)
+      : candidate;
   const { text, indentWidth, startsParagraph } = fragment;
   const bracketedAmount =
     fragment.cellText || listQuantities(fragment.nameText).length !== 1
@@ -124,24 +188,47 @@ export function createRow(source: Fragment, index: number): LabelRow {
   const { name, baseName, notes } = parseName(
     fragment.nameText.slice(0, bracketedAmount?.index),
   );
-  const maskedCells = maskBrackets(cellText);
+  const maskedCells = maskBases(maskBrackets(cellText));
   const cellBracketContents = listBracketContents(cellText);
   const cellNotes = cellBracketContents.filter(
     note => !DAILY_VALUE_NOTE.test(note),
   );
+  const percentNotes = cellBracketContents.filter(note =>
+    DAILY_VALUE_NOTE.test(note),
+  );
+  const trailingPercent = TRAILING_PERCENT.exec(fragment.nameText)?.[0] ?? '';
+  const percents = [
+    cellText
+      ? removeQuantities(maskedCells).replace(UNSIGNED_PERCENT, '$&%')
+      : trailingPercent,
+    ...percentNotes,
+  ].flatMap(listPercents);
   return {
     text,
     indentWidth,
     startsParagraph,
     index,
+    source,
     name,
     baseName,
     notes: [...notes, ...cellNotes],
     cellNotes,
-    quantities: listQuantities(maskedCells),
-    hasDailyValue:
-      ANY_PERCENTAGE.test(maskedCells) ||
-      cellNotes.length < cellBracketContents.length,
+    quantities: listCellQuantities(maskedCells),
+    percents:
+      source === 'photo' ? percents.flatMap(listRecognizedReadings) : percents,
+    basis: findRowBasis(cellText),
+    servingFactor: '1',
+    needsConfirmation: fragment.needsConfirmation ?? false,
     isSourceOnly: LEADING_SOURCE_WORD.test(name),
   };
+}
+
+/** The amount per serving of an `amount` that `row` prints. */
+export function scaleToServing(amount: Decimal, row: LabelRow): Decimal {
+  return row.servingFactor === '1'
+    ? amount
+    : roundDecimal(
+        multiplyDecimals(amount, row.servingFactor),
+        SCALED_FRACTION_DIGIT_COUNT,
+      );
 }

@@ -10,10 +10,10 @@ import {
   subtractDecimals,
   sumDecimals,
 } from '../../common/decimal';
+import { parseNumber } from '../text/numbers';
 import {
   convertAmount,
   listQuantities,
-  parseNumber,
   removeQuantities,
 } from '../text/quantities';
 

@@ -1,7 +1,14 @@
 import { hasQuantity } from './quantities';
+import { createWordPattern, WORDING } from './wording';
 
 /** The title of the panel. */
-const PANEL_TITLE = /(?:supplement|nutrition)(?:al)?\s{1,2}facts:?/i;
+export const PANEL_TITLE = new RegExp(
+  `${createWordPattern(WORDING.panelTitles)}:?`,
+  'i',
+);
+const COLUMN_HEADING = createWordPattern(WORDING.columnHeadings);
+/** `% NRV`, without the `%` of a row's percentage. */
+const REFERENCE_HEADING = `(?<!\\d\\x20?)%\\x20?${createWordPattern(WORDING.referenceIntakes)}`;
 
 /** `Percent Daily Values (DV)`, `% Daily Value` or `%DV`, without the `%` of a row's percentage. */
 const DAILY_VALUE_TERM =
@@ -13,6 +20,7 @@ const POPULATION =
 /** Headings and footnotes. A space in these patterns also matches a line break. */
 const BOILERPLATE_PHRASES = [
   PANEL_TITLE.source,
+  REFERENCE_HEADING,
   'amounts? ?(?:per |/ ?)serving',
   'each serving contains(?!:? \\d)',
   `${DAILY_VALUE_TERM} (?:are |is )?based (?:up)?on a 2[,.]?000[\\s-]calorie diet`,
@@ -27,13 +35,23 @@ const BOILERPLATE = new RegExp(
   `(?:${BOILERPLATE_PHRASES.join('|').replaceAll(' ', '\\s')})[.:]?[*†‡]{0,3}[ \\t]?`,
   'gi',
 );
-/** A line that holds only one-word column headings. */
-const COLUMN_HEADING_LINE =
-  /^(?:[ \t]?(?:ingredients?|nutrients?|amounts?|per serving|vitamins|minerals)){1,4}[ \t]?$/gim;
+/** A line that holds only column headings. */
+const COLUMN_HEADING_LINE = new RegExp(
+  `^(?:[ \\t]?(?:${COLUMN_HEADING}|${createWordPattern(WORDING.referenceIntakes)}|per serving)\\*?){1,4}[ \\t:]{0,2}$`,
+  'gim',
+);
+/** A heading inside a line: `Minerals:`. A plain `Ingredients:` starts prose instead. */
+const SECTION_HEADING = new RegExp(
+  `(?<!non-)(?!ingredient)${COLUMN_HEADING} ?: ?`,
+  'gi',
+);
 
 /** Replaces each heading and %DV footnote by an empty line. */
 export function removeBoilerplate(text: string): string {
-  return text.replace(BOILERPLATE, '\n\n').replace(COLUMN_HEADING_LINE, '');
+  return text
+    .replace(BOILERPLATE, '\n\n')
+    .replace(COLUMN_HEADING_LINE, '')
+    .replace(SECTION_HEADING, '\n\n');
 }
 
 /**

@@ -7,7 +7,7 @@ interface BracketSpan {
 }
 
 /** An amount cell: a quantity after a tab or before a %DV. No bracket stays open across it. */
-export const AMOUNT_CELL = `\\t${QUANTITY}|${QUANTITY}\\s${DAILY_VALUE}(?![*†‡]? ?(?:[)\\],;]|as\\b|from\\b))`;
+export const AMOUNT_CELL = `\\t${QUANTITY}|${QUANTITY}\\s${DAILY_VALUE}(?![*†‡]? *(?:[)\\],;]|as\\b|from\\b))`;
 /** Any bracket, or an amount cell. */
 const BRACKET_OR_AMOUNT_CELL = new RegExp(`[()[\\]{}]|${AMOUNT_CELL}`, 'gi');
 /** Any opening bracket. */

@@ -1,22 +1,25 @@
 import { maskBrackets } from './brackets';
 import type { LabelLine } from './lines';
-import { DAILY_VALUE, QUANTITY } from './quantities';
+import { BASIS } from './measures';
+import { DAILY_VALUE, PERCENTAGE, QUANTITY } from './quantities';
 
 /** A part of a line: a name, its amount and %DV cells, or both. Prose has neither. */
 export interface Fragment extends LabelLine {
   nameText: string;
   cellText: string;
+  /** True when the amount may be misread, so that it is accepted only when confirmed. */
+  needsConfirmation?: boolean;
 }
 
 /** A percentage that is a share of vitamin A and not a %DV: `50% as beta-carotene`. */
 const CAROTENE_SHARE = '\\d{1,3}% (?:as|from) \\D{0,30}carotene$';
-/** Cells with an unknown or misread unit, which still end a row: `18 rng 100%`. */
-const UNREADABLE_CELLS = `(?<=\\s)\\d[\\d.,]{0,8}[a-z. ]{1,9}[ \\t]${DAILY_VALUE}(?![ \\t](?:\\d|as\\b))`;
+/** Cells with an misread or missing unit, which still end a row: `18 rng 100%`. */
+const UNREADABLE_CELLS = `(?<=\\s)\\d[\\d.,]{0,8}[a-z. ]{1,9}[ \\t]${DAILY_VALUE}(?![ \\t](?:\\d|as\\b))|(?<=\\s)\\d[\\d.,]{0,8}[ \\t]${PERCENTAGE}$`;
 /** What may follow an amount: another amount, a %DV with or without its sign, or a masked bracket. */
-const FURTHER_CELL = `${QUANTITY}|(?!${CAROTENE_SHARE})${DAILY_VALUE}|_|per (?:serving|tablet|capsule|softgel)\\b|(?:\\d[\\d,]{0,6}|[+t-]{1,2}|n/a)(?=\\t|$)`;
+const FURTHER_CELL = `${QUANTITY}|(?!${CAROTENE_SHARE})${DAILY_VALUE}|_|${BASIS}|\\d{1,2}(?= \\d{3} *%)|(?:\\d[\\d,]{0,6}|[+t-]{1,2}|n/a)(?=\\t|$)`;
 /** The cells of one row in a masked line. `from 2,000 mg` is the weight of a source, not a cell. */
 const CELLS = new RegExp(
-  `(?<!\\b(?:from|as) )${QUANTITY}(?:[ \\t.,;/-]{0,3}(?:${FURTHER_CELL}))*|${UNREADABLE_CELLS}`,
+  `(?<!\\b(?:from|as) )${QUANTITY}(?:[ \\t.,;/-]{0,4}(?:${FURTHER_CELL}))*|${UNREADABLE_CELLS}`,
   'gi',
 );
 /** Text that names the source of the preceding row. */

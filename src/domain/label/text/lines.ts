@@ -1,6 +1,7 @@
 import { AMOUNT_CELL, maskBrackets, replaceBrackets } from './brackets';
 import { collapseWhitespace } from './normalizeText';
-import { DAILY_VALUE, EQUIVALENT, QUANTITY } from './quantities';
+import { DAILY_VALUE, EQUIVALENT, PERCENTAGE, QUANTITY } from './quantities';
+import { createWordPattern, WORDING } from './wording';
 
 /** A line of the label, with the lines that it wrapped onto. */
 export interface LabelLine {
@@ -15,17 +16,27 @@ const BREAK_INSIDE_QUANTITY = new RegExp(
   `(\\d)\\n *(?=(?:mc?g|[\\u00b5u]?g|i\\.?u|[bm]illion)\\b)|(g|illion)\\n *(?=(?:${EQUIVALENT}|cfu)\\b)`,
   'gi',
 );
+/** Line breaks between an amount, or the folic acid note after it (group 1), and its %DV. */
+const BREAK_BEFORE_PERCENT = new RegExp(
+  `(\\d *(?:[mcµμu]*g|iu)(?: [a-z]{2,3})?\\)?|acid\\))\\n{1,4}(?=${PERCENTAGE}(?! (?:as|from)\\b))`,
+  'gi',
+);
 /** Cells that end a line (group 1), before lines that only close its bracket. */
 const CELLS_INSIDE_BRACKET = new RegExp(
-  `([ \\t]${QUANTITY}(?: \\([^()\\n]{1,30}\\))?[ \\t]${DAILY_VALUE}{1,3})\\n(?:(?!${AMOUNT_CELL})[^()]|\\([^()]{1,40}\\)){1,120}\\)$`,
+  `([ \\t]${QUANTITY}(?: \\([^()\\n]{1,30}\\))?[ \\t]${DAILY_VALUE}{1,4})\\n(?:(?!${AMOUNT_CELL})[^()]|\\([^()]{1,40}\\)){1,120}\\)$`,
   'gim',
 );
 /** `Calories 10`, the only row without a unit. */
 const CALORIES_ROW =
-  /\b(calories(?: from (?:saturated )?fat)?)[\s:]{1,4}(<?\d{1,4})(?![\d.,]| ?(?:kcal|m?c?g\b))(?: calories?\b(?! from))?/gi;
+  /\b(calories(?: from (?:saturated )?fat)?)[\s:]{1,4}(<?\d{1,4})(?![\d.,]| *(?:kcal|m?c?g\b))(?: calories?\b(?! from))?/gi;
 /** `Includes 2 g Added Sugars`, the only row with its amount inside the name. */
 const ADDED_SUGARS_ROW =
-  /\bincl(?:udes|\.)\s(<?[\d.]{1,5} ?g)\s(added\ssugars?)/gi;
+  /\bincl(?:udes|\.)\s(<?[\d.]{1,5} *g)\s(added\ssugars?)/gi;
+/** The nutrient that a compound supplies (group 1): `equiv. magnesium 300 mg`. */
+const EQUIVALENT_CLAUSE = new RegExp(
+  `[\\s,]{1,4}(${createWordPattern(WORDING.equivalentTo)} [a-z][^\\n()]{1,40}?${QUANTITY})`,
+  'gi',
+);
 /** The end of a line that cannot be the end of a name. */
 const INCOMPLETE_ENDING =
   /(?:[,&/]|[a-z]-|\b(?:and|as|from|with|of|vitamin|pantothenic|folic|ascorbic|lipoic|phosphatidyl|coenzyme|alpha|beta))$/i;
@@ -40,10 +51,12 @@ const ROW_ENDING = new RegExp(`${QUANTITY}[^a-z]*$`, 'i');
 function unwrapText(text: string): string {
   const reorderedText = text
     .replace(BREAK_INSIDE_QUANTITY, '$1$2 ')
+    .replace(BREAK_BEFORE_PERCENT, '$1 ')
     .replace(
       CELLS_INSIDE_BRACKET,
       (match, cells: string) => match.slice(cells.length) + cells,
     )
+    .replace(EQUIVALENT_CLAUSE, ' ($1)')
     .replace(CALORIES_ROW, '$1 $2 kcal')
     .replace(ADDED_SUGARS_ROW, '$2 $1');
   return replaceBrackets(

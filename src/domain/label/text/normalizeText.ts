@@ -7,22 +7,27 @@ const DASH = /[\u2010-\u2015\u2212]/g;
 /** Subscript digits and full-width ASCII. NFKC on all text would turn footnote `¹` into a digit. */
 const COMPATIBILITY_CHARACTER = /[\u2080-\u2089\uff01-\uff5e]/g;
 /** Footnote symbols other than `*`, `†` and `‡`, including superscript digits. */
-const RARE_FOOTNOTE_MARK = /[§¶♢◊♦¤^¹²³\u2070-\u2079]/g;
+const RARE_FOOTNOTE_MARK = /[°§¶♢◊♦¤^¹²³\u2070-\u2079]/g;
 /** Unicode spaces, trademark signs, bullets and double quotes. */
 const SPACE_EQUIVALENT = /[^\S\n\t]|[®™©•▪●"“”]/g;
 /** Table borders and dot leaders. */
-const COLUMN_SEPARATOR = /[|…]|\.{2,}|_+/g;
+const COLUMN_SEPARATOR = /[|…]|\.{2,}|\.(?: \.){2,}|·(?: ?·)+|_+/g;
 /** Two or more spaces or tabs that are not indentation. */
 const INNER_WHITESPACE = /(\S)([ \t]{2,})/g;
 /** A name whose number could be read as part of the amount: `B 12 500 mcg`. */
 const SPACED_NAME_NUMBER = /\b(b|mk|omega|q|coq) (\d{1,2})(?=,? [\d-])/gi;
 
+/** The small capitals of stereochemical prefixes. */
+const SMALL_CAPITAL = /[ᴅʟ]/g;
+
 /** Reduces typographic variants to one spelling. Keeps indentation and letter case. */
 export function normalizeText(text: string): string {
   return text
+    .normalize('NFC')
     .replace(LINE_BREAK, '\n')
     .replace(INVISIBLE_CHARACTER, '')
     .replace(DASH, '-')
+    .replace(SMALL_CAPITAL, letter => (letter === 'ᴅ' ? 'd' : 'l'))
     .replace(COMPATIBILITY_CHARACTER, character => character.normalize('NFKC'))
     .replace(RARE_FOOTNOTE_MARK, '*')
     .replace(SPACE_EQUIVALENT, ' ')

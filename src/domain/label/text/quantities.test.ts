@@ -18,7 +18,9 @@ describe('listQuantities', () => {
     ['10 Billion CFUs', '10', 'billion CFU'],
     ['3,000 HUT', '3000', 'HUT'],
   ])('reads "%s"', (text, amount, unit) => {
-    expect(listQuantities(text)).toEqual([{ amount, unit, equivalent: '' }]);
+    expect(listQuantities(text)).toEqual([
+      { amount, unit, equivalent: '', numberText: expect.any(String) },
+    ]);
   });
 
   it.each([

@@ -1,164 +1,166 @@
-import type { ParsedLabel } from '../../../types/label.type';
+import { uniq, uniqWith } from 'es-toolkit/array';
 import type { Decimal } from '../../../types/primitive.type';
+import { findPanelStartIndex } from './boilerplate';
 import {
-  SERVING_UNIT_LABELS,
-  type ServingUnitLabel,
-} from '../../../types/supplement.type';
-import { addDecimals, divideDecimals, isZero } from '../../common/decimal';
-import { parseNumber } from './quantities';
+  ADJECTIVES,
+  startsWithMeasure,
+  COUNT,
+  isSameMeasure,
+  listMeasures,
+  MEASURE,
+  parseBasis,
+  parseCounts,
+  SERVING_UNIT,
+  type Measure,
+} from './measures';
+import {
+  createAlternation,
+  createWordPattern,
+  WORD_END,
+  WORDING,
+} from './wording';
+
+/** What a label says about its serving. */
+export interface ServingStatements {
+  /** Each distinct serving size: several for a range or for sizes by age. */
+  sizes: Measure[];
+  /** Every measure of the serving size: the scoop and the grams of `1 scoop (5 g)`. */
+  equivalentSizes: Measure[];
+  /** What each column heading says that its amounts describe. Null is `per serving`. */
+  headingBases: (Measure | null)[];
+  servingsPerContainer: Decimal | null;
+}
 
 interface ServingExtraction {
-  serving: Pick<
-    ParsedLabel,
-    'servingSize' | 'servingUnitLabel' | 'servingsPerContainer'
-  >;
+  statements: ServingStatements;
   unparsedLines: string[];
   /** The input without its serving statements. */
   remainingText: string;
 }
 
-interface Measure {
-  count: Decimal | null;
-  unitLabel: ServingUnitLabel | null;
-}
-
-const UNIT_SPELLINGS: Record<ServingUnitLabel, string> = {
-  tablet: 'tablet|tab|caplet|wafer',
-  lozenge: 'lozenge',
-  capsule: 'capsule|(?:v|veg|vegi|veggie)?cap',
-  softgel: '(?:soft|liquid)[ -]?gel(?:atin)?(?: capsule)?|gel ?cap',
-  gummy: 'gumm(?:y|ie|i)(?: bear)?|chew',
-  scoop: 'scoop',
-  packet: 'packet|(?:stick )?pack|stick|sachet',
-  g: 'gram|g',
-  mL: 'milliliter|ml',
-  drop: 'drop',
-  spray: 'spray',
-  teaspoon: 'teaspoon(?:ful)?|tsp',
-  tablespoon: 'tablespoon(?:ful)?|tbsp?',
-};
-const NUMBER_WORDS = 'one two three four five six seven eight nine ten'.split(
-  ' ',
+const SERVINGS = createWordPattern(WORDING.servings);
+const PER = createWordPattern(WORDING.per);
+const EACH = createWordPattern(WORDING.each);
+const CONTAINS = createWordPattern(WORDING.contains);
+/** The end of an amount in a unit that only nutrients have. */
+const NUTRIENT_AMOUNT = new RegExp(
+  `\\d *${createAlternation(WORDING.amountUnits.mg, WORDING.amountUnits.mcg, WORDING.amountUnits.IU)}${WORD_END}`,
+  'i',
 );
-const FRACTIONS = { '½': ' 1/2', '¼': ' 1/4', '¾': ' 3/4' };
-
-/** `2`, `two`, `1 1/2` or `½`, and ranges such as `1-2`, which `parseCount` rejects. */
-const COUNT = `(?:(?:\\d ?)?[½¼¾]|(?:\\d )?\\d/\\d|\\.?\\d{1,6}(?:[.,]\\d{1,4})?|\\b(?:${NUMBER_WORDS.join('|')})\\b)(?:(?: ?[-/] ?| to | or )(?:\\d{1,4}|two|three|four)|[ -]half)?`;
 /** The punctuation between a caption and its count, and an optional `about`. */
-const CAPTION_END = '[\\s:,;*-]{0,6}(?:(?:about|approx[a-z.]{0,7}|~) ?)?';
-/** Any serving unit, with one group for each of `SERVING_UNIT_LABELS`. */
-const UNIT = SERVING_UNIT_LABELS.map(
-  label => `(${UNIT_SPELLINGS[label]})`,
-).join('|');
-/** A count, up to three adjectives and a unit: `2 Veg Capsules`. */
-const MEASURE = `(${COUNT})(?: ?\\(\\d\\))? ?(?:[a-z][a-z.-]{0,19} ){0,3}?(?:${UNIT})(?:s|\\(s\\))?(?![a-z])\\.?`;
+const CAPTION_END = '[\\s:,;*=-]{0,6}(?:(?:about|approx[a-z.]{0,7}|~) *)?';
 /** The rest of a line, when it is short and holds no heading and no nutrient amount. */
-const LINE_REMAINDER =
-  '(?:(?!servings?\\b|amount|\\d ?(?:m[ce]?g|[\\u00b5u]g|iu))[^\\n]){0,120}(?=\\n|$|servings?\\b|amount)';
+const LINE_REMAINDER = `(?:(?!servings?\\b|amount|${NUTRIENT_AMOUNT.source})[^\\n]){0,120}?(?=\\n|$|servings?\\b|amount|${PER} 100)`;
+const BRACKETED_TEXT = ' *\\([^()\\n]{1,40}\\)';
 
-/** All measures of a serving statement. */
-const EVERY_MEASURE = new RegExp(MEASURE, 'gi');
-/** The count of a statement whose unit is unknown. */
 const LEADING_COUNT = new RegExp(`^${COUNT}`, 'i');
 /** `Serving Size: 1 Scoop (5 g)`. Group 1 is the text after the caption. */
 const SERVING_SIZE_STATEMENT = new RegExp(
-  `serving\\ssize${CAPTION_END}(?=${COUNT})(${MEASURE}(?: ?\\([^()\\n]{1,40}\\)){0,3}(?:(?= ?(?:[\\d(/,;\\t]|(?:or|for|per|daily)\\b))${LINE_REMAINDER})?|${LINE_REMAINDER}|${COUNT})`,
-  'gi',
-);
-/** A heading that also states the serving: `Amount per 2 Gummies`, `Each Tablet Contains`. Its groups are count and unit. */
-const PER_UNIT_HEADING = new RegExp(
-  `(?:amounts?\\sper|each(?= \\w{1,12} contains))\\s(?:(${COUNT}) )?(${UNIT})s?\\b(?: contains(?!:? \\d):?)?`,
+  `${createWordPattern(WORDING.servingSizeCaptions)}${CAPTION_END}(?=${COUNT})(${MEASURE}(?:${BRACKETED_TEXT}){0,4}(?:(?= *(?:[\\d(/,;\\t]|(?:or|for|per|daily)\\b))${LINE_REMAINDER})?|${LINE_REMAINDER}|\\S+)`,
   'gi',
 );
 /** `Servings Per Container: About 30` (group 1) or `30 servings per container` (group 2). */
 const SERVING_COUNT_STATEMENT = new RegExp(
-  `servings?\\sper\\s(?:container|bottle|package|bag|box|jar)${CAPTION_END}(${COUNT})(?: servings)?|(?:about )?(${COUNT}) servings per container`,
+  `${SERVINGS}\\s${PER}\\s${createWordPattern(WORDING.containers)}${CAPTION_END}(${COUNT})(?: servings)?|(?:about )?(${COUNT}) servings per container`,
   'gi',
 );
+/** `Amount per 2 Gummies`, `Per 100 g`, `Each Tablet Contains` or `2 capsules provide`. */
+const BASIS_HEADING = new RegExp(
+  `(?:(?:amounts?\\s)?${PER}\\s|\\(?${EACH} |\\b(?=\\w+ \\S+ ${CONTAINS}))(?:${COUNT} *)?${ADJECTIVES}(?:${SERVINGS}|${SERVING_UNIT})\\)?(?:${BRACKETED_TEXT})?(?: ${CONTAINS})?(?: *:)?`,
+  'gi',
+);
+/** Text that ends with a row's amount in grams, so that a basis after it is that row's. */
+const ENDING_ROW_AMOUNT = new RegExp(`(?<!${PER}) \\d[\\d.,]* *g $`, 'i');
+/** Column headings that are only measures: `2 Capsules 8 Capsules`. */
+const MEASURE_HEADINGS = /\d+ ([a-zß-ÿ]{4})[a-zß-ÿ]*(?:\s?\d+ \1[a-zß-ÿ]*)+/i;
 /** Volumes that are not serving units. The label's equivalent in mL or spoons is used. */
 const UNSUPPORTED_VOLUME = /oz\b|ounce|capful|dropper|\bcups?\b/i;
-/** `1/2` or `1 1/2`. */
-const FRACTION = /^(?:(\d) +)?([1-3])\/([2-8])$/;
+/** The most characters between a panel's title and its first amount that can hold headings. */
+const MAX_HEADER_LENGTH = 600;
 
-/** Returns null unless `text` is one number above 0. */
-function parseCount(text: string): Decimal | null {
-  const wordIndex = NUMBER_WORDS.indexOf(text.toLowerCase());
-  if (wordIndex >= 0) {
-    return String(wordIndex + 1);
+/** The measures of `sizeText` in its main unit. `5 g (1 scoop)` is taken by the scoop. */
+function listServingSizes(sizeText: string): Measure[] {
+  if (!startsWithMeasure(sizeText) && !UNSUPPORTED_VOLUME.test(sizeText)) {
+    const countText = LEADING_COUNT.exec(sizeText)?.[0] ?? '';
+    return parseCounts(countText).map(count => ({ count, unitLabel: null }));
   }
-  const asciiText = Object.entries(FRACTIONS)
-    .reduce((result, [symbol, ascii]) => result.replace(symbol, ascii), text)
-    .trim();
-  const [, integer = '0', numerator, denominator] =
-    FRACTION.exec(asciiText) ?? [];
-  const count =
-    numerator && denominator
-      ? addDecimals(integer, divideDecimals(numerator, denominator))
-      : parseNumber(asciiText);
-  return count === null || isZero(count) ? null : count;
+  const measures = listMeasures(sizeText);
+  const mainMeasure =
+    measures.find(({ unitLabel }) => unitLabel !== 'g') ?? measures[0];
+  return measures.filter(
+    ({ unitLabel }) => unitLabel === mainMeasure?.unitLabel,
+  );
 }
 
-/** Every measure of `text` in its main unit: more than one when sizes differ by age. */
-function listServingSizes(text: string): Measure[] {
-  const matches = Array.from(text.matchAll(EVERY_MEASURE));
-  if (matches[0]?.index !== 0 && !UNSUPPORTED_VOLUME.test(text)) {
-    const countText = LEADING_COUNT.exec(text)?.[0] ?? '';
-    return [{ count: parseCount(countText), unitLabel: null }];
-  }
-  const measures = matches.map(([, countText = '', ...unitGroups]) => ({
-    count: parseCount(countText),
-    unitLabel: SERVING_UNIT_LABELS[unitGroups.findIndex(Boolean)] ?? null,
-  }));
-  // `5 g (1 scoop)` is taken by the scoop.
-  const mainUnitLabel =
-    measures.find(({ unitLabel }) => unitLabel !== 'g')?.unitLabel ?? 'g';
-  return measures.filter(({ unitLabel }) => unitLabel === mainUnitLabel);
-}
-
-/** The measure that all of `measures` state, or null when they disagree or have no count. */
-function getCommonMeasure(measures: readonly Measure[]): Measure | null {
-  const [first] = measures;
-  return first?.count &&
-    measures.every(
-      ({ count, unitLabel }) =>
-        count === first.count && unitLabel === first.unitLabel,
-    )
-    ? first
-    : null;
+/** Reads only the text between the title and the first amount: a `per capsule` elsewhere is prose. */
+function extractHeadingBases(
+  text: string,
+): Pick<ServingStatements, 'headingBases'> & { remainingText: string } {
+  const startIndex = findPanelStartIndex(text);
+  const [header = ''] = text
+    .slice(startIndex, startIndex + MAX_HEADER_LENGTH)
+    .split(NUTRIENT_AMOUNT, 1);
+  const headings = Array.from(header.matchAll(BASIS_HEADING))
+    .filter(({ index }) => !ENDING_ROW_AMOUNT.test(header.slice(0, index)))
+    .map(([heading]) => heading);
+  const remainingHeader = headings.reduce(
+    (result, heading) => result.replace(heading, '\n\n'),
+    header,
+  );
+  const measureHeadings = MEASURE_HEADINGS.exec(remainingHeader)?.[0] ?? '';
+  return {
+    headingBases: measureHeadings
+      ? listMeasures(measureHeadings)
+      : headings.map(parseBasis),
+    remainingText:
+      text.slice(0, startIndex) +
+      remainingHeader.replace(MEASURE_HEADINGS, '\n\n') +
+      text.slice(startIndex + header.length),
+  };
 }
 
 export function extractServing(text: string): ServingExtraction {
-  const sizeMatches = Array.from(text.matchAll(SERVING_SIZE_STATEMENT));
-  const headingMatches = Array.from(text.matchAll(PER_UNIT_HEADING));
-  const textWithoutSize = text
-    .replace(SERVING_SIZE_STATEMENT, '\n\n')
-    .replace(PER_UNIT_HEADING, '\n\n');
+  const sizeStatements = Array.from(
+    text.matchAll(SERVING_SIZE_STATEMENT),
+    ([statement, sizeText = '']) => ({
+      statement,
+      sizes: listServingSizes(sizeText),
+      equivalentSizes: listMeasures(sizeText),
+    }),
+  );
+  const textWithoutSize = text.replace(SERVING_SIZE_STATEMENT, '\n\n');
   const countMatches = Array.from(
     textWithoutSize.matchAll(SERVING_COUNT_STATEMENT),
   );
-
-  const size = getCommonMeasure(
-    [
-      ...sizeMatches.map(([, sizeText = '']) => sizeText),
-      ...headingMatches.map(([, count = '1', unit]) => `${count} ${unit}`),
-    ].flatMap(listServingSizes),
+  const [servingCount = null, ...otherCounts] = uniq(
+    countMatches.flatMap(([, countAfter, countBefore = '']) =>
+      parseCounts(countAfter ?? countBefore),
+    ),
   );
-  const servingCount = getCommonMeasure(
-    countMatches.map(([, countAfter, countBefore = '']) => ({
-      count: parseCount(countAfter ?? countBefore),
-      unitLabel: null,
-    })),
+  const servingsPerContainer = otherCounts.length === 0 ? servingCount : null;
+  const { headingBases, remainingText } = extractHeadingBases(
+    textWithoutSize.replace(SERVING_COUNT_STATEMENT, '\n\n'),
   );
   return {
-    serving: {
-      servingSize: size?.count ?? null,
-      servingUnitLabel: size?.unitLabel ?? null,
-      servingsPerContainer: servingCount?.count ?? null,
+    statements: {
+      sizes: uniqWith(
+        sizeStatements.flatMap(({ sizes }) => sizes),
+        isSameMeasure,
+      ),
+      equivalentSizes: sizeStatements.flatMap(
+        ({ equivalentSizes }) => equivalentSizes,
+      ),
+      headingBases,
+      servingsPerContainer,
     },
     unparsedLines: [
-      ...(size?.unitLabel ? [] : [...sizeMatches, ...headingMatches]),
-      ...(servingCount ? [] : countMatches),
-    ].map(([statement]) => statement),
-    remainingText: textWithoutSize.replace(SERVING_COUNT_STATEMENT, '\n\n'),
+      ...sizeStatements
+        .filter(({ sizes }) => !sizes[0]?.unitLabel)
+        .map(({ statement }) => statement),
+      ...(servingsPerContainer
+        ? []
+        : countMatches.map(([statement]) => statement)),
+    ],
+    remainingText,
   };
 }

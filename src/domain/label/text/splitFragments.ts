@@ -10,6 +10,7 @@ import {
   type Fragment,
 } from './fragments';
 import type { LabelLine } from './lines';
+import { createWordPattern, WORDING } from './wording';
 
 interface LineSplit {
   fragments: Fragment[];
@@ -18,11 +19,16 @@ interface LineSplit {
 }
 
 /** The caption of a section that is not part of the table. */
-const PROSE_CAPTION =
-  /\b(?:(?:other|inactive) ingredients?\b|(?:suggested|recommended) (?:use|usage)\b|(?:directions|warnings?|caution)(?::|$))/i;
+export const PROSE_CAPTION = new RegExp(
+  `${createWordPattern(WORDING.proseCaptions)}|\\b(?:directions|warnings?|caution)(?::|$)`,
+  'i',
+);
 /** Text that introduces an amount before its name: `providing 180 mg EPA`. */
 const AMOUNT_INTRODUCTION =
   /\b(?:provid|yield|contain|includ|supply|deliver)(?:ing|e?s)[: ]{0,2}$/i;
+
+/** Ends a name whose amount follows it: `EPA: 400 mg`. */
+const TRAILING_COLON = /: ?$/;
 
 /** True when the amount may be inside a bracket that the label never closes. */
 function isPossibleSubAmount(fragment: Fragment): boolean {
@@ -77,7 +83,17 @@ function isOrderAmbiguous(
   lastName: Fragment,
 ): boolean {
   const [first] = fragments;
-  if (!first || first === lastName || fragments.some(hasDailyValueCell)) {
+  const hasColons =
+    fragments.length > 2 &&
+    fragments
+      .slice(0, -1)
+      .every(({ nameText }) => TRAILING_COLON.test(nameText));
+  if (
+    !first ||
+    first === lastName ||
+    hasColons ||
+    fragments.some(hasDailyValueCell)
+  ) {
     return false;
   }
   return previousName && isCellsOnly(first)

@@ -1,4 +1,5 @@
 import { getNutrient } from '../../nutrients/nutrients';
+import { createAlternation, WORDING } from '../text/wording';
 import {
   matchTerms,
   splitLabelWords,
@@ -6,8 +7,9 @@ import {
 } from './nutrientTerms';
 
 /** Leading words that do not change what is measured, including stereochemical prefixes. */
-const NEUTRAL_PREFIX =
-  /^(?:(?:total|elemental|natural|pure|organic|vegan|buffered|preformed|and|with|of|which|(?:provid|yield|contain|includ|supply)(?:ing|e?s)|equivalent to|standardized to|min|minimum|d|l|dl|r|6s|5) )+/;
+const NEUTRAL_PREFIX = new RegExp(
+  `^(?:(?:total|elemental|natural|pure|organic|vegan|buffered|preformed|and|with|of|which|davon|dont|(?:provid|yield|contain|includ|supply)(?:ing|e?s)|${createAlternation(WORDING.equivalentTo)}|standardized to|min|minimum|d|l|dl|r|6s|5) )+`,
+);
 /** A trailing word that does not change what is measured. */
 const NEUTRAL_SUFFIX =
   / (?:total|elemental|usp|dfe|activity|isomers|ethyl esters?|omega 3)$/;
@@ -18,12 +20,20 @@ const MIXTURE_MARKER =
 const ORIGIN_WORD = /\b(?:natural|organic)\b/i;
 /** The most words of a brand or adjective before a substance: `Lutemax 2020 Lutein`. */
 const MAX_QUALIFIER_WORD_COUNT = 3;
-/** Rows that may have a %DV and are not summed. */
+/** Calories, fats and sugars, which the app leaves out. */
+const OMITTED_NAME = new RegExp(
+  `^(?:(?:total|added|other|net|of which|davon|dont|calories from|(?:polyun|monoun)?saturated|sat|trans) )*${createAlternation(WORDING.omittedNames)}$`,
+);
+/** Ingredients that have a %DV and are not summed. */
 const MACRONUTRIENT_NAME =
-  /^(?:(?:total|added|dietary|(?:in)?soluble|(?:polyun|monoun)?saturated|trans|other) )?(?:calories|fats?|cholesterol|carb(?:ohydrate)?s?|fiber|sugars?(?: alcohols?)?|protein)$/i;
+  /^(?:(?:total|dietary|(?:in)?soluble) )?(?:fib(?:er|re)|protein|salt)$/i;
+
+export function isOmittedName(baseName: string): boolean {
+  return OMITTED_NAME.test(splitLabelWords(baseName).join(' '));
+}
 
 export function isMacronutrientName(baseName: string): boolean {
-  return MACRONUTRIENT_NAME.test(baseName);
+  return MACRONUTRIENT_NAME.test(baseName) || isOmittedName(baseName);
 }
 
 /** True for EPA, caffeine and the other summed substances without a Daily Value. */

@@ -1,0 +1,138 @@
+import { uniq } from 'es-toolkit/array';
+import type { AmountQuestion } from '../../../types/label.type';
+import type { NutrientAmount } from '../../../types/supplement.type';
+import { NUTRIENTS } from '../../nutrients/nutrients';
+import {
+  identifyNutrient,
+  isMacronutrientName,
+  isSubstance,
+  listMentionedNutrientIds,
+} from '../names/nutrientNames';
+import { listSimilarNutrientIds } from '../names/similarNames';
+import type { NutrientRow } from '../rows/nutrientRows';
+import { parseMeasuredIngredient } from '../rows/otherIngredients';
+import type { LabelRow } from '../rows/rows';
+import { hasDailyValue, type DailyValueTable } from './dailyValues';
+import { createAmountQuestion } from './questions';
+import { convertToServing, getEvidence, listReadings } from './readings';
+
+function assignNutrient(
+  row: LabelRow,
+  nutrientId: string,
+  nameMatch: NutrientRow['nameMatch'],
+): NutrientRow {
+  return {
+    ...row,
+    nutrientId,
+    nameMatch,
+    isForm: nameMatch === 'mentioned',
+    isEmbedded: false,
+  };
+}
+
+function findConfirmedReading(
+  row: LabelRow,
+  nutrientId: string,
+  tables: readonly DailyValueTable[],
+): NutrientAmount | undefined {
+  return listReadings(assignNutrient(row, nutrientId, 'ambiguous')).find(
+    reading => getEvidence(reading, row, tables) === 'confirmed',
+  );
+}
+
+/** A vitamin or mineral whose amount is illegible. In text, a name without any number is a title or a blend's member. */
+export function inferRowWithoutAmount(
+  row: LabelRow,
+  listedIds: ReadonlySet<string>,
+): NutrientRow | null {
+  const [name = '', ...numbers] = row.baseName.split(/ (?=\d)/);
+  const nutrientId = identifyNutrient(name)?.nutrientId;
+  const isTableRow =
+    numbers.length > 0 ||
+    row.percents.some(({ value }) => value !== '0') ||
+    (row.source === 'photo' &&
+      row.indentWidth === 0 &&
+      row.percents.length === 0);
+  return nutrientId &&
+    isTableRow &&
+    !isSubstance(nutrientId) &&
+    !listedIds.has(nutrientId)
+    ? assignNutrient(row, nutrientId, 'exact')
+    : null;
+}
+
+/** The nutrient whose name follows another row's in text without line breaks: `Parsley Boron (as boron citrate)`. */
+function findTrailingNutrientId(
+  { baseName, notes }: LabelRow,
+  listedIds: ReadonlySet<string>,
+): string | undefined {
+  const nutrientId = identifyNutrient(
+    baseName.slice(baseName.lastIndexOf(' ') + 1),
+  )?.nutrientId;
+  return notes
+    .flatMap(listMentionedNutrientIds)
+    .find(id => id === nutrientId && !isSubstance(id) && !listedIds.has(id));
+}
+
+/**
+ * Assigns a row with an unknown name to the nutrient that its name resembles or
+ * mentions, preferring one that its percentage confirms. `listedIds` are excluded.
+ */
+export function inferNutrientRow(
+  row: LabelRow,
+  tables: readonly DailyValueTable[],
+  listedIds: ReadonlySet<string>,
+): NutrientRow | null {
+  if (isMacronutrientName(row.baseName)) {
+    return null;
+  }
+  const similarIds = listSimilarNutrientIds(row.baseName).filter(
+    id => !listedIds.has(id),
+  );
+  const mentionedIds =
+    row.percents.length > 0
+      ? listMentionedNutrientIds(row.text).filter(id => !listedIds.has(id))
+      : [];
+  const [confirmedId, ...otherConfirmedIds] = uniq([
+    ...similarIds,
+    ...mentionedIds,
+  ]).filter(id => findConfirmedReading(row, id, tables));
+  if (confirmedId && otherConfirmedIds.length === 0) {
+    return assignNutrient(
+      row,
+      confirmedId,
+      mentionedIds.includes(confirmedId) ? 'mentioned' : 'similar',
+    );
+  }
+  const nutrientId =
+    confirmedId ??
+    similarIds.find(id => mentionedIds.includes(id)) ??
+    similarIds[0] ??
+    findTrailingNutrientId(row, listedIds);
+  return nutrientId ? assignNutrient(row, nutrientId, 'ambiguous') : null;
+}
+
+/** Offers each nutrient outside `listedIds` whose daily value fits the amount and percentage of `row`. */
+export function createUnknownNameQuestion(
+  row: LabelRow,
+  tables: readonly DailyValueTable[],
+  listedIds: ReadonlySet<string>,
+): AmountQuestion {
+  return createAmountQuestion({
+    reason: 'unclearLine',
+    nutrientId: null,
+    lineText: row.text,
+    percent: row.percents[0]?.value,
+    nutrientAnswers: NUTRIENTS.filter(
+      ({ id }) => !listedIds.has(id) && hasDailyValue(id, tables),
+    )
+      .flatMap(
+        ({ id }) => findConfirmedReading(row, id, tables.slice(0, 1)) ?? [],
+      )
+      .map(reading => ({
+        kind: 'alternative',
+        nutrient: convertToServing(reading, row),
+      })),
+    ingredient: parseMeasuredIngredient(row),
+  });
+}

@@ -1,0 +1,110 @@
+import { NUTRIENTS } from '../../nutrients/nutrients';
+import { splitLabelWords } from './nutrientTerms';
+
+/** Vitamins and minerals, without the names that start with `Vitamin` and so differ by one character. */
+const NAMES = [
+  ...NUTRIENTS.filter(
+    ({ name, category }) => category !== 'other' && !name.startsWith('Vitamin'),
+  ),
+  { id: 'folate', name: 'Folic acid' },
+].map(({ id, name }) => ({
+  nutrientId: id,
+  name,
+  key: splitLabelWords(name).join(''),
+}));
+
+/** The vitamins that a misread letter and number can stand for. Subscripts are misread most. */
+const VITAMIN_CODES: [RegExp, string[]][] = [
+  [/^[b8][1il]?[2z]$|^[b8][1il].$/, ['vitamin-b12', 'riboflavin']],
+  [
+    /^[b8].{0,2}$/,
+    [
+      'vitamin-b6',
+      'vitamin-b12',
+      'thiamin',
+      'riboflavin',
+      'niacin',
+      'pantothenic-acid',
+    ],
+  ],
+  [/^[d0o].?$/, ['vitamin-d', 'vitamin-c']],
+  [/^k.?$/, ['vitamin-k']],
+  [
+    /^.{0,2}$/,
+    ['vitamin-c', 'vitamin-d', 'vitamin-a', 'vitamin-e', 'vitamin-k'],
+  ],
+];
+
+/** One wrong character in this many leaves a name similar, or leaves it certain. */
+const SIMILAR_CHARACTERS_PER_EDIT = 3.4;
+const CERTAIN_CHARACTERS_PER_EDIT = 4.5;
+
+/** True when at most `maxDistance` insertions, deletions and substitutions turn `left` into `right`. */
+export function isWithinEditDistance(
+  left: string,
+  right: string,
+  maxDistance: number,
+): boolean {
+  if (Math.abs(left.length - right.length) > maxDistance) {
+    return false;
+  }
+  let previousRow: number[] = [];
+  for (let leftLength = 1; leftLength <= left.length; leftLength += 1) {
+    const row = [leftLength];
+    for (let index = 0; index < right.length; index += 1) {
+      const substitutionCost = left[leftLength - 1] === right[index] ? 0 : 1;
+      row.push(
+        Math.min(
+          (previousRow[index] ?? index) + substitutionCost,
+          (previousRow[index + 1] ?? index + 1) + 1,
+          (row[index] ?? 0) + 1,
+        ),
+      );
+    }
+    if (Math.min(...row) > maxDistance) {
+      return false;
+    }
+    previousRow = row;
+  }
+  return (previousRow[right.length] ?? right.length) <= maxDistance;
+}
+
+function listCloseNames(
+  baseName: string,
+  charactersPerEdit: number,
+): typeof NAMES {
+  const nameKey = splitLabelWords(baseName).join('');
+  return NAMES.filter(({ key }) =>
+    isWithinEditDistance(
+      nameKey,
+      key,
+      Math.min(Math.floor(key.length / charactersPerEdit), 3),
+    ),
+  );
+}
+
+/** True for `vitamin` with up to two wrong characters. `thiamin` has three. */
+export function isVitaminWord(word: string): boolean {
+  return isWithinEditDistance(word.toLowerCase(), 'vitamin', 2);
+}
+
+/** The nutrients whose name `baseName` may be a misspelling of, most likely first. */
+export function listSimilarNutrientIds(baseName: string): string[] {
+  const [firstWord = '', ...otherWords] = splitLabelWords(baseName);
+  if (isVitaminWord(firstWord)) {
+    const code = otherWords.join('');
+    return VITAMIN_CODES.find(([pattern]) => pattern.test(code))?.[1] ?? [];
+  }
+  return listCloseNames(baseName, SIMILAR_CHARACTERS_PER_EDIT).map(
+    ({ nutrientId }) => nutrientId,
+  );
+}
+
+/** The only nutrient name that is within a slight misreading of `baseName`, or null. */
+export function findCertainName(baseName: string): string | null {
+  const [closest, ...others] = listCloseNames(
+    baseName,
+    CERTAIN_CHARACTERS_PER_EDIT,
+  );
+  return closest && others.length === 0 ? closest.name : null;
+}

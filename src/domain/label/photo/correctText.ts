@@ -1,0 +1,102 @@
+import { isKnownName } from '../names/nutrientNames';
+import {
+  findCertainName,
+  isVitaminWord,
+  isWithinEditDistance,
+} from '../names/similarNames';
+import { collapseWhitespace, normalizeText } from '../text/normalizeText';
+
+/** Misreadings that have one meaning on a label, applied in order. */
+const REPLACEMENTS: [RegExp, string][] = [
+  // Rules and borders.
+  [/[~=«»‘`]|(?:^|\s)[-'.,:;!\\]+(?=\s|$)|^[-'’:;!]+/g, ' '],
+  // Units, and the bracket that closes a second amount.
+  [
+    /([\dOS]) ?(?:m|rn)(?:[cç]e|e[cç]|[ceoaọçdt¢])[gq9aoọçy](?![a-z])/g,
+    '$1 mcg',
+  ],
+  [/([\dOS]) ?mc[a-z]?(?![a-z])/g, '$1 mcg'],
+  [/([\dOS]) ?(?:m[q9aoọçei]?|rng|mg[qg])(?![a-zß-ÿL\d])/g, '$1 mg'],
+  [/(\d) ?[1Il!/[][Il]?[UŲ](?![a-z])/g, '$1 IU'],
+  [/(\d) ?[UŲ](?![a-z])/g, '$1 IU'],
+  [/(\([\d,]+) [1I][0OUV]\)/g, '$1 IU)'],
+  [/(mcg ?)[DO0]F[EF]?\b/g, '$1DFE'],
+  [/(mcg ?)R[A4]?[EF]\b/g, '$1RAE'],
+  [/^(\d[^()]{2,16}\(\d[^()%]{1,12})$/, '$1)'],
+  // A space beside a thousands separator, and a leader read as letters.
+  [/(\d) ,(\d{3})/g, '$1,$2'],
+  [/(mc?g|IU) [a-z]{1,3} (?=<?\d[\d,.]*%)/g, '$1 '],
+  // The serving size caption.
+  [/^(?:\w{0,5}ing |Ser\w{0,4} )?Si?ze?\b(?=:? ?[\dIl]|:?$)/i, 'Serving Size'],
+  [/(?<=Size:? )[Il]\b/, '1'],
+  // A dagger.
+  [/(g|U|%|\)) ?(?:[+t†f]{1,2}|if|[TI1])$/g, '$1 †'],
+  // The bracket before a source.
+  [/(?:^| )[lfijt{[]as /g, ' (as '],
+  [/\(as(?=[A-Z])/g, '(as '],
+  // A vitamin's name: cut off, or with a misread letter or number.
+  [/^(?:i?t)?a?m?in(?= [A-EK]\d{0,2}\b)/, 'Vitamin'],
+  [/(amin [CK])[ck]\b/g, '$1'],
+  [/(amin)n?k?([A-EK]\d{0,2})\b/g, '$1 $2'],
+  [/(amin) 8-?(12|[12356])\b(?! ?m)/g, '$1 B$2'],
+  [/(amin [DK])[^\d\s(-](?=\s|$)/g, '$1'],
+];
+
+/** A number before a unit or a percent sign, with letters that resemble digits or a space for its point. */
+const MISREAD_NUMBER =
+  /(?<![\w.,-])(?:0 \d{1,2}|[\dOoDSsIlB][\dOoSsIlB.,]{0,6})(?= ?(?:mc?g|IU)\b|%)/g;
+const DIGITS_BY_LETTER: Record<string, string> = {
+  O: '0',
+  o: '0',
+  D: '0',
+  S: '5',
+  s: '5',
+  I: '1',
+  l: '1',
+  B: '8',
+  ' ': '.',
+};
+/** The words before a name's bracket or amount. */
+const LEADING_WORDS = /^[^\d([,]*[^\d([,.\s]/;
+const CAPTION_WORDS = ['Supplement', 'Serving', 'Servings'];
+
+function correctCaptionWord(word: string): string {
+  const isCaption = (caption: string): boolean =>
+    isWithinEditDistance(word, caption, caption.length > 8 ? 2 : 1);
+  return CAPTION_WORDS.includes(word)
+    ? word
+    : (CAPTION_WORDS.find(isCaption) ?? word);
+}
+
+function correctLeadingName(text: string): string {
+  const name = LEADING_WORDS.exec(text)?.[0] ?? '';
+  if (name.length > 20 || isKnownName(name)) {
+    return text;
+  }
+  const [firstWord = '', secondWord = ''] = text.split(' ');
+  if (/^[A-EK8]/.test(secondWord) && isVitaminWord(firstWord)) {
+    return `Vitamin${text.slice(firstWord.length)}`;
+  }
+  return (findCertainName(name) ?? name) + text.slice(name.length);
+}
+
+/** Repairs the units, brackets and names of recognized text. Leaves its digits unchanged. */
+export function correctText(text: string): string {
+  const correctedText = REPLACEMENTS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    normalizeText(text),
+  );
+  return correctLeadingName(
+    collapseWhitespace(correctedText).replace(/^S\w+/, correctCaptionWord),
+  );
+}
+
+/** Replaces the letters in a number: `S00 mg`. Such a number needs confirmation. */
+export function correctDigits(text: string): string {
+  return text.replace(MISREAD_NUMBER, number =>
+    Array.from(
+      number,
+      character => DIGITS_BY_LETTER[character] ?? character,
+    ).join(''),
+  );
+}
