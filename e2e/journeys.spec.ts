@@ -11,7 +11,7 @@ import {
   pressButtons,
   selectOption,
 } from './support/actions';
-import { test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 test('a new user pastes a label, logs it and finds the totals after a reload', async ({
   page,

@@ -1,4 +1,3 @@
-import { Image } from 'react-native';
 import type { Line } from 'tesseract.js';
 import workerPath from 'tesseract.js/dist/worker.min.js?url';
 import corePath from 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js?url';
@@ -22,7 +21,7 @@ function toRecognizedLine({ text, bbox, words }: Line): RecognizedLine {
 
 /** The browser decodes more formats than Tesseract, and applies the EXIF orientation. */
 async function decodeImage(uri: string): Promise<OffscreenCanvas> {
-  const image = Object.assign(new Image(), { src: uri });
+  const image = Object.assign(document.createElement('img'), { src: uri });
   await image.decode();
   const canvas = new OffscreenCanvas(image.width, image.height);
   canvas.getContext('2d')?.drawImage(image, 0, 0);

@@ -65,15 +65,18 @@ export async function measureFeatures(page: Page) {
   durations['Open the editor, 26 rows'] = await measureResponse(
     page,
     () => catalogRow.click(),
-    { text: 'In each serving' },
+    { text: 'All 26 nutrients' },
   );
+  await pressButtons(page, 'Edit label', 'Add nutrient');
   for (const nutrientName of ['Choline', 'Boron', 'Sodium', 'Lutein']) {
-    await pressButtons(page, 'Add nutrient', nutrientName);
+    await getControl(page, 'checkbox', nutrientName).click();
   }
+  await pressButtons(page, 'Add 4 nutrients');
   await getControl(page, 'textbox', 'Lutein amount').focus();
   durations['Editor keystroke, 30 rows'] = await measureTyping(page, '12345');
   await pressButtons(
     page,
+    'Back',
     'Back',
     'Discard',
     'Back',

@@ -113,7 +113,11 @@ export function Sheet({
         >
           <Animated.View
             onAccessibilityEscape={dismissSheet}
-            style={[styles.panel, isFullHeight && styles.fill, panelStyle]}
+            style={[
+              styles.panel,
+              isFullHeight && styles.fullHeight,
+              panelStyle,
+            ]}
           >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.handleArea}>
@@ -142,6 +146,7 @@ export function Sheet({
 
 const useStyles = createStylesHook(colors => ({
   fill: { flex: 1 },
+  fullHeight: { flexGrow: 1 },
   scrim: { backgroundColor: colors.scrim },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: {
