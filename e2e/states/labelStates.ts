@@ -7,6 +7,7 @@ import {
   renderTextImage,
   scrollToText,
   selectOption,
+  tapControl,
   waitForLabelCheck,
 } from '../support/actions';
 import type { StateSequence } from './stateSequence';
@@ -82,14 +83,16 @@ export const LABEL_SEQUENCES: Record<string, StateSequence> = {
     await pressButtons(page, 'Increase Serving size');
     await selectOption(page, 'Scoops');
     await pressButtons(page, 'Done');
-    await getControl(page, 'radiogroup', 'Copper').getByText('Other').click();
+    await tapControl(
+      getControl(page, 'radiogroup', 'Copper').getByText('Other'),
+    );
     await inspectState('other-amount');
     await pressButtons(page, 'Another nutrient');
     await inspectState('other-nutrient');
     await pressButtons(page, 'Copper', 'Done');
     await scrollToText(page, 'In each serving');
     await inspectState('rows');
-    await page.getByText('not used').click();
+    await tapControl(page.getByText('not used'));
     await inspectState('unused-lines');
   },
 };

@@ -9,6 +9,7 @@ import {
   pressButtons,
   scrollToText,
   selectOption,
+  tapControl,
 } from '../support/actions';
 import type { StateSequence } from './stateSequence';
 
@@ -75,8 +76,8 @@ export const SUPPLEMENT_SEQUENCES: Record<string, StateSequence> = {
     await pressButtons(page, 'Save');
     await inspectState('errors');
     await pressButtons(page, 'Add nutrient');
-    await getControl(page, 'checkbox', 'Vitamin E').click();
-    await getControl(page, 'checkbox', 'Folate').click();
+    await tapControl(getControl(page, 'checkbox', 'Vitamin E'));
+    await tapControl(getControl(page, 'checkbox', 'Folate'));
     await inspectState('nutrient-picker');
     await pressButtons(page, 'Add 2 nutrients', 'Folate unit');
     await inspectState('unit-picker');

@@ -7,6 +7,7 @@ import {
   pickFile,
   pressButtons,
   selectOption,
+  tapControl,
 } from '../support/actions';
 import {
   measureResponse,
@@ -69,7 +70,7 @@ export async function measureFeatures(page: Page) {
   );
   await pressButtons(page, 'Edit label', 'Add nutrient');
   for (const nutrientName of ['Choline', 'Boron', 'Sodium', 'Lutein']) {
-    await getControl(page, 'checkbox', nutrientName).click();
+    await tapControl(getControl(page, 'checkbox', nutrientName));
   }
   await pressButtons(page, 'Add 4 nutrients');
   await getControl(page, 'textbox', 'Lutein amount').focus();

@@ -109,7 +109,15 @@ export function parsePartialDraft(
     ),
     otherIngredients: [],
   }).data;
-  return content && { ...values, stockUnits: null, lowStockDays: 0, content };
+  return (
+    content && {
+      ...values,
+      stockUnits: null,
+      lowStockDays: 0,
+      lowStockServings: 0,
+      content,
+    }
+  );
 }
 
 /** True when stock was counted in another unit than `unit`. */
@@ -140,6 +148,7 @@ export function createEditorSchema(
       remindersOn: z.boolean(),
       stockUnits: allowBlank(createStockCountSchema(locale)),
       lowStockDays: createDayCountSchema(locale, 0),
+      lowStockServings: createDayCountSchema(locale, 0),
       content: createContentSchema(locale),
     })
     .superRefine(({ content, stockUnits }, context) => {

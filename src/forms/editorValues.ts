@@ -1,5 +1,6 @@
 import { UNIT_LABELS_BY_FORM } from '../constants/doseForms';
 import { multiplyDecimals } from '../domain/common/decimal';
+import { UNCOUNTED_STOCK } from '../domain/stock/stockCounts';
 import { getLatestRevision } from '../domain/supplements/revisions';
 import type { CatalogItem } from '../types/catalog.type';
 import type { ParsedLabel } from '../types/label.type';
@@ -39,6 +40,7 @@ export interface EditorValues extends Pick<
 > {
   stockUnits: string;
   lowStockDays: string;
+  lowStockServings: string;
   content: ContentValues;
 }
 
@@ -51,7 +53,6 @@ interface EditorContext {
 
 type Label = Omit<RevisionContent, 'schedule'>;
 
-const DEFAULT_LOW_STOCK_DAYS = '7';
 const BLANK_LABEL: Label = {
   form: 'capsule',
   servingUnitLabel: 'capsule',
@@ -74,7 +75,8 @@ function createEditorValues(
     tint: defaultTint,
     remindersOn: true,
     stockUnits: '',
-    lowStockDays: DEFAULT_LOW_STOCK_DAYS,
+    lowStockDays: String(UNCOUNTED_STOCK.lowStockDays),
+    lowStockServings: String(UNCOUNTED_STOCK.lowStockServings),
     content: {
       form: label.form,
       servingUnitLabel: label.servingUnitLabel,
@@ -147,7 +149,7 @@ export function getParsedLabelValues(
 
 export function getSupplementValues(
   supplement: Supplement,
-  stock: Stock | undefined,
+  stock: Stock = UNCOUNTED_STOCK,
   context: EditorContext,
 ): EditorValues {
   const { catalogId, name, notes, tint, remindersOn } = supplement;
@@ -159,8 +161,9 @@ export function getSupplementValues(
     notes,
     tint,
     remindersOn,
-    stockUnits: toFieldText(stock?.stockUnits, context.locale),
-    lowStockDays: String(stock?.lowStockDays ?? DEFAULT_LOW_STOCK_DAYS),
+    stockUnits: toFieldText(stock.stockUnits, context.locale),
+    lowStockDays: String(stock.lowStockDays),
+    lowStockServings: String(stock.lowStockServings),
     content: {
       ...content,
       schedule: toScheduleValues(

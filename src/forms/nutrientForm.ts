@@ -1,5 +1,5 @@
+import { memoize } from 'es-toolkit/function';
 import { z } from 'zod';
-import { getOrCreate } from '../domain/common/collections';
 import { parseTypedNumber } from '../domain/common/typedNumber';
 import {
   checkTypedAmount,
@@ -88,17 +88,14 @@ function createFieldsSchema(
     );
 }
 
-const fieldsSchemas = new WeakMap<LocaleSettings, z.ZodType<NutrientAmount>>();
+const getFieldsSchema = memoize(createFieldsSchema);
 
 /** Undefined while the row is incomplete. It runs on every keystroke, so its schema is cached. */
 export function parseNutrientRow(
   values: NutrientValues,
   locale: LocaleSettings,
 ): NutrientAmount | undefined {
-  const schema = getOrCreate(fieldsSchemas, locale, () =>
-    createFieldsSchema(locale),
-  );
-  return schema.safeParse(values).data;
+  return getFieldsSchema(locale).safeParse(values).data;
 }
 
 function findPlausibilityQuestion(

@@ -12,6 +12,7 @@ import { CatalogScreen } from '../screens/Editor/CatalogScreen';
 import { LabelCheckScreen } from '../screens/Editor/LabelCheckScreen';
 import { LabelPhotoScreen } from '../screens/Editor/LabelPhotoScreen';
 import { PasteLabelScreen } from '../screens/Editor/PasteLabelScreen';
+import { HistoryDayScreen } from '../screens/History/HistoryDayScreen';
 import { NutrientDetailScreen } from '../screens/Nutrients/NutrientDetailScreen';
 import { OnboardingDisclaimerScreen } from '../screens/Onboarding/OnboardingDisclaimerScreen';
 import { OnboardingNotificationsScreen } from '../screens/Onboarding/OnboardingNotificationsScreen';
@@ -109,6 +110,11 @@ const ROUTES_BY_PHASE: Record<AppPhase, ReactElement> = {
       <Stack.Screen
         name="SupplementDetail"
         component={SupplementDetailScreen}
+      />
+      <Stack.Screen
+        name="HistoryDay"
+        component={HistoryDayScreen}
+        options={{ presentation: 'transparentModal', animation: 'none' }}
       />
       <Stack.Screen name="StockHistory" component={StockHistoryScreen} />
       <Stack.Screen name="NutrientDetail" component={NutrientDetailScreen} />

@@ -29,7 +29,7 @@ export type TabRoutes = {
   Today: undefined;
   Nutrients: { basis: IntakeBasis } | undefined;
   Supplements: undefined;
-  History: { date: LocalDate } | undefined;
+  History: undefined;
 };
 
 export type StackRoutes = {
@@ -49,6 +49,7 @@ export type StackRoutes = {
   LabelCheck: { name: string; source: LabelSource };
   SupplementEditor: EditorSource;
   SupplementDetail: { supplementId: string };
+  HistoryDay: { date: LocalDate };
   StockHistory: { supplementId: string };
   NutrientDetail: { nutrientId: string; basis?: IntakeBasis };
   TimingPlanner: undefined;

@@ -23,7 +23,7 @@ export function ShutterBar({
   const styles = useStyles();
   return (
     <Row gap="xs">
-      <PressableArea onPress={() => onChoosePhoto()} style={styles.side}>
+      <PressableArea onPress={onChoosePhoto} style={styles.side}>
         <Icon name="image-outline" size={26} />
         <AppText variant="captionStrong" color="action" align="center">
           Choose a photo
@@ -32,7 +32,7 @@ export function ShutterBar({
       <PressableArea
         aria-label="Take photo"
         disabled={isShutterDisabled}
-        onPress={() => onTakePhoto()}
+        onPress={onTakePhoto}
         style={styles.shutterRing}
       >
         <View style={styles.shutterDisc} />

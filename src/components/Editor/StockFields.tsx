@@ -7,6 +7,7 @@ import type { Editor } from '../../hooks/editor/useEditorForm';
 import { Section } from '../Display/Section';
 import { ControlledTextField } from '../Form/ControlledTextField';
 import { FieldRow } from '../Form/FieldRow';
+import { LowStockField } from '../Stock/LowStockField';
 
 export function StockFields({ editor }: { editor: Editor }): ReactElement {
   const { control } = editor.form;
@@ -28,13 +29,7 @@ export function StockFields({ editor }: { editor: Editor }): ReactElement {
           suffix={stockUnits === '' ? undefined : pluralizeUnitLabel(unit)}
           hint={isRecountNeeded ? `Count it again, in ${unitName}.` : undefined}
         />
-        <ControlledTextField
-          control={control}
-          name="lowStockDays"
-          label="Low-stock alert at"
-          suffix="days left"
-          inputMode="numeric"
-        />
+        <LowStockField control={control} />
       </FieldRow>
     </Section>
   );

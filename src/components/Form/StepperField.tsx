@@ -40,6 +40,7 @@ export function StepperField<Values extends FieldValues, Output>({
     );
     return (
       <IconButton
+        isRepeatable
         icon={direction === 'increase' ? 'plus' : 'minus'}
         accessibilityLabel={`${capitalizeText(direction)} ${fieldProps.label}`}
         isDisabled={steppedText === null}

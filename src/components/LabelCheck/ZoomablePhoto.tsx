@@ -39,11 +39,11 @@ export function ZoomablePhoto({ uri }: { uri: string }): ReactElement {
   };
   const gesture = useSimultaneousGestures(
     usePinchGesture({
-      runOnJS: true,
+      disableReanimated: true,
       onUpdate: ({ scaleChange }) => transformPhoto(scaleChange),
     }),
     usePanGesture({
-      runOnJS: true,
+      disableReanimated: true,
       onUpdate: ({ changeX, changeY }) => transformPhoto(1, changeX, changeY),
     }),
   );
@@ -72,12 +72,14 @@ export function ZoomablePhoto({ uri }: { uri: string }): ReactElement {
       <Row gap="xs" style={styles.buttons}>
         <IconButton
           isOutlined
+          isRepeatable
           icon="magnify-minus-outline"
           accessibilityLabel="Zoom out"
           onPress={() => transformPhoto(1 / BUTTON_ZOOM_FACTOR)}
         />
         <IconButton
           isOutlined
+          isRepeatable
           icon="magnify-plus-outline"
           accessibilityLabel="Zoom in"
           onPress={() => transformPhoto(BUTTON_ZOOM_FACTOR)}

@@ -6,14 +6,15 @@ import { createNextDoseSlot } from '../../forms/scheduleValues';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import { selectToday } from '../../store/selectors/baseSelectors';
+import type { Supplement } from '../../types/supplement.type';
 import { ChipGroup } from '../Controls/ChipGroup';
 import { Caption } from '../Display/AppText';
 import { Card } from '../Display/Card';
 import { Section } from '../Display/Section';
-import { Banner } from '../Feedback/Banner';
 import { FieldRow } from '../Form/FieldRow';
 import { StepperField } from '../Form/StepperField';
 import { DoseSlotCard, SLOTS_NAME } from './DoseSlotCard';
+import { PastDatesNotice } from './PastDatesNotice';
 import { ScheduleDates } from './ScheduleDates';
 import { SchedulePreview } from './SchedulePreview';
 import { WeekdaysField } from './WeekdaysField';
@@ -28,12 +29,13 @@ const TYPE_OPTIONS = [
 
 interface ScheduleEditorProps {
   control: EditorControl;
-  isNewSupplement: boolean;
+  /** Undefined for a new supplement. */
+  supplement: Supplement | undefined;
 }
 
 export const ScheduleEditor = memo(function ScheduleEditor({
   control,
-  isNewSupplement,
+  supplement,
 }: ScheduleEditorProps): ReactElement {
   const locale = useLocale();
   const today = useAppSelector(selectToday);
@@ -103,10 +105,11 @@ export const ScheduleEditor = memo(function ScheduleEditor({
           />
         ))}
       {isScheduled && <ScheduleDates control={control} today={today} />}
-      {isScheduled && isNewSupplement && values.startDate < today && (
-        <Banner
-          tone="info"
-          message="The days before today will appear in History for you to fill in. Until then they count as missed."
+      {isScheduled && (
+        <PastDatesNotice
+          supplement={supplement}
+          startDate={values.startDate}
+          endDate={values.endDate}
         />
       )}
     </Section>

@@ -102,7 +102,7 @@ export function SupplementEditorScreen({
       )}
       <LimitWarningBanner warnings={checks.warnings} />
       <MissingLimitBanner references={checks.references} />
-      <ScheduleEditor control={control} isNewSupplement={!supplement} />
+      <ScheduleEditor control={control} supplement={supplement} />
       <Deferred>
         <StockFields editor={editor} />
         <PreferencesSection control={control} />
