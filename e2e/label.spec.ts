@@ -6,6 +6,7 @@ import {
   openTab,
   pressButtons,
   renderTextImage,
+  tapControl,
   waitForLabelCheck,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
@@ -40,11 +41,14 @@ const SAMPLE_LABEL_ROWS = [
 
 test.beforeEach(({ page }) => openApp(page, 'scenario=no-supplements'));
 
-test('a 25-row multivitamin goes from a photo to Today in 6 taps and its name', async ({
+test('a 25-row multivitamin goes from a photo to Today in 6 taps, plus one per question', async ({
   page,
 }) => {
   await pressButtons(page, 'Add a supplement', 'Photo of label', 'Take photo');
   await waitForLabelCheck(page);
+  for (const question of await page.getByRole('radiogroup').all()) {
+    await tapControl(question.getByRole('radio').first());
+  }
   for (const row of SAMPLE_LABEL_ROWS) {
     await expect(getControl(page, 'button', row)).toBeVisible();
   }
