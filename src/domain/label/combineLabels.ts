@@ -9,8 +9,8 @@ import type { NutrientAmount } from '../../types/supplement.type';
 import { getNutrient } from '../nutrients/nutrients';
 import { createAmountQuestion, createRankedAnswers } from './checks/questions';
 import { splitLabelWords } from './names/nutrientTerms';
-import { createServing, createServingBasisQuestion } from './panel';
 import { hasSameAmount } from './rows/amountArithmetic';
+import { createServing, createServingBasisQuestion } from './servingBasis';
 import { isSameMeasure, type Measure } from './text/measures';
 
 /** The readings of one nutrient that no better one overrides. A confirmed reading overrides an unconfirmed one. */

@@ -43,6 +43,8 @@ describe('parseLabelText', () => {
     ['a %DV without its sign', 'Vitamin B6\t2 mg\t118\nZinc\t11 mg\t100'],
     ['amounts before names', '2 mg Vitamin B6\n11 mg Zinc'],
     ['amounts in brackets', 'Vitamin B6 (2 mg)\nZinc (11 mg)'],
+    ['comma-separated cells', 'Vitamin B6,2 mg,118%\nZinc,11 mg,100%'],
+    ['spaced dot leaders', 'Vitamin B6 . . . . . .2 mg\nZinc . . . . 11 mg'],
     ['a list', 'Vitamin B 6 2 mg, Zinc: 11 mg.'],
     [
       'borders and dot leaders',

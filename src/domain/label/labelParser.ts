@@ -14,12 +14,24 @@ import { splitFragments } from './text/splitFragments';
 
 export const MAX_LABEL_TEXT_LENGTH = 20_000;
 
+/** A whole label has up to about 300 lines. The bound limits the comparison of all pairs of lines. */
+const MAX_LINE_COUNT = 1000;
+
 function assertTextLength(length: number): void {
   if (length > MAX_LABEL_TEXT_LENGTH) {
     throw new RangeError(
       `Label text length ${length} exceeds the limit of ${MAX_LABEL_TEXT_LENGTH} characters`,
     );
   }
+}
+
+function assertPhotoSize(lines: readonly RecognizedLine[]): void {
+  if (lines.length > MAX_LINE_COUNT) {
+    throw new RangeError(
+      `Recognized line count ${lines.length} exceeds the limit of ${MAX_LINE_COUNT}`,
+    );
+  }
+  assertTextLength(sumBy(lines, ({ text }) => text.length));
 }
 
 /**
@@ -49,14 +61,12 @@ export function parseLabelText(text: string): ParsedLabel {
 /**
  * Reads several photos of one panel. Unlike `combineLabels` alone, it completes rows
  * whose name is in one photo and whose amount is in another. Throws a RangeError when
- * the text of a photo is longer than `MAX_LABEL_TEXT_LENGTH`.
+ * a photo exceeds `MAX_LINE_COUNT` or `MAX_LABEL_TEXT_LENGTH`.
  */
 export function parseRecognizedPhotos(
   photos: readonly (readonly RecognizedLine[])[],
 ): ParsedLabel {
-  for (const lines of photos) {
-    assertTextLength(sumBy(lines, ({ text }) => text.length));
-  }
+  photos.forEach(assertPhotoSize);
   const [first = createEmptyLabel(), ...others] = joinWrappedRows(
     photos.map(listPhotoRows),
   )

@@ -95,7 +95,7 @@ function checkPrintedAmount(
 
 /** Checks the amount of `row` against its percentage, its second unit and the range of one serving. */
 export function checkRow(row: NutrientRow, context: RowContext): RowCheck {
-  if (isNameUnclear(row)) {
+  if (row.hasUnknownBasis || isNameUnclear(row)) {
     return UNCLEAR;
   }
   const confirmedReadings = listReadings(row).filter(

@@ -28,6 +28,13 @@ const RELATIVE_PERCENT_TOLERANCE = 0.02;
 /** An amount of one digit would otherwise agree with its neighbor's percentage. */
 const MAX_ROUNDING_ERROR = 0.1;
 
+/** A Nutrition Facts panel rounds a percentage to a multiple of its step. */
+const NUTRITION_FACTS_STEPS = [
+  { maxPercent: 10, step: 2 },
+  { maxPercent: 50, step: 5 },
+  { maxPercent: Infinity, step: 10 },
+];
+
 function listExpectedPercents(
   nutrient: NutrientAmount,
   table: DailyValueTable,
@@ -41,9 +48,10 @@ function listExpectedPercents(
     : [];
 }
 
-/** A Nutrition Facts panel rounds to a multiple of 2 up to 10%, of 5 up to 50%, and of 10 above. */
 function roundAsNutritionFacts(percent: number): number {
-  const step = percent <= 10 ? 2 : percent <= 50 ? 5 : 10;
+  const step =
+    NUTRITION_FACTS_STEPS.find(({ maxPercent }) => percent <= maxPercent)
+      ?.step ?? 1;
   return Math.round(percent / step) * step;
 }
 

@@ -8,6 +8,11 @@ import {
   isSubstance,
   listMentionedNutrientIds,
 } from '../names/nutrientNames';
+import {
+  matchTerms,
+  splitLabelWords,
+  type NutrientTerm,
+} from '../names/nutrientTerms';
 import { listSimilarNutrientIds } from '../names/similarNames';
 import type { NutrientRow } from '../rows/nutrientRows';
 import { parseMeasuredIngredient } from '../rows/otherIngredients';
@@ -40,25 +45,45 @@ function findConfirmedReading(
   );
 }
 
+/** True when `namedRow` includes what a row named `term` states. One form does not include another. */
+function includesTerm(
+  namedRow: NutrientRow,
+  term: NutrientTerm,
+  name: string,
+): boolean {
+  const isTotal =
+    !namedRow.isForm || (term.kind === 'name' && namedRow.percents.length > 0);
+  return (
+    namedRow.nutrientId === term.nutrientId &&
+    (isTotal || namedRow.baseName === name)
+  );
+}
+
 /** A vitamin or mineral whose amount is illegible. In text, a name without any number is a title or a blend's member. */
 export function inferRowWithoutAmount(
   row: LabelRow,
-  listedIds: ReadonlySet<string>,
+  namedRows: readonly NutrientRow[],
 ): NutrientRow | null {
   const [name = '', ...numbers] = row.baseName.split(/ (?=\d)/);
-  const nutrientId = identifyNutrient(name)?.nutrientId;
-  const isTableRow =
-    numbers.length > 0 ||
-    row.percents.some(({ value }) => value !== '0') ||
-    (row.source === 'photo' &&
-      row.indentWidth === 0 &&
-      row.percents.length === 0);
-  return nutrientId &&
-    isTableRow &&
-    !isSubstance(nutrientId) &&
-    !listedIds.has(nutrientId)
-    ? assignNutrient(row, nutrientId, 'exact')
-    : null;
+  const isPhoto = row.source === 'photo';
+  const hasPercent = row.percents.some(({ value }) => value !== '0');
+  const isBareName = row.indentWidth === 0 && row.percents.length === 0;
+  if (numbers.length === 0 && !hasPercent && !(isPhoto && isBareName)) {
+    return null;
+  }
+  const term =
+    identifyNutrient(name) ??
+    (isPhoto && hasPercent
+      ? matchTerms(splitLabelWords(row.text)).find(Boolean)
+      : null);
+  if (
+    !term ||
+    isSubstance(term.nutrientId) ||
+    namedRows.some(namedRow => includesTerm(namedRow, term, name))
+  ) {
+    return null;
+  }
+  return assignNutrient(row, term.nutrientId, 'exact');
 }
 
 /** The nutrient whose name follows another row's in text without line breaks: `Parsley Boron (as boron citrate)`. */

@@ -13,6 +13,25 @@ const NAMES = [
   key: splitLabelWords(name).join(''),
 }));
 
+/** Ingredients whose correct names resemble a nutrient's, as keys. */
+const OTHER_SUBSTANCE_KEYS = new Set([
+  'biovin',
+  'boricacid',
+  'cadmium',
+  'caesium',
+  'calcik',
+  'cholicacid',
+  'formicacid',
+  'fulvicacid',
+  'gallium',
+  'malicacid',
+  'mannanase',
+  'oleicacid',
+  'proline',
+  'talcum',
+  'vitexin',
+]);
+
 /** The vitamins that a misread letter and number can stand for. Subscripts are misread most. */
 const VITAMIN_CODES: [RegExp, string[]][] = [
   [/^[b8][1il]?[2z]$|^[b8][1il].$/, ['vitamin-b12', 'riboflavin']],
@@ -74,6 +93,9 @@ function listCloseNames(
   charactersPerEdit: number,
 ): typeof NAMES {
   const nameKey = splitLabelWords(baseName).join('');
+  if (OTHER_SUBSTANCE_KEYS.has(nameKey)) {
+    return [];
+  }
   return NAMES.filter(({ key }) =>
     isWithinEditDistance(
       nameKey,
@@ -85,7 +107,10 @@ function listCloseNames(
 
 /** True for `vitamin` with up to two wrong characters. `thiamin` has three. */
 export function isVitaminWord(word: string): boolean {
-  return isWithinEditDistance(word.toLowerCase(), 'vitamin', 2);
+  const key = word.toLowerCase();
+  return (
+    !OTHER_SUBSTANCE_KEYS.has(key) && isWithinEditDistance(key, 'vitamin', 2)
+  );
 }
 
 /** The nutrients whose name `baseName` may be a misspelling of, most likely first. */

@@ -14,6 +14,8 @@ export interface TableRow {
   cells: Segment[];
   nutrientId: string | null;
   isMacronutrient: boolean;
+  /** True when its amount may be a neighboring row's. */
+  hasUncertainLink?: boolean;
 }
 
 /** Rows that share a left margin, from top to bottom. Side-by-side panels are separate blocks. */

@@ -15,7 +15,7 @@ const REPLACEMENTS: [RegExp, string][] = [
     /([\dOS]) ?(?:m|rn)(?:[cç]e|e[cç]|[ceoaọçdt¢])[gq9aoọçy](?![a-z])/g,
     '$1 mcg',
   ],
-  [/([\dOS]) ?mc[a-z]?(?![a-z])/g, '$1 mcg'],
+  [/([\dOS]) ?mc[a-z]?9?(?![a-z\d])/g, '$1 mcg'],
   [/([\dOS]) ?(?:m[q9aoọçei]?|rng|mg[qg])(?![a-zß-ÿL\d])/g, '$1 mg'],
   [/(\d) ?[1Il!/[][Il]?[UŲ](?![a-z])/g, '$1 IU'],
   [/(\d) ?[UŲ](?![a-z])/g, '$1 IU'],
@@ -24,7 +24,7 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/(mcg ?)R[A4]?[EF]\b/g, '$1RAE'],
   [/^(\d[^()]{2,16}\(\d[^()%]{1,12})$/, '$1)'],
   // A space beside a thousands separator, and a leader read as letters.
-  [/(\d) ,(\d{3})/g, '$1,$2'],
+  [/(\d)(?: ,|, (?=\d{3}%))(\d{3})/g, '$1,$2'],
   [/(mc?g|IU) [a-z]{1,3} (?=<?\d[\d,.]*%)/g, '$1 '],
   // The serving size caption.
   [/^(?:\w{0,5}ing |Ser\w{0,4} )?Si?ze?\b(?=:? ?[\dIl]|:?$)/i, 'Serving Size'],
@@ -58,6 +58,8 @@ const DIGITS_BY_LETTER: Record<string, string> = {
 };
 /** The words before a name's bracket or amount. */
 const LEADING_WORDS = /^[^\d([,]*[^\d([,.\s]/;
+/** A rule or a border that was read as a short word. */
+const STRAY_LETTERS = /(?:^| )(?!as\b|no\b|of\b)[a-z]{1,2}(?= |$)/g;
 const CAPTION_WORDS = ['Supplement', 'Serving', 'Servings'];
 
 function correctCaptionWord(word: string): string {
@@ -77,7 +79,11 @@ function correctLeadingName(text: string): string {
   if (/^[A-EK8]/.test(secondWord) && isVitaminWord(firstWord)) {
     return `Vitamin${text.slice(firstWord.length)}`;
   }
-  return (findCertainName(name) ?? name) + text.slice(name.length);
+  const cleanName = collapseWhitespace(name.replace(STRAY_LETTERS, ' '));
+  const correctedName = isKnownName(cleanName)
+    ? cleanName
+    : findCertainName(name);
+  return (correctedName ?? name) + text.slice(name.length);
 }
 
 /** Repairs the units, brackets and names of recognized text. Leaves its digits unchanged. */

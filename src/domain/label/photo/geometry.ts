@@ -34,11 +34,11 @@ const MIN_RELATIVE_HEIGHT = 0.3;
 /** Text that is steeper than this against the panel is on another part of the label. */
 const MAX_ANGLE_DIFFERENCE = Math.PI / 6;
 /** In text heights. The direction of a shorter line depends on its ascenders and descenders. */
-const MIN_SAMPLE_LENGTH = 3;
+const MIN_SAMPLE_LENGTH = 5;
 /** A larger difference from the panel's slope is a recognition error, not curvature. */
 const MAX_SAMPLE_SLOPE = 0.15;
 /** In text heights. Samples that spread less than this say little about a trend. */
-const TREND_DAMPING_LENGTH = 5;
+const TREND_DAMPING_LENGTH = 3;
 
 function getCenter({
   box: [left = 0, top = 0, right = 0, bottom = 0],

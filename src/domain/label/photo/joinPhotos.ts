@@ -1,20 +1,24 @@
-import { listPercents } from '../text/percents';
+import type { NutrientAmount } from '../../../types/supplement.type';
+import { matchesPercent, selectDailyValueTables } from '../checks/dailyValues';
+import { listPercents, type PrintedPercent } from '../text/percents';
 import { listQuantities } from '../text/quantities';
-import { isConfirmedQuantity } from './linkScores';
+import { listAmounts } from './linkScores';
 import type { PhotoRow } from './photoRows';
 
 /** A lower percentage agrees with the daily value of too many nutrients. */
 const MIN_IDENTIFYING_PERCENT = 3;
 
-function isSameRow({ nutrientId }: PhotoRow, { cellText }: PhotoRow): boolean {
-  const [quantity] = listQuantities(cellText);
-  const percents = listPercents(cellText).filter(
+/** The amount in the cells of `end`, read as the nutrient that `start` names. */
+function listJoinedAmounts(start: PhotoRow, end: PhotoRow): NutrientAmount[] {
+  const [quantity] = listQuantities(end.cellText);
+  return start.nutrientId && quantity
+    ? listAmounts(start.nutrientId, quantity)
+    : [];
+}
+
+function listIdentifyingPercents({ cellText }: PhotoRow): PrintedPercent[] {
+  return listPercents(cellText).filter(
     ({ value }) => Number(value) >= MIN_IDENTIFYING_PERCENT,
-  );
-  return (
-    nutrientId !== null &&
-    quantity !== undefined &&
-    isConfirmedQuantity(nutrientId, quantity, percents)
   );
 }
 
@@ -23,9 +27,19 @@ function pairRows(
   starts: readonly PhotoRow[],
   ends: readonly PhotoRow[],
 ): Map<PhotoRow, PhotoRow> {
+  const tables = selectDailyValueTables(
+    ends.map(end => ({
+      readings: starts.flatMap(start => listJoinedAmounts(start, end)),
+      percents: listIdentifyingPercents(end),
+    })),
+  );
   const candidates = starts.map(start => ({
     start,
-    ends: ends.filter(end => isSameRow(start, end)),
+    ends: ends.filter(end =>
+      listJoinedAmounts(start, end).some(amount =>
+        matchesPercent(amount, listIdentifyingPercents(end), tables),
+      ),
+    ),
   }));
   const endsByStart = new Map<PhotoRow, PhotoRow>();
   for (const candidate of candidates) {

@@ -3,7 +3,7 @@ import { meanBy } from 'es-toolkit/math';
 import { listPercents, type PrintedPercent } from '../text/percents';
 import { listQuantities } from '../text/quantities';
 import { getCellText, type TableRow } from './blocks';
-import { scoreAmountCell, scorePercentCell } from './linkScores';
+import { scoreAmountCell, scorePercentCell, SCORES } from './linkScores';
 import type { Segment } from './segments';
 
 /** A possible assignment of a cell to a row. */
@@ -15,6 +15,8 @@ interface Link {
   /** The cell's vertical offset from the start of `anchor`, in text heights. */
   offset: number;
   score: number;
+  /** True when a percentage confirms the cell's amount for the row's nutrient. */
+  isConfirmed?: boolean;
 }
 
 interface Chain {
@@ -33,6 +35,9 @@ const MAX_OFFSET_CHANGE = 1.2;
 const OFFSET_TOLERANCE = 0.8;
 const SLOPE_TOLERANCE = 0.1;
 const MAX_LINKS_PER_CELL = 6;
+/** In text heights: about half of the row spacing. */
+const MAX_CERTAIN_OFFSET = 0.7;
+const NEIGHBOR_COUNT = 3;
 
 function getTolerance(anchor: Segment, cell: Segment): number {
   return (
@@ -133,10 +138,14 @@ function listLinks(
     .filter(link => !links.some(other => isBlockedBy(link, other)))
     .sort((left, right) => right.score - left.score)
     .slice(0, MAX_LINKS_PER_CELL)
-    .map(link => ({
-      ...link,
-      score: link.score + scoreContent(link.row, cell, nearbyPercents),
-    }));
+    .map(link => {
+      const contentScore = scoreContent(link.row, cell, nearbyPercents);
+      return {
+        ...link,
+        score: link.score + contentScore,
+        isConfirmed: contentScore === SCORES.confirmed,
+      };
+    });
 }
 
 function canFollow(previous: Link, link: Link): boolean {
@@ -179,6 +188,21 @@ function selectLinks(links: readonly Link[]): Link[] {
   return selectedLinks;
 }
 
+/** A link is certain when its cell is level with its row, or as far from level as a confirmed neighbor's. */
+function isCertainLink(link: Link, neighbors: readonly Link[]): boolean {
+  const { anchor, cell, offset } = link;
+  const confirmedOffsets = neighbors
+    .filter(other => other.isConfirmed)
+    .map(other => other.offset);
+  const deviations =
+    confirmedOffsets.length > 0
+      ? confirmedOffsets.map(other => other - offset)
+      : [offset, (cell.startY - anchor.endY) / cell.height];
+  return deviations.some(
+    deviation => Math.abs(deviation) <= MAX_CERTAIN_OFFSET,
+  );
+}
+
 /**
  * Appends each of `cells` to the row on its left, and returns those without a row.
  * A column is linked as a whole, because one cell's offset can exceed the row spacing.
@@ -193,9 +217,17 @@ export function linkCells(
     const anchors = rows.flatMap(row =>
       listAnchors(row).map(anchor => ({ row, anchor })),
     );
-    for (const { row, cell } of selectLinks(
-      column.flatMap(item => listLinks(item, anchors, percentCells)),
-    )) {
+    const links = selectLinks(
+      column.flatMap(cell => listLinks(cell, anchors, percentCells)),
+    );
+    for (const [index, link] of links.entries()) {
+      const { row, cell } = link;
+      const neighbors = links.slice(
+        Math.max(index - NEIGHBOR_COUNT, 0),
+        index + NEIGHBOR_COUNT + 1,
+      );
+      row.hasUncertainLink ||=
+        !isPercentCell(cell) && !isCertainLink(link, neighbors);
       row.cells.push(cell);
       unlinkedCells.delete(cell);
     }

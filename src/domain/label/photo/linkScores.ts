@@ -7,7 +7,7 @@ import type { Quantity } from '../text/quantities';
 import type { TableRow } from './blocks';
 
 /** What the content of a cell adds to the score of its link. A well-aligned link scores 2. */
-const SCORES = {
+export const SCORES = {
   confirmed: 2,
   plausible: 0.7,
   unknown: 0,
@@ -15,9 +15,18 @@ const SCORES = {
   heading: -3,
 };
 
+const MACRONUTRIENT_SCORES_BY_UNIT: Record<string, number> = {
+  g: SCORES.plausible,
+  mcg: SCORES.implausible,
+  IU: SCORES.implausible,
+};
 const HEADING = /^(?:serving|amount|supplement|nutrition)|daily value/i;
 
-function listAmounts(nutrientId: string, quantity: Quantity): NutrientAmount[] {
+/** The readings of `quantity` as an amount of the nutrient. */
+export function listAmounts(
+  nutrientId: string,
+  quantity: Quantity,
+): NutrientAmount[] {
   const unit = listLabelUnits(nutrientId).find(
     allowedUnit => allowedUnit === quantity.unit,
   );
@@ -29,7 +38,7 @@ function listAmounts(nutrientId: string, quantity: Quantity): NutrientAmount[] {
 }
 
 /** True when `quantity` of the nutrient gives one of `percents` under any standard. */
-export function isConfirmedQuantity(
+function isConfirmedQuantity(
   nutrientId: string,
   quantity: Quantity,
   percents: readonly PrintedPercent[],
@@ -49,7 +58,7 @@ export function scoreAmountCell(
     return SCORES.heading;
   }
   if (row.isMacronutrient) {
-    return quantity.unit === 'g' ? SCORES.plausible : SCORES.unknown;
+    return MACRONUTRIENT_SCORES_BY_UNIT[quantity.unit] ?? SCORES.unknown;
   }
   if (!row.nutrientId || !quantity.amount || quantity.amount === '0') {
     return SCORES.unknown;

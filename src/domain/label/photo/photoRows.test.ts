@@ -137,6 +137,10 @@ describe('the geometry of a photo', () => {
     ]);
   });
 
+  it('does not accept the amount of a row whose name was not recognized', () => {
+    expect(parseRows('Iron', `${' '.repeat(40)}5 mg`).nutrients).toEqual([]);
+  });
+
   it('does not take one form for an illegible total', () => {
     expect(
       parseRows('Vitamin K', '  Vitamin K2      50 mcg').nutrients,
@@ -171,9 +175,18 @@ describe('recognition errors', () => {
     ['Vitamin C     500 mg    5569%', 'vitamin-c 500 mg'],
   ])('corrects "%s"', (row, expected) => {
     expect(
-      formatNutrients(parseRows('Calcium     650 mg     50%', row)),
-    ).toEqual(['calcium 650 mg', expected]);
+      formatNutrients(parseRows('Manganese     4.6 mg     200%', row)),
+    ).toEqual(['manganese 4.6 mg', expected]);
   });
+
+  it.each(['Oleic Acid', 'Malic Acid', 'Proline'])(
+    'does not correct %s to a nutrient',
+    name => {
+      expect(parseRows(`${name}     10 mg`).otherIngredients).toEqual([
+        { name, amount: '10', unit: 'mg' },
+      ]);
+    },
+  );
 
   it('asks about a corrected number that nothing confirms', () => {
     expect(parseRows('Vitamin C     S00 mg').questions).toMatchObject([

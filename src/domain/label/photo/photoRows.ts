@@ -95,6 +95,7 @@ function createPhotoRow(row: TableRow, isIndented: boolean): PhotoRow {
     nutrientId: row.nutrientId,
     isIndented,
     needsConfirmation:
+      row.hasUncertainLink ||
       hasCorrectedDigits ||
       (right - left) / text.length < MIN_RELIABLE_CHARACTER_WIDTH,
   };

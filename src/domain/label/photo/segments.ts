@@ -51,11 +51,23 @@ function isPanelBoundary(run: readonly TextBox[], word: TextBox): boolean {
   );
 }
 
+/** Tesseract can return the end of a word again, in a box that overlaps the word's. */
+function isRepeatedWord(previous: TextBox | undefined, word: TextBox): boolean {
+  return (
+    previous !== undefined &&
+    word.left < previous.right &&
+    previous.text.endsWith(word.text)
+  );
+}
+
 function splitAtGaps(words: readonly TextBox[]): TextBox[][] {
   const runs: TextBox[][] = [];
   for (const word of words) {
     const run = runs.at(-1);
     const gap = word.left - (run?.at(-1)?.right ?? -Infinity);
+    if (run && isRepeatedWord(run.at(-1), word)) {
+      continue;
+    }
     if (
       run &&
       gap < MIN_COLUMN_GAP * word.height &&

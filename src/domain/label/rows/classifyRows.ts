@@ -92,19 +92,13 @@ function inferNutrientRows(
 ): NutrientRow[] {
   const ownRows = namedRows.filter(row => !row.isEmbedded);
   const namedIds = new Set(ownRows.map(row => row.nutrientId));
-  // One form without a percentage may be only a part of the illegible total.
-  const totalIds = new Set(
-    ownRows
-      .filter(row => !row.isForm || row.percents.length > 0)
-      .map(row => row.nutrientId),
-  );
   return excludeNutrientRows(rows, namedRows)
     .filter(row => !isTraceRow(row))
     .flatMap(
       row =>
         (row.quantities.length > 0
           ? inferNutrientRow(row, tables, namedIds)
-          : inferRowWithoutAmount(row, totalIds)) ?? [],
+          : inferRowWithoutAmount(row, ownRows)) ?? [],
     );
 }
 

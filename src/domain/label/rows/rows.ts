@@ -57,6 +57,8 @@ export interface LabelRow extends LabelLine {
   servingFactor: Decimal;
   /** True when the row is accepted only if a percentage or a second unit confirms it. */
   needsConfirmation: boolean;
+  /** True when the amount may not be per serving. */
+  hasUnknownBasis: boolean;
   /** True when the row names only a source: `as beta-carotene 450 mcg`. */
   isSourceOnly: boolean;
 }
@@ -96,7 +98,7 @@ const DAILY_VALUE_NOTE = new RegExp(
   'i',
 );
 /** The number that starts cells without a legible unit. */
-const LEADING_NUMBER = /^\s?(\d[\d.,]*)/;
+const UNITLESS_AMOUNT = /^\d[\d.,]*/;
 /** The %DV of a row whose amount is missing. */
 const TRAILING_PERCENT = new RegExp(`\\s${PERCENTAGE}[\\s*†‡]*$`);
 /** A %DV whose sign is only in the column's heading, as on UK labels. */
@@ -118,10 +120,17 @@ function expandVitaminLetter(
 
 function listCellQuantities(maskedCells: string): Quantity[] {
   const quantities = listQuantities(maskedCells);
-  const numberText = LEADING_NUMBER.exec(maskedCells)?.[1];
+  const numberText = UNITLESS_AMOUNT.exec(maskedCells)?.[0];
   return quantities.length === 0 && numberText
     ? [{ amount: null, numberText, unit: '', equivalent: '' }]
     : quantities;
+}
+
+/** In a photo, a percentage without its sign may have lost digits too. */
+function listRowPercents(text: string, source: LabelSource): PrintedPercent[] {
+  return source === 'photo'
+    ? listPercents(text).flatMap(listRecognizedReadings)
+    : listPercents(text.replace(UNSIGNED_PERCENT, '$&%'));
 }
 
 function cleanName(nameText: string): string {
@@ -196,13 +205,9 @@ export function createRow(
   const percentNotes = cellBracketContents.filter(note =>
     DAILY_VALUE_NOTE.test(note),
   );
-  const trailingPercent = TRAILING_PERCENT.exec(fragment.nameText)?.[0] ?? '';
-  const percents = [
-    cellText
-      ? removeQuantities(maskedCells).replace(UNSIGNED_PERCENT, '$&%')
-      : trailingPercent,
-    ...percentNotes,
-  ].flatMap(listPercents);
+  const percentText = cellText
+    ? removeQuantities(maskedCells).replace(UNITLESS_AMOUNT, '')
+    : (TRAILING_PERCENT.exec(fragment.nameText)?.[0] ?? '');
   return {
     text,
     indentWidth,
@@ -214,11 +219,13 @@ export function createRow(
     notes: [...notes, ...cellNotes],
     cellNotes,
     quantities: listCellQuantities(maskedCells),
-    percents:
-      source === 'photo' ? percents.flatMap(listRecognizedReadings) : percents,
+    percents: [percentText, ...percentNotes].flatMap(item =>
+      listRowPercents(item, source),
+    ),
     basis: findRowBasis(cellText),
     servingFactor: '1',
     needsConfirmation: fragment.needsConfirmation ?? false,
+    hasUnknownBasis: fragment.hasUnknownBasis ?? false,
     isSourceOnly: LEADING_SOURCE_WORD.test(name),
   };
 }

@@ -16,9 +16,9 @@ const BREAK_INSIDE_QUANTITY = new RegExp(
   `(\\d)\\n *(?=(?:mc?g|[\\u00b5u]?g|i\\.?u|[bm]illion)\\b)|(g|illion)\\n *(?=(?:${EQUIVALENT}|cfu)\\b)`,
   'gi',
 );
-/** Line breaks between an amount, or the folic acid note after it (group 1), and its %DV. */
+/** Line breaks between an amount, or the folic acid note after it (group 1), and a %DV that starts no column. */
 const BREAK_BEFORE_PERCENT = new RegExp(
-  `(\\d *(?:[mcµμu]*g|iu)(?: [a-z]{2,3})?\\)?|acid\\))\\n{1,4}(?=${PERCENTAGE}(?! (?:as|from)\\b))`,
+  `(\\d *(?:[mcµμu]*g|iu)(?: [a-z]{2,3})?\\)?|acid\\))\\n{1,2}(?=${PERCENTAGE}(?! (?:as|from)\\b|\\n+${PERCENTAGE}))`,
   'gi',
 );
 /** Cells that end a line (group 1), before lines that only close its bracket. */

@@ -26,7 +26,7 @@ const NUMBERS_BY_WORD = indexSpellings(WORDING.numberWords);
 const SINGLE_COUNT = `(?:(?:\\d *)?[½¼¾⅓⅔]|(?:\\d )?\\d/\\d|\\.?\\d{1,6}(?:[.,]\\d{1,4})?|${createWordPattern(...Object.values(WORDING.numberWords))})`;
 const RANGE_SEPARATOR = / *- *| to | or /i;
 /** Pattern source of a count or a range of counts. */
-export const COUNT = `${SINGLE_COUNT}(?:(?:${RANGE_SEPARATOR.source}| */ *)(?:\\d[\\d./]{0,4}|two|three|four)|[ -]half)*`;
+export const COUNT = `${SINGLE_COUNT}(?:(?:${RANGE_SEPARATOR.source}| */ *)(?:\\d[\\d./]{0,4}|two|three|four)|[ -]half){0,4}`;
 /** Pattern source of a serving unit. Its group is the unit without its plural ending. */
 export const SERVING_UNIT = `(${createAlternation(...Object.values(WORDING.servingUnits), WORDING.pieces)})(?:s|\\(s\\))?${WORD_END}`;
 /** Pattern source of up to four words before a unit: `level`, `Veg`. */

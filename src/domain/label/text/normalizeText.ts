@@ -17,6 +17,8 @@ const INNER_WHITESPACE = /(\S)([ \t]{2,})/g;
 /** A name whose number could be read as part of the amount: `B 12 500 mcg`. */
 const SPACED_NAME_NUMBER = /\b(b|mk|omega|q|coq) (\d{1,2})(?=,? [\d-])/gi;
 
+/** A comma between a name's number and its amount, as in CSV: `B12,500 mcg`. */
+const COMMA_AFTER_NAME_NUMBER = /\b((?:[bdkq]|coq)-?\d{1,2}),(?=\d)/gi;
 /** The small capitals of stereochemical prefixes. */
 const SMALL_CAPITAL = /[ᴅʟ]/g;
 
@@ -38,6 +40,7 @@ export function normalizeText(text: string): string {
         character + (whitespace.includes('\t') ? '\t' : ' '),
     )
     .replace(SPACED_NAME_NUMBER, '$1-$2')
+    .replace(COMMA_AFTER_NAME_NUMBER, '$1\t')
     .split('\n')
     .map(line => line.trimEnd())
     .join('\n');

@@ -21,10 +21,6 @@ export function listPercents(text: string): PrintedPercent[] {
   );
 }
 
-export function removePercents(text: string): string {
-  return text.replace(EVERY_PERCENT, '');
-}
-
 /** Text recognition often reads the first circle of `%` as a 9 as well: `5569%` for 556%. */
 export function listRecognizedReadings(
   percent: PrintedPercent,

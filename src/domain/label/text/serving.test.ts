@@ -118,8 +118,13 @@ describe('amounts on another basis than the serving', () => {
 
   it('asks about a row whose basis has another unit than the serving', () => {
     expect(
-      parseLabelText('Serving size 1 scoop\nZinc 50 mg per 100 g'),
-    ).toMatchObject({ nutrients: [], questions: [{ nutrientId: 'zinc' }] });
+      parseLabelText(
+        'Serving size 1 scoop\nVitamin D 50 mcg (2,000 IU) per 100 g',
+      ),
+    ).toMatchObject({
+      nutrients: [],
+      questions: [{ nutrientId: 'vitamin-d' }],
+    });
   });
 
   it('ignores a basis in the prose below the table', () => {
