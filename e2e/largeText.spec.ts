@@ -1,12 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
-import {
-  fillProfileStep,
-  getControl,
-  openApp,
-  pressButtons,
-  selectOption,
-} from './support/actions';
+import { fillProfileStep, getControl, openApp, pressButtons, selectOption } from './support/actions';
 import { test } from './support/fixtures';
+
 
 // The narrowest phone, less the height of its keyboard.
 test.use({ viewport: { width: 320, height: 360 } });

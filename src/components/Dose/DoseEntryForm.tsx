@@ -96,6 +96,7 @@ export function DoseEntryForm({
         <StepperField
           control={control}
           name="units"
+          unitLabel={portion.revision.servingUnitLabel}
           label={formatUnitFieldLabel(portion.revision.servingUnitLabel)}
         />
       </FieldRow>

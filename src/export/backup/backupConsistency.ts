@@ -1,16 +1,14 @@
 import { uniq } from 'es-toolkit/array';
 import isDeepEqual from 'fast-deep-equal';
-import { isGreaterThan } from '../../domain/common/decimal';
 import { getMonth } from '../../domain/common/localDate';
-import { listAmountUnits } from '../../domain/nutrients/nutrientIntake';
-import { getNutrient, isNutrientId } from '../../domain/nutrients/nutrients';
+import { isValidNutrientAmount } from '../../domain/nutrients/nutrientIntake';
 import { sortPauses } from '../../domain/schedule/pauses';
 import { listDoseSlots } from '../../domain/schedule/phases';
 import { findDoseSlot } from '../../domain/schedule/schedule';
 import type { DoseLog, HistoryMonth } from '../../types/history.type';
 import type { LocalDate, LocalMonth } from '../../types/primitive.type';
 import type { Schedule } from '../../types/schedule.type';
-import type { NutrientAmount, Supplement } from '../../types/supplement.type';
+import type { Supplement } from '../../types/supplement.type';
 import type { UserData } from '../../types/userData.type';
 
 // The rules that span several records, which a schema of one record cannot check.
@@ -39,22 +37,6 @@ function hasDuplicates(values: readonly string[]): boolean {
   return new Set(values).size < values.length;
 }
 
-function isConvertibleRow({
-  nutrientId,
-  unit,
-  eForm,
-  betaCarotenePercent,
-}: NutrientAmount): boolean {
-  return (
-    isNutrientId(nutrientId) &&
-    listAmountUnits(getNutrient(nutrientId)).includes(unit) &&
-    (eForm !== null) === (nutrientId === 'vitamin-e') &&
-    (betaCarotenePercent === undefined ||
-      (nutrientId === 'vitamin-a' &&
-        !isGreaterThan(betaCarotenePercent, '100')))
-  );
-}
-
 function findRevisionInconsistency(supplement: Supplement): string | undefined {
   const { name, revisions, pauses, archivedAt } = supplement;
   if (archivedAt !== null && pauses.every(({ endDate }) => endDate !== null)) {
@@ -72,7 +54,7 @@ function findRevisionInconsistency(supplement: Supplement): string | undefined {
   }
   const invalidRow = revisions
     .flatMap(({ nutrients }) => nutrients)
-    .find(row => !isConvertibleRow(row));
+    .find(row => !isValidNutrientAmount(row));
   return (
     invalidRow &&
     `“${name}” has an amount of “${invalidRow.nutrientId}” that can’t be counted`
