@@ -102,13 +102,13 @@ describe('createEditorSchema', () => {
     ],
     [
       '366 days on',
-      { schedule: { type: 'cycle', cycleOnDays: '366' } },
-      'cycleOnDays',
+      { schedule: { type: 'cycle', cycleOnCount: '366' } },
+      'cycleOnCount',
     ],
     [
       '0 days off',
-      { schedule: { type: 'cycle', cycleOffDays: '0' } },
-      'cycleOffDays',
+      { schedule: { type: 'cycle', cycleOffCount: '0' } },
+      'cycleOffCount',
     ],
     [
       'an end before the start',

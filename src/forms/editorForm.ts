@@ -21,6 +21,7 @@ import {
   toFieldText,
 } from './numberFields';
 import { createNutrientRowSchema, parseNutrientRow } from './nutrientForm';
+import { createPackSchema } from './packForm';
 import { DESPITE_OTHER_ERRORS } from './refinement';
 import { createScheduleFormSchema } from './scheduleForm';
 import { createStockCountSchema } from './stockForm';
@@ -115,6 +116,7 @@ export function parsePartialDraft(
       stockUnits: null,
       lowStockDays: 0,
       lowStockServings: 0,
+      pack: null,
       content,
     }
   );
@@ -149,6 +151,7 @@ export function createEditorSchema(
       stockUnits: allowBlank(createStockCountSchema(locale)),
       lowStockDays: createDayCountSchema(locale, 0),
       lowStockServings: createDayCountSchema(locale, 0),
+      pack: createPackSchema(locale),
       content: createContentSchema(locale),
     })
     .superRefine(({ content, stockUnits }, context) => {

@@ -17,6 +17,7 @@ import {
 } from '../types/supplement.type';
 import { toFieldText } from './numberFields';
 import { toNutrientValues, type NutrientValues } from './nutrientForm';
+import { toPackValues, type PackValues } from './packForm';
 import {
   createScheduleValues,
   toScheduleValues,
@@ -41,6 +42,7 @@ export interface EditorValues extends Pick<
   stockUnits: string;
   lowStockDays: string;
   lowStockServings: string;
+  pack: PackValues;
   content: ContentValues;
 }
 
@@ -77,6 +79,7 @@ function createEditorValues(
     stockUnits: '',
     lowStockDays: String(UNCOUNTED_STOCK.lowStockDays),
     lowStockServings: String(UNCOUNTED_STOCK.lowStockServings),
+    pack: toPackValues(null, locale),
     content: {
       form: label.form,
       servingUnitLabel: label.servingUnitLabel,
@@ -139,6 +142,10 @@ export function getParsedLabelValues(
   return {
     ...values,
     stockUnits: toFieldText(containerUnits, context.locale),
+    pack: {
+      ...values.pack,
+      units: toFieldText(containerUnits, context.locale),
+    },
     // Every total depends on the serving size, so an unread one is left blank.
     content: {
       ...values.content,
@@ -164,6 +171,7 @@ export function getSupplementValues(
     stockUnits: toFieldText(stock.stockUnits, context.locale),
     lowStockDays: String(stock.lowStockDays),
     lowStockServings: String(stock.lowStockServings),
+    pack: toPackValues(stock.pack, context.locale),
     content: {
       ...content,
       schedule: toScheduleValues(

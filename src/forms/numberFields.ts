@@ -15,7 +15,7 @@ import type { Decimal } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
 import { MAX_AMOUNT, type ServingUnitLabel } from '../types/supplement.type';
 
-const MAX_DAY_COUNT = 365;
+export const MAX_DAY_COUNT = 365;
 /** Units that are rarely split, so that their stepper goes from 1 straight to 2. */
 const INDIVISIBLE_UNITS: readonly ServingUnitLabel[] = [
   'capsule',
@@ -69,15 +69,16 @@ export function createAmountSchema(
 export function createDayCountSchema(
   locale: LocaleSettings,
   minimum: number,
+  maximum = MAX_DAY_COUNT,
 ): TextSchema<number> {
-  const message = `Enter a whole number from ${minimum} to ${MAX_DAY_COUNT}.`;
+  const message = `Enter a whole number from ${minimum} to ${maximum}.`;
   return z
     .string()
     .transform(text => {
       const parsed = parseTypedNumber(text, locale.decimalSeparator);
       return parsed.kind === 'number' ? Number(parsed.value) : Number.NaN;
     })
-    .pipe(z.int(message).min(minimum, message).max(MAX_DAY_COUNT, message));
+    .pipe(z.int(message).min(minimum, message).max(maximum, message));
 }
 
 /** Reads blank text as null. */

@@ -1,11 +1,29 @@
 import { z } from 'zod';
+import { DAYS_PER_UNIT, type DurationUnit } from '../domain/common/duration';
+import { DAYS_PER_WEEK, getRangeStartingOn } from '../domain/common/localDate';
 import { sortDoseSlots } from '../domain/schedule/schedule';
 import { localDateSchema, localTimeSchema } from '../types/primitive.type';
-import type { Schedule } from '../types/schedule.type';
+import {
+  MAX_DURATION_DAY_COUNT,
+  type DoseSlot,
+  type LaterPhase,
+  type Schedule,
+  type SchedulePattern,
+} from '../types/schedule.type';
 import type { LocaleSettings } from '../types/services.type';
-import { createAmountSchema, createDayCountSchema } from './numberFields';
+import { END_BEFORE_START_MESSAGE, findEndDateError } from './endDate';
+import {
+  createAmountSchema,
+  createDayCountSchema,
+  MAX_DAY_COUNT,
+  type TextSchema,
+} from './numberFields';
 import { DESPITE_OTHER_ERRORS } from './refinement';
-import type { DoseSlotValues, ScheduleValues } from './scheduleValues';
+import type {
+  DoseSlotValues,
+  PhaseValues,
+  ScheduleValues,
+} from './scheduleValues';
 
 function rejectDuplicateTimes(
   slots: Pick<DoseSlotValues, 'time'>[],
@@ -22,59 +40,150 @@ function rejectDuplicateTimes(
   });
 }
 
-/** Validates only the fields of the chosen type. "As needed" becomes null. */
-export function createScheduleFormSchema(
+function createDoseSlotsSchema(
   locale: LocaleSettings,
-): z.ZodType<Schedule | null, ScheduleValues> {
-  const dayCount = createDayCountSchema(locale, 1);
+): z.ZodType<DoseSlot[], Omit<DoseSlotValues, 'isDefaultDose'>[]> {
   const doseSlot = z.object({
     slotId: z.string(),
     time: localTimeSchema,
     units: createAmountSchema(locale),
     withFood: z.boolean(),
   });
-  const base = z.object({
-    startDate: localDateSchema,
-    endDate: localDateSchema.nullable(),
-    doseSlots: z
-      .array(doseSlot)
-      .min(1, 'Add at least one time.')
-      .superRefine(rejectDuplicateTimes, DESPITE_OTHER_ERRORS)
-      .transform(slots =>
-        sortDoseSlots(
-          slots.map(({ slotId, ...slot }) => ({ id: slotId, ...slot })),
-        ),
+  return z
+    .array(doseSlot)
+    .min(1, 'Add at least one time.')
+    .superRefine(rejectDuplicateTimes, DESPITE_OTHER_ERRORS)
+    .transform(slots =>
+      sortDoseSlots(
+        slots.map(({ slotId, ...slot }) => ({ id: slotId, ...slot })),
       ),
-  });
-  const schedule = z
+    );
+}
+
+/** A count of `unit` as a number of days, from one unit to `maxDayCount`. */
+function createDurationSchema(
+  locale: LocaleSettings,
+  unit: DurationUnit,
+  maxDayCount: number,
+): TextSchema<number> {
+  const unitDayCount = DAYS_PER_UNIT[unit];
+  return createDayCountSchema(
+    locale,
+    1,
+    Math.floor(maxDayCount / unitDayCount),
+  ).transform(count => count * unitDayCount);
+}
+
+/** Validates only the fields of the chosen type. */
+function createPatternSchema(
+  locale: LocaleSettings,
+): z.ZodType<SchedulePattern> {
+  const days = createDurationSchema(locale, 'day', MAX_DAY_COUNT);
+  const weeks = createDurationSchema(locale, 'week', MAX_DAY_COUNT);
+  const cycle = z.discriminatedUnion('cycleUnit', [
+    z.object({
+      type: z.literal('cycle'),
+      cycleUnit: z.literal('day'),
+      cycleOnCount: days,
+      cycleOffCount: days,
+    }),
+    z.object({
+      type: z.literal('cycle'),
+      cycleUnit: z.literal('week'),
+      cycleOnCount: weeks,
+      cycleOffCount: weeks,
+    }),
+  ]);
+  return z
     .discriminatedUnion('type', [
-      z.object({ type: z.literal('asNeeded') }),
-      base.extend({ type: z.literal('daily') }),
-      base.extend({
+      z.object({ type: z.literal('daily') }),
+      z.object({
         type: z.literal('weekdays'),
         weekdays: z.array(z.number()).min(1, 'Choose at least one day.'),
       }),
-      base.extend({ type: z.literal('interval'), intervalDays: dayCount }),
-      base.extend({
-        type: z.literal('cycle'),
-        cycleOnDays: dayCount,
-        cycleOffDays: dayCount,
-      }),
+      z.object({ type: z.literal('interval'), intervalDays: days }),
+      cycle,
     ])
-    .refine(
-      value =>
-        value.type === 'asNeeded' ||
-        value.endDate === null ||
-        value.endDate >= value.startDate,
-      {
-        ...DESPITE_OTHER_ERRORS,
-        path: ['endDate'],
-        message: 'This can’t be before the start.',
-      },
+    .transform(pattern =>
+      pattern.type === 'cycle'
+        ? {
+            type: pattern.type,
+            cycleOnDays: pattern.cycleOnCount,
+            cycleOffDays: pattern.cycleOffCount,
+          }
+        : pattern,
+    );
+}
+
+/** Lets the schema of a `pattern` field choose among all the fields of a phase. */
+function addPatternField(values: PhaseValues): unknown {
+  return { ...values, pattern: values };
+}
+
+function createLaterPhaseSchema(locale: LocaleSettings): z.ZodType<LaterPhase> {
+  const startsAfter = z.discriminatedUnion('unit', [
+    z.object({
+      unit: z.literal('day'),
+      count: createDurationSchema(locale, 'day', MAX_DURATION_DAY_COUNT),
+    }),
+    z.object({
+      unit: z.literal('week'),
+      count: createDurationSchema(locale, 'week', MAX_DURATION_DAY_COUNT),
+    }),
+  ]);
+  return z
+    .preprocess(
+      addPatternField,
+      z.object({
+        pattern: createPatternSchema(locale),
+        doseSlots: createDoseSlotsSchema(locale),
+        startsAfter,
+      }),
+    )
+    .transform(phase => ({
+      ...phase.pattern,
+      doseSlots: phase.doseSlots,
+      startsAfterDays: phase.startsAfter.count,
+    }));
+}
+
+/** "As needed" becomes null, without validating the hidden fields. */
+export function createScheduleFormSchema(
+  locale: LocaleSettings,
+): z.ZodType<Schedule | null, ScheduleValues> {
+  const schedule: z.ZodType<Schedule> = z
+    .object({
+      pattern: createPatternSchema(locale),
+      doseSlots: createDoseSlotsSchema(locale),
+      startDate: localDateSchema,
+      predecessorId: z.string().nullable(),
+      endDate: localDateSchema.nullable(),
+      weekCount: createDayCountSchema(
+        locale,
+        1,
+        MAX_DURATION_DAY_COUNT / DAYS_PER_WEEK,
+      ).nullable(),
+      laterPhases: z.array(createLaterPhaseSchema(locale)),
+    })
+    .refine(dates => findEndDateError(dates) === undefined, {
+      ...DESPITE_OTHER_ERRORS,
+      path: ['endDate'],
+      message: END_BEFORE_START_MESSAGE,
+    })
+    .transform(
+      ({ pattern, predecessorId, weekCount, laterPhases, ...fields }) => ({
+        ...pattern,
+        ...fields,
+        ...(weekCount !== null &&
+          getRangeStartingOn(fields.startDate, weekCount * DAYS_PER_WEEK)),
+        ...(laterPhases.length > 0 && { laterPhases }),
+        ...(predecessorId !== null && { predecessorId }),
+      }),
     );
   return z
     .custom<ScheduleValues>()
-    .transform((values): z.input<typeof schedule> => values)
-    .pipe(schedule)
-    .transform(value => (value.type === 'asNeeded' ? null : value));
+    .transform(values =>
+      values.type === 'asNeeded' ? null : addPatternField(values),
+    )
+    .pipe(schedule.nullable());
 }

@@ -1,6 +1,11 @@
+import {
+  DAYS_PER_UNIT,
+  getDurationUnit,
+  type DurationUnit,
+} from '../domain/common/duration';
 import { createId } from '../helpers/id.helper';
 import type { LocalDate, LocalTime } from '../types/primitive.type';
-import type { Schedule } from '../types/schedule.type';
+import type { Phase, Schedule } from '../types/schedule.type';
 import type { LocaleSettings } from '../types/services.type';
 import { toFieldText } from './numberFields';
 
@@ -26,15 +31,34 @@ export interface DoseSlotValues {
 }
 
 /** Holds the fields of every type, so that switching type loses nothing typed. */
-export interface ScheduleValues {
+export interface PhaseValues {
+  /** Only a schedule with one phase can be as needed. */
   type: Schedule['type'] | 'asNeeded';
   weekdays: number[];
   intervalDays: string;
-  cycleOnDays: string;
-  cycleOffDays: string;
-  startDate: LocalDate;
-  endDate: LocalDate | null;
+  cycleOnCount: string;
+  cycleOffCount: string;
+  cycleUnit: DurationUnit;
   doseSlots: DoseSlotValues[];
+}
+
+export interface DurationValues {
+  count: string;
+  unit: DurationUnit;
+}
+
+export interface LaterPhaseValues extends PhaseValues {
+  /** The duration of the preceding phase. */
+  startsAfter: DurationValues;
+}
+
+export interface ScheduleValues extends PhaseValues {
+  startDate: LocalDate;
+  predecessorId: string | null;
+  endDate: LocalDate | null;
+  /** Replaces `endDate` unless it is null. */
+  weekCount: string | null;
+  laterPhases: LaterPhaseValues[];
 }
 
 function createDoseSlot(units: string): DoseSlotValues {
@@ -62,23 +86,73 @@ export function createNextDoseSlot(
   };
 }
 
+export function createDailyPhaseValues(
+  doseSlots: DoseSlotValues[],
+): PhaseValues {
+  return {
+    type: 'daily',
+    weekdays: [],
+    intervalDays: '2',
+    cycleOnCount: '5',
+    cycleOffCount: '2',
+    cycleUnit: 'day',
+    doseSlots,
+  };
+}
+
 export function createScheduleValues(
   startDate: LocalDate,
   units: string,
 ): ScheduleValues {
   return {
-    type: 'daily',
-    weekdays: [],
-    intervalDays: '2',
-    cycleOnDays: '5',
-    cycleOffDays: '2',
+    ...createDailyPhaseValues([createDoseSlot(units)]),
     startDate,
+    predecessorId: null,
     endDate: null,
-    doseSlots: [createDoseSlot(units)],
+    weekCount: null,
+    laterPhases: [],
   };
 }
 
-/** `defaults` supplies the fields that the type of `schedule` does not have. */
+export function toDurationValues(
+  dayCount: number,
+  unit = getDurationUnit([dayCount]),
+): DurationValues {
+  return { count: String(dayCount / DAYS_PER_UNIT[unit]), unit };
+}
+
+function toPhaseValues(phase: Phase, locale: LocaleSettings): PhaseValues {
+  const doseSlots = phase.doseSlots.map(({ id, time, units, withFood }) => ({
+    slotId: id,
+    time,
+    units: toFieldText(units, locale),
+    isDefaultDose: false,
+    withFood,
+  }));
+  const values = { ...createDailyPhaseValues(doseSlots), type: phase.type };
+  switch (phase.type) {
+    case 'daily':
+      return values;
+    case 'weekdays':
+      return { ...values, weekdays: phase.weekdays };
+    case 'interval':
+      return { ...values, intervalDays: String(phase.intervalDays) };
+    case 'cycle': {
+      const cycleUnit = getDurationUnit([
+        phase.cycleOnDays,
+        phase.cycleOffDays,
+      ]);
+      return {
+        ...values,
+        cycleUnit,
+        cycleOnCount: toDurationValues(phase.cycleOnDays, cycleUnit).count,
+        cycleOffCount: toDurationValues(phase.cycleOffDays, cycleUnit).count,
+      };
+    }
+  }
+}
+
+/** `defaults` supplies the hidden fields of an as-needed supplement. */
 export function toScheduleValues(
   schedule: Schedule | null,
   defaults: ScheduleValues,
@@ -88,24 +162,14 @@ export function toScheduleValues(
     return { ...defaults, type: 'asNeeded' };
   }
   return {
-    ...defaults,
-    type: schedule.type,
+    ...toPhaseValues(schedule, locale),
     startDate: schedule.startDate,
+    predecessorId: schedule.predecessorId ?? null,
     endDate: schedule.endDate,
-    doseSlots: schedule.doseSlots.map(({ id, time, units, withFood }) => ({
-      slotId: id,
-      time,
-      units: toFieldText(units, locale),
-      isDefaultDose: false,
-      withFood,
+    weekCount: null,
+    laterPhases: (schedule.laterPhases ?? []).map(phase => ({
+      ...toPhaseValues(phase, locale),
+      startsAfter: toDurationValues(phase.startsAfterDays),
     })),
-    ...(schedule.type === 'weekdays' && { weekdays: schedule.weekdays }),
-    ...(schedule.type === 'interval' && {
-      intervalDays: String(schedule.intervalDays),
-    }),
-    ...(schedule.type === 'cycle' && {
-      cycleOnDays: String(schedule.cycleOnDays),
-      cycleOffDays: String(schedule.cycleOffDays),
-    }),
   };
 }

@@ -1,5 +1,6 @@
 import { US_LOCALE } from '../../dev/fakes/createFakeServices';
 import { buildNutrientAmount, buildSupplement } from '../../test/builders';
+import { buildLoadingCreatine } from '../../test/planningBuilders';
 import { getCustomValues, getSupplementValues } from './editorValues';
 import { getQuantitiesInUnit } from './unitChange';
 
@@ -13,6 +14,7 @@ const creatine = buildSupplement({
   servingSize: '1',
   doseUnits: '2',
   stockUnits: '60',
+  pack: { units: '100', price: null },
   nutrients: [buildNutrientAmount('creatine', '5', 'g')],
 });
 const savedValues = getSupplementValues(creatine, creatine, context);
@@ -21,6 +23,7 @@ it('blanks every unedited saved quantity on a change from scoops to grams', () =
   expect(getQuantitiesInUnit(savedValues, 'g', savedValues)).toEqual({
     servingSize: '',
     stockUnits: '',
+    packUnits: '',
     doseUnits: [''],
   });
 });
@@ -29,6 +32,7 @@ it('blanks only the saved count on a change from scoops to packets', () => {
   expect(getQuantitiesInUnit(savedValues, 'packet', savedValues)).toEqual({
     servingSize: '1',
     stockUnits: '',
+    packUnits: '',
     doseUnits: ['2'],
   });
 });
@@ -51,6 +55,7 @@ it('restores blank quantities on a return from grams to scoops', () => {
   ).toEqual({
     servingSize: '1',
     stockUnits: '60',
+    packUnits: '100',
     doseUnits: ['2'],
   });
 });
@@ -63,6 +68,7 @@ it.each(['scoop', 'teaspoon'])(
     ).toEqual({
       servingSize: '5',
       stockUnits: '300',
+      packUnits: '100',
       doseUnits: ['2'],
     });
   },
@@ -71,5 +77,23 @@ it.each(['scoop', 'teaspoon'])(
 it('keeps the quantities of a new supplement', () => {
   expect(
     getQuantitiesInUnit(getCustomValues('Drops', context), 'mL', null),
-  ).toEqual({ servingSize: '1', stockUnits: '', doseUnits: ['1'] });
+  ).toEqual({
+    servingSize: '1',
+    stockUnits: '',
+    packUnits: '',
+    doseUnits: ['1'],
+  });
+});
+
+it('blanks the saved doses of every phase on a change from scoops to grams', () => {
+  const phased = buildLoadingCreatine();
+  const values = getSupplementValues(phased, phased, context);
+
+  expect(getQuantitiesInUnit(values, 'g', values).doseUnits).toEqual([
+    '',
+    '',
+    '',
+    '',
+    '',
+  ]);
 });

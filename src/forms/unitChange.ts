@@ -1,27 +1,28 @@
+import { areUnitsComparable } from '../domain/supplements/labelCorrections';
 import type { ServingUnitLabel } from '../types/supplement.type';
 import type { EditorValues } from './editorValues';
-
-/** Units of mass or volume, which have no one-to-one relation to any other unit. */
-const MEASURED_UNITS: readonly ServingUnitLabel[] = [
-  'g',
-  'mL',
-  'drop',
-  'spray',
-  'teaspoon',
-  'tablespoon',
-];
+import { listSlotFields } from './phaseValues';
 
 /** The texts of the fields that are counted in the serving unit. */
 interface UnitQuantities {
   servingSize: string;
   stockUnits: string;
-  /** One per dose slot. */
+  packUnits: string;
+  /** One per dose slot of every phase. */
   doseUnits: string[];
 }
 
-function getQuantities({ stockUnits, content }: EditorValues): UnitQuantities {
-  const doseUnits = content.schedule.doseSlots.map(({ units }) => units);
-  return { servingSize: content.servingSize, stockUnits, doseUnits };
+function getQuantities({
+  stockUnits,
+  pack,
+  content,
+}: EditorValues): UnitQuantities {
+  return {
+    servingSize: content.servingSize,
+    stockUnits,
+    packUnits: pack.units,
+    doseUnits: listSlotFields(content.schedule).map(({ slot }) => slot.units),
+  };
 }
 
 function mergeQuantities(
@@ -32,6 +33,7 @@ function mergeQuantities(
   return {
     servingSize: mergeTexts(current.servingSize, saved.servingSize),
     stockUnits: mergeTexts(current.stockUnits, saved.stockUnits),
+    packUnits: mergeTexts(current.packUnits, saved.packUnits),
     doseUnits: current.doseUnits.map((text, index) =>
       mergeTexts(text, saved.doseUnits[index] ?? ''),
     ),
@@ -68,8 +70,8 @@ export function getQuantitiesInUnit(
   const typed = mergeQuantities(current, saved, (text, savedText) =>
     text === savedText ? '' : text,
   );
-  // Between countable units only the stock is invalid: it counts another product.
-  return [savedUnit, unit].some(label => MEASURED_UNITS.includes(label))
-    ? typed
-    : { ...current, stockUnits: typed.stockUnits };
+  // Between countable units only the stock and the pack are invalid: they count another product.
+  return areUnitsComparable(savedUnit, unit)
+    ? { ...current, stockUnits: typed.stockUnits, packUnits: typed.packUnits }
+    : typed;
 }

@@ -20,37 +20,39 @@ export const MAX_PHASE_COUNT = 6;
 /** Of a phase or a course. It allows a phase to be added to a schedule that started ten years ago. */
 export const MAX_DURATION_DAY_COUNT = 7000;
 
-const phaseBaseSchema = z.object({ doseSlots: z.array(doseSlotSchema).min(1) });
+const doseSlotsSchema = z.array(doseSlotSchema).min(1);
 
-/** A pattern and its doses. Intervals and cycles count from the first date of the phase. */
-const phaseSchema = z.discriminatedUnion('type', [
-  phaseBaseSchema.extend({ type: z.literal('daily') }),
-  phaseBaseSchema.extend({
+/** Intervals and cycles count from the first date of the phase. */
+const patternSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('daily') }),
+  z.object({
     type: z.literal('weekdays'),
     /** 0 is Sunday. */
     weekdays: z.array(z.int().min(0).max(6)),
   }),
-  phaseBaseSchema.extend({
+  z.object({
     type: z.literal('interval'),
     intervalDays: dayCountSchema,
   }),
-  phaseBaseSchema.extend({
+  z.object({
     type: z.literal('cycle'),
     cycleOnDays: dayCountSchema,
     cycleOffDays: dayCountSchema,
   }),
 ]);
 
-const laterPhaseSchema = phaseSchema.and(
+const laterPhaseSchema = patternSchema.and(
   z.object({
+    doseSlots: doseSlotsSchema,
     /** The duration of the preceding phase. */
     startsAfterDays: dayCountSchema.max(MAX_DURATION_DAY_COUNT),
   }),
 );
 
 /** The first phase, and the fields that apply to all phases. */
-export const scheduleSchema = phaseSchema.and(
+export const scheduleSchema = patternSchema.and(
   z.object({
+    doseSlots: doseSlotsSchema,
     /** The first date of the first phase. */
     startDate: localDateSchema,
     endDate: localDateSchema.nullable(),
@@ -66,6 +68,7 @@ export const scheduleSchema = phaseSchema.and(
 );
 
 export type DoseSlot = z.infer<typeof doseSlotSchema>;
-export type Phase = z.infer<typeof phaseSchema>;
+export type SchedulePattern = z.infer<typeof patternSchema>;
+export type Phase = SchedulePattern & { doseSlots: DoseSlot[] };
 export type LaterPhase = z.infer<typeof laterPhaseSchema>;
 export type Schedule = z.infer<typeof scheduleSchema>;

@@ -8,6 +8,7 @@ import { Section } from '../Display/Section';
 import { ControlledTextField } from '../Form/ControlledTextField';
 import { FieldRow } from '../Form/FieldRow';
 import { LowStockField } from '../Stock/LowStockField';
+import { PackFields } from '../Stock/PackFields';
 
 export function StockFields({ editor }: { editor: Editor }): ReactElement {
   const { control } = editor.form;
@@ -31,6 +32,12 @@ export function StockFields({ editor }: { editor: Editor }): ReactElement {
         />
         <LowStockField control={control} />
       </FieldRow>
+      <PackFields
+        control={control}
+        unitsName="pack.units"
+        priceName="pack.price"
+        unitLabel={unit}
+      />
     </Section>
   );
 }

@@ -10,21 +10,30 @@ const MAX_FONT_SCALE = 1.3;
 export function DayCircle({
   label,
   isOn,
+  isEmphasized = false,
 }: {
   label: string;
   isOn: boolean;
+  isEmphasized?: boolean;
 }): ReactElement {
   const styles = useStyles();
+  const onColor = isEmphasized ? 'onAction' : 'action';
   return (
     <Column
       align="center"
       justify="center"
-      style={[styles.circle, isOn && styles.on]}
+      style={[
+        styles.circle,
+        isOn && styles.on,
+        isEmphasized && styles.emphasized,
+      ]}
     >
       <AppText
         variant={isOn ? 'captionStrong' : 'caption'}
-        color={isOn ? 'action' : 'textSecondary'}
+        color={isOn ? onColor : 'textSecondary'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        numberOfLines={1}
+        adjustsFontSizeToFit
       >
         {label}
       </AppText>
@@ -45,4 +54,5 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.brand,
     backgroundColor: colors.actionContainer,
   },
+  emphasized: { borderWidth: 0, backgroundColor: colors.action },
 }));

@@ -5,6 +5,7 @@ import { SPACING } from '../../constants/dimensions';
 import { parseTypedNumber } from '../../domain/common/typedNumber';
 import { getNutrient } from '../../domain/nutrients/nutrients';
 import type { EditorControl } from '../../forms/editorForm';
+import type { PhaseName } from '../../forms/phaseValues';
 import { formatUnitFieldLabel } from '../../helpers/fieldLabel.helper';
 import { formatUnits } from '../../helpers/number.helper';
 import { useLocale } from '../../hooks/app/useLocale';
@@ -16,17 +17,19 @@ import { StepperField } from '../Form/StepperField';
 import { TimeField } from '../Form/TimeField';
 import { Column } from '../Layout/Flex';
 
-export const SLOTS_NAME = 'content.schedule.doseSlots';
+interface DoseSlotFieldsProps {
+  control: EditorControl;
+  phaseName: PhaseName;
+  index: number;
+}
 
 function DoseSlotFields({
   control,
+  phaseName,
   index,
-}: {
-  control: EditorControl;
-  index: number;
-}): ReactElement {
+}: DoseSlotFieldsProps): ReactElement {
   const locale = useLocale();
-  const name = `${SLOTS_NAME}.${index}` as const;
+  const name = `${phaseName}.doseSlots.${index}` as const;
   const { field: withFoodField } = useController({
     control,
     name: `${name}.withFood`,
@@ -57,7 +60,7 @@ function DoseSlotFields({
         <TimeField
           control={control}
           name={`${name}.time`}
-          dependentName={SLOTS_NAME}
+          dependentName={`${phaseName}.doseSlots`}
         />
         <StepperField
           control={control}
@@ -80,21 +83,20 @@ function DoseSlotFields({
   );
 }
 
-interface DoseSlotCardProps {
-  control: EditorControl;
-  index: number;
+interface DoseSlotCardProps extends DoseSlotFieldsProps {
   /** Absent for the only slot. */
   onRemove?: (index: number) => void;
 }
 
 export function DoseSlotCard({
   control,
+  phaseName,
   index,
   onRemove,
 }: DoseSlotCardProps): ReactElement {
   return (
     <CardList>
-      <DoseSlotFields control={control} index={index} />
+      <DoseSlotFields control={control} phaseName={phaseName} index={index} />
       {onRemove && (
         <LinkButton
           label="Remove this time"

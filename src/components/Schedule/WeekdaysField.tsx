@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { SIZES } from '../../constants/dimensions';
 import type { EditorControl } from '../../forms/editorForm';
+import type { PhaseName } from '../../forms/phaseValues';
 import { listWeekdays } from '../../helpers/date.helper';
 import { useLocale } from '../../hooks/app/useLocale';
 import { PressableArea } from '../Controls/PressableArea';
@@ -12,13 +13,15 @@ import { DayCircle } from './DayCircle';
 
 export function WeekdaysField({
   control,
+  phaseName,
 }: {
   control: EditorControl;
+  phaseName: PhaseName;
 }): ReactElement {
   const locale = useLocale();
   const { field, fieldState } = useController({
     control,
-    name: 'content.schedule.weekdays',
+    name: `${phaseName}.weekdays`,
   });
   const toggleWeekday = (weekday: number): void =>
     field.onChange(

@@ -11,6 +11,7 @@ import {
   type EditorValues,
 } from '../../forms/editorValues';
 import { createAmountSchema } from '../../forms/numberFields';
+import { listSlotFields } from '../../forms/phaseValues';
 import { getQuantitiesInUnit } from '../../forms/unitChange';
 import type { RootState } from '../../store/rootReducer';
 import {
@@ -105,8 +106,9 @@ export function useEditorForm(source: EditorSource): Editor {
     setFieldText('content.servingUnitLabel', unit);
     setFieldText('content.servingSize', quantities.servingSize);
     setFieldText('stockUnits', quantities.stockUnits);
-    quantities.doseUnits.forEach((units, index) =>
-      setFieldText(`content.schedule.doseSlots.${index}.units`, units),
+    setFieldText('pack.units', quantities.packUnits);
+    listSlotFields(values.content.schedule).forEach(({ unitsName }, index) =>
+      setFieldText(unitsName, quantities.doseUnits[index] ?? ''),
     );
   };
 
@@ -114,14 +116,13 @@ export function useEditorForm(source: EditorSource): Editor {
     if (!createAmountSchema(locale).safeParse(servingSizeText).success) {
       return;
     }
-    form.getValues('content.schedule.doseSlots').forEach((slot, index) => {
+    for (const { slot, unitsName } of listSlotFields(
+      form.getValues('content.schedule'),
+    )) {
       if (slot.isDefaultDose) {
-        setFieldText(
-          `content.schedule.doseSlots.${index}.units`,
-          servingSizeText,
-        );
+        setFieldText(unitsName, servingSizeText);
       }
-    });
+    }
   };
 
   const { nutrients, otherIngredients } = defaultValues.content;

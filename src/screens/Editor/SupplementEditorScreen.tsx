@@ -102,7 +102,7 @@ export function SupplementEditorScreen({
       )}
       <LimitWarningBanner warnings={checks.warnings} />
       <MissingLimitBanner references={checks.references} />
-      <ScheduleEditor control={control} supplement={supplement} />
+      <ScheduleEditor form={editor.form} supplement={supplement} />
       <Deferred>
         <StockFields editor={editor} />
         <PreferencesSection control={control} />

@@ -16,11 +16,11 @@ import type { LocalDate } from '../../types/primitive.type';
 import type { Supplement } from '../../types/supplement.type';
 import { Button } from '../Controls/Button';
 import { Chip } from '../Controls/Chip';
-import { IconButton } from '../Controls/IconButton';
 import { LinkButton } from '../Controls/LinkButton';
 import { Caption } from '../Display/AppText';
 import { Icon } from '../Display/Icon';
 import { DateTimeField } from '../Form/DateTimeField';
+import { EndDateField } from '../Form/EndDateField';
 import { Field } from '../Form/Field';
 import { FieldRow } from '../Form/FieldRow';
 import { Row } from '../Layout/Flex';
@@ -114,24 +114,14 @@ export function PauseSheet({
           minimumDate={today}
           onChange={setChosenStartDate}
         />
-        <DateTimeField
-          mode="date"
+        <EndDateField
           label="Until"
-          text={endDate ? formatRelativeDate(endDate, today) : 'I resume it'}
-          value={endDate ?? startDate}
+          emptyText="I resume it"
+          dates={dates}
+          today={today}
           minimumDate={today}
           error={error}
           onChange={setEndDate}
-          trailing={
-            endDate !== null && (
-              <IconButton
-                icon="close"
-                color="textSecondary"
-                accessibilityLabel="Remove the end date"
-                onPress={() => setEndDate(null)}
-              />
-            )
-          }
         />
       </FieldRow>
       {otherIds === null && otherSupplements.length > 0 && (
