@@ -1,7 +1,6 @@
 import { range } from 'es-toolkit/math';
-import type { ReactElement, ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import type { Fragment } from '../../domain/label/text/fragments';
 import type { EditorControl } from '../../forms/editorForm';
 import type { Phases } from '../../hooks/editor/usePhases';
 import type { LocalDate } from '../../types/primitive.type';
