@@ -96,3 +96,25 @@ export async function openNutrient(name: string) {
   await openTab('Nutrients');
   await pressButtons(name);
 }
+
+/** The taps of `performActions`. Typing takes one to focus, and a system picker two: the value and its confirmation. */
+export async function countTaps(performActions: () => Promise<void>) {
+  const press = jest.spyOn(fireEvent, 'press');
+  const { changeText } = fireEvent;
+  let inputTapCount = 0;
+  const changeTextSpy = jest
+    .spyOn(fireEvent, 'changeText')
+    .mockImplementation((field, text) => {
+      inputTapCount += screen.queryAllByLabelText(/ picker$/).includes(field)
+        ? 2
+        : 1;
+      return changeText(field, text);
+    });
+  try {
+    await performActions();
+    return press.mock.calls.length + inputTapCount;
+  } finally {
+    press.mockRestore();
+    changeTextSpy.mockRestore();
+  }
+}

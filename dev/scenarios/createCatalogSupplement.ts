@@ -1,17 +1,16 @@
 import { getCatalogItem } from '../../src/domain/catalog/catalog';
 import { createId } from '../../src/helpers/id.helper';
 import type { LocalDate, LocalTime } from '../../src/types/primitive.type';
+import type { DoseSlot, SchedulePattern } from '../../src/types/schedule.type';
 import type { Supplement } from '../../src/types/supplement.type';
 
 export interface SupplementFixtureOptions {
   catalogId: string;
   /** Empty for an as-needed supplement. */
   times: LocalTime[];
-  pattern?:
-    | { type: 'daily' }
-    | { type: 'weekdays'; weekdays: number[] }
-    | { type: 'interval'; intervalDays: number }
-    | { type: 'cycle'; cycleOnDays: number; cycleOffDays: number };
+  pattern?: SchedulePattern;
+  /** A second phase with the same doses. */
+  laterPattern?: SchedulePattern & { startsAfterDays: number };
   withFood?: boolean;
   notes?: string;
 }
@@ -22,6 +21,7 @@ export function createCatalogSupplement(
     catalogId,
     times,
     pattern = { type: 'daily' },
+    laterPattern,
     withFood = false,
     notes = '',
   }: SupplementFixtureOptions,
@@ -29,12 +29,13 @@ export function createCatalogSupplement(
 ): Supplement {
   const item = getCatalogItem(catalogId);
   const { servingUnitLabel, servingSize, nutrients, otherIngredients } = item;
-  const doseSlots = times.map(time => ({
-    id: createId(),
-    time,
-    units: servingSize,
-    withFood,
-  }));
+  const createDoseSlots = (): DoseSlot[] =>
+    times.map(time => ({
+      id: createId(),
+      time,
+      units: servingSize,
+      withFood,
+    }));
   return {
     id: createId(),
     catalogId,
@@ -54,7 +55,17 @@ export function createCatalogSupplement(
         otherIngredients,
         schedule:
           times.length > 0
-            ? { ...pattern, startDate, endDate: null, doseSlots }
+            ? {
+                ...pattern,
+                startDate,
+                endDate: null,
+                doseSlots: createDoseSlots(),
+                ...(laterPattern && {
+                  laterPhases: [
+                    { ...laterPattern, doseSlots: createDoseSlots() },
+                  ],
+                }),
+              }
             : null,
       },
     ],

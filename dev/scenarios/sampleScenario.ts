@@ -3,6 +3,7 @@ import { readClock } from '../../src/store/thunks/clockThunks';
 import type { Dose } from '../../src/types/history.type';
 import type { LocalDate } from '../../src/types/primitive.type';
 import type { Clock } from '../../src/types/services.type';
+import type { Pack } from '../../src/types/stock.type';
 import type { UserData } from '../../src/types/userData.type';
 import {
   createCatalogSupplement,
@@ -31,7 +32,12 @@ export const SAMPLE_SUPPLEMENT_OPTIONS: SupplementFixtureOptions[] = [
     notes: 'Ferritin test due in the spring.',
   },
   { catalogId: 'calcium-citrate', times: ['13:00'] },
-  { catalogId: 'zinc-picolinate', times: ['19:00'], withFood: true },
+  {
+    catalogId: 'zinc-picolinate',
+    times: ['19:00'],
+    withFood: true,
+    laterPattern: { startsAfterDays: 14, type: 'interval', intervalDays: 2 },
+  },
   { catalogId: 'magnesium-glycinate', times: ['21:30'] },
   {
     catalogId: 'ashwagandha',
@@ -40,6 +46,16 @@ export const SAMPLE_SUPPLEMENT_OPTIONS: SupplementFixtureOptions[] = [
   },
   { catalogId: 'melatonin', times: [] },
 ];
+
+/** By catalog id. */
+const SAMPLE_PACKS: Record<string, Pack> = {
+  'vitamin-d3': { units: '120', price: '9.5' },
+  multivitamin: { units: '90', price: '27' },
+  creatine: { units: '60', price: '29.99' },
+  'iron-bisglycinate': { units: '90', price: '13.5' },
+  'magnesium-glycinate': { units: '180', price: '24' },
+  ashwagandha: { units: '60', price: '18' },
+};
 
 function getSampleStatus(
   { plannedDate, time }: Dose,
@@ -78,6 +94,7 @@ export function createSampleScenario(clock: Clock): UserData {
     clock,
     {
       getStatus: dose => getSampleStatus(dose, today),
+      getPack: ({ catalogId }) => SAMPLE_PACKS[catalogId ?? ''],
       getRecount: ({ catalogId }, date) =>
         date === recountDate ? recounts[catalogId ?? ''] : undefined,
     },

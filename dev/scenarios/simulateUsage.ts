@@ -29,6 +29,7 @@ import type {
 } from '../../src/types/history.type';
 import type { Decimal, LocalDate } from '../../src/types/primitive.type';
 import type { Clock } from '../../src/types/services.type';
+import type { Pack } from '../../src/types/stock.type';
 import type { Supplement } from '../../src/types/supplement.type';
 import type { UserData } from '../../src/types/userData.type';
 import { createEmptyUserData } from './createSampleProfile';
@@ -41,6 +42,7 @@ const LOG_DELAY_MINUTES = 4;
 interface UsagePattern {
   /** `pending` leaves the dose unlogged. */
   getStatus: (dose: Dose) => Dose['status'];
+  getPack?: (supplement: Supplement) => Pack | undefined;
   /** A count that the user makes at the start of `date`. */
   getRecount?: (supplement: Supplement, date: LocalDate) => Decimal | undefined;
 }
@@ -88,13 +90,16 @@ function logDose(
 export function simulateUsage(
   supplements: Supplement[],
   clock: Clock,
-  { getStatus, getRecount }: UsagePattern,
+  { getStatus, getPack, getRecount }: UsagePattern,
 ): UserData {
   const reading = readClock(clock);
   const history: History = {};
   const recountedSupplements = new Set<Supplement>();
   let stocks = Object.fromEntries(
-    supplements.map(({ id }) => [id, UNCOUNTED_STOCK]),
+    supplements.map(supplement => [
+      supplement.id,
+      { ...UNCOUNTED_STOCK, pack: getPack?.(supplement) ?? null },
+    ]),
   );
 
   for (const date of listDates(

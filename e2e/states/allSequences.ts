@@ -1,5 +1,6 @@
 import { DAILY_SEQUENCES } from './dailyStates';
 import { LABEL_SEQUENCES } from './labelStates';
+import { PLANNING_SEQUENCES } from './planningStates';
 import { SETTINGS_SEQUENCES } from './settingsStates';
 import { START_SEQUENCES } from './startStates';
 import { SUPPLEMENT_SEQUENCES } from './supplementStates';
@@ -8,6 +9,7 @@ import { SUPPLEMENT_SEQUENCES } from './supplementStates';
 export const ALL_SEQUENCES = Object.entries({
   ...START_SEQUENCES,
   ...DAILY_SEQUENCES,
+  ...PLANNING_SEQUENCES,
   ...SUPPLEMENT_SEQUENCES,
   ...LABEL_SEQUENCES,
   ...SETTINGS_SEQUENCES,

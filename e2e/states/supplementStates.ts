@@ -30,7 +30,7 @@ export const SUPPLEMENT_SEQUENCES: Record<string, StateSequence> = {
     await inspectState('refill');
     await pressButtons(page, 'Add to stock', 'Stock history');
     await inspectState('stock-history');
-    await pressButtons(page, 'Back', 'Pause');
+    await pressButtons(page, 'Back', 'Pause', 'Pause now');
     await scrollToText(page, 'Schedule');
     await inspectState('paused');
     await pressButtons(page, 'Delete supplement');

@@ -19,11 +19,7 @@ import {
   type TextSchema,
 } from './numberFields';
 import { DESPITE_OTHER_ERRORS } from './refinement';
-import type {
-  DoseSlotValues,
-  PhaseValues,
-  ScheduleValues,
-} from './scheduleValues';
+import type { DoseSlotValues, ScheduleValues } from './scheduleValues';
 
 function rejectDuplicateTimes(
   slots: Pick<DoseSlotValues, 'time'>[],
@@ -115,11 +111,6 @@ function createPatternSchema(
     );
 }
 
-/** Lets the schema of a `pattern` field choose among all the fields of a phase. */
-function addPatternField(values: PhaseValues): unknown {
-  return { ...values, pattern: values };
-}
-
 function createLaterPhaseSchema(locale: LocaleSettings): z.ZodType<LaterPhase> {
   const startsAfter = z.discriminatedUnion('unit', [
     z.object({
@@ -131,29 +122,22 @@ function createLaterPhaseSchema(locale: LocaleSettings): z.ZodType<LaterPhase> {
       count: createDurationSchema(locale, 'week', MAX_DURATION_DAY_COUNT),
     }),
   ]);
-  return z
-    .preprocess(
-      addPatternField,
-      z.object({
-        pattern: createPatternSchema(locale),
-        doseSlots: createDoseSlotsSchema(locale),
-        startsAfter,
-      }),
-    )
-    .transform(phase => ({
-      ...phase.pattern,
-      doseSlots: phase.doseSlots,
-      startsAfterDays: phase.startsAfter.count,
-    }));
+  return createPatternSchema(locale).and(
+    z
+      .object({ doseSlots: createDoseSlotsSchema(locale), startsAfter })
+      .transform(phase => ({
+        doseSlots: phase.doseSlots,
+        startsAfterDays: phase.startsAfter.count,
+      })),
+  );
 }
 
 /** "As needed" becomes null, without validating the hidden fields. */
 export function createScheduleFormSchema(
   locale: LocaleSettings,
 ): z.ZodType<Schedule | null, ScheduleValues> {
-  const schedule: z.ZodType<Schedule> = z
+  const sharedFields = z
     .object({
-      pattern: createPatternSchema(locale),
       doseSlots: createDoseSlotsSchema(locale),
       startDate: localDateSchema,
       predecessorId: z.string().nullable(),
@@ -170,20 +154,16 @@ export function createScheduleFormSchema(
       path: ['endDate'],
       message: END_BEFORE_START_MESSAGE,
     })
-    .transform(
-      ({ pattern, predecessorId, weekCount, laterPhases, ...fields }) => ({
-        ...pattern,
-        ...fields,
-        ...(weekCount !== null &&
-          getRangeStartingOn(fields.startDate, weekCount * DAYS_PER_WEEK)),
-        ...(laterPhases.length > 0 && { laterPhases }),
-        ...(predecessorId !== null && { predecessorId }),
-      }),
-    );
+    .transform(({ predecessorId, weekCount, laterPhases, ...fields }) => ({
+      ...fields,
+      ...(weekCount !== null &&
+        getRangeStartingOn(fields.startDate, weekCount * DAYS_PER_WEEK)),
+      ...(laterPhases.length > 0 && { laterPhases }),
+      ...(predecessorId !== null && { predecessorId }),
+    }));
+  const schedule = createPatternSchema(locale).and(sharedFields);
   return z
     .custom<ScheduleValues>()
-    .transform(values =>
-      values.type === 'asNeeded' ? null : addPatternField(values),
-    )
+    .transform(values => (values.type === 'asNeeded' ? null : values))
     .pipe(schedule.nullable());
 }

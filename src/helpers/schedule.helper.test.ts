@@ -10,6 +10,8 @@ describe('formatSchedulePattern', () => {
     [{ type: 'interval', intervalDays: 1 }, 'Every day'],
     [{ type: 'interval', intervalDays: 3 }, 'Every 3 days'],
     [{ type: 'cycle', cycleOnDays: 1, cycleOffDays: 2 }, '1 day on, 2 off'],
+    [{ type: 'cycle', cycleOnDays: 56, cycleOffDays: 14 }, '8 weeks on, 2 off'],
+    [{ type: 'cycle', cycleOnDays: 14, cycleOffDays: 3 }, '14 days on, 3 off'],
   ])('shows %j as "%s"', (pattern, expected) => {
     expect(formatSchedulePattern(buildSchedule(pattern), US_LOCALE)).toBe(
       expected,

@@ -162,14 +162,14 @@ describe('pausing', () => {
   beforeEach(() => openZinc());
 
   it('removes the slot from Today', async () => {
-    await pressButtons('Pause', 'Back');
+    await pressButtons('Pause', 'Pause now', 'Back');
     await openTab('Today');
 
     expect(screen.getByText('Nothing due today')).toBeOnTheScreen();
   });
 
   it('is reversed by Resume', async () => {
-    await pressButtons('Pause', 'Resume', 'Back');
+    await pressButtons('Pause', 'Pause now', 'Resume', 'Back');
     await openTab('Today');
 
     expect(getDoseRow('Zinc caps')).not.toBeChecked();

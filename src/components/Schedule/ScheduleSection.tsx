@@ -1,11 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { isPausedOnDate } from '../../domain/schedule/pauses';
-import { getCyclePosition } from '../../domain/schedule/schedule';
 import { getLatestRevision } from '../../domain/supplements/revisions';
-import { formatDateInSentence, formatTime } from '../../helpers/date.helper';
-import { formatUnits } from '../../helpers/number.helper';
 import { formatSchedulePattern } from '../../helpers/schedule.helper';
-import { joinDetails } from '../../helpers/text.helper';
 import { showChangeFailedToast } from '../../helpers/toast.helper';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
@@ -14,28 +10,15 @@ import {
   setSupplementReminders,
   setSupplementStatus,
 } from '../../store/thunks/supplementThunks';
-import type { LocalDate } from '../../types/primitive.type';
-import type { Schedule } from '../../types/schedule.type';
 import type { Supplement } from '../../types/supplement.type';
 import { ToggleRow } from '../Controls/ToggleRow';
 import { CardList } from '../Display/Card';
 import { IconTile } from '../Display/IconTile';
 import { ListRow } from '../Display/ListRow';
 import { Section } from '../Display/Section';
-import { Banner } from '../Feedback/Banner';
-
-function describePeriod(schedule: Schedule, today: LocalDate): string {
-  const { startDate, endDate } = schedule;
-  const position = getCyclePosition(schedule, today);
-  const start = `${startDate > today ? 'Starts' : 'Since'} ${formatDateInSentence(startDate, today)}`;
-  return joinDetails([
-    position &&
-      `Day ${position.dayOfPhase} of ${position.phaseDayCount} ${position.phase}`,
-    start,
-    endDate &&
-      `${endDate < today ? 'Ended' : 'Ends'} ${formatDateInSentence(endDate, today)}`,
-  ]);
-}
+import { PauseNotices } from '../Pause/PauseNotices';
+import { PauseSheet } from '../Pause/PauseSheet';
+import { ScheduleRows } from './ScheduleRows';
 
 export function ScheduleSection({
   supplement,
@@ -50,44 +33,39 @@ export function ScheduleSection({
   );
   const { schedule, servingUnitLabel } = getLatestRevision(supplement);
   const isPaused = isPausedOnDate(supplement, today);
-  const statusAction = {
-    label: isPaused ? 'Resume' : 'Pause',
-    onPress: () =>
-      dispatch(
-        setSupplementStatus(supplement.id, isPaused ? 'active' : 'paused'),
-      ).catch(showChangeFailedToast),
-  };
+  const [isPausing, setIsPausing] = useState(false);
+  const statusAction = isPaused
+    ? {
+        label: 'Resume',
+        onPress: () =>
+          dispatch(setSupplementStatus(supplement.id, 'active')).catch(
+            showChangeFailedToast,
+          ),
+      }
+    : { label: 'Pause', onPress: () => setIsPausing(true) };
   return (
     <Section title="Schedule" action={statusAction}>
-      {isPaused && (
-        <Banner
-          tone="neutral"
-          icon="pause"
-          title="Paused"
-          message="Nothing is due and your streak is safe until you resume."
+      <PauseNotices supplement={supplement} today={today} />
+      {isPausing && (
+        <PauseSheet
+          supplement={supplement}
+          onClose={() => setIsPausing(false)}
         />
       )}
       <CardList>
-        <ListRow
-          leading={<IconTile icon="calendar-sync-outline" />}
-          title={formatSchedulePattern(schedule, locale)}
-          subtitle={
-            schedule
-              ? describePeriod(schedule, today)
-              : 'Log it from Today whenever you take it'
-          }
-        />
-        {schedule?.doseSlots.map(({ id, time, units, withFood }) => (
-          <ListRow
-            key={id}
-            leading={<IconTile icon="clock-outline" />}
-            title={joinDetails([
-              formatTime(time, locale),
-              formatUnits(units, servingUnitLabel, locale),
-            ])}
-            subtitle={withFood && 'With food'}
+        {schedule ? (
+          <ScheduleRows
+            schedule={schedule}
+            unitLabel={servingUnitLabel}
+            today={today}
           />
-        ))}
+        ) : (
+          <ListRow
+            leading={<IconTile icon="calendar-sync-outline" />}
+            title={formatSchedulePattern(schedule, locale)}
+            subtitle="Log it from Today whenever you take it"
+          />
+        )}
         {schedule && (
           <ToggleRow
             leading={<IconTile icon="bell-outline" />}

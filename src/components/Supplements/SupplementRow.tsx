@@ -1,10 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { isPausedOnDate } from '../../domain/schedule/pauses';
+import { getPhasePosition } from '../../domain/schedule/phases';
 import { getLatestRevision } from '../../domain/supplements/revisions';
 import { formatDateInSentence, formatTime } from '../../helpers/date.helper';
 import { formatUnits } from '../../helpers/number.helper';
-import { formatSchedulePattern } from '../../helpers/schedule.helper';
+import { describePauseStatus } from '../../helpers/pause.helper';
+import {
+  formatPhaseDay,
+  formatSchedulePattern,
+} from '../../helpers/schedule.helper';
 import { formatStockForecast } from '../../helpers/stock.helper';
 import {
   insertNonBreakingSpaces,
@@ -17,7 +21,7 @@ import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
 import { selectStock, selectToday } from '../../store/selectors/baseSelectors';
 import { selectStockForecast } from '../../store/selectors/stockSelectors';
 import type { LocalDate } from '../../types/primitive.type';
-import type { Schedule } from '../../types/schedule.type';
+import type { Phase, Schedule } from '../../types/schedule.type';
 import type { LocaleSettings } from '../../types/services.type';
 import type { Supplement } from '../../types/supplement.type';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
@@ -28,10 +32,7 @@ import { Column, Row } from '../Layout/Flex';
 
 const MAX_LISTED_TIME_COUNT = 2;
 
-function describeTimes(
-  { doseSlots }: Schedule,
-  locale: LocaleSettings,
-): string {
+function describeTimes({ doseSlots }: Phase, locale: LocaleSettings): string {
   return doseSlots.length > MAX_LISTED_TIME_COUNT
     ? `${doseSlots.length} times`
     : doseSlots.map(({ time }) => formatTime(time, locale)).join(', ');
@@ -45,12 +46,13 @@ function describeSchedule(
   if (schedule?.endDate && schedule.endDate < today) {
     return `Ended ${formatDateInSentence(schedule.endDate, today)}`;
   }
+  const phase = schedule && getPhasePosition(schedule, today).phase;
   return joinDetails([
     schedule &&
       schedule.startDate > today &&
       `Starts ${formatDateInSentence(schedule.startDate, today)}`,
-    formatSchedulePattern(schedule, locale),
-    schedule && describeTimes(schedule, locale),
+    formatPhaseDay(schedule, today) ?? formatSchedulePattern(phase, locale),
+    phase && describeTimes(phase, locale),
   ]);
 }
 
@@ -70,7 +72,7 @@ export const SupplementRow = memo(function SupplementRow({
     selectStockForecast(state, supplement.id),
   );
   const { form, schedule, servingUnitLabel } = getLatestRevision(supplement);
-  const isPaused = isPausedOnDate(supplement, today);
+  const pauseStatus = describePauseStatus(supplement, today);
   const stockFigures = stockUnits && forecast && (
     <Column style={!isCompact && styles.figures}>
       <Caption
@@ -98,12 +100,14 @@ export const SupplementRow = memo(function SupplementRow({
       }
     >
       {isCompact && stockFigures}
-      {(isPaused || forecast?.isLow) && (
+      {(pauseStatus !== null || forecast?.isLow) && (
         <Row wraps gap="xs" style={styles.badges}>
           {forecast?.isLow && (
             <Badge label="Low stock" tone="warning" icon="package-variant" />
           )}
-          {isPaused && <Badge label="Paused" tone="neutral" icon="pause" />}
+          {pauseStatus !== null && (
+            <Badge label={pauseStatus} tone="neutral" icon="pause" />
+          )}
         </Row>
       )}
     </ListRow>

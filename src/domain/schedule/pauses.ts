@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy, uniqBy } from 'es-toolkit/array';
 import type {
   ClockReading,
   DateRange,
@@ -99,7 +99,15 @@ function replacePauses(
   pauses: readonly Pause[],
   timestamp: Timestamp,
 ): Supplement {
-  return { ...supplement, pauses: sortPauses(pauses), updatedAt: timestamp };
+  const distinctPauses = uniqBy(
+    pauses,
+    ({ startDate, endDate }) => `${startDate}/${endDate}`,
+  );
+  return {
+    ...supplement,
+    pauses: sortPauses(distinctPauses),
+    updatedAt: timestamp,
+  };
 }
 
 /**

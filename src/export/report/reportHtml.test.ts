@@ -10,6 +10,7 @@ import {
   changeStatusOn,
 } from '../../../test/builders';
 import { buildReportSummary } from '../../../test/buildReportSummary';
+import { buildLoadingCreatine } from '../../../test/planningBuilders';
 import { renderReportHtml } from './reportHtml';
 
 function renderHtml(options) {
@@ -197,4 +198,10 @@ describe('the nutrient table of the report', () => {
       'Highest day toward the limit: folate 800 mcg.',
     );
   });
+});
+
+it('lists each phase of a schedule with its dates and doses', () => {
+  expect(renderText(buildTakenDay(buildLoadingCreatine()))).toContain(
+    'Every day, Jan 11 to Jan 15 1 scoop at each of 8:00 AM, 12:00 PM, 4:00 PM, 8:00 PM Every day, from Jan 16 1 scoop at 8:00 AM',
+  );
 });

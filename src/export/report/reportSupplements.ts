@@ -4,19 +4,26 @@ import { getCompletionPercent } from '../../domain/adherence/completion';
 import { addDays } from '../../domain/common/localDate';
 import type { SupplementSummary } from '../../domain/report/reportSummary';
 import { findPauseOnDate, isPausedOnDate } from '../../domain/schedule/pauses';
+import { isPhaseReached, listPhasePeriods } from '../../domain/schedule/phases';
 import { sortDoseSlots } from '../../domain/schedule/schedule';
 import { hasSameLabelAmounts } from '../../domain/supplements/labelCorrections';
 import {
   findRevisionOnDate,
   getRevisionOnDate,
 } from '../../domain/supplements/revisions';
-import { formatDate, formatTime } from '../../helpers/date.helper';
+import {
+  formatDate,
+  formatShortRange,
+  formatTime,
+} from '../../helpers/date.helper';
 import { formatUnits } from '../../helpers/number.helper';
 import { formatSchedulePattern } from '../../helpers/schedule.helper';
 import { describeLabelRows } from '../../helpers/supplement.helper';
 import { formatCount, formatPercent } from '../../helpers/text.helper';
 import type { DateRange, LocalDate } from '../../types/primitive.type';
+import type { Phase } from '../../types/schedule.type';
 import type {
+  ServingUnitLabel,
   Supplement,
   SupplementRevision,
 } from '../../types/supplement.type';
@@ -97,26 +104,40 @@ function renderItems(items: readonly string[], separator: string): Markup[] {
   );
 }
 
-function renderSchedule(
-  { schedule, servingUnitLabel }: SupplementRevision,
-  { locale, today }: ReportFormat,
-): Markup {
+function renderPortions(
+  phase: Phase | null,
+  servingUnitLabel: ServingUnitLabel,
+  { locale }: ReportFormat,
+): Markup[] {
   const slotsByPortion = groupBy(
-    sortDoseSlots(schedule?.doseSlots ?? []),
+    sortDoseSlots(phase?.doseSlots ?? []),
     ({ units, withFood }) =>
       formatUnits(units, servingUnitLabel, locale) +
       (withFood ? ' with food' : ''),
   );
-  const portions = Object.entries(slotsByPortion).map(
-    ([portion, doseSlots]) => {
-      const times = doseSlots.map(({ time }) => formatTime(time, locale));
-      return renderHtml`<small>${portion} at ${times.length > 1 && 'each of '}${renderItems(times, ',')}</small>`;
-    },
-  );
+  return Object.entries(slotsByPortion).map(([portion, doseSlots]) => {
+    const times = doseSlots.map(({ time }) => formatTime(time, locale));
+    return renderHtml`<small>${portion} at ${times.length > 1 && 'each of '}${renderItems(times, ',')}</small>`;
+  });
+}
+
+function renderSchedule(
+  { schedule, servingUnitLabel }: SupplementRevision,
+  format: ReportFormat,
+): Markup {
+  const { locale, today } = format;
+  if (schedule?.laterPhases) {
+    return renderHtml`${listPhasePeriods(schedule)
+      .filter(isPhaseReached)
+      .map(
+        period =>
+          renderHtml`${formatSchedulePattern(period.phase, locale)}, ${formatShortRange(period, today)}${renderPortions(period.phase, servingUnitLabel, format)}`,
+      )}`;
+  }
   const end = schedule?.endDate
     ? ` until ${formatDate(schedule.endDate, 'short', today)}`
     : null;
-  return renderHtml`${formatSchedulePattern(schedule, locale)}${end}${portions}`;
+  return renderHtml`${formatSchedulePattern(schedule, locale)}${end}${renderPortions(schedule, servingUnitLabel, format)}`;
 }
 
 function renderAdherence(
