@@ -1,4 +1,5 @@
 import {
+  acceptLikelyAnswers,
   choosePhoto,
   fillField,
   getControl,
@@ -6,7 +7,6 @@ import {
   openTab,
   pressButtons,
   renderTextImage,
-  tapControl,
   waitForLabelCheck,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
@@ -46,9 +46,7 @@ test('a 25-row multivitamin goes from a photo to Today in 6 taps, plus one per q
 }) => {
   await pressButtons(page, 'Add a supplement', 'Photo of label', 'Take photo');
   await waitForLabelCheck(page);
-  for (const question of await page.getByRole('radiogroup').all()) {
-    await tapControl(question.getByRole('radio').first());
-  }
+  await acceptLikelyAnswers(page);
   for (const row of SAMPLE_LABEL_ROWS) {
     await expect(getControl(page, 'button', row)).toBeVisible();
   }
@@ -82,7 +80,7 @@ test('a file that is not an image gives an error message', async ({ page }) => {
 
   await choosePhoto(page, Buffer.from('This is not an image.'));
 
-  await expect(page.getByText('That photo couldn’t be opened')).toBeVisible({
+  await expect(page.getByText('That photo couldn’t be read')).toBeVisible({
     timeout: 60_000,
   });
 });

@@ -1,4 +1,5 @@
 import {
+  acceptLikelyAnswers,
   choosePhoto,
   getControl,
   openApp,
@@ -12,7 +13,7 @@ import {
 } from '../support/actions';
 import type { StateSequence } from './stateSequence';
 
-const DOUBTFUL_LABEL = `Vitamin C 90 mg 100%
+const AMBIGUOUS_LABEL = `Vitamin C 90 mg 100%
 Vitamin D 25 mcg 125%
 Zinc 11 mg 100%
 Copper 0.5 mcg 56%
@@ -43,6 +44,7 @@ export const LABEL_SEQUENCES: Record<string, StateSequence> = {
     await pressButtons(page, 'Take photo');
     await waitForLabelCheck(page);
     await inspectState('check');
+    await acceptLikelyAnswers(page);
 
     await pressButtons(page, 'View your photo', 'Zoom in');
     await inspectState('photo');
@@ -73,7 +75,7 @@ export const LABEL_SEQUENCES: Record<string, StateSequence> = {
 
   async labelQuestions(page, inspectState) {
     await openApp(page, 'scenario=no-supplements');
-    await pasteLabel(page, DOUBTFUL_LABEL);
+    await pasteLabel(page, AMBIGUOUS_LABEL);
     await inspectState('open');
     await selectOption(page, '0.5 mg');
     await pressButtons(page, 'Continue');

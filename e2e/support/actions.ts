@@ -150,6 +150,13 @@ export function waitForLabelCheck(page: Page) {
   });
 }
 
+/** One tap per question of the label check. */
+export async function acceptLikelyAnswers(page: Page) {
+  for (const question of await page.getByRole('radiogroup').all()) {
+    await tapControl(question.getByRole('radio').first());
+  }
+}
+
 /** Opens the editor with `MULTIVITAMIN_LABEL`. */
 export async function pasteMultivitamin(page: Page) {
   await pasteLabel(page, MULTIVITAMIN_LABEL);

@@ -33,7 +33,7 @@ export function addsLabelContent(
 }
 
 /** True when questions outnumber the rows, or when a few rows were read without their serving. */
-export function isPoorlyRead(label: ParsedLabel): boolean {
+export function hasLowCoverage(label: ParsedLabel): boolean {
   if (label.questions.some(({ kind }) => kind !== 'amount')) {
     return false;
   }

@@ -105,7 +105,7 @@ describe('recognition', () => {
     },
     {
       cameraState: { recognitionError: new Error('Not an image') },
-      message: 'That photo couldn’t be opened',
+      message: 'That photo couldn’t be read',
     },
   ])('reports "$message"', async ({ cameraState, message }) => {
     await openCamera(cameraState);

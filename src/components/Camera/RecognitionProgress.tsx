@@ -28,9 +28,7 @@ export function RecognitionProgress({
       footer={
         <>
           <TaskProgress label={PROGRESS_LABEL} progress={progress} />
-          <Caption align="center">
-            It stays on this phone, and Vitasprig keeps no copy.
-          </Caption>
+          <Caption align="center">Vitasprig keeps no copy of it.</Caption>
         </>
       }
     >

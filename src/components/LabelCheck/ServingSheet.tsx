@@ -49,7 +49,7 @@ export function ServingSheet({
         control={control}
         name="servingSize"
         label="Serving size"
-        hint="What the label’s amounts are for. You set your own dose next."
+        hint="As on the label. Your own dose comes next."
       />
       <Field label="Counted in" error={unit.fieldState.error?.message}>
         <ChipGroup

@@ -12,7 +12,7 @@ import { PhotoSheet } from '../../components/LabelCheck/PhotoSheet';
 import { UnusedLines } from '../../components/LabelCheck/UnusedLines';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
-import { isPoorlyRead, parsePhotos } from '../../forms/labelCoverage';
+import { hasLowCoverage, parsePhotos } from '../../forms/labelCoverage';
 import { useLabelReview } from '../../hooks/label/useLabelReview';
 import { usePhotoCleanup } from '../../hooks/label/usePhotoCleanup';
 import type { RecognizedPhoto } from '../../types/camera.type';
@@ -70,7 +70,7 @@ export function LabelCheckScreen({
       submitCount={submitCount}
     >
       <CheckSummary review={review} photos={photos} onViewPhotos={viewPhotos} />
-      {hasPhotos && isPoorlyRead(parsedLabel) && (
+      {hasPhotos && hasLowCoverage(parsedLabel) && (
         <Banner
           tone="warning"
           title="Only a little could be read"

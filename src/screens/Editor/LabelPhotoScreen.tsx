@@ -28,7 +28,7 @@ const FAILURE_TEXTS: Record<
     message: 'Try a photo of the rows that are still missing.',
   },
   error: {
-    title: 'That photo couldn’t be opened',
+    title: 'That photo couldn’t be read',
     message: 'Please try again, or use another photo.',
   },
 };
@@ -70,8 +70,8 @@ export function LabelPhotoScreen({
       title={TITLE}
       guide={{
         hint: isFirstPhoto
-          ? 'Fill the frame with the Supplement Facts'
-          : 'Turn the bottle to the rest of the panel',
+          ? 'Frame the Supplement Facts'
+          : 'Turn the bottle to show the rest',
       }}
       notice={failureText && <Banner tone="warning" {...failureText} />}
       footer={
