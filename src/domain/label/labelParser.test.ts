@@ -114,6 +114,24 @@ describe('parseLabelText', () => {
     });
   });
 
+  it('starts a panel without a title at its heading', () => {
+    expect(
+      parseLabelText(
+        'Magnesium 400 mg\nEach tablet contains: Magnesium 200 mg',
+      ),
+    ).toMatchObject({
+      servingUnitLabel: 'tablet',
+      nutrients: [{ amount: '200' }],
+      unparsedLines: ['Magnesium 400 mg'],
+    });
+  });
+
+  it('reports the rows beyond the first 250', () => {
+    expect(
+      parseLabelText('Hops 5 mg\n'.repeat(250) + 'Zinc 5 mg').unparsedLines,
+    ).toEqual(['Zinc 5 mg']);
+  });
+
   it('accepts text of the maximum length', () => {
     const { nutrients } = parseLabelText(
       'Zinc 5 mg'.padStart(MAX_LABEL_TEXT_LENGTH, '\n'),

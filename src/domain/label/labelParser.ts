@@ -5,12 +5,12 @@ import { createEmptyLabel, readPanel } from './panel';
 import { joinWrappedRows } from './photo/joinPhotos';
 import { createPhotoPanel } from './photo/photoPanel';
 import { listPhotoRows } from './photo/photoRows';
-import { findPanelStartIndex, removeBoilerplate } from './text/boilerplate';
+import { pairFragments } from './rows/pairFragments';
+import { splitFragments } from './rows/splitFragments';
+import { removeBoilerplate } from './text/boilerplate';
 import { splitLines } from './text/lines';
 import { normalizeText } from './text/normalizeText';
-import { pairFragments } from './text/pairFragments';
 import { extractServing } from './text/serving';
-import { splitFragments } from './text/splitFragments';
 
 export const MAX_LABEL_TEXT_LENGTH = 20_000;
 
@@ -40,10 +40,8 @@ function assertPhotoSize(lines: readonly RecognizedLine[]): void {
  */
 export function parseLabelText(text: string): ParsedLabel {
   assertTextLength(text.length);
-  const { statements, unparsedLines, remainingText } = extractServing(
-    normalizeText(text),
-  );
-  const panelStartIndex = findPanelStartIndex(remainingText);
+  const { statements, unparsedLines, remainingText, panelStartIndex } =
+    extractServing(normalizeText(text));
   const linesBeforePanel = removeBoilerplate(
     remainingText.slice(0, panelStartIndex),
   ).split('\n');

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit/math';
 import type { ParsedLabel } from '../../types/label.type';
-import { classifyRows } from './rows/classifyRows';
+import { classifyRows } from './checks/classifyRows';
 import { createRow, type LabelSource } from './rows/rows';
 import {
   createServing,

@@ -1,6 +1,6 @@
 import type { Decimal } from '../../types/primitive.type';
 import { normalizeDecimal } from '../common/decimal';
-import { classifyRows, type LabelContent } from './rows/classifyRows';
+import { classifyRows, type LabelContent } from './checks/classifyRows';
 import { createRow, type LabelRow } from './rows/rows';
 import { normalizeText } from './text/normalizeText';
 import { listQuantities, type Quantity } from './text/quantities';

@@ -71,6 +71,12 @@ describe('folate without DFE in its unit', () => {
       '400',
       'mcg',
     ],
+    [
+      'a footnote with an equation',
+      'Folate 680 mcg° 170%\n°DFE: 1 mcg DFE = 0.6 mcg folic acid',
+      '680',
+      'mcgDFE',
+    ],
     ['its name', 'Folic acid 400 mcg 100%', '400', 'mcg'],
   ])('is settled by %s', (_description, text, amount, unit) => {
     expect(parseLabelText(text).nutrients.at(-1)).toMatchObject({

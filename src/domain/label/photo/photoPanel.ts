@@ -1,9 +1,9 @@
 import type { Panel } from '../panel';
+import { splitFragments } from '../rows/splitFragments';
 import { removeBoilerplate } from '../text/boilerplate';
-import { type Fragment } from '../text/fragments';
+import type { Fragment } from '../text/fragments';
 import { splitLines } from '../text/lines';
 import { extractServing } from '../text/serving';
-import { splitFragments } from '../text/splitFragments';
 import type { PhotoRow } from './photoRows';
 
 /** Never occurs in normalized text, and no statement spans it. */

@@ -2,9 +2,9 @@ import { partition } from 'es-toolkit/array';
 import { median } from 'es-toolkit/math';
 import type { RecognizedLine } from '../../../types/label.type';
 import { isKnownName } from '../names/nutrientNames';
+import { PROSE_CAPTION } from '../rows/splitFragments';
 import { PANEL_TITLE } from '../text/boilerplate';
 import { maskBrackets } from '../text/brackets';
-import { PROSE_CAPTION } from '../text/splitFragments';
 import {
   getCellText,
   getNameText,

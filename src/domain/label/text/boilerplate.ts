@@ -1,4 +1,4 @@
-import { hasQuantity } from './quantities';
+import { hasQuantity, listQuantities } from './quantities';
 import { createWordPattern, WORDING } from './wording';
 
 /** The title of the panel. */
@@ -6,6 +6,12 @@ export const PANEL_TITLE = new RegExp(
   `${createWordPattern(WORDING.panelTitles)}:?`,
   'i',
 );
+/** `Each capsule contains:` at the start of a line. */
+const CONTENTS_HEADING = new RegExp(
+  `^${createWordPattern(WORDING.each)} [^\\n]{1,40}${createWordPattern(WORDING.contains)} *(?::|$)`,
+  'im',
+);
+const MAX_PRODUCT_NAME_AMOUNT_COUNT = 2;
 const COLUMN_HEADING = createWordPattern(WORDING.columnHeadings);
 /** `% NRV`, without the `%` of a row's percentage. */
 const REFERENCE_HEADING = `(?<!\\d\\x20?)%\\x20?${createWordPattern(WORDING.referenceIntakes)}`;
@@ -22,6 +28,7 @@ const BOILERPLATE_PHRASES = [
   PANEL_TITLE.source,
   REFERENCE_HEADING,
   'amounts? ?(?:per |/ ?)serving',
+  '(?<=dfe\\W{0,4})1 mcg dfe = 0\\.[56] mcg (?:of )?folic acid',
   'each serving contains(?!:? \\d)',
   `${DAILY_VALUE_TERM} (?:are |is )?based (?:up)?on a 2[,.]?000[\\s-]calorie diet`,
   `${DAILY_VALUE_TERM} (?:has |have |is |are )?not (?:yet )?(?:been )?(?:established|determined)`,
@@ -59,6 +66,17 @@ export function removeBoilerplate(text: string): string {
  * before it, such as a product name, has amounts that may not be per serving.
  */
 export function findPanelStartIndex(text: string): number {
-  const titleIndex = text.search(PANEL_TITLE);
+  const titleIndex = PANEL_TITLE.test(text)
+    ? text.search(PANEL_TITLE)
+    : findContentsHeadingIndex(text);
   return titleIndex > 0 && hasQuantity(text.slice(titleIndex)) ? titleIndex : 0;
+}
+
+/** The heading serves as the title unless a table precedes it. Returns -1 without such a heading. */
+function findContentsHeadingIndex(text: string): number {
+  const index = text.search(CONTENTS_HEADING);
+  return index > 0 &&
+    listQuantities(text.slice(0, index)).length <= MAX_PRODUCT_NAME_AMOUNT_COUNT
+    ? index
+    : -1;
 }

@@ -36,6 +36,8 @@ interface ServingExtraction {
   unparsedLines: string[];
   /** The input without its serving statements. */
   remainingText: string;
+  /** The index in `remainingText` at which the panel starts. */
+  panelStartIndex: number;
 }
 
 const SERVINGS = createWordPattern(WORDING.servings);
@@ -95,7 +97,8 @@ function listServingSizes(sizeText: string): Measure[] {
 /** Reads only the text between the title and the first amount: a `per capsule` elsewhere is prose. */
 function extractHeadingBases(
   text: string,
-): Pick<ServingStatements, 'headingBases'> & { remainingText: string } {
+): Pick<ServingStatements, 'headingBases'> &
+  Pick<ServingExtraction, 'remainingText' | 'panelStartIndex'> {
   const startIndex = findPanelStartIndex(text);
   const [header = ''] = text
     .slice(startIndex, startIndex + MAX_HEADER_LENGTH)
@@ -109,6 +112,7 @@ function extractHeadingBases(
   );
   const measureHeadings = MEASURE_HEADINGS.exec(remainingHeader)?.[0] ?? '';
   return {
+    panelStartIndex: startIndex,
     headingBases: measureHeadings
       ? listMeasures(measureHeadings)
       : headings.map(parseBasis),
@@ -138,7 +142,7 @@ export function extractServing(text: string): ServingExtraction {
     ),
   );
   const servingsPerContainer = otherCounts.length === 0 ? servingCount : null;
-  const { headingBases, remainingText } = extractHeadingBases(
+  const { headingBases, remainingText, panelStartIndex } = extractHeadingBases(
     textWithoutSize.replace(SERVING_COUNT_STATEMENT, '\n\n'),
   );
   return {
@@ -162,5 +166,6 @@ export function extractServing(text: string): ServingExtraction {
         : countMatches.map(([statement]) => statement)),
     ],
     remainingText,
+    panelStartIndex,
   };
 }

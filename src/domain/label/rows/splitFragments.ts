@@ -1,5 +1,4 @@
-import { hasKnownName } from '../rows/rows';
-import { hasUnclosedBracket, maskBrackets } from './brackets';
+import { hasUnclosedBracket, maskBrackets } from '../text/brackets';
 import {
   createUnparsedFragment,
   hasContent,
@@ -8,9 +7,10 @@ import {
   isNameOnly,
   splitAfterCells,
   type Fragment,
-} from './fragments';
-import type { LabelLine } from './lines';
-import { createWordPattern, WORDING } from './wording';
+} from '../text/fragments';
+import type { LabelLine } from '../text/lines';
+import { createWordPattern, WORDING } from '../text/wording';
+import { hasKnownName } from './rows';
 
 interface LineSplit {
   fragments: Fragment[];

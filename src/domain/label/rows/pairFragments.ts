@@ -1,5 +1,5 @@
-import { hasKnownName } from '../rows/rows';
-import { isCellsOnly, isNameOnly, type Fragment } from './fragments';
+import { isCellsOnly, isNameOnly, type Fragment } from '../text/fragments';
+import { hasKnownName } from './rows';
 
 /**
  * Consecutive names without amounts, and the amounts without names that follow

@@ -1,30 +1,30 @@
 import { groupBy, partition, uniqBy } from 'es-toolkit/array';
 import type { AmountQuestion, ParsedLabel } from '../../../types/label.type';
-import { checkNutrient } from '../checks/checkNutrient';
-import type { LabelContext } from '../checks/checkRow';
-import {
-  createCompoundQuestion,
-  identifyCompoundNutrientId,
-} from '../checks/compounds';
-import { selectDailyValueTables } from '../checks/dailyValues';
-import { listReadings } from '../checks/readings';
-import {
-  createUnknownNameQuestion,
-  inferNutrientRow,
-  inferRowWithoutAmount,
-} from '../checks/unknownNames';
 import {
   isKnownName,
   isOmittedName,
   isSubstance,
 } from '../names/nutrientNames';
-import { listNutrientRows, type NutrientRow } from './nutrientRows';
+import { listNutrientRows, type NutrientRow } from '../rows/nutrientRows';
 import {
   isUnknownNutrient,
   listContainedNutrientIds,
   parseOtherIngredients,
-} from './otherIngredients';
-import type { LabelRow } from './rows';
+} from '../rows/otherIngredients';
+import type { LabelRow } from '../rows/rows';
+import { checkNutrient } from './checkNutrient';
+import type { LabelContext } from './checkRow';
+import {
+  createCompoundQuestion,
+  identifyCompoundNutrientId,
+} from './compounds';
+import { selectDailyValueTables } from './dailyValues';
+import { listReadings } from './readings';
+import {
+  createUnknownNameQuestion,
+  inferNutrientRow,
+  inferRowWithoutAmount,
+} from './unknownNames';
 
 /** The part of a label that its rows determine. */
 export interface LabelContent extends Pick<
