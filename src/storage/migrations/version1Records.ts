@@ -147,7 +147,7 @@ export function convertUserData(
     supplements.map(source => [source.id, convertStock(source, history)]),
   );
   return {
-    profile,
+    profile: { ...profile, followUpMinutes: null },
     supplements: convertSupplements(supplements),
     stocks,
     lastChange: getLastChange([
