@@ -22,8 +22,19 @@ export const SETTINGS_SEQUENCES: Record<string, StateSequence> = {
     await inspectState('delete-all');
     await openApp(page, 'notifications=denied');
     await pressButtons(page, 'Settings');
-    await page.getByText('Notifications are off').waitFor();
+    await page.getByText('Tap to allow them').waitFor();
     await inspectState('permission-denied');
+  },
+
+  async reminders(page, inspectState) {
+    await openApp(page, 'scenario=sample&notifications=inexact');
+    await page.getByText('Reminders may arrive late').waitFor();
+    await inspectState('today-notice');
+    await openApp(page, 'notifications=blocked');
+    await pressButtons(page, 'Settings', 'Remind me again');
+    await inspectState('follow-up');
+    await selectOption(page, 'After 30 minutes');
+    await inspectState('channel-blocked');
   },
 
   async data(page, inspectState) {
@@ -31,7 +42,7 @@ export const SETTINGS_SEQUENCES: Record<string, StateSequence> = {
     await pressButtons(page, 'Settings', 'Report for your doctor');
     await selectOption(page, 'Custom');
     await inspectState('report');
-    await pressButtons(page, 'Create PDF');
+    await pressButtons(page, 'Preview');
     await page.getByTitle('Report').waitFor();
     await inspectState('report-preview');
     await pressButtons(page, 'Back', 'Back', 'Back up and restore');

@@ -1,4 +1,5 @@
 import {
+  fillProfileStep,
   getControl,
   openApp,
   openTab,
@@ -33,6 +34,13 @@ export const START_SEQUENCES: Record<string, StateSequence> = {
     await inspectState('history-empty');
   },
 
+  async alarms(page, inspectState) {
+    await openApp(page, 'scenario=first-launch&notifications=inexact');
+    await fillProfileStep(page);
+    await pressButtons(page, 'Continue', 'Turn on reminders');
+    await inspectState('request');
+  },
+
   async paywall(page, inspectState) {
     await openApp(page, 'scenario=first-launch&purchase=error');
     await inspectState('offer');
@@ -52,6 +60,9 @@ export const START_SEQUENCES: Record<string, StateSequence> = {
     await inspectState('cancelled');
     await pressButtons(page, 'Restore purchase');
     await inspectState('nothing-to-restore');
+    await openApp(page, 'purchase=revoked');
+    await page.getByText('Your purchase was').waitFor();
+    await inspectState('revoked');
   },
 
   async failures(page, inspectState) {

@@ -13,6 +13,7 @@ import type { Dose } from '../../types/history.type';
 import { DoseSheet } from '../Dose/DoseSheet';
 import { Column } from '../Layout/Flex';
 import { useScrollContentStyle } from '../Layout/Screen';
+import { ReminderProblemNotice } from '../Reminders/ReminderProblemNotice';
 import { ClockQuestion } from './ClockQuestion';
 import { DoseGroupSection } from './DoseGroupSection';
 import { EarlierToday } from './EarlierToday';
@@ -56,6 +57,7 @@ export function TodayList(): ReactElement {
             <ClockQuestion />
             <TodaySummary />
             <ExcessBanner />
+            <ReminderProblemNotice />
             <YesterdayNotice />
             {collapsedIds.length > 0 && (
               <EarlierToday

@@ -1,4 +1,4 @@
-import { ErrorLog } from '../../helpers/errorLog.helper';
+import type { ErrorLog } from '../../helpers/errorLog.helper';
 import type { History } from '../../types/history.type';
 import type { LocalMonth } from '../../types/primitive.type';
 import type { KeyValueStorage } from '../../types/services.type';
@@ -90,7 +90,10 @@ export async function migrateVersion1Rows(
     ...convertUserData(records, countHistory),
     history: {},
     adherenceIndex: Object.fromEntries(indexEntries),
-    reminders: parseRow(rows, 'reminders', version1RemindersSchema),
+    reminders: {
+      ...parseRow(rows, 'reminders', version1RemindersSchema),
+      dismissedProblem: null,
+    },
   });
   await storage.setMany(migratedRows);
   return migratedRows;
