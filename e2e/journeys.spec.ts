@@ -1,6 +1,18 @@
-import { downloadFile, fillField, fillProfileStep, getControl, longPressDose, openApp, openTab, pasteMultivitamin, pickFile, pressButtons, selectOption, tapControl } from './support/actions';
-import { test } from './support/fixtures';
-
+import {
+  downloadFile,
+  fillField,
+  fillProfileStep,
+  getControl,
+  longPressDose,
+  openApp,
+  openTab,
+  pasteMultivitamin,
+  pickFile,
+  pressButtons,
+  selectOption,
+  tapControl,
+} from './support/actions';
+import { expect, test } from './support/fixtures';
 
 test('a new user pastes a label, logs it and finds the totals after a reload', async ({
   page,

@@ -1,7 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
-import { fillProfileStep, getControl, openApp, pressButtons, selectOption } from './support/actions';
-import { test } from './support/fixtures';
-
+import {
+  fillProfileStep,
+  getControl,
+  openApp,
+  pressButtons,
+  selectOption,
+} from './support/actions';
+import { expect, test } from './support/fixtures';
 
 // The narrowest phone, less the height of its keyboard.
 test.use({ viewport: { width: 320, height: 360 } });

@@ -42,9 +42,9 @@ export function escapeHtml(text: string): string {
     .replaceAll("'", '&#39;');
 }
 
-/** Stops a line from breaking after a number, as in "8:00 AM" or "2 capsules". */
+/** Stops a line from breaking after a number or inside a date: "8:00 AM", "2 capsules", "Jun 17". */
 export function insertNonBreakingSpaces(text: string): string {
-  return text.replace(/(\d) /g, '$1\u00A0');
+  return text.replace(/(\d|\b[A-Z][a-z]{2}(?= \d)) /g, '$1\u00A0');
 }
 
 const MAX_SHORT_NAME_LENGTH = 28;

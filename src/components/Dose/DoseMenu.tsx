@@ -104,7 +104,7 @@ export function DoseMenu({
           <MenuRow
             icon="pause"
             title="Not needed today"
-            subtitle="Pauses it until tomorrow, and keeps your streak"
+            subtitle="A pause that keeps your streak"
             onPress={pauseForToday}
           />
         )}

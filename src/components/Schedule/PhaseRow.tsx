@@ -6,13 +6,37 @@ import {
   formatPhaseDates,
   formatPhaseTitle,
 } from '../../helpers/schedule.helper';
-import { joinDetails } from '../../helpers/text.helper';
+import {
+  capitalizeText,
+  insertNonBreakingSpaces,
+  joinDetails,
+} from '../../helpers/text.helper';
 import { useLocale } from '../../hooks/app/useLocale';
 import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
 import type { LocalDate } from '../../types/primitive.type';
+import type { Phase } from '../../types/schedule.type';
+import type { LocaleSettings } from '../../types/services.type';
 import type { ServingUnitLabel } from '../../types/supplement.type';
+import { Caption } from '../Display/AppText';
 import { ListRow, type ListRowProps } from '../Display/ListRow';
 import { DayCircle } from './DayCircle';
+
+function describeDoses(
+  phase: Phase,
+  unitLabel: ServingUnitLabel,
+  locale: LocaleSettings,
+): string {
+  const foodSlotCount = phase.doseSlots.filter(
+    ({ withFood }) => withFood,
+  ).length;
+  return joinDetails([
+    describePhase(phase, unitLabel, locale),
+    foodSlotCount > 0 &&
+      (foodSlotCount === phase.doseSlots.length
+        ? 'with food'
+        : `${foodSlotCount} with food`),
+  ]);
+}
 
 interface PhaseRowProps extends Omit<ListRowProps, 'title'> {
   phaseIndex: number;
@@ -34,10 +58,7 @@ export function PhaseRow({
   const locale = useLocale();
   const isCompact = useIsCompactLayout();
   const subtitle = period
-    ? joinDetails([
-        describePhase(period.phase, unitLabel, locale),
-        formatPhaseDates(period, today),
-      ])
+    ? describeDoses(period.phase, unitLabel, locale)
     : 'The schedule isn’t complete yet';
   return (
     <ListRow
@@ -57,8 +78,12 @@ export function PhaseRow({
           ? formatPhaseTitle(phaseIndex, period.dayCount)
           : `Phase ${phaseIndex + 1}`
       }
-      subtitle={subtitle}
+      subtitle={insertNonBreakingSpaces(subtitle)}
       {...rowProps}
-    />
+    >
+      {period && (
+        <Caption>{capitalizeText(formatPhaseDates(period, today))}</Caption>
+      )}
+    </ListRow>
   );
 }

@@ -10,7 +10,10 @@ import {
   type ShoppingFormat,
 } from '../../helpers/shopping.helper';
 import { formatStockUnits } from '../../helpers/supplement.helper';
-import { joinDetails } from '../../helpers/text.helper';
+import {
+  insertNonBreakingSpaces,
+  joinDetails,
+} from '../../helpers/text.helper';
 import { useAnnouncement } from '../../hooks/appearance/useAnnouncement';
 import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
@@ -66,7 +69,7 @@ export function ShoppingRow({
       }
       title={supplement.name}
       titleColor={refill && 'textSecondary'}
-      subtitle={refillText ?? needText}
+      subtitle={insertNonBreakingSpaces(refillText ?? needText)}
       trailing={!isCompact && button}
     >
       {isCompact && <Row style={styles.button}>{button}</Row>}

@@ -6,6 +6,7 @@ import { getLatestRevision } from '../../domain/supplements/revisions';
 import { formatDateInSentence } from '../../helpers/date.helper';
 import { formatUnits } from '../../helpers/number.helper';
 import { formatStockForecast } from '../../helpers/stock.helper';
+import { insertNonBreakingSpaces } from '../../helpers/text.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useLocale } from '../../hooks/app/useLocale';
 import type { Stock, StockForecast } from '../../types/stock.type';
@@ -56,7 +57,9 @@ export function StockSummary({
               variant="heading"
               color={forecast.isLow ? 'summaryAmber' : 'onSummary'}
             >
-              {stockUnits === '0' ? 'Out of stock' : headline}
+              {stockUnits === '0'
+                ? 'Out of stock'
+                : insertNonBreakingSpaces(headline)}
             </AppText>
           </Column>
           <Button

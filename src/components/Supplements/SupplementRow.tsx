@@ -80,7 +80,7 @@ export const SupplementRow = memo(function SupplementRow({
         align={isCompact ? undefined : 'right'}
         color={forecast.isLow ? 'warning' : 'text'}
       >
-        {formatStockForecast(forecast, today)}
+        {insertNonBreakingSpaces(formatStockForecast(forecast, today))}
       </Caption>
       <Caption align={isCompact ? undefined : 'right'}>
         {formatUnits(stockUnits, servingUnitLabel, locale)}

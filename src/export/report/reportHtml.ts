@@ -15,7 +15,7 @@ import {
   formatPercent,
   joinDetails,
 } from '../../helpers/text.helper';
-import { renderHtml, type Markup } from './markup';
+import { renderDocument, renderHtml, type Markup } from './markup';
 import { renderExcesses } from './reportExcesses';
 import { formatCompletionCounts, type ReportFormat } from './reportFormat';
 import { renderNutrientTable } from './reportNutrients';
@@ -74,7 +74,6 @@ function renderSupplementSections(
     ${ended.length > 0 && renderSection(`Paused or ended in this period (${ended.length})`, ended)}`;
 }
 
-/** A self-contained document. Its policy blocks scripts and every request. */
 export function renderReportHtml(
   summary: ReportSummary,
   format: ReportFormat,
@@ -82,16 +81,7 @@ export function renderReportHtml(
   const nutrientSection =
     summary.nutrients.length > 0 &&
     renderHtml`<section><h2>Nutrients taken from supplements</h2>${renderNutrientTable(summary, format)}</section>`;
-  return renderHtml`<!DOCTYPE html>
-    <html lang="en">
-      <head>
-        <meta charset="utf-8">
-        <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
-        <title>Supplement report</title>
-        ${REPORT_STYLES}
-      </head>
-      <body>
-        ${renderHeader(summary, format)}
+  const body = renderHtml`${renderHeader(summary, format)}
         ${renderExcesses(summary, format)}
         ${summary.hasRecords ? renderAdherence(summary, format) : NO_RECORDS_NOTICE}
         ${renderSupplementSections(summary, format)}
@@ -99,7 +89,6 @@ export function renderReportHtml(
         <footer>
           <p>Self-reported: a dose that was not logged counts as not taken. A streak counts days on which every scheduled dose was taken. Food, drink and medicines are not counted. Targets and limits are those of the current profile. ${REFERENCE_SOURCE}</p>
           <p>Made with Vitasprig on ${formatDate(format.today, 'long')}. For information only, not for diagnosis or treatment.</p>
-        </footer>
-      </body>
-    </html>`.html;
+        </footer>`;
+  return renderDocument('Supplement report', REPORT_STYLES, body);
 }
