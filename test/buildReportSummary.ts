@@ -1,11 +1,11 @@
 import { listDoses } from '../src/domain/doses/doses';
-import { listNutrientReferences } from '../src/domain/nutrients/referenceValues';
 import {
   listDailyTotals,
   listReportMonths,
   summarizeRange,
   type ReportSummary,
 } from '../src/domain/report/reportSummary';
+import { createReferenceLookup } from '../src/domain/safety/medicines/personalReferences';
 import type { DateRange } from '../src/types/primitive.type';
 import {
   buildAdherenceSource,
@@ -14,6 +14,7 @@ import {
   DEFAULT_DATE,
   type UserDataOptions,
 } from './builders';
+import { listTestFindings } from './safetyBuilders';
 
 /** Summarizes at noon on `DEFAULT_DATE`. By default the range is that date alone. */
 export function buildReportSummary({
@@ -28,7 +29,8 @@ export function buildReportSummary({
   );
   const context = {
     source: buildAdherenceSource(supplements, doseLogs),
-    references: listNutrientReferences(buildProfile(profile), DEFAULT_DATE),
+    getReferences: createReferenceLookup(buildProfile(profile)),
+    findings: listTestFindings(supplements, profile),
     range: { startDate, endDate },
     now: { date: DEFAULT_DATE, time: '12:00' },
     todayDoses: listDoses(supplements, DEFAULT_DATE, todayLogs),

@@ -10,7 +10,7 @@ import { BACKUP_SLICE_NAMES } from '../src/storage/rowDescriptors';
 import type { AdherenceSource } from '../src/types/adherence.type';
 import type { DoseLog, History } from '../src/types/history.type';
 import type { ClockReading } from '../src/types/primitive.type';
-import type { Profile } from '../src/types/profile.type';
+import { INITIAL_SAFETY_FIELDS, type Profile } from '../src/types/profile.type';
 import type { DoseSlot, Schedule } from '../src/types/schedule.type';
 import { stockSchema, type Stock } from '../src/types/stock.type';
 import type {
@@ -46,7 +46,7 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     remindersOn: true,
     lowStockAlertsOn: true,
     namesInNotificationsOn: false,
-    acceptedTotals: {},
+    ...INITIAL_SAFETY_FIELDS,
     lastBackupDate: null,
     ...overrides,
   };

@@ -4,7 +4,10 @@ import { createId } from '../../src/helpers/id.helper';
 import { EMPTY_STATE } from '../../src/storage/emptyState';
 import { BACKUP_SLICE_NAMES } from '../../src/storage/rowDescriptors';
 import type { LocalDate } from '../../src/types/primitive.type';
-import type { Profile } from '../../src/types/profile.type';
+import {
+  INITIAL_SAFETY_FIELDS,
+  type Profile,
+} from '../../src/types/profile.type';
 import type { UserData } from '../../src/types/userData.type';
 
 const AGE_IN_DAYS = Math.round(30.5 * 365.25);
@@ -21,7 +24,7 @@ export function createSampleProfile(today: LocalDate): Profile {
     remindersOn: true,
     lowStockAlertsOn: true,
     namesInNotificationsOn: false,
-    acceptedTotals: {},
+    ...INITIAL_SAFETY_FIELDS,
     lastBackupDate: null,
   };
 }

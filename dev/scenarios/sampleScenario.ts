@@ -1,4 +1,5 @@
 import { addDays, countDaysBetween } from '../../src/domain/common/localDate';
+import { createId } from '../../src/helpers/id.helper';
 import { readClock } from '../../src/store/thunks/clockThunks';
 import type { Dose } from '../../src/types/history.type';
 import type { LocalDate } from '../../src/types/primitive.type';
@@ -57,7 +58,7 @@ function getSampleStatus(
     : 'taken';
 }
 
-/** Four months of use, with a timing conflict, zinc over its UL and magnesium running low. */
+/** Four months of use, with a medicine, two timing conflicts, zinc over its UL and magnesium running low. */
 export function createSampleScenario(clock: Clock): UserData {
   const today = readClock(clock).now.date;
   const startDate = addDays(today, -HISTORY_DAY_COUNT);
@@ -66,7 +67,7 @@ export function createSampleScenario(clock: Clock): UserData {
     'magnesium-glycinate': '50',
     melatonin: '48',
   };
-  return simulateUsage(
+  const userData = simulateUsage(
     SAMPLE_SUPPLEMENT_OPTIONS.map(options =>
       createCatalogSupplement(
         options,
@@ -82,4 +83,13 @@ export function createSampleScenario(clock: Clock): UserData {
         date === recountDate ? recounts[catalogId ?? ''] : undefined,
     },
   );
+  const medicines = [
+    {
+      id: createId(),
+      name: 'levothyroxine',
+      alias: 'Synthroid',
+      times: ['06:30'],
+    },
+  ];
+  return { ...userData, profile: { ...userData.profile, medicines } };
 }

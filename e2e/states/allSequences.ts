@@ -1,4 +1,5 @@
 import { DAILY_SEQUENCES } from './dailyStates';
+import { SAFETY_SEQUENCES } from './safetyStates';
 import { SETTINGS_SEQUENCES } from './settingsStates';
 import { START_SEQUENCES } from './startStates';
 import { SUPPLEMENT_SEQUENCES } from './supplementStates';
@@ -8,5 +9,6 @@ export const ALL_SEQUENCES = Object.entries({
   ...START_SEQUENCES,
   ...DAILY_SEQUENCES,
   ...SUPPLEMENT_SEQUENCES,
+  ...SAFETY_SEQUENCES,
   ...SETTINGS_SEQUENCES,
 });

@@ -27,7 +27,7 @@ export const DAILY_SEQUENCES: Record<string, StateSequence> = {
     await pressButtons(page, 'Take all');
     await scrollToText(page, 'All done for today');
     await inspectState('all-done');
-    await pressButtons(page, '1 change clears');
+    await pressButtons(page, 'Some doses are close together');
     await inspectState('planner');
     await openApp(page, 'scenario=sample', '2027-01-08T21:32:00-05:00');
     await inspectState('evening');
@@ -47,7 +47,9 @@ export const DAILY_SEQUENCES: Record<string, StateSequence> = {
     await inspectState('over-limit');
     await scrollToText(page, 'Taken in the last 14 days');
     await inspectState('explanation');
-    await tapControl(getControl(page, 'switch', 'My clinician advised this'));
+    await scrollToText(page, 'Europe’s figure is lower');
+    await inspectState('european-limit');
+    await pressButtons(page, 'Zinc is over', 'My clinician advised this');
     await pressButtons(page, 'Back', 'Folate');
     await inspectState('two-totals');
     await pressButtons(page, 'Back', 'Creatine');

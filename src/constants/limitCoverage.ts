@@ -7,9 +7,11 @@ export const LIMIT_COVERAGE: Record<string, string> = {
   folate:
     'Your target is in dietary folate equivalents (DFE), but the limit is in mcg of synthetic folate from supplements and fortified food. 1 mcg of folic acid is 1.7 mcg DFE. Vitasprig counts methylfolate toward the limit too.',
   niacin:
-    'The limit counts niacin from supplements and fortified food, whether nicotinic acid or niacinamide. Niacin naturally in food doesn’t count.',
+    'The limit counts niacin from supplements and fortified food, whether nicotinic acid or niacinamide. Niacin naturally in food doesn’t count. Europe’s EFSA has one limit for each form: for adults, 10 mg of nicotinic acid and 900 mg of niacinamide.',
   magnesium:
     'The limit counts only supplements and medicines, while the target includes food. That is why the limit can be lower than the target.',
+  sodium:
+    'Sodium has no upper limit. This is the intake above which less sodium lowers the risk of chronic disease. It includes the salt in food, which adds to this total.',
   caffeine:
     'This is guidance from the European Food Safety Authority (EFSA), not a US upper limit. It covers all caffeine, so coffee, tea and energy drinks add to this total.',
 };

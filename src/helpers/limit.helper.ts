@@ -1,17 +1,21 @@
 import { hasSeparateLimitIntake } from '../domain/nutrients/nutrientTotals';
-import type { LimitExcess } from '../types/nutrient.type';
+import type { LimitExcess, NutrientLimit } from '../types/nutrient.type';
 import type { LocaleSettings } from '../types/services.type';
 import { formatAmount } from './number.helper';
 import {
   formatIntake,
   formatLimitIntake,
   formatNameInSentence,
+  LIMIT_KIND_NAMES,
 } from './nutrient.helper';
 import { formatList } from './text.helper';
 
-/** "your upper limit", or "EFSA’s guidance", which is never called an upper limit. */
-export function describeLimit({ limit }: LimitExcess): string {
-  return limit.kind === 'UL' ? 'your upper limit' : 'EFSA’s guidance';
+/** "your upper limit", "the US guidance", "EFSA’s safe level". */
+export function describeLimit({ limit }: Pick<LimitExcess, 'limit'>): string {
+  if (limit.authority === 'EFSA') {
+    return `EFSA’s ${LIMIT_KIND_NAMES[limit.kind]}`;
+  }
+  return limit.kind === 'UL' ? 'your upper limit' : 'the US guidance';
 }
 
 /** "45 mg", or "540 mg (1,080 mg toward the limit)". */
@@ -25,13 +29,17 @@ export function formatExcessIntake(
     : intake;
 }
 
+/** "limit", "safe level" or "guidance". */
+export function getShortLimitName({ kind }: NutrientLimit): string {
+  return kind === 'UL' ? 'limit' : LIMIT_KIND_NAMES[kind];
+}
+
 /** "The limit is 40 mg." */
 export function formatLimitSentence(
   { nutrient, limit }: LimitExcess,
   locale: LocaleSettings,
 ): string {
-  const name = limit.kind === 'UL' ? 'limit' : 'guidance';
-  return `The ${name} is ${formatAmount(limit.amount, nutrient.unit, locale)}.`;
+  return `The ${getShortLimitName(limit)} is ${formatAmount(limit.amount, nutrient.unit, locale)}.`;
 }
 
 /** "zinc and vitamin D". */

@@ -1,7 +1,10 @@
 import {
+  addDecimals,
+  isGreaterThan,
   isZero,
   normalizeDecimal,
   roundDecimal,
+  subtractDecimals,
 } from '../domain/common/decimal';
 import type { Decimal } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
@@ -66,6 +69,20 @@ export function formatLabelAmount(
   return exactAmount === roundDecimal(amount, MAX_FRACTION_DIGITS)
     ? `${applySeparators(exactAmount, locale)} ${formatAmountUnit(unit)}`.trim()
     : formatAmount(amount, unit, locale);
+}
+
+/** Like `formatAmount`, but an amount above `bound` is never rounded down to it: 40.004 is not 40. */
+export function formatAmountAgainst(
+  amount: Decimal,
+  bound: Decimal,
+  unit: string,
+  locale: LocaleSettings,
+): string {
+  if (!isGreaterThan(amount, bound)) {
+    return formatAmount(amount, unit, locale);
+  }
+  const difference = roundForDisplay(subtractDecimals(amount, bound));
+  return formatLabelAmount(addDecimals(bound, difference), unit, locale);
 }
 
 export function pluralizeUnitLabel(label: ServingUnitLabel): string {

@@ -1,3 +1,8 @@
+import {
+  convertToIu,
+  isEnteredInIu,
+} from '../domain/nutrients/internationalUnits';
+import { hasIntake } from '../domain/nutrients/nutrientTotals';
 import type {
   Intake,
   Nutrient,
@@ -6,13 +11,20 @@ import type {
 } from '../types/nutrient.type';
 import type { Decimal } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
-import { formatAmount } from './number.helper';
+import type { Portion } from '../types/timing.type';
+import { formatAmount, formatAmountAgainst } from './number.helper';
 import { capitalizeText } from './text.helper';
 
-const LIMIT_NAMES: Record<NutrientLimit['kind'], string> = {
+export const LIMIT_KIND_NAMES: Record<NutrientLimit['kind'], string> = {
   UL: 'upper limit',
-  guidance: 'EFSA guidance',
+  safeLevel: 'safe level',
+  guidance: 'guidance',
 };
+
+/** With a `limit`, an amount just above it keeps the digits that show so. */
+type DisplayedIntake = Intake &
+  Pick<NutrientReference, 'nutrient'> &
+  Partial<Pick<NutrientReference, 'limit'>>;
 
 /** The name within a sentence: "vitamin D" and "zinc", but "EPA" and "L-theanine". */
 export function formatNameInSentence({ name }: Nutrient): string {
@@ -32,18 +44,50 @@ export function formatTargetAmount(
   );
 }
 
-export function formatIntake(
-  { nutrient, intakeTowardTarget }: Intake & { nutrient: Nutrient },
+export function formatLimitIntake(
+  { nutrient, limit, intakeTowardUpperLimit }: DisplayedIntake,
   locale: LocaleSettings,
 ): string {
-  return formatTargetAmount(intakeTowardTarget, nutrient, locale);
+  return limit
+    ? formatAmountAgainst(
+        intakeTowardUpperLimit,
+        limit.amount,
+        nutrient.unit,
+        locale,
+      )
+    : formatAmount(intakeTowardUpperLimit, nutrient.unit, locale);
 }
 
-export function formatLimitIntake(
-  { nutrient, intakeTowardUpperLimit }: Intake & { nutrient: Nutrient },
+export function formatIntake(
+  intake: DisplayedIntake,
   locale: LocaleSettings,
 ): string {
-  return formatAmount(intakeTowardUpperLimit, nutrient.unit, locale);
+  const { nutrient, intakeTowardTarget, intakeTowardUpperLimit } = intake;
+  return hasIntake(intake) && intakeTowardTarget === intakeTowardUpperLimit
+    ? formatLimitIntake(intake, locale)
+    : formatTargetAmount(intakeTowardTarget, nutrient, locale);
+}
+
+/** "2,000 IU". Null unless the label of one of `portions` uses IU. */
+export function formatIuIntake(
+  intake: DisplayedIntake,
+  portions: readonly Portion[],
+  locale: LocaleSettings,
+): string | null {
+  const nutrientId = intake.nutrient.id;
+  return isEnteredInIu(portions, nutrientId)
+    ? formatAmount(convertToIu(nutrientId, intake), 'IU', locale)
+    : null;
+}
+
+/** "50 mcg (2,000 IU)", or "50 mcg" when no label of `portions` uses IU. */
+export function formatIntakeAsEntered(
+  intake: DisplayedIntake,
+  portions: readonly Portion[],
+  locale: LocaleSettings,
+): string {
+  const iuText = formatIuIntake(intake, portions, locale);
+  return formatIntake(intake, locale) + (iuText ? ` (${iuText})` : '');
 }
 
 /** "RDA 8 mg" or "No target set". */
@@ -61,7 +105,9 @@ export function formatLimit(
   { nutrient, limit }: NutrientReference,
   locale: LocaleSettings,
 ): string {
-  return limit
-    ? `${capitalizeText(LIMIT_NAMES[limit.kind])} ${formatAmount(limit.amount, nutrient.unit, locale)}`
-    : 'No limit set';
+  if (!limit) {
+    return 'No limit set';
+  }
+  const prefix = limit.authority === 'EFSA' ? 'EFSA ' : '';
+  return `${capitalizeText(prefix + LIMIT_KIND_NAMES[limit.kind])} ${formatAmount(limit.amount, nutrient.unit, locale)}`;
 }

@@ -1,7 +1,7 @@
 import { getAgeInMonths } from '../domain/common/localDate';
 import { getAgeBand } from '../domain/nutrients/referenceValues';
 import type { LocalDate } from '../types/primitive.type';
-import type { Demographics, LifeStage, Sex } from '../types/profile.type';
+import type { ReferenceGroup, LifeStage, Sex } from '../types/profile.type';
 import { formatCount } from './text.helper';
 
 export const SEX_NAMES: Record<Sex, string> = {
@@ -40,7 +40,7 @@ export function formatAgeBand(birthDate: LocalDate, today: LocalDate): string {
 
 /** The group whose reference values apply: "Female, 31–50", "Pregnant, 19–30". */
 export function formatReferenceGroup(
-  { birthDate, sex, lifeStage }: Demographics,
+  { birthDate, sex, lifeStage }: ReferenceGroup,
   today: LocalDate,
 ): string {
   const groupName =

@@ -12,6 +12,9 @@ import { CatalogScreen } from '../screens/Editor/CatalogScreen';
 import { PasteLabelScreen } from '../screens/Editor/PasteLabelScreen';
 import { SupplementEditorScreen } from '../screens/Editor/SupplementEditorScreen';
 import { HistoryDayScreen } from '../screens/History/HistoryDayScreen';
+import { MedicineScreen } from '../screens/Medicines/MedicineScreen';
+import { MedicineSearchScreen } from '../screens/Medicines/MedicineSearchScreen';
+import { MedicinesScreen } from '../screens/Medicines/MedicinesScreen';
 import { NutrientDetailScreen } from '../screens/Nutrients/NutrientDetailScreen';
 import { OnboardingDisclaimerScreen } from '../screens/Onboarding/OnboardingDisclaimerScreen';
 import { OnboardingNotificationsScreen } from '../screens/Onboarding/OnboardingNotificationsScreen';
@@ -19,6 +22,7 @@ import { OnboardingProfileScreen } from '../screens/Onboarding/OnboardingProfile
 import { WelcomeScreen } from '../screens/Onboarding/WelcomeScreen';
 import { ReportPreviewScreen } from '../screens/Report/ReportPreviewScreen';
 import { ReportScreen } from '../screens/Report/ReportScreen';
+import { SafetyCheckScreen } from '../screens/Safety/SafetyCheckScreen';
 import { TimingPlannerScreen } from '../screens/Safety/TimingPlannerScreen';
 import { AboutScreen } from '../screens/Settings/AboutScreen';
 import { BackupScreen } from '../screens/Settings/BackupScreen';
@@ -112,6 +116,10 @@ const ROUTES_BY_PHASE: Record<AppPhase, ReactElement> = {
       <Stack.Screen name="StockHistory" component={StockHistoryScreen} />
       <Stack.Screen name="NutrientDetail" component={NutrientDetailScreen} />
       <Stack.Screen name="TimingPlanner" component={TimingPlannerScreen} />
+      <Stack.Screen name="SafetyCheck" component={SafetyCheckScreen} />
+      <Stack.Screen name="Medicines" component={MedicinesScreen} />
+      <Stack.Screen name="MedicineSearch" component={MedicineSearchScreen} />
+      <Stack.Screen name="Medicine" component={MedicineScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />

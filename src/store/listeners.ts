@@ -1,13 +1,19 @@
-import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
+import {
+  createListenerMiddleware,
+  isAnyOf,
+  type Middleware,
+} from '@reduxjs/toolkit';
 import { EMPTY_STATE } from '../storage/emptyState';
 import type { PersistedState } from '../types/persistedState.type';
-import { stateHydrated } from './actions';
+import { stateHydrated, supplementsChanged } from './actions';
 import type { AppDispatch, RootState } from './rootReducer';
 import { historyMonthLoaded } from './slices/historyReducer';
+import { profileChanged } from './slices/profileSlice';
 import { listCurrentMonths } from './thunks/clockThunks';
 import { loadHistoryMonths } from './thunks/historyThunks';
 import { syncNotifications } from './thunks/notificationSyncThunks';
 import { saveState } from './thunks/persistenceThunks';
+import { reconcileAcknowledgments } from './thunks/safetyThunks';
 
 /** Keeps rescheduling off the path of a tap, and merges a burst of taps. */
 const NOTIFICATION_SYNC_DELAY_MS = 400;
@@ -28,13 +34,17 @@ function needsSave(
   );
 }
 
-/** Synchronizes storage, notifications and the loaded months with the state. */
+/** Synchronizes acknowledgments, storage, notifications and the loaded months with the state. */
 export function createListeners(): Middleware<object, RootState, AppDispatch> {
   const { middleware, startListening } = createListenerMiddleware<
     RootState,
     AppDispatch
   >();
 
+  startListening({
+    matcher: isAnyOf(supplementsChanged, profileChanged),
+    effect: (_action, { dispatch }) => dispatch(reconcileAcknowledgments()),
+  });
   startListening({
     predicate: needsSave,
     effect: (_action, { dispatch }) => void dispatch(saveState()),

@@ -36,9 +36,3 @@ export interface CatalogMatch {
   /** The alias that matched, or null when the name did. */
   matchedAlias: string | null;
 }
-
-/** What a source says about a herb in pregnancy or lactation. */
-export interface LifeStageCaution {
-  text: string;
-  source: string;
-}

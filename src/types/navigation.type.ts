@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ParsedLabel } from './label.type';
+import type { Medicine } from './medicine.type';
 import type { IntakeBasis } from './nutrient.type';
 import type { LocalDate } from './primitive.type';
 import type { Demographics } from './profile.type';
@@ -39,6 +40,11 @@ export type StackRoutes = {
   StockHistory: { supplementId: string };
   NutrientDetail: { nutrientId: string; basis?: IntakeBasis };
   TimingPlanner: undefined;
+  SafetyCheck: undefined;
+  Medicines: undefined;
+  MedicineSearch: { query: string } | undefined;
+  /** The stored medicine, or a new one that is not yet saved. */
+  Medicine: Medicine;
   Settings: undefined;
   EditProfile: undefined;
   About: undefined;

@@ -1,4 +1,4 @@
-import type { Decimal } from './primitive.type';
+import type { Decimal, LocalDate } from './primitive.type';
 import type { LifeStage, Sex } from './profile.type';
 
 export type MassUnit = 'g' | 'mg' | 'mcg';
@@ -30,8 +30,10 @@ export interface ReferenceValue {
 }
 
 export interface NutrientLimit {
-  /** `guidance` is EFSA's figure, and is never labeled as a UL. */
-  kind: 'UL' | 'guidance';
+  /** `US` is the National Academies, whose figures the NIH publishes. */
+  authority: 'US' | 'EFSA';
+  /** Only a `UL` is ever called an upper limit. */
+  kind: 'UL' | 'safeLevel' | 'guidance';
   amount: Decimal;
 }
 
@@ -42,7 +44,14 @@ export interface NutrientReference {
   limit: NutrientLimit | null;
   /** True when other adults have a limit but this person's group has none. */
   hasLimitForOthers: boolean;
+  /** Where EFSA's limit is the lower one: whichever of the two is not in use. */
+  alternativeLimit: NutrientLimit | null;
+  /** True when a medicine makes a steady intake matter more than the target. */
+  needsSteadyIntake: boolean;
 }
+
+/** Returns the references for the age and life stage of a date. */
+export type ReferenceLookup = (date: LocalDate) => readonly NutrientReference[];
 
 /** The two differ for vitamin A, vitamin E and folate. Both are in the nutrient's unit. */
 export interface Intake {
@@ -52,7 +61,7 @@ export interface Intake {
 
 /** `planned` is what was taken plus the slots that are not yet logged. */
 export type IntakeBasis = 'taken' | 'planned';
-export type NutrientStatus = 'over' | 'met' | 'under' | 'noTarget';
+export type NutrientStatus = 'over' | 'met' | 'under' | 'steady' | 'noTarget';
 
 export interface NutrientTotal extends NutrientReference, Intake {
   status: NutrientStatus;

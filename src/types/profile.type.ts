@@ -1,23 +1,37 @@
 import { z } from 'zod';
-import {
-  decimalSchema,
-  idSchema,
-  localDateSchema,
-  timestampSchema,
-} from './primitive.type';
+import { acknowledgmentSchema } from './acknowledgment.type';
+import { medicineSchema } from './medicine.type';
+import { idSchema, localDateSchema, timestampSchema } from './primitive.type';
+
+const lifeStageSchema = z.enum(['none', 'pregnant', 'lactating']);
+
+/** Lasts until the next period starts. */
+const lifeStagePeriodSchema = z.object({
+  lifeStage: lifeStageSchema,
+  /** Null covers every earlier date. */
+  startDate: localDateSchema.nullable(),
+});
 
 export const profileSchema = z.object({
   id: idSchema,
   birthDate: localDateSchema,
   sex: z.enum(['female', 'male']),
-  lifeStage: z.enum(['none', 'pregnant', 'lactating']),
+  /** The current life stage. */
+  lifeStage: lifeStageSchema,
+  lifeStageStartDate: lifeStagePeriodSchema.shape.startDate,
+  /** In ascending order of `startDate`. */
+  earlierLifeStages: z.array(lifeStagePeriodSchema),
+  /** True once the user has confirmed a pregnancy of more than 42 weeks. */
+  isLongPregnancyConfirmed: z.boolean(),
+  medicines: z.array(medicineSchema),
+  acknowledgments: z.array(acknowledgmentSchema),
+  /** Warns at EFSA's limit where that is lower than the US one. */
+  europeanLimitsOn: z.boolean(),
   theme: z.enum(['system', 'light', 'dark']),
   disclaimerAcceptedAt: timestampSchema,
   remindersOn: z.boolean(),
   lowStockAlertsOn: z.boolean(),
   namesInNotificationsOn: z.boolean(),
-  /** Per nutrient id, the daily total above its limit that a clinician advised. */
-  acceptedTotals: z.record(idSchema, decimalSchema),
   lastBackupDate: localDateSchema.nullable(),
 });
 
@@ -26,5 +40,25 @@ export type Sex = Profile['sex'];
 export type LifeStage = Profile['lifeStage'];
 export type ThemePreference = Profile['theme'];
 
-/** The part of the profile that selects targets and limits. */
-export type Demographics = Pick<Profile, 'birthDate' | 'sex' | 'lifeStage'>;
+export type LifeStagePeriod = z.infer<typeof lifeStagePeriodSchema>;
+
+/** What selects the targets and limits of one date. */
+export type ReferenceGroup = Pick<Profile, 'birthDate' | 'sex' | 'lifeStage'>;
+
+/** The answers of the profile form. */
+export type Demographics = ReferenceGroup & Pick<Profile, 'lifeStageStartDate'>;
+
+export type LifeStageHistory = Pick<
+  Profile,
+  'lifeStage' | 'lifeStageStartDate' | 'earlierLifeStages'
+>;
+
+/** The profile's safety fields before the user has entered any. */
+export const INITIAL_SAFETY_FIELDS = {
+  lifeStageStartDate: null,
+  earlierLifeStages: [],
+  isLongPregnancyConfirmed: false,
+  medicines: [],
+  acknowledgments: [],
+  europeanLimitsOn: false,
+} satisfies Partial<Profile>;

@@ -4,12 +4,11 @@ import type { Decimal } from './primitive.type';
 export interface InteractionRule {
   id: string;
   kind: 'separate' | 'withFood' | 'together';
-  /** A nutrient id, else a catalog id. */
-  aNutrientOrItemId: string;
-  /** The amount of nutrient A in one dose from which the rule applies. */
-  aMinAmount: Decimal | null;
-  /** Null when the rule concerns food, drink or medicines. */
-  bNutrientOrItemId: string | null;
+  substanceId: string;
+  /** The amount of that nutrient in one dose from which the rule applies. */
+  minAmount: Decimal | null;
+  /** Null when the rule concerns food or drink. */
+  otherSubstanceId: string | null;
   /** Null when the source gives no gap. Such a rule never raises a conflict. */
   minGapHours: number | null;
   title: string;
@@ -17,7 +16,23 @@ export interface InteractionRule {
   source: string;
 }
 
-/** An amount of one product: all that an interaction rule looks at. */
+/** A `separate` rule between two products whose source gives a gap. */
+export interface GapRule extends InteractionRule {
+  otherSubstanceId: string;
+  minGapHours: number;
+}
+
+/** How far a medicine is kept from a supplement, in each order. */
+export interface MedicineGap {
+  /** From the medicine to a later dose of the supplement. */
+  minutesBefore: number;
+  /** From the supplement to a later dose of the medicine. */
+  minutesAfter: number;
+  /** True when taking both with the same meal needs no gap. */
+  allowsSharedMeal: boolean;
+}
+
+/** An amount of one product. */
 export type Portion = Pick<Dose, 'supplement' | 'revision' | 'units'>;
 
 export interface TimingTip {

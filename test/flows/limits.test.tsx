@@ -2,9 +2,15 @@ import { screen } from '@testing-library/react-native';
 import {
   buildDoseLog,
   buildNutrientAmount,
+  buildSingleNutrientSupplement,
   buildSupplement,
 } from '../builders';
 import { renderApp } from '../renderApp';
+import {
+  acknowledgeAll,
+  buildBlend,
+  buildWeeklyVitaminD,
+} from '../safetyBuilders';
 import {
   addNutrientRow,
   fillField,
@@ -32,7 +38,7 @@ describe('the banner on Today', () => {
     await renderApp({ supplements: [zinc, iron] });
 
     expect(
-      screen.getByText('Iron and zinc, as planned today.'),
+      screen.getByText('Iron and zinc are over their limits'),
     ).toBeOnTheScreen();
   });
 
@@ -52,25 +58,29 @@ describe('the banner on Today', () => {
     expect(screen.queryByText(/over your upper limit/)).not.toBeOnTheScreen();
   });
 
-  it('becomes one quiet line when a clinician advised the total', async () => {
+  it('is removed when a clinician advised the total', async () => {
     await renderApp({ supplements: [zinc] });
 
-    await pressButtons('Zinc is over your upper limit');
-    await toggleSwitch('My clinician advised this');
-    await pressButtons('Back');
+    await pressButtons(
+      /^Zinc is over/,
+      /^Zinc is over/,
+      'My clinician advised this',
+      'Back',
+    );
 
     expect(
       screen.queryByText('Zinc is over your upper limit'),
     ).not.toBeOnTheScreen();
-    expect(
-      screen.getByText('Over the limit as your clinician advised: zinc'),
-    ).toBeOnTheScreen();
   });
 
   it('returns when the total rises above the advised one', async () => {
+    const advised = buildSingleNutrientSupplement('zinc', '45', {
+      id: zinc.id,
+    });
+
     await renderApp({
       supplements: [zinc],
-      profile: { acceptedTotals: { zinc: '45' } },
+      profile: acknowledgeAll([advised]),
     });
 
     expect(screen.getByText('Zinc is over your upper limit')).toBeOnTheScreen();
@@ -90,7 +100,7 @@ describe('the Nutrients tab', () => {
   it('still says over limit for an advised total', async () => {
     await renderApp({
       supplements: [zinc],
-      profile: { acceptedTotals: { zinc: '50' } },
+      profile: acknowledgeAll([zinc]),
     });
 
     await openTab('Nutrients');
@@ -136,7 +146,9 @@ describe('the screen of a nutrient', () => {
 
     await openNutrient('Vitamin D');
 
-    expect(screen.getByText('178.57 mcg a day on average')).toBeOnTheScreen();
+    expect(
+      screen.getByText('178.57 mcg (7,143 IU) a day on average'),
+    ).toBeOnTheScreen();
   });
 
   it('offers to record advice on a day between weekly doses', async () => {
@@ -148,8 +160,83 @@ describe('the screen of a nutrient', () => {
 
     await openNutrient('Vitamin D');
 
+    await pressButtons(/^Vitamin D will be over/);
+
+    expect(getControl('button', 'My clinician advised this')).toBeOnTheScreen();
+  });
+
+  it('names a product that is due on another day', async () => {
+    await renderApp({
+      date: '2027-01-13',
+      supplements: [buildWeeklyVitaminD()],
+    });
+
+    await openNutrient('Vitamin D');
+
+    expect(getControl('button', 'Weekly D')).toHaveTextContent(
+      /due Jan 18.*50,000 IU/,
+    );
+  });
+
+  it('shows each product’s part of the limit', async () => {
+    const carotene = buildSupplement({
+      name: 'Carotene',
+      nutrients: [
+        buildNutrientAmount('vitamin-a', '7500', 'mcg', {
+          betaCarotenePercent: '100',
+        }),
+      ],
+    });
+    const retinol = buildSingleNutrientSupplement('vitamin-a', '2.4', {
+      name: 'Retinol',
+    });
+    const multivitamin = buildSupplement({
+      name: 'Multi',
+      nutrients: [
+        buildNutrientAmount('vitamin-a', '900', 'mcg', {
+          betaCarotenePercent: '20',
+        }),
+      ],
+    });
+    await renderApp({ supplements: [carotene, retinol, multivitamin] });
+
+    await openNutrient('Vitamin A');
+
+    expect(getControl('button', 'Carotene')).toHaveTextContent(
+      /Doesn’t count toward the limit/,
+    );
+    expect(getControl('button', 'Retinol')).toHaveTextContent(
+      /80% of the limit/,
+    );
+    expect(getControl('button', 'Multi')).toHaveTextContent(
+      /Counts as 720 mcg, 24% of the limit/,
+    );
+  });
+
+  it('mentions a lower EFSA limit', async () => {
+    await renderApp({
+      supplements: [buildSingleNutrientSupplement('vitamin-b6', '50')],
+    });
+
+    await openNutrient('Vitamin B6');
+
     expect(
-      screen.getByText('Quiets the warning up to 1,250 mcg a day'),
+      screen.getByText(
+        /puts its upper limit at 12 mg a day. The US limit is 100 mg/,
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('warns at the EFSA limit once that setting is on', async () => {
+    await renderApp({
+      supplements: [buildSingleNutrientSupplement('vitamin-b6', '50')],
+    });
+    await openNutrient('Vitamin B6');
+
+    await toggleSwitch('Use Europe’s lower limits');
+
+    expect(
+      screen.getByText('Vitamin B6 is over EFSA’s upper limit'),
     ).toBeOnTheScreen();
   });
 
@@ -200,10 +287,8 @@ describe('the editor', () => {
     await addNutrientRow('Zinc', '30');
 
     expect(
-      screen.getByText(
-        'With Daily multi you would take 55 mg in a day. The limit is 40 mg.',
-      ),
-    ).toBeOnTheScreen();
+      getControl('button', 'Zinc is over your upper limit'),
+    ).toHaveTextContent(/55 mg a day. The limit is 40 mg.*Daily multi/);
   });
 
   it('counts an as-needed supplement as one serving', async () => {
@@ -241,10 +326,14 @@ describe('the editor', () => {
 it('cautions a breastfeeding user on the screen of a herb', async () => {
   await renderApp({
     profile: { lifeStage: 'lactating' },
-    supplements: [buildSupplement({ name: 'Calm', catalogId: 'ashwagandha' })],
+    supplements: [buildBlend('Calm', ['Ashwagandha root'])],
   });
 
   await openSupplement('Calm');
 
-  expect(screen.getByText('A caution for breastfeeding')).toBeOnTheScreen();
+  expect(
+    screen.getByText(
+      'The NIH advises against ashwagandha while breastfeeding.',
+    ),
+  ).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import {
   selectIsDataReady,
   selectListedSupplements,
 } from '../../src/store/selectors/baseSelectors';
+import { selectTimingPlan } from '../../src/store/selectors/timingSelectors';
 import { profileChanged } from '../../src/store/slices/profileSlice';
 import {
   deleteDoseLog,
@@ -158,7 +159,7 @@ export async function performAction(app: ModelApp, action: UserAction) {
         dispatch(setSupplementStatus(supplement.id, action.status))
       );
     case 'acceptTimingPlan':
-      return dispatch(acceptTimingPlan());
+      return dispatch(acceptTimingPlan(selectTimingPlan(getState())));
     case 'confirmClock':
       return selectIsClockBehind(getState()) && dispatch(confirmClockDate());
     case 'wait':

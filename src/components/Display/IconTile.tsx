@@ -6,7 +6,7 @@ import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
 import { useTheme } from '../../hooks/appearance/useTheme';
 import { Icon, type IconName } from './Icon';
 
-const ICON_SIZES = { small: 21, large: 30, hero: 48 };
+const ICON_SIZES = { small: 21, medium: 28, large: 30, hero: 48 };
 
 interface IconTileProps {
   icon: IconName;
@@ -40,6 +40,7 @@ export function IconTile({
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center', alignSelf: 'center' },
   small: { width: 38, height: 38, borderRadius: RADII.field },
+  medium: { width: 56, height: 56, borderRadius: RADII.card },
   large: { width: 60, height: 60, borderRadius: RADII.full },
   hero: { width: 104, height: 104, borderRadius: RADII.full },
 });

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import isDeepEqual from 'fast-deep-equal';
 import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
-import { checkAdditionalDose } from '../../domain/safety/limitChecks';
 import {
   createDoseEntrySchema,
   getInitialTakenAt,
@@ -16,8 +16,7 @@ import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import { useRunOnce } from '../../hooks/common/useRunOnce';
 import { selectNow } from '../../store/selectors/baseSelectors';
-import { selectDoses } from '../../store/selectors/doseSelectors';
-import { selectLimitContext } from '../../store/selectors/nutrientSelectors';
+import { selectDoseFindings } from '../../store/selectors/safetySelectors';
 import type { DoseEntry } from '../../store/thunks/doseThunks';
 import type { Decimal } from '../../types/primitive.type';
 import type { Portion } from '../../types/timing.type';
@@ -26,7 +25,7 @@ import { DateTimeField } from '../Form/DateTimeField';
 import { FieldRow } from '../Form/FieldRow';
 import { StepperField } from '../Form/StepperField';
 import { TimeField } from '../Form/TimeField';
-import { LimitWarningBanner } from '../Nutrients/LimitWarningBanner';
+import { AddedFindingsBanner } from '../Safety/AddedFindingsBanner';
 
 interface DoseEntryFormProps extends DoseEntryTarget {
   /** The product, and the amount that the form starts with. */
@@ -43,10 +42,6 @@ export function DoseEntryForm({
   const { plannedDate, dose } = target;
   const locale = useLocale();
   const now = useAppSelector(selectNow);
-  const limitContext = useAppSelector(selectLimitContext);
-  const otherDoses = useAppSelector(state =>
-    selectDoses(state, plannedDate),
-  ).filter(({ id }) => id !== dose?.id);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(createDoseEntrySchema(target, now, locale)),
     defaultValues: {
@@ -66,16 +61,21 @@ export function DoseEntryForm({
   const takenAt = resolveTakenAt({ date: dateField.value, time }, target, now);
   const minimumDate = dose?.doseSlot ? plannedDate : undefined;
   const typedUnits = createAmountSchema(locale).safeParse(unitsText).data;
-  const warnings = typedUnits
-    ? checkAdditionalDose(
-        { ...portion, units: typedUnits },
-        otherDoses,
-        limitContext,
-      )
-    : [];
+  const findings = useAppSelector(
+    state =>
+      typedUnits
+        ? selectDoseFindings(
+            state,
+            { ...portion, units: typedUnits },
+            dose?.doseSlot ? plannedDate : takenAt.date,
+            dose,
+          )
+        : [],
+    isDeepEqual,
+  );
   // An unchanged time keeps the log's instant and its UTC offset.
   const isTimeUnchanged = isLoggedTime(takenAt, target);
-  const logLabel = warnings.length > 0 ? 'Log it anyway' : 'Log dose';
+  const logLabel = findings.length > 0 ? 'Log it anyway' : 'Log dose';
   return (
     <>
       {minimumDate !== now.date && (
@@ -99,7 +99,7 @@ export function DoseEntryForm({
           label={formatUnitFieldLabel(portion.revision.servingUnitLabel)}
         />
       </FieldRow>
-      <LimitWarningBanner warnings={warnings} />
+      <AddedFindingsBanner findings={findings} />
       <Button
         label={dose?.doseLog ? 'Save' : logLabel}
         onPress={handleSubmit(({ units }) =>

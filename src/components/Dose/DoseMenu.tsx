@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useLocale } from '../../hooks/app/useLocale';
 import { useDoseActions } from '../../hooks/doses/useDoseActions';
 import { selectNow } from '../../store/selectors/baseSelectors';
 import { selectDoseTips } from '../../store/selectors/timingSelectors';
@@ -11,6 +13,7 @@ import type { IconName } from '../Display/Icon';
 import { IconTile } from '../Display/IconTile';
 import { ListRow } from '../Display/ListRow';
 import { TipBanner } from './TipBanner';
+import { describeDoseTip } from './tipText';
 
 interface DoseMenuProps {
   dose: Dose;
@@ -39,8 +42,10 @@ export function DoseMenu({
   const { saveDose, deleteLog } = useDoseActions();
   const now = useAppSelector(selectNow);
   const isToday = now.date === dose.plannedDate;
-  const tips = useAppSelector(state =>
-    isToday ? selectDoseTips(state, dose.plannedDate).get(dose.id) : undefined,
+  const locale = useLocale();
+  const tips = useAppSelector(
+    state => (isToday ? selectDoseTips(state, dose) : []),
+    shallowEqual,
   );
 
   const { supplement, doseSlot, doseLog, status } = dose;
@@ -57,8 +62,8 @@ export function DoseMenu({
   });
   return (
     <>
-      {tips?.map(tip => (
-        <TipBanner key={tip.rule.id} tip={tip} />
+      {tips.map((tip, index) => (
+        <TipBanner key={index} {...describeDoseTip(tip, locale)} />
       ))}
       <DividedList>
         {status === 'skipped' && (

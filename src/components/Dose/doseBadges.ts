@@ -1,10 +1,9 @@
 import type { Dose } from '../../types/history.type';
-import type { TimingTip } from '../../types/timing.type';
 import type { BadgeProps } from '../Display/Badge';
-import { getTipStyle, getTipTitle } from './TipBanner';
+import type { TipText } from './tipText';
 
-function toTipBadge({ rule }: TimingTip): BadgeProps {
-  return { label: getTipTitle(rule), ...getTipStyle(rule) };
+function toTipBadge({ label, tone, icon }: TipText): BadgeProps {
+  return { label, tone, icon };
 }
 
 /** What distinguishes the log of `dose`, if anything. */
@@ -27,10 +26,10 @@ export function findLogBadge({
 
 /** The most important of a conflict, low stock and a food hint. */
 export function findHintBadge(
-  tips: readonly TimingTip[],
+  tips: readonly TipText[],
   lowStockText: string | null,
 ): BadgeProps | undefined {
-  const conflictTip = tips.find(({ rule }) => rule.kind === 'separate');
+  const conflictTip = tips.find(({ tone }) => tone === 'warning');
   if (conflictTip) {
     return toTipBadge(conflictTip);
   }

@@ -10,7 +10,7 @@ import {
 } from '../../helpers/serving.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
-import { selectNutrientReferences } from '../../store/selectors/nutrientSelectors';
+import { selectNutrientReferences } from '../../store/selectors/profileSelectors';
 import { AppText, Caption } from '../Display/AppText';
 import { Field } from '../Form/Field';
 import { TextField } from '../Form/TextField';

@@ -8,11 +8,12 @@ import { formatTime } from '../../helpers/date.helper';
 import { useLocale } from '../../hooks/app/useLocale';
 import type { ControlledTextFieldProps } from './ControlledTextField';
 import { DateTimeField } from './DateTimeField';
+import type { PickerFieldProps } from './PickerField';
 
-interface TimeFieldProps<Values extends FieldValues, Output> extends Pick<
-  ControlledTextFieldProps<Values, Output>,
-  'control' | 'name' | 'hint'
-> {
+interface TimeFieldProps<Values extends FieldValues, Output>
+  extends
+    Pick<ControlledTextFieldProps<Values, Output>, 'control' | 'name'>,
+    Pick<PickerFieldProps, 'hint' | 'isLabelHidden' | 'trailing'> {
   /** A field that is validated again whenever this one changes. */
   dependentName?: FieldPath<Values>;
 }
@@ -20,8 +21,8 @@ interface TimeFieldProps<Values extends FieldValues, Output> extends Pick<
 export function TimeField<Values extends FieldValues, Output>({
   control,
   name,
-  hint,
   dependentName,
+  ...fieldProps
 }: TimeFieldProps<Values, Output>): ReactElement {
   const locale = useLocale();
   const { field, fieldState } = useController({
@@ -36,7 +37,7 @@ export function TimeField<Values extends FieldValues, Output>({
       icon="clock-outline"
       text={formatTime(field.value, locale)}
       value={field.value}
-      hint={hint}
+      {...fieldProps}
       error={fieldState.error?.message}
       onChange={field.onChange}
     />

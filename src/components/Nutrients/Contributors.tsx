@@ -2,35 +2,56 @@ import type { ReactElement } from 'react';
 import {
   containsNutrient,
   filterDosesByBasis,
-  getNutrientIntake,
+  getNutrientTotal,
 } from '../../domain/nutrients/nutrientTotals';
+import { listOtherDaySources } from '../../domain/safety/plan/plannedIntake';
+import { formatDateInSentence } from '../../helpers/date.helper';
 import { formatDoseTime } from '../../helpers/dose.helper';
 import {
   formatIntake,
+  formatIuIntake,
   formatNameInSentence,
 } from '../../helpers/nutrient.helper';
-import { joinDetails } from '../../helpers/text.helper';
+import { describeLimitShare } from '../../helpers/safety/excess.helper';
+import { formatSchedulePattern } from '../../helpers/schedule.helper';
+import {
+  insertNonBreakingSpaces,
+  joinDetails,
+} from '../../helpers/text.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
+import { selectToday } from '../../store/selectors/baseSelectors';
 import { selectTodayDoses } from '../../store/selectors/doseSelectors';
-import type { Dose } from '../../types/history.type';
-import type { IntakeBasis, Nutrient } from '../../types/nutrient.type';
+import { selectPlan } from '../../store/selectors/planSelectors';
+import type { IntakeBasis, NutrientReference } from '../../types/nutrient.type';
+import type { Portion } from '../../types/timing.type';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
 import { Caption } from '../Display/AppText';
 import { Card, CardList } from '../Display/Card';
 import { ListRow } from '../Display/ListRow';
+import { Section } from '../Display/Section';
+
+interface ContributorRowProps {
+  portion: Portion;
+  /** When it is taken. */
+  timing: string;
+  reference: NutrientReference;
+}
 
 function ContributorRow({
-  dose,
-  nutrient,
-}: {
-  dose: Dose;
-  nutrient: Nutrient;
-}): ReactElement {
+  portion,
+  timing,
+  reference,
+}: ContributorRowProps): ReactElement {
   const navigation = useAppNavigation();
   const locale = useLocale();
-  const { supplement, revision } = dose;
+  const { supplement, revision } = portion;
+  const total = getNutrientTotal([portion], reference);
+  const shareText = joinDetails([
+    formatIuIntake(total, [portion], locale),
+    describeLimitShare(total, locale),
+  ]);
   const isDeleted = supplement.archivedAt !== null;
   const openSupplement = (): void =>
     navigation.navigate(
@@ -42,27 +63,27 @@ function ContributorRow({
     <ListRow
       leading={<SupplementAvatar form={revision.form} tint={supplement.tint} />}
       title={supplement.name}
-      subtitle={joinDetails([
-        formatDoseTime(dose, locale),
-        dose.status === 'pending' && 'not taken yet',
-        isDeleted && 'Deleted',
-      ])}
-      value={formatIntake(
-        { nutrient, ...getNutrientIntake([dose], nutrient.id) },
-        locale,
-      )}
+      subtitle={joinDetails([timing, isDeleted && 'Deleted'])}
+      value={formatIntake(total, locale)}
       onPress={isDeleted ? undefined : openSupplement}
-    />
+    >
+      {shareText !== '' && (
+        <Caption>{insertNonBreakingSpaces(shareText)}</Caption>
+      )}
+    </ListRow>
   );
 }
 
+/** Today's doses that hold the nutrient. */
 export function Contributors({
-  nutrient,
+  reference,
   basis,
 }: {
-  nutrient: Nutrient;
+  reference: NutrientReference;
   basis: IntakeBasis;
 }): ReactElement {
+  const locale = useLocale();
+  const { nutrient } = reference;
   const doses = filterDosesByBasis(
     useAppSelector(selectTodayDoses),
     basis,
@@ -79,8 +100,50 @@ export function Contributors({
   return (
     <CardList>
       {doses.map(dose => (
-        <ContributorRow key={dose.id} dose={dose} nutrient={nutrient} />
+        <ContributorRow
+          key={dose.id}
+          portion={dose}
+          timing={joinDetails([
+            formatDoseTime(dose, locale),
+            dose.status === 'pending' && 'not taken yet',
+          ])}
+          reference={reference}
+        />
       ))}
     </CardList>
+  );
+}
+
+/** The products that hold the nutrient but are not due today. */
+export function OtherDayContributors({
+  reference,
+}: {
+  reference: NutrientReference;
+}): ReactElement | null {
+  const locale = useLocale();
+  const today = useAppSelector(selectToday);
+  const sources = listOtherDaySources(
+    useAppSelector(selectPlan),
+    reference.nutrient.id,
+  );
+  if (sources.length === 0) {
+    return null;
+  }
+  return (
+    <Section title="On other days">
+      <CardList>
+        {sources.map(({ portion, schedule, nextDate }) => (
+          <ContributorRow
+            key={`${portion.supplement.id} ${nextDate}`}
+            portion={portion}
+            timing={joinDetails([
+              formatSchedulePattern(schedule, locale),
+              nextDate && `due ${formatDateInSentence(nextDate, today)}`,
+            ])}
+            reference={reference}
+          />
+        ))}
+      </CardList>
+    </Section>
   );
 }

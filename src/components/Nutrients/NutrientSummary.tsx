@@ -1,9 +1,17 @@
 import type { ReactElement } from 'react';
 import { subtractDecimals } from '../../domain/common/decimal';
-import { hasIntake, isOverLimit } from '../../domain/nutrients/nutrientTotals';
+import {
+  filterDosesByBasis,
+  hasIntake,
+  isOverLimit,
+} from '../../domain/nutrients/nutrientTotals';
+import { getShortLimitName } from '../../helpers/limit.helper';
 import { formatAmount } from '../../helpers/number.helper';
-import { formatIntake } from '../../helpers/nutrient.helper';
+import { formatIntake, formatIuIntake } from '../../helpers/nutrient.helper';
+import { joinDetails } from '../../helpers/text.helper';
+import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
+import { selectTodayDoses } from '../../store/selectors/doseSelectors';
 import type { IntakeBasis, NutrientTotal } from '../../types/nutrient.type';
 import { AppText, Caption } from '../Display/AppText';
 import { Badge } from '../Display/Badge';
@@ -26,12 +34,16 @@ export function NutrientSummary({
     subtractDecimals(total.intakeTowardUpperLimit, total.limit.amount);
   const excessLabel =
     excessAmount &&
-    `${formatAmount(excessAmount, total.nutrient.unit, locale)} over limit`;
+    `${formatAmount(excessAmount, total.nutrient.unit, locale)} over ${getShortLimitName(total.limit)}`;
+  const doses = filterDosesByBasis(useAppSelector(selectTodayDoses), basis);
   return (
     <SummaryCard>
       <Column>
         <Caption color="onSummarySecondary">
-          {basis === 'planned' ? 'Planned today' : 'Taken today'}
+          {joinDetails([
+            basis === 'planned' ? 'Planned today' : 'Taken today',
+            formatIuIntake(total, doses, locale),
+          ])}
         </Caption>
         <SpacedRow>
           <AppText variant="title" color="onSummary">

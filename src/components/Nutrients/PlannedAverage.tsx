@@ -1,19 +1,15 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { isOverLimit } from '../../domain/nutrients/nutrientTotals';
 import {
-  getPlannedDailyAverage,
-  isExcessAccepted,
-} from '../../domain/safety/limitChecks';
-import { PROJECTION_DAY_COUNT } from '../../domain/schedule/schedule';
+  getLongRunAverage,
+  isDaily,
+  listNutrientRegimens,
+} from '../../domain/safety/plan/plannedIntake';
 import { describeLimit } from '../../helpers/limit.helper';
-import { formatIntake } from '../../helpers/nutrient.helper';
+import { formatIntakeAsEntered } from '../../helpers/nutrient.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
-import {
-  selectActiveSupplements,
-  selectToday,
-} from '../../store/selectors/baseSelectors';
-import { selectLimitContext } from '../../store/selectors/nutrientSelectors';
+import { selectPlan } from '../../store/selectors/planSelectors';
 import type { NutrientReference } from '../../types/nutrient.type';
 import { Banner } from '../Feedback/Banner';
 
@@ -24,30 +20,24 @@ export function PlannedAverage({
   reference: NutrientReference;
 }): ReactElement | null {
   const locale = useLocale();
-  const today = useAppSelector(selectToday);
-  const supplements = useAppSelector(selectActiveSupplements);
-  const { acceptedTotals } = useAppSelector(selectLimitContext);
-  const average = useMemo(
-    () => getPlannedDailyAverage(supplements, reference, today),
-    [supplements, reference, today],
+  const regimens = listNutrientRegimens(
+    useAppSelector(selectPlan),
+    reference.nutrient.id,
   );
-  if (!average) {
+  if (regimens.every(isDaily)) {
     return null;
   }
-  const withinLimit = average.limit ? ' That is within the limit.' : '';
-  const limitStatusText = isOverLimit(average)
-    ? ` That is over ${describeLimit(average)}.`
-    : withinLimit;
+  const average = getLongRunAverage(regimens, reference);
+  const { limit } = average;
+  const limitStatusText = limit
+    ? ` That is ${isOverLimit(average) ? 'over' : 'within'} ${describeLimit({ limit })}.`
+    : '';
   return (
     <Banner
-      tone={
-        isOverLimit(average) && !isExcessAccepted(average, acceptedTotals)
-          ? 'danger'
-          : 'info'
-      }
+      tone="info"
       icon="calendar-range"
-      title={`${formatIntake(average, locale)} a day on average`}
-      message={`Your schedule varies, so this is spread over the next ${PROJECTION_DAY_COUNT} days.${limitStatusText}`}
+      title={`${formatIntakeAsEntered(average, regimens, locale)} a day on average`}
+      message={`Your schedule varies, so this counts the days off too.${limitStatusText}`}
     />
   );
 }

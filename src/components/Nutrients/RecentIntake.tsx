@@ -43,7 +43,7 @@ function IntakeCard({
 }): ReactElement {
   const locale = useLocale();
   const totals = useAppSelector(state =>
-    selectDailyTakenTotals(state, reference, range),
+    selectDailyTakenTotals(state, reference.nutrient.id, range),
   );
   if (!totals.some(hasIntake)) {
     return (

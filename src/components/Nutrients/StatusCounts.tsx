@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { hasIntake } from '../../domain/nutrients/nutrientTotals';
 import type { NutrientTotal } from '../../types/nutrient.type';
-import { AppText } from '../Display/AppText';
 import { SummaryCard } from '../Display/Card';
-import { SummaryTile } from '../Display/SummaryTile';
-import { Row } from '../Layout/Flex';
+import { CountTiles } from '../Display/CountTiles';
 
 const TILES = [
   { status: 'over', label: 'over limit', color: 'summaryRed' },
@@ -20,22 +18,14 @@ export function StatusCounts({
 }): ReactElement {
   return (
     <SummaryCard>
-      <Row wraps gap="xs" align="stretch">
-        {TILES.map(({ status, label, color }) => (
-          <SummaryTile key={status}>
-            <AppText variant="heading" color={color} align="center">
-              {
-                totals.filter(
-                  total => total.status === status && hasIntake(total),
-                ).length
-              }
-            </AppText>
-            <AppText variant="tab" color="onSummary" align="center">
-              {label}
-            </AppText>
-          </SummaryTile>
-        ))}
-      </Row>
+      <CountTiles
+        tiles={TILES.map(({ status, ...tile }) => ({
+          ...tile,
+          count: totals.filter(
+            total => total.status === status && hasIntake(total),
+          ).length,
+        }))}
+      />
     </SummaryCard>
   );
 }

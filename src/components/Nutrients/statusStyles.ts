@@ -22,5 +22,13 @@ export const STATUS_STYLES: Record<
     barColor: 'barUnder',
     badge: { label: 'Under', tone: 'underTarget', icon: 'arrow-down' },
   },
+  steady: {
+    barColor: 'barNeutral',
+    badge: {
+      label: 'Affects your medicine',
+      tone: 'info',
+      icon: 'prescription',
+    },
+  },
   noTarget: { barColor: 'barNeutral', badge: null },
 };

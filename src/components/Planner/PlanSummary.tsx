@@ -1,20 +1,44 @@
 import { uniq } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
-import type { TimingPlan } from '../../domain/safety/timingPlanner';
+import type { TimingPlan } from '../../domain/safety/timing/timingPlanner';
 import { formatTime } from '../../helpers/date.helper';
-import { insertNonBreakingSpaces } from '../../helpers/text.helper';
+import { formatMedicineName } from '../../helpers/safety/medicine.helper';
+import {
+  formatCount,
+  insertNonBreakingSpaces,
+} from '../../helpers/text.helper';
 import { useLocale } from '../../hooks/app/useLocale';
+import type { SafetyFinding } from '../../types/finding.type';
 import { AppText, Caption } from '../Display/AppText';
 import { SummaryCard } from '../Display/Card';
 import { Column } from '../Layout/Flex';
-import { describePlanEffect } from './planText';
+
+/** "1 change clears 2 clashes", or "1 clash in your timing" when no move helps. */
+function describePlanEffect({
+  moves,
+  resolvedFindings,
+  unresolvedFindings,
+}: TimingPlan): string {
+  if (resolvedFindings.length === 0) {
+    return `${formatCount(unresolvedFindings.length, 'clash', 'clashes')} in your timing`;
+  }
+  const changes = formatCount(moves.length, 'change clears', 'changes clear');
+  return `${changes} ${formatCount(resolvedFindings.length, 'clash', 'clashes')}`;
+}
+
+function listReasons(finding: SafetyFinding): string[] {
+  if (finding.kind === 'medicine') {
+    return [
+      `${formatMedicineName(finding.medicine)} keeps its times, with its gap around them.`,
+    ];
+  }
+  return finding.kind === 'timing' ? finding.rules.map(({ text }) => text) : [];
+}
 
 export function PlanSummary({ plan }: { plan: TimingPlan }): ReactElement {
   const locale = useLocale();
-  const rules = uniq(
-    [...plan.resolvedConflicts, ...plan.unresolvedConflicts].map(
-      ({ rule }) => rule,
-    ),
+  const reasons = uniq(
+    [...plan.resolvedFindings, ...plan.unresolvedFindings].flatMap(listReasons),
   );
   return (
     <SummaryCard>
@@ -26,7 +50,7 @@ export function PlanSummary({ plan }: { plan: TimingPlan }): ReactElement {
             variant={plan.moves.length > 1 ? 'bodyStrong' : 'section'}
             color="onSummary"
           >
-            Move {slot.supplement.name} to{' '}
+            Move {slot.product.supplement.name} to{' '}
             {insertNonBreakingSpaces(formatTime(toTime, locale))}
           </AppText>
         ))}
@@ -35,9 +59,9 @@ export function PlanSummary({ plan }: { plan: TimingPlan }): ReactElement {
             No single move helps
           </AppText>
         )}
-        {rules.map(rule => (
-          <Caption key={rule.id} color="onSummarySecondary">
-            {rule.text}
+        {reasons.map(reason => (
+          <Caption key={reason} color="onSummarySecondary">
+            {reason}
           </Caption>
         ))}
       </Column>

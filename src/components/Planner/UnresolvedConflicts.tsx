@@ -1,29 +1,30 @@
-import { uniq } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
-import type { SlotConstraint } from '../../domain/safety/timingPlanner';
-import { formatList } from '../../helpers/text.helper';
+import { formatProductNames } from '../../helpers/safety/medicine.helper';
+import type { SafetyFinding } from '../../types/finding.type';
 import { Caption } from '../Display/AppText';
 import { Banner } from '../Feedback/Banner';
 
+function formatPair(finding: SafetyFinding): string {
+  const productNames = formatProductNames(finding.portions);
+  return finding.kind === 'medicine'
+    ? `${productNames} and ${finding.medicine.name}`
+    : productNames;
+}
+
 export function UnresolvedConflicts({
-  conflicts,
+  findings,
 }: {
-  conflicts: readonly SlotConstraint[];
+  findings: readonly SafetyFinding[];
 }): ReactElement {
-  const pairs = uniq(
-    conflicts.map(({ slots }) =>
-      formatList(slots.map(({ supplement }) => supplement.name)),
-    ),
-  );
   return (
     <Banner
       tone="warning"
       title="Still too close together"
-      message="The day has no free time that keeps these apart. A pharmacist can tell you which matters most."
+      message="The day has no suitable time that keeps these apart. A pharmacist can tell you which matters most."
     >
-      {pairs.map(pair => (
-        <Caption key={pair} variant="captionStrong" color="warning">
-          {pair}
+      {findings.map(finding => (
+        <Caption key={finding.id} variant="captionStrong" color="warning">
+          {formatPair(finding)}
         </Caption>
       ))}
     </Banner>

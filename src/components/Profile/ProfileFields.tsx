@@ -1,49 +1,38 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import {
-  createProfileFormSchema,
-  MIN_BIRTH_DATE,
-} from '../../forms/profileForm';
+import { MIN_BIRTH_DATE } from '../../forms/profileForm';
 import { formatDate } from '../../helpers/date.helper';
-import {
-  formatAge,
-  LIFE_STAGE_NAMES,
-  SEX_NAMES,
-} from '../../helpers/profile.helper';
+import { formatAge, SEX_NAMES } from '../../helpers/profile.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
-import type { ProfileForm } from '../../hooks/profile/useProfileForm';
+import {
+  useValidDemographics,
+  type ProfileForm,
+} from '../../hooks/profile/useProfileForm';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import { profileSchema } from '../../types/profile.type';
-import { SegmentedControl } from '../Controls/SegmentedControl';
 import { Icon } from '../Display/Icon';
 import { DateTimeField } from '../Form/DateTimeField';
 import { Field } from '../Form/Field';
 import { OptionTile } from '../Form/OptionTile';
 import { Column, Row } from '../Layout/Flex';
+import { LifeStageFields } from './LifeStageFields';
 import { TargetPreview } from './TargetPreview';
 
 /** Where the picker starts before a date is chosen. */
 const INITIAL_PICKER_DATE = '1990-01-01';
-const LIFE_STAGE_LABEL = 'Are you pregnant or breastfeeding?';
-const LIFE_STAGE_OPTIONS = [
-  { value: 'none', label: 'Neither' },
-  { value: 'pregnant', label: LIFE_STAGE_NAMES.pregnant },
-  { value: 'lactating', label: LIFE_STAGE_NAMES.lactating },
-] as const;
 
 export function ProfileFields({
   control,
 }: Pick<ProfileForm, 'control'>): ReactElement {
   const today = useAppSelector(selectToday);
-  const birthDate = useController({ control, name: 'birthDate' });
+  const birthDate = useController({
+    control,
+    name: 'birthDate',
+    rules: { deps: ['lifeStage', 'lifeStageStartDate'] },
+  });
   const sex = useController({ control, name: 'sex' });
-  const lifeStage = useController({ control, name: 'lifeStage' });
-  const values = {
-    birthDate: birthDate.field.value,
-    sex: sex.field.value,
-    lifeStage: lifeStage.field.value,
-  };
-  const demographics = createProfileFormSchema(today).safeParse(values).data;
+  const values = { birthDate: birthDate.field.value, sex: sex.field.value };
+  const demographics = useValidDemographics(control);
   return (
     <Column gap="md">
       <DateTimeField
@@ -81,16 +70,7 @@ export function ProfileFields({
           ))}
         </Row>
       </Field>
-      {values.sex === 'female' && (
-        <Field label={LIFE_STAGE_LABEL}>
-          <SegmentedControl
-            label={LIFE_STAGE_LABEL}
-            options={LIFE_STAGE_OPTIONS}
-            value={values.lifeStage}
-            onChange={lifeStage.field.onChange}
-          />
-        </Field>
-      )}
+      {values.sex === 'female' && <LifeStageFields control={control} />}
       {demographics && (
         <TargetPreview demographics={demographics} today={today} />
       )}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { isPausedOnDate } from '../../domain/schedule/pauses';
 import { getCyclePosition } from '../../domain/schedule/schedule';
 import { getLatestRevision } from '../../domain/supplements/revisions';
@@ -7,22 +7,25 @@ import { formatUnits } from '../../helpers/number.helper';
 import { formatSchedulePattern } from '../../helpers/schedule.helper';
 import { joinDetails } from '../../helpers/text.helper';
 import { showChangeFailedToast } from '../../helpers/toast.helper';
-import { useAppDispatch, useAppSelector } from '../../hooks/app/useAppStore';
+import { useAppSelector, useAppStore } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import { selectToday } from '../../store/selectors/baseSelectors';
+import { selectResumeFindings } from '../../store/selectors/safetySelectors';
 import {
   setSupplementReminders,
   setSupplementStatus,
 } from '../../store/thunks/supplementThunks';
+import type { SafetyFinding } from '../../types/finding.type';
 import type { LocalDate } from '../../types/primitive.type';
 import type { Schedule } from '../../types/schedule.type';
-import type { Supplement } from '../../types/supplement.type';
+import type { Supplement, SupplementStatus } from '../../types/supplement.type';
 import { ToggleRow } from '../Controls/ToggleRow';
 import { CardList } from '../Display/Card';
 import { IconTile } from '../Display/IconTile';
 import { ListRow } from '../Display/ListRow';
 import { Section } from '../Display/Section';
 import { Banner } from '../Feedback/Banner';
+import { ResumeSheet } from '../Safety/ResumeSheet';
 
 function describePeriod(schedule: Schedule, today: LocalDate): string {
   const { startDate, endDate } = schedule;
@@ -42,7 +45,7 @@ export function ScheduleSection({
 }: {
   supplement: Supplement;
 }): ReactElement {
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   const locale = useLocale();
   const today = useAppSelector(selectToday);
   const areRemindersEnabled = useAppSelector(
@@ -50,13 +53,24 @@ export function ScheduleSection({
   );
   const { schedule, servingUnitLabel } = getLatestRevision(supplement);
   const isPaused = isPausedOnDate(supplement, today);
-  const statusAction = {
-    label: isPaused ? 'Resume' : 'Pause',
-    onPress: () =>
-      dispatch(
-        setSupplementStatus(supplement.id, isPaused ? 'active' : 'paused'),
-      ).catch(showChangeFailedToast),
+  const [resumeFindings, setResumeFindings] = useState<SafetyFinding[]>([]);
+  const setStatus = (status: SupplementStatus): void => {
+    setResumeFindings([]);
+    dispatch(setSupplementStatus(supplement.id, status)).catch(
+      showChangeFailedToast,
+    );
   };
+  const requestResume = (): void => {
+    const findings = selectResumeFindings(getState(), supplement.id);
+    if (findings.length > 0) {
+      setResumeFindings(findings);
+    } else {
+      setStatus('active');
+    }
+  };
+  const statusAction = isPaused
+    ? { label: 'Resume', onPress: requestResume }
+    : { label: 'Pause', onPress: () => setStatus('paused') };
   return (
     <Section title="Schedule" action={statusAction}>
       {isPaused && (
@@ -104,6 +118,14 @@ export function ScheduleSection({
           />
         )}
       </CardList>
+      {resumeFindings.length > 0 && (
+        <ResumeSheet
+          supplement={supplement}
+          findings={resumeFindings}
+          onResume={() => setStatus('active')}
+          onClose={() => setResumeFindings([])}
+        />
+      )}
     </Section>
   );
 }

@@ -10,7 +10,7 @@ import { joinDetails } from '../../helpers/text.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
-import { selectNutrientReferences } from '../../store/selectors/nutrientSelectors';
+import { selectNutrientReferences } from '../../store/selectors/profileSelectors';
 import type { RevisionContent } from '../../types/supplement.type';
 import { CardList } from '../Display/Card';
 import { ListRow } from '../Display/ListRow';

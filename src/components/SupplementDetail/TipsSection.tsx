@@ -1,11 +1,12 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { listSupplementTips } from '../../domain/safety/timingTips';
+import { listSupplementTips } from '../../domain/safety/timing/productTips';
 import { useAppSelector } from '../../hooks/app/useAppStore';
-import { selectActiveSupplements } from '../../store/selectors/baseSelectors';
+import { selectPlan } from '../../store/selectors/planSelectors';
 import type { Supplement } from '../../types/supplement.type';
 import { Caption } from '../Display/AppText';
 import { Section } from '../Display/Section';
 import { TipBanner } from '../Dose/TipBanner';
+import { describeRuleTip } from '../Dose/tipText';
 
 const COLLAPSED_TIP_COUNT = 2;
 
@@ -14,10 +15,10 @@ export function TipsSection({
 }: {
   supplement: Supplement;
 }): ReactElement {
-  const activeSupplements = useAppSelector(selectActiveSupplements);
+  const plan = useAppSelector(selectPlan);
   const tips = useMemo(
-    () => listSupplementTips(supplement, activeSupplements),
-    [supplement, activeSupplements],
+    () => listSupplementTips(supplement, plan),
+    [supplement, plan],
   );
   const [isExpanded, setIsExpanded] = useState(false);
   const toggleAction = {
@@ -30,11 +31,12 @@ export function TipsSection({
       action={tips.length > COLLAPSED_TIP_COUNT ? toggleAction : undefined}
     >
       {(isExpanded ? tips : tips.slice(0, COLLAPSED_TIP_COUNT)).map(tip => (
-        <TipBanner key={tip.rule.id} tip={tip} />
+        <TipBanner key={tip.rule.id} {...describeRuleTip(tip)} />
       ))}
       <Caption>
-        {tips.length === 0 && 'There are no tips for this one. '}Medicines
-        aren’t checked, so ask a pharmacist about any that you take.
+        {tips.length === 0 && 'There are no timing tips for this one. '}No
+        warning doesn’t mean safe: a pharmacist can check what Vitasprig
+        doesn’t.
       </Caption>
     </Section>
   );

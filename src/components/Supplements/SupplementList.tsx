@@ -10,9 +10,11 @@ import { Button } from '../Controls/Button';
 import { CardSegment } from '../Display/Card';
 import { IconTile } from '../Display/IconTile';
 import { EmptyState } from '../Feedback/EmptyState';
+import { Column } from '../Layout/Flex';
 import { useScrollContentStyle } from '../Layout/Screen';
 import { SupplementListControls } from './SupplementListControls';
 import { SupplementRow } from './SupplementRow';
+import { SupplementTools } from './SupplementTools';
 
 const DEFAULT_OPTIONS: SupplementListOptions = {
   filter: 'all',
@@ -70,7 +72,10 @@ export function SupplementList(): ReactElement {
       keyboardDismissMode="on-drag"
       contentContainerStyle={contentStyle}
       ListHeaderComponent={
-        <SupplementListControls options={options} onChange={setOptions} />
+        <Column gap="card">
+          <SupplementTools />
+          <SupplementListControls options={options} onChange={setOptions} />
+        </Column>
       }
       ListEmptyComponent={<NoMatches options={options} onChange={setOptions} />}
       renderItem={({ item, index }) => (

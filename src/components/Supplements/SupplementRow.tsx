@@ -15,6 +15,7 @@ import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
 import { selectStock, selectToday } from '../../store/selectors/baseSelectors';
+import { selectSupplementFindings } from '../../store/selectors/safetySelectors';
 import { selectStockForecast } from '../../store/selectors/stockSelectors';
 import type { LocalDate } from '../../types/primitive.type';
 import type { Schedule } from '../../types/schedule.type';
@@ -25,6 +26,7 @@ import { Caption } from '../Display/AppText';
 import { Badge } from '../Display/Badge';
 import { ListRow } from '../Display/ListRow';
 import { Column, Row } from '../Layout/Flex';
+import { getOpenFindingsBadge } from '../Safety/findingStyles';
 
 const MAX_LISTED_TIME_COUNT = 2;
 
@@ -69,6 +71,9 @@ export const SupplementRow = memo(function SupplementRow({
   const forecast = useAppSelector(state =>
     selectStockForecast(state, supplement.id),
   );
+  const safetyBadge = getOpenFindingsBadge(
+    useAppSelector(state => selectSupplementFindings(state, supplement.id)),
+  );
   const { form, schedule, servingUnitLabel } = getLatestRevision(supplement);
   const isPaused = isPausedOnDate(supplement, today);
   const stockFigures = stockUnits && forecast && (
@@ -98,8 +103,11 @@ export const SupplementRow = memo(function SupplementRow({
       }
     >
       {isCompact && stockFigures}
-      {(isPaused || forecast?.isLow) && (
+      {(safetyBadge || isPaused || forecast?.isLow) && (
         <Row wraps gap="xs" style={styles.badges}>
+          {safetyBadge && (
+            <Badge {...safetyBadge} icon="shield-alert-outline" />
+          )}
           {forecast?.isLow && (
             <Badge label="Low stock" tone="warning" icon="package-variant" />
           )}

@@ -1,13 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { checkAdditionalDose } from '../../domain/safety/limitChecks';
 import { getRevisionOnDate } from '../../domain/supplements/revisions';
 import { formatPortion } from '../../helpers/supplement.helper';
 import { useAppSelector, useAppStore } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import { useDoseActions } from '../../hooks/doses/useDoseActions';
 import { selectToday } from '../../store/selectors/baseSelectors';
-import { selectTodayDoses } from '../../store/selectors/doseSelectors';
-import { selectLimitContext } from '../../store/selectors/nutrientSelectors';
+import { selectDoseFindings } from '../../store/selectors/safetySelectors';
 import type { Supplement } from '../../types/supplement.type';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
 import { Button } from '../Controls/Button';
@@ -34,13 +32,8 @@ export const AsNeededRow = memo(function AsNeededRow({
   const units = revision.servingSize;
 
   const logServing = (): void => {
-    const state = store.getState();
-    const warnings = checkAdditionalDose(
-      { supplement, revision, units },
-      selectTodayDoses(state),
-      selectLimitContext(state),
-    );
-    if (warnings.length > 0) {
+    const portion = { supplement, revision, units };
+    if (selectDoseFindings(store.getState(), portion, today).length > 0) {
       onOpen(supplement);
       return;
     }

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 import { formatStockForecast } from '../../helpers/stock.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useLocale } from '../../hooks/app/useLocale';
 import type { RootState } from '../../store/rootReducer';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import { selectDose } from '../../store/selectors/doseSelectors';
@@ -12,9 +13,11 @@ import {
 import { selectDoseTips } from '../../store/selectors/timingSelectors';
 import type { Dose } from '../../types/history.type';
 import type { LocalDate } from '../../types/primitive.type';
+import type { LocaleSettings } from '../../types/services.type';
 import type { BadgeProps } from '../Display/Badge';
 import { findHintBadge, findLogBadge } from '../Dose/doseBadges';
 import { DoseRow } from '../Dose/DoseRow';
+import { describeDoseTip } from '../Dose/tipText';
 
 interface TodayDoseRowProps {
   plannedDate: LocalDate;
@@ -22,15 +25,19 @@ interface TodayDoseRowProps {
   onOpen: (dose: Dose) => void;
 }
 
-function selectBadge(state: RootState, dose: Dose): BadgeProps | undefined {
-  const { id, plannedDate, supplement } = dose;
+function selectBadge(
+  state: RootState,
+  dose: Dose,
+  locale: LocaleSettings,
+): BadgeProps | undefined {
+  const { supplement } = dose;
   const forecast = selectIsStockLow(state, supplement.id)
     ? selectStockForecast(state, supplement.id)
     : null;
   return (
     findLogBadge(dose) ??
     findHintBadge(
-      selectDoseTips(state, plannedDate).get(id) ?? [],
+      selectDoseTips(state, dose).map(tip => describeDoseTip(tip, locale)),
       forecast && formatStockForecast(forecast, selectToday(state)),
     )
   );
@@ -42,12 +49,13 @@ export const TodayDoseRow = memo(function TodayDoseRow({
   doseId,
   onOpen,
 }: TodayDoseRowProps): ReactElement | null {
+  const locale = useLocale();
   const dose = useAppSelector(
     state => selectDose(state, plannedDate, doseId),
     shallowEqual,
   );
   const badge = useAppSelector(
-    state => dose && selectBadge(state, dose),
+    state => dose && selectBadge(state, dose, locale),
     shallowEqual,
   );
   return dose ? (

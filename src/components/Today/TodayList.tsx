@@ -13,10 +13,11 @@ import type { Dose } from '../../types/history.type';
 import { DoseSheet } from '../Dose/DoseSheet';
 import { Column } from '../Layout/Flex';
 import { useScrollContentStyle } from '../Layout/Screen';
+import { PregnancyQuestion } from '../Profile/PregnancyQuestion';
+import { SafetyBanner } from '../Safety/SafetyBanner';
 import { ClockQuestion } from './ClockQuestion';
 import { DoseGroupSection } from './DoseGroupSection';
 import { EarlierToday } from './EarlierToday';
-import { ExcessBanner } from './ExcessBanner';
 import { NutrientTiles } from './NutrientTiles';
 import {
   DayCompleteNotice,
@@ -55,7 +56,8 @@ export function TodayList(): ReactElement {
             <UnsavedChangesNotice />
             <ClockQuestion />
             <TodaySummary />
-            <ExcessBanner />
+            <SafetyBanner />
+            <PregnancyQuestion />
             <YesterdayNotice />
             {collapsedIds.length > 0 && (
               <EarlierToday

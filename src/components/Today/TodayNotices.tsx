@@ -11,7 +11,7 @@ import {
   selectTodayDoses,
   selectYesterday,
 } from '../../store/selectors/doseSelectors';
-import { selectTimingPlan } from '../../store/selectors/timingSelectors';
+import { selectHasTimingConflict } from '../../store/selectors/timingSelectors';
 import {
   selectNextDose,
   selectYesterdayOfferCount,
@@ -19,7 +19,6 @@ import {
 import { saveState } from '../../store/thunks/persistenceThunks';
 import type { Completion } from '../../types/adherence.type';
 import { Banner, type BannerProps } from '../Feedback/Banner';
-import { describePlanEffect } from '../Planner/planText';
 
 export function UnsavedChangesNotice(): ReactElement | null {
   const dispatch = useAppDispatch();
@@ -101,21 +100,13 @@ export function DayCompleteNotice(): ReactElement | null {
 
 export function TimingPlanNotice(): ReactElement | null {
   const navigation = useAppNavigation();
-  const plan = useAppSelector(selectTimingPlan);
-  if (plan.moves.length === 0 && plan.unresolvedConflicts.length === 0) {
-    return null;
-  }
-  return (
+  return useAppSelector(selectHasTimingConflict) ? (
     <Banner
       tone="info"
       icon="auto-fix"
-      title={describePlanEffect(plan)}
-      message={
-        plan.moves.length > 0
-          ? 'See a better timing plan'
-          : 'See which doses are too close'
-      }
+      title="Some doses are close together"
+      message="See a better timing plan"
       onPress={() => navigation.navigate('TimingPlanner')}
     />
-  );
+  ) : null;
 }

@@ -61,11 +61,14 @@ function listNutrientIntakes(
 
 /** "Over" is tested first, because magnesium's RDA can exceed its UL. */
 function getStatus(
-  { target, limit }: NutrientReference,
+  { target, limit, needsSteadyIntake }: NutrientReference,
   intake: Intake,
 ): NutrientStatus {
   if (limit && isGreaterThan(intake.intakeTowardUpperLimit, limit.amount)) {
     return 'over';
+  }
+  if (needsSteadyIntake) {
+    return 'steady';
   }
   if (!target) {
     return 'noTarget';

@@ -139,6 +139,7 @@ describe('listNutrientReferences', () => {
     'gives caffeine for life stage %s a guidance limit of %s mg',
     (lifeStage, amount) => {
       expect(getReference('caffeine', 'female', 30, lifeStage).limit).toEqual({
+        authority: 'EFSA',
         kind: 'guidance',
         amount,
       });

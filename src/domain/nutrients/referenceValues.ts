@@ -6,9 +6,11 @@ import type {
   ReferenceValue,
 } from '../../types/nutrient.type';
 import type { LocalDate } from '../../types/primitive.type';
-import type { Demographics, LifeStage, Sex } from '../../types/profile.type';
+import type { LifeStage, ReferenceGroup, Sex } from '../../types/profile.type';
+import { isGreaterThan } from '../common/decimal';
 import { getAgeInMonths } from '../common/localDate';
 import { NUTRIENTS } from './nutrients';
+import { findEuropeanLimit, findGuidanceLimit } from './otherLimits';
 
 interface Group {
   sex: Sex;
@@ -24,8 +26,6 @@ const REFERENCE_VALUES = referenceRows as ReferenceValue[];
 const LIFE_STAGE_MIN_AGE_MONTHS = 168;
 const LIFE_STAGE_MAX_AGE_MONTHS = 611;
 const ADULT_GROUP: Group = { sex: 'female', lifeStage: 'none', ageMonths: 360 };
-/** Below 18 years, EFSA's caffeine figure depends on body weight. */
-const CAFFEINE_GUIDANCE_MIN_AGE_MONTHS = 216;
 
 function listGroupValues({
   sex,
@@ -79,19 +79,13 @@ function findLowestUpperLimit(
     kind === 'UL' && amount !== null ? [amount] : [],
   );
   return amounts.length > 0
-    ? { kind: 'UL', amount: String(Math.min(...amounts)) }
-    : null;
-}
-
-function findCaffeineGuidance(group: Group): NutrientLimit | null {
-  return group.ageMonths >= CAFFEINE_GUIDANCE_MIN_AGE_MONTHS
-    ? { kind: 'guidance', amount: group.lifeStage === 'none' ? '400' : '200' }
+    ? { authority: 'US', kind: 'UL', amount: String(Math.min(...amounts)) }
     : null;
 }
 
 function listGroupReferences(
   group: Group,
-): Omit<NutrientReference, 'hasLimitForOthers'>[] {
+): Pick<NutrientReference, 'nutrient' | 'target' | 'limit'>[] {
   const values = groupBy(
     listApplicableValues(group),
     value => value.nutrientId,
@@ -100,28 +94,57 @@ function listGroupReferences(
     nutrient,
     target: findTarget(values[nutrient.id]),
     limit:
-      nutrient.id === 'caffeine'
-        ? findCaffeineGuidance(group)
-        : findLowestUpperLimit(values[nutrient.id]),
+      findLowestUpperLimit(values[nutrient.id]) ??
+      findGuidanceLimit(nutrient.id, group),
   }));
 }
 
-/** The target and limit of every nutrient on `date`, in the order of `NUTRIENTS`. */
+function chooseLimit(
+  defaultLimit: NutrientLimit | null,
+  europeanLimit: NutrientLimit | null,
+  europeanLimitsOn: boolean,
+): Pick<NutrientReference, 'limit' | 'alternativeLimit'> {
+  const isEuropeanLimitLower =
+    europeanLimit !== null &&
+    (!defaultLimit || isGreaterThan(defaultLimit.amount, europeanLimit.amount));
+  if (!isEuropeanLimitLower) {
+    return { limit: defaultLimit, alternativeLimit: null };
+  }
+  return europeanLimitsOn
+    ? { limit: europeanLimit, alternativeLimit: defaultLimit }
+    : { limit: defaultLimit, alternativeLimit: europeanLimit };
+}
+
+/**
+ * The target and limit of every nutrient, in the order of `NUTRIENTS`.
+ * `lifeStage` must be the one of `date`.
+ */
 export function listNutrientReferences(
-  { birthDate, sex, lifeStage }: Demographics,
+  { birthDate, sex, lifeStage }: ReferenceGroup,
   date: LocalDate,
+  { europeanLimitsOn = false } = {},
 ): NutrientReference[] {
-  const ageMonths = getAgeInMonths(birthDate, date);
-  const adultReferences = listGroupReferences(ADULT_GROUP);
-  return listGroupReferences({
+  const group: Group = {
     sex,
     lifeStage: sex === 'female' ? lifeStage : 'none',
-    ageMonths,
-  }).map((reference, index) => ({
-    ...reference,
-    hasLimitForOthers:
-      !reference.limit && Boolean(adultReferences[index]?.limit),
-  }));
+    ageMonths: getAgeInMonths(birthDate, date),
+  };
+  const adultReferences = listGroupReferences(ADULT_GROUP);
+  return listGroupReferences(group).map((reference, index) => {
+    const europeanLimit = findEuropeanLimit(reference.nutrient.id, group);
+    const limits = chooseLimit(
+      reference.limit,
+      europeanLimit,
+      europeanLimitsOn,
+    );
+    return {
+      ...reference,
+      ...limits,
+      hasLimitForOthers:
+        !limits.limit && Boolean(adultReferences[index]?.limit),
+      needsSteadyIntake: false,
+    };
+  });
 }
 
 export function getAgeBand(birthDate: LocalDate, date: LocalDate): AgeBand {

@@ -4,11 +4,13 @@ import type {
   Completion,
   CurrentDay,
 } from '../../types/adherence.type';
+import type { SafetyFinding } from '../../types/finding.type';
 import type { Dose, History } from '../../types/history.type';
 import type {
   LimitExcess,
   NutrientReference,
   NutrientTotal,
+  ReferenceLookup,
 } from '../../types/nutrient.type';
 import type {
   DateRange,
@@ -53,12 +55,12 @@ import { getRevisionOnDate } from '../supplements/revisions';
 
 interface ReportScope {
   source: AdherenceSource;
-  references: readonly NutrientReference[];
+  getReferences: ReferenceLookup;
   /** Ends no later than today. */
   range: DateRange;
 }
 
-type ReportContext = ReportScope & CurrentDay;
+type ReportContext = ReportScope & CurrentDay & Pick<ReportSummary, 'findings'>;
 
 /** A product that counted toward a limit on a day when that limit was passed. */
 interface ExcessSource {
@@ -105,6 +107,8 @@ export interface ReportSummary {
   plannedExcesses: LimitExcess[];
   /** Those of every day, and of `plannedExcesses`. */
   excessSources: ExcessSource[];
+  /** Today's safety findings, whatever the range. */
+  findings: readonly SafetyFinding[];
 }
 
 function listExcessSources(
@@ -135,7 +139,7 @@ export function listReportMonths(
 export function listDailyTotals(
   month: LocalMonth,
   history: History,
-  { source, references, range }: ReportScope,
+  { source, getReferences, range }: ReportScope,
 ): DailyTotals[] {
   return listDates(intersectRanges(getMonthRange(month), range)).map(date => {
     const doses = listDoses(
@@ -144,7 +148,9 @@ export function listDailyTotals(
       getHistoryDay(history, date).doseLogs,
     );
     const takenDoses = filterDosesByBasis(doses, 'taken');
-    const totals = listNutrientTotals(takenDoses, references).filter(hasIntake);
+    const totals = listNutrientTotals(takenDoses, getReferences(date)).filter(
+      hasIntake,
+    );
     return {
       date,
       doses,
@@ -218,7 +224,8 @@ export function summarizeRange(
   days: readonly DailyTotals[],
   context: ReportContext,
 ): ReportSummary {
-  const { source, references, range, now, todayDoses } = context;
+  const { source, getReferences, range, now, todayDoses, findings } = context;
+  const references = getReferences(range.endDate);
   const trackedSince = getTrackedRange(
     source.supplements,
     range.endDate,
@@ -238,6 +245,7 @@ export function summarizeRange(
   const plannedTotals = listNutrientTotals(plannedDoses, references);
   return {
     range,
+    findings,
     hasRecords: loggedDayCount > 0,
     trackedDayCount,
     completion: sumCompletions(supplements.map(({ completion }) => completion)),

@@ -162,7 +162,7 @@ async function parseVersion1Backup(
     },
     onProgress,
   );
-  const userData = convertUserData(backup, history);
+  const userData = convertUserData(backup, history, [backup.exportedOn]);
   assertConsistent(findSupplementInconsistency(userData));
   return { ...userData, exportedOn: backup.exportedOn };
 }

@@ -1,7 +1,8 @@
 import { uniq } from 'es-toolkit/array';
 import type { ReportSummary } from '../../domain/report/reportSummary';
-import { formatAmount } from '../../helpers/number.helper';
+import { formatAmountAgainst } from '../../helpers/number.helper';
 import { formatLimit } from '../../helpers/nutrient.helper';
+import { describeAcknowledgment } from '../../helpers/safety/finding.helper';
 import { formatCount } from '../../helpers/text.helper';
 import type { NutrientReference } from '../../types/nutrient.type';
 import type { Decimal } from '../../types/primitive.type';
@@ -22,7 +23,12 @@ function renderExcess(
 ): Markup {
   const { id, name, unit } = reference.nutrient;
   const formatMass = (amount: Decimal): string =>
-    formatAmount(amount, unit, locale);
+    formatAmountAgainst(
+      amount,
+      reference.limit?.amount ?? amount,
+      unit,
+      locale,
+    );
   const taken = summary.nutrients.find(
     ({ average, overLimitDayCount }) =>
       average.nutrient.id === id && overLimitDayCount > 0,
@@ -30,7 +36,6 @@ function renderExcess(
   const planned = summary.plannedExcesses.find(
     ({ nutrient }) => nutrient.id === id,
   );
-  const acceptedTotal = profile.acceptedTotals[id];
   const formName = LIMITED_FORM_NAMES[id];
   const sourceNames = summary.excessSources
     .filter(({ nutrientId }) => nutrientId === id)
@@ -42,9 +47,16 @@ function renderExcess(
   const plannedText =
     planned !== undefined &&
     `${formatMass(planned.intakeTowardUpperLimit)} planned for today.`;
-  const adviceText =
-    acceptedTotal !== undefined &&
-    `Marked as advised by a clinician up to ${formatMass(acceptedTotal)}.`;
+  const adviceText = profile.acknowledgments
+    .filter(
+      ({ endDate }) => endDate === null || endDate >= summary.range.startDate,
+    )
+    .flatMap(acknowledgment =>
+      acknowledgment.excess?.nutrientId === id
+        ? `${describeAcknowledgment(acknowledgment)}, up to ${formatMass(acknowledgment.excess.highestAmount)}.`
+        : [],
+    )
+    .join(' ');
   return renderHtml`<tr>
     <th scope="row">${name}${formName !== undefined && ` (${formName})`}<small>${formatLimit(reference, locale)}</small></th>
     <td>${takenText} ${plannedText} ${adviceText}<small>From: ${uniq(sourceNames).sort().join('; ')}</small></td>

@@ -10,6 +10,7 @@ import {
   changeStatusOn,
 } from '../../../test/builders';
 import { buildReportSummary } from '../../../test/buildReportSummary';
+import { acknowledgeAll } from '../../../test/safetyBuilders';
 import { renderReportHtml } from './reportHtml';
 
 function renderHtml(options) {
@@ -79,14 +80,28 @@ describe('the summary of the report', () => {
   });
 
   it('still reports an excess that a clinician advised', () => {
-    const text = renderText({
-      ...buildTakenDay(buildSingleNutrientSupplement('iron', '65')),
-      profile: { acceptedTotals: { iron: '65' } },
+    const iron = buildSingleNutrientSupplement('iron', '65');
+
+    expect(
+      renderText({ ...buildTakenDay(iron), profile: acknowledgeAll([iron]) }),
+    ).toMatch(
+      /Over a limit Iron .* Clinician advised · since Jan 11, 2027, up to 65 mg/,
+    );
+  });
+
+  it('compares each day with the limit of that day’s life stage', () => {
+    const phosphorus = buildSingleNutrientSupplement('phosphorus', '3800', {
+      startDate: '2027-01-09',
     });
 
-    expect(text).toMatch(
-      /Over a limit Iron .* Marked as advised by a clinician up to 65 mg/,
-    );
+    expect(
+      renderText({
+        supplements: [phosphorus],
+        doseLogs: buildDailyDoseLogs(phosphorus, '2027-01-09', '2027-01-11'),
+        startDate: '2027-01-09',
+        profile: { lifeStage: 'pregnant', lifeStageStartDate: '2027-01-10' },
+      }),
+    ).toContain('over on 2 of 3 days');
   });
 
   it('states "no records" for an empty range and still lists the supplements', () => {

@@ -19,6 +19,7 @@ import { renderHtml, type Markup } from './markup';
 import { renderExcesses } from './reportExcesses';
 import { formatCompletionCounts, type ReportFormat } from './reportFormat';
 import { renderNutrientTable } from './reportNutrients';
+import { renderSafety } from './reportSafety';
 import { REPORT_STYLES } from './reportStyles';
 import { renderSupplementTable } from './reportSupplements';
 
@@ -95,9 +96,10 @@ export function renderReportHtml(
         ${renderExcesses(summary, format)}
         ${summary.hasRecords ? renderAdherence(summary, format) : NO_RECORDS_NOTICE}
         ${renderSupplementSections(summary, format)}
+        ${renderSafety(summary.findings, format)}
         ${nutrientSection}
         <footer>
-          <p>Self-reported: a dose that was not logged counts as not taken. A streak counts days on which every scheduled dose was taken. Food, drink and medicines are not counted. Targets and limits are those of the current profile. ${REFERENCE_SOURCE}</p>
+          <p>Self-reported: a dose that was not logged counts as not taken. A streak counts days on which every scheduled dose was taken. Food, drink and medicines are not counted. Each day is compared with its own limits; the table shows those of the last day. ${REFERENCE_SOURCE}</p>
           <p>Made with Vitasprig on ${formatDate(format.today, 'long')}. For information only, not for diagnosis or treatment.</p>
         </footer>
       </body>

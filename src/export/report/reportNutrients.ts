@@ -9,7 +9,10 @@ import {
   formatTargetAmount,
 } from '../../helpers/nutrient.helper';
 import { formatCount, NO_VALUE } from '../../helpers/text.helper';
-import type { NutrientReference } from '../../types/nutrient.type';
+import type {
+  NutrientLimit,
+  NutrientReference,
+} from '../../types/nutrient.type';
 import { renderHtml, type Markup } from './markup';
 import type { ReportFormat } from './reportFormat';
 
@@ -31,6 +34,14 @@ function renderTarget(
   return renderHtml`${amount}<span class="kind">${target && target.kind}</span>`;
 }
 
+/** The only US guidance is sodium's Chronic Disease Risk Reduction intake. */
+function abbreviateLimit({ authority, kind }: NutrientLimit): string {
+  if (authority === 'EFSA') {
+    return authority;
+  }
+  return kind === 'UL' ? kind : 'CDRR';
+}
+
 function renderLimit(
   { nutrient, limit }: NutrientReference,
   { locale }: ReportFormat,
@@ -38,7 +49,7 @@ function renderLimit(
   const amount = limit
     ? formatAmount(limit.amount, nutrient.unit, locale)
     : 'None set';
-  const kind = limit && (limit.kind === 'UL' ? 'UL' : 'EFSA');
+  const kind = limit && abbreviateLimit(limit);
   return renderHtml`${amount}<span class="kind">${kind}</span>`;
 }
 

@@ -39,6 +39,8 @@ export const REPORT_STYLES = renderHtml`<style>
   .excesses tr { grid-template-columns: 112pt 1fr; }
   .excesses tr:last-child { border-bottom: 0; }
 
+  .findings tr { grid-template-columns: 112pt 1fr; }
+
   .supplements tr { grid-template-columns: 24fr 33fr 31fr 12fr; }
   .supplements tr > :nth-child(4) { text-align: right; }
   .long-label { grid-column: 1 / -1; margin: 3pt 0 1pt; padding-left: 7pt; border-left: 1pt solid #999; font-size: 8.5pt; }

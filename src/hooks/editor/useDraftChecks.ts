@@ -1,29 +1,23 @@
 import isDeepEqual from 'fast-deep-equal';
 import { useCallback, useEffect, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
-import { listLifeStageCautions } from '../../domain/safety/lifeStageCautions';
-import type { LimitWarning } from '../../domain/safety/limitChecks';
+import { isMedicineName } from '../../domain/safety/medicines/medicineSearch';
 import { parsePartialDraft, type EditorForm } from '../../forms/editorForm';
-import { selectDraftWarnings } from '../../store/selectors/editorSelectors';
-import { selectNutrientReferences } from '../../store/selectors/nutrientSelectors';
-import type { LifeStageCaution } from '../../types/catalog.type';
-import type { NutrientReference } from '../../types/nutrient.type';
-import type { LifeStage } from '../../types/profile.type';
+import { selectDraftFindings } from '../../store/selectors/editorSelectors';
+import type { SafetyFinding } from '../../types/finding.type';
 import { useAppStore } from '../app/useAppStore';
 import { useLocale } from '../app/useLocale';
 
-/** The checks cover 28 days of every supplement, so they wait for a pause in typing. */
+/** The checks cover the whole plan, so they wait for a pause in typing. */
 const CHECK_DELAY_MS = 250;
 
 export interface DraftChecks {
-  warnings: LimitWarning[];
-  cautions: LifeStageCaution[];
-  lifeStage: LifeStage;
-  /** Those of the nutrients on the label. */
-  references: NutrientReference[];
+  findings: SafetyFinding[];
+  /** The typed name, when it is that of a medicine. */
+  medicineName: string | null;
 }
 
-/** The limit warnings and life-stage cautions for what the editor holds now. */
+/** The safety findings for what the editor holds now. */
 export function useDraftChecks(
   { getValues, subscribe }: EditorForm,
   supplementId?: string,
@@ -31,20 +25,13 @@ export function useDraftChecks(
   const store = useAppStore();
   const locale = useLocale();
   const runChecks = useCallback((): DraftChecks => {
-    const state = store.getState();
     const values = getValues();
     const draft = parsePartialDraft(values, locale);
-    const lifeStage = state.profile?.lifeStage ?? 'none';
     return {
-      warnings: draft ? selectDraftWarnings(state, draft, supplementId) : [],
-      cautions: listLifeStageCautions(
-        { ...values, ...values.content },
-        lifeStage,
-      ),
-      lifeStage,
-      references: selectNutrientReferences(state).filter(({ nutrient }) =>
-        values.content.nutrients.some(row => row.nutrientId === nutrient.id),
-      ),
+      findings: draft
+        ? selectDraftFindings(store.getState(), draft, supplementId)
+        : [],
+      medicineName: isMedicineName(values.name) ? values.name.trim() : null,
     };
   }, [store, getValues, locale, supplementId]);
   const [checks, setChecks] = useState(runChecks);

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useMemo } from 'react';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import {
   createProfileFormSchema,
   type ProfileValues,
@@ -20,9 +21,22 @@ export function useProfileForm(): ProfileForm {
     birthDate = null,
     sex = null,
     lifeStage = 'none',
+    lifeStageStartDate = null,
   } = useAppSelector(selectProfile) ?? {};
   return useForm({
     resolver: zodResolver(createProfileFormSchema(today)),
-    defaultValues: { birthDate, sex, lifeStage },
+    defaultValues: { birthDate, sex, lifeStage, lifeStageStartDate },
   });
+}
+
+/** The form's current answers. Undefined while any is missing or invalid. */
+export function useValidDemographics(
+  control: ProfileForm['control'],
+): Demographics | undefined {
+  const today = useAppSelector(selectToday);
+  const values = useWatch({ control });
+  return useMemo(
+    () => createProfileFormSchema(today).safeParse(values).data,
+    [today, values],
+  );
 }

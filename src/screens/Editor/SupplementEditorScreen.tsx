@@ -11,11 +11,9 @@ import { DiscardGuard } from '../../components/Form/DiscardGuard';
 import { Deferred } from '../../components/Layout/Deferred';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
-import { LimitWarningBanner } from '../../components/Nutrients/LimitWarningBanner';
-import { MissingLimitBanner } from '../../components/Nutrients/MissingLimitBanner';
+import { FindingList } from '../../components/Safety/FindingList';
 import { ScheduleEditor } from '../../components/Schedule/ScheduleEditor';
 import { DeleteSupplementButton } from '../../components/Supplements/DeleteSupplementButton';
-import { LifeStageCautions } from '../../components/Supplements/LifeStageCautions';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useDraftChecks } from '../../hooks/editor/useDraftChecks';
 import { useDraftSaving } from '../../hooks/editor/useDraftSaving';
@@ -69,18 +67,13 @@ export function SupplementEditorScreen({
         label="Name"
         placeholder="What the bottle says"
       />
-      <LifeStageCautions
-        cautions={checks.cautions}
-        lifeStage={checks.lifeStage}
-      />
       <ProductFields
         control={control}
         savedValues={savedValues}
         onUnitChange={changeUnit}
       />
       <NutrientsSection control={control} />
-      <LimitWarningBanner warnings={checks.warnings} />
-      <MissingLimitBanner references={checks.references} />
+      <FindingList findings={checks.findings} isPreview />
       <OtherIngredientsSection control={control} />
       <Deferred>
         <ScheduleEditor control={control} supplement={supplement} />

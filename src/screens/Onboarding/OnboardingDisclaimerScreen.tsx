@@ -25,8 +25,8 @@ const LIMITATIONS: Feature[] = [
   },
   {
     icon: 'prescription',
-    title: 'Medicines aren’t checked',
-    subtitle: 'Ask a pharmacist how they mix with supplements',
+    title: 'Medicines are checked in part',
+    subtitle: 'For common interactions only. A pharmacist can check the rest',
   },
 ];
 

@@ -9,9 +9,11 @@ import { StackHeader } from '../../components/Layout/StackHeader';
 import { PlannedDay } from '../../components/Planner/PlannedDay';
 import { PlanSummary } from '../../components/Planner/PlanSummary';
 import { UnresolvedConflicts } from '../../components/Planner/UnresolvedConflicts';
-import type { TimingPlan } from '../../domain/safety/timingPlanner';
+import { isTimingConflict } from '../../domain/safety/findings/findingQueries';
 import { showChangeFailedToast, showToast } from '../../helpers/toast.helper';
-import { useAppDispatch, useAppSelector } from '../../hooks/app/useAppStore';
+import { useAppStore } from '../../hooks/app/useAppStore';
+import { useRunOnce } from '../../hooks/common/useRunOnce';
+import { useAcknowledge } from '../../hooks/safety/useAcknowledge';
 import { selectTimingPlan } from '../../store/selectors/timingSelectors';
 import { acceptTimingPlan } from '../../store/thunks/supplementThunks';
 import type { ScreenProps } from '../../types/navigation.type';
@@ -19,31 +21,36 @@ import type { ScreenProps } from '../../types/navigation.type';
 export function TimingPlannerScreen({
   navigation,
 }: ScreenProps<'TimingPlanner'>): ReactElement {
-  const dispatch = useAppDispatch();
-  const currentPlan = useAppSelector(selectTimingPlan);
-
-  // The accepted plan stays on screen during the closing transition.
-  const [acceptedPlan, setAcceptedPlan] = useState<TimingPlan | null>(null);
-  const plan = acceptedPlan ?? currentPlan;
+  const { dispatch, getState } = useAppStore();
+  const acknowledge = useAcknowledge();
+  // Computed once, so that the plan which is accepted is the one on screen.
+  const [plan] = useState(() => selectTimingPlan(getState()));
+  const findings = [...plan.resolvedFindings, ...plan.unresolvedFindings];
   const hasMoves = plan.moves.length > 0;
   const header = <StackHeader title="Better timing" />;
 
-  const acceptPlan = (): void => {
-    setAcceptedPlan(plan);
-    navigation.popToTop();
-    dispatch(acceptTimingPlan()).then(
+  const acceptPlan = useRunOnce(() => {
+    navigation.goBack();
+    dispatch(acceptTimingPlan(plan)).then(
       () => showToast({ message: 'Your new times are saved' }),
       showChangeFailedToast,
     );
-  };
+  });
+  const keepTimes = useRunOnce(() => {
+    navigation.goBack();
+    const conflicts = findings.filter(isTimingConflict);
+    if (conflicts.length > 0) {
+      acknowledge(conflicts, 'keepTimes');
+    }
+  });
 
-  if (!hasMoves && plan.unresolvedConflicts.length === 0) {
+  if (findings.length === 0) {
     return (
       <ScrollScreen header={header}>
         <EmptyState
           illustration={<IconTile icon="clock-check-outline" size="hero" />}
           title="No clashes"
-          message="None of your doses in the next four weeks are too close together."
+          message="None of your planned doses are closer than a published gap."
         />
       </ScrollScreen>
     );
@@ -52,33 +59,28 @@ export function TimingPlannerScreen({
     <ScrollScreen
       header={header}
       footer={
-        hasMoves && (
-          <>
-            <Button
-              label="Use this plan"
-              isDisabled={acceptedPlan !== null}
-              onPress={acceptPlan}
-            />
-            <Button
-              variant="text"
-              label="Keep my times"
-              onPress={navigation.goBack}
-            />
-          </>
-        )
+        <>
+          {hasMoves && <Button label="Use this plan" onPress={acceptPlan} />}
+          <Button
+            variant={hasMoves ? 'text' : 'tonal'}
+            label="Keep my times"
+            onPress={keepTimes}
+          />
+        </>
       }
     >
       <PlanSummary plan={plan} />
-      {plan.unresolvedConflicts.length > 0 && (
-        <UnresolvedConflicts conflicts={plan.unresolvedConflicts} />
+      {plan.unresolvedFindings.length > 0 && (
+        <UnresolvedConflicts findings={plan.unresolvedFindings} />
       )}
       <Section title={hasMoves ? 'Your day after the change' : 'Your day'}>
         <PlannedDay plan={plan} />
       </Section>
-      <Caption align="center">
-        {hasMoves && 'Doses you have logged stay as they are. '}Medicines aren’t
-        checked.
-      </Caption>
+      {hasMoves && (
+        <Caption align="center">
+          Doses you have logged stay as they are.
+        </Caption>
+      )}
     </ScrollScreen>
   );
 }

@@ -3,7 +3,11 @@ import { TextCard } from '../../components/Display/TextCard';
 import { Banner } from '../../components/Feedback/Banner';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
-import { DISCLAIMER, REFERENCE_SOURCE } from '../../constants/legalText';
+import {
+  DISCLAIMER,
+  INTERACTION_SOURCE,
+  REFERENCE_SOURCE,
+} from '../../constants/legalText';
 
 export function AboutScreen(): ReactElement {
   return (
@@ -15,13 +19,14 @@ export function AboutScreen(): ReactElement {
         message={DISCLAIMER}
       />
       <TextCard title="Targets and limits" text={REFERENCE_SOURCE} />
+      <TextCard title="Medicines" text={INTERACTION_SOURCE} />
       <TextCard
         title="What is counted"
-        text="Totals cover only the supplements you enter. Food, drinks and medicines are neither counted nor checked, so a total below a limit doesn’t show that your whole intake is below it."
+        text="Totals cover only the supplements you enter. Food, drinks and medicines aren’t counted, so a total below a limit doesn’t show that your whole intake is below it."
       />
       <TextCard
-        title="The catalog and tips"
-        text="Catalog amounts are typical ones, so check your own label. Each tip names the body or study behind it. Both were written by an AI model and have not been reviewed by a clinician."
+        title="The catalog, tips and warnings"
+        text="Catalog amounts are typical ones, so check your own label. Each tip and warning names the body or study behind it. All were written by an AI model and have not been reviewed by a clinician."
       />
       <TextCard
         title="Your privacy"

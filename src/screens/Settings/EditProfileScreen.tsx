@@ -1,13 +1,20 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { Button } from '../../components/Controls/Button';
 import { AppText } from '../../components/Display/AppText';
 import { DiscardGuard } from '../../components/Form/DiscardGuard';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
 import { ProfileFields } from '../../components/Profile/ProfileFields';
+import { AddedFindingsBanner } from '../../components/Safety/AddedFindingsBanner';
+import { applyDemographics } from '../../domain/nutrients/lifeStages';
 import { showToast } from '../../helpers/toast.helper';
-import { useAppDispatch } from '../../hooks/app/useAppStore';
-import { useProfileForm } from '../../hooks/profile/useProfileForm';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/useAppStore';
+import {
+  useProfileForm,
+  useValidDemographics,
+} from '../../hooks/profile/useProfileForm';
+import { useFindingsPreview } from '../../hooks/safety/useFindingsPreview';
+import { selectProfile } from '../../store/selectors/baseSelectors';
 import { updateDemographics } from '../../store/thunks/profileThunks';
 import type { ScreenProps } from '../../types/navigation.type';
 
@@ -17,6 +24,16 @@ export function EditProfileScreen({
   const dispatch = useAppDispatch();
   const { control, handleSubmit, formState } = useProfileForm();
   const { isDirty, isSubmitSuccessful, submitCount } = formState;
+  const profile = useAppSelector(selectProfile);
+  const answers = useValidDemographics(control);
+  const change = useMemo(
+    () => ({
+      profile:
+        profile && answers ? applyDemographics(profile, answers) : undefined,
+    }),
+    [profile, answers],
+  );
+  const { addedFindings } = useFindingsPreview(change);
 
   // Leaving waits for the render in which the discard guard is off.
   useEffect(() => {
@@ -30,12 +47,15 @@ export function EditProfileScreen({
     <ScrollScreen
       header={<StackHeader title="Your profile" />}
       footer={
-        <Button
-          label="Save"
-          onPress={handleSubmit(demographics =>
-            dispatch(updateDemographics(demographics)),
-          )}
-        />
+        <>
+          <AddedFindingsBanner findings={addedFindings} />
+          <Button
+            label="Save"
+            onPress={handleSubmit(demographics =>
+              dispatch(updateDemographics(demographics)),
+            )}
+          />
+        </>
       }
       submitCount={submitCount}
     >

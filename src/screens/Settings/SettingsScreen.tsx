@@ -10,6 +10,7 @@ import { ListRow } from '../../components/Display/ListRow';
 import { Field } from '../../components/Form/Field';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
+import { SafetySettings } from '../../components/Safety/SafetySettings';
 import { NotificationStatus } from '../../components/Settings/NotificationStatus';
 import { ReminderToggles } from '../../components/Settings/ReminderToggles';
 import {
@@ -55,6 +56,9 @@ export function SettingsScreen({
           onPress={() => navigation.navigate('EditProfile')}
         />
       </CardList>
+      <Field label="Safety check">
+        <SafetySettings />
+      </Field>
       <Field label="Appearance">
         <SegmentedControl
           label="Appearance"

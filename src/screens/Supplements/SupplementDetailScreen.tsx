@@ -11,10 +11,9 @@ import { StackHeader } from '../../components/Layout/StackHeader';
 import { ScheduleSection } from '../../components/Schedule/ScheduleSection';
 import { StockSection } from '../../components/Stock/StockSection';
 import { LabelSection } from '../../components/SupplementDetail/LabelSection';
+import { SafetySection } from '../../components/SupplementDetail/SafetySection';
 import { TipsSection } from '../../components/SupplementDetail/TipsSection';
 import { DeleteSupplementButton } from '../../components/Supplements/DeleteSupplementButton';
-import { LifeStageCautions } from '../../components/Supplements/LifeStageCautions';
-import { listLifeStageCautions } from '../../domain/safety/lifeStageCautions';
 import { getLatestRevision } from '../../domain/supplements/revisions';
 import { formatUnits } from '../../helpers/number.helper';
 import { formatStrength } from '../../helpers/supplement.helper';
@@ -38,7 +37,6 @@ export function SupplementDetailScreen({
     selectSupplement(state, supplementId),
   );
   const stock = useAppSelector(state => selectStock(state, supplementId));
-  const lifeStage = useAppSelector(state => state.profile?.lifeStage ?? 'none');
   const [isLogging, setIsLogging] = useState(false);
   if (!supplement || !stock) {
     return null;
@@ -71,14 +69,7 @@ export function SupplementDetailScreen({
           strength ? `${strength} in ${serving}` : `${serving} per serving`
         }
       />
-      <LifeStageCautions
-        cautions={listLifeStageCautions(
-          { ...supplement, ...revision },
-          lifeStage,
-        )}
-        lifeStage={lifeStage}
-      />
-
+      <SafetySection supplement={supplement} />
       <StockSection supplement={supplement} stock={stock} />
       <ScheduleSection supplement={supplement} />
       <Button

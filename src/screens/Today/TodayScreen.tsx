@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/Layout/Screen';
 import { TabHeader } from '../../components/Layout/TabHeader';
+import { PregnancyQuestion } from '../../components/Profile/PregnancyQuestion';
 import { NoSupplements } from '../../components/Supplements/NoSupplements';
 import { ClockQuestion } from '../../components/Today/ClockQuestion';
 import { TodayList } from '../../components/Today/TodayList';
@@ -36,6 +37,7 @@ export function TodayScreen(): ReactElement {
             <>
               <UnsavedChangesNotice />
               <ClockQuestion />
+              <PregnancyQuestion />
             </>
           }
         />

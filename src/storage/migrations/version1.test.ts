@@ -30,7 +30,20 @@ describe.each([
       (await openStore(fixture)).dispatch(readUserData());
 
     it('keeps every setting', async () => {
-      expect((await readMigratedData()).profile).toMatchObject(backup.profile);
+      expect((await readMigratedData()).profile).toMatchObject(
+        omit(backup.profile, ['acceptedTotals']),
+      );
+    });
+
+    it('keeps the advice of a clinician', async () => {
+      const { acknowledgments } = (await readMigratedData()).profile;
+
+      expect(
+        acknowledgments.map(({ excess }) => [
+          excess.nutrientId,
+          excess.highestAmount,
+        ]),
+      ).toEqual(Object.entries(backup.profile.acceptedTotals));
     });
 
     it('keeps every name, note, label and schedule', async () => {

@@ -1,7 +1,7 @@
 import { keyBy } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
 import { getHistoryDay } from '../../domain/common/historyDays';
-import { addDays, getMonth } from '../../domain/common/localDate';
+import { addDays, getLaterDate, getMonth } from '../../domain/common/localDate';
 import { toLocalDateTime, toTimestamp } from '../../domain/common/localTime';
 import { listDueSlots } from '../../domain/schedule/dueDays';
 import { UNCOUNTED_STOCK } from '../../domain/stock/stockCounts';
@@ -15,6 +15,7 @@ import type {
 import type { Stock } from '../../types/stock.type';
 import type { Pause, Supplement } from '../../types/supplement.type';
 import type { UserData } from '../../types/userData.type';
+import { convertProfile } from './version1Profile';
 import type {
   Version1Profile,
   Version1Stock,
@@ -138,17 +139,33 @@ export interface Version1Records {
   supplements: (Version1Supplement & Version1Stock)[];
 }
 
-/** `history` is already converted. It needs only the months in which stock was last counted. */
+/**
+ * `history` is already converted. It needs only the months in which stock was last counted.
+ * `usageDates` are dates on which version 1 is known to have run.
+ */
 export function convertUserData(
   { profile, supplements }: Version1Records,
   history: History,
+  usageDates: readonly LocalDate[],
 ): UserData {
+  const convertedSupplements = convertSupplements(supplements);
   const stocks = Object.fromEntries(
     supplements.map(source => [source.id, convertStock(source, history)]),
   );
+  const lastUsageDate = [
+    profile.disclaimerAcceptedAt,
+    ...supplements.map(({ updatedAt }) => updatedAt),
+  ]
+    .map(timestamp => toLocalDateTime(timestamp, 0).date)
+    .concat(usageDates)
+    .reduce(getLaterDate);
   return {
-    profile,
-    supplements: convertSupplements(supplements),
+    profile: convertProfile(
+      profile,
+      Object.values(convertedSupplements),
+      lastUsageDate,
+    ),
+    supplements: convertedSupplements,
     stocks,
     lastChange: getLastChange([
       ...supplements.map(({ updatedAt }) => updatedAt),

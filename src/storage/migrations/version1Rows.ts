@@ -1,6 +1,7 @@
+import { addDays, getMonthRange } from '../../domain/common/localDate';
 import { ErrorLog } from '../../helpers/errorLog.helper';
-import type { History } from '../../types/history.type';
-import type { LocalMonth } from '../../types/primitive.type';
+import type { History, MonthIndex } from '../../types/history.type';
+import type { LocalDate, LocalMonth } from '../../types/primitive.type';
 import type { KeyValueStorage } from '../../types/services.type';
 import type { Supplement } from '../../types/supplement.type';
 import { EMPTY_STATE } from '../emptyState';
@@ -40,6 +41,18 @@ async function readAvailableMonths(
   return history;
 }
 
+/** The last date with a taken dose, of each month that has one. */
+function listLastTakenDates(
+  indexEntries: readonly [LocalMonth, MonthIndex][],
+): LocalDate[] {
+  return indexEntries.flatMap(([month, { takenCounts }]) => {
+    const dayIndex = takenCounts.findLastIndex(count => count > 0);
+    return dayIndex === -1
+      ? []
+      : addDays(getMonthRange(month).startDate, dayIndex);
+  });
+}
+
 /**
  * Converts every row that a launch reads, except history, and resolves to the new
  * rows. They replace the old ones in one atomic write, so any failure leaves version 1 intact.
@@ -65,7 +78,7 @@ export async function migrateVersion1Rows(
     })),
   };
   const supplements = convertSupplements(records.supplements);
-  const indexEntries = months.map(month => [
+  const indexEntries = months.map((month): [LocalMonth, MonthIndex] => [
     month,
     convertMonthIndex(
       parseRow(rows, `adherenceIndex:${month}`, version1MonthIndexSchema),
@@ -87,7 +100,7 @@ export async function migrateVersion1Rows(
 
   const migratedRows = serializeState({
     ...EMPTY_STATE,
-    ...convertUserData(records, countHistory),
+    ...convertUserData(records, countHistory, listLastTakenDates(indexEntries)),
     history: {},
     adherenceIndex: Object.fromEntries(indexEntries),
     reminders: parseRow(rows, 'reminders', version1RemindersSchema),

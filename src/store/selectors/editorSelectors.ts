@@ -1,44 +1,48 @@
 import { hasTakenDoses } from '../../domain/adherence/adherenceIndex';
+import { previewFindings } from '../../domain/safety/findings/findingChanges';
 import {
-  checkSchedule,
-  type LimitWarning,
-} from '../../domain/safety/limitChecks';
+  concernsSupplement,
+  isOpenFinding,
+} from '../../domain/safety/findings/findingQueries';
 import { hasSameLabelAmounts } from '../../domain/supplements/labelCorrections';
 import { getLatestRevision } from '../../domain/supplements/revisions';
 import { createSupplement } from '../../domain/supplements/supplementEdits';
+import type { SafetyFinding } from '../../types/finding.type';
 import type {
   RevisionContent,
   SupplementDraft,
 } from '../../types/supplement.type';
 import type { RootState } from '../rootReducer';
-import {
-  requireSupplement,
-  selectAllSupplements,
-  selectToday,
-} from './baseSelectors';
-import { selectDoseLogLookup } from './doseSelectors';
-import { selectLimitContext } from './nutrientSelectors';
+import { requireSupplement, selectNow, selectProfile } from './baseSelectors';
+import { selectPlan } from './planSelectors';
 
-/** The limits that saving `draft` would pass. `supplementId` is absent for a new supplement. */
-export function selectDraftWarnings(
+/**
+ * What the Safety check would warn about for `draft`, and the limits that it
+ * would pass as needed. `supplementId` is absent for a new supplement.
+ */
+export function selectDraftFindings(
   state: RootState,
   draft: SupplementDraft,
-  supplementId?: string,
-): LimitWarning[] {
-  const today = selectToday(state);
-  const created = createSupplement('draft', draft, {
-    now: state.clock,
-    timestamp: 0,
-  });
-  const candidate = {
-    ...created,
-    revisions: [{ ...getLatestRevision(created), effectiveFrom: today }],
-  };
-  return checkSchedule(
-    candidate,
-    selectAllSupplements(state).filter(({ id }) => id !== supplementId),
-    { ...selectLimitContext(state), getDoseLogs: selectDoseLogLookup(state) },
+  supplementId = 'draft',
+): SafetyFinding[] {
+  const name = draft.name.trim() || 'This supplement';
+  const candidate = createSupplement(
+    supplementId,
+    { ...draft, name },
+    { now: selectNow(state), timestamp: 0 },
   );
+  return previewFindings(selectPlan(state), selectProfile(state), {
+    supplements: [candidate],
+  })
+    .filter(
+      finding =>
+        concernsSupplement(finding, supplementId) && !finding.acknowledgment,
+    )
+    .filter(
+      finding =>
+        isOpenFinding(finding) ||
+        (finding.kind === 'excess' && draft.content.schedule === null),
+    );
 }
 
 /**

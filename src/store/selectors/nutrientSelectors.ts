@@ -3,30 +3,19 @@ import { listDoses } from '../../domain/doses/doses';
 import {
   filterDosesByBasis,
   getNutrientTotal,
-  isOverLimit,
   listNutrientTotals,
   sortByLimitShare,
 } from '../../domain/nutrients/nutrientTotals';
-import { listNutrientReferences } from '../../domain/nutrients/referenceValues';
-import {
-  isExcessAccepted,
-  type LimitContext,
-} from '../../domain/safety/limitChecks';
-import type {
-  IntakeBasis,
-  NutrientReference,
-  NutrientTotal,
-} from '../../types/nutrient.type';
+import type { DayPortion } from '../../domain/safety/findings/loggedExcessFindings';
+import type { IntakeBasis, NutrientTotal } from '../../types/nutrient.type';
 import type { DateRange } from '../../types/primitive.type';
-import type { Portion } from '../../types/timing.type';
 import type { RootState } from '../rootReducer';
-import {
-  createAppSelector,
-  selectAllSupplements,
-  selectProfile,
-  selectToday,
-} from './baseSelectors';
+import { createAppSelector, selectAllSupplements } from './baseSelectors';
 import { selectDoseLogLookup, selectTodayDoses } from './doseSelectors';
+import {
+  selectNutrientReferences,
+  selectReferenceLookup,
+} from './profileSelectors';
 
 const HIGHLIGHT_COUNT = 4;
 
@@ -35,62 +24,47 @@ export interface NutrientHighlight {
   taken: NutrientTotal;
 }
 
-export const selectNutrientReferences = createAppSelector(
-  [selectProfile, selectToday],
-  (profile, today) => (profile ? listNutrientReferences(profile, today) : []),
-);
-
-export const selectLimitContext = createAppSelector(
-  [selectNutrientReferences, selectProfile],
-  (references, profile): LimitContext => ({
-    references,
-    acceptedTotals: profile?.acceptedTotals ?? {},
-  }),
-);
-
 function hasSameAmounts(
-  left: readonly Portion[],
-  right: readonly Portion[],
+  left: readonly DayPortion[],
+  right: readonly DayPortion[],
 ): boolean {
   return (
     left.length === right.length &&
     left.every(
-      ({ revision, units }, index) =>
-        revision === right[index]?.revision && units === right[index].units,
+      ({ revision, units, doseSlot }, index) =>
+        revision === right[index]?.revision &&
+        units === right[index].units &&
+        doseSlot === right[index].doseSlot,
     )
   );
 }
 
 /** Keeps its identity when a dose is taken as planned, so planned totals are not summed again. */
-const selectPortions = createAppSelector(
-  [selectTodayDoses, (_state, basis: IntakeBasis) => basis],
-  (doses, basis): Portion[] => filterDosesByBasis(doses, basis),
+export const selectPlannedPortions = createAppSelector(
+  [selectTodayDoses],
+  (doses): DayPortion[] => filterDosesByBasis(doses, 'planned'),
   { memoizeOptions: { resultEqualityCheck: hasSameAmounts } },
 );
 
-export const selectNutrientTotals = createAppSelector(
-  [selectPortions, selectNutrientReferences],
+const selectTakenPortions = createAppSelector([selectTodayDoses], doses =>
+  filterDosesByBasis(doses, 'taken'),
+);
+
+export const selectPlannedTotals = createAppSelector(
+  [selectPlannedPortions, selectNutrientReferences],
   listNutrientTotals,
 );
 
-const selectPlannedTotals = (state: RootState): NutrientTotal[] =>
-  selectNutrientTotals(state, 'planned');
-
-/** The planned total includes the taken one, so this covers both. */
-export const selectTodayExcesses = createAppSelector(
-  [selectPlannedTotals, selectLimitContext],
-  (totals, { acceptedTotals }) => {
-    const excesses = totals.filter(isOverLimit);
-    return {
-      unaccepted: excesses.filter(
-        excess => !isExcessAccepted(excess, acceptedTotals),
-      ),
-      accepted: excesses.filter(excess =>
-        isExcessAccepted(excess, acceptedTotals),
-      ),
-    };
-  },
+const selectTakenTotals = createAppSelector(
+  [selectTakenPortions, selectNutrientReferences],
+  listNutrientTotals,
 );
+
+export const selectNutrientTotals = (
+  state: RootState,
+  basis: IntakeBasis,
+): NutrientTotal[] =>
+  basis === 'planned' ? selectPlannedTotals(state) : selectTakenTotals(state);
 
 const selectHighlightedTotals = createAppSelector(
   [selectPlannedTotals],
@@ -99,7 +73,7 @@ const selectHighlightedTotals = createAppSelector(
 
 /** The planned nutrients nearest their limit. */
 export const selectNutrientHighlights = createAppSelector(
-  [selectHighlightedTotals, state => selectPortions(state, 'taken')],
+  [selectHighlightedTotals, selectTakenPortions],
   (totals, takenPortions): NutrientHighlight[] =>
     totals.map(planned => ({
       planned,
@@ -112,17 +86,18 @@ export const selectDailyTakenTotals = createAppSelector(
   [
     selectAllSupplements,
     selectDoseLogLookup,
-    (_state, reference: NutrientReference) => reference,
-    (_state, _reference, range: DateRange) => range,
+    selectReferenceLookup,
+    (_state, nutrientId: string) => nutrientId,
+    (_state, _nutrientId, range: DateRange) => range,
   ],
-  (supplements, getDoseLogs, reference, range) =>
-    listDates(range).map(date =>
-      getNutrientTotal(
-        filterDosesByBasis(
-          listDoses(supplements, date, getDoseLogs(date)),
-          'taken',
-        ),
-        reference,
-      ),
-    ),
+  (supplements, getDoseLogs, getReferences, nutrientId, range) =>
+    listDates(range).flatMap(date => {
+      const reference = getReferences(date).find(
+        ({ nutrient }) => nutrient.id === nutrientId,
+      );
+      const doses = listDoses(supplements, date, getDoseLogs(date));
+      return reference
+        ? getNutrientTotal(filterDosesByBasis(doses, 'taken'), reference)
+        : [];
+    }),
 );

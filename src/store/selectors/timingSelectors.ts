@@ -1,34 +1,83 @@
-import { addDays } from '../../domain/common/localDate';
-import { buildTimingPlan } from '../../domain/safety/timingPlanner';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { isTimingConflict } from '../../domain/safety/findings/findingQueries';
 import {
-  addNearbyDoses,
-  listDoseConflicts,
-  listDoseTips,
-} from '../../domain/safety/timingTips';
-import type { LocalDate } from '../../types/primitive.type';
+  indexTipSources,
+  isTipCurrent,
+  listNearbyDates,
+  listTipsOfDate,
+  type DoseTip,
+  type TipSources,
+} from '../../domain/safety/timing/doseTips';
 import {
-  createAppSelector,
-  selectActiveSupplements,
-  selectToday,
-} from './baseSelectors';
-import { selectDoses } from './doseSelectors';
-
-/** The tips of each dose of `date`, by dose id. */
-export const selectDoseTips = createAppSelector(
-  [
-    (state, date: LocalDate) => selectDoses(state, addDays(date, -1)),
-    selectDoses,
-    (state, date: LocalDate) => selectDoses(state, addDays(date, 1)),
-  ],
-  (previousDoses, doses, nextDoses) => {
-    const conflicts = listDoseConflicts(
-      addNearbyDoses(doses, { previousDoses, nextDoses }),
-    );
-    return new Map(doses.map(dose => [dose.id, listDoseTips(dose, conflicts)]));
-  },
-);
-
-export const selectTimingPlan = createAppSelector(
-  [selectActiveSupplements, selectToday],
   buildTimingPlan,
+  type TimingPlan,
+} from '../../domain/safety/timing/timingPlanner';
+import type { Dose, DoseLog } from '../../types/history.type';
+import type { LocalDate } from '../../types/primitive.type';
+import type { RootState } from '../rootReducer';
+import { createAppSelector, selectNow } from './baseSelectors';
+import { selectDoseLogLookup, selectTodayDoses } from './doseSelectors';
+import { selectPlan } from './planSelectors';
+import { selectOpenFindings, selectPlanFindings } from './safetySelectors';
+
+const NO_TIPS: DoseTip[] = [];
+
+const selectTipSources = createAppSelector(
+  [selectPlan, selectPlanFindings],
+  indexTipSources,
 );
+
+const selectNearbyLogs = createAppSelector(
+  [selectDoseLogLookup, (_state, date: LocalDate) => date],
+  (getDoseLogs, date) => listNearbyDates(date).flatMap(getDoseLogs),
+);
+
+/** Each log is an argument of its own, so that the result is reused until one of them changes. */
+const listTipsOnce = weakMapMemoize(
+  (sources: TipSources, date: LocalDate, ...doseLogs: DoseLog[]) =>
+    listTipsOfDate(sources, date, doseLogs),
+);
+
+/** A log changes only the tips of its own product, and of the products that are kept apart from it. */
+const selectSupplementTips = createAppSelector(
+  [
+    (state, _date: LocalDate, supplementId: string) =>
+      selectTipSources(state).get(supplementId),
+    (_state, date: LocalDate) => date,
+    (state, date: LocalDate) => selectNearbyLogs(state, date),
+  ],
+  (sources, date, doseLogs) =>
+    sources &&
+    listTipsOnce(
+      sources,
+      date,
+      ...doseLogs.filter(({ supplementId }) =>
+        sources.supplements.some(({ id }) => id === supplementId),
+      ),
+    ),
+);
+
+export function selectDoseTips(
+  state: RootState,
+  { id, plannedDate, supplement, status }: Dose,
+): DoseTip[] {
+  if (status !== 'pending') {
+    return NO_TIPS;
+  }
+  const tips =
+    selectSupplementTips(state, plannedDate, supplement.id)?.get(id) ?? NO_TIPS;
+  return tips.filter(tip => isTipCurrent(tip, plannedDate, selectNow(state)));
+}
+
+export const selectHasTimingConflict = (state: RootState): boolean =>
+  selectOpenFindings(state).some(isTimingConflict);
+
+/** Not memoized: the planner runs once, when its screen opens. */
+export function selectTimingPlan(state: RootState): TimingPlan {
+  return buildTimingPlan({
+    plan: selectPlan(state),
+    findings: selectPlanFindings(state),
+    todayDoses: selectTodayDoses(state),
+    currentTime: selectNow(state).time,
+  });
+}

@@ -28,7 +28,8 @@ import {
   selectIsMonthLoaded,
   selectTodayDoses,
 } from '../selectors/doseSelectors';
-import { selectNutrientReferences } from '../selectors/nutrientSelectors';
+import { selectReferenceLookup } from '../selectors/profileSelectors';
+import { selectSafetyFindings } from '../selectors/safetySelectors';
 import { profileChanged } from '../slices/profileSlice';
 import { refreshClock } from './clockThunks';
 import { saveState } from './persistenceThunks';
@@ -165,18 +166,20 @@ export const generateReport =
     );
     const now = selectNow(state);
     const source = selectAdherenceSource(state);
-    const references = selectNutrientReferences(state);
+    const getReferences = selectReferenceLookup(state);
     const monthlyTotals = await mapWithProgress(
-      listReportMonths(history, { source, references, range }),
-      month => listDailyTotals(month, history, { source, references, range }),
+      listReportMonths(history, { source, getReferences, range }),
+      month =>
+        listDailyTotals(month, history, { source, getReferences, range }),
       onSumProgress,
     );
     const summary = summarizeRange(monthlyTotals.flat(), {
       source,
-      references,
+      getReferences,
       range,
       now,
       todayDoses: selectTodayDoses(state),
+      findings: selectSafetyFindings(state),
     });
 
     const localeSettings = locale.getSettings();

@@ -22,6 +22,7 @@ import {
 } from '../selectors/adherenceSelectors';
 import { selectListedSupplements } from '../selectors/baseSelectors';
 import { selectDoses, selectTodayDoses } from '../selectors/doseSelectors';
+import { selectTimingPlan } from '../selectors/timingSelectors';
 import { deleteDoseLog } from './doseThunks';
 import {
   acceptTimingPlan,
@@ -249,13 +250,13 @@ describe('acceptTimingPlan', () => {
     });
 
     await Promise.all([
-      store.dispatch(acceptTimingPlan()),
-      store.dispatch(acceptTimingPlan()),
+      store.dispatch(acceptTimingPlan(selectTimingPlan(store.getState()))),
+      store.dispatch(acceptTimingPlan(selectTimingPlan(store.getState()))),
     ]);
 
     expect(selectTodayDoses(store.getState()).map(({ time }) => time)).toEqual([
       '08:00',
-      '10:00',
+      '10:30',
     ]);
   });
 });

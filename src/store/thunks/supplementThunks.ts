@@ -1,7 +1,8 @@
 import { difference } from 'es-toolkit/array';
 import { getEarlierDate } from '../../domain/common/localDate';
 import { reconcileWithToday } from '../../domain/doses/sameDayChanges';
-import { applyTimingPlan } from '../../domain/safety/timingPlanRevisions';
+import type { TimingPlan } from '../../domain/safety/timing/timingPlanner';
+import { applyTimingPlan } from '../../domain/safety/timing/timingPlanRevisions';
 import { getFirstChangedDate } from '../../domain/schedule/changedDates';
 import {
   clampDraftDates,
@@ -30,7 +31,6 @@ import {
   selectSupplement,
 } from '../selectors/baseSelectors';
 import { selectDoseLogs } from '../selectors/doseSelectors';
-import { selectTimingPlan } from '../selectors/timingSelectors';
 import { clockConfirmed } from '../slices/lastChangeSlice';
 import { lowStockThresholdsChanged } from '../slices/stocksSlice';
 import { readChangeClock, refreshClock } from './clockThunks';
@@ -196,11 +196,11 @@ export const setSupplementReminders = (
     },
   ]);
 
-export const acceptTimingPlan = (): AppThunk =>
+export const acceptTimingPlan = (timingPlan: TimingPlan): AppThunk =>
   changeSupplements((state, reading) => {
     const supplements = selectActiveSupplements(state);
     return difference(
-      applyTimingPlan(supplements, selectTimingPlan(state), reading),
+      applyTimingPlan(supplements, timingPlan, reading),
       supplements,
     );
   });

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import type { ColorName } from '../../constants/colors';
+import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import { useAppSelector } from '../../hooks/app/useAppStore';
+import { selectOpenFindings } from '../../store/selectors/safetySelectors';
+import { AppText, Caption } from '../Display/AppText';
+import { SummaryCard } from '../Display/Card';
+import { Icon, type IconName } from '../Display/Icon';
+import { SummaryTile } from '../Display/SummaryTile';
+import { Row } from '../Layout/Flex';
+
+interface ToolTileProps {
+  icon: IconName;
+  title: string;
+  status: string;
+  statusColor?: ColorName;
+  onPress: () => void;
+}
+
+function ToolTile({
+  icon,
+  title,
+  status,
+  statusColor = 'onSummarySecondary',
+  onPress,
+}: ToolTileProps): ReactElement {
+  return (
+    <SummaryTile onPress={onPress}>
+      <Icon name={icon} color="summaryGreen" />
+      <AppText variant="captionStrong" color="onSummary">
+        {title}
+      </AppText>
+      <Caption color={statusColor}>{status}</Caption>
+    </SummaryTile>
+  );
+}
+
+function SafetyTile(): ReactElement {
+  const navigation = useAppNavigation();
+  const openCount = useAppSelector(selectOpenFindings).length;
+  return (
+    <ToolTile
+      icon="shield-search"
+      title="Safety check"
+      status={openCount > 0 ? `${openCount} to review` : 'Limits, medicines'}
+      statusColor={openCount > 0 ? 'summaryAmber' : undefined}
+      onPress={() => navigation.navigate('SafetyCheck')}
+    />
+  );
+}
+
+/** The tiles above the list of supplements. */
+export function SupplementTools(): ReactElement {
+  return (
+    <SummaryCard>
+      <Row wraps gap="xs" align="stretch">
+        <SafetyTile />
+      </Row>
+    </SummaryCard>
+  );
+}

@@ -1,0 +1,40 @@
+import { useMemo, useState } from 'react';
+import { useDebounce } from 'use-debounce';
+import {
+  listMedicineTerms,
+  listNamedMedicines,
+  searchMedicines,
+  searchMedicinesFuzzy,
+} from '../../domain/safety/medicines/medicineSearch';
+import type { MedicineName } from '../../types/medicine.type';
+
+/** Spelling correction waits for a pause, so that typing never waits for it. */
+const FUZZY_SEARCH_DELAY_MS = 200;
+
+interface MedicineSearch {
+  /** `pending` means that nothing matches as typed, and spelling is yet to be checked. */
+  kind: 'exact' | 'pending' | 'corrected';
+  matches: MedicineName[];
+  /** True when the query is the whole name of a medicine in the table. */
+  isKnownName: boolean;
+}
+
+export function useMedicineSearch(query: string): MedicineSearch {
+  const [terms] = useState(() => listMedicineTerms());
+  const [debouncedQuery] = useDebounce(query, FUZZY_SEARCH_DELAY_MS);
+  const isSettled = debouncedQuery === query;
+  return useMemo(() => {
+    const matches = searchMedicines(terms, query);
+    const isKnownName = listNamedMedicines(terms, query).length > 0;
+    if (matches.length > 0) {
+      return { kind: 'exact', matches, isKnownName };
+    }
+    return isSettled
+      ? {
+          kind: 'corrected',
+          matches: searchMedicinesFuzzy(terms, query),
+          isKnownName,
+        }
+      : { kind: 'pending', matches, isKnownName };
+  }, [terms, query, isSettled]);
+}

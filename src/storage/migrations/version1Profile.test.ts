@@ -1,0 +1,40 @@
+import { omit } from 'es-toolkit/object';
+import {
+  buildProfile,
+  buildSingleNutrientSupplement,
+  DEFAULT_DATE,
+} from '../../../test/builders';
+import { INITIAL_SAFETY_FIELDS } from '../../types/profile.type';
+import { convertProfile } from './version1Profile';
+
+function convertAdvice(milligrams) {
+  const source = {
+    ...omit(buildProfile(), Object.keys(INITIAL_SAFETY_FIELDS)),
+    acceptedTotals: { zinc: '50' },
+  };
+  return convertProfile(
+    source,
+    [buildSingleNutrientSupplement('zinc', milligrams, { id: 'zinc' })],
+    DEFAULT_DATE,
+  ).acknowledgments;
+}
+
+describe('version 1 advice for 50 mg of zinc', () => {
+  it('becomes an acknowledgment of a plan of 45 mg', () => {
+    expect(convertAdvice('45')).toMatchObject([
+      {
+        reason: 'clinician',
+        excess: {
+          nutrientId: 'zinc',
+          supplementIds: ['zinc'],
+          highestAmount: '45',
+          averageAmount: '45',
+        },
+      },
+    ]);
+  });
+
+  it.each(['51', '30'])('is dropped for a plan of %s mg', milligrams => {
+    expect(convertAdvice(milligrams)).toEqual([]);
+  });
+});

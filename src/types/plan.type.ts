@@ -1,0 +1,26 @@
+import type { LocalDate } from './primitive.type';
+import type { DoseSlot, Schedule } from './schedule.type';
+import type { Portion } from './timing.type';
+
+/** The planned days on which a product has the same slots. `units` is the sum of one such day. */
+export interface Regimen extends Portion {
+  /** The pattern that makes those days due. */
+  schedule: Schedule;
+  doseSlots: DoseSlot[];
+  /** Indexes into `Plan.dates`, in ascending order. Never empty. */
+  dayIndexes: number[];
+}
+
+/** A supplement in use or planned. `units` is its largest day, or one serving when as needed. */
+export interface PlannedProduct extends Portion {
+  substanceIds: string[];
+  /** Empty for an as-needed product. */
+  regimens: Regimen[];
+}
+
+/** What the schedules make due, whatever is logged. */
+export interface Plan {
+  /** Consecutive dates, from today. */
+  dates: LocalDate[];
+  products: PlannedProduct[];
+}

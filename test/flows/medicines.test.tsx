@@ -1,0 +1,101 @@
+import { screen } from '@testing-library/react-native';
+import { buildSingleNutrientSupplement } from '../builders';
+import { renderApp } from '../renderApp';
+import { acknowledgeAll, buildMedicine } from '../safetyBuilders';
+import {
+  fillField,
+  getControl,
+  pickDateTime,
+  pressButtons,
+} from '../userActions';
+
+const iron = buildSingleNutrientSupplement('iron', '18', { name: 'Iron' });
+
+async function searchMedicine(query) {
+  await pressButtons('Settings', 'Your medicines', 'Add a medicine');
+  await fillField('Generic or brand name', query);
+}
+
+describe('adding a medicine', () => {
+  it('shows its findings before it is saved', async () => {
+    await renderApp({ supplements: [iron] });
+    await searchMedicine('synthroid');
+
+    await pressButtons('Levothyroxine');
+
+    expect(screen.getByText('Iron and levothyroxine')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['06:30', /Synthroid · 6:30 AM.*1 to review/],
+    ['22:00', /Synthroid · 10:00 PM.*1 note/],
+  ])(
+    'lists it with its brand, its time of %s and its status',
+    async (time, expected) => {
+      await renderApp({ supplements: [iron] });
+      await searchMedicine('synthroid');
+      await pressButtons('Levothyroxine', 'Add a time');
+      await pickDateTime('Time', time);
+
+      await pressButtons('Add to my medicines');
+
+      expect(getControl('button', 'Levothyroxine')).toHaveTextContent(expected);
+    },
+  );
+
+  it('keeps an unknown one, marked as not checked', async () => {
+    await renderApp();
+    await searchMedicine('Heart pill');
+
+    await pressButtons('Add “Heart pill”', 'Add to my medicines');
+
+    expect(getControl('button', 'Heart pill')).toHaveTextContent(/Not checked/);
+  });
+
+  it('does not offer a known name as an unknown medicine', async () => {
+    await renderApp();
+
+    await searchMedicine('Warfarin 5 mg');
+
+    expect(screen.queryByText('Not in the list?')).not.toBeOnTheScreen();
+  });
+
+  it('opens the listed one when it is chosen again under a brand', async () => {
+    await renderApp({ profile: { medicines: [buildMedicine('warfarin')] } });
+    await searchMedicine('coumadin');
+
+    await pressButtons('Warfarin', 'Save');
+
+    expect(screen.getAllByText('Warfarin')).toHaveLength(1);
+  });
+
+  it('rejects a time that is listed twice', async () => {
+    await renderApp();
+    await searchMedicine('metformin');
+    await pressButtons('Metformin', 'Add a time', 'Add a time');
+    await pickDateTime('Time', '08:00');
+
+    await pressButtons('Add to my medicines');
+
+    expect(screen.getByText('This time is already listed.')).toBeOnTheScreen();
+  });
+});
+
+it('restores a removed medicine with its acknowledgment on Undo', async () => {
+  await renderApp({
+    supplements: [iron],
+    profile: acknowledgeAll([iron], {
+      medicines: [buildMedicine('levothyroxine')],
+    }),
+  });
+  await pressButtons(
+    'Settings',
+    'Your medicines',
+    'Levothyroxine',
+    'Remove from my list',
+  );
+
+  await pressButtons('Undo');
+
+  expect(getControl('button', 'Levothyroxine')).toHaveTextContent(/Reviewed/);
+});
