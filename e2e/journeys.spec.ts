@@ -70,10 +70,10 @@ test('a sheet closes on a tap outside it', async ({ page }) => {
 test('the timing plan clears the conflict on Today', async ({ page }) => {
   await openApp(page, 'scenario=sample');
 
-  await pressButtons(page, '1 change clears', 'Use this plan');
+  await pressButtons(page, 'Some doses are close together', 'Use this plan');
 
   await expect(getControl(page, 'checkbox', 'Calcium')).toHaveAccessibleName(
-    'Calcium citrate, 2:30 PM, 2 tablets · 500 mg',
+    'Calcium citrate, 9:30 PM, 2 tablets · 500 mg',
   );
 });
 

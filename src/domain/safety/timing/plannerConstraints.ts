@@ -13,6 +13,7 @@ import { GAP_TOLERANCE_MINUTES, type GapPair } from './timingRules';
 
 /** A gap that the planner keeps: between two slots, or between one slot and a medicine's fixed times. */
 export interface PlannerConstraint {
+  kind: 'medicine' | 'supplements';
   findingId: string;
   slotIds: string[];
   /** How much closer than the gap the doses may be without a conflict. */
@@ -22,6 +23,7 @@ export interface PlannerConstraint {
 
 function listPairConstraints(pair: GapPair): PlannerConstraint[] {
   return listSlotConstraints(pair).map(constraint => ({
+    kind: 'supplements',
     findingId: pair.findingId,
     slotIds: constraint.slots.map(({ doseSlot }) => doseSlot.id),
     toleranceMinutes: GAP_TOLERANCE_MINUTES,
@@ -40,6 +42,7 @@ function listMedicineConstraints(
   return slots
     .filter(({ product }) => portions.includes(product))
     .map(slot => ({
+      kind: 'medicine',
       findingId: id,
       slotIds: [slot.doseSlot.id],
       toleranceMinutes: 0,

@@ -156,6 +156,19 @@ describe('buildTimingPlan on 11 January', () => {
     ).toEqual([['iron', '17:30']]);
   });
 
+  it('moves another supplement to free a meal for a dose that conflicts with a medicine', () => {
+    const supplements = [
+      buildIron(['08:00'], { withFood: true }),
+      buildCalcium(['12:30', '18:30']),
+    ];
+    const profile = { medicines: [buildMedicine('levothyroxine', ['06:30'])] };
+
+    expect(listMoves(supplements, { profile })).toEqual([
+      ['iron', '12:30'],
+      ['calcium', '15:00'],
+    ]);
+  });
+
   it('moves nothing for an acknowledged conflict', () => {
     const supplements = [buildCalcium(['08:00']), buildIron(['08:30'])];
 

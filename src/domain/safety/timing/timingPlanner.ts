@@ -1,4 +1,4 @@
-import { countBy, difference, sortBy } from 'es-toolkit/array';
+import { difference, partition, sortBy } from 'es-toolkit/array';
 import type { SafetyFinding } from '../../../types/finding.type';
 import type { Dose } from '../../../types/history.type';
 import type { Plan } from '../../../types/plan.type';
@@ -41,60 +41,144 @@ interface TimingPlanInput {
   currentTime: LocalTime;
 }
 
-/** The conflicting slots. Sleep aids move last, then what is logged today, then with-food doses. */
-function sortMovableSlots(
-  conflicts: readonly PlannerConstraint[],
-  { slots, todayDoses }: DayContext,
-): PlannedSlot[] {
-  const conflictCounts = countBy(
-    conflicts.flatMap(({ slotIds }) => slotIds),
-    slotId => slotId,
+/** What stays the same while the search adds moves. */
+interface SearchContext extends Omit<DayContext, 'getMinute'> {
+  constraints: readonly PlannerConstraint[];
+  acknowledgedIds: readonly string[];
+}
+
+function createMinuteLookup(moves: readonly TimingMove[]): MinuteLookup {
+  const newTimes = new Map(
+    moves.map(({ slot, toTime }) => [slot.doseSlot.id, toTime]),
   );
-  const loggedIds = todayDoses
-    .filter(({ status }) => status !== 'pending')
-    .map(({ id }) => id);
-  return sortBy(
-    slots.filter(({ doseSlot }) => doseSlot.id in conflictCounts),
-    [
-      slot => Number(isSleepAid(slot)),
-      ({ doseSlot }) => Number(loggedIds.includes(doseSlot.id)),
-      ({ doseSlot }) => Number(doseSlot.withFood),
-      ({ doseSlot }) => -(conflictCounts[doseSlot.id] ?? 0),
-      slot => -getPlannedMinute(slot),
-    ],
+  return ({ doseSlot }) =>
+    toMinuteOfDay(newTimes.get(doseSlot.id) ?? doseSlot.time);
+}
+
+/** The unacknowledged constraints that are violated after `moves`. */
+function listConflicts(
+  moves: readonly TimingMove[],
+  { constraints, acknowledgedIds }: SearchContext,
+): PlannerConstraint[] {
+  const getMinute = createMinuteLookup(moves);
+  return constraints.filter(
+    ({ findingId, isViolated, toleranceMinutes }) =>
+      !acknowledgedIds.includes(findingId) &&
+      isViolated(getMinute, -toleranceMinutes),
   );
 }
 
-/** The first move that satisfies every one of `constraints` on its slot. */
+/**
+ * The conflicting slots. One that conflicts with a medicine has to move, so it chooses
+ * first. Of the rest, sleep aids move last, then what is logged today, then with-food doses.
+ */
+function sortConflictingSlots(
+  conflicts: readonly PlannerConstraint[],
+  { slots, todayDoses }: SearchContext,
+): PlannedSlot[] {
+  const loggedIds = todayDoses
+    .filter(({ status }) => status !== 'pending')
+    .map(({ id }) => id);
+  const entries = slots
+    .map(slot => ({
+      slot,
+      ownConflicts: conflicts.filter(({ slotIds }) =>
+        slotIds.includes(slot.doseSlot.id),
+      ),
+    }))
+    .filter(({ ownConflicts }) => ownConflicts.length > 0);
+  const [medicineEntries, otherEntries] = partition(
+    entries,
+    ({ ownConflicts }) => ownConflicts.some(({ kind }) => kind === 'medicine'),
+  );
+  return [
+    ...sortBy(medicineEntries, [({ slot }) => Number(!slot.doseSlot.withFood)]),
+    ...sortBy(otherEntries, [
+      ({ slot }) => Number(isSleepAid(slot)),
+      ({ slot }) => Number(loggedIds.includes(slot.doseSlot.id)),
+      ({ slot }) => Number(slot.doseSlot.withFood),
+      ({ ownConflicts }) => -ownConflicts.length,
+      ({ slot }) => -getPlannedMinute(slot),
+    ]),
+  ].map(({ slot }) => slot);
+}
+
+/** The first move after `moves` that satisfies every constraint on its slot, with the margin if any slot allows it. */
 function findMove(
-  movableSlots: readonly PlannedSlot[],
-  constraints: readonly PlannerConstraint[],
-  marginMinutes: number,
-  context: DayContext,
+  slots: readonly PlannedSlot[],
+  moves: readonly TimingMove[],
+  context: SearchContext,
 ): TimingMove | undefined {
-  for (const slot of movableSlots) {
-    const slotId = slot.doseSlot.id;
-    const ownConstraints = constraints.filter(({ slotIds }) =>
-      slotIds.includes(slotId),
-    );
-    const bestMinute = findBestMinute(slot, context, minute => {
-      const getMinute: MinuteLookup = other =>
-        other.doseSlot.id === slotId ? minute : context.getMinute(other);
-      return !ownConstraints.some(({ isViolated }) =>
-        isViolated(getMinute, marginMinutes),
+  const getMinute = createMinuteLookup(moves);
+  const unmovedSlots = slots.filter(({ doseSlot }) =>
+    moves.every(move => move.slot.doseSlot.id !== doseSlot.id),
+  );
+  for (const marginMinutes of [MARGIN_MINUTES, 0]) {
+    for (const slot of unmovedSlots) {
+      const slotId = slot.doseSlot.id;
+      const ownConstraints = context.constraints.filter(({ slotIds }) =>
+        slotIds.includes(slotId),
       );
-    });
-    if (bestMinute !== undefined) {
-      return { slot, toTime: fromMinuteOfDay(bestMinute) };
+      const bestMinute = findBestMinute(
+        slot,
+        { ...context, getMinute },
+        minute => {
+          const getTrialMinute: MinuteLookup = other =>
+            other.doseSlot.id === slotId ? minute : getMinute(other);
+          return !ownConstraints.some(({ isViolated }) =>
+            isViolated(getTrialMinute, marginMinutes),
+          );
+        },
+      );
+      if (bestMinute !== undefined) {
+        return { slot, toTime: fromMinuteOfDay(bestMinute) };
+      }
     }
   }
   return undefined;
 }
 
+/** Adds moves until no conflicting slot has a free time. A slot moves at most once, so the recursion ends. */
+function addGreedyMoves(
+  moves: readonly TimingMove[],
+  context: SearchContext,
+): TimingMove[] {
+  const move = findMove(
+    sortConflictingSlots(listConflicts(moves, context), context),
+    moves,
+    context,
+  );
+  return move ? addGreedyMoves([...moves, move], context) : [...moves];
+}
+
 /**
- * A greedy search. Each move clears every conflict of one slot and creates none,
- * so a slot moves at most once and the loop ends. An acknowledged conflict causes no move.
+ * For a `conflict` with a medicine whose slot has no free time: takes a time that other
+ * supplements occupy, and moves those. Returns `moves` when that would leave a new conflict.
  */
+function addDisplacingMoves(
+  moves: TimingMove[],
+  conflict: PlannerConstraint,
+  context: SearchContext,
+): TimingMove[] {
+  const medicineConstraints = context.constraints.filter(
+    ({ kind }) => kind === 'medicine',
+  );
+  const move = findMove(sortConflictingSlots([conflict], context), moves, {
+    ...context,
+    constraints: medicineConstraints,
+  });
+  if (!move) {
+    return moves;
+  }
+  const trialMoves = addGreedyMoves([...moves, move], context);
+  const newConflicts = difference(
+    listConflicts(trialMoves, context),
+    listConflicts(moves, context),
+  );
+  return newConflicts.length === 0 ? trialMoves : moves;
+}
+
+/** The moves create no conflict, and an acknowledged conflict causes no move. */
 export function buildTimingPlan({
   plan,
   findings,
@@ -103,50 +187,38 @@ export function buildTimingPlan({
 }: TimingPlanInput): TimingPlan {
   const slots = plan.products.flatMap(listPlannedSlots);
   const pairs = listGapPairs(plan);
-  const constraints = listPlannerConstraints(slots, pairs, findings);
-  const openIds = new Set(
-    findings.filter(finding => !finding.acknowledgment).map(({ id }) => id),
-  );
-  const movesBySlotId = new Map<string, TimingMove>();
-  const getMinute: MinuteLookup = ({ doseSlot }) =>
-    toMinuteOfDay(movesBySlotId.get(doseSlot.id)?.toTime ?? doseSlot.time);
-  const context = { slots, pairs, getMinute, todayDoses, currentTime };
-  const isConflict = ({
-    findingId,
-    isViolated,
-    toleranceMinutes,
-  }: PlannerConstraint): boolean =>
-    openIds.has(findingId) && isViolated(getMinute, -toleranceMinutes);
-  const listFindings = (
-    conflicts: readonly PlannerConstraint[],
-  ): SafetyFinding[] =>
-    findings.filter(({ id }) =>
-      conflicts.some(({ findingId }) => findingId === id),
+  const context: SearchContext = {
+    slots,
+    pairs,
+    todayDoses,
+    currentTime,
+    constraints: listPlannerConstraints(slots, pairs, findings),
+    acknowledgedIds: findings
+      .filter(finding => finding.acknowledgment)
+      .map(({ id }) => id),
+  };
+  const listConflictFindings = (
+    moves: readonly TimingMove[],
+  ): SafetyFinding[] => {
+    const findingIds = listConflicts(moves, context).map(
+      ({ findingId }) => findingId,
     );
+    return findings.filter(({ id }) => findingIds.includes(id));
+  };
 
-  const initialConflicts = constraints.filter(isConflict);
-  let conflicts = initialConflicts;
-  while (conflicts.length > 0) {
-    const movableSlots = sortMovableSlots(conflicts, context).filter(
-      ({ doseSlot }) => !movesBySlotId.has(doseSlot.id),
+  const greedyMoves = addGreedyMoves([], context);
+  const moves = listConflicts(greedyMoves, context)
+    .filter(({ kind }) => kind === 'medicine')
+    .reduce(
+      (earlierMoves, conflict) =>
+        addDisplacingMoves(earlierMoves, conflict, context),
+      greedyMoves,
     );
-    const move =
-      findMove(movableSlots, constraints, MARGIN_MINUTES, context) ??
-      findMove(movableSlots, constraints, 0, context);
-    if (!move) {
-      break;
-    }
-    movesBySlotId.set(move.slot.doseSlot.id, move);
-    conflicts = conflicts.filter(isConflict);
-  }
-  const unresolvedFindings = listFindings(conflicts);
+  const unresolvedFindings = listConflictFindings(moves);
   return {
     slots,
-    moves: [...movesBySlotId.values()],
-    resolvedFindings: difference(
-      listFindings(initialConflicts),
-      unresolvedFindings,
-    ),
+    moves,
+    resolvedFindings: difference(listConflictFindings([]), unresolvedFindings),
     unresolvedFindings,
   };
 }
