@@ -1,7 +1,9 @@
 import { CATALOG_ITEMS } from '../../src/domain/catalog/catalog';
 import { addDays, toDayNumber } from '../../src/domain/common/localDate';
 import { readClock } from '../../src/store/thunks/clockThunks';
+import type { LocalDate } from '../../src/types/primitive.type';
 import type { Clock } from '../../src/types/services.type';
+import type { Supplement } from '../../src/types/supplement.type';
 import type { UserData } from '../../src/types/userData.type';
 import {
   createCatalogSupplement,
@@ -42,15 +44,19 @@ function createAdditionalOptions(count: number): SupplementFixtureOptions[] {
     });
 }
 
-/** Forty supplements, taken for ten years. */
-export function createLargeScenario(clock: Clock): UserData {
-  const startDate = addDays(readClock(clock).now.date, -HISTORY_DAY_COUNT);
-  const supplements = [
+export function createLargeSupplementList(startDate: LocalDate): Supplement[] {
+  return [
     ...SAMPLE_SUPPLEMENT_OPTIONS,
     ...createAdditionalOptions(
       SUPPLEMENT_COUNT - SAMPLE_SUPPLEMENT_OPTIONS.length,
     ),
   ].map(options => createCatalogSupplement(options, startDate));
+}
+
+/** Forty supplements, taken for ten years. */
+export function createLargeScenario(clock: Clock): UserData {
+  const startDate = addDays(readClock(clock).now.date, -HISTORY_DAY_COUNT);
+  const supplements = createLargeSupplementList(startDate);
   return simulateUsage(supplements, clock, {
     getStatus: ({ plannedDate, time }) =>
       time === '16:00' && toDayNumber(plannedDate) % SKIP_PERIOD_DAYS === 0
