@@ -33,7 +33,12 @@ export const SAFETY_SEQUENCES: Record<string, StateSequence> = {
     await inspectState('medicine-gap');
     await pressButtons(page, 'Find better times');
     await inspectState('planner');
-    await pressButtons(page, 'Use this plan');
+    await pressButtons(
+      page,
+      'Use this plan',
+      'Ashwagandha and levothyroxine',
+      'I know about this',
+    );
     await inspectState('nothing-open');
     await pressButtons(page, 'Zinc is over');
     await inspectState('reviewed');

@@ -1,4 +1,5 @@
 import type { FindingGroups } from '../domain/safety/findings/findingQueries';
+import type { NoteReason } from '../types/finding.type';
 import type {
   InteractionCondition,
   InteractionEffect,
@@ -49,6 +50,18 @@ export const CONDITION_TEXTS: Partial<Record<InteractionCondition, string>> = {
   niacinTherapy:
     'This was seen with niacin treatment and a mix of antioxidants.',
   theoretical: 'This is a theory, and hasn’t been shown in people.',
+};
+
+/** Ends the summary of a note, so that it does not read as a warning. */
+export const NOTE_SUFFIXES: Record<NoteReason, string> = {
+  belowMinimum: ', in large amounts',
+  conditionUnknown: ', in special cases',
+  gapKept: '',
+  medicineLowersNutrient: '',
+  notHighDose: ', in large amounts',
+  otherForm: ', in some forms',
+  smallAmount: ', but this amount is small',
+  weakEvidence: ', but the evidence is weak',
 };
 
 export const SOURCE_NAMES: Record<SourceReference['sourceId'], string> = {

@@ -24,7 +24,7 @@ async function openSafetyCheck() {
 function listFindingTitles(medicineName) {
   return screen
     .getAllByText(
-      new RegExp(`( and ${medicineName}| upper limit| close together)$`),
+      new RegExp(`( and ${medicineName}| upper limit| is close to iron)$`),
     )
     .map(({ props }) => props.children);
 }
@@ -60,7 +60,7 @@ describe('a pregnant woman on levothyroxine at 06:30, with a prenatal and iron a
     expect(listFindingTitles('levothyroxine')).toEqual([
       'Iron and levothyroxine',
       'Prenatal and levothyroxine',
-      'Calcium and iron are close together',
+      'Calcium is close to iron',
     ]);
   });
 
@@ -78,9 +78,7 @@ describe('a pregnant woman on levothyroxine at 06:30, with a prenatal and iron a
 
     await pressButtons('Some doses are close together', 'Keep my times');
 
-    expect(
-      screen.queryByText(/levothyroxine|close together/),
-    ).not.toBeOnTheScreen();
+    expect(screen.queryByText(/levothyroxine|close to/)).not.toBeOnTheScreen();
   });
 });
 

@@ -28,9 +28,7 @@ function describePlanEffect({
 
 function listReasons(finding: SafetyFinding): string[] {
   if (finding.kind === 'medicine') {
-    return [
-      `${formatMedicineName(finding.medicine)} keeps its times, with its gap around them.`,
-    ];
+    return [`${formatMedicineName(finding.medicine)} stays at its usual time.`];
   }
   return finding.kind === 'timing' ? finding.rules.map(({ text }) => text) : [];
 }

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
-import { isOpenFinding } from '../../domain/safety/findings/findingQueries';
+import {
+  isOpenFinding,
+  isTimingConflict,
+} from '../../domain/safety/findings/findingQueries';
 import { describeFindingPortion } from '../../helpers/safety/findingContents.helper';
 import { insertNonBreakingSpaces } from '../../helpers/text.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
@@ -60,7 +63,10 @@ function FindingProducts({
 export function FindingSheet(props: FindingSheetProps): ReactElement {
   const { finding, isPreview, onClose } = props;
   const { title, details, sideNotes = [], sources } = useFindingText(finding);
-  const needsPharmacist = finding.kind === 'medicine' && isOpenFinding(finding);
+  const needsPharmacist =
+    finding.kind === 'medicine' &&
+    isOpenFinding(finding) &&
+    !isTimingConflict(finding);
   return (
     <Sheet accessibilityLabel={title} onClose={onClose}>
       <FindingArtwork finding={finding} />

@@ -3,7 +3,7 @@ import type { LocalDate } from '../../types/primitive.type';
 import type { DoseSlot, Schedule } from '../../types/schedule.type';
 import { countDaysBetween, getWeekday, toDayNumber } from '../common/localDate';
 
-/** How many days ahead averages, limit checks and the timing planner look. */
+/** How many days ahead the average use of stock looks. */
 export const PROJECTION_DAY_COUNT = 28;
 
 function matchesPattern(schedule: Schedule, date: LocalDate): boolean {

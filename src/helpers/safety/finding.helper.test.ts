@@ -86,7 +86,7 @@ describe('describeFinding', () => {
     ).toMatchObject([
       {
         title: 'Iron and ciprofloxacin',
-        summary: '1.5 hours apart; the published gap is 6 hours',
+        summary: '1.5 hours apart; sources say 6 hours',
         details: [
           'Iron can lower how much ciprofloxacin you absorb.',
           'The published gap puts ciprofloxacin at least 2 hours before or 6 hours after this supplement.',

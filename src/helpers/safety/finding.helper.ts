@@ -67,9 +67,9 @@ function describeTimingFinding(
   locale: LocaleSettings,
 ): FindingText {
   const [{ substanceId, otherSubstanceId, minGapHours }] = rules;
-  const summary = `${formatDistance(distanceMinutes, locale)}; the usual gap is ${formatDuration(minGapHours * 60, locale)}`;
+  const summary = `${formatDistance(distanceMinutes, locale)}; sources say ${formatDuration(minGapHours * 60, locale)}`;
   return {
-    title: `${capitalizeText(getSubstanceName(substanceId))} and ${getSubstanceName(otherSubstanceId)} are close together`,
+    title: `${capitalizeText(getSubstanceName(substanceId))} is close to ${getSubstanceName(otherSubstanceId)}`,
     summary,
     details: [...rules.map(({ text }) => text), `${summary}.`],
     sources: uniq(rules.flatMap(({ source }) => source.split('; '))),

@@ -19,7 +19,7 @@ import {
 import { formatList, joinDetails } from '../text.helper';
 import { describeLimitShare } from './excess.helper';
 
-/** "iron 27 mg", or only the name when the label gives no amount of its own for it. */
+/** "27 mg of iron", or only the name when the label gives no amount of its own for it. */
 function formatSubstanceAmount(
   portion: Portion,
   substanceId: string,
@@ -43,7 +43,7 @@ function formatSubstanceAmount(
     multiplyDecimals(row.amount, portion.units),
     servingSize,
   );
-  return `${name} ${formatAmount(amount, row.unit, locale)}`;
+  return `${formatAmount(amount, row.unit, locale)} of ${name}`;
 }
 
 /** The amount of a blend is not that of any one member. */
@@ -73,5 +73,5 @@ export function describeFindingPortion(
       formatSubstanceAmount(portion, substanceId, locale),
     ),
   );
-  return `A day has ${formatList(amounts)}`;
+  return `${portion.revision.schedule ? 'A day’s dose' : 'A serving'} has ${formatList(amounts)}`;
 }

@@ -2,6 +2,7 @@ import { compact, groupBy, partition, uniq, uniqBy } from 'es-toolkit/array';
 import {
   CONDITION_TEXTS,
   EFFECT_TEMPLATES,
+  NOTE_SUFFIXES,
 } from '../../constants/interactionText';
 import { isAboutTiming } from '../../domain/safety/medicines/interactions';
 import { findSourcedGapHours } from '../../domain/safety/medicines/medicineGaps';
@@ -136,7 +137,20 @@ function summarizeTiming(
   const distance = formatDistance(offset, locale);
   return gapHours === null
     ? `${distance}, which may be too close`
-    : `${distance}; the published gap is ${formatDuration(gapHours * 60, locale)}`;
+    : `${distance}; sources say ${formatDuration(gapHours * 60, locale)}`;
+}
+
+/** True when `row` is about one chemical form, and another of `rows` states the same effect for any form. */
+function isWeakerRepetition(
+  row: RatedInteraction,
+  rows: readonly RatedInteraction[],
+): boolean {
+  return (
+    row.formId !== undefined &&
+    rows.some(
+      ({ effect, formId }) => effect === row.effect && formId === undefined,
+    )
+  );
 }
 
 export function describeMedicineFinding(
@@ -148,7 +162,7 @@ export function describeMedicineFinding(
     interactions,
     row => row.level === level,
   );
-  const { effect } = interactions[0];
+  const { effect, noteReason } = interactions[0];
   const hasOneSubstance =
     uniqBy(mainRows, ({ substanceId }) => substanceId).length === 1;
   const subject = hasOneSubstance
@@ -157,23 +171,30 @@ export function describeMedicineFinding(
   const summaryTemplate = hasOneSubstance
     ? EFFECT_TEMPLATES[effect].replace(/^\{substance\} /, '')
     : EFFECT_TEMPLATES[effect];
+  const effectSummary = fillTemplate(
+    summaryTemplate,
+    mainRows.filter(
+      row => row.effect === effect && row.noteReason === noteReason,
+    ),
+    medicine,
+  );
+  const [detailRows, repeatedRows] = partition(
+    mainRows,
+    row => !isWeakerRepetition(row, mainRows),
+  );
   const gapTexts = gap ? [describeGap(finding, locale)] : [];
   const isGapMain = mainRows.some(isAboutTiming);
   return {
     title: `${subject} and ${medicine.name}`,
     summary:
       summarizeTiming(finding, locale) ??
-      fillTemplate(
-        summaryTemplate,
-        mainRows.filter(row => row.effect === effect),
-        medicine,
-      ),
+      effectSummary + (noteReason ? NOTE_SUFFIXES[noteReason] : ''),
     details: [
-      ...listParagraphs(mainRows, medicine, locale),
+      ...listParagraphs(detailRows, medicine, locale),
       ...(isGapMain ? gapTexts : []),
     ],
     sideNotes: [
-      ...listParagraphs(otherRows, medicine, locale),
+      ...listParagraphs([...repeatedRows, ...otherRows], medicine, locale),
       ...(isGapMain ? [] : gapTexts),
     ],
     sources: uniq(interactions.map(formatSource)),

@@ -47,10 +47,15 @@ export function MedicineScreen({
   );
   const isSaved = isListed && !formState.isDirty;
 
-  // Leaving waits for the render in which the discard guard is off.
+  // Navigation must follow the render that disables the discard guard.
   useEffect(() => {
-    if (isFinished) {
+    if (!isFinished) {
+      return;
+    }
+    if (navigation.getState().routes.at(-2)?.name === 'MedicineSearch') {
       navigation.popTo('Medicines');
+    } else {
+      navigation.goBack();
     }
   }, [isFinished, navigation]);
 

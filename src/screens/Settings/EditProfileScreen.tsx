@@ -35,7 +35,7 @@ export function EditProfileScreen({
   );
   const { addedFindings } = useFindingsPreview(change);
 
-  // Leaving waits for the render in which the discard guard is off.
+  // Navigation must follow the render that disables the discard guard.
   useEffect(() => {
     if (isSubmitSuccessful) {
       navigation.goBack();
