@@ -8,6 +8,6 @@ export const EMPTY_STATE: PersistedState = {
   history: {},
   adherenceIndex: {},
   lastChange: null,
-  reminders: { snoozes: [], alertedSupplementIds: [] },
+  reminders: { snoozes: [], alertedSupplementIds: [], dismissedProblem: null },
   purchase: { lifetimeUnlocked: false, verifiedAt: null },
 };

@@ -12,6 +12,9 @@ const lifeStagePeriodSchema = z.object({
   startDate: localDateSchema.nullable(),
 });
 
+/** In minutes. */
+export const FOLLOW_UP_INTERVALS = [15, 30, 60] as const;
+
 export const profileSchema = z.object({
   id: idSchema,
   birthDate: localDateSchema,
@@ -30,6 +33,8 @@ export const profileSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']),
   disclaimerAcceptedAt: timestampSchema,
   remindersOn: z.boolean(),
+  /** The interval after which an unlogged dose's reminder repeats. Null is off. */
+  followUpMinutes: z.literal(FOLLOW_UP_INTERVALS).nullable(),
   lowStockAlertsOn: z.boolean(),
   namesInNotificationsOn: z.boolean(),
   lastBackupDate: localDateSchema.nullable(),

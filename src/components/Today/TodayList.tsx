@@ -15,6 +15,7 @@ import { Column } from '../Layout/Flex';
 import { useScrollContentStyle } from '../Layout/Screen';
 import { PregnancyQuestion } from '../Profile/PregnancyQuestion';
 import { SafetyBanner } from '../Safety/SafetyBanner';
+import { ReminderProblemNotice } from '../Reminders/ReminderProblemNotice';
 import { ClockQuestion } from './ClockQuestion';
 import { DoseGroupSection } from './DoseGroupSection';
 import { EarlierToday } from './EarlierToday';
@@ -58,6 +59,7 @@ export function TodayList(): ReactElement {
             <TodaySummary />
             <SafetyBanner />
             <PregnancyQuestion />
+            <ReminderProblemNotice />
             <YesterdayNotice />
             {collapsedIds.length > 0 && (
               <EarlierToday

@@ -12,7 +12,7 @@ import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
 import { SafetySettings } from '../../components/Safety/SafetySettings';
 import { NotificationStatus } from '../../components/Settings/NotificationStatus';
-import { ReminderToggles } from '../../components/Settings/ReminderToggles';
+import { ReminderSettings } from '../../components/Settings/ReminderSettings';
 import {
   formatAge,
   LIFE_STAGE_NAMES,
@@ -68,9 +68,9 @@ export function SettingsScreen({
         />
       </Field>
       <Field label="Reminders">
-        <ReminderToggles profile={profile} />
+        <ReminderSettings profile={profile} />
       </Field>
-      <NotificationStatus profile={profile} />
+      <NotificationStatus />
       <Field label="Your data">
         <CardList>
           <ListRow

@@ -18,7 +18,11 @@ export function convertProfile(
   supplements: readonly Supplement[],
   date: LocalDate,
 ): Profile {
-  const profile: Profile = { ...source, ...INITIAL_SAFETY_FIELDS };
+  const profile: Profile = {
+    ...source,
+    ...INITIAL_SAFETY_FIELDS,
+    followUpMinutes: null,
+  };
   const context = createSafetyContext(profile, date);
   const references = context.references.filter(
     ({ nutrient }) => nutrient.id in acceptedTotals,

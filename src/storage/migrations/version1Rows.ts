@@ -1,5 +1,5 @@
 import { addDays, getMonthRange } from '../../domain/common/localDate';
-import { ErrorLog } from '../../helpers/errorLog.helper';
+import type { ErrorLog } from '../../helpers/errorLog.helper';
 import type { History, MonthIndex } from '../../types/history.type';
 import type { LocalDate, LocalMonth } from '../../types/primitive.type';
 import type { KeyValueStorage } from '../../types/services.type';
@@ -103,7 +103,10 @@ export async function migrateVersion1Rows(
     ...convertUserData(records, countHistory, listLastTakenDates(indexEntries)),
     history: {},
     adherenceIndex: Object.fromEntries(indexEntries),
-    reminders: parseRow(rows, 'reminders', version1RemindersSchema),
+    reminders: {
+      ...parseRow(rows, 'reminders', version1RemindersSchema),
+      dismissedProblem: null,
+    },
   });
   await storage.setMany(migratedRows);
   return migratedRows;
