@@ -11,7 +11,7 @@ import { BACKUP_SLICE_NAMES } from '../src/storage/rowDescriptors';
 import type { AdherenceSource } from '../src/types/adherence.type';
 import type { DoseLog, History } from '../src/types/history.type';
 import type { ClockReading } from '../src/types/primitive.type';
-import type { Profile } from '../src/types/profile.type';
+import { INITIAL_SAFETY_FIELDS, type Profile } from '../src/types/profile.type';
 import type {
   DoseSlot,
   LaterPhase,
@@ -53,7 +53,7 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     followUpMinutes: null,
     lowStockAlertsOn: true,
     namesInNotificationsOn: false,
-    acceptedTotals: {},
+    ...INITIAL_SAFETY_FIELDS,
     lastBackupDate: null,
     ...overrides,
   };

@@ -1,6 +1,7 @@
 import { DAILY_SEQUENCES } from './dailyStates';
 import { LABEL_SEQUENCES } from './labelStates';
 import { PLANNING_SEQUENCES } from './planningStates';
+import { SAFETY_SEQUENCES } from './safetyStates';
 import { SETTINGS_SEQUENCES } from './settingsStates';
 import { START_SEQUENCES } from './startStates';
 import { SUPPLEMENT_SEQUENCES } from './supplementStates';
@@ -12,5 +13,6 @@ export const ALL_SEQUENCES = Object.entries({
   ...PLANNING_SEQUENCES,
   ...SUPPLEMENT_SEQUENCES,
   ...LABEL_SEQUENCES,
+  ...SAFETY_SEQUENCES,
   ...SETTINGS_SEQUENCES,
 });

@@ -3,6 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { RecognizedPhoto } from './camera.type';
 import type { ParsedLabel } from './label.type';
+import type { Medicine } from './medicine.type';
 import type { IntakeBasis } from './nutrient.type';
 import type { LocalDate } from './primitive.type';
 import type { Demographics } from './profile.type';
@@ -55,6 +56,11 @@ export type StackRoutes = {
   ShoppingList: undefined;
   NutrientDetail: { nutrientId: string; basis?: IntakeBasis };
   TimingPlanner: undefined;
+  SafetyCheck: undefined;
+  Medicines: undefined;
+  MedicineSearch: { query: string } | undefined;
+  /** The stored medicine, or a new one that is not yet saved. */
+  Medicine: Medicine;
   Settings: undefined;
   EditProfile: undefined;
   About: undefined;

@@ -12,6 +12,7 @@ import {
   selectIsDataReady,
   selectListedSupplements,
 } from '../../src/store/selectors/baseSelectors';
+import { selectTimingPlan } from '../../src/store/selectors/timingSelectors';
 import { profileChanged } from '../../src/store/slices/profileSlice';
 import {
   deleteDoseLog,
@@ -220,7 +221,7 @@ export async function performAction(app: ModelApp, action: UserAction) {
         )
       );
     case 'acceptTimingPlan':
-      return dispatch(acceptTimingPlan());
+      return dispatch(acceptTimingPlan(selectTimingPlan(getState())));
     case 'confirmClock':
       return selectIsClockBehind(getState()) && dispatch(confirmClockDate());
     case 'wait':

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 import { getRangeStartingOn } from '../../domain/common/localDate';
 import { shortenName } from '../../helpers/text.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useLocale } from '../../hooks/app/useLocale';
 import { useDoseActions } from '../../hooks/doses/useDoseActions';
 import { usePauseActions } from '../../hooks/planning/usePauseActions';
 import { selectNow } from '../../store/selectors/baseSelectors';
@@ -14,6 +16,7 @@ import type { IconName } from '../Display/Icon';
 import { IconTile } from '../Display/IconTile';
 import { ListRow } from '../Display/ListRow';
 import { TipBanner } from './TipBanner';
+import { describeDoseTip } from './tipText';
 
 interface DoseMenuProps {
   dose: Dose;
@@ -44,8 +47,10 @@ export function DoseMenu({
   const { pauseWithUndo } = usePauseActions();
   const now = useAppSelector(selectNow);
   const isToday = now.date === dose.plannedDate;
-  const tips = useAppSelector(state =>
-    isToday ? selectDoseTips(state, dose.plannedDate).get(dose.id) : undefined,
+  const locale = useLocale();
+  const tips = useAppSelector(
+    state => (isToday ? selectDoseTips(state, dose) : []),
+    shallowEqual,
   );
 
   const { supplement, doseSlot, doseLog, status } = dose;
@@ -69,8 +74,8 @@ export function DoseMenu({
   });
   return (
     <>
-      {tips?.map(tip => (
-        <TipBanner key={tip.rule.id} tip={tip} />
+      {tips.map((tip, index) => (
+        <TipBanner key={index} {...describeDoseTip(tip, locale)} />
       ))}
       <DividedList>
         {status === 'skipped' && (

@@ -3,13 +3,15 @@ import { isPausedOnDate } from '../../domain/schedule/pauses';
 import { getLatestRevision } from '../../domain/supplements/revisions';
 import { formatSchedulePattern } from '../../helpers/schedule.helper';
 import { showChangeFailedToast } from '../../helpers/toast.helper';
-import { useAppDispatch, useAppSelector } from '../../hooks/app/useAppStore';
+import { useAppSelector, useAppStore } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import { selectToday } from '../../store/selectors/baseSelectors';
+import { selectResumeFindings } from '../../store/selectors/safetySelectors';
 import {
   setSupplementReminders,
   setSupplementStatus,
 } from '../../store/thunks/supplementThunks';
+import type { SafetyFinding } from '../../types/finding.type';
 import type { Supplement } from '../../types/supplement.type';
 import { ToggleRow } from '../Controls/ToggleRow';
 import { CardList } from '../Display/Card';
@@ -18,6 +20,7 @@ import { ListRow } from '../Display/ListRow';
 import { Section } from '../Display/Section';
 import { PauseNotices } from '../Pause/PauseNotices';
 import { PauseSheet } from '../Pause/PauseSheet';
+import { ResumeSheet } from '../Safety/ResumeSheet';
 import { ScheduleRows } from './ScheduleRows';
 
 export function ScheduleSection({
@@ -25,7 +28,7 @@ export function ScheduleSection({
 }: {
   supplement: Supplement;
 }): ReactElement {
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   const locale = useLocale();
   const today = useAppSelector(selectToday);
   const areRemindersEnabled = useAppSelector(
@@ -33,15 +36,24 @@ export function ScheduleSection({
   );
   const { schedule, servingUnitLabel } = getLatestRevision(supplement);
   const isPaused = isPausedOnDate(supplement, today);
+  const [resumeFindings, setResumeFindings] = useState<SafetyFinding[]>([]);
   const [isPausing, setIsPausing] = useState(false);
+  const resumeSupplement = (): void => {
+    setResumeFindings([]);
+    dispatch(setSupplementStatus(supplement.id, 'active')).catch(
+      showChangeFailedToast,
+    );
+  };
+  const requestResume = (): void => {
+    const findings = selectResumeFindings(getState(), supplement.id);
+    if (findings.length > 0) {
+      setResumeFindings(findings);
+    } else {
+      resumeSupplement();
+    }
+  };
   const statusAction = isPaused
-    ? {
-        label: 'Resume',
-        onPress: () =>
-          dispatch(setSupplementStatus(supplement.id, 'active')).catch(
-            showChangeFailedToast,
-          ),
-      }
+    ? { label: 'Resume', onPress: requestResume }
     : { label: 'Pause', onPress: () => setIsPausing(true) };
   return (
     <Section title="Schedule" action={statusAction}>
@@ -82,6 +94,14 @@ export function ScheduleSection({
           />
         )}
       </CardList>
+      {resumeFindings.length > 0 && (
+        <ResumeSheet
+          supplement={supplement}
+          findings={resumeFindings}
+          onResume={resumeSupplement}
+          onClose={() => setResumeFindings([])}
+        />
+      )}
     </Section>
   );
 }

@@ -19,6 +19,7 @@ import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
 import { selectStock, selectToday } from '../../store/selectors/baseSelectors';
+import { selectSupplementFindings } from '../../store/selectors/safetySelectors';
 import { selectStockForecast } from '../../store/selectors/stockSelectors';
 import type { LocalDate } from '../../types/primitive.type';
 import type { Phase, Schedule } from '../../types/schedule.type';
@@ -29,6 +30,7 @@ import { Caption } from '../Display/AppText';
 import { Badge } from '../Display/Badge';
 import { ListRow } from '../Display/ListRow';
 import { Column, Row } from '../Layout/Flex';
+import { getOpenFindingsBadge } from '../Safety/findingStyles';
 
 const MAX_LISTED_TIME_COUNT = 2;
 
@@ -71,6 +73,9 @@ export const SupplementRow = memo(function SupplementRow({
   const forecast = useAppSelector(state =>
     selectStockForecast(state, supplement.id),
   );
+  const safetyBadge = getOpenFindingsBadge(
+    useAppSelector(state => selectSupplementFindings(state, supplement.id)),
+  );
   const { form, schedule, servingUnitLabel } = getLatestRevision(supplement);
   const pauseStatus = describePauseStatus(supplement, today);
   const stockFigures = stockUnits && forecast && (
@@ -100,8 +105,11 @@ export const SupplementRow = memo(function SupplementRow({
       }
     >
       {isCompact && stockFigures}
-      {(pauseStatus !== null || forecast?.isLow) && (
+      {(safetyBadge || pauseStatus !== null || forecast?.isLow) && (
         <Row wraps gap="xs" style={styles.badges}>
+          {safetyBadge && (
+            <Badge {...safetyBadge} icon="shield-alert-outline" />
+          )}
           {forecast?.isLow && (
             <Badge label="Low stock" tone="warning" icon="package-variant" />
           )}

@@ -13,11 +13,12 @@ import type { Dose } from '../../types/history.type';
 import { DoseSheet } from '../Dose/DoseSheet';
 import { Column } from '../Layout/Flex';
 import { useScrollContentStyle } from '../Layout/Screen';
+import { PregnancyQuestion } from '../Profile/PregnancyQuestion';
+import { SafetyBanner } from '../Safety/SafetyBanner';
 import { ReminderProblemNotice } from '../Reminders/ReminderProblemNotice';
 import { ClockQuestion } from './ClockQuestion';
 import { DoseGroupSection } from './DoseGroupSection';
 import { EarlierToday } from './EarlierToday';
-import { ExcessBanner } from './ExcessBanner';
 import { NutrientTiles } from './NutrientTiles';
 import {
   DayCompleteNotice,
@@ -56,7 +57,8 @@ export function TodayList(): ReactElement {
             <UnsavedChangesNotice />
             <ClockQuestion />
             <TodaySummary />
-            <ExcessBanner />
+            <SafetyBanner />
+            <PregnancyQuestion />
             <ReminderProblemNotice />
             <YesterdayNotice />
             {collapsedIds.length > 0 && (

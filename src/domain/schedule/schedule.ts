@@ -5,7 +5,7 @@ import { sumDecimals } from '../common/decimal';
 import { DAYS_PER_WEEK, getWeekday, toDayNumber } from '../common/localDate';
 import { getPhasePosition, listDoseSlots, type PhasePosition } from './phases';
 
-/** How many days ahead averages, limit checks and the timing planner look. */
+/** How many days ahead the average use of stock looks. */
 export const PROJECTION_DAY_COUNT = 28;
 
 function matchesPattern(

@@ -12,11 +12,9 @@ import { DiscardGuard } from '../../components/Form/DiscardGuard';
 import { Deferred } from '../../components/Layout/Deferred';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
-import { LimitWarningBanner } from '../../components/Nutrients/LimitWarningBanner';
-import { MissingLimitBanner } from '../../components/Nutrients/MissingLimitBanner';
+import { FindingList } from '../../components/Safety/FindingList';
 import { ScheduleEditor } from '../../components/Schedule/ScheduleEditor';
 import { DeleteSupplementButton } from '../../components/Supplements/DeleteSupplementButton';
-import { LifeStageCautions } from '../../components/Supplements/LifeStageCautions';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useDraftChecks } from '../../hooks/editor/useDraftChecks';
@@ -87,10 +85,6 @@ export function SupplementEditorScreen({
         />
       )}
       <NameField control={control} />
-      <LifeStageCautions
-        cautions={checks.cautions}
-        lifeStage={checks.lifeStage}
-      />
       {editor.isLabelCollapsed ? (
         <CollapsedLabel
           control={control}
@@ -100,8 +94,7 @@ export function SupplementEditorScreen({
       ) : (
         <LabelFields editor={editor} />
       )}
-      <LimitWarningBanner warnings={checks.warnings} />
-      <MissingLimitBanner references={checks.references} />
+      <FindingList findings={checks.findings} isPreview />
       <ScheduleEditor form={editor.form} supplement={supplement} />
       <Deferred>
         <StockFields editor={editor} />
