@@ -42,7 +42,7 @@ export const SAFETY_SEQUENCES: Record<string, StateSequence> = {
     await inspectState('nothing-open');
     await pressButtons(page, 'Zinc is over');
     await inspectState('reviewed');
-    await pressButtons(page, 'Zinc picolinate', 'Pause', 'Resume');
+    await pressButtons(page, 'Zinc picolinate', 'Pause', 'Pause now', 'Resume');
     await inspectState('resume');
   },
 

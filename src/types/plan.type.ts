@@ -4,7 +4,7 @@ import type { Portion } from './timing.type';
 
 /** The planned days on which a product has the same slots. `units` is the sum of one such day. */
 export interface Regimen extends Portion {
-  /** The pattern that makes those days due. */
+  /** The phase that makes those days due, without an end date. */
   schedule: Schedule;
   doseSlots: DoseSlot[];
   /** Indexes into `Plan.dates`, in ascending order. Never empty. */

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq, uniqBy } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import type { TimingPlan } from '../../domain/safety/timing/timingPlanner';
 import { formatTime } from '../../helpers/date.helper';
@@ -35,24 +35,31 @@ function listReasons(finding: SafetyFinding): string[] {
 
 export function PlanSummary({ plan }: { plan: TimingPlan }): ReactElement {
   const locale = useLocale();
+  // The same move in several phases is one change.
+  const moves = uniqBy(
+    plan.moves,
+    ({ slot, toTime }) => `${slot.product.supplement.id} ${toTime}`,
+  );
   const reasons = uniq(
     [...plan.resolvedFindings, ...plan.unresolvedFindings].flatMap(listReasons),
   );
   return (
     <SummaryCard>
       <Column gap="xs">
-        <Caption color="onSummarySecondary">{describePlanEffect(plan)}</Caption>
-        {plan.moves.map(({ slot, toTime }) => (
+        <Caption color="onSummarySecondary">
+          {describePlanEffect({ ...plan, moves })}
+        </Caption>
+        {moves.map(({ slot, toTime }) => (
           <AppText
             key={slot.doseSlot.id}
-            variant={plan.moves.length > 1 ? 'bodyStrong' : 'section'}
+            variant={moves.length > 1 ? 'bodyStrong' : 'section'}
             color="onSummary"
           >
             Move {slot.product.supplement.name} to{' '}
             {insertNonBreakingSpaces(formatTime(toTime, locale))}
           </AppText>
         ))}
-        {plan.moves.length === 0 && (
+        {moves.length === 0 && (
           <AppText variant="section" color="onSummary">
             No single move helps
           </AppText>

@@ -40,7 +40,7 @@ function createSlotEntry(
     <DoseFormArtwork form={revision.form} tint={supplement.tint} />
   );
   return {
-    key: `${doseSlot.id} ${time}`,
+    key: `${supplement.id} ${time} ${status}`,
     name: supplement.name,
     artwork,
     time,

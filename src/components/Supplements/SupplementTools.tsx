@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { ColorName } from '../../constants/colors';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppSelector } from '../../hooks/app/useAppStore';
+import { selectReorderCount } from '../../store/selectors/planningSelectors';
 import { selectOpenFindings } from '../../store/selectors/safetySelectors';
 import { AppText, Caption } from '../Display/AppText';
 import { SummaryCard } from '../Display/Card';
@@ -49,12 +50,39 @@ function SafetyTile(): ReactElement {
   );
 }
 
+function ShoppingTile(): ReactElement {
+  const navigation = useAppNavigation();
+  const reorderCount = useAppSelector(selectReorderCount);
+  return (
+    <ToolTile
+      icon="cart-outline"
+      title="Shopping list"
+      status={reorderCount > 0 ? `${reorderCount} to reorder` : 'Stock, cost'}
+      onPress={() => navigation.navigate('ShoppingList')}
+    />
+  );
+}
+
+function OrganizerTile(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <ToolTile
+      icon="view-grid-outline"
+      title="Organizer"
+      status="Fill or pack"
+      onPress={() => navigation.navigate('Organizer')}
+    />
+  );
+}
+
 /** The tiles above the list of supplements. */
 export function SupplementTools(): ReactElement {
   return (
     <SummaryCard>
       <Row wraps gap="xs" align="stretch">
         <SafetyTile />
+        <ShoppingTile />
+        <OrganizerTile />
       </Row>
     </SummaryCard>
   );

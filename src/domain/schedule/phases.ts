@@ -55,6 +55,20 @@ export function getPhasePosition(
   return position;
 }
 
+/** The phase of `date` as a schedule of its own, which starts with the phase and has no end. */
+export function getPhaseSchedule(
+  schedule: Schedule,
+  date: LocalDate,
+): Schedule {
+  const { phase, dayIndex } = getPhasePosition(schedule, date);
+  return {
+    ...phase,
+    startDate: addDays(date, -dayIndex),
+    endDate: null,
+    laterPhases: undefined,
+  };
+}
+
 export function listPhasePeriods(schedule: Schedule): PhasePeriod[] {
   const dayCounts =
     schedule.laterPhases?.map(({ startsAfterDays }) => startsAfterDays) ?? [];

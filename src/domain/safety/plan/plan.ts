@@ -2,9 +2,11 @@ import type { Plan, PlannedProduct, Regimen } from '../../../types/plan.type';
 import type { LocalDate } from '../../../types/primitive.type';
 import type { DoseSlot } from '../../../types/schedule.type';
 import type { Supplement } from '../../../types/supplement.type';
-import { getMaxDecimal, sumDecimals } from '../../common/decimal';
+import { getMaxDecimal } from '../../common/decimal';
 import { getRangeStartingOn, listDates } from '../../common/localDate';
 import { isOngoing, listDueSlots } from '../../schedule/dueDays';
+import { getPhaseSchedule } from '../../schedule/phases';
+import { sumUnits } from '../../schedule/schedule';
 import {
   getLatestRevision,
   getRevisionOnDate,
@@ -27,12 +29,12 @@ function createRegimen(
   if (!revision.schedule) {
     throw new Error(`Supplement "${supplement.id}" has no schedule on ${date}`);
   }
-  const units = sumDecimals(doseSlots.map(doseSlot => doseSlot.units));
+  const units = sumUnits(doseSlots);
   return {
     supplement,
     revision,
     units,
-    schedule: revision.schedule,
+    schedule: getPhaseSchedule(revision.schedule, date),
     doseSlots,
     dayIndexes: [],
   };

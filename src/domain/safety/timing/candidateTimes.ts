@@ -100,8 +100,9 @@ export function findBestMinute(
 ): number | undefined {
   const { slots, getMinute } = context;
   const usedMinutes = slots.map(getMinute);
+  // Times are unique within a phase, whose slots share one `dayIndexes` array.
   const ownMinutes = slots
-    .filter(({ product }) => product === slot.product)
+    .filter(({ dayIndexes }) => dayIndexes === slot.dayIndexes)
     .map(getMinute);
   const mealMinutes = [
     ...MEAL_MINUTES,

@@ -1,5 +1,6 @@
 import type { ClockReading } from '../../../types/primitive.type';
 import type { Supplement } from '../../../types/supplement.type';
+import { listDoseSlots, mapPhaseSlots } from '../../schedule/phases';
 import { sortDoseSlots } from '../../schedule/schedule';
 import { addRevision, getLatestRevision } from '../../supplements/revisions';
 import type { TimingPlan } from './timingPlanner';
@@ -15,17 +16,20 @@ export function applyTimingPlan(
   );
   return supplements.map(supplement => {
     const revision = getLatestRevision(supplement);
-    if (!revision.schedule?.doseSlots.some(({ id }) => newTimes.has(id))) {
+    if (
+      !revision.schedule ||
+      !listDoseSlots(revision.schedule).some(({ id }) => newTimes.has(id))
+    ) {
       return supplement;
     }
-    const doseSlots = revision.schedule.doseSlots.map(doseSlot => ({
-      ...doseSlot,
-      time: newTimes.get(doseSlot.id) ?? doseSlot.time,
-    }));
-    const schedule = {
-      ...revision.schedule,
-      doseSlots: sortDoseSlots(doseSlots),
-    };
+    const schedule = mapPhaseSlots(revision.schedule, doseSlots =>
+      sortDoseSlots(
+        doseSlots.map(doseSlot => ({
+          ...doseSlot,
+          time: newTimes.get(doseSlot.id) ?? doseSlot.time,
+        })),
+      ),
+    );
     return addRevision(supplement, { schedule }, reading);
   });
 }
