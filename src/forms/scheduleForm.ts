@@ -164,6 +164,8 @@ export function createScheduleFormSchema(
   const schedule = createPatternSchema(locale).and(sharedFields);
   return z
     .custom<ScheduleValues>()
-    .transform(values => (values.type === 'asNeeded' ? null : values))
+    .transform((values): z.input<typeof schedule> | null =>
+      values.type === 'asNeeded' ? null : values,
+    )
     .pipe(schedule.nullable());
 }
