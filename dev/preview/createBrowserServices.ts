@@ -8,6 +8,11 @@ import type {
 import { FakeNotifications } from '../fakes/FakeNotifications';
 import { FakePurchase, PURCHASE_OUTCOMES } from '../fakes/FakePurchase';
 import { GERMAN_LOCALE, US_LOCALE } from '../fakes/locales';
+import {
+  BrowserCameraView,
+  browserPhotos,
+  createBrowserCamera,
+} from './browserCamera';
 import { browserCrypto } from './browserCrypto';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import {
@@ -16,6 +21,7 @@ import {
   browserShareSheet,
 } from './browserFiles';
 import { BrowserPdfViewer } from './BrowserPdfViewer';
+import { browserImageRecognition } from './browserRecognition';
 import { damageStorage, seedStorage } from './seedStorage';
 
 const clock: Clock = {
@@ -87,8 +93,12 @@ export async function createBrowserServices(
     shareSheet: browserShareSheet,
     haptics: { triggerFeedback: () => undefined },
     appearance: { setTheme: () => undefined },
+    camera: createBrowserCamera(parameters.get('camera')),
+    photos: browserPhotos,
+    imageRecognition: browserImageRecognition,
     dateTimeInputPresentation: 'inline',
     DateTimeInput: BrowserDateTimeInput,
     PdfViewer: BrowserPdfViewer,
+    CameraView: BrowserCameraView,
   };
 }

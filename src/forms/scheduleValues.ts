@@ -1,6 +1,11 @@
+import {
+  DAYS_PER_UNIT,
+  getDurationUnit,
+  type DurationUnit,
+} from '../domain/common/duration';
 import { createId } from '../helpers/id.helper';
 import type { LocalDate, LocalTime } from '../types/primitive.type';
-import type { Schedule } from '../types/schedule.type';
+import type { Phase, Schedule } from '../types/schedule.type';
 import type { LocaleSettings } from '../types/services.type';
 import { toFieldText } from './numberFields';
 
@@ -20,34 +25,78 @@ export interface DoseSlotValues {
   slotId: string;
   time: LocalTime;
   units: string;
+  /** True until the user sets `units`, which until then equal the serving size. */
+  isDefaultDose: boolean;
   withFood: boolean;
 }
 
 /** Holds the fields of every type, so that switching type loses nothing typed. */
-export interface ScheduleValues {
+export interface PhaseValues {
+  /** Only a schedule with one phase can be as needed. */
   type: Schedule['type'] | 'asNeeded';
   weekdays: number[];
   intervalDays: string;
-  cycleOnDays: string;
-  cycleOffDays: string;
-  startDate: LocalDate;
-  endDate: LocalDate | null;
+  cycleOnCount: string;
+  cycleOffCount: string;
+  cycleUnit: DurationUnit;
   doseSlots: DoseSlotValues[];
 }
 
-/** A slot at a time that `otherSlots` do not use. */
-export function createDoseSlotValues(
-  units: string,
-  otherSlots: readonly DoseSlotValues[],
-): DoseSlotValues {
-  const freeTime = SUGGESTED_TIMES.find(time =>
-    otherSlots.every(slot => slot.time !== time),
-  );
+export interface DurationValues {
+  count: string;
+  unit: DurationUnit;
+}
+
+export interface LaterPhaseValues extends PhaseValues {
+  /** The duration of the preceding phase. */
+  startsAfter: DurationValues;
+}
+
+export interface ScheduleValues extends PhaseValues {
+  startDate: LocalDate;
+  predecessorId: string | null;
+  endDate: LocalDate | null;
+  /** Replaces `endDate` unless it is null. */
+  weekCount: string | null;
+  laterPhases: LaterPhaseValues[];
+}
+
+function createDoseSlot(units: string): DoseSlotValues {
   return {
     slotId: createId(),
-    time: freeTime ?? DEFAULT_TIME,
+    time: DEFAULT_TIME,
     units,
+    isDefaultDose: true,
     withFood: false,
+  };
+}
+
+/** A slot with the dose of the last of `slots`, at a time that none of them uses. */
+export function createNextDoseSlot(
+  slots: readonly DoseSlotValues[],
+): DoseSlotValues {
+  const { units = '1', isDefaultDose = true } = slots.at(-1) ?? {};
+  const unusedTime = SUGGESTED_TIMES.find(time =>
+    slots.every(slot => slot.time !== time),
+  );
+  return {
+    ...createDoseSlot(units),
+    time: unusedTime ?? DEFAULT_TIME,
+    isDefaultDose,
+  };
+}
+
+export function createDailyPhaseValues(
+  doseSlots: DoseSlotValues[],
+): PhaseValues {
+  return {
+    type: 'daily',
+    weekdays: [],
+    intervalDays: '2',
+    cycleOnCount: '5',
+    cycleOffCount: '2',
+    cycleUnit: 'day',
+    doseSlots,
   };
 }
 
@@ -56,18 +105,54 @@ export function createScheduleValues(
   units: string,
 ): ScheduleValues {
   return {
-    type: 'daily',
-    weekdays: [],
-    intervalDays: '2',
-    cycleOnDays: '5',
-    cycleOffDays: '2',
+    ...createDailyPhaseValues([createDoseSlot(units)]),
     startDate,
+    predecessorId: null,
     endDate: null,
-    doseSlots: [createDoseSlotValues(units, [])],
+    weekCount: null,
+    laterPhases: [],
   };
 }
 
-/** `defaults` supplies the fields that the type of `schedule` does not have. */
+export function toDurationValues(
+  dayCount: number,
+  unit = getDurationUnit([dayCount]),
+): DurationValues {
+  return { count: String(dayCount / DAYS_PER_UNIT[unit]), unit };
+}
+
+function toPhaseValues(phase: Phase, locale: LocaleSettings): PhaseValues {
+  const doseSlots = phase.doseSlots.map(({ id, time, units, withFood }) => ({
+    slotId: id,
+    time,
+    units: toFieldText(units, locale),
+    isDefaultDose: false,
+    withFood,
+  }));
+  const values = { ...createDailyPhaseValues(doseSlots), type: phase.type };
+  switch (phase.type) {
+    case 'daily':
+      return values;
+    case 'weekdays':
+      return { ...values, weekdays: phase.weekdays };
+    case 'interval':
+      return { ...values, intervalDays: String(phase.intervalDays) };
+    case 'cycle': {
+      const cycleUnit = getDurationUnit([
+        phase.cycleOnDays,
+        phase.cycleOffDays,
+      ]);
+      return {
+        ...values,
+        cycleUnit,
+        cycleOnCount: toDurationValues(phase.cycleOnDays, cycleUnit).count,
+        cycleOffCount: toDurationValues(phase.cycleOffDays, cycleUnit).count,
+      };
+    }
+  }
+}
+
+/** `defaults` supplies the hidden fields of an as-needed supplement. */
 export function toScheduleValues(
   schedule: Schedule | null,
   defaults: ScheduleValues,
@@ -77,23 +162,14 @@ export function toScheduleValues(
     return { ...defaults, type: 'asNeeded' };
   }
   return {
-    ...defaults,
-    type: schedule.type,
+    ...toPhaseValues(schedule, locale),
     startDate: schedule.startDate,
+    predecessorId: schedule.predecessorId ?? null,
     endDate: schedule.endDate,
-    doseSlots: schedule.doseSlots.map(({ id, time, units, withFood }) => ({
-      slotId: id,
-      time,
-      units: toFieldText(units, locale),
-      withFood,
+    weekCount: null,
+    laterPhases: (schedule.laterPhases ?? []).map(phase => ({
+      ...toPhaseValues(phase, locale),
+      startsAfter: toDurationValues(phase.startsAfterDays),
     })),
-    ...(schedule.type === 'weekdays' && { weekdays: schedule.weekdays }),
-    ...(schedule.type === 'interval' && {
-      intervalDays: String(schedule.intervalDays),
-    }),
-    ...(schedule.type === 'cycle' && {
-      cycleOnDays: String(schedule.cycleOnDays),
-      cycleOffDays: String(schedule.cycleOffDays),
-    }),
   };
 }

@@ -1,62 +1,77 @@
+import { areUnitsComparable } from '../domain/supplements/labelCorrections';
 import type { ServingUnitLabel } from '../types/supplement.type';
 import type { EditorValues } from './editorValues';
-
-/** Units of mass or volume. A number of them says nothing about a number of any other unit. */
-const MEASURED_UNITS: readonly ServingUnitLabel[] = [
-  'g',
-  'mL',
-  'drop',
-  'spray',
-  'teaspoon',
-  'tablespoon',
-];
+import { listSlotFields } from './phaseValues';
 
 /** The texts of the fields that are counted in the serving unit. */
 interface UnitQuantities {
   servingSize: string;
   stockUnits: string;
-  /** One per dose slot. */
+  packUnits: string;
+  /** One per dose slot of every phase. */
   doseUnits: string[];
 }
 
-function getQuantities({ stockUnits, content }: EditorValues): UnitQuantities {
-  const doseUnits = content.schedule.doseSlots.map(({ units }) => units);
-  return { servingSize: content.servingSize, stockUnits, doseUnits };
+function getQuantities({
+  stockUnits,
+  pack,
+  content,
+}: EditorValues): UnitQuantities {
+  return {
+    servingSize: content.servingSize,
+    stockUnits,
+    packUnits: pack.units,
+    doseUnits: listSlotFields(content.schedule).map(({ slot }) => slot.units),
+  };
+}
+
+function mergeQuantities(
+  current: UnitQuantities,
+  saved: UnitQuantities,
+  mergeTexts: (text: string, savedText: string) => string,
+): UnitQuantities {
+  return {
+    servingSize: mergeTexts(current.servingSize, saved.servingSize),
+    stockUnits: mergeTexts(current.stockUnits, saved.stockUnits),
+    packUnits: mergeTexts(current.packUnits, saved.packUnits),
+    doseUnits: current.doseUnits.map((text, index) =>
+      mergeTexts(text, saved.doseUnits[index] ?? ''),
+    ),
+  };
 }
 
 /**
- * The quantities of `values` after a change to `unit`. One that the change would
- * reinterpret becomes blank, so the user enters it again. A return to the saved
- * unit brings back the saved quantities.
+ * The quantities of `values` after a change to `unit`. Typed text is always kept.
+ * An unedited saved quantity that the change would reinterpret becomes blank,
+ * and is restored on a return to the saved unit.
  */
 export function getQuantitiesInUnit(
   values: EditorValues,
   unit: ServingUnitLabel,
   savedValues: EditorValues | null,
 ): UnitQuantities {
-  const { servingUnitLabel, nutrients, otherIngredients } = values.content;
   const current = getQuantities(values);
-  const saved =
-    savedValues?.content.servingUnitLabel === unit
-      ? getQuantities(savedValues)
-      : undefined;
-  const replacement = {
-    servingSize: saved?.servingSize ?? '',
-    stockUnits: saved?.stockUnits ?? '',
-    doseUnits: current.doseUnits.map(
-      (_units, index) => saved?.doseUnits[index] ?? '',
-    ),
-  };
-
-  const hasLabelAmounts = nutrients.length + otherIngredients.length > 0;
-  if (
-    hasLabelAmounts &&
-    [servingUnitLabel, unit].some(label => MEASURED_UNITS.includes(label))
-  ) {
-    return replacement;
+  if (!savedValues) {
+    return current;
   }
-  // Even between countable units, a saved count is of another product.
-  return savedValues?.stockUnits
-    ? { ...current, stockUnits: replacement.stockUnits }
-    : current;
+  const saved = getQuantities(savedValues);
+  const savedUnit = savedValues.content.servingUnitLabel;
+  if (unit === savedUnit) {
+    return mergeQuantities(
+      current,
+      saved,
+      (text, savedText) => text || savedText,
+    );
+  }
+  if (values.content.servingUnitLabel !== savedUnit) {
+    return current;
+  }
+
+  const typed = mergeQuantities(current, saved, (text, savedText) =>
+    text === savedText ? '' : text,
+  );
+  // Between countable units only the stock and the pack are invalid: they count another product.
+  return areUnitsComparable(savedUnit, unit)
+    ? { ...current, stockUnits: typed.stockUnits, packUnits: typed.packUnits }
+    : typed;
 }

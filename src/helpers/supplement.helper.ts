@@ -1,8 +1,13 @@
 import { divideDecimals, multiplyDecimals } from '../domain/common/decimal';
 import { getNutrient } from '../domain/nutrients/nutrients';
+import { getLatestRevision } from '../domain/supplements/revisions';
 import type { Decimal } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
-import type { NutrientAmount, RevisionContent } from '../types/supplement.type';
+import type {
+  NutrientAmount,
+  RevisionContent,
+  Supplement,
+} from '../types/supplement.type';
 import { formatLabelAmount, formatNumber, formatUnits } from './number.helper';
 import { joinDetails } from './text.helper';
 
@@ -25,6 +30,19 @@ export function formatStrength(
   return formatLabelAmount(amount, row.unit, locale);
 }
 
+/** "14 capsules", in the unit of the latest revision. */
+export function formatStockUnits(
+  units: Decimal,
+  supplement: Supplement,
+  locale: LocaleSettings,
+): string {
+  return formatUnits(
+    units,
+    getLatestRevision(supplement).servingUnitLabel,
+    locale,
+  );
+}
+
 /** "2 capsules · 200 mg". */
 export function formatPortion(
   label: Label,
@@ -45,9 +63,12 @@ export function describeNutrientForm(
   if (row.betaCarotenePercent !== undefined) {
     return `${formatNumber(row.betaCarotenePercent, locale)}% beta-carotene`;
   }
+  if (row.nutrientId === 'vitamin-e') {
+    return row.eForm ?? 'form not stated';
+  }
   return row.nutrientId === 'folate' && row.unit !== 'mcgDFE'
     ? 'folic acid'
-    : row.eForm;
+    : null;
 }
 
 /** One text per label row: "Zinc 15 mg", "Vitamin E 30 IU (synthetic)", "Herbal blend". */

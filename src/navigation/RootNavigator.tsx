@@ -9,16 +9,23 @@ import { ToastHost } from '../components/Toast/ToastHost';
 import { useAppSelector } from '../hooks/app/useAppStore';
 import { useTheme } from '../hooks/appearance/useTheme';
 import { CatalogScreen } from '../screens/Editor/CatalogScreen';
+import { LabelCheckScreen } from '../screens/Editor/LabelCheckScreen';
+import { LabelPhotoScreen } from '../screens/Editor/LabelPhotoScreen';
 import { PasteLabelScreen } from '../screens/Editor/PasteLabelScreen';
-import { SupplementEditorScreen } from '../screens/Editor/SupplementEditorScreen';
 import { HistoryDayScreen } from '../screens/History/HistoryDayScreen';
+import { MedicineScreen } from '../screens/Medicines/MedicineScreen';
+import { MedicineSearchScreen } from '../screens/Medicines/MedicineSearchScreen';
+import { MedicinesScreen } from '../screens/Medicines/MedicinesScreen';
 import { NutrientDetailScreen } from '../screens/Nutrients/NutrientDetailScreen';
 import { OnboardingDisclaimerScreen } from '../screens/Onboarding/OnboardingDisclaimerScreen';
 import { OnboardingNotificationsScreen } from '../screens/Onboarding/OnboardingNotificationsScreen';
 import { OnboardingProfileScreen } from '../screens/Onboarding/OnboardingProfileScreen';
 import { WelcomeScreen } from '../screens/Onboarding/WelcomeScreen';
+import { OrganizerScreen } from '../screens/Planning/OrganizerScreen';
+import { ShoppingListScreen } from '../screens/Planning/ShoppingListScreen';
 import { ReportPreviewScreen } from '../screens/Report/ReportPreviewScreen';
 import { ReportScreen } from '../screens/Report/ReportScreen';
+import { SafetyCheckScreen } from '../screens/Safety/SafetyCheckScreen';
 import { TimingPlannerScreen } from '../screens/Safety/TimingPlannerScreen';
 import { AboutScreen } from '../screens/Settings/AboutScreen';
 import { BackupScreen } from '../screens/Settings/BackupScreen';
@@ -34,11 +41,14 @@ import {
   type AppPhase,
 } from '../store/selectors/phaseSelectors';
 import type { StackRoutes } from '../types/navigation.type';
+import { EditorNavigator } from './EditorNavigator';
 import { TabNavigator } from './TabNavigator';
+import { useStackScreenOptions } from './useStackScreenOptions';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 const PHASE_START = { animation: 'fade' } as const;
+const CAMERA_OPTIONS = { statusBarStyle: 'light' } as const;
 
 /** The routes that exist in each phase. The first is where the phase starts. */
 const ROUTES_BY_PHASE: Record<AppPhase, ReactElement> = {
@@ -97,9 +107,12 @@ const ROUTES_BY_PHASE: Record<AppPhase, ReactElement> = {
       <Stack.Screen name="Catalog" component={CatalogScreen} />
       <Stack.Screen name="PasteLabel" component={PasteLabelScreen} />
       <Stack.Screen
-        name="SupplementEditor"
-        component={SupplementEditorScreen}
+        name="LabelPhoto"
+        component={LabelPhotoScreen}
+        options={CAMERA_OPTIONS}
       />
+      <Stack.Screen name="LabelCheck" component={LabelCheckScreen} />
+      <Stack.Screen name="SupplementEditor" component={EditorNavigator} />
       <Stack.Screen
         name="SupplementDetail"
         component={SupplementDetailScreen}
@@ -110,8 +123,14 @@ const ROUTES_BY_PHASE: Record<AppPhase, ReactElement> = {
         options={{ presentation: 'transparentModal', animation: 'none' }}
       />
       <Stack.Screen name="StockHistory" component={StockHistoryScreen} />
+      <Stack.Screen name="Organizer" component={OrganizerScreen} />
+      <Stack.Screen name="ShoppingList" component={ShoppingListScreen} />
       <Stack.Screen name="NutrientDetail" component={NutrientDetailScreen} />
       <Stack.Screen name="TimingPlanner" component={TimingPlannerScreen} />
+      <Stack.Screen name="SafetyCheck" component={SafetyCheckScreen} />
+      <Stack.Screen name="Medicines" component={MedicinesScreen} />
+      <Stack.Screen name="MedicineSearch" component={MedicineSearchScreen} />
+      <Stack.Screen name="Medicine" component={MedicineScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />
@@ -125,6 +144,7 @@ const ROUTES_BY_PHASE: Record<AppPhase, ReactElement> = {
 export function RootNavigator(): ReactElement {
   const phase = useAppSelector(selectAppPhase);
   const { colors, colorScheme } = useTheme();
+  const screenOptions = useStackScreenOptions();
   const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
   const theme = {
     ...baseTheme,
@@ -139,10 +159,7 @@ export function RootNavigator(): ReactElement {
             <ToastHost isAboveTabBar={state.routes.at(-1)?.name === 'Tabs'} />
           </>
         )}
-        screenOptions={{
-          headerShown: false,
-          statusBarStyle: baseTheme.dark ? 'light' : 'dark',
-        }}
+        screenOptions={screenOptions}
       >
         <Stack.Group navigationKey={phase}>
           {ROUTES_BY_PHASE[phase]}

@@ -1,12 +1,13 @@
 import { uniq } from 'es-toolkit/array';
-import { isGreaterThan } from '../domain/common/decimal';
+import isDeepEqual from 'fast-deep-equal';
 import { getMonth } from '../domain/common/localDate';
-import { listAmountUnits } from '../domain/nutrients/nutrientIntake';
-import { getNutrient, isNutrientId } from '../domain/nutrients/nutrients';
+import { isValidNutrientAmount } from '../domain/nutrients/nutrientIntake';
+import { sortPauses } from '../domain/schedule/pauses';
+import { listDoseSlots } from '../domain/schedule/phases';
 import type { DoseLog } from '../types/history.type';
 import type { LocalDate, LocalMonth } from '../types/primitive.type';
-import type { DoseSlot } from '../types/schedule.type';
-import type { NutrientAmount, Supplement } from '../types/supplement.type';
+import type { Schedule } from '../types/schedule.type';
+import type { Supplement } from '../types/supplement.type';
 import type { UserData } from '../types/userData.type';
 
 // The rules that span several records, which a schema of one record cannot check.
@@ -20,35 +21,19 @@ export interface RecordedDay {
 
 interface ScheduledRecord {
   id: string;
-  revisions: { schedule: { doseSlots: DoseSlot[] } | null }[];
+  revisions: { schedule: Schedule | null }[];
 }
 
 function listSlotIds({ revisions }: ScheduledRecord): string[] {
   return uniq(
-    revisions.flatMap(
-      ({ schedule }) => schedule?.doseSlots.map(({ id }) => id) ?? [],
+    revisions.flatMap(({ schedule }) =>
+      listDoseSlots(schedule).map(({ id }) => id),
     ),
   );
 }
 
 function hasDuplicates(values: readonly string[]): boolean {
   return new Set(values).size < values.length;
-}
-
-function isConvertibleRow({
-  nutrientId,
-  unit,
-  eForm,
-  betaCarotenePercent,
-}: NutrientAmount): boolean {
-  return (
-    isNutrientId(nutrientId) &&
-    listAmountUnits(getNutrient(nutrientId)).includes(unit) &&
-    (eForm !== null) === (nutrientId === 'vitamin-e') &&
-    (betaCarotenePercent === undefined ||
-      (nutrientId === 'vitamin-a' &&
-        !isGreaterThan(betaCarotenePercent, '100')))
-  );
 }
 
 export function findRevisionInconsistency(
@@ -61,17 +46,19 @@ export function findRevisionInconsistency(
   if (archivedAt !== null && pauses.every(({ endDate }) => endDate !== null)) {
     return `“${name}” is both deleted and in use`;
   }
+  if (!isDeepEqual(pauses, sortPauses(pauses))) {
+    return `“${name}” lists its pauses out of order`;
+  }
   if (
-    revisions.some(
-      ({ schedule }) =>
-        schedule && hasDuplicates(schedule.doseSlots.map(({ id }) => id)),
+    revisions.some(({ schedule }) =>
+      hasDuplicates(listDoseSlots(schedule).map(({ id }) => id)),
     )
   ) {
     return `“${name}” lists a dose time twice`;
   }
   const invalidRow = revisions
     .flatMap(({ nutrients }) => nutrients)
-    .find(row => !isConvertibleRow(row));
+    .find(row => !isValidNutrientAmount(row));
   return (
     invalidRow &&
     `“${name}” has an amount of “${invalidRow.nutrientId}” that can’t be counted`

@@ -28,11 +28,21 @@ export interface DateRange {
   endDate: LocalDate;
 }
 
+/** Both bounds are inclusive. A null `endDate` means no end. */
+export interface OpenDateRange {
+  startDate: LocalDate;
+  endDate: LocalDate | null;
+}
+
 /** 9999-12-30T00:00Z: later instants have no `yyyy-MM-dd` form in every zone. */
 const MAX_TIMESTAMP = 253_402_128_000_000;
 
 export const idSchema = z.string().min(1).max(200);
 export const decimalSchema = z.string().regex(/^\d{1,24}(\.\d{1,24})?$/);
+/** A decimal that is not zero within the 12 places of the arithmetic. */
+export const divisorSchema = decimalSchema.regex(
+  /^(\d*[1-9]|0+\.\d{0,11}[1-9])/,
+);
 export const signedDecimalSchema = z
   .string()
   .regex(/^-?\d{1,24}(\.\d{1,24})?$/);

@@ -1,4 +1,10 @@
 import type { ComponentType } from 'react';
+import type {
+  CameraService,
+  CameraViewProps,
+  ImageRecognition,
+  PhotoService,
+} from './camera.type';
 import type { CryptoService } from './crypto.type';
 import type { LocalDate, LocalTime, Timestamp } from './primitive.type';
 import type { ThemePreference } from './profile.type';
@@ -20,6 +26,10 @@ export interface LocaleSettings {
   /** 0 is Sunday. */
   firstWeekday: number;
   paperSize: PaperSize;
+  /** BCP 47, such as `en-US`. */
+  languageTag: string;
+  /** ISO 4217, such as `USD`. */
+  currencyCode: string;
 }
 
 export interface LocaleService {
@@ -62,7 +72,7 @@ export interface FileSystem {
   saveFile(file: ExportFile): Promise<SaveResult>;
   /** Opens the system's file picker. Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
-  /** Deletes exported files, temporary PDFs and copies of picked files. */
+  /** Deletes exported files, temporary PDFs, photos and copies of picked files. */
   deleteTemporaryFiles(): Promise<void>;
 }
 
@@ -77,6 +87,7 @@ export interface PdfGenerator {
 export interface ShareSheet {
   /** Also resolves when the user cancels: the OS does not confirm delivery. */
   shareFile(file: ExportFile): Promise<void>;
+  shareText(text: string): Promise<void>;
 }
 
 export interface Haptics {
@@ -125,6 +136,9 @@ export interface DeviceServices {
   haptics: Haptics;
   appLifecycle: AppLifecycle;
   appearance: AppearanceService;
+  camera: CameraService;
+  photos: PhotoService;
+  imageRecognition: ImageRecognition;
 }
 
 /** Everything that the app needs from the device. An entry point supplies it. */
@@ -136,4 +150,5 @@ export interface Services extends DeviceServices {
   dateTimeInputPresentation: 'inline' | 'dialog';
   DateTimeInput: ComponentType<DateTimeInputProps>;
   PdfViewer: ComponentType<PdfViewerProps>;
+  CameraView: ComponentType<CameraViewProps>;
 }

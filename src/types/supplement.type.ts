@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   decimalSchema,
+  divisorSchema,
   idSchema,
   localDateSchema,
   localDateTimeSchema,
@@ -61,7 +62,7 @@ export const nutrientAmountSchema = z.object({
   amount: decimalSchema,
   /** For folate, a mass unit means folic acid. */
   unit: z.enum(['g', 'mg', 'mcg', 'IU', 'mcgDFE']),
-  /** Required for vitamin E, otherwise null. */
+  /** Vitamin E only. Null there means not stated, and counts as synthetic. */
   eForm: z.enum(['natural', 'synthetic']).nullable(),
   /** Vitamin A only: 0 to 100. Absent means 0. */
   betaCarotenePercent: decimalSchema.optional(),
@@ -83,8 +84,8 @@ const supplementRevisionSchema = z.object({
   createdAt: timestampSchema.nullable(),
   form: z.enum(DOSE_FORMS),
   servingUnitLabel: z.enum(SERVING_UNIT_LABELS),
-  /** Units per serving. It is a divisor, so it is not zero within 12 places. */
-  servingSize: decimalSchema.regex(/^(\d*[1-9]|0+\.\d{0,11}[1-9])/),
+  /** Units per serving. */
+  servingSize: divisorSchema,
   nutrients: z.array(nutrientAmountSchema),
   otherIngredients: z.array(otherIngredientSchema),
   /** Null means "as needed". */
@@ -109,6 +110,7 @@ export const supplementSchema = z.object({
   remindersOn: z.boolean(),
   /** Append-only, because logs refer to them by index. A later one overrides an earlier one. */
   revisions: z.array(supplementRevisionSchema).min(1),
+  /** In the order of `sortPauses`. They can overlap. */
   pauses: z.array(pauseSchema),
   /** Slots that were created after their planned time. They count only if logged. */
   optionalSlots: z.array(localDateTimeSchema),
@@ -146,4 +148,6 @@ export interface SupplementDraft
   content: RevisionContent;
   /** A new count. Null stops counting; absent preserves the current count. */
   stockUnits?: Stock['stockUnits'];
+  /** Absent preserves the current pack. */
+  pack?: Stock['pack'];
 }

@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
+import { getRangeStartingOn } from '../../domain/common/localDate';
+import { shortenName } from '../../helpers/text.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useLocale } from '../../hooks/app/useLocale';
 import { useDoseActions } from '../../hooks/doses/useDoseActions';
+import { usePauseActions } from '../../hooks/planning/usePauseActions';
 import { selectNow } from '../../store/selectors/baseSelectors';
 import { selectDoseTips } from '../../store/selectors/timingSelectors';
 import type { Dose } from '../../types/history.type';
@@ -11,6 +16,7 @@ import type { IconName } from '../Display/Icon';
 import { IconTile } from '../Display/IconTile';
 import { ListRow } from '../Display/ListRow';
 import { TipBanner } from './TipBanner';
+import { describeDoseTip } from './tipText';
 
 interface DoseMenuProps {
   dose: Dose;
@@ -24,6 +30,7 @@ function MenuRow({
 }: {
   icon: IconName;
   title: string;
+  subtitle?: string;
   onPress: () => void;
 }): ReactElement {
   return <ListRow leading={<IconTile icon={icon} />} {...rowProps} />;
@@ -37,10 +44,13 @@ export function DoseMenu({
 }: DoseMenuProps): ReactElement {
   const navigation = useAppNavigation();
   const { saveDose, deleteLog } = useDoseActions();
+  const { pauseWithUndo } = usePauseActions();
   const now = useAppSelector(selectNow);
   const isToday = now.date === dose.plannedDate;
-  const tips = useAppSelector(state =>
-    isToday ? selectDoseTips(state, dose.plannedDate).get(dose.id) : undefined,
+  const locale = useLocale();
+  const tips = useAppSelector(
+    state => (isToday ? selectDoseTips(state, dose) : []),
+    shallowEqual,
   );
 
   const { supplement, doseSlot, doseLog, status } = dose;
@@ -50,6 +60,13 @@ export function DoseMenu({
   };
   const takeDose = closeAndRun(() => saveDose(dose, { status: 'taken' }));
   const skipDose = closeAndRun(() => saveDose(dose, { status: 'skipped' }));
+  const pauseForToday = closeAndRun(() =>
+    pauseWithUndo(
+      [supplement.id],
+      getRangeStartingOn(dose.plannedDate, 1),
+      `${shortenName(supplement.name)} isn’t needed today`,
+    ),
+  );
   const openSupplement = closeAndRun(() => {
     // iOS presents a screen that is pushed over a modal route as a modal too.
     navigation.popTo('Tabs');
@@ -57,8 +74,8 @@ export function DoseMenu({
   });
   return (
     <>
-      {tips?.map(tip => (
-        <TipBanner key={tip.rule.id} tip={tip} />
+      {tips.map((tip, index) => (
+        <TipBanner key={index} {...describeDoseTip(tip, locale)} />
       ))}
       <DividedList>
         {status === 'skipped' && (
@@ -86,6 +103,14 @@ export function DoseMenu({
             icon="debug-step-over"
             title={doseLog ? 'Mark as skipped' : 'Skip this dose'}
             onPress={skipDose}
+          />
+        )}
+        {isToday && status === 'pending' && (
+          <MenuRow
+            icon="pause"
+            title="Not needed today"
+            subtitle="A pause that keeps your streak"
+            onPress={pauseForToday}
           />
         )}
         {supplement.archivedAt === null && (

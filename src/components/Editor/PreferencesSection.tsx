@@ -12,7 +12,6 @@ import { Section } from '../Display/Section';
 import { ControlledTextField } from '../Form/ControlledTextField';
 import { Field } from '../Form/Field';
 import { Column, Row } from '../Layout/Flex';
-import { LowStockField } from '../Stock/LowStockField';
 
 function TintField({ control }: { control: EditorControl }): ReactElement {
   const { field } = useController({ control, name: 'tint' });
@@ -55,7 +54,6 @@ export const PreferencesSection = memo(function PreferencesSection({
 }): ReactElement {
   return (
     <Section title="More">
-      <LowStockField control={control} />
       <TintField control={control} />
       <ControlledTextField
         control={control}

@@ -10,6 +10,8 @@ export interface SheetProps extends PropsWithChildren {
   isDismissible?: boolean;
   /** Keeps the full height, so that the sheet does not jump as its content changes. */
   isFullHeight?: boolean;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactElement;
   onClose: () => void;
 }
 
@@ -21,6 +23,7 @@ export function Sheet({
   accessibilityLabel,
   isDismissible = true,
   isFullHeight = false,
+  footer,
   onClose,
   children,
 }: SheetProps): ReactElement {
@@ -37,6 +40,7 @@ export function Sheet({
         <SheetPanel
           transition={transition}
           height={isFullHeight ? '100%' : undefined}
+          footer={footer}
         >
           {children}
         </SheetPanel>

@@ -95,12 +95,18 @@ export function SheetPanel({
           <ScrollView
             bounces={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, !footer && bottomPadding]}
+            contentContainerStyle={[
+              styles.content,
+              styles.grow,
+              !footer && bottomPadding,
+            ]}
           >
             {children}
           </ScrollView>
           {footer && (
-            <View style={[styles.content, bottomPadding]}>{footer}</View>
+            <View style={[styles.content, styles.footer, bottomPadding]}>
+              {footer}
+            </View>
           )}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -110,6 +116,8 @@ export function SheetPanel({
 
 const useStyles = createStylesHook(colors => ({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  footer: { paddingTop: SPACING.sm },
   scrim: { backgroundColor: colors.scrim },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: {

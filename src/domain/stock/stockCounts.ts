@@ -1,8 +1,17 @@
 import type { Ledger } from '../../types/history.type';
 import type { ClockReading, Decimal } from '../../types/primitive.type';
-import type { Stock, StockEvent } from '../../types/stock.type';
+import {
+  MAX_STOCK_UNITS,
+  type Stock,
+  type StockEvent,
+} from '../../types/stock.type';
 import type { Supplement } from '../../types/supplement.type';
-import { addDecimals, subtractDecimals } from '../common/decimal';
+import {
+  addDecimals,
+  getMaxDecimal,
+  isGreaterThan,
+  subtractDecimals,
+} from '../common/decimal';
 import { getHistoryDay, updateHistoryDay } from '../common/historyDays';
 import { getLatestRevision } from '../supplements/revisions';
 
@@ -17,6 +26,7 @@ export const UNCOUNTED_STOCK: Stock = {
   lowStockServings: 5,
   lastRefill: null,
   countedAt: null,
+  pack: null,
 };
 
 export function getStock({ stocks }: Ledger, supplementId: string): Stock {
@@ -55,6 +65,10 @@ export function changeStock(
   };
 }
 
+export function canRefill(stockUnits: Decimal, units: Decimal): boolean {
+  return !isGreaterThan(addDecimals(stockUnits, units), MAX_STOCK_UNITS);
+}
+
 /** A refill of uncounted stock starts the count. */
 export function applyRefill(
   ledger: Ledger,
@@ -71,6 +85,30 @@ export function applyRefill(
       unitLabel: getLatestRevision(supplement).servingUnitLabel,
     },
     countedAt: stockUnits === null ? timestamp : countedAt,
+  };
+  return changeStock(ledger, changes, 'refill', context);
+}
+
+/** What the undo of a refill needs. */
+export interface Refill {
+  supplementId: string;
+  units: Decimal;
+  previousStock: Stock;
+}
+
+/** Subtracts `refill` again, unless a later count has replaced the stock. */
+export function revertRefill(
+  ledger: Ledger,
+  { units, previousStock }: Refill,
+  context: ChangeContext,
+): Ledger {
+  const { stockUnits, countedAt } = getStock(ledger, context.supplement.id);
+  if (stockUnits === null || countedAt !== previousStock.countedAt) {
+    return ledger;
+  }
+  const changes = {
+    stockUnits: getMaxDecimal(subtractDecimals(stockUnits, units), '0'),
+    lastRefill: previousStock.lastRefill,
   };
   return changeStock(ledger, changes, 'refill', context);
 }
@@ -95,11 +133,14 @@ export function applyCount(
   );
 }
 
-/** The amount that a refill starts with: that of the last one, if it was in the current unit. */
+/** The amount that a refill starts with: a full pack, else that of the last refill in the current unit. */
 export function getDefaultRefillUnits(
   supplement: Supplement,
-  { lastRefill }: Stock,
+  { pack, lastRefill }: Stock,
 ): Decimal | null {
+  if (pack) {
+    return pack.units;
+  }
   return lastRefill?.unitLabel ===
     getLatestRevision(supplement).servingUnitLabel
     ? lastRefill.units

@@ -1,11 +1,6 @@
 import type { DoseLog } from '../../types/history.type';
+import type { ClockReading, LocalDate } from '../../types/primitive.type';
 import type {
-  ClockReading,
-  Decimal,
-  LocalDate,
-} from '../../types/primitive.type';
-import type {
-  RevisionContent,
   Supplement,
   SupplementRevision,
 } from '../../types/supplement.type';
@@ -71,14 +66,6 @@ export function isInStockUnit(
   return (
     revision.servingUnitLabel === getLatestRevision(supplement).servingUnitLabel
   );
-}
-
-/** The amount that an extra dose starts with: the first slot's, else one serving. */
-export function getDefaultDoseUnits({
-  schedule,
-  servingSize,
-}: RevisionContent): Decimal {
-  return schedule?.doseSlots[0]?.units ?? servingSize;
 }
 
 /** Appends a copy of the latest revision with `changes`, by default effective from `now.date`. */

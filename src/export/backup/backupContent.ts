@@ -143,6 +143,7 @@ async function parseHistory<Day extends RecordedDay>(
 
 async function parseVersion1Data(
   json: Record<string, unknown>,
+  exportedOn: LocalDate,
   onProgress?: ProgressListener,
 ): Promise<UserData> {
   const profile = parsePart(
@@ -168,6 +169,7 @@ async function parseVersion1Data(
     mapValues(history, historyMonth =>
       convertHistoryMonth(historyMonth, supplements),
     ),
+    [exportedOn],
   );
 }
 
@@ -196,9 +198,10 @@ export async function parseBackupContent(
   onProgress?: ProgressListener,
 ): Promise<BackupContent> {
   const exportedOn = parsePart(localDateSchema, json.exportedOn, 'its date');
-  const parseData =
-    json.formatVersion === 1 ? parseVersion1Data : parseCurrentData;
-  const userData = await parseData(json, onProgress);
+  const userData =
+    json.formatVersion === 1
+      ? await parseVersion1Data(json, exportedOn, onProgress)
+      : await parseCurrentData(json, onProgress);
   assertConsistent(
     findLimitViolation(userData) ?? findSupplementInconsistency(userData),
   );

@@ -1,4 +1,6 @@
 import { isGreaterThan, isZero } from '../../domain/common/decimal';
+import { listDoseSlots, listPhases } from '../../domain/schedule/phases';
+import type { Phase } from '../../types/schedule.type';
 import type { Stock } from '../../types/stock.type';
 import {
   MAX_AMOUNT,
@@ -58,6 +60,13 @@ function isLongerThan(text: string, maxLength: number): boolean {
   return text.length > 2 * maxLength || [...text].length > maxLength;
 }
 
+function listDayCounts(phase: Phase): number[] {
+  if (phase.type === 'cycle') {
+    return [phase.cycleOnDays, phase.cycleOffDays];
+  }
+  return phase.type === 'interval' ? [phase.intervalDays] : [];
+}
+
 function hasOutOfRangeValue({
   servingSize,
   nutrients,
@@ -69,14 +78,11 @@ function hasOutOfRangeValue({
     ...[...nutrients, ...otherIngredients].flatMap(
       ({ amount }) => amount ?? [],
     ),
-    ...(schedule?.doseSlots.map(({ units }) => units) ?? []),
+    ...listDoseSlots(schedule).map(({ units }) => units),
   ];
-  const dayCounts = [
-    schedule?.type === 'interval' ? [schedule.intervalDays] : [],
-    schedule?.type === 'cycle'
-      ? [schedule.cycleOnDays, schedule.cycleOffDays]
-      : [],
-  ].flat();
+  const dayCounts = (schedule ? listPhases(schedule) : []).flatMap(
+    listDayCounts,
+  );
   return (
     amounts.some(
       amount => isZero(amount) || isGreaterThan(amount, MAX_AMOUNT),

@@ -1,8 +1,9 @@
 import { omit } from 'es-toolkit/object';
 import type { z } from 'zod';
+import { addDays, getMonthRange } from '../../domain/common/localDate';
 import { ErrorLog } from '../../helpers/errorLog.helper';
-import type { History } from '../../types/history.type';
-import type { LocalMonth } from '../../types/primitive.type';
+import type { History, MonthIndex } from '../../types/history.type';
+import type { LocalDate, LocalMonth } from '../../types/primitive.type';
 import type { KeyValueStorage } from '../../types/services.type';
 import type { Supplement } from '../../types/supplement.type';
 import { EMPTY_STATE } from '../emptyState';
@@ -66,6 +67,18 @@ async function readAvailableMonths(
   return history;
 }
 
+/** The last date with a taken dose, of each month that has one. */
+function listLastTakenDates(
+  indexEntries: readonly [LocalMonth, MonthIndex][],
+): LocalDate[] {
+  return indexEntries.flatMap(([month, { takenCounts }]) => {
+    const dayIndex = takenCounts.findLastIndex(count => count > 0);
+    return dayIndex === -1
+      ? []
+      : addDays(getMonthRange(month).startDate, dayIndex);
+  });
+}
+
 /**
  * Converts every row that a launch reads, except history, in one atomic write, so any
  * failure leaves version 1 intact. A damaged row stays as it is, for the launch to report.
@@ -115,7 +128,7 @@ export async function migrateVersion1Rows(
     }),
   };
   const supplements = convertSupplements(records.supplements);
-  const indexEntries = months.flatMap(month => {
+  const indexEntries = months.flatMap((month): [LocalMonth, MonthIndex][] => {
     const takenDaysById = parseValue(
       `adherenceIndex:${month}`,
       version1MonthIndexSchema,
@@ -143,7 +156,7 @@ export async function migrateVersion1Rows(
 
   const migratedRows = serializeState({
     ...EMPTY_STATE,
-    ...convertUserData(records, countHistory),
+    ...convertUserData(records, countHistory, listLastTakenDates(indexEntries)),
     history: {},
     adherenceIndex: Object.fromEntries(indexEntries),
     reminders: {
