@@ -203,13 +203,13 @@ describe('the screen of a nutrient', () => {
     await openNutrient('Vitamin A');
 
     expect(getControl('button', 'Carotene')).toHaveTextContent(
-      /Doesn’t count toward the limit/,
+      /doesn’t count toward the limit/,
     );
     expect(getControl('button', 'Retinol')).toHaveTextContent(
       /80% of the limit/,
     );
     expect(getControl('button', 'Multi')).toHaveTextContent(
-      /Counts as 720 mcg, 24% of the limit/,
+      /counts as 720 mcg, 24% of the limit/,
     );
   });
 

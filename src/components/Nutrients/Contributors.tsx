@@ -2,17 +2,12 @@ import type { ReactElement } from 'react';
 import {
   containsNutrient,
   filterDosesByBasis,
-  getNutrientTotal,
 } from '../../domain/nutrients/nutrientTotals';
 import { listOtherDaySources } from '../../domain/safety/plan/plannedIntake';
 import { formatDateInSentence } from '../../helpers/date.helper';
 import { formatDoseTime } from '../../helpers/dose.helper';
-import {
-  formatIntake,
-  formatIuIntake,
-  formatNameInSentence,
-} from '../../helpers/nutrient.helper';
-import { describeLimitShare } from '../../helpers/safety/excess.helper';
+import { formatNameInSentence } from '../../helpers/nutrient.helper';
+import { describeContribution } from '../../helpers/safety/excess.helper';
 import { formatSchedulePattern } from '../../helpers/schedule.helper';
 import {
   insertNonBreakingSpaces,
@@ -27,7 +22,7 @@ import { selectPlan } from '../../store/selectors/planSelectors';
 import type { IntakeBasis, NutrientReference } from '../../types/nutrient.type';
 import type { Portion } from '../../types/timing.type';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
-import { Caption } from '../Display/AppText';
+import { AppText, Caption } from '../Display/AppText';
 import { Card, CardList } from '../Display/Card';
 import { ListRow } from '../Display/ListRow';
 import { Section } from '../Display/Section';
@@ -47,11 +42,6 @@ function ContributorRow({
   const navigation = useAppNavigation();
   const locale = useLocale();
   const { supplement, revision } = portion;
-  const total = getNutrientTotal([portion], reference);
-  const shareText = joinDetails([
-    formatIuIntake(total, [portion], locale),
-    describeLimitShare(total, locale),
-  ]);
   const isDeleted = supplement.archivedAt !== null;
   const openSupplement = (): void =>
     navigation.navigate(
@@ -64,12 +54,13 @@ function ContributorRow({
       leading={<SupplementAvatar form={revision.form} tint={supplement.tint} />}
       title={supplement.name}
       subtitle={joinDetails([timing, isDeleted && 'Deleted'])}
-      value={formatIntake(total, locale)}
       onPress={isDeleted ? undefined : openSupplement}
     >
-      {shareText !== '' && (
-        <Caption>{insertNonBreakingSpaces(shareText)}</Caption>
-      )}
+      <AppText variant="captionStrong">
+        {insertNonBreakingSpaces(
+          describeContribution(portion, reference, locale),
+        )}
+      </AppText>
     </ListRow>
   );
 }

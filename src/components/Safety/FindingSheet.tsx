@@ -86,6 +86,7 @@ export function FindingSheet(props: FindingSheetProps): ReactElement {
         )}
       </Column>
       <FindingProducts {...props} />
+      {!isPreview && <FindingActions finding={finding} onDone={onClose} />}
       {sideNotes.length > 0 && (
         <Banner
           tone="info"
@@ -94,7 +95,6 @@ export function FindingSheet(props: FindingSheetProps): ReactElement {
         />
       )}
       <Caption align="center">Source: {sources.join('; ')}</Caption>
-      {!isPreview && <FindingActions finding={finding} onDone={onClose} />}
       <Button variant="text" label="Close" onPress={onClose} />
     </Sheet>
   );

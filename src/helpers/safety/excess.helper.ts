@@ -7,12 +7,19 @@ import {
   roundDecimal,
 } from '../../domain/common/decimal';
 import { getLimitExplanation } from '../../domain/nutrients/limitExplanations';
-import { hasSeparateLimitIntake } from '../../domain/nutrients/nutrientTotals';
+import {
+  getNutrientTotal,
+  hasSeparateLimitIntake,
+} from '../../domain/nutrients/nutrientTotals';
 import { isOverLimitToday } from '../../domain/safety/findings/findingQueries';
 import type { ExcessFinding, FindingText } from '../../types/finding.type';
-import type { NutrientTotal } from '../../types/nutrient.type';
+import type {
+  NutrientReference,
+  NutrientTotal,
+} from '../../types/nutrient.type';
 import type { LocalDate } from '../../types/primitive.type';
 import type { LocaleSettings } from '../../types/services.type';
+import type { Portion } from '../../types/timing.type';
 import { formatDateInSentence } from '../date.helper';
 import {
   describeLimit,
@@ -26,6 +33,7 @@ import {
   formatLimitIntake,
   formatNameInSentence,
 } from '../nutrient.helper';
+import { joinDetails } from '../text.helper';
 import { formatProductNames } from './medicine.helper';
 
 /** "1,250 mcg (50,000 IU)", or "540 mg (1,080 mg toward the limit)". */
@@ -84,8 +92,8 @@ export function describeExcessFinding(
   };
 }
 
-/** "60% of the limit", "1,080 mg counts: 108% of the limit". Null without a limit. */
-export function describeLimitShare(
+/** "60% of the limit", "counts as 1,080 mg, 108% of the limit". Null without a limit. */
+function describeLimitShare(
   total: NutrientTotal,
   locale: LocaleSettings,
 ): string | null {
@@ -95,7 +103,7 @@ export function describeLimitShare(
   }
   const limitName = getShortLimitName(limit);
   if (isZero(intakeTowardUpperLimit)) {
-    return `Doesn’t count toward the ${limitName}`;
+    return `doesn’t count toward the ${limitName}`;
   }
   const percent = roundDecimal(
     divideDecimals(
@@ -106,6 +114,19 @@ export function describeLimitShare(
   );
   const share = `${isZero(percent) ? '<1' : formatNumber(percent, locale)}% of the ${limitName}`;
   return hasSeparateLimitIntake(total)
-    ? `Counts as ${formatLimitIntake(total, locale)}, ${share}`
+    ? `counts as ${formatLimitIntake(total, locale)}, ${share}`
     : share;
+}
+
+/** "50 mcg (2,000 IU) · 50% of the limit". */
+export function describeContribution(
+  portion: Portion,
+  reference: NutrientReference,
+  locale: LocaleSettings,
+): string {
+  const total = getNutrientTotal([portion], reference);
+  return joinDetails([
+    formatIntakeAsEntered(total, [portion], locale),
+    describeLimitShare(total, locale),
+  ]);
 }

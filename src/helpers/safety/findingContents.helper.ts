@@ -1,7 +1,6 @@
 import { intersection, uniq } from 'es-toolkit/array';
 import { divideDecimals, multiplyDecimals } from '../../domain/common/decimal';
 import { getNutrient, isNutrientId } from '../../domain/nutrients/nutrients';
-import { getNutrientTotal } from '../../domain/nutrients/nutrientTotals';
 import { listSubjectIds } from '../../domain/safety/findings/findingQueries';
 import {
   findIngredient,
@@ -12,12 +11,9 @@ import type { SafetyFinding } from '../../types/finding.type';
 import type { LocaleSettings } from '../../types/services.type';
 import type { Portion } from '../../types/timing.type';
 import { formatAmount } from '../number.helper';
-import {
-  formatIntakeAsEntered,
-  formatNameInSentence,
-} from '../nutrient.helper';
-import { formatList, joinDetails } from '../text.helper';
-import { describeLimitShare } from './excess.helper';
+import { formatNameInSentence } from '../nutrient.helper';
+import { formatList } from '../text.helper';
+import { describeContribution } from './excess.helper';
 
 /** "27 mg of iron", or only the name when the label gives no amount of its own for it. */
 function formatSubstanceAmount(
@@ -58,11 +54,7 @@ export function describeFindingPortion(
   locale: LocaleSettings,
 ): string {
   if (finding.kind === 'excess') {
-    const total = getNutrientTotal([portion], finding.excess);
-    return joinDetails([
-      formatIntakeAsEntered(total, [portion], locale),
-      describeLimitShare(total, locale),
-    ]);
+    return describeContribution(portion, finding.excess, locale);
   }
   const substanceIds = intersection(
     listSubjectIds(finding),

@@ -22,7 +22,6 @@ import { useLocale } from '../../hooks/app/useLocale';
 import {
   selectStock,
   selectSupplement,
-  selectToday,
 } from '../../store/selectors/baseSelectors';
 import type { ScreenProps } from '../../types/navigation.type';
 
@@ -32,7 +31,6 @@ export function SupplementDetailScreen({
 }: ScreenProps<'SupplementDetail'>): ReactElement | null {
   const { supplementId } = route.params;
   const locale = useLocale();
-  const today = useAppSelector(selectToday);
   const supplement = useAppSelector(state =>
     selectSupplement(state, supplementId),
   );
