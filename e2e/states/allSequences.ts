@@ -1,4 +1,5 @@
 import { DAILY_SEQUENCES } from './dailyStates';
+import { LABEL_SEQUENCES } from './labelStates';
 import { SAFETY_SEQUENCES } from './safetyStates';
 import { SETTINGS_SEQUENCES } from './settingsStates';
 import { START_SEQUENCES } from './startStates';
@@ -10,5 +11,6 @@ export const ALL_SEQUENCES = Object.entries({
   ...DAILY_SEQUENCES,
   ...SUPPLEMENT_SEQUENCES,
   ...SAFETY_SEQUENCES,
+  ...LABEL_SEQUENCES,
   ...SETTINGS_SEQUENCES,
 });

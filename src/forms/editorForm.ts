@@ -1,30 +1,28 @@
-import { memoize } from 'es-toolkit/function';
-import type { Control, UseFormReturn } from 'react-hook-form';
+import type { Control, FieldErrors, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { formatUnitFieldLabel } from '../helpers/fieldLabel.helper';
+import type { LabelRows } from '../helpers/label.helper';
+import type { LabelServing } from '../types/label.type';
+import type { Decimal } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
 import {
   DOSE_FORMS,
-  nutrientAmountSchema,
   SERVING_UNIT_LABELS,
   TINTS,
-  type NutrientAmount,
+  type OtherIngredient,
   type RevisionContent,
   type ServingUnitLabel,
   type SupplementDraft,
 } from '../types/supplement.type';
-import type {
-  ContentValues,
-  EditorValues,
-  NutrientValues,
-} from './editorValues';
+import type { ContentValues, EditorValues } from './editorValues';
 import {
   allowBlank,
   createAmountSchema,
   createDayCountSchema,
-  createNumberSchema,
   toFieldText,
 } from './numberFields';
+import { createNutrientRowSchema, parseNutrientRow } from './nutrientForm';
+import { DESPITE_OTHER_ERRORS } from './refinement';
 import { createScheduleFormSchema } from './scheduleForm';
 import { createStockCountSchema } from './stockForm';
 
@@ -45,32 +43,20 @@ function createTextSchema(maxLength: number): z.ZodString {
     );
 }
 
-function createNutrientRowSchema(
+function createIngredientRowSchema(
   locale: LocaleSettings,
-): z.ZodType<NutrientAmount, NutrientValues> {
-  const { unit, eForm } = nutrientAmountSchema.shape;
-  return z
-    .object({
-      nutrientId: z.string(),
-      amount: createAmountSchema(locale),
-      unit: unit
-        .nullable()
-        .pipe(
-          z.enum(
-            unit.options,
-            'Choose the unit: mcg DFE, or an amount of folic acid.',
-          ),
-        ),
-      eForm,
-      betaCarotenePercent: allowBlank(createNumberSchema(locale, '100')),
-    })
-    .refine(row => row.nutrientId !== 'vitamin-e' || row.eForm !== null, {
-      path: ['eForm'],
-      message: 'Choose the form that your label names.',
-    })
-    .transform(({ betaCarotenePercent, ...row }) =>
-      betaCarotenePercent === null ? row : { ...row, betaCarotenePercent },
-    );
+): z.ZodType<
+  OtherIngredient,
+  EditorValues['content']['otherIngredients'][number]
+> {
+  return z.object({
+    name: createTextSchema(MAX_TEXT_LENGTH).min(
+      1,
+      'Enter a name, or remove this row.',
+    ),
+    amount: allowBlank(createAmountSchema(locale)),
+    unit: createTextSchema(MAX_NAME_LENGTH),
+  });
 }
 
 function createContentSchema(
@@ -81,44 +67,58 @@ function createContentSchema(
     servingUnitLabel: z.enum(SERVING_UNIT_LABELS),
     servingSize: createAmountSchema(locale),
     nutrients: z.array(createNutrientRowSchema(locale)),
-    otherIngredients: z.array(
-      z.object({
-        name: createTextSchema(MAX_TEXT_LENGTH).min(
-          1,
-          'Enter a name, or remove this row.',
-        ),
-        amount: allowBlank(createAmountSchema(locale)),
-        unit: createTextSchema(MAX_NAME_LENGTH),
-      }),
-    ),
+    otherIngredients: z.array(createIngredientRowSchema(locale)),
     schedule: createScheduleFormSchema(locale),
   });
 }
 
-const getNutrientRowSchema = memoize(createNutrientRowSchema);
+/** True when the serving or a label row has an error. */
+export function hasLabelErrors({
+  content,
+}: FieldErrors<EditorValues>): boolean {
+  return Boolean(
+    content?.servingSize ?? content?.nutrients ?? content?.otherIngredients,
+  );
+}
 
-/** Undefined while the row is incomplete. It runs on every keystroke, so its schema is cached. */
-export function parseNutrientRow(
-  values: NutrientValues,
+/** The label of an unfinished form, without its incomplete label rows and invalid numbers. */
+export function parsePartialLabel(
+  content: ContentValues,
   locale: LocaleSettings,
-): NutrientAmount | undefined {
-  return getNutrientRowSchema(locale).safeParse(values).data;
+): LabelServing & LabelRows {
+  const amountSchema = createAmountSchema(locale);
+  const parseAmount = (text: string): Decimal | null =>
+    amountSchema.safeParse(text).data ?? null;
+  return {
+    servingSize: parseAmount(content.servingSize),
+    servingUnitLabel: content.servingUnitLabel,
+    nutrients: content.nutrients.flatMap(
+      row => parseNutrientRow(row, locale) ?? [],
+    ),
+    otherIngredients: content.otherIngredients.map(row => ({
+      ...row,
+      amount: parseAmount(row.amount),
+    })),
+  };
 }
 
 /**
- * The part of an unfinished form that limit checks need: its schedule and its
- * complete nutrient rows. Undefined while the serving size or schedule is invalid.
+ * The part of an unfinished form that the safety check needs: its schedule and its
+ * complete label rows. Undefined while the serving size or schedule is invalid.
  */
 export function parsePartialDraft(
   values: EditorValues,
   locale: LocaleSettings,
 ): SupplementDraft | undefined {
+  const ingredientSchema = createIngredientRowSchema(locale);
   const content = createContentSchema(locale).safeParse({
     ...values.content,
     nutrients: values.content.nutrients.filter(row =>
       parseNutrientRow(row, locale),
     ),
-    otherIngredients: [],
+    otherIngredients: values.content.otherIngredients.filter(
+      row => ingredientSchema.safeParse(row).success,
+    ),
   }).data;
   return (
     content && {
@@ -170,7 +170,7 @@ export function createEditorSchema(
         const message = `Count your stock again, in ${formatUnitFieldLabel(content.servingUnitLabel).toLowerCase()}.`;
         context.addIssue({ code: 'custom', path: ['stockUnits'], message });
       }
-    })
+    }, DESPITE_OTHER_ERRORS)
     .transform(({ stockUnits, ...draft }) => {
       // An untouched count is no recount: a dose may have been logged since it was read.
       const isRecount =

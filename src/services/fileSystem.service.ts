@@ -31,8 +31,10 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** The bytes EF BB BF. */
 const BYTE_ORDER_MARK_BASE64 = '77u/';
 
-/** `keepLocalCopy` puts each copy in a directory named by a UUID. */
-const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+/** The name of each directory from `keepLocalCopy`, and on iOS of each photo. */
+const UUID_PATTERN =
+  /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}(\.(jpe?g|png|gif))?$/i;
+const ANDROID_PHOTO_PATTERN = /^(VisionCamera|rn_image_picker_lib_temp)_/;
 
 function recoverFromCancellation(error: unknown): null {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
@@ -128,7 +130,8 @@ function isTemporaryUserData(entryName: string): boolean {
     entryName.endsWith('.pdf') ||
     // The iOS picker imports into `<bundle identifier>-Inbox`.
     entryName.endsWith('-Inbox') ||
-    UUID_PATTERN.test(entryName)
+    UUID_PATTERN.test(entryName) ||
+    ANDROID_PHOTO_PATTERN.test(entryName)
   );
 }
 

@@ -1,21 +1,26 @@
 import type { ReactElement } from 'react';
+import type { EditorControl } from '../../forms/editorForm';
 import type { DraftChecks } from '../../hooks/editor/useDraftChecks';
 import { Button } from '../Controls/Button';
 import { FindingNotes } from '../Safety/FindingNotes';
+import { PlanLine } from './PlanLine';
 
 interface EditorFooterProps {
+  control: EditorControl;
   checks: DraftChecks;
   onSave: () => void;
 }
 
-/** Repeats each warning in one line, because its banner may be scrolled out of view. */
+/** Summarizes the findings and the plan, which may be scrolled out of view. */
 export function EditorFooter({
+  control,
   checks,
   onSave,
 }: EditorFooterProps): ReactElement {
   return (
     <>
       <FindingNotes findings={checks.findings} />
+      <PlanLine control={control} />
       <Button label="Save" onPress={onSave} />
     </>
   );

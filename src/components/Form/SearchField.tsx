@@ -8,12 +8,14 @@ import { TextField } from './TextField';
 interface SearchFieldProps {
   label: string;
   query: string;
+  autoFocus?: boolean;
   onChange: (query: string) => void;
 }
 
 export function SearchField({
   label,
   query,
+  autoFocus,
   onChange,
 }: SearchFieldProps): ReactElement {
   return (
@@ -21,6 +23,7 @@ export function SearchField({
       label={label}
       isLabelHidden
       placeholder={label}
+      autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

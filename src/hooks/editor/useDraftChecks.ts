@@ -1,7 +1,6 @@
 import isDeepEqual from 'fast-deep-equal';
 import { useCallback, useEffect, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
-import { isMedicineName } from '../../domain/safety/medicines/medicineSearch';
 import { parsePartialDraft, type EditorForm } from '../../forms/editorForm';
 import { selectDraftFindings } from '../../store/selectors/editorSelectors';
 import type { SafetyFinding } from '../../types/finding.type';
@@ -13,8 +12,8 @@ const CHECK_DELAY_MS = 250;
 
 export interface DraftChecks {
   findings: SafetyFinding[];
-  /** The typed name, when it is that of a medicine. */
-  medicineName: string | null;
+  /** The name as of the last pause in typing. */
+  name: string;
 }
 
 /** The safety findings for what the editor holds now. */
@@ -31,7 +30,7 @@ export function useDraftChecks(
       findings: draft
         ? selectDraftFindings(store.getState(), draft, supplementId)
         : [],
-      medicineName: isMedicineName(values.name) ? values.name.trim() : null,
+      name: values.name,
     };
   }, [store, getValues, locale, supplementId]);
   const [checks, setChecks] = useState(runChecks);

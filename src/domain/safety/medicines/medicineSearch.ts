@@ -1,8 +1,13 @@
 import { sortBy, uniqBy } from 'es-toolkit/array';
 import Fuse from 'fuse.js';
-import type { KnownMedicine, MedicineName } from '../../../types/medicine.type';
+import type {
+  KnownMedicine,
+  Medicine,
+  MedicineName,
+} from '../../../types/medicine.type';
 import { splitWords } from '../../common/searchWords';
 import { getMedicineCoverage, KNOWN_MEDICINES } from './knownMedicines';
+import { findMedicineByName } from './medicineList';
 
 /** The generic name, or one alias, of a medicine. */
 export interface MedicineTerm extends MedicineName {
@@ -120,8 +125,11 @@ export function listNamedMedicines(
   );
 }
 
-/** True when a supplement's name is that of a medicine which is no supplement. */
-export function isMedicineName(supplementName: string): boolean {
+/** True when a supplement's name is that of a medicine which is neither a supplement nor among `medicines`. */
+export function isUnlistedMedicineName(
+  supplementName: string,
+  medicines: readonly Medicine[],
+): boolean {
   // Indexing only the few candidates keeps this fast enough to run while the user types.
   const [firstWord] = removeDetails(splitWords(supplementName));
   if (firstWord === undefined) {
@@ -130,9 +138,16 @@ export function isMedicineName(supplementName: string): boolean {
   const candidates = KNOWN_MEDICINES.filter(({ name, aliases }) =>
     `${name} ${aliases.join()}`.toLowerCase().includes(firstWord),
   );
-  return listNamedMedicines(listMedicineTerms(candidates), supplementName).some(
+  const matches = listNamedMedicines(
+    listMedicineTerms(candidates),
+    supplementName,
+  ).filter(
     medicine =>
       getMedicineCoverage(medicine) === 'checked' &&
       !SUPPLEMENT_NAMES.includes(medicine.name),
+  );
+  return (
+    matches.length > 0 &&
+    matches.every(match => !findMedicineByName(medicines, match))
   );
 }
