@@ -11,6 +11,7 @@ import {
   MAX_TEXT_LENGTH,
   SERVING_UNIT_LABELS,
   TINTS,
+  type OtherIngredient,
   type RevisionContent,
   type ServingUnitLabel,
   type SupplementDraft,
@@ -42,6 +43,22 @@ function createTextSchema(maxLength: number): z.ZodString {
     );
 }
 
+function createIngredientRowSchema(
+  locale: LocaleSettings,
+): z.ZodType<
+  OtherIngredient,
+  EditorValues['content']['otherIngredients'][number]
+> {
+  return z.object({
+    name: createTextSchema(MAX_TEXT_LENGTH).min(
+      1,
+      'Enter a name, or remove this row.',
+    ),
+    amount: allowBlank(createAmountSchema(locale)),
+    unit: createTextSchema(MAX_NAME_LENGTH),
+  });
+}
+
 function createContentSchema(
   locale: LocaleSettings,
 ): z.ZodType<RevisionContent, ContentValues> {
@@ -50,16 +67,7 @@ function createContentSchema(
     servingUnitLabel: z.enum(SERVING_UNIT_LABELS),
     servingSize: createAmountSchema(locale),
     nutrients: z.array(createNutrientRowSchema(locale)),
-    otherIngredients: z.array(
-      z.object({
-        name: createTextSchema(MAX_TEXT_LENGTH).min(
-          1,
-          'Enter a name, or remove this row.',
-        ),
-        amount: allowBlank(createAmountSchema(locale)),
-        unit: createTextSchema(MAX_NAME_LENGTH),
-      }),
-    ),
+    otherIngredients: z.array(createIngredientRowSchema(locale)),
     schedule: createScheduleFormSchema(locale),
   });
 }
@@ -73,7 +81,7 @@ export function hasLabelErrors({
   );
 }
 
-/** The label of an unfinished form, without its incomplete nutrient rows and invalid numbers. */
+/** The label of an unfinished form, without its incomplete label rows and invalid numbers. */
 export function parsePartialLabel(
   content: ContentValues,
   locale: LocaleSettings,
@@ -95,19 +103,22 @@ export function parsePartialLabel(
 }
 
 /**
- * The part of an unfinished form that limit checks need: its schedule and its
- * complete nutrient rows. Undefined while the serving size or schedule is invalid.
+ * The part of an unfinished form that the safety check needs: its schedule and its
+ * complete label rows. Undefined while the serving size or schedule is invalid.
  */
 export function parsePartialDraft(
   values: EditorValues,
   locale: LocaleSettings,
 ): SupplementDraft | undefined {
+  const ingredientSchema = createIngredientRowSchema(locale);
   const content = createContentSchema(locale).safeParse({
     ...values.content,
     nutrients: values.content.nutrients.filter(row =>
       parseNutrientRow(row, locale),
     ),
-    otherIngredients: [],
+    otherIngredients: values.content.otherIngredients.filter(
+      row => ingredientSchema.safeParse(row).success,
+    ),
   }).data;
   return (
     content && {

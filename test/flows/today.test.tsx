@@ -143,7 +143,7 @@ describe('the timing planner', () => {
       ],
     });
 
-    await pressButtons('1 change clears 1 clash', 'Use this plan');
+    await pressButtons('Some doses are close together', 'Use this plan');
 
     expect(getDoseRow('Iron')).toHaveAccessibleName(
       'Iron, 10:00 AM, 1 capsule · 18 mg',
@@ -158,7 +158,7 @@ describe('the timing planner', () => {
       ],
     });
 
-    await pressButtons('1 change clears 1 clash', 'Keep my times');
+    await pressButtons('Some doses are close together', 'Keep my times');
 
     expect(getDoseRow('Iron')).toHaveAccessibleName(/8:30 AM/);
   });

@@ -12,6 +12,10 @@ import { DiscardGuard } from '../../components/Form/DiscardGuard';
 import { Deferred } from '../../components/Layout/Deferred';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
+import {
+  MedicineOffer,
+  openMedicineSearch,
+} from '../../components/Medicines/MedicineOffer';
 import { FindingList } from '../../components/Safety/FindingList';
 import { ScheduleEditor } from '../../components/Schedule/ScheduleEditor';
 import { DeleteSupplementButton } from '../../components/Supplements/DeleteSupplementButton';
@@ -45,11 +49,13 @@ export function SupplementEditorScreen({
       ? selectSupplement(state, source.supplementId)
       : undefined,
   );
-  const { control } = editor.form;
+  const { control, getValues } = editor.form;
   const { isDirty, submitCount } = useFormState({ control });
   const checks = useDraftChecks(editor.form, supplement?.id);
-  const [isFinished, setIsFinished] = useState(false);
-  const finishEditing = (): void => setIsFinished(true);
+  const [destination, setDestination] = useState<
+    'list' | 'medicineSearch' | null
+  >(null);
+  const finishEditing = (): void => setDestination('list');
   const { submitDraft, correctionQuestion } = useDraftSaving(
     supplement?.id,
     finishEditing,
@@ -57,10 +63,13 @@ export function SupplementEditorScreen({
 
   // Navigation must follow the render that disables the discard guard.
   useEffect(() => {
-    if (isFinished) {
+    if (destination !== null) {
       navigation.popTo('Tabs', { screen: 'Supplements' });
     }
-  }, [isFinished, navigation]);
+    if (destination === 'medicineSearch') {
+      openMedicineSearch(navigation, getValues('name'));
+    }
+  }, [destination, navigation, getValues]);
 
   return (
     <ScrollScreen
@@ -85,6 +94,12 @@ export function SupplementEditorScreen({
         />
       )}
       <NameField control={control} />
+      {!supplement && (
+        <MedicineOffer
+          name={checks.name}
+          onAccept={() => setDestination('medicineSearch')}
+        />
+      )}
       {editor.isLabelCollapsed ? (
         <CollapsedLabel
           control={control}
@@ -106,7 +121,7 @@ export function SupplementEditorScreen({
           />
         )}
       </Deferred>
-      <DiscardGuard hasUnsavedInput={isDirty && !isFinished} />
+      <DiscardGuard hasUnsavedInput={isDirty && destination === null} />
       {correctionQuestion && <CorrectionSheet {...correctionQuestion} />}
     </ScrollScreen>
   );

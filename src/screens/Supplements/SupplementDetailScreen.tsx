@@ -8,6 +8,10 @@ import { ExtraDoseSheet } from '../../components/Dose/ExtraDoseSheet';
 import { SupplementHeading } from '../../components/Dose/SupplementHeading';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
+import {
+  MedicineOffer,
+  openMedicineSearch,
+} from '../../components/Medicines/MedicineOffer';
 import { ScheduleSection } from '../../components/Schedule/ScheduleSection';
 import { StockSection } from '../../components/Stock/StockSection';
 import { LabelSection } from '../../components/SupplementDetail/LabelSection';
@@ -22,7 +26,6 @@ import { useLocale } from '../../hooks/app/useLocale';
 import {
   selectStock,
   selectSupplement,
-  selectToday,
 } from '../../store/selectors/baseSelectors';
 import type { ScreenProps } from '../../types/navigation.type';
 
@@ -32,7 +35,6 @@ export function SupplementDetailScreen({
 }: ScreenProps<'SupplementDetail'>): ReactElement | null {
   const { supplementId } = route.params;
   const locale = useLocale();
-  const today = useAppSelector(selectToday);
   const supplement = useAppSelector(state =>
     selectSupplement(state, supplementId),
   );
@@ -68,6 +70,10 @@ export function SupplementDetailScreen({
         subtitle={
           strength ? `${strength} in ${serving}` : `${serving} per serving`
         }
+      />
+      <MedicineOffer
+        name={supplement.name}
+        onAccept={() => openMedicineSearch(navigation, supplement.name)}
       />
       <SafetySection supplement={supplement} />
       <StockSection supplement={supplement} stock={stock} />

@@ -1,6 +1,7 @@
+import { buildMedicine } from '../../../../test/safetyBuilders';
 import { CATALOG_ITEMS } from '../../catalog/catalog';
 import {
-  isMedicineName,
+  isUnlistedMedicineName,
   listMedicineTerms,
   searchMedicines,
   searchMedicinesFuzzy,
@@ -42,26 +43,32 @@ describe('searchMedicinesFuzzy', () => {
   });
 });
 
-describe('isMedicineName', () => {
+describe('isUnlistedMedicineName', () => {
   it.each([
     'Metformin 500 mg',
     'Levothyroxine sodium',
     'Baby aspirin',
     'eliquis',
   ])('is true for "%s"', name => {
-    expect(isMedicineName(name)).toBe(true);
+    expect(isUnlistedMedicineName(name, [])).toBe(true);
   });
 
   it.each(['', 'Met', 'Lithium orotate', 'Ferrous sulfate'])(
     'is false for "%s"',
     name => {
-      expect(isMedicineName(name)).toBe(false);
+      expect(isUnlistedMedicineName(name, [])).toBe(false);
     },
   );
 
+  it('is false for a brand of a listed medicine', () => {
+    expect(
+      isUnlistedMedicineName('Coumadin', [buildMedicine('warfarin')]),
+    ).toBe(false);
+  });
+
   it('is false for every catalog item', () => {
-    expect(CATALOG_ITEMS.filter(({ name }) => isMedicineName(name))).toEqual(
-      [],
-    );
+    expect(
+      CATALOG_ITEMS.filter(({ name }) => isUnlistedMedicineName(name, [])),
+    ).toEqual([]);
   });
 });
