@@ -23,7 +23,9 @@ export function buildReportSummary({
   doseLogs = [],
   startDate = DEFAULT_DATE,
   endDate = DEFAULT_DATE,
-}: UserDataOptions & Partial<DateRange>): ReportSummary {
+  missingRecords = [],
+}: UserDataOptions &
+  Partial<DateRange & Pick<ReportSummary, 'missingRecords'>>): ReportSummary {
   const todayLogs = doseLogs.filter(
     ({ plannedDate }) => plannedDate === DEFAULT_DATE,
   );
@@ -31,6 +33,7 @@ export function buildReportSummary({
     source: buildAdherenceSource(supplements, doseLogs),
     getReferences: createReferenceLookup(buildProfile(profile)),
     findings: listTestFindings(supplements, profile),
+    missingRecords,
     range: { startDate, endDate },
     now: { date: DEFAULT_DATE, time: '12:00' },
     todayDoses: listDoses(supplements, DEFAULT_DATE, todayLogs),

@@ -12,6 +12,8 @@ const lifeStagePeriodSchema = z.object({
   startDate: localDateSchema.nullable(),
 });
 
+export const MAX_VISIT_QUESTIONS_LENGTH = 2000;
+
 /** In minutes. */
 export const FOLLOW_UP_INTERVALS = [15, 30, 60] as const;
 
@@ -40,7 +42,7 @@ export const profileSchema = z.object({
   lastBackupDate: localDateSchema.nullable(),
   backupNoticeDismissedOn: localDateSchema.nullable(),
   /** The optional questions that the report ends with. */
-  visitQuestions: z.string(),
+  visitQuestions: z.string().max(MAX_VISIT_QUESTIONS_LENGTH),
 });
 
 export type Profile = z.infer<typeof profileSchema>;

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from '../createTestStore';
-import { launchApp } from '../renderApp';
+import { launchApp, relaunchApp } from '../renderApp';
 import {
   doubleTapButton,
+  fillField,
   getControl,
   pickDateTime,
   pressButtons,
@@ -95,3 +96,23 @@ it.each([[['Share']], [['Preview', 'Share']]])(
     expect(screen.getByText('The report couldn’t be shared')).toBeOnTheScreen();
   },
 );
+
+it('keeps the questions for the visit after a relaunch', async () => {
+  const services = await openReportScreen();
+  await fillField('Questions for my visit', 'Do I still need iron?');
+  await relaunchApp(services);
+
+  await pressButtons('Settings', 'Report for your doctor', 'Share');
+
+  expect(services.fileSystem.sharedFiles[0].text).toContain(
+    'Do I still need iron?',
+  );
+});
+
+it('says by how much the questions are too long', async () => {
+  await openReportScreen();
+
+  await fillField('Questions for my visit', 'x'.repeat(2005));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/by 5 characters/);
+});

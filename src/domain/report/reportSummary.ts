@@ -1,29 +1,21 @@
-import { countBy, groupBy } from 'es-toolkit/array';
 import type {
   AdherenceSource,
   Completion,
   CurrentDay,
 } from '../../types/adherence.type';
+import type { MissingRecord } from '../../types/damage.type';
 import type { SafetyFinding } from '../../types/finding.type';
 import type { Dose, History } from '../../types/history.type';
 import type {
   LimitExcess,
-  NutrientReference,
   NutrientTotal,
   ReferenceLookup,
 } from '../../types/nutrient.type';
-import type {
-  DateRange,
-  Decimal,
-  LocalDate,
-  LocalMonth,
-} from '../../types/primitive.type';
-import type {
-  Supplement,
-  SupplementRevision,
-} from '../../types/supplement.type';
+import type { DateRange, LocalMonth } from '../../types/primitive.type';
+import type { Supplement } from '../../types/supplement.type';
 import {
-  getCompletionBySupplement,
+  filterElapsedDoses,
+  getCompletion,
   sumCompletions,
 } from '../adherence/completion';
 import {
@@ -31,10 +23,8 @@ import {
   getLongestStreak,
   getTrackedRange,
 } from '../adherence/streaks';
-import { getMaxDecimal } from '../common/decimal';
 import { getHistoryDay } from '../common/historyDays';
 import {
-  countDaysBetween,
   getMonth,
   getMonthRange,
   intersectRanges,
@@ -44,14 +34,23 @@ import {
 import { listDoses } from '../doses/doses';
 import {
   filterDosesByBasis,
-  getDailyAverage,
   hasIntake,
   isOverLimit,
   listLimitContributors,
   listNutrientTotals,
 } from '../nutrients/nutrientTotals';
 import { isInUseOnDate } from '../schedule/dueDays';
-import { getRevisionOnDate } from '../supplements/revisions';
+import {
+  summarizeNutrients,
+  type DayTotals,
+  type NutrientSummary,
+} from './nutrientSummaries';
+import { listUpcomingChanges, type UpcomingChange } from './upcomingChanges';
+import {
+  listUsagePeriods,
+  type DayDoses,
+  type UsagePeriod,
+} from './usagePeriods';
 
 interface ReportScope {
   source: AdherenceSource;
@@ -60,7 +59,9 @@ interface ReportScope {
   range: DateRange;
 }
 
-type ReportContext = ReportScope & CurrentDay & Pick<ReportSummary, 'findings'>;
+type ReportContext = ReportScope &
+  CurrentDay &
+  Pick<ReportSummary, 'findings' | 'missingRecords'>;
 
 /** A product that counted toward a limit on a day when that limit was passed. */
 interface ExcessSource {
@@ -69,39 +70,34 @@ interface ExcessSource {
 }
 
 /** What was due and taken on one date. */
-interface DailyTotals {
-  date: LocalDate;
-  totals: NutrientTotal[];
+interface DailyTotals extends DayDoses, DayTotals {
   excessSources: ExcessSource[];
-  doses: Dose[];
 }
 
 export interface SupplementSummary {
   supplement: Supplement;
-  /** The last one in use within the range, else the one in force on its last day. */
-  displayedRevision: SupplementRevision;
+
   /** False when it was paused, finished or deleted by the range's last day. */
   isOngoing: boolean;
-  completion: Completion;
-  extraDoseCount: number;
-}
-
-export interface NutrientSummary {
-  average: NutrientTotal;
-  highestIntake: Decimal;
-  highestLimitIntake: Decimal;
-  overLimitDayCount: number;
+  /** Never empty. */
+  periods: (UsagePeriod & { completion: Completion })[];
 }
 
 export interface ReportSummary {
   range: DateRange;
   hasRecords: boolean;
-  /** The days of the range since tracking began, over which averages are taken. */
+  /** What damage removed from the range. Its dates are not tracked. */
+  missingRecords: readonly MissingRecord[];
+  /** The dates of the range since tracking began. */
   trackedDayCount: number;
+  /** The tracked dates before today, over which averages are taken. */
+  finishedDayCount: number;
   completion: Completion;
+  /** As the app shows them, so they can start before the range. */
   endingStreak: number;
   longestStreak: number;
   supplements: SupplementSummary[];
+  upcomingChanges: UpcomingChange[];
   nutrients: NutrientSummary[];
   /** Today's planned excesses, when the range ends today. */
   plannedExcesses: LimitExcess[];
@@ -164,95 +160,70 @@ function summarizeSupplements(
   days: readonly DailyTotals[],
   { source, range, now }: ReportContext,
 ): SupplementSummary[] {
-  const doses = days.flatMap(day => day.doses);
-  const completions = getCompletionBySupplement(doses, now);
-  const extraDoseCounts = countBy(
-    doses.filter(({ doseSlot, status }) => !doseSlot && status === 'taken'),
-    ({ supplement }) => supplement.id,
-  );
-  return source.supplements.flatMap(supplement => {
-    const lastDayInUse = days.findLast(({ date }) =>
-      isInUseOnDate(supplement, date),
-    );
-    const completion = completions[supplement.id];
-    const extraDoseCount = extraDoseCounts[supplement.id] ?? 0;
-    if (!lastDayInUse && !completion && extraDoseCount === 0) {
-      return [];
-    }
-    return {
+  return source.supplements
+    .map(supplement => ({
       supplement,
       isOngoing: isInUseOnDate(supplement, range.endDate),
-      displayedRevision: getRevisionOnDate(
-        supplement,
-        lastDayInUse?.date ?? range.endDate,
-      ),
-      completion: completion ?? { takenCount: 0, dueCount: 0 },
-      extraDoseCount,
-    };
-  });
+      periods: listUsagePeriods(supplement, days).map(period => ({
+        ...period,
+        completion: getCompletion(filterElapsedDoses(period.doses, now)),
+      })),
+    }))
+    .filter(({ periods }) => periods.length > 0);
 }
 
-function summarizeNutrients(
-  days: readonly DailyTotals[],
-  references: readonly NutrientReference[],
-  dayCount: number,
-): NutrientSummary[] {
-  const totalsByNutrient = groupBy(
-    days.flatMap(day => day.totals),
-    total => total.nutrient.id,
-  );
-  return references.flatMap(reference => {
-    const totals = totalsByNutrient[reference.nutrient.id];
-    if (!totals) {
-      return [];
-    }
-    return {
-      average: getDailyAverage(reference, totals, dayCount),
-      highestIntake: totals
-        .map(total => total.intakeTowardTarget)
-        .reduce(getMaxDecimal),
-      highestLimitIntake: totals
-        .map(total => total.intakeTowardUpperLimit)
-        .reduce(getMaxDecimal),
-      overLimitDayCount: totals.filter(isOverLimit).length,
-    };
-  });
+function hasLog({ doses }: DayDoses): boolean {
+  return doses.some(({ doseLog }) => doseLog);
 }
 
-/** `days` holds the `listDailyTotals` of every month of the range. */
+/** `allDays` holds the `listDailyTotals` of every month of the range. */
 export function summarizeRange(
-  days: readonly DailyTotals[],
+  allDays: readonly DailyTotals[],
   context: ReportContext,
 ): ReportSummary {
-  const { source, getReferences, range, now, todayDoses, findings } = context;
-  const references = getReferences(range.endDate);
-  const trackedSince = getTrackedRange(
-    source.supplements,
-    range.endDate,
-  ).startDate;
-  const firstDate =
-    trackedSince > range.startDate ? trackedSince : range.startDate;
-  const loggedDayCount = days.filter(({ doses }) =>
-    doses.some(({ doseLog }) => doseLog),
-  ).length;
-  const trackedDayCount = Math.max(
-    countDaysBetween(firstDate, range.endDate) + 1,
-    loggedDayCount,
+  const {
+    source,
+    getReferences,
+    range,
+    now,
+    todayDoses,
+    findings,
+    missingRecords,
+  } = context;
+  const trackedRange = getTrackedRange(source.supplements, range.endDate);
+  const missingMonths = missingRecords.flatMap(record =>
+    record.kind === 'month' ? record.month : [],
+  );
+  const days = allDays.filter(
+    day =>
+      hasLog(day) ||
+      (day.date >= trackedRange.startDate &&
+        !missingMonths.includes(getMonth(day.date))),
   );
   const supplements = summarizeSupplements(days, context);
   const plannedDoses =
     range.endDate === now.date ? filterDosesByBasis(todayDoses, 'planned') : [];
-  const plannedTotals = listNutrientTotals(plannedDoses, references);
+  const plannedTotals = listNutrientTotals(
+    plannedDoses,
+    getReferences(now.date),
+  );
   return {
     range,
     findings,
-    hasRecords: loggedDayCount > 0,
-    trackedDayCount,
-    completion: sumCompletions(supplements.map(({ completion }) => completion)),
-    endingStreak: getCurrentStreak(source, range, now.date),
-    longestStreak: getLongestStreak(source, range),
+    missingRecords,
+    hasRecords: days.some(hasLog),
+    trackedDayCount: days.length,
+    finishedDayCount: days.filter(({ date }) => date < now.date).length,
+    completion: sumCompletions(
+      supplements.flatMap(({ periods }) =>
+        periods.map(({ completion }) => completion),
+      ),
+    ),
+    endingStreak: getCurrentStreak(source, trackedRange, now.date),
+    longestStreak: getLongestStreak(source, trackedRange),
     supplements,
-    nutrients: summarizeNutrients(days, references, trackedDayCount),
+    upcomingChanges: listUpcomingChanges(source.supplements, context),
+    nutrients: summarizeNutrients(days, getReferences, now.date),
     plannedExcesses: plannedTotals.filter(isOverLimit),
     excessSources: [
       ...days.flatMap(day => day.excessSources),

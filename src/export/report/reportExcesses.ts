@@ -30,8 +30,7 @@ function renderExcess(
       locale,
     );
   const taken = summary.nutrients.find(
-    ({ average, overLimitDayCount }) =>
-      average.nutrient.id === id && overLimitDayCount > 0,
+    ({ nutrient, excesses }) => nutrient.id === id && excesses.length > 0,
   );
   const planned = summary.plannedExcesses.find(
     ({ nutrient }) => nutrient.id === id,
@@ -43,7 +42,7 @@ function renderExcess(
 
   const takenText =
     taken !== undefined &&
-    renderHtml`<b>Up to ${formatMass(taken.highestLimitIntake)} a day</b>, over on ${taken.overLimitDayCount} of ${formatCount(summary.trackedDayCount, 'day')}.`;
+    renderHtml`<b>Up to ${formatMass(taken.highestLimitIntake)} a day</b>, over on ${taken.excesses.length} of ${formatCount(summary.trackedDayCount, 'day')}.`;
   const plannedText =
     planned !== undefined &&
     `${formatMass(planned.intakeTowardUpperLimit)} planned for today.`;
@@ -68,9 +67,9 @@ export function renderExcesses(
   summary: ReportSummary,
   format: ReportFormat,
 ): Markup | false {
-  const takenExcesses = summary.nutrients
-    .filter(({ overLimitDayCount }) => overLimitDayCount > 0)
-    .map(({ average }) => average);
+  const takenExcesses = summary.nutrients.flatMap(({ excesses }) =>
+    excesses.slice(-1),
+  );
   const references = new Map(
     [...takenExcesses, ...summary.plannedExcesses].map(total => [
       total.nutrient.id,

@@ -1,47 +1,21 @@
-import { US_LOCALE } from '../../../dev/fakes/locales';
 import {
-  appendRevision,
   buildDailyDoseLogs,
   buildDoseLog,
   buildNutrientAmount,
-  buildProfile,
   buildSingleNutrientSupplement,
   buildSupplement,
-  changeStatusOn,
 } from '../../../test/builders';
-import { buildReportSummary } from '../../../test/buildReportSummary';
-import { buildLoadingCreatine } from '../../../test/planningBuilders';
+import {
+  buildTakenDay,
+  renderReportText,
+  renderTestReport,
+} from '../../../test/renderTestReport';
 import { acknowledgeAll } from '../../../test/safetyBuilders';
-import { renderReportHtml } from './reportHtml';
-
-function renderHtml(options) {
-  return renderReportHtml(buildReportSummary(options), {
-    profile: buildProfile(options.profile),
-    today: '2027-01-11',
-    locale: US_LOCALE,
-  });
-}
-
-/** The text of the body, with one space between cells and lines. */
-function renderText(options) {
-  const [, body] = renderHtml(options).split('<body>');
-  return body.replace(/<\/?b>/g, '').replace(/(<[^>]+>|\s)+/g, ' ');
-}
-
-/** Each of `supplements` is taken once, on 11 January. */
-function buildTakenDay(...supplements) {
-  return {
-    supplements,
-    doseLogs: supplements.map(supplement =>
-      buildDoseLog(supplement, '2027-01-11'),
-    ),
-  };
-}
 
 describe('the summary of the report', () => {
   it('gives the sex, age band and life stage', () => {
     expect(
-      renderText({
+      renderReportText({
         profile: { birthDate: '1992-03-04', lifeStage: 'pregnant' },
       }),
     ).toContain('Female · Age 31–50 · Pregnant');
@@ -52,7 +26,7 @@ describe('the summary of the report', () => {
     const doseLogs = buildDailyDoseLogs(supplement, '2027-01-09', '2027-01-11');
 
     expect(
-      renderText({
+      renderReportText({
         supplements: [supplement],
         doseLogs,
         startDate: '2027-01-01',
@@ -62,12 +36,12 @@ describe('the summary of the report', () => {
 
   it('gives no streak when every supplement is taken as needed', () => {
     expect(
-      renderText(buildTakenDay(buildSupplement({ schedule: null }))),
+      renderReportText(buildTakenDay(buildSupplement({ schedule: null }))),
     ).not.toContain('Longest streak');
   });
 
   it('starts with an excess and the products behind it', () => {
-    const text = renderText(
+    const text = renderReportText(
       buildTakenDay(
         buildSingleNutrientSupplement('zinc', '30', { name: 'Lozenge' }),
         buildSingleNutrientSupplement('zinc', '15', { name: 'Multivitamin' }),
@@ -84,7 +58,10 @@ describe('the summary of the report', () => {
     const iron = buildSingleNutrientSupplement('iron', '65');
 
     expect(
-      renderText({ ...buildTakenDay(iron), profile: acknowledgeAll([iron]) }),
+      renderReportText({
+        ...buildTakenDay(iron),
+        profile: acknowledgeAll([iron]),
+      }),
     ).toMatch(
       /Over a limit Iron .* Clinician advised · since Jan 11, 2027, up to 65 mg/,
     );
@@ -96,7 +73,7 @@ describe('the summary of the report', () => {
     });
 
     expect(
-      renderText({
+      renderReportText({
         supplements: [phosphorus],
         doseLogs: buildDailyDoseLogs(phosphorus, '2027-01-09', '2027-01-11'),
         startDate: '2027-01-09',
@@ -107,116 +84,128 @@ describe('the summary of the report', () => {
 
   it('states "no records" for an empty range and still lists the supplements', () => {
     expect(
-      renderText({ supplements: [buildSupplement({ name: 'Fish oil' })] }),
+      renderReportText({
+        supplements: [buildSupplement({ name: 'Fish oil' })],
+      }),
     ).toMatch(/no records .* Fish oil/);
   });
 });
 
-describe('the supplement table of the report', () => {
-  it('gives the label amounts, the schedule and the adherence', () => {
-    const supplement = buildSingleNutrientSupplement('calcium', '500', {
-      name: 'Bone formula',
-      servingSize: '2',
-      times: ['08:00', '20:00'],
-      withFood: true,
-      startDate: '2027-01-01',
-    });
+const BIRTH_ON_JANUARY_5 = {
+  earlierLifeStages: [{ lifeStage: 'pregnant', startDate: null }],
+  lifeStage: 'lactating',
+  lifeStageStartDate: '2027-01-05',
+};
 
-    expect(renderText(buildTakenDay(supplement))).toContain(
-      'Bone formula Calcium 500 mg in 2 capsules Every day 1 capsule with food at each of 8:00 AM, 8:00 PM 100% 1 of 1',
-    );
-  });
+it('names each life stage of the period', () => {
+  expect(
+    renderReportText({ startDate: '2027-01-01', profile: BIRTH_ON_JANUARY_5 }),
+  ).toContain('Pregnant, then breastfeeding from Jan 5');
+});
 
-  it('lists every row of a long label', () => {
-    const otherIngredients = ['Sage', 'Thyme', 'Basil', 'Mint'].map(name => ({
-      name,
-      amount: null,
-      unit: '',
-    }));
+it('gives the streak of the app, which can start before the range', () => {
+  const supplement = buildSupplement({ startDate: '2026-12-23' });
+  const doseLogs = buildDailyDoseLogs(supplement, '2026-12-23', '2027-01-11');
 
-    expect(
-      renderText({ supplements: [buildSupplement({ otherIngredients })] }),
-    ).toMatch(/4 ingredients, listed below .* Sage; Thyme; Basil; Mint/);
-  });
-
-  it('lists a paused supplement apart from those in use', () => {
-    const paused = changeStatusOn(
-      buildSupplement({ name: 'Ginger', startDate: '2027-01-01' }),
-      '2027-01-08',
-      'paused',
-    );
-
-    const text = renderText({
-      supplements: [paused, buildSupplement({ name: 'Zinc' })],
+  expect(
+    renderReportText({
+      supplements: [supplement],
+      doseLogs,
       startDate: '2027-01-05',
-    });
+    }),
+  ).toContain('20 days Streak');
+});
 
-    expect(text).toMatch(
-      /in use \(1\) .* Zinc .* Paused or ended in this period \(1\) .* Ginger Paused Jan 8/,
+describe('a damaged December', () => {
+  const zinc = buildSingleNutrientSupplement('zinc', '10', {
+    startDate: '2026-12-01',
+  });
+  const options = {
+    supplements: [zinc],
+    doseLogs: buildDailyDoseLogs(zinc, '2027-01-01', '2027-01-11'),
+    startDate: '2026-12-01',
+    missingRecords: [{ kind: 'month', month: '2026-12' }],
+  };
+
+  it('is named', () => {
+    expect(renderReportText(options)).toContain(
+      'lacks the doses of December 2026',
     );
   });
 
-  it.each([
-    [{ schedule: null }, 'Schedule changed Jan 8 '],
-    [{ servingSize: '2' }, 'Amounts changed Jan 8 '],
-    [{ servingUnitLabel: 'mL' }, 'Amounts changed Jan 8 '],
-    [{}, ''],
-  ])('describes the revision %j as "%s"', (changes, expected) => {
-    const supplement = appendRevision(
-      buildSupplement({ name: 'Ginger', startDate: '2027-01-01' }),
-      '2027-01-08',
-      changes,
+  it('lowers neither the completion nor the average', () => {
+    expect(renderReportText(options)).toMatch(
+      /11 of 11 scheduled .* Zinc 10 mg 10 mg/,
     );
-
-    expect(
-      renderText({ supplements: [supplement], startDate: '2027-01-05' }),
-    ).toContain(`Ginger ${expected}No amounts entered`);
   });
+});
 
-  it('shows markup in a name, an ingredient or a unit as typed', () => {
-    const name = '<b>D3</b> & K2';
-    const supplement = buildSingleNutrientSupplement('zinc', '50', {
-      name,
-      otherIngredients: [{ name, amount: '1', unit: name }],
-    });
-
-    const html = renderHtml(buildTakenDay(supplement));
-
-    expect(html).toContain('&lt;b&gt;D3&lt;/b&gt; &amp; K2');
-    expect(html).not.toContain('<b>D3');
-  });
+it('ends with the questions for the visit, as text', () => {
+  expect(
+    renderTestReport({ profile: { visitQuestions: 'Is <50 mg safe?' } }),
+  ).toContain('Is &lt;50 mg safe?');
 });
 
 describe('the nutrient table of the report', () => {
   it('gives the average, the highest day, the target, the UL and the days over it', () => {
     const zinc = buildSingleNutrientSupplement('zinc', '50', {
-      startDate: '2027-01-10',
+      startDate: '2027-01-09',
     });
 
     expect(
-      renderText({ ...buildTakenDay(zinc), startDate: '2027-01-10' }),
-    ).toContain('Zinc Over 25 mg 50 mg 8 mg RDA 40 mg UL 1');
+      renderReportText({
+        supplements: [zinc],
+        doseLogs: [buildDoseLog(zinc, '2027-01-10')],
+        startDate: '2027-01-09',
+      }),
+    ).toContain('Zinc Over 25 mg 50 mg 8 mg RDA 1 40 mg UL 1');
   });
 
   it('labels the caffeine limit as EFSA’s, not as a UL', () => {
     expect(
-      renderText(
+      renderReportText(
         buildTakenDay(buildSingleNutrientSupplement('caffeine', '200')),
       ),
-    ).toContain('Caffeine 200 mg 200 mg — 400 mg EFSA 0');
+    ).toContain('400 mg EFSA 0');
   });
 
   it('notes the amount toward the limit where it differs from the total', () => {
     const nutrients = [buildNutrientAmount('folate', '1360', 'mcgDFE')];
 
-    expect(renderText(buildTakenDay(buildSupplement({ nutrients })))).toContain(
-      'Highest day toward the limit: folate 800 mcg.',
-    );
+    expect(
+      renderReportText(buildTakenDay(buildSupplement({ nutrients }))),
+    ).toContain('Highest day toward the limit: folate 800 mcg.');
   });
-});
 
-it('lists each phase of a schedule with its dates and doses', () => {
-  expect(renderText(buildTakenDay(buildLoadingCreatine()))).toContain(
-    'Every day, Jan 11 to Jan 15 1 scoop at each of 8:00 AM, 12:00 PM, 4:00 PM, 8:00 PM Every day, from Jan 16 1 scoop at 8:00 AM',
-  );
+  it('averages over finished days only', () => {
+    const vitaminD = buildSingleNutrientSupplement('vitamin-d', '0.05', {
+      startDate: '2027-01-02',
+    });
+    const doseLogs = buildDailyDoseLogs(vitaminD, '2027-01-02', '2027-01-10');
+
+    expect(
+      renderReportText({
+        supplements: [vitaminD],
+        doseLogs,
+        startDate: '2027-01-02',
+      }),
+    ).toMatch(/Average of 9 finished days .* Vitamin D 50 mcg 50 mcg/);
+  });
+
+  it('compares each day with the target of its life stage', () => {
+    const iron = buildSingleNutrientSupplement('iron', '18', {
+      startDate: '2027-01-01',
+    });
+    const doseLogs = buildDailyDoseLogs(iron, '2027-01-01', '2027-01-10');
+
+    // 18 mg meets only the target of January 5 to 10.
+    expect(
+      renderReportText({
+        supplements: [iron],
+        doseLogs,
+        startDate: '2027-01-01',
+        profile: BIRTH_ON_JANUARY_5,
+      }),
+    ).toContain('Iron 18 mg 18 mg 27 mg RDA 9 mg RDA 6 ');
+  });
 });

@@ -13,7 +13,7 @@ export const REPORT_STYLES = renderHtml`<style>
   body { margin: 0; color: #000; font: 9.5pt/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; font-variant-numeric: tabular-nums; }
   h1, h2 { font-family: Georgia, 'Noto Serif', serif; }
   h1 { margin: 0; font-size: 22pt; }
-  h2 { margin: 15pt 0 3pt; font-size: 13pt; break-after: avoid; }
+  h2 { margin: 12pt 0 3pt; font-size: 13pt; break-after: avoid; }
   p { margin: 3pt 0 0; }
   small { display: block; color: #333; font: 8.5pt/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; }
   tr, section, footer { break-inside: avoid; page-break-inside: avoid; }
@@ -30,7 +30,7 @@ export const REPORT_STYLES = renderHtml`<style>
   .figures p + p { padding-left: 12pt; border-left: 0.5pt solid #999; }
 
   table { width: 100%; border-spacing: 0; table-layout: fixed; }
-  tr { display: grid; column-gap: 9pt; padding: 4pt 0; border-bottom: 0.5pt solid #aaa; }
+  tr { display: grid; column-gap: 9pt; padding: 3pt 0; border-bottom: 0.5pt solid #aaa; }
   th, td { min-width: 0; padding: 0; text-align: left; overflow-wrap: break-word; }
   thead tr { align-items: end; border-bottom: 1pt solid #000; font-size: 8pt; }
 
@@ -39,14 +39,16 @@ export const REPORT_STYLES = renderHtml`<style>
   .excesses tr { grid-template-columns: 112pt 1fr; }
   .excesses tr:last-child { border-bottom: 0; }
 
-  .findings tr { grid-template-columns: 112pt 1fr; }
+  .questions { white-space: pre-wrap; overflow-wrap: break-word; }
+.upcoming tr { grid-template-columns: 60pt 1fr; }
+.findings tr { grid-template-columns: 112pt 1fr; }
 
-  .supplements tr { grid-template-columns: 24fr 33fr 31fr 12fr; }
+  .supplements tr { grid-template-columns: 22fr 30fr 29fr 19fr; }
   .supplements tr > :nth-child(4) { text-align: right; }
   .long-label { grid-column: 1 / -1; margin: 3pt 0 1pt; padding-left: 7pt; border-left: 1pt solid #999; font-size: 8.5pt; }
   .item { display: inline-block; max-width: 100%; }
 
-  .nutrients tr { grid-template-columns: 19fr 21fr 19fr 19fr 17fr 9fr; padding: 2.5pt 0; }
+  .nutrients tr { grid-template-columns: 19fr 17fr 16fr 19fr 6fr 17fr 6fr; padding: 1.5pt 0; }
   .nutrients tr > :not(:first-child) { text-align: right; }
   .nutrients td { font-size: 9pt; }
   .kind { display: inline-block; width: 19pt; margin-left: 4pt; font-size: 7pt; font-weight: normal; text-align: left; white-space: nowrap; }

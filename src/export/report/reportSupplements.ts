@@ -1,99 +1,59 @@
-import { groupBy, uniq } from 'es-toolkit/array';
-import isDeepEqual from 'fast-deep-equal';
+import { countBy, groupBy, uniqBy } from 'es-toolkit/array';
 import { getCompletionPercent } from '../../domain/adherence/completion';
-import { addDays } from '../../domain/common/localDate';
+import {
+  compareDecimals,
+  getMaxDecimal,
+  getMinDecimal,
+} from '../../domain/common/decimal';
+import { filterDosesByBasis } from '../../domain/nutrients/nutrientTotals';
 import type { SupplementSummary } from '../../domain/report/reportSummary';
-import { findPauseOnDate, isPausedOnDate } from '../../domain/schedule/pauses';
-import { isPhaseReached, listPhasePeriods } from '../../domain/schedule/phases';
 import { sortDoseSlots } from '../../domain/schedule/schedule';
 import { hasSameLabelAmounts } from '../../domain/supplements/labelCorrections';
-import {
-  findRevisionOnDate,
-  getRevisionOnDate,
-} from '../../domain/supplements/revisions';
 import {
   formatDate,
   formatShortRange,
   formatTime,
 } from '../../helpers/date.helper';
-import { formatUnits } from '../../helpers/number.helper';
+import { formatNumber, formatUnits } from '../../helpers/number.helper';
 import { formatSchedulePattern } from '../../helpers/schedule.helper';
 import { describeLabelRows } from '../../helpers/supplement.helper';
 import { formatCount, formatPercent } from '../../helpers/text.helper';
+import type { Dose } from '../../types/history.type';
 import type { DateRange, LocalDate } from '../../types/primitive.type';
 import type { Phase } from '../../types/schedule.type';
-import type {
-  ServingUnitLabel,
-  Supplement,
-  SupplementRevision,
-} from '../../types/supplement.type';
+import type { ServingUnitLabel, Supplement } from '../../types/supplement.type';
 import { renderHtml, type Markup } from './markup';
 import { formatCompletionCounts, type ReportFormat } from './reportFormat';
 
 /** Keeps a row shorter than a page when the range spans years. */
-const MAX_LISTED_CHANGE_COUNT = 4;
+const MAX_LISTED_PAUSE_COUNT = 3;
+/** More distinct amounts are given as a range. */
+const MAX_LISTED_AMOUNT_COUNT = 3;
 /** A longer label is printed under its row, at the full width of the page. */
 const MAX_INLINE_LABEL_ROW_COUNT = 3;
 
-/** Null when nothing that the report shows has changed. */
-function describeChange(
-  revision: SupplementRevision,
-  previous: SupplementRevision | undefined,
-): string | null {
-  if (!previous) {
-    return 'Added';
-  }
-  if (
-    revision.servingUnitLabel !== previous.servingUnitLabel ||
-    !hasSameLabelAmounts(revision, previous)
-  ) {
-    return 'Amounts changed';
-  }
-  return isDeepEqual(revision.schedule, previous.schedule)
-    ? null
-    : 'Schedule changed';
-}
+type Period = SupplementSummary['periods'][number];
 
-function describePauseChange(
-  supplement: Supplement,
-  date: LocalDate,
-): string | null {
-  const pause = findPauseOnDate(supplement, date);
-  const wasPaused = isPausedOnDate(supplement, addDays(date, -1));
-  if (pause && !wasPaused) {
-    return supplement.archivedAt !== null && pause.endDate === null
-      ? 'Deleted'
-      : 'Paused';
-  }
-  return !pause && wasPaused ? 'Resumed' : null;
-}
-
-function renderChanges(
-  { supplement }: SupplementSummary,
+function describePauses(
+  { pauses, archivedAt }: Supplement,
   range: DateRange,
-  { today }: ReportFormat,
-): Markup[] {
-  const changeDates = [
-    ...supplement.revisions.map(({ effectiveFrom }) => effectiveFrom),
-    ...supplement.pauses.flatMap(({ startDate, endDate }) =>
-      endDate ? [startDate, addDays(endDate, 1)] : startDate,
-    ),
-  ];
-  return uniq(changeDates)
-    .filter(date => range.startDate <= date && date <= range.endDate)
-    .sort()
-    .flatMap(date => {
-      const change =
-        describePauseChange(supplement, date) ??
-        describeChange(
-          getRevisionOnDate(supplement, date),
-          findRevisionOnDate(supplement, addDays(date, -1)),
-        );
-      return change
-        ? renderHtml`<small>${change} ${formatDate(date, 'short', today)}</small>`
-        : [];
-    })
-    .slice(-MAX_LISTED_CHANGE_COUNT);
+  today: LocalDate,
+): string[] {
+  const texts = pauses
+    .filter(
+      ({ startDate, endDate }) =>
+        startDate <= range.endDate &&
+        range.startDate <= (endDate ?? range.endDate),
+    )
+    .map(pause =>
+      archivedAt !== null && pause.endDate === null
+        ? `Deleted ${formatDate(pause.startDate, 'short', today)}`
+        : `Paused ${formatShortRange(pause, today)}`,
+    );
+  const omittedCount = texts.length - MAX_LISTED_PAUSE_COUNT;
+  return omittedCount > 0
+    ? [formatCount(omittedCount, 'earlier pause'), ...texts.slice(omittedCount)]
+    : texts;
 }
 
 /** Lines break between items, so that an amount stays with its name and unit. */
@@ -121,58 +81,91 @@ function renderPortions(
   });
 }
 
-function renderSchedule(
-  { schedule, servingUnitLabel }: SupplementRevision,
-  format: ReportFormat,
-): Markup {
-  const { locale, today } = format;
-  if (schedule?.laterPhases) {
-    return renderHtml`${listPhasePeriods(schedule)
-      .filter(isPhaseReached)
-      .map(
-        period =>
-          renderHtml`${formatSchedulePattern(period.phase, locale)}, ${formatShortRange(period, today)}${renderPortions(period.phase, servingUnitLabel, format)}`,
-      )}`;
+/** "29 × 4 capsules" per logged amount, or "1 to 6 capsules each". */
+function describeTakenAmounts(
+  takenDoses: readonly Dose[],
+  unitLabel: ServingUnitLabel,
+  { locale }: ReportFormat,
+): string[] {
+  const counts = countBy(takenDoses, ({ units }) => units);
+  const amounts = Object.keys(counts).sort(compareDecimals);
+  if (amounts.length > MAX_LISTED_AMOUNT_COUNT) {
+    return [
+      `${formatNumber(amounts.reduce(getMinDecimal), locale)} to ${formatUnits(amounts.reduce(getMaxDecimal), unitLabel, locale)} each`,
+    ];
   }
-  const end = schedule?.endDate
-    ? ` until ${formatDate(schedule.endDate, 'short', today)}`
-    : null;
-  return renderHtml`${formatSchedulePattern(schedule, locale)}${end}${renderPortions(schedule, servingUnitLabel, format)}`;
+  return amounts.map(
+    units => `${counts[units]} × ${formatUnits(units, unitLabel, locale)}`,
+  );
 }
 
-function renderAdherence(
-  { completion, extraDoseCount }: SupplementSummary,
+function renderTakenDoses(
+  { completion, doses, revision }: Period,
   format: ReportFormat,
 ): Markup {
-  if (completion.dueCount === 0) {
-    return renderHtml`${formatCount(extraDoseCount, 'dose')}`;
-  }
-  return renderHtml`${formatPercent(getCompletionPercent(completion))}
-    <small>${formatCompletionCounts(completion, format)}</small>
-    ${extraDoseCount > 0 && renderHtml`<small>and ${extraDoseCount} extra</small>`}`;
+  const takenDoses = filterDosesByBasis(doses, 'taken');
+  const extraCount = takenDoses.length - completion.takenCount;
+  const dayCount = uniqBy(takenDoses, ({ plannedDate }) => plannedDate).length;
+  const headline =
+    completion.dueCount > 0
+      ? `${formatCompletionCounts(completion, format)} (${formatPercent(getCompletionPercent(completion))})${extraCount > 0 ? `, ${extraCount} extra` : ''}`
+      : `${formatCount(extraCount, 'dose')}${extraCount > 0 ? ` on ${formatCount(dayCount, 'day')}` : ''}`;
+  return renderHtml`${headline}${renderDetails(describeTakenAmounts(takenDoses, revision.servingUnitLabel, format))}`;
 }
 
-function renderSupplementRow(
-  summary: SupplementSummary,
-  range: DateRange,
+function renderDetails(texts: readonly string[]): Markup[] {
+  return texts.map(text => renderHtml`<small>${text}</small>`);
+}
+
+function renderPeriodRow(
+  heading: Markup,
+  period: Period,
+  previousPeriod: Period | undefined,
   format: ReportFormat,
 ): Markup {
-  const { supplement, displayedRevision: revision } = summary;
+  const { revision, phase } = period;
   const { servingSize, servingUnitLabel } = revision;
   const labelRows = describeLabelRows(revision, format.locale);
   const label =
     labelRows.length > 0 ? renderItems(labelRows, ';') : 'No amounts entered';
   const isLongLabel = labelRows.length > MAX_INLINE_LABEL_ROW_COUNT;
+  const isRepeatedLabel =
+    previousPeriod !== undefined &&
+    hasSameLabelAmounts(previousPeriod.revision, revision);
   const serving =
     labelRows.length > 0 &&
     renderHtml`<small>in ${formatUnits(servingSize, servingUnitLabel, format.locale)}</small>`;
   return renderHtml`<tr>
-    <th scope="row">${supplement.name}${renderChanges(summary, range, format)}</th>
-    <td>${isLongLabel ? `${labelRows.length} ingredients, listed below` : label}${serving}</td>
-    <td>${renderSchedule(revision, format)}</td>
-    <td>${renderAdherence(summary, format)}</td>
-    ${isLongLabel && renderHtml`<td class="long-label">${label}</td>`}
+    <th scope="row">${heading}</th>
+    <td>${isLongLabel ? `${labelRows.length} ingredients, listed ${isRepeatedLabel ? 'above' : 'below'}` : label}${serving}</td>
+    <td>${formatSchedulePattern(phase, format.locale)}${renderPortions(phase, servingUnitLabel, format)}</td>
+    <td>${renderTakenDoses(period, format)}</td>
+    ${isLongLabel && !isRepeatedLabel && renderHtml`<td class="long-label">${label}</td>`}
   </tr>`;
+}
+
+/** One row per period. The last also lists the pauses. */
+function renderSupplementRows(
+  { supplement, periods }: SupplementSummary,
+  range: DateRange,
+  format: ReportFormat,
+): Markup[] {
+  return periods.map((period, index) => {
+    const isWholeRange =
+      period.startDate === range.startDate && period.endDate === range.endDate;
+    const details = [
+      ...(isWholeRange ? [] : [formatShortRange(period, format.today)]),
+      ...(period === periods.at(-1)
+        ? describePauses(supplement, range, format.today)
+        : []),
+    ];
+    return renderPeriodRow(
+      renderHtml`${supplement.name}${renderDetails(details)}`,
+      period,
+      periods[index - 1],
+      format,
+    );
+  });
 }
 
 export function renderSupplementTable(
@@ -187,7 +180,7 @@ export function renderSupplementTable(
     .sort((left, right) =>
       left.supplement.name.localeCompare(right.supplement.name),
     )
-    .map(summary => renderSupplementRow(summary, range, format));
+    .map(summary => renderSupplementRows(summary, range, format));
   return renderHtml`<table class="supplements">
     <thead><tr><th>Supplement</th><th>Label amounts</th><th>Schedule</th><th>Taken</th></tr></thead>
     <tbody>${rows}</tbody>

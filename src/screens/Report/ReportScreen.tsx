@@ -6,6 +6,7 @@ import {
 } from '../../components/Display/FeatureList';
 import { Section } from '../../components/Display/Section';
 import { Field } from '../../components/Form/Field';
+import { TextField } from '../../components/Form/TextField';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
 import { RangeFields } from '../../components/Report/RangeFields';
@@ -14,6 +15,7 @@ import { getRangeEndingOn } from '../../domain/common/localDate';
 import { findRangeError } from '../../forms/reportRange';
 import { formatDateRange } from '../../helpers/date.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useVisitQuestions } from '../../hooks/profile/useVisitQuestions';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import type { Option } from '../../types/option.type';
 
@@ -37,7 +39,12 @@ const CONTENTS: Feature[] = [
   {
     icon: 'pill',
     title: 'What you take',
-    subtitle: 'Amounts, schedules and completion',
+    subtitle: 'What you logged, and what changes soon',
+  },
+  {
+    icon: 'shield-search',
+    title: 'Medicines and safety check',
+    subtitle: 'Open and reviewed findings',
   },
   {
     icon: 'chart-box-outline',
@@ -60,12 +67,16 @@ export function ReportScreen(): ReactElement {
   const range =
     period === 'custom' ? customRange : getRangeEndingOn(today, period);
   const rangeError = findRangeError(range, today);
+  const questions = useVisitQuestions();
 
   return (
     <ScrollScreen
       header={<StackHeader title="Report for your doctor" />}
       footer={
-        <ReportActions range={range} isDisabled={rangeError !== undefined} />
+        <ReportActions
+          range={range}
+          isDisabled={(rangeError ?? questions.error) !== undefined}
+        />
       }
     >
       <Field
@@ -87,6 +98,12 @@ export function ReportScreen(): ReactElement {
           onChange={setCustomRange}
         />
       )}
+      <TextField
+        label="Questions for my visit"
+        placeholder="Optional"
+        multiline
+        {...questions}
+      />
       <Section title="What it shows">
         <FeatureList features={CONTENTS} />
       </Section>

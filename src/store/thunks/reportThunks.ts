@@ -28,7 +28,7 @@ export const generateReport =
     await dispatch(saveState());
     dispatch(refreshClock());
     const [onReadProgress, onSumProgress] = splitProgress(onProgress);
-    const { state, history } = await dispatch(
+    const { state, history, missingRecords } = await dispatch(
       readSnapshot(range, onReadProgress),
     );
     const now = selectNow(state);
@@ -47,6 +47,7 @@ export const generateReport =
       now,
       todayDoses: selectTodayDoses(state),
       findings: selectSafetyFindings(state),
+      missingRecords,
     });
 
     const localeSettings = locale.getSettings();
