@@ -39,12 +39,13 @@ function forbidImports(files, directories) {
         'error',
         {
           patterns: [pattern],
-          paths: [
-            {
-              name: 'date-fns',
+          paths: ['date-fns', 'es-toolkit', 'react-native-calendars'].map(
+            name => ({
+              name,
+              allowTypeImports: true,
               message: 'Metro does no tree shaking: import by subpath.',
-            },
-          ],
+            }),
+          ),
         },
       ],
     },

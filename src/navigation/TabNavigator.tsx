@@ -9,6 +9,7 @@ import { selectListedSupplements } from '../store/selectors/baseSelectors';
 import { openedSubjectShown } from '../store/slices/sessionSlice';
 import type { ScreenProps, TabRoutes } from '../types/navigation.type';
 import { TabBar } from './TabBar';
+import { TabStoreProvider } from './TabStoreProvider';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -60,6 +61,9 @@ export function TabNavigator({
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => (
+        <TabStoreProvider routeKey={route.key}>{children}</TabStoreProvider>
+      )}
       tabBar={props => <TabBar {...props} />}
     >
       <Tab.Screen name="Today" component={TodayScreen} />

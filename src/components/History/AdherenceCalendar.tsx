@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+import Calendar from 'react-native-calendars/src/calendar';
 import { SPACING } from '../../constants/dimensions';
 import { getMonth } from '../../domain/common/localDate';
 import { useAppSelector } from '../../hooks/app/useAppStore';

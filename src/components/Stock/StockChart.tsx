@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { LineChart } from 'react-native-chart-kit/v2';
-import { CHART_THEME } from '../../constants/chartTheme';
-import { toDayNumber } from '../../domain/common/localDate';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { countDaysBetween } from '../../domain/common/localDate';
 import type { StockLevel } from '../../domain/stock/stockHistory';
 import { useLayoutSize } from '../../hooks/appearance/useLayoutSize';
 import { useTheme } from '../../hooks/appearance/useTheme';
-import type { LocalDate } from '../../types/primitive.type';
+import type { Decimal, LocalDate } from '../../types/primitive.type';
 
-const HEIGHT = 104;
+const HEIGHT = 88;
+const DOT_RADIUS = 4;
+const PLOT_HEIGHT = HEIGHT - 2 * DOT_RADIUS;
+const BASELINE_Y = HEIGHT - DOT_RADIUS;
+const LINE = { fill: 'none', strokeWidth: 2, strokeLinejoin: 'round' } as const;
 
 interface StockChartProps {
   /** In ascending order, ending today. */
@@ -22,65 +25,63 @@ export function StockChart({
   levels,
   depletionDate,
   accessibilityLabel,
-}: StockChartProps): ReactElement {
+}: StockChartProps): ReactElement | null {
   const { colors } = useTheme();
   const { width, onLayout } = useLayoutSize();
-  const pastPoints = levels.map((level, index) => {
-    const current = index === levels.length - 1 ? Number(level.units) : null;
-    return {
-      day: toDayNumber(level.date),
-      past: Number(level.units),
-      current,
-      forecast: current,
-    };
-  });
-  const forecastPoints = depletionDate
-    ? [
-        {
-          day: toDayNumber(depletionDate),
-          past: null,
-          current: null,
-          forecast: 0,
-        },
-      ]
-    : [];
+  const firstLevel = levels[0];
+  const currentLevel = levels.at(-1);
+  if (!firstLevel || !currentLevel) {
+    return null;
+  }
+
+  const dayCount = Math.max(
+    countDaysBetween(firstLevel.date, depletionDate ?? currentLevel.date),
+    1,
+  );
+  const maxUnits = Math.max(1, ...levels.map(({ units }) => Number(units)));
+  const getX = (date: LocalDate): number =>
+    DOT_RADIUS +
+    ((width - 2 * DOT_RADIUS) * countDaysBetween(firstLevel.date, date)) /
+      dayCount;
+  const getY = (units: Decimal): number =>
+    BASELINE_Y - (PLOT_HEIGHT * Number(units)) / maxUnits;
+  const buildPath = (
+    points: readonly Pick<StockLevel, 'date' | 'units'>[],
+  ): string =>
+    `M${points.map(({ date, units }) => `${getX(date)} ${getY(units)}`).join('L')}`;
+  const pastPath = buildPath(levels);
   return (
-    <View onLayout={onLayout} style={{ height: HEIGHT }}>
+    <View
+      accessible
+      role="img"
+      aria-label={accessibilityLabel}
+      onLayout={onLayout}
+      style={{ height: HEIGHT }}
+    >
       {width > 0 && (
-        <LineChart
-          data={[...pastPoints, ...forecastPoints]}
-          xKey="day"
-          series={[
-            {
-              yKey: 'past',
-              color: colors.summaryGreen,
-              strokeWidth: 2,
-              area: true,
-              dot: false,
-            },
-            {
-              yKey: 'forecast',
-              color: colors.summaryAmber,
-              strokeWidth: 2,
-              strokeDasharray: [4, 5],
-              dot: false,
-            },
-            {
-              yKey: 'current',
-              color: colors.summaryAmber,
-              dot: { radius: 4, fill: 'series' },
-            },
-          ]}
-          yDomain={[0, Math.max(1, ...pastPoints.map(({ past }) => past))]}
-          width={width}
-          height={HEIGHT}
-          theme={CHART_THEME}
-          legend={false}
-          labelStrategy="hide"
-          yAxisLabelWidth={0}
-          formatYLabel={() => ''}
-          accessibilityLabel={accessibilityLabel}
-        />
+        <Svg width={width} height={HEIGHT} style={StyleSheet.absoluteFill}>
+          <Path
+            d={`${pastPath}V${BASELINE_Y}H${DOT_RADIUS}z`}
+            fill={colors.summaryGreen}
+            opacity={0.16}
+          />
+          <Path d={`M0 ${BASELINE_Y}H${width}`} stroke={colors.summaryTrack} />
+          <Path {...LINE} d={pastPath} stroke={colors.summaryGreen} />
+          {depletionDate && (
+            <Path
+              {...LINE}
+              d={buildPath([currentLevel, { date: depletionDate, units: '0' }])}
+              stroke={colors.summaryAmber}
+              strokeDasharray="4 5"
+            />
+          )}
+          <Circle
+            cx={getX(currentLevel.date)}
+            cy={getY(currentLevel.units)}
+            r={DOT_RADIUS}
+            fill={colors.summaryAmber}
+          />
+        </Svg>
       )}
     </View>
   );
