@@ -1,5 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { EditorControl } from '../../forms/editorForm';
 import { createScheduleFormSchema } from '../../forms/scheduleForm';
 import { createStockCountSchema } from '../../forms/stockForm';
@@ -14,12 +16,15 @@ import { useLocale } from '../../hooks/app/useLocale';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import { Caption } from '../Display/AppText';
 
+/** With less height above the keyboard, the line would cover the focused field. */
+const MIN_VISIBLE_HEIGHT = 420;
+
 /** The schedule and stock that Save would store, in words. */
 export function PlanLine({
   control,
 }: {
   control: EditorControl;
-}): ReactElement {
+}): ReactElement | null {
   const locale = useLocale();
   const today = useAppSelector(selectToday);
   const [scheduleValues, unitLabel, stockText] = useWatch({
@@ -30,6 +35,11 @@ export function PlanLine({
     () => createScheduleFormSchema(locale),
     [locale],
   );
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  if (useWindowDimensions().height - keyboardHeight < MIN_VISIBLE_HEIGHT) {
+    return null;
+  }
+
   const schedule = scheduleSchema.safeParse(scheduleValues);
   const stockUnits = createStockCountSchema(locale).safeParse(stockText).data;
   const text = joinDetails([
