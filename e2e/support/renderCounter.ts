@@ -8,25 +8,30 @@ export function installRenderCounter() {
   const PERFORMED_WORK_FLAG = 1;
   window.renderedNames = [];
 
-  const visitFiber = fiber => {
-    const { alternate, type } = fiber;
-    if (
-      COMPONENT_TAGS.includes(fiber.tag) &&
-      fiber.flags & PERFORMED_WORK_FLAG
-    ) {
-      window.renderedNames.push(type.displayName ?? type.name);
-    }
+  const listRenderedNames = fiber => {
+    const { alternate, flags, tag, type } = fiber;
+    const names =
+      COMPONENT_TAGS.includes(tag) && flags & PERFORMED_WORK_FLAG
+        ? [type.displayName ?? type.name]
+        : [];
     // A subtree without updates shares its fibers with the previous commit.
     if (fiber.child !== alternate?.child) {
       for (let child = fiber.child; child; child = child.sibling) {
-        visitFiber(child);
+        names.push(...listRenderedNames(child));
       }
     }
+    return names;
   };
   window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
     supportsFiber: true,
     inject: () => 1,
-    onCommitFiberRoot: (_rendererId, root) => visitFiber(root.current),
+    onCommitFiberRoot(_rendererId, root) {
+      const names = listRenderedNames(root.current);
+      // `Animated` renders each frame in a browser. A phone runs those frames natively.
+      if (names[0] !== 'AnimatedComponent') {
+        window.renderedNames.push(...names);
+      }
+    },
   };
 }
 

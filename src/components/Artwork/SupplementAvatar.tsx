@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { applyOpacity, TINT_COLORS } from '../../constants/colors';
 import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
 import { Column } from '../Layout/Flex';
 import { DoseFormArtwork, type DoseFormArtworkProps } from './DoseFormArtwork';
 
-export function SupplementAvatar({
+export const SupplementAvatar = memo(function SupplementAvatar({
   form,
   tint,
   size = 44,
@@ -23,4 +23,4 @@ export function SupplementAvatar({
       <DoseFormArtwork form={form} tint={tint} size={size * 0.76} />
     </Column>
   );
-}
+});

@@ -57,10 +57,21 @@ const NutrientTile = memo(function NutrientTile({
   );
 }, isDeepEqual);
 
+/** Separate from its section, so that a log renders only the tiles that it changes. */
+function NutrientTileList(): ReactElement[] {
+  return useAppSelector(selectNutrientHighlights, isDeepEqual).map(
+    highlight => (
+      <NutrientTile key={highlight.planned.nutrient.id} {...highlight} />
+    ),
+  );
+}
+
 export function NutrientTiles(): ReactElement | null {
   const navigation = useAppNavigation();
-  const highlights = useAppSelector(selectNutrientHighlights, isDeepEqual);
-  if (highlights.length === 0) {
+  const isEmpty = useAppSelector(
+    state => selectNutrientHighlights(state).length === 0,
+  );
+  if (isEmpty) {
     return null;
   }
   const seeAll = {
@@ -75,9 +86,7 @@ export function NutrientTiles(): ReactElement | null {
           What you’ve taken of today’s planned amount
         </Caption>
         <Row wraps gap="xs" align="stretch">
-          {highlights.map(highlight => (
-            <NutrientTile key={highlight.planned.nutrient.id} {...highlight} />
-          ))}
+          <NutrientTileList />
         </Row>
       </SummaryCard>
     </Section>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ColorName } from '../../constants/colors';
 import { getCompletion } from '../../domain/adherence/completion';
 import { formatRelativeDate, formatTime } from '../../helpers/date.helper';
@@ -35,7 +35,7 @@ interface SummaryMetricProps {
   value: string;
 }
 
-function SummaryMetric({
+const SummaryMetric = memo(function SummaryMetric({
   icon,
   iconColor,
   label,
@@ -54,7 +54,7 @@ function SummaryMetric({
       </SpacedRow>
     </Row>
   );
-}
+});
 
 function useNextDoseText(): string {
   const locale = useLocale();
