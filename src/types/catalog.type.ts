@@ -29,6 +29,10 @@ export interface CatalogItem {
   tint: Tint;
   nutrients: NutrientAmount[];
   otherIngredients: OtherIngredient[];
+  /** The number of real labels behind the amounts. Absent when they are model-written. */
+  measuredLabelCount?: number;
+  /** Frequent amounts per serving, ascending. Each entry has one for every nutrient, then every other ingredient. */
+  commonAmounts?: Decimal[][];
 }
 
 export interface CatalogMatch {

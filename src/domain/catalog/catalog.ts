@@ -1,5 +1,6 @@
 import catalogRows from '../../data/catalog.json';
 import type { CatalogItem } from '../../types/catalog.type';
+import type { Decimal } from '../../types/primitive.type';
 
 /** Grouped by category. Each category starts with its best-known items. */
 export const CATALOG_ITEMS = catalogRows as CatalogItem[];
@@ -10,4 +11,23 @@ export function getCatalogItem(catalogId: string): CatalogItem {
     throw new Error(`Unknown catalogId "${catalogId}"`);
   }
   return item;
+}
+
+/** `item` with `amounts`, which are in the order of an entry of `commonAmounts`. */
+export function setItemAmounts(
+  item: CatalogItem,
+  amounts: readonly Decimal[],
+): CatalogItem {
+  const { nutrients, otherIngredients } = item;
+  return {
+    ...item,
+    nutrients: nutrients.map((row, index) => ({
+      ...row,
+      amount: amounts[index] ?? row.amount,
+    })),
+    otherIngredients: otherIngredients.map((row, index) => ({
+      ...row,
+      amount: amounts[nutrients.length + index] ?? row.amount,
+    })),
+  };
 }

@@ -103,6 +103,8 @@ describe('searchCatalog', () => {
     ['b 12', 'vitamin-b12'],
     ['vit d', 'vitamin-d3'],
     ['vit. E', 'vitamin-e'],
+    ['vitamine d', 'vitamin-d3'],
+    ['vitamina b12', 'vitamin-b12'],
     ['vitd3', 'vitamin-d3'],
     ['d3k2', 'vitamin-d3-k2'],
     ['st johns', 'st-johns-wort'],
@@ -171,7 +173,7 @@ describe('searchCatalog', () => {
     expect(searchIds('magn', 'ergogenic')).toEqual(['zma']);
   });
 
-  it.each(['', '  ', '(*', '5000 iu', 'magnesum'])(
+  it.each(['', '  ', '(*', '5000 iu', 'magnesum', 'Tums'])(
     'finds nothing for "%s"',
     query => {
       expect(searchIds(query)).toEqual([]);
@@ -194,6 +196,7 @@ describe('searchCatalogFuzzy', () => {
     ['magnesum', 'magnesium-glycinate'],
     ['ashwaganda', 'ashwagandha'],
     ['tumeric', 'turmeric'],
+    ['tumric', 'turmeric'],
     ['zink', 'zinc-picolinate'],
     ['iorn', 'iron-bisglycinate'],
     ['calcuim', 'calcium-citrate'],
@@ -207,7 +210,7 @@ describe('searchCatalogFuzzy', () => {
     expect(searchFuzzyIds('vitamn b1')).toEqual(['vitamin-b1', 'benfotiamine']);
   });
 
-  it.each(['', 'asdf', 'qwerty', 'zzzz', 'ibuprofen', 'codeine'])(
+  it.each(['', 'asdf', 'qwerty', 'zzzz', 'ibuprofen', 'codeine', 'Tums'])(
     'finds nothing for "%s"',
     query => {
       expect(searchFuzzyIds(query)).toEqual([]);

@@ -9,7 +9,7 @@ import {
 const RANKS = { exact: 0, prefix: 1, wordPrefix: 2, substring: 3, none: 4 };
 
 /** Shorter query words match only at the start of a word. */
-const MIN_SUBSTRING_LENGTH = 3;
+const MIN_SUBSTRING_LENGTH = 4;
 
 interface RankedMatch {
   match: CatalogMatch;

@@ -1,11 +1,15 @@
 import { once } from 'es-toolkit/function';
 import Fuse from 'fuse.js';
 import { LABEL_DETAIL_WORDS } from '../common/searchWords';
+import {
+  findClosestWords,
+  getMaxEditDistance,
+  listTranspositions,
+} from '../common/spelling';
 import { getSearchIndex } from './searchIndex';
 
 /** The share of a word's characters that may be wrong. */
-const FUZZY_THRESHOLD = 0.25;
-const MAX_FUZZY_LENGTH_DIFFERENCE = 2;
+const FUZZY_THRESHOLD = 0.34;
 
 /** The distinct words of all names and aliases. */
 interface Vocabulary {
@@ -19,7 +23,6 @@ function createVocabulary(): Vocabulary {
   );
   const fuse = new Fuse([...words], {
     threshold: FUZZY_THRESHOLD,
-    includeScore: true,
   });
   return { words, fuse };
 }
@@ -33,42 +36,16 @@ function isKnownPrefix(word: string): boolean {
   );
 }
 
-function listTranspositions(word: string): string[] {
-  return Array.from(
-    { length: word.length - 1 },
-    (_, index) =>
-      word.slice(0, index) +
-      word.charAt(index + 1) +
-      word.charAt(index) +
-      word.slice(index + 2),
-  );
-}
-
 /** The closest catalog word, or `word` itself when it is known or none is close. */
 export function correctSpelling(word: string): string {
-  if (/\d/.test(word) || isKnownPrefix(word)) {
+  if (getMaxEditDistance(word) === 0 || isKnownPrefix(word)) {
     return word;
   }
   const { words, fuse } = getVocabulary();
-  // fuse.js counts a transposition as two errors, too many for "iorn".
-  const transposition = listTranspositions(word).find(candidate =>
-    words.has(candidate),
-  );
-  if (transposition) {
-    return transposition;
-  }
-  // fuse.js matches substrings, so "zink" is as close to "zingiber" as to "zinc".
-  const getLengthDifference = (candidate: string): number =>
-    Math.abs(candidate.length - word.length);
-  const [closest] = fuse
-    .search(word)
-    .filter(
-      ({ item }) => getLengthDifference(item) <= MAX_FUZZY_LENGTH_DIFFERENCE,
-    )
-    .sort(
-      (left, right) =>
-        (left.score ?? 0) - (right.score ?? 0) ||
-        getLengthDifference(left.item) - getLengthDifference(right.item),
-    );
-  return closest?.item ?? word;
+  // fuse.js counts a transposition as two errors, and also matches substrings of longer words.
+  const [closestWord = word] = findClosestWords(word, [
+    ...listTranspositions(word).filter(candidate => words.has(candidate)),
+    ...fuse.search(word).map(({ item }) => item),
+  ]);
+  return closestWord;
 }

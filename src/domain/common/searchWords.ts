@@ -18,12 +18,18 @@ export function splitWords(text: string): string[] {
 export function splitSearchWords(text: string): string[] {
   return splitWords(text)
     .join(' ')
+    .replace(/\bvitamin[ae] (?=[a-ek]\b(?! alpha))/g, 'vitamin ')
     .replace(/\bvit(?:amin)?([b-ek]?)\b/g, 'vitamin $1')
     .replace(/\b(b \d\d?|[dk] \d)(?![\d.,]| 000)/g, code =>
       code.replace(' ', ''),
     )
     .split(' ')
     .filter(Boolean);
+}
+
+/** Removes a plural or possessive ending. */
+export function stemWord(word: string): string {
+  return word.replace(/(...)s$/, '$1');
 }
 
 /** Removes numbers, `LABEL_DETAIL_WORDS` (the last may be half typed) and plural endings. */
@@ -37,5 +43,5 @@ export function removeLabelDetails(words: readonly string[]): string[] {
       );
       return !isDetailWord && !/^\d/.test(word);
     })
-    .map(word => word.replace(/(...)s$/, '$1'));
+    .map(stemWord);
 }

@@ -1,3 +1,4 @@
+import { isWithinEditDistance } from '../../common/spelling';
 import { NUTRIENTS } from '../../nutrients/nutrients';
 import { splitLabelWords } from './nutrientTerms';
 
@@ -57,36 +58,6 @@ const VITAMIN_CODES: [RegExp, string[]][] = [
 /** One wrong character in this many leaves a name similar, or leaves it certain. */
 const SIMILAR_CHARACTERS_PER_EDIT = 3.4;
 const CERTAIN_CHARACTERS_PER_EDIT = 4.5;
-
-/** True when at most `maxDistance` insertions, deletions and substitutions turn `left` into `right`. */
-export function isWithinEditDistance(
-  left: string,
-  right: string,
-  maxDistance: number,
-): boolean {
-  if (Math.abs(left.length - right.length) > maxDistance) {
-    return false;
-  }
-  let previousRow: number[] = [];
-  for (let leftLength = 1; leftLength <= left.length; leftLength += 1) {
-    const row = [leftLength];
-    for (let index = 0; index < right.length; index += 1) {
-      const substitutionCost = left[leftLength - 1] === right[index] ? 0 : 1;
-      row.push(
-        Math.min(
-          (previousRow[index] ?? index) + substitutionCost,
-          (previousRow[index + 1] ?? index + 1) + 1,
-          (row[index] ?? 0) + 1,
-        ),
-      );
-    }
-    if (Math.min(...row) > maxDistance) {
-      return false;
-    }
-    previousRow = row;
-  }
-  return (previousRow[right.length] ?? right.length) <= maxDistance;
-}
 
 function listCloseNames(
   baseName: string,

@@ -1,9 +1,6 @@
+import { isWithinEditDistance } from '../../common/spelling';
 import { isKnownName } from '../names/nutrientNames';
-import {
-  findCertainName,
-  isVitaminWord,
-  isWithinEditDistance,
-} from '../names/similarNames';
+import { findCertainName, isVitaminWord } from '../names/similarNames';
 import { collapseWhitespace, normalizeText } from '../text/normalizeText';
 
 /** Misreadings that have one meaning on a label, applied in order. */
