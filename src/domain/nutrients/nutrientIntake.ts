@@ -3,15 +3,18 @@ import type { Decimal } from '../../types/primitive.type';
 import type { AmountUnit, NutrientAmount } from '../../types/supplement.type';
 import {
   divideDecimals,
+  isGreaterThan,
   multiplyDecimals,
   subtractDecimals,
 } from '../common/decimal';
 import { convertMass } from '../common/massUnits';
-import { getNutrient } from './nutrients';
+import { getNutrient, isNutrientId } from './nutrients';
 
 export interface NutrientIntake extends Intake {
   nutrientId: string;
 }
+
+export const MAX_BETA_CAROTENE_PERCENT = '100';
 
 const SYNTHETIC_VITAMIN_E_MG_PER_IU = '0.45';
 /** The UL counts all stereoisomers of synthetic vitamin E; a label mg counts half. */
@@ -29,6 +32,28 @@ export function listAmountUnits(nutrient: Nutrient): AmountUnit[] {
     : ['IU', 'mcg', 'mg', 'g'];
 }
 
+/** True when the nutrient exists, and the row's unit and chemical form apply to it. */
+export function isValidNutrientAmount({
+  nutrientId,
+  unit,
+  eForm,
+  betaCarotenePercent,
+}: NutrientAmount): boolean {
+  return (
+    isNutrientId(nutrientId) &&
+    listAmountUnits(getNutrient(nutrientId)).includes(unit) &&
+    (eForm === null || nutrientId === 'vitamin-e') &&
+    (betaCarotenePercent === undefined ||
+      (nutrientId === 'vitamin-a' &&
+        !isGreaterThan(betaCarotenePercent, MAX_BETA_CAROTENE_PERCENT)))
+  );
+}
+
+/** An unstated form counts as synthetic, which gives the higher intake toward the UL. */
+function isSyntheticVitaminE({ nutrientId, eForm }: NutrientAmount): boolean {
+  return nutrientId === 'vitamin-e' && eForm !== 'natural';
+}
+
 function convertToNutrientUnit(row: NutrientAmount): Decimal {
   const nutrient = getNutrient(row.nutrientId);
   if (row.unit === 'mcgDFE') {
@@ -42,7 +67,7 @@ function convertToNutrientUnit(row: NutrientAmount): Decimal {
   }
   return multiplyDecimals(
     row.amount,
-    row.eForm === 'synthetic'
+    isSyntheticVitaminE(row)
       ? SYNTHETIC_VITAMIN_E_MG_PER_IU
       : String(nutrient.iuFactor),
   );
@@ -55,7 +80,7 @@ function getAmountTowardUpperLimit(
   if (row.unit === 'mcgDFE') {
     return divideDecimals(amount, DFE_PER_MCG_FOLIC_ACID);
   }
-  if (row.eForm === 'synthetic') {
+  if (isSyntheticVitaminE(row)) {
     return multiplyDecimals(amount, SYNTHETIC_VITAMIN_E_LIMIT_FACTOR);
   }
   if (row.betaCarotenePercent !== undefined) {
