@@ -22,7 +22,7 @@ const LAYERS = [
 ];
 /** Native adapters. Only an entry point imports them. */
 const ADAPTER_DIRECTORIES = ['services', 'notifications'];
-const UNSHIPPED_DIRECTORIES = ['dev', 'test', 'e2e', 'benchmarks'];
+const UNSHIPPED_DIRECTORIES = ['dev', 'test', 'e2e', 'benchmarks', 'scripts'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 
 function forbidImports(files, directories) {

@@ -13,7 +13,7 @@ export function createPreviewServer(
   return {
     command: `vite build --mode ${mode} && vite preview --port ${PORT} --strictPort`,
     cwd: __dirname,
-    env: { NODE_ENV: mode },
+    env: { NODE_ENV: mode, VITE_PRODUCTS: 'invented' },
     port: PORT,
     timeout: 300_000,
   };

@@ -26,7 +26,11 @@
       <a href="?camera=error">Camera error</a>
       <a href="?storage=read-error">Read error</a>
       <a href="?storage=write-error">Write error</a>
+      <a href="?products=error">Product list error</a>
+      <a href="?products=invented">Invented products</a>
       <a href="?">Nothing</a>
+      <b><label for="barcode">Barcode at the camera</label></b>
+      <select id="barcode"></select>
     </nav>
     <script type="module" src="./main.tsx"></script>
   </body>

@@ -4,6 +4,7 @@ import { App } from '../App';
 import { createAppStore } from '../src/store/createAppStore';
 import { createBrowserServices } from './preview/createBrowserServices';
 import './preview/preview.css';
+import { fillBarcodeSelect } from './preview/productPanel';
 
 /** Those of a phone with a notch and a home bar. */
 const SAFE_AREA_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
@@ -14,6 +15,7 @@ if (!rootElement) {
 }
 
 const url = new URL(location.href);
+fillBarcodeSelect(url.searchParams);
 const services = await createBrowserServices(url.searchParams);
 // A scenario seeds storage once, so a reload keeps later changes.
 url.searchParams.delete('scenario');

@@ -12,7 +12,7 @@ import {
   selectOption,
   tapControl,
 } from './support/actions';
-import { expect, test } from './support/fixtures';
+import { test } from './support/fixtures';
 
 test('a new user pastes a label, logs it and finds the totals after a reload', async ({
   page,

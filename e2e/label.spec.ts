@@ -9,7 +9,7 @@ import {
   tapControl,
   waitForLabelCheck,
 } from './support/actions';
-import { expect, test } from './support/fixtures';
+import { test } from './support/fixtures';
 
 const SAMPLE_LABEL_ROWS = [
   'Vitamin A, 900 mcg',

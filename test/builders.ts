@@ -130,6 +130,8 @@ export function buildSupplement({
   return {
     id: createId('supplement'),
     catalogId: null,
+    brand: '',
+    barcode: null,
     name: 'Test supplement',
     notes: '',
     tint: 'green',

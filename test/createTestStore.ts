@@ -7,6 +7,7 @@ import { FakeClock } from '../dev/fakes/FakeClock';
 import { createPickedFile } from '../dev/fakes/FakeFileServices';
 import { FakePurchase, type PurchaseOutcome } from '../dev/fakes/FakePurchase';
 import { getLatestRevision } from '../src/domain/supplements/revisions';
+import { getDetails } from '../src/domain/supplements/supplementEdits';
 import { readBackup } from '../src/export/backup/backupParser';
 import { ErrorLog } from '../src/helpers/errorLog.helper';
 import { PURCHASE_KEY } from '../src/storage/rowDescriptors';
@@ -124,15 +125,10 @@ export function buildDraft(
   supplement: Supplement,
   contentChanges: Partial<RevisionContent> = {},
 ): SupplementDraft {
-  const { catalogId, name, notes, tint, remindersOn } = supplement;
   const { effectiveFrom, effectiveUntil, createdAt, ...content } =
     getLatestRevision(supplement);
   return {
-    catalogId,
-    name,
-    notes,
-    tint,
-    remindersOn,
+    ...getDetails(supplement),
     lowStockDays: 7,
     lowStockServings: 5,
     content: { ...content, ...contentChanges },

@@ -1,7 +1,9 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { App } from '../App';
 import type { FakeServices } from '../dev/fakes/createFakeServices';
+import { FakeProductDatabase } from '../dev/fakes/FakeProductDatabase';
 import {
+  createFakeBarcodeScanner,
   createFakeCameraView,
   FakeDateTimeInput,
   FakePdfViewer,
@@ -32,6 +34,8 @@ export async function launchApp(
     DateTimeInput: FakeDateTimeInput,
     PdfViewer: FakePdfViewer,
     CameraView: createFakeCameraView(services.camera),
+    BarcodeScanner: createFakeBarcodeScanner(services.camera),
+    productDatabase: new FakeProductDatabase(),
     ...overrides,
   };
   render(<App services={allServices} store={createAppStore(allServices)} />);

@@ -1,4 +1,5 @@
 import type {
+  BarcodeScannerProps,
   CameraAccess,
   CameraService,
   ImageRecognition,
@@ -37,6 +38,8 @@ export class FakeCamera
   access: CameraAccess = 'granted';
   /** The text in the next photo. Null cancels the picker. */
   visibleText: string | null = '';
+  /** Set while a scanner is active. A test calls it once for each frame. */
+  onScan: BarcodeScannerProps['onScan'] | null = null;
   recognitionDelayMs = 0;
   recognitionError: Error | null = null;
   settingsOpenCount = 0;

@@ -1,10 +1,14 @@
 import {
+  useEffect,
   useImperativeHandle,
   type ComponentType,
   type ReactElement,
 } from 'react';
 import { Text, TextInput } from 'react-native';
-import type { CameraViewProps } from '../../src/types/camera.type';
+import type {
+  BarcodeScannerProps,
+  CameraViewProps,
+} from '../../src/types/camera.type';
 import type {
   DateTimeInputProps,
   PdfViewerProps,
@@ -43,5 +47,17 @@ export function createFakeCameraView(
         {isTorchOn ? 'on' : 'off'}
       </Text>
     );
+  };
+}
+
+export function createFakeBarcodeScanner(
+  camera: FakeCamera,
+): ComponentType<BarcodeScannerProps> {
+  const CameraView = createFakeCameraView(camera);
+  return function FakeBarcodeScanner({ onScan, ...viewProps }) {
+    useEffect(() => {
+      camera.onScan = viewProps.isActive ? onScan : null;
+    });
+    return <CameraView {...viewProps} />;
   };
 }

@@ -8,6 +8,7 @@ import type {
 import { GERMAN_LOCALE, US_LOCALE } from '../fakes/createFakeServices';
 import { FakeNotifications } from '../fakes/FakeNotifications';
 import { FakePurchase, PURCHASE_OUTCOMES } from '../fakes/FakePurchase';
+import { BrowserBarcodeScanner } from './BrowserBarcodeScanner';
 import {
   BrowserCameraView,
   browserPhotos,
@@ -20,6 +21,7 @@ import {
   browserShareSheet,
 } from './browserFiles';
 import { BrowserPdfViewer } from './BrowserPdfViewer';
+import { createBrowserProductDatabase } from './browserProducts';
 import { browserImageRecognition } from './browserRecognition';
 import { seedStorage } from './seedStorage';
 
@@ -91,5 +93,7 @@ export async function createBrowserServices(
     DateTimeInput: BrowserDateTimeInput,
     PdfViewer: BrowserPdfViewer,
     CameraView: BrowserCameraView,
+    BarcodeScanner: BrowserBarcodeScanner,
+    productDatabase: createBrowserProductDatabase(parameters.get('products')),
   };
 }

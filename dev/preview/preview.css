@@ -82,6 +82,10 @@ nav {
     margin-top: 12px;
   }
 
+  nav select {
+    width: 100%;
+  }
+
   nav a {
     color: #065f46;
   }

@@ -39,6 +39,8 @@ export function createCatalogSupplement(
     id: createId(),
     catalogId,
     name: item.name,
+    brand: '',
+    barcode: null,
     notes,
     tint: item.tint,
     remindersOn: true,

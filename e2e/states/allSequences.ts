@@ -1,5 +1,6 @@
 import { DAILY_SEQUENCES } from './dailyStates';
 import { LABEL_SEQUENCES } from './labelStates';
+import { PRODUCT_SEQUENCES } from './productStates';
 import { SETTINGS_SEQUENCES } from './settingsStates';
 import { START_SEQUENCES } from './startStates';
 import { SUPPLEMENT_SEQUENCES } from './supplementStates';
@@ -10,5 +11,6 @@ export const ALL_SEQUENCES = Object.entries({
   ...DAILY_SEQUENCES,
   ...SUPPLEMENT_SEQUENCES,
   ...LABEL_SEQUENCES,
+  ...PRODUCT_SEQUENCES,
   ...SETTINGS_SEQUENCES,
 });

@@ -45,12 +45,12 @@ export const SUPPLEMENT_SEQUENCES: Record<string, StateSequence> = {
     await openApp(page, 'scenario=sample');
     await pressButtons(page, 'Add a supplement');
     await inspectState('common');
-    await fillField(page, 'Search by name', 'magn');
+    await fillField(page, 'Brand, product or ingredient', 'magn');
     await inspectState('matches');
-    await fillField(page, 'Search by name', 'ashwagnda');
+    await fillField(page, 'Brand, product or ingredient', 'ashwagnda');
     await page.getByText('Did you mean').waitFor();
     await inspectState('corrected');
-    await fillField(page, 'Search by name', 'Morning mix');
+    await fillField(page, 'Brand, product or ingredient', 'Morning mix');
     await page.getByText('Nothing found').waitFor();
     await inspectState('no-results');
     await pressButtons(page, 'Paste a label');

@@ -6,7 +6,6 @@ import { writeProducts, type StatementRunner } from './writeProducts';
 
 /** A larger share of invalid labels means that the export's schema has changed. */
 const MAX_INVALID_SHARE = 0.05;
-const PROGRESS_INTERVAL_PRODUCTS = 10_000;
 
 /** Fills an empty database from the label files of NIH's export. It uses no Node API, so the preview runs it too. */
 export async function buildDatabase(
@@ -24,13 +23,8 @@ export async function buildDatabase(
   if (labelGroups.length === 0) {
     throw new Error('The export holds no usable label file.');
   }
-  const products = labelGroups.map((labels, index) => {
-    if ((index + 1) % PROGRESS_INTERVAL_PRODUCTS === 0) {
-      logProgress?.(`Checked ${index + 1} of ${labelGroups.length} products`);
-    }
-    return summarizeProduct(labels);
-  });
-  logProgress?.('Writing the database');
+  logProgress?.(`Writing ${labelGroups.length} products`);
+  const products = labelGroups.map(summarizeProduct);
   writeProducts(sortByStaticRank(products), runStatement);
   const barcodes = labelGroups.flat().flatMap(label => label.barcode ?? []);
   return {
@@ -40,7 +34,5 @@ export async function buildDatabase(
     servingQuestionCount: products.filter(
       product => product.servingSize === null,
     ).length,
-    amountQuestionCount: products.filter(product => product.hasAmountQuestion)
-      .length,
   };
 }

@@ -17,8 +17,6 @@ export interface BuildSummary {
   barcodeCount: number;
   /** Products that ask for their column or serving. */
   servingQuestionCount: number;
-  /** Products that ask about at least one amount. */
-  amountQuestionCount: number;
 }
 
 export function formatBuildSummary(summary: BuildSummary): string {
@@ -32,7 +30,6 @@ export function formatBuildSummary(summary: BuildSummary): string {
     ),
     [summary.productCount, 'products written'],
     [summary.servingQuestionCount, 'of them ask for the serving or column'],
-    [summary.amountQuestionCount, 'of them ask about an amount'],
     [summary.barcodeCount, 'barcodes written'],
     [
       summary.invalidBarcodeCount,

@@ -1,6 +1,5 @@
 import { attempt } from 'es-toolkit/util';
 import { z } from 'zod';
-import { normalizeDecimal } from '../../src/domain/common/decimal';
 import { collapseWhitespace } from '../../src/domain/label/text/normalizeText';
 import type { Decimal } from '../../src/types/primitive.type';
 
@@ -10,6 +9,11 @@ const textSchema = z
   .string()
   .nullish()
   .transform(text => collapseWhitespace((text ?? '').replace(TRADEMARK, '')));
+/** Text that is never shown, and so needs no cleaning. */
+const rawTextSchema = z
+  .string()
+  .nullish()
+  .transform(text => text ?? '');
 /** From 1e21, `toFixed` returns an exponent. */
 const numberSchema = z.number().lt(1e21).nullish();
 
@@ -25,18 +29,18 @@ function createListSchema<Item>(
 const quantitySchema = z.object({
   servingSizeQuantity: numberSchema,
   servingSizeUnit: textSchema,
-  operator: textSchema,
+  operator: rawTextSchema,
   quantity: numberSchema,
   unit: textSchema,
   dailyValueTargetGroup: createListSchema(
-    z.object({ operator: textSchema, percent: numberSchema }),
+    z.object({ operator: rawTextSchema, percent: numberSchema }),
   ),
 });
 
 const rowFieldsSchema = z.object({
   name: textSchema,
-  category: textSchema,
-  notes: textSchema,
+  category: rawTextSchema,
+  notes: rawTextSchema,
   quantity: createListSchema(quantitySchema),
   forms: createListSchema(
     z.object({ name: textSchema, percent: numberSchema }),
@@ -84,7 +88,7 @@ export function parseDsldLabel(text: string): DsldLabel | null {
   return labelSchema.safeParse(json).data ?? null;
 }
 
-/** Six fraction digits are the most that a JSON number holds without an exponent. */
+/** Six fraction digits are the most that a number prints without an exponent. */
 export function toDecimal(value: number): Decimal {
-  return normalizeDecimal(value.toFixed(6));
+  return String(Number(value.toFixed(6)));
 }

@@ -45,6 +45,16 @@ const findUnitLabel = memoize(
   (unit: string) => listMeasures(`1 ${unit}`)[0]?.unitLabel ?? null,
 );
 
+/** Null when `notes` state none, or a range. */
+const findHouseholdMeasure = memoize((notes: string): Measure | null => {
+  const [measure = null, ...otherMeasures] = listMeasures(notes).filter(
+    ({ unitLabel }) => HOUSEHOLD_UNITS.includes(unitLabel ?? ''),
+  );
+  return otherMeasures.some(({ unitLabel }) => unitLabel === measure?.unitLabel)
+    ? null
+    : measure;
+});
+
 export function getStatedForm(label: DsldLabel): DoseForm | undefined {
   return FORMS_BY_PHYSICAL_STATE[
     label.physicalState?.langualCodeDescription ?? ''
@@ -89,15 +99,8 @@ export function parseServing(
     unit || ((statedServing ?? label.servingSizes[0])?.unit ?? ''),
     label,
   );
-  const [householdMeasure, ...otherMeasures] = listMeasures(
-    statedServing?.notes ?? '',
-  ).filter(({ unitLabel }) => HOUSEHOLD_UNITS.includes(unitLabel ?? ''));
-  const isUnambiguous = otherMeasures.every(
-    ({ unitLabel }) => unitLabel !== householdMeasure?.unitLabel,
-  );
-  return measure.unitLabel === 'g' && householdMeasure && isUnambiguous
-    ? householdMeasure
-    : measure;
+  const notes = measure.unitLabel === 'g' ? statedServing?.notes : undefined;
+  return (notes ? findHouseholdMeasure(notes) : null) ?? measure;
 }
 
 /** Each stated serving, and both ends of a range. */

@@ -1,16 +1,48 @@
+import { readSync } from 'node:fs';
+import { open, type FileHandle } from 'node:fs/promises';
 import { crc32, inflateRawSync } from 'node:zlib';
-import { openPromise, type Entry, type ZipFile } from 'yauzl';
+import {
+  fromRandomAccessReaderPromise,
+  RandomAccessReader,
+  type Entry,
+  type ZipFile,
+} from 'yauzl';
 import type { ProgressLogger } from './buildSummary';
 
 const LABEL_ENTRY_NAME = /(^|\/)\d+\.json$/;
 const PROGRESS_INTERVAL_ENTRIES = 10_000;
 
-async function readEntryText(zipFile: ZipFile, entry: Entry): Promise<string> {
-  // For small entries, one synchronous call is faster than a zlib stream.
-  const stream = await zipFile.openReadStreamPromise(entry, {
-    decodeFileData: false,
+/** The export takes about a million small reads, for which the thread pool is several times slower. */
+class SynchronousReader extends RandomAccessReader {
+  constructor(private readonly file: FileHandle) {
+    super();
+  }
+
+  override read(
+    buffer: Buffer,
+    offset: number,
+    length: number,
+    position: number,
+    callback: (error: Error | null, byteCount: number) => void,
+  ): void {
+    process.nextTick(
+      callback,
+      null,
+      readSync(this.file.fd, buffer, offset, length, position),
+    );
+  }
+}
+
+async function readEntryText(
+  file: FileHandle,
+  zipFile: ZipFile,
+  entry: Entry,
+): Promise<string> {
+  const { fileDataStart } = await zipFile.readLocalFileHeaderPromise(entry, {
+    minimal: true,
   });
-  const storedBytes = Buffer.concat(await stream.toArray());
+  const storedBytes = Buffer.allocUnsafe(entry.compressedSize);
+  readSync(file.fd, storedBytes, { position: fileDataStart });
   const bytes = entry.isCompressed()
     ? inflateRawSync(storedBytes)
     : storedBytes;
@@ -25,11 +57,17 @@ export async function* readLabelTexts(
   zipPath: string,
   logProgress: ProgressLogger,
 ): AsyncGenerator<string> {
+  let file: FileHandle | undefined;
   try {
-    const zipFile = await openPromise(zipPath);
+    file = await open(zipPath);
+    const { size } = await file.stat();
+    const zipFile = await fromRandomAccessReaderPromise(
+      new SynchronousReader(file),
+      size,
+    );
     for await (const entry of zipFile.eachEntry()) {
       if (LABEL_ENTRY_NAME.test(entry.fileName)) {
-        yield await readEntryText(zipFile, entry);
+        yield await readEntryText(file, zipFile, entry);
       }
       if (zipFile.entriesRead % PROGRESS_INTERVAL_ENTRIES === 0) {
         logProgress(
@@ -42,5 +80,7 @@ export async function* readLabelTexts(
       `Reading the zip file ${zipPath} failed: ${(error as Error).message}`,
       { cause: error },
     );
+  } finally {
+    await file?.close();
   }
 }

@@ -1,19 +1,18 @@
 import { compact, uniq } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
 import { getDoseForm } from '../../src/constants/doseForms';
 import { compareDecimals } from '../../src/domain/common/decimal';
 import {
   checkProductColumns,
-  listLabelNutrientIds,
+  findNutrientId,
   type ProductColumn,
 } from '../../src/domain/products/productLabel';
-import type { ParsedLabel } from '../../src/types/label.type';
 import type { ProductSummary, Strength } from '../../src/types/product.type';
 import type { CollectedLabel, LabelGroup } from './collectProducts';
 
 export interface SummarizedProduct extends Omit<ProductSummary, 'id'> {
   labels: LabelGroup;
   isOnMarket: boolean;
-  hasAmountQuestion: boolean;
 }
 
 export function getLabelYear({ entryDate }: CollectedLabel): number {
@@ -24,20 +23,36 @@ export function parseColumns({ columnsJson }: CollectedLabel): ProductColumn[] {
   return JSON.parse(columnsJson) as ProductColumn[];
 }
 
-function getStrength(label: ParsedLabel): Strength | null {
-  const [row, ...otherRows] = [...label.nutrients, ...label.otherIngredients];
-  return row?.amount && otherRows.length === 0 && label.questions.length === 0
+const findCachedNutrientId = memoize(findNutrientId);
+
+/** Null unless the label check accepts exactly one amount. */
+function getStrength(columns: readonly ProductColumn[]): Strength | null {
+  const { nutrients, otherIngredients, questions } =
+    checkProductColumns(columns);
+  const [row, ...otherRows] = [...nutrients, ...otherIngredients];
+  return row?.amount && otherRows.length === 0 && questions.length === 0
     ? { amount: row.amount, unit: row.unit }
     : null;
 }
 
-/** Runs the label check that the app runs, and keeps what a list row shows. */
+/** What a list row shows. A label with several rows shows no amount, so it is checked only when it is opened. */
 export function summarizeProduct(labels: LabelGroup): SummarizedProduct {
   const [newestLabel] = labels;
   const columns = parseColumns(newestLabel);
-  const label = checkProductColumns(columns.slice(0, 1));
-  const servingUnitLabel = columns[0]?.servings[0]?.unitLabel ?? null;
-  const isServingKnown = columns.length === 1 && servingUnitLabel !== null;
+  const { servings = [], rows = [] } = columns[0] ?? {};
+  const [serving] = servings;
+  const servingUnitLabel = serving?.unitLabel ?? null;
+  const servingSize =
+    serving?.unitLabel && columns.length === 1 && servings.length === 1
+      ? serving.count
+      : null;
+  const names = uniq(
+    rows.filter(row => row.amount !== '0').map(row => row.name),
+  );
+  const nutrientCount = uniq(compact(names.map(findCachedNutrientId))).length;
+  const otherIngredientCount = names.filter(
+    name => !findCachedNutrientId(name),
+  ).length;
   return {
     labels,
     brand: newestLabel.brand,
@@ -45,14 +60,16 @@ export function summarizeProduct(labels: LabelGroup): SummarizedProduct {
     form: getDoseForm(servingUnitLabel, newestLabel.statedForm),
     labelYear: getLabelYear(newestLabel),
     isOnMarket: labels.some(({ isOnMarket }) => isOnMarket),
-    servingSize: isServingKnown ? label.servingSize : null,
+    servingSize,
     servingUnitLabel,
-    nutrientCount: listLabelNutrientIds(label).length,
-    otherIngredientCount: label.otherIngredients.length,
-    strength: isServingKnown ? getStrength(label) : null,
+    nutrientCount,
+    otherIngredientCount,
+    strength:
+      servingSize && nutrientCount + otherIngredientCount === 1
+        ? getStrength(columns)
+        : null,
     packSizes: uniq(compact(labels.map(({ packSize }) => packSize))).sort(
       compareDecimals,
     ),
-    hasAmountQuestion: label.questions.some(({ kind }) => kind === 'amount'),
   };
 }

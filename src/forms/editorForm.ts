@@ -7,6 +7,7 @@ import type { Decimal } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
 import {
   DOSE_FORMS,
+  MAX_NAME_LENGTH,
   SERVING_UNIT_LABELS,
   TINTS,
   type RevisionContent,
@@ -25,7 +26,6 @@ import { DESPITE_OTHER_ERRORS } from './refinement';
 import { createScheduleFormSchema } from './scheduleForm';
 import { createStockCountSchema } from './stockForm';
 
-const MAX_NAME_LENGTH = 80;
 const MAX_TEXT_LENGTH = 2000;
 
 export type EditorForm = UseFormReturn<EditorValues, unknown, SupplementDraft>;
@@ -143,6 +143,8 @@ export function createEditorSchema(
     .object({
       catalogId: z.string().nullable(),
       name: createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter a name.'),
+      brand: createTextSchema(MAX_NAME_LENGTH),
+      barcode: z.string().nullable(),
       notes: createTextSchema(MAX_TEXT_LENGTH),
       tint: z.enum(TINTS),
       remindersOn: z.boolean(),

@@ -1,18 +1,27 @@
-import { UNIT_LABELS_BY_FORM } from '../constants/doseForms';
+import { getDoseForm } from '../constants/doseForms';
 import { multiplyDecimals } from '../domain/common/decimal';
+import { findPackSize } from '../domain/products/packSize';
 import { UNCOUNTED_STOCK } from '../domain/stock/stockCounts';
 import { getLatestRevision } from '../domain/supplements/revisions';
+import { getDetails } from '../domain/supplements/supplementEdits';
+import { TINTS_BY_FORM } from '../helpers/product.helper';
+import { shortenName } from '../helpers/text.helper';
 import type { CatalogItem } from '../types/catalog.type';
 import type { ParsedLabel } from '../types/label.type';
+import type {
+  EditorSource,
+  SupplementIdentity,
+} from '../types/navigation.type';
 import type { LocalDate } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
 import type { Stock } from '../types/stock.type';
 import {
-  DOSE_FORMS,
+  MAX_NAME_LENGTH,
   type DoseForm,
   type RevisionContent,
   type ServingUnitLabel,
   type Supplement,
+  type SupplementDetails,
   type Tint,
 } from '../types/supplement.type';
 import { toFieldText } from './numberFields';
@@ -34,10 +43,7 @@ export interface ContentValues {
   schedule: ScheduleValues;
 }
 
-export interface EditorValues extends Pick<
-  Supplement,
-  'catalogId' | 'name' | 'notes' | 'tint' | 'remindersOn'
-> {
+export interface EditorValues extends SupplementDetails {
   stockUnits: string;
   lowStockDays: string;
   lowStockServings: string;
@@ -63,7 +69,10 @@ const BLANK_LABEL: Label = {
 
 /** One serving of `label`, daily at 08:00. */
 function createEditorValues(
-  name: string,
+  {
+    name,
+    barcode = null,
+  }: Pick<SupplementDetails, 'name'> & Partial<SupplementDetails>,
   label: Label,
   { today, locale, defaultTint }: EditorContext,
 ): EditorValues {
@@ -71,6 +80,8 @@ function createEditorValues(
   return {
     catalogId: null,
     name,
+    brand: '',
+    barcode,
     notes: '',
     tint: defaultTint,
     remindersOn: true,
@@ -92,10 +103,10 @@ function createEditorValues(
 }
 
 export function getCustomValues(
-  name: string,
+  identity: SupplementIdentity,
   context: EditorContext,
 ): EditorValues {
-  return createEditorValues(name, BLANK_LABEL, context);
+  return createEditorValues(identity, BLANK_LABEL, context);
 }
 
 export function getCatalogValues(
@@ -103,11 +114,7 @@ export function getCatalogValues(
   context: EditorContext,
 ): EditorValues {
   return {
-    ...createEditorValues(
-      item.name,
-      { ...item, form: item.defaultForm },
-      context,
-    ),
+    ...createEditorValues(item, { ...item, form: item.defaultForm }, context),
     catalogId: item.id,
     tint: item.tint,
   };
@@ -115,7 +122,7 @@ export function getCatalogValues(
 
 /** Stock starts as one full container, when the label says how much that is. */
 export function getParsedLabelValues(
-  name: string,
+  identity: SupplementIdentity,
   parsedLabel: ParsedLabel,
   context: EditorContext,
 ): EditorValues {
@@ -124,10 +131,7 @@ export function getParsedLabelValues(
     parsedLabel.servingUnitLabel ?? BLANK_LABEL.servingUnitLabel;
   const label = {
     ...parsedLabel,
-    form:
-      DOSE_FORMS.find(form =>
-        UNIT_LABELS_BY_FORM[form].includes(servingUnitLabel),
-      ) ?? BLANK_LABEL.form,
+    form: getDoseForm(servingUnitLabel),
     servingUnitLabel,
     servingSize: servingSize ?? BLANK_LABEL.servingSize,
   };
@@ -135,7 +139,7 @@ export function getParsedLabelValues(
     servingSize &&
     servingsPerContainer &&
     multiplyDecimals(servingSize, servingsPerContainer);
-  const values = createEditorValues(name, label, context);
+  const values = createEditorValues(identity, label, context);
   return {
     ...values,
     stockUnits: toFieldText(containerUnits, context.locale),
@@ -147,20 +151,36 @@ export function getParsedLabelValues(
   };
 }
 
+/** Stock starts as one full pack, when the product has only one pack size. */
+export function getProductValues(
+  { product, label, barcode }: Extract<EditorSource, { kind: 'product' }>,
+  context: EditorContext,
+): EditorValues {
+  const name = shortenName(product.name, MAX_NAME_LENGTH);
+  const values = getParsedLabelValues({ name, barcode }, label, context);
+  const form = getDoseForm(values.content.servingUnitLabel, product.form);
+  const packSizeText = toFieldText(
+    findPackSize(product, label.servingUnitLabel),
+    context.locale,
+  );
+  return {
+    ...values,
+    brand: shortenName(product.brand, MAX_NAME_LENGTH),
+    tint: TINTS_BY_FORM[form],
+    stockUnits: packSizeText,
+    content: { ...values.content, form },
+  };
+}
+
 export function getSupplementValues(
   supplement: Supplement,
   stock: Stock = UNCOUNTED_STOCK,
   context: EditorContext,
 ): EditorValues {
-  const { catalogId, name, notes, tint, remindersOn } = supplement;
   const revision = getLatestRevision(supplement);
-  const { content } = createEditorValues(name, revision, context);
+  const { content } = createEditorValues(supplement, revision, context);
   return {
-    catalogId,
-    name,
-    notes,
-    tint,
-    remindersOn,
+    ...getDetails(supplement),
     stockUnits: toFieldText(stock.stockUnits, context.locale),
     lowStockDays: String(stock.lowStockDays),
     lowStockServings: String(stock.lowStockServings),

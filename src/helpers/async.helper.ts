@@ -46,3 +46,15 @@ export function splitProgress(
       ]
     : [];
 }
+
+/** Shares one call of `load` among all callers. After a rejection, the next caller starts another. */
+export function memoizeUntilRejected<Result>(
+  load: () => Promise<Result>,
+): () => Promise<Result> {
+  let result: Promise<Result> | undefined;
+  return () =>
+    (result ??= load().catch((error: unknown) => {
+      result = undefined;
+      throw error;
+    }));
+}

@@ -49,12 +49,15 @@ export function insertNonBreakingSpaces(text: string): string {
 
 const MAX_SHORT_NAME_LENGTH = 28;
 
-/** A supplement's name for a one-line message. */
-export function shortenName(name: string): string {
+/** Truncates `name` with an ellipsis. The default `maxLength` suits a one-line message. */
+export function shortenName(
+  name: string,
+  maxLength = MAX_SHORT_NAME_LENGTH,
+): string {
   const characters = [...name];
-  return characters.length > MAX_SHORT_NAME_LENGTH
+  return characters.length > maxLength
     ? `${characters
-        .slice(0, MAX_SHORT_NAME_LENGTH - 1)
+        .slice(0, maxLength - 1)
         .join('')
         .trimEnd()}…`
     : name;

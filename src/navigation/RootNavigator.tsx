@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { ToastHost } from '../components/Toast/ToastHost';
 import { useAppSelector } from '../hooks/app/useAppStore';
 import { useTheme } from '../hooks/appearance/useTheme';
+import { BarcodeScanScreen } from '../screens/Editor/BarcodeScanScreen';
 import { CatalogScreen } from '../screens/Editor/CatalogScreen';
 import { LabelCheckScreen } from '../screens/Editor/LabelCheckScreen';
 import { LabelPhotoScreen } from '../screens/Editor/LabelPhotoScreen';
@@ -99,6 +100,11 @@ const ROUTES_BY_PHASE: Record<AppPhase, ReactElement> = {
         options={PHASE_START}
       />
       <Stack.Screen name="Catalog" component={CatalogScreen} />
+      <Stack.Screen
+        name="BarcodeScan"
+        component={BarcodeScanScreen}
+        options={CAMERA_OPTIONS}
+      />
       <Stack.Screen name="PasteLabel" component={PasteLabelScreen} />
       <Stack.Screen
         name="LabelPhoto"

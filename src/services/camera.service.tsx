@@ -1,4 +1,9 @@
-import { useImperativeHandle, useState, type ReactElement } from 'react';
+import {
+  useImperativeHandle,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import {
   Camera,
@@ -7,6 +12,8 @@ import {
   useCameraDevice,
   usePhotoOutput,
   VisionCamera,
+  type CameraOutput,
+  type CameraRef,
 } from 'react-native-vision-camera';
 import type {
   CameraAccess,
@@ -43,13 +50,20 @@ export const camera: CameraService = {
   openSettings: () => Linking.openSettings(),
 };
 
+interface NativeCameraViewProps extends CameraViewProps {
+  cameraRef?: Ref<CameraRef>;
+  extraOutputs?: CameraOutput[];
+}
+
 /** Fills its parent with the back camera's preview. Requires granted access. */
 export function CameraView({
   ref,
   isActive,
   isTorchOn,
   onError,
-}: CameraViewProps): ReactElement | null {
+  cameraRef,
+  extraOutputs = [],
+}: NativeCameraViewProps): ReactElement | null {
   const device = useCameraDevice('back');
   const hasTorch = device?.hasTorch ?? false;
   const photoOutput = usePhotoOutput({
@@ -72,8 +86,9 @@ export function CameraView({
   const torchMode = isTorchOn ? 'on' : 'off';
   return (
     <Camera
+      ref={cameraRef}
       device={device}
-      outputs={[photoOutput]}
+      outputs={[photoOutput, ...extraOutputs]}
       isActive={isActive}
       // Setting any mode fails without a torch, and on Android while the camera is closed.
       torchMode={hasTorch && isActive && isRunning ? torchMode : undefined}

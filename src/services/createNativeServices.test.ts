@@ -10,6 +10,7 @@ jest.mock('../../specs/NativeDeviceCalendar', () => ({}));
 jest.mock('../../specs/NativeImageRecognition', () => ({}));
 jest.mock('@dr.pogodin/react-native-fs', () => ({ mkdir: async () => {} }));
 jest.mock('@notifee/react-native', () => ({ AndroidImportance: {} }));
+jest.mock('@op-engineering/op-sqlite', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () => ({
   createAsyncStorage: jest.fn(),
 }));

@@ -3,6 +3,10 @@ import { notifications } from '../notifications/notifications.service';
 import type { Services } from '../types/services.type';
 import { appearance } from './appearance.service';
 import { appLifecycle } from './appLifecycle.service';
+import {
+  MetadataBarcodeScanner,
+  SnapshotBarcodeScanner,
+} from './barcodeScanner.service';
 import { camera, CameraView } from './camera.service';
 import { clock } from './clock.service';
 import {
@@ -17,6 +21,7 @@ import { locale } from './locale.service';
 import { createPdfGenerator } from './pdfGenerator.service';
 import { PdfViewer } from './pdfViewer.service';
 import { photos } from './photos.service';
+import { createProductDatabase } from './productDatabase.service';
 import { createPurchaseService } from './purchase.service';
 import { shareSheet } from './shareSheet.service';
 
@@ -38,9 +43,11 @@ export function createNativeServices(): Services {
     camera,
     photos,
     imageRecognition: createImageRecognition(),
+    productDatabase: createProductDatabase(),
     dateTimeInputPresentation: isIos ? 'inline' : 'dialog',
     DateTimeInput: isIos ? InlineDateTimeInput : DialogDateTimeInput,
     PdfViewer,
     CameraView,
+    BarcodeScanner: isIos ? MetadataBarcodeScanner : SnapshotBarcodeScanner,
   };
 }

@@ -30,7 +30,8 @@ const { readFile, writeFile } = BlobUtil.fs;
 /** The name of each directory from `keepLocalCopy`, and on iOS of each photo. */
 const UUID_PATTERN =
   /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}(\.(jpe?g|png|gif))?$/i;
-const ANDROID_PHOTO_PATTERN = /^(VisionCamera|rn_image_picker_lib_temp)_/;
+const ANDROID_PHOTO_PATTERN =
+  /^(VisionCamera|nitro_image|rn_image_picker_lib_temp)_/;
 
 function recoverFromCancellation(error: unknown): null {
   if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {

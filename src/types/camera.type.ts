@@ -29,6 +29,17 @@ export interface CameraViewProps {
   onError: (error: unknown) => void;
 }
 
+export interface ScannedBarcode {
+  /** `ean13`, `ean8`, `upcA` or `upcE`. */
+  format: string;
+  text: string;
+}
+
+export interface BarcodeScannerProps extends CameraViewProps {
+  /** Called with the barcodes of each decoded frame. They are unverified. */
+  onScan: (barcodes: ScannedBarcode[]) => void;
+}
+
 export interface PhotoService {
   /**
    * Opens the system's photo picker. Resolves to the URI of a temporary copy,

@@ -2,23 +2,39 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { RecognizedPhoto } from './camera.type';
+import type { CatalogItem } from './catalog.type';
 import type { ParsedLabel } from './label.type';
 import type { IntakeBasis } from './nutrient.type';
 import type { LocalDate } from './primitive.type';
+import type { Gtin, ProductSummary } from './product.type';
 import type { Demographics } from './profile.type';
 import type { ExportFile } from './services.type';
 
-/** Where the editor takes its initial values from. */
+/** What is known about a new supplement before its label is read. */
+export interface SupplementIdentity {
+  name: string;
+  barcode?: Gtin;
+}
+
+interface ProductSource {
+  kind: 'product';
+  product: ProductSummary;
+  label: ParsedLabel;
+}
+
+/** Where the editor takes its initial values from. A catalog `item` carries the typed name and strength. */
 export type EditorSource =
-  | { kind: 'custom'; name: string }
-  | { kind: 'catalog'; catalogId: string }
-  | { kind: 'label'; label: ParsedLabel; name: string }
+  | ({ kind: 'custom' } & SupplementIdentity)
+  | { kind: 'catalog'; item: CatalogItem }
+  | ({ kind: 'label'; label: ParsedLabel } & SupplementIdentity)
+  | (ProductSource & { barcode?: Gtin })
   | { kind: 'existing'; supplementId: string };
 
 /** What the label check reads. The check deletes its photos when it closes. */
 export type LabelSource =
   | { kind: 'text'; label: ParsedLabel }
-  | { kind: 'photos'; photos: RecognizedPhoto[] };
+  | { kind: 'photos'; photos: RecognizedPhoto[] }
+  | ProductSource;
 
 export type EditorRoutes = {
   EditorOverview: undefined;
@@ -43,10 +59,11 @@ export type StackRoutes = {
   OnboardingNotifications: { demographics: Demographics } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Catalog: undefined;
-  PasteLabel: { name: string };
+  BarcodeScan: undefined;
+  PasteLabel: SupplementIdentity;
   /** `earlierPhotos` show other parts of the same label. */
-  LabelPhoto: { name: string; earlierPhotos: RecognizedPhoto[] };
-  LabelCheck: { name: string; source: LabelSource };
+  LabelPhoto: SupplementIdentity & { earlierPhotos: RecognizedPhoto[] };
+  LabelCheck: SupplementIdentity & { source: LabelSource };
   SupplementEditor: EditorSource;
   SupplementDetail: { supplementId: string };
   HistoryDay: { date: LocalDate };

@@ -1,4 +1,4 @@
-import type { LabelServing, ParsedLabel } from './label.type';
+import type { LabelServing } from './label.type';
 import type { Decimal } from './primitive.type';
 import type { DoseForm } from './supplement.type';
 
@@ -27,8 +27,11 @@ export interface ProductSummary extends LabelServing {
   packSizes: Decimal[];
 }
 
-export interface Product extends ProductSummary {
-  label: ParsedLabel;
+export interface BarcodeLookup {
+  /** Newest label first. */
+  products: ProductSummary[];
+  /** The barcodes of every pack size of `products`. */
+  relatedBarcodes: Gtin[];
 }
 
 export interface ProductMatches {

@@ -1,11 +1,13 @@
 import type { ComponentType } from 'react';
 import type {
+  BarcodeScannerProps,
   CameraService,
   CameraViewProps,
   ImageRecognition,
   PhotoService,
 } from './camera.type';
 import type { LocalDate, LocalTime, Timestamp } from './primitive.type';
+import type { ProductDatabase } from './product.type';
 import type { ThemePreference } from './profile.type';
 import type { PurchaseService } from './purchase.type';
 import type { NotificationService } from './reminder.type';
@@ -116,7 +118,7 @@ export interface PdfViewerProps {
   onError: (error: unknown) => void;
 }
 
-/** The services without a view, which are all that the store needs. */
+/** The services that the store receives. None has a view. */
 export interface DeviceServices {
   clock: Clock;
   locale: LocaleService;
@@ -144,4 +146,6 @@ export interface Services extends DeviceServices {
   DateTimeInput: ComponentType<DateTimeInputProps>;
   PdfViewer: ComponentType<PdfViewerProps>;
   CameraView: ComponentType<CameraViewProps>;
+  BarcodeScanner: ComponentType<BarcodeScannerProps>;
+  productDatabase: ProductDatabase;
 }

@@ -12,6 +12,8 @@ import type { LowStockThresholds, Stock } from './stock.type';
 /** The largest label amount, serving size or dose that can be entered. */
 export const MAX_AMOUNT = '1000000';
 
+export const MAX_NAME_LENGTH = 80;
+
 export const DOSE_FORMS = [
   'tablet',
   'capsule',
@@ -98,6 +100,13 @@ export const supplementSchema = z.object({
   id: idSchema,
   catalogId: idSchema.nullable(),
   name: z.string(),
+  /** Empty when unknown. */
+  brand: z.string(),
+  /** A GTIN-14 of the product, in any of its pack sizes. */
+  barcode: z
+    .string()
+    .regex(/^\d{14}$/)
+    .nullable(),
   notes: z.string(),
   tint: z.enum(TINTS),
   remindersOn: z.boolean(),
@@ -132,11 +141,14 @@ export type RevisionContent = Omit<
   'effectiveFrom' | 'effectiveUntil' | 'createdAt'
 >;
 
+/** The fields that the editor sets and that no revision holds. */
+export type SupplementDetails = Pick<
+  Supplement,
+  'catalogId' | 'name' | 'brand' | 'barcode' | 'notes' | 'tint' | 'remindersOn'
+>;
+
 /** The validated output of the editor. */
-export interface SupplementDraft
-  extends
-    Pick<Supplement, 'catalogId' | 'name' | 'notes' | 'tint' | 'remindersOn'>,
-    LowStockThresholds {
+export interface SupplementDraft extends SupplementDetails, LowStockThresholds {
   content: RevisionContent;
   /** A new count. Null stops counting; absent preserves the current count. */
   stockUnits?: Stock['stockUnits'];

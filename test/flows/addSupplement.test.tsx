@@ -31,14 +31,14 @@ describe('the catalog', () => {
   });
 
   it('corrects a misspelled query after the debounce delay', async () => {
-    await fillField('Search by name', 'magnesum');
+    await fillField('Brand, product or ingredient', 'magnesum');
     await advanceTime();
 
     expect(screen.getByText('Magnesium glycinate')).toBeOnTheScreen();
   });
 
   it('prefills the custom editor with a query that has no results', async () => {
-    await fillField('Search by name', 'Grandma’s tonic');
+    await fillField('Brand, product or ingredient', 'Grandma’s tonic');
 
     await pressButtons('Custom supplement');
 

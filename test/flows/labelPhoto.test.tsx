@@ -128,7 +128,7 @@ describe('recognition', () => {
   it('passes the search query to the editor as the name', async () => {
     await openCamera();
     await pressButtons('Back');
-    await fillField('Search by name', 'Morning mix');
+    await fillField('Brand, product or ingredient', 'Morning mix');
 
     await pressButtons('Photo of label', 'Take photo', 'Continue');
 

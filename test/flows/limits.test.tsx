@@ -229,7 +229,7 @@ describe('the editor', () => {
     await renderApp({ profile: { lifeStage: 'pregnant' } });
 
     await pressButtons('Add a supplement');
-    await fillField('Search by name', 'ashwagandha');
+    await fillField('Brand, product or ingredient', 'ashwagandha');
     await pressButtons('Ashwagandha');
 
     expect(

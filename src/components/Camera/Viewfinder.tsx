@@ -10,6 +10,8 @@ interface ViewfinderProps {
   camera: Camera;
   title: string;
   guide: FramingGuideProps;
+  /** Replaces the plain camera view. */
+  preview?: ReactNode;
   /** A message that is shown with or without a camera. */
   notice?: ReactNode;
   footer: ReactNode;
@@ -22,6 +24,7 @@ export function Viewfinder({
   camera: { status, controls, viewProps, toggleTorch, requestAccess },
   title,
   guide,
+  preview,
   notice,
   footer,
   fallbackFooter,
@@ -50,7 +53,9 @@ export function Viewfinder({
           />
         )
       }
-      background={status === 'granted' && <CameraView {...viewProps} />}
+      background={
+        status === 'granted' && (preview ?? <CameraView {...viewProps} />)
+      }
       footer={footer}
     >
       <FramingGuide {...guide}>{notice}</FramingGuide>

@@ -41,6 +41,12 @@ export function CaptureChoices(): ReactElement {
   return (
     <Row gap="xs" align="stretch" style={styles.card}>
       <CaptureTile
+        icon="barcode-scan"
+        title="Scan barcode"
+        subtitle="Finds its label"
+        onPress={() => navigation.navigate('BarcodeScan')}
+      />
+      <CaptureTile
         icon="camera-outline"
         title="Photo of label"
         subtitle="Read on this phone"

@@ -1,43 +1,63 @@
 import type { ReactElement } from 'react';
+import { applyTypedStrength } from '../../domain/catalog/typedStrength';
+import { formatServing } from '../../helpers/label.helper';
 import { formatStrength } from '../../helpers/supplement.helper';
-import { formatCount, joinDetails } from '../../helpers/text.helper';
+import { capitalizeText, formatCount } from '../../helpers/text.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useLocale } from '../../hooks/app/useLocale';
-import type { CatalogItem, CatalogMatch } from '../../types/catalog.type';
+import type { CatalogItem } from '../../types/catalog.type';
 import type { LocaleSettings } from '../../types/services.type';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
 import { Icon } from '../Display/Icon';
 import { ListRow } from '../Display/ListRow';
-import { CATEGORY_NAMES } from './categories';
 import { HighlightedText } from './HighlightedText';
 
-function describeItem(item: CatalogItem, locale: LocaleSettings): string {
+function describeItem(
+  item: CatalogItem,
+  hasTypedStrength: boolean,
+  locale: LocaleSettings,
+): string {
   const strength = formatStrength(item, item.servingSize, locale);
-  const rowCount = item.nutrients.length + item.otherIngredients.length;
-  return joinDetails([
-    CATEGORY_NAMES[item.category],
-    strength ? `typically ${strength}` : formatCount(rowCount, 'ingredient'),
-  ]);
+  if (!strength) {
+    return formatCount(
+      item.nutrients.length + item.otherIngredients.length,
+      'ingredient',
+    );
+  }
+  return hasTypedStrength
+    ? `${strength} in ${formatServing(item, locale)}`
+    : `Typically ${strength}`;
 }
 
 interface CatalogRowProps {
-  match: CatalogMatch;
-  highlightWords: readonly string[];
+  item: CatalogItem;
+  matchedAlias?: string | null;
+  /** A strength in it replaces the item's. */
+  query?: string;
+  /** Makes `query` the name of the new supplement. */
+  keepsTypedName?: boolean;
+  highlightWords?: readonly string[];
 }
 
 export function CatalogRow({
-  match: { item, matchedAlias },
-  highlightWords,
+  item,
+  matchedAlias = null,
+  query = '',
+  keepsTypedName = false,
+  highlightWords = [],
 }: CatalogRowProps): ReactElement {
   const navigation = useAppNavigation();
   const locale = useLocale();
+  const typedItem = applyTypedStrength(item, query);
+  const hasTypedStrength = typedItem !== item;
+  const name = keepsTypedName ? capitalizeText(query) : item.name;
   return (
     <ListRow
       leading={<SupplementAvatar form={item.defaultForm} tint={item.tint} />}
       title={<HighlightedText text={item.name} words={highlightWords} />}
       subtitle={
-        matchedAlias === null ? (
-          describeItem(item, locale)
+        matchedAlias === null || hasTypedStrength ? (
+          describeItem(typedItem, hasTypedStrength, locale)
         ) : (
           <>
             Also called{' '}
@@ -49,7 +69,7 @@ export function CatalogRow({
       onPress={() =>
         navigation.navigate('SupplementEditor', {
           kind: 'catalog',
-          catalogId: item.id,
+          item: { ...typedItem, name },
         })
       }
     />

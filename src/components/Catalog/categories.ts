@@ -9,11 +9,3 @@ export const CATEGORY_OPTIONS: Option<CatalogCategory | null>[] = [
   { value: 'ergogenic', label: 'Performance' },
   { value: 'other', label: 'Other' },
 ];
-
-export const CATEGORY_NAMES: Record<CatalogCategory, string> = {
-  vitamin: 'Vitamin',
-  mineral: 'Mineral',
-  herb: 'Herb',
-  ergogenic: 'Performance',
-  other: 'Other',
-};

@@ -16,6 +16,8 @@ export interface ListRowProps extends Omit<
   'style' | 'children'
 > {
   leading?: ReactNode;
+  /** A line above the title, such as a brand. */
+  overline?: ReactNode;
   title: ReactNode;
   titleColor?: ColorName;
   subtitle?: ReactNode;
@@ -29,6 +31,7 @@ export interface ListRowProps extends Omit<
 
 export function ListRow({
   leading,
+  overline,
   title,
   titleColor,
   subtitle,
@@ -48,6 +51,7 @@ export function ListRow({
     <>
       {leading}
       <Column fills>
+        {Boolean(overline) && <Caption>{overline}</Caption>}
         <AppText variant="bodyStrong" color={titleColor}>
           {title}
         </AppText>

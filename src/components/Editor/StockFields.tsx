@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { needsRecount } from '../../forms/editorForm';
 import { formatUnitFieldLabel } from '../../helpers/fieldLabel.helper';
@@ -9,7 +9,10 @@ import { ControlledTextField } from '../Form/ControlledTextField';
 import { FieldRow } from '../Form/FieldRow';
 import { LowStockField } from '../Stock/LowStockField';
 
-export function StockFields({ editor }: { editor: Editor }): ReactElement {
+export function StockFields({
+  editor,
+  children,
+}: PropsWithChildren<{ editor: Editor }>): ReactElement {
   const { control } = editor.form;
   const [unit, stockUnits] = useWatch({
     control,
@@ -19,6 +22,7 @@ export function StockFields({ editor }: { editor: Editor }): ReactElement {
   const isRecountNeeded = needsRecount(unit, editor.savedValues);
   return (
     <Section title="Stock">
+      {children}
       <FieldRow>
         <ControlledTextField
           control={control}

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import type { LabelReview } from '../../forms/labelReview';
 import { formatServing } from '../../helpers/label.helper';
+import { describeProductLabel } from '../../helpers/product.helper';
 import { formatCount, joinDetails } from '../../helpers/text.helper';
 import { useLocale } from '../../hooks/app/useLocale';
 import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
-import type { RecognizedPhoto } from '../../types/camera.type';
+import type { LabelSource } from '../../types/navigation.type';
 import { PressableArea } from '../Controls/PressableArea';
 import { AppText, Caption } from '../Display/AppText';
 import { SummaryCard } from '../Display/Card';
@@ -13,15 +14,18 @@ import { Column, Row } from '../Layout/Flex';
 
 interface CheckSummaryProps {
   review: LabelReview;
-  /** Empty for pasted text. */
-  photos: readonly RecognizedPhoto[];
+  source: LabelSource;
   onViewPhotos: () => void;
 }
 
-function describeSource(photoCount: number): string {
-  if (photoCount === 0) {
+function describeSource(source: LabelSource): string {
+  if (source.kind === 'product') {
+    return describeProductLabel(source.product);
+  }
+  if (source.kind === 'text') {
     return 'From your text';
   }
+  const photoCount = source.photos.length;
   return photoCount === 1 ? 'From your photo' : `From ${photoCount} photos`;
 }
 
@@ -46,12 +50,12 @@ function describeQuestions(questions: LabelReview['questions']): string {
 
 export function CheckSummary({
   review: { label, questions },
-  photos,
+  source,
   onViewPhotos,
 }: CheckSummaryProps): ReactElement {
   const serving = formatServing(label, useLocale());
   const isCompact = useIsCompactLayout();
-  const [firstPhoto] = photos;
+  const [firstPhoto] = source.kind === 'photos' ? source.photos : [];
   return (
     <SummaryCard>
       <Row gap="card">
@@ -62,10 +66,7 @@ export function CheckSummary({
         )}
         <Column fills>
           <Caption color="onSummarySecondary">
-            {joinDetails([
-              describeSource(photos.length),
-              serving && `in ${serving}`,
-            ])}
+            {joinDetails([describeSource(source), serving && `in ${serving}`])}
           </Caption>
           <AppText variant="heading" color="onSummary">
             {describeRows(label)}

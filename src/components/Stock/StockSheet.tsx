@@ -42,15 +42,20 @@ export type StockSheetMode = keyof typeof MODES;
 
 interface StockSheetProps {
   mode: StockSheetMode;
+  /** Replaces the default amount of a refill. */
+  suggestedUnits?: Decimal | null;
   supplement: Supplement;
   stock: Stock;
+  onRefilled?: () => void;
   onClose: () => void;
 }
 
 export function StockSheet({
   mode,
+  suggestedUnits,
   supplement,
   stock,
+  onRefilled,
   onClose,
 }: StockSheetProps): ReactElement {
   const dispatch = useAppDispatch();
@@ -66,7 +71,9 @@ export function StockSheet({
     resolver: zodResolver(z.object({ units: unitsSchema })),
     defaultValues: {
       units: toFieldText(
-        isRefill ? getDefaultRefillUnits(supplement, stock) : stockUnits,
+        isRefill
+          ? (suggestedUnits ?? getDefaultRefillUnits(supplement, stock))
+          : stockUnits,
         locale,
       ),
     },
@@ -74,13 +81,15 @@ export function StockSheet({
 
   const submitUnits = useRunOnce(({ units }: { units: Decimal }) => {
     onClose();
-    dispatch(changeStock(supplement.id, units)).then(
-      () =>
-        showToast({
-          message: `${formatUnits(units, servingUnitLabel, locale)} ${outcome}`,
-        }),
-      showChangeFailedToast,
-    );
+    dispatch(changeStock(supplement.id, units))
+      .then(onRefilled)
+      .then(
+        () =>
+          showToast({
+            message: `${formatUnits(units, servingUnitLabel, locale)} ${outcome}`,
+          }),
+        showChangeFailedToast,
+      );
   });
   const subtitle =
     stockUnits === null

@@ -21,12 +21,12 @@ export interface ProductColumn {
   rows: StructuredRow[];
 }
 
-function findNutrientId(name: string): string | null {
+export function findNutrientId(name: string): string | null {
   return identifyNutrient(parseName(name).baseName)?.nutrientId ?? null;
 }
 
 /** The nutrients that `label` accepts or asks about. */
-export function listLabelNutrientIds({
+function listLabelNutrientIds({
   nutrients,
   questions,
 }: Pick<ParsedLabel, 'nutrients' | 'questions'>): string[] {

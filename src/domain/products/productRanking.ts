@@ -59,3 +59,14 @@ export function rankProducts(
   const firstLabels = new Set(uniqBy(rankedProducts, getProductKey));
   return partition(rankedProducts, product => firstLabels.has(product)).flat();
 }
+
+/** True when another of `products` has the brand and name of `product`. */
+export function hasNamesake(
+  product: ProductSummary,
+  products: readonly ProductSummary[],
+): boolean {
+  return products.some(
+    ({ id, brand, name }) =>
+      id !== product.id && brand === product.brand && name === product.name,
+  );
+}

@@ -3,6 +3,7 @@ import type { ClockReading } from '../../types/primitive.type';
 import type {
   RevisionContent,
   Supplement,
+  SupplementDetails,
   SupplementDraft,
 } from '../../types/supplement.type';
 import { addDays, getEarlierDate } from '../common/localDate';
@@ -14,19 +15,16 @@ import {
 } from './pastDateChanges';
 import { addRevision, getLatestRevision, getRevisionOnDate } from './revisions';
 
-type Details = Pick<
-  Supplement,
-  'catalogId' | 'name' | 'notes' | 'tint' | 'remindersOn'
->;
-
-function getDetails({
+export function getDetails({
   catalogId,
   name,
+  brand,
+  barcode,
   notes,
   tint,
   remindersOn,
-}: SupplementDraft): Details {
-  return { catalogId, name, notes, tint, remindersOn };
+}: SupplementDetails): SupplementDetails {
+  return { catalogId, name, brand, barcode, notes, tint, remindersOn };
 }
 
 /** The first revision is effective from today, or from an earlier start date. */

@@ -146,7 +146,7 @@ function renderSupplementRow(
     labelRows.length > 0 &&
     renderHtml`<small>in ${formatUnits(servingSize, servingUnitLabel, format.locale)}</small>`;
   return renderHtml`<tr>
-    <th scope="row">${supplement.name}${renderChanges(summary, range, format)}</th>
+    <th scope="row">${supplement.name}${supplement.brand !== '' && renderHtml`<small>${supplement.brand}</small>`}${renderChanges(summary, range, format)}</th>
     <td>${isLongLabel ? `${labelRows.length} ingredients, listed below` : label}${serving}</td>
     <td>${renderSchedule(revision, format)}</td>
     <td>${renderAdherence(summary, format)}</td>

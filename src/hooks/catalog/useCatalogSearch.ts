@@ -1,44 +1,49 @@
 import { useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 import {
-  listCommonItems,
+  searchCatalogFuzzyIgnoringBrand,
+  searchCatalogIgnoringBrand,
+} from '../../domain/catalog/brandedQuery';
+import {
   searchCatalog,
   searchCatalogFuzzy,
 } from '../../domain/catalog/catalogSearch';
-import type { CatalogCategory, CatalogMatch } from '../../types/catalog.type';
+import type { CatalogMatch } from '../../types/catalog.type';
 
-/** Spelling correction waits for a pause, so that typing never waits for it. */
+/** Spelling correction is debounced, so that it never delays a keystroke. */
 const FUZZY_SEARCH_DELAY_MS = 200;
 
-interface CatalogSearch {
-  /** `pending` means that nothing matches as typed, and spelling is yet to be checked. */
-  kind: 'common' | 'exact' | 'pending' | 'corrected';
+export interface CatalogSearch {
+  /** `branded` ignores words of the query. `pending` means no match before the spelling is checked. */
+  kind: 'exact' | 'corrected' | 'branded' | 'pending';
   matches: CatalogMatch[];
 }
 
-/** `category` filters the list of a blank `query`. A search covers every category. */
-export function useCatalogSearch(
+function runCatalogSearch(
   query: string,
-  category: CatalogCategory | null,
+  correctsSpelling: boolean,
 ): CatalogSearch {
+  const exactMatches = searchCatalog(query, null);
+  if (exactMatches.length > 0) {
+    return { kind: 'exact', matches: exactMatches };
+  }
+  const correctedMatches = correctsSpelling
+    ? searchCatalogFuzzy(query, null)
+    : [];
+  if (correctedMatches.length > 0) {
+    return { kind: 'corrected', matches: correctedMatches };
+  }
+  const brandedMatches = searchCatalogIgnoringBrand(query);
+  if (brandedMatches.length > 0) {
+    return { kind: 'branded', matches: brandedMatches };
+  }
+  return correctsSpelling
+    ? { kind: 'branded', matches: searchCatalogFuzzyIgnoringBrand(query) }
+    : { kind: 'pending', matches: [] };
+}
+
+export function useCatalogSearch(query: string): CatalogSearch {
   const [debouncedQuery] = useDebounce(query, FUZZY_SEARCH_DELAY_MS);
   const isSettled = debouncedQuery === query;
-  return useMemo(() => {
-    if (query.trim() === '') {
-      return {
-        kind: 'common',
-        matches: listCommonItems(category).map(item => ({
-          item,
-          matchedAlias: null,
-        })),
-      };
-    }
-    const matches = searchCatalog(query, null);
-    if (matches.length > 0) {
-      return { kind: 'exact', matches };
-    }
-    return isSettled
-      ? { kind: 'corrected', matches: searchCatalogFuzzy(query, null) }
-      : { kind: 'pending', matches };
-  }, [query, category, isSettled]);
+  return useMemo(() => runCatalogSearch(query, isSettled), [query, isSettled]);
 }

@@ -1,17 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { useForm, type FieldPathByValue } from 'react-hook-form';
-import { getCatalogItem } from '../../domain/catalog/catalog';
 import { createEditorSchema, type EditorForm } from '../../forms/editorForm';
 import {
   getCatalogValues,
   getCustomValues,
   getParsedLabelValues,
+  getProductValues,
   getSupplementValues,
   type EditorValues,
 } from '../../forms/editorValues';
-import { createAmountSchema } from '../../forms/numberFields';
+import { createAmountSchema, toFieldText } from '../../forms/numberFields';
 import { getQuantitiesInUnit } from '../../forms/unitChange';
+import type { LabelRows } from '../../helpers/label.helper';
 import type { RootState } from '../../store/rootReducer';
 import {
   requireSupplement,
@@ -42,11 +43,13 @@ function getInitialValues(
   const context = { today: selectToday(state), locale, defaultTint };
   switch (source.kind) {
     case 'custom':
-      return getCustomValues(source.name, context);
+      return getCustomValues(source, context);
     case 'catalog':
-      return getCatalogValues(getCatalogItem(source.catalogId), context);
+      return getCatalogValues(source.item, context);
     case 'label':
-      return getParsedLabelValues(source.name, source.label, context);
+      return getParsedLabelValues(source, source.label, context);
+    case 'product':
+      return getProductValues(source, context);
     case 'existing':
       return getSupplementValues(
         requireSupplement(state, source.supplementId),
@@ -65,6 +68,9 @@ export interface Editor {
   changeUnit: (unit: ServingUnitLabel) => void;
   /** Copies a valid serving size to each dose that the user has not set. */
   updateDefaultDoses: (servingSizeText: string) => void;
+  /** Copies the amounts and units of `label`, whose rows are those of the form. */
+  setLabelAmounts: (label: LabelRows) => void;
+  setPackSize: (unitsText: string) => void;
   /** Calls `onValid` with the draft, or shows the errors. */
   submitForm: (onValid: (draft: SupplementDraft) => void) => Promise<void>;
 }
@@ -124,14 +130,32 @@ export function useEditorForm(source: EditorSource): Editor {
     });
   };
 
+  const setLabelAmounts = (label: LabelRows): void => {
+    for (const listName of ['nutrients', 'otherIngredients'] as const) {
+      label[listName].forEach(({ amount, unit }, index) => {
+        form.setValue(`content.${listName}.${index}.unit`, unit);
+        setFieldText(
+          `content.${listName}.${index}.amount`,
+          toFieldText(amount, locale),
+        );
+      });
+    }
+  };
+
   const { nutrients, otherIngredients } = defaultValues.content;
   return {
     form,
     savedValues,
     isLabelCollapsed:
+      source.kind === 'product' ||
+      defaultValues.brand !== '' ||
       nutrients.length + otherIngredients.length > MAX_INLINE_ROW_COUNT,
     changeUnit,
     updateDefaultDoses,
+    setLabelAmounts,
+    setPackSize: unitsText => {
+      setFieldText('stockUnits', unitsText);
+    },
     submitForm: onValid => {
       refreshStartDate();
       return form.handleSubmit(onValid)();

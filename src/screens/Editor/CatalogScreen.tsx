@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useDebounce } from 'use-debounce';
-import { CatalogResults } from '../../components/Catalog/CatalogResults';
+import { CatalogStart } from '../../components/Catalog/CatalogStart';
+import { SearchResults } from '../../components/Catalog/SearchResults';
 import { SearchField } from '../../components/Form/SearchField';
 import { Column } from '../../components/Layout/Flex';
 import { Screen } from '../../components/Layout/Screen';
@@ -12,21 +13,25 @@ const RESULTS_DELAY_MS = 32;
 export function CatalogScreen(): ReactElement {
   const [query, setQuery] = useState('');
   // Not `useDeferredValue`: a virtualized list fails when a scroll interrupts its render.
-  const [listedQuery] = useDebounce(query, RESULTS_DELAY_MS);
+  const [listedQuery] = useDebounce(query.trim(), RESULTS_DELAY_MS);
   return (
     <Screen
       header={
         <Column gap="sm">
           <StackHeader title="Add a supplement" />
           <SearchField
-            label="Search by name"
+            label="Brand, product or ingredient"
             query={query}
             onChange={setQuery}
           />
         </Column>
       }
     >
-      <CatalogResults query={listedQuery} />
+      {listedQuery === '' ? (
+        <CatalogStart />
+      ) : (
+        <SearchResults query={listedQuery} />
+      )}
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ export function LabelCheckScreen({
   route,
   navigation,
 }: ScreenProps<'LabelCheck'>): ReactElement {
-  const { name, source } = route.params;
+  const { source, ...identity } = route.params;
   const photos = source.kind === 'photos' ? source.photos : [];
   const hasPhotos = photos.length > 0;
   usePhotoCleanup(photos);
@@ -37,13 +37,13 @@ export function LabelCheckScreen({
 
   const viewPhotos = (): void => setIsViewingPhotos(true);
   const openCamera = (earlierPhotos: RecognizedPhoto[]): void =>
-    navigation.navigate('LabelPhoto', { name, earlierPhotos });
+    navigation.navigate('LabelPhoto', { ...identity, earlierPhotos });
   const submitLabel = (): void => {
     if (review.questions.every(({ answer }) => answer)) {
       navigation.navigate('SupplementEditor', {
-        kind: 'label',
+        ...identity,
+        ...(source.kind === 'product' ? source : { kind: 'label' }),
         label: review.label,
-        name,
       });
     } else {
       setSubmitCount(submitCount + 1);
@@ -69,7 +69,7 @@ export function LabelCheckScreen({
       footer={<Button label="Continue" onPress={submitLabel} />}
       submitCount={submitCount}
     >
-      <CheckSummary review={review} photos={photos} onViewPhotos={viewPhotos} />
+      <CheckSummary review={review} source={source} onViewPhotos={viewPhotos} />
       {hasPhotos && isPoorlyRead(parsedLabel) && (
         <Banner
           tone="warning"

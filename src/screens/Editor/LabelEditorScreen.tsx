@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { Button } from '../../components/Controls/Button';
 import { LabelFields } from '../../components/Editor/LabelFields';
+import { ControlledTextField } from '../../components/Form/ControlledTextField';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
 import { hasLabelErrors } from '../../forms/editorForm';
@@ -38,6 +39,12 @@ export function LabelEditorScreen({
       footer={<Button label="Done" onPress={submitLabel} />}
       submitCount={submitCount}
     >
+      <ControlledTextField
+        control={control}
+        name="brand"
+        label="Brand"
+        placeholder="Optional"
+      />
       <LabelFields editor={editor} />
     </ScrollScreen>
   );

@@ -37,7 +37,7 @@ export function LabelPhotoScreen({
   route,
   navigation,
 }: ScreenProps<'LabelPhoto'>): ReactElement {
-  const { name, earlierPhotos } = route.params;
+  const { earlierPhotos, ...identity } = route.params;
   const { photos } = useServices();
   const camera = useCamera();
   const { isBusy, photoUri, progress, failure, readPhoto } =
@@ -46,7 +46,7 @@ export function LabelPhotoScreen({
       // Without an open check to return to, `popTo` replaces this screen with one.
       photo =>
         navigation.popTo('LabelCheck', {
-          name,
+          ...identity,
           source: { kind: 'photos', photos: [...earlierPhotos, photo] },
         }),
     );
@@ -95,7 +95,7 @@ export function LabelPhotoScreen({
             <Button
               variant="text"
               label="Paste the text instead"
-              onPress={() => navigation.replace('PasteLabel', { name })}
+              onPress={() => navigation.replace('PasteLabel', identity)}
             />
           )}
         </>

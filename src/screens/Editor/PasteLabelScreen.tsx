@@ -29,7 +29,7 @@ export function PasteLabelScreen({
   const reviewLabel = handleSubmit(({ label }) =>
     navigation.navigate('LabelCheck', {
       source: { kind: 'text', label },
-      name: route.params.name,
+      ...route.params,
     }),
   );
   return (

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
+import { StrengthChoices } from '../../components/Catalog/StrengthChoices';
 import { CollapsedLabel } from '../../components/Editor/CollapsedLabel';
 import { CorrectionSheet } from '../../components/Editor/CorrectionSheet';
 import { EditorFooter } from '../../components/Editor/EditorFooter';
@@ -14,9 +15,11 @@ import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
 import { LimitWarningBanner } from '../../components/Nutrients/LimitWarningBanner';
 import { MissingLimitBanner } from '../../components/Nutrients/MissingLimitBanner';
+import { PackSizeChoices } from '../../components/Products/PackSizeChoices';
 import { ScheduleEditor } from '../../components/Schedule/ScheduleEditor';
 import { DeleteSupplementButton } from '../../components/Supplements/DeleteSupplementButton';
 import { LifeStageCautions } from '../../components/Supplements/LifeStageCautions';
+import { describeProductLabel } from '../../helpers/product.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useDraftChecks } from '../../hooks/editor/useDraftChecks';
@@ -25,10 +28,18 @@ import type { Editor } from '../../hooks/editor/useEditorForm';
 import { selectSupplement } from '../../store/selectors/baseSelectors';
 import type { EditorSource } from '../../types/navigation.type';
 
-const SOURCE_TEXTS: Partial<Record<EditorSource['kind'], string>> = {
-  catalog: 'Typical amounts · check your own label',
-  label: 'From the label you checked',
-};
+function describeSource(source: EditorSource, brand: string): string {
+  switch (source.kind) {
+    case 'catalog':
+      return 'Typical amounts · check your own label';
+    case 'label':
+      return 'From the label you checked';
+    case 'product':
+      return `${describeProductLabel(source.product)} · check it matches`;
+    default:
+      return brand;
+  }
+}
 
 interface SupplementEditorScreenProps {
   source: EditorSource;
@@ -49,6 +60,7 @@ export function SupplementEditorScreen({
   );
   const { control } = editor.form;
   const { isDirty, submitCount } = useFormState({ control });
+  const brand = useWatch({ control, name: 'brand' });
   const checks = useDraftChecks(editor.form, supplement?.id);
   const [isFinished, setIsFinished] = useState(false);
   const finishEditing = (): void => setIsFinished(true);
@@ -91,10 +103,13 @@ export function SupplementEditorScreen({
         cautions={checks.cautions}
         lifeStage={checks.lifeStage}
       />
+      {source.kind === 'catalog' && (
+        <StrengthChoices item={source.item} editor={editor} />
+      )}
       {editor.isLabelCollapsed ? (
         <CollapsedLabel
           control={control}
-          sourceText={SOURCE_TEXTS[source.kind]}
+          sourceText={describeSource(source, brand)}
           onEdit={onEditLabel}
         />
       ) : (
@@ -104,7 +119,11 @@ export function SupplementEditorScreen({
       <MissingLimitBanner references={checks.references} />
       <ScheduleEditor control={control} supplement={supplement} />
       <Deferred>
-        <StockFields editor={editor} />
+        <StockFields editor={editor}>
+          {source.kind === 'product' && (
+            <PackSizeChoices product={source.product} editor={editor} />
+          )}
+        </StockFields>
         <PreferencesSection control={control} />
         {supplement && (
           <DeleteSupplementButton

@@ -20,8 +20,12 @@ export function AboutScreen(): ReactElement {
         text="Totals cover only the supplements you enter. Food, drinks and medicines are neither counted nor checked, so a total below a limit doesn’t show that your whole intake is below it."
       />
       <TextCard
+        title="Products and barcodes"
+        text="Branded products come from the Dietary Supplement Label Database of the NIH Office of Dietary Supplements, which is in the public domain and stored in this app. It holds US labels as they were printed when recorded, so compare them with your bottle. NIH has not tested the products and does not endorse Vitasprig."
+      />
+      <TextCard
         title="The catalog and tips"
-        text="Catalog amounts are typical ones, so check your own label. Each tip names the body or study behind it. Both were written by an AI model and have not been reviewed by a clinician."
+        text="Catalog amounts are typical ones, so check your own label. They are the most common on real labels, where there are enough of those. The other amounts and the tips were written by an AI model and have not been reviewed by a clinician. Each tip names the body or study behind it."
       />
       <TextCard
         title="Your privacy"

@@ -18,6 +18,7 @@ import { listLifeStageCautions } from '../../domain/safety/lifeStageCautions';
 import { getLatestRevision } from '../../domain/supplements/revisions';
 import { formatUnits } from '../../helpers/number.helper';
 import { formatStrength } from '../../helpers/supplement.helper';
+import { joinDetails } from '../../helpers/text.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import {
@@ -67,9 +68,10 @@ export function SupplementDetailScreen({
         isLarge
         supplement={supplement}
         form={revision.form}
-        subtitle={
-          strength ? `${strength} in ${serving}` : `${serving} per serving`
-        }
+        subtitle={joinDetails([
+          supplement.brand,
+          strength ? `${strength} in ${serving}` : `${serving} per serving`,
+        ])}
       />
       <LifeStageCautions
         cautions={listLifeStageCautions(

@@ -55,6 +55,8 @@ function convertSupplement(source: Version1Supplement): Supplement {
       'createdAt',
       'updatedAt',
     ]),
+    brand: '',
+    barcode: null,
     revisions: source.revisions.map(({ status, ...revision }) => ({
       ...revision,
       effectiveUntil: null,

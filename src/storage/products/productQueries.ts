@@ -5,6 +5,7 @@ import {
 } from '../../domain/products/productLabel';
 import type { ParsedLabel } from '../../types/label.type';
 import type {
+  BarcodeLookup,
   Gtin,
   ProductDatabase,
   ProductSummary,
@@ -82,6 +83,29 @@ export async function findProductsByBarcode(
     labelYear: record.barcode_year,
     packSizes: record.pack_size ? [record.pack_size] : [],
   }));
+}
+
+export async function listProductBarcodes(
+  database: ProductDatabase,
+  productId: number,
+): Promise<Gtin[]> {
+  const records = await selectRecords<{ digits: Gtin }>(
+    database,
+    "SELECT printf('%014d', gtin) AS digits FROM barcode WHERE product_id = ?",
+    [productId],
+  );
+  return records.map(({ digits }) => digits);
+}
+
+export async function lookUpBarcode(
+  database: ProductDatabase,
+  barcode: Gtin,
+): Promise<BarcodeLookup> {
+  const products = await findProductsByBarcode(database, barcode);
+  const barcodeLists = await Promise.all(
+    products.map(({ id }) => listProductBarcodes(database, id)),
+  );
+  return { products, relatedBarcodes: barcodeLists.flat() };
 }
 
 /** Indexed words with the initial and about the length of `word`, and in more products. Most frequent first. */

@@ -32,6 +32,7 @@ export const PRODUCT_SCHEMA = [
     pack_size TEXT,
     PRIMARY KEY (gtin, product_id)
   ) WITHOUT ROWID`,
+  'CREATE INDEX barcode_by_product ON barcode (product_id)',
   `CREATE TABLE word (
     text TEXT PRIMARY KEY,
     product_count INTEGER NOT NULL

@@ -4,6 +4,7 @@ import {
   findClosestWords,
   getMaxEditDistance,
 } from '../../domain/common/spelling';
+import { parseBarcode } from '../../domain/products/barcode';
 import {
   createQueryTerms,
   formatMatchExpression,
@@ -19,6 +20,7 @@ import type {
   ProductSummary,
 } from '../../types/product.type';
 import {
+  findProductsByBarcode,
   findProductsByExpression,
   listSpellingCandidates,
 } from './productQueries';
@@ -94,11 +96,18 @@ async function findApproximateProducts(
   return [];
 }
 
-/** The products whose brand, name, form and strength hold the words of `query`, in any order. */
+/** The products whose brand, name, form and strength hold the words of `query` in any order, or whose barcode it is. */
 export async function searchProducts(
   database: ProductDatabase,
   query: string,
 ): Promise<ProductMatches> {
+  const barcode = parseBarcode(query);
+  if (barcode) {
+    return {
+      products: await findProductsByBarcode(database, barcode),
+      isApproximate: false,
+    };
+  }
   const words = splitProductWords(query).slice(0, MAX_WORD_COUNT);
   const products = await findLiteralProducts(database, words);
   return products.length > 0

@@ -3,6 +3,7 @@ import { isClockBehind } from '../../domain/schedule/clockCorrection';
 import { isOngoing } from '../../domain/schedule/dueDays';
 import { sortByName } from '../../helpers/supplement.helper';
 import type { LocalDate, LocalDateTime } from '../../types/primitive.type';
+import type { Gtin } from '../../types/product.type';
 import type { Profile } from '../../types/profile.type';
 import type { Stock } from '../../types/stock.type';
 import type { Supplement } from '../../types/supplement.type';
@@ -80,6 +81,17 @@ export function requireSupplement(
 }
 
 /** For thunks that are only dispatched after onboarding. */
+/** The undeleted supplement with the earliest of `barcodes` that any has. */
+export function selectSupplementByBarcode(
+  state: RootState,
+  barcodes: readonly Gtin[],
+): Supplement | undefined {
+  const supplements = selectListedSupplements(state);
+  return barcodes.flatMap(barcode =>
+    supplements.filter(supplement => supplement.barcode === barcode),
+  )[0];
+}
+
 export function requireProfile({ profile }: RootState): Profile {
   if (!profile) {
     throw new Error('state.profile is null: onboarding is incomplete');
