@@ -17,6 +17,8 @@ async function measureCatalog(): Promise<void> {
     );
   }
   const connection = new sqlite.Database(DATABASE_PATH, { readOnly: true });
+  // Otherwise every query locks the file again and discards the page cache.
+  connection.exec('PRAGMA locking_mode = EXCLUSIVE');
   const database: ProductDatabase = {
     selectRows: async (sql, parameters) => connection.all(sql, parameters),
   };

@@ -1,7 +1,7 @@
-import { getCatalogItem } from '../../src/domain/catalog/catalog';
 import { createId } from '../../src/helpers/id.helper';
 import type { LocalDate, LocalTime } from '../../src/types/primitive.type';
 import type { Supplement } from '../../src/types/supplement.type';
+import { getFixtureItem } from './fixtureItems';
 
 export interface SupplementFixtureOptions {
   catalogId: string;
@@ -27,7 +27,7 @@ export function createCatalogSupplement(
   }: SupplementFixtureOptions,
   startDate: LocalDate,
 ): Supplement {
-  const item = getCatalogItem(catalogId);
+  const item = getFixtureItem(catalogId);
   const { servingUnitLabel, servingSize, nutrients, otherIngredients } = item;
   const doseSlots = times.map(time => ({
     id: createId(),

@@ -82,12 +82,12 @@ function findNutrientAmount(
 
 function findIngredientAmount(
   row: OtherIngredient,
-  label: ParsedLabel,
+  candidates: readonly OtherIngredient[],
 ): Decimal | null {
   const rowStems = splitStems(row.name).filter(
     stem => !OPTIONAL_STEM.test(stem),
   );
-  const stated = label.otherIngredients.find(({ name }) => {
+  const stated = candidates.find(({ name }) => {
     const stems = splitStems(parseName(name).baseName);
     return (
       rowStems.every(stem => stems.includes(stem)) &&
@@ -118,10 +118,12 @@ function isComparable(product: ProductSummary, item: CatalogItem): boolean {
     [product, item].every(({ servingUnitLabel }) =>
       PILL_UNITS.includes(servingUnitLabel ?? ''),
     );
-  const rowCount = getRowCount(item);
+  // A template keeps its serving: multivitamins of several tablets are another kind of product.
   return (
     hasSameUnit &&
-    (rowCount > MAX_SIMPLE_ROW_COUNT || !isCombination(product, item))
+    (getRowCount(item) > MAX_SIMPLE_ROW_COUNT
+      ? product.servingSize === item.servingSize
+      : !isCombination(product, item))
   );
 }
 
@@ -146,9 +148,16 @@ export async function listLabelSamples(
     isComparable(product, item),
   )) {
     const label = await loadProductLabel(database, id);
+    // Further down a label, the same name is that of a minor component.
+    const mainIngredients = label.otherIngredients.slice(
+      0,
+      item.otherIngredients.length,
+    );
     const amounts = [
       ...item.nutrients.map(row => findNutrientAmount(row, label, isTemplate)),
-      ...item.otherIngredients.map(row => findIngredientAmount(row, label)),
+      ...item.otherIngredients.map(row =>
+        findIngredientAmount(row, mainIngredients),
+      ),
     ];
     if (
       servingSize &&

@@ -1,27 +1,27 @@
 import isDeepEqual from 'fast-deep-equal';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { setItemAmounts } from '../../domain/catalog/catalog';
+import { getCatalogItem, setItemAmounts } from '../../domain/catalog/catalog';
 import { parsePartialLabel } from '../../forms/editorForm';
 import { listLabelLines } from '../../helpers/label.helper';
 import { formatUnits } from '../../helpers/number.helper';
 import { useLocale } from '../../hooks/app/useLocale';
 import type { Editor } from '../../hooks/editor/useEditorForm';
-import type { CatalogItem } from '../../types/catalog.type';
 import { ChipGroup } from '../Controls/ChipGroup';
 import { Field } from '../Form/Field';
 
 interface StrengthChoicesProps {
-  item: CatalogItem;
+  catalogId: string;
   editor: Editor;
 }
 
-/** The amounts that are common on real labels. Hidden once the rows differ from those of `item`, which a choice would replace. */
+/** The amounts that are common on real labels. Hidden once the rows differ from the catalog's, which a choice would replace. */
 export function StrengthChoices({
-  item,
+  catalogId,
   editor,
 }: StrengthChoicesProps): ReactElement | null {
   const locale = useLocale();
+  const item = getCatalogItem(catalogId);
   const content = useWatch({ control: editor.form.control, name: 'content' });
   const lines = listLabelLines(parsePartialLabel(content, locale), locale);
   const names = listLabelLines(item, locale).map(({ name }) => name);

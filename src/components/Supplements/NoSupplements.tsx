@@ -44,16 +44,18 @@ export function NoSupplements({
         />
         <Row wraps gap="xs" justify="center" rowGap="none">
           {SUGGESTIONS.map(({ catalogId, label }) => {
-            const { defaultForm, tint } = getCatalogItem(catalogId);
+            const item = getCatalogItem(catalogId);
             return (
               <Chip
                 key={catalogId}
                 label={label}
-                leading={<DoseFormArtwork form={defaultForm} tint={tint} />}
+                leading={
+                  <DoseFormArtwork form={item.defaultForm} tint={item.tint} />
+                }
                 onPress={() =>
                   navigation.navigate('SupplementEditor', {
                     kind: 'catalog',
-                    catalogId,
+                    item,
                   })
                 }
               />

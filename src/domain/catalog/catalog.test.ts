@@ -37,6 +37,8 @@ describe('CATALOG_ITEMS', () => {
       servingUnitLabel: z.enum(SERVING_UNIT_LABELS),
       servingSize: decimalSchema.regex(/[1-9]/),
       tint: z.enum(TINTS),
+      measuredLabelCount: z.int().min(20).optional(),
+      commonAmounts: z.array(z.array(decimalSchema)).max(4).optional(),
       nutrients: z.array(z.strictObject(nutrientAmountSchema.shape)),
       otherIngredients: z.array(z.strictObject(otherIngredientSchema.shape)),
     });
@@ -89,6 +91,19 @@ describe('CATALOG_ITEMS', () => {
     );
 
     expect(invalidRows).toEqual([]);
+  });
+
+  it('has its own amounts among its commonAmounts', () => {
+    const invalidItems = CATALOG_ITEMS.filter(
+      ({ nutrients, otherIngredients, commonAmounts }) => {
+        const key = [...nutrients, ...otherIngredients]
+          .map(row => row.amount)
+          .join();
+        return commonAmounts?.every(amounts => amounts.join() !== key);
+      },
+    );
+
+    expect(invalidItems).toEqual([]);
   });
 
   it('refers only to known nutrients', () => {
@@ -175,8 +190,8 @@ describe('getCatalogItem', () => {
   it('returns the item with that id', () => {
     expect(getCatalogItem('magnesium-glycinate')).toMatchObject({
       name: 'Magnesium glycinate',
-      servingSize: '2',
-      nutrients: [{ nutrientId: 'magnesium', amount: '200', unit: 'mg' }],
+      servingSize: '1',
+      nutrients: [{ nutrientId: 'magnesium', amount: '100', unit: 'mg' }],
     });
   });
 

@@ -27,9 +27,9 @@ export function splitSearchWords(text: string): string[] {
     .filter(Boolean);
 }
 
-/** Removes a plural or possessive ending. */
+/** Removes a plural or possessive ending. Other words of four letters are names, such as `Tums`. */
 export function stemWord(word: string): string {
-  return word.replace(/(...)s$/, '$1');
+  return word.replace(/(.{4}|^(?:cap|eye|gel|hip|kid|men|oil|tab))s$/, '$1');
 }
 
 /** Removes numbers, `LABEL_DETAIL_WORDS` (the last may be half typed) and plural endings. */

@@ -9,6 +9,8 @@ const OPTIONAL_STEMS = [
   ),
 ].map(stemWord);
 
+const ABBREVIATION = /^[a-z]{3,5}$/;
+
 export interface QueryTerm {
   word: string;
   isPrefix: boolean;
@@ -23,7 +25,7 @@ function canBePrefix(word: string, previousWord?: string): boolean {
   );
 }
 
-/** With `prefixes` set to `all`, a word before the last is a prefix only from three letters. */
+/** With `prefixes` set to `all`, a word before the last is a prefix only if it can be an abbreviation. */
 export function createQueryTerms(
   words: readonly string[],
   prefixes: 'none' | 'last' | 'all',
@@ -32,7 +34,7 @@ export function createQueryTerms(
     const isIncluded =
       index === words.length - 1
         ? prefixes !== 'none'
-        : prefixes === 'all' && /^[a-z]{3}/.test(word);
+        : prefixes === 'all' && ABBREVIATION.test(word);
     return {
       word,
       isPrefix: isIncluded && canBePrefix(word, words[index - 1]),

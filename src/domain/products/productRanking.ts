@@ -8,29 +8,39 @@ import { splitStems } from './productWords';
 const OTHER_BRAND_PENALTY = 4;
 /** A product line in the brand says less about the product than a word of its name. */
 const BRAND_WORD_PENALTY = 0.25;
+const MAX_SHORT_WORD_LENGTH = 2;
+/** Words of a name that people leave out of a query. */
+const IMPLIED_STEM = /^(\d|vitamin$)/;
+
+/** `naturemade` matches the stem `nature`, and `d` the stem `d3`. */
+function matchesTerm(
+  stem: string,
+  { word, isPrefix, corrections }: QueryTerm,
+): boolean {
+  return word.length > MAX_SHORT_WORD_LENGTH || isPrefix
+    ? stem.startsWith(stemWord(word)) ||
+        corrections.includes(stem) ||
+        (stem.length > MAX_SHORT_WORD_LENGTH && word.includes(stem))
+    : stem === word || stem.replace(/\d+$/, '') === word;
+}
 
 /** Lower is better: the words of `product` that the query lacks, and the reverse. */
 function calculatePenalty(
   product: ProductSummary,
   terms: readonly QueryTerm[],
 ): number {
-  const matchesTerm = (stem: string, term: QueryTerm): boolean =>
-    stem.startsWith(stemWord(term.word)) ||
-    term.corrections.includes(stem) ||
-    (stem.length > 2 && term.word.includes(stem));
   const isSurplus = (stem: string): boolean =>
-    stem !== 'vitamin' && !terms.some(term => matchesTerm(stem, term));
+    !terms.some(term => matchesTerm(stem, term));
   const brandStems = splitStems(product.brand);
   const nameStems = uniq(splitStems(product.name));
-  const missingTerms = terms.filter(
-    term =>
-      ![...brandStems, ...nameStems].some(stem => matchesTerm(stem, term)),
-  );
+  const stems = [...brandStems, ...nameStems];
   return (
-    (isSurplus(brandStems[0] ?? '') ? OTHER_BRAND_PENALTY : 0) +
-    brandStems.filter(isSurplus).length * BRAND_WORD_PENALTY +
-    nameStems.filter(stem => !/^\d/.test(stem) && isSurplus(stem)).length +
-    missingTerms.length
+    (isSurplus(brandStems[0] ?? '')
+      ? OTHER_BRAND_PENALTY
+      : brandStems.filter(isSurplus).length * BRAND_WORD_PENALTY) +
+    nameStems.filter(stem => !IMPLIED_STEM.test(stem) && isSurplus(stem))
+      .length +
+    terms.filter(term => !stems.some(stem => matchesTerm(stem, term))).length
   );
 }
 
@@ -49,10 +59,12 @@ export function rankProducts(
   products: readonly ProductSummary[],
   terms: readonly QueryTerm[],
 ): ProductSummary[] {
+  // `vitamin d` does not ask for a brand that starts with Vitamin.
+  const specificTerms = terms.filter(({ word }) => word !== 'vitamin');
   const rankedProducts = sortBy(
     products.map(product => ({
       product,
-      penalty: calculatePenalty(product, terms),
+      penalty: calculatePenalty(product, specificTerms),
     })),
     ['penalty'],
   ).map(({ product }) => product);

@@ -3,6 +3,8 @@ import { splitSearchWords, stemWord } from '../common/searchWords';
 
 /** Units and conjunctions, which are neither indexed nor searched. */
 const STOP_WORDS = 'iu g mg mcg ug ml and with plus the of for by'.split(' ');
+const GROUPING_SEPARATOR = /(\d)(?:,| (?=000))(?=\d{3}(?!\d))/g;
+const INITIALISM = /\b[a-z](?:\.[a-z]\b)+/gi;
 const VITAMIN_CODE = /^([bdk])\d+$/;
 /** A word this short is also indexed joined to its neighbor: `Co Q` as `coq`. */
 const MAX_FRAGMENT_LENGTH = 2;
@@ -16,11 +18,12 @@ const SYNONYM_GROUPS = [
   ['coq', 'coenzymeq'],
 ];
 
-/** The searchable words of a query or a name. `5,000` is `5000`. */
+/** The searchable words of a query or a name. `5,000` is `5000`, and `O.N.E.` is `one`. */
 export function splitProductWords(text: string): string[] {
-  return splitSearchWords(
-    text.replace(/(\d)(?:,| (?=000))(?=\d{3}(?!\d))/g, '$1'),
-  )
+  const joinedText = text
+    .replace(GROUPING_SEPARATOR, '$1')
+    .replace(INITIALISM, letters => letters.replaceAll('.', ''));
+  return splitSearchWords(joinedText)
     .filter(word => !STOP_WORDS.includes(word))
     .map(word => word.replaceAll(',', '.'));
 }

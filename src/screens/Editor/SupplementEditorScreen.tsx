@@ -104,7 +104,7 @@ export function SupplementEditorScreen({
         lifeStage={checks.lifeStage}
       />
       {source.kind === 'catalog' && (
-        <StrengthChoices item={source.item} editor={editor} />
+        <StrengthChoices catalogId={source.item.id} editor={editor} />
       )}
       {editor.isLabelCollapsed ? (
         <CollapsedLabel

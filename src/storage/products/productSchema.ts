@@ -42,7 +42,7 @@ export const PRODUCT_SCHEMA = [
     content = '',
     detail = none,
     columnsize = 0,
-    prefix = '1 2 3',
+    prefix = '1 2 3 4 5',
     tokenize = "ascii tokenchars '.'"
   )`,
 ];

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { FakeProductDatabase } from '../../../dev/fakes/FakeProductDatabase';
+import { INVENTED_LABELS } from '../../../dev/products/inventedLabels';
 import { searchProducts } from './productSearch';
 
 const database = new FakeProductDatabase();
@@ -38,6 +39,8 @@ describe('searchProducts', () => {
       'Melatonin 3 mg',
     ],
     ['a name without its spaces', 'okapis coq10', 'Co Q-10 100 mg'],
+    ['a barcode', '4 99000 00006 4', 'Prenatal Multi + DHA'],
+    ['an initialism with points', 'fernhill D.H.A.', 'Prenatal Multi + DHA'],
     ['an accent', 'fërnhill fish', 'Fish Oil 1200 mg'],
   ])('matches %s literally', async (_name, query, expectedName) => {
     expect(await searchProducts(database, query)).toMatchObject({
@@ -65,6 +68,14 @@ describe('searchProducts', () => {
       'Vitamin D3 2000 IU',
       'D3 Gummies',
     ]);
+  });
+
+  it('does not read "Tums" as the plural of a word', async () => {
+    const otherDatabase = new FakeProductDatabase([
+      { ...INVENTED_LABELS[0], name: 'Tum Soother' },
+    ]);
+
+    expect((await searchProducts(otherDatabase, 'Tums')).products).toEqual([]);
   });
 
   it('has results at every keystroke of a full name', async () => {
