@@ -12,7 +12,7 @@ import {
   selectOption,
   tapControl,
 } from './support/actions';
-import { test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 test('a new user pastes a label, logs it and finds the totals after a reload', async ({
   page,
@@ -124,4 +124,21 @@ test('Save scrolls to the first error', async ({ page }) => {
   await pressButtons(page, 'Save');
 
   await expect(page.getByRole('alert')).toBeInViewport();
+});
+
+test('a scanned product is scheduled in four taps', async ({ page }) => {
+  await openApp(page, 'scenario=no-supplements&barcode=499000000064');
+
+  await pressButtons(
+    page,
+    'Add a supplement',
+    'Scan barcode',
+    'Add this',
+    'Save',
+  );
+
+  await openTab(page, 'Today');
+  await expect(
+    getControl(page, 'checkbox', 'Prenatal Multi + DHA'),
+  ).toBeVisible();
 });

@@ -60,6 +60,7 @@ export const SUPPLEMENT_SEQUENCES: Record<string, StateSequence> = {
   async editor(page, inspectState) {
     await openApp(page, 'scenario=sample');
     await pressButtons(page, 'Add a supplement', 'Vitamin D3');
+    await selectOption(page, '5,000');
     await inspectState('limit-warning');
     await selectOption(page, 'Cycle');
     await scrollToText(page, 'Schedule');

@@ -59,9 +59,9 @@ export async function measureFeatures(page: Page) {
   durations['Previous month'] = await measureButton('Previous month');
 
   await pressButtons(page, 'Add a supplement');
-  await getControl(page, 'textbox', 'Search').focus();
+  await getControl(page, 'textbox', 'Brand').focus();
   durations['Search keystroke'] = await measureTyping(page, 'multi');
-  await fillField(page, 'Search', '');
+  await fillField(page, 'Brand', '');
   const catalogRow = page.getByText('26 ingredients').first();
   durations['Open the editor, 26 rows'] = await measureResponse(
     page,

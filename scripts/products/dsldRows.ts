@@ -5,6 +5,7 @@ import {
   isMacronutrientName,
   isOmittedName,
 } from '../../src/domain/label/names/nutrientNames';
+import { CAROTENE, PREFORMED } from '../../src/domain/label/rows/vitaminForms';
 import type { StructuredRow } from '../../src/domain/label/structuredRows';
 import type { Decimal } from '../../src/types/primitive.type';
 import { toDecimal, type DsldQuantity, type DsldRow } from './dsldLabel';
@@ -20,7 +21,6 @@ const MILLION = 1e6;
 const ORGANISM_UNIT = /organism|cell/i;
 const UNSTATED_UNIT = /^(NP|Not Present)$/i;
 const EXACT_OPERATORS = ['=', '~', ''];
-const CAROTENE = /carot[ei]n/i;
 /** `29% as Beta-Carotene`. Group 1 is the number. */
 const CAROTENE_SHARE =
   /([\d.]+) ?% (?:\([^)]*\) )?(?:as |from )?(?:natural )?beta[ -]?carotene/i;
@@ -40,8 +40,11 @@ function listVitaminASources({ notes, forms }: DsldRow): string[] {
   if (share) {
     return [`${share}% beta-carotene`];
   }
+  const names = forms.map(form => form.name);
   const hasUnreadShare = /(?<!100) ?%/.test(notes);
-  return hasUnreadShare ? [] : forms.map(form => form.name);
+  const hasUnlistedSource =
+    PREFORMED.test(notes) && !PREFORMED.test(names.join());
+  return hasUnreadShare || hasUnlistedSource ? [] : names;
 }
 
 function flattenRow(row: DsldRow, depth: number): FlatRow[] {

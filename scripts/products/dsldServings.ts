@@ -45,14 +45,22 @@ const findUnitLabel = memoize(
   (unit: string) => listMeasures(`1 ${unit}`)[0]?.unitLabel ?? null,
 );
 
-/** Null when `notes` state none, or a range. */
+/** Null when `notes` state none, a range, or an estimate such as `about 1/3 tsp`. */
 const findHouseholdMeasure = memoize((notes: string): Measure | null => {
-  const [measure = null, ...otherMeasures] = listMeasures(notes).filter(
-    ({ unitLabel }) => HOUSEHOLD_UNITS.includes(unitLabel ?? ''),
+  const [measure, ...otherMeasures] = uniqWith(
+    listMeasures(notes),
+    isSameMeasure,
+  ).filter(({ unitLabel }) => HOUSEHOLD_UNITS.includes(unitLabel ?? ''));
+  if (!measure) {
+    return null;
+  }
+  const isRange = otherMeasures.some(
+    ({ unitLabel }) => unitLabel === measure.unitLabel,
   );
-  return otherMeasures.some(({ unitLabel }) => unitLabel === measure?.unitLabel)
-    ? null
-    : measure;
+  const isEstimate =
+    !Number.isInteger(Number(measure.count) * 4) ||
+    (measure.unitLabel !== 'scoop' && /about|approx/i.test(notes));
+  return isRange || isEstimate ? null : measure;
 });
 
 export function getStatedForm(label: DsldLabel): DoseForm | undefined {
@@ -90,17 +98,19 @@ export function parseServing(
   if (!quantity || quantity < 0) {
     return null;
   }
-  const statedServing = label.servingSizes.find(
+  const statedServings = label.servingSizes.filter(
     ({ minQuantity, maxQuantity }) =>
       minQuantity === quantity && (maxQuantity || quantity) === quantity,
   );
   const measure = parseMeasure(
     quantity,
-    unit || ((statedServing ?? label.servingSizes[0])?.unit ?? ''),
+    unit || ((statedServings[0] ?? label.servingSizes[0])?.unit ?? ''),
     label,
   );
-  const notes = measure.unitLabel === 'g' ? statedServing?.notes : undefined;
-  return (notes ? findHouseholdMeasure(notes) : null) ?? measure;
+  const notes = statedServings.map(serving => serving.notes).join('; ');
+  return (
+    (measure.unitLabel === 'g' ? findHouseholdMeasure(notes) : null) ?? measure
+  );
 }
 
 /** Each stated serving, and both ends of a range. */

@@ -43,6 +43,7 @@ describe('rows', () => {
 
   it.each([
     ['Vitamin A (Form: as Acetate, and as 40% Beta-Carotene)', '40'],
+    ['Vitamin A (Form: as Beta-Carotene, and Acetate)', undefined],
     ['Vitamin A (Form: as Beta-Carotene)', '100'],
     ['Vitamin A (Form: as Beta-Carotene Note: 40%)', undefined],
   ])('reads the beta-carotene share of "%s" as %s', async (notes, expected) => {
@@ -215,6 +216,18 @@ describe('servings', () => {
     },
   );
 
+  it('keeps grams that are recorded with two numbers of scoops', async () => {
+    const servings = [
+      [2, 'Gram(s)', { notes: '1/2 scoop' }],
+      [2, 'Gram(s)', { notes: '1 scoop' }],
+    ];
+
+    expect(await buildProduct({ servings })).toMatchObject({
+      servingSize: '2',
+      servingUnitLabel: 'g',
+    });
+  });
+
   it('uses the only stated serving for amounts that record none', async () => {
     const product = await buildProduct({
       servings: [[3, 'Capsule(s)']],
@@ -233,6 +246,12 @@ describe('servings', () => {
     ],
     [[1, 'Capsule(s)'], 'Softgel Capsule', [30], 'softgel: 1 softgel of 30'],
     [[2, 'Bear(s)'], 'Gummy or Jelly', [70], 'gummy: 2 gummy of 70'],
+    [
+      [1, 'Gram(s)', { notes: 'about 1/3 tsp' }],
+      'Powder',
+      [250],
+      'powder: 1 g of 250',
+    ],
     [[500, 'mg'], 'Powder', [1, 'Kilogram(s)'], 'powder: 0.5 g of 1000'],
     [
       [60, 'Gram(s)', { notes: '2 scoops' }],

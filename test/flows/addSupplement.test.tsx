@@ -26,7 +26,7 @@ describe('the catalog', () => {
     await openTab('Today');
 
     expect(getDoseRow('Magnesium glycinate')).toHaveTextContent(
-      /2 capsules · 200 mg/,
+      /1 capsule · 100 mg/,
     );
   });
 

@@ -26,9 +26,9 @@ const NATURAL_VITAMIN_E = /\bd[ -]{0,3}(?:alpha|α|a\b)|\brrr\b/i;
 const NATURAL_WORD = /\bnatural\b/i;
 
 /** Provitamin A: beta-carotene and mixed carotenoids. */
-const CAROTENE = /carot[ei]n/i;
+export const CAROTENE = /carot[ei]n/i;
 /** Sources of preformed vitamin A. */
-const PREFORMED = /retin|palmitate|acetate|liver|fish|preformed/i;
+export const PREFORMED = /retin|palmitate|acetate|liver|fish|preformed/i;
 /** Shows that carotene may not be the only source: a number, `including`, or a bracket left open. */
 const PARTIAL_SOURCE = /\d|\b(?:includ|contain|with\b|part)|^\([^)]*$/i;
 /** Separates the sources in a note. A share may also start a source: `acetate 14% as carotene`. */
