@@ -77,7 +77,7 @@ export function BrowserBarcodeScanner({
         fill="url(#bottle)"
       />
       {digits && (
-        <g transform="translate(97.5 162) scale(0.85)">
+        <g transform="translate(97.5 134) scale(0.85)">
           <rect x="-57" y="-27" width="114" height="56" rx="3" fill="white" />
           <path
             d="M-47.5 -3h95"

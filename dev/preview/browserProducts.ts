@@ -13,9 +13,9 @@ const [builtFileUrl] = Object.values(
   }),
 );
 
-/** `mode` is the `products` URL parameter. Browser tests set `VITE_PRODUCTS` as its default. */
+/** `mode` is the `products` URL parameter. Browser tests set `VITE_PRODUCTS`, so that a built file does not affect them. */
 export function getDatabaseUrl(mode: string | null): string | undefined {
-  return (mode ?? import.meta.env.VITE_PRODUCTS) === 'invented'
+  return [mode, import.meta.env.VITE_PRODUCTS].includes('invented')
     ? undefined
     : builtFileUrl;
 }

@@ -16,6 +16,11 @@ export function getBarcodeSelect(): HTMLSelectElement {
   return select;
 }
 
+/** Without text content, which the text queries of browser tests would match. */
+function createOption(label: string, value: string): HTMLOptionElement {
+  return Object.assign(new Option(), { label, value });
+}
+
 /** Lists the invented products when they are in use, and selects the `barcode` URL parameter. */
 export function fillBarcodeSelect(parameters: URLSearchParams): void {
   const labels = getDatabaseUrl(parameters.get('products'))
@@ -24,14 +29,14 @@ export function fillBarcodeSelect(parameters: URLSearchParams): void {
   const selectedBarcode =
     parameters.get('barcode') ?? (labels.length > 0 ? PRENATAL_BARCODE : '');
   const options = [
-    new Option('None', ''),
+    createOption('None', ''),
     ...labels.flatMap(({ brand, name, barcode }) =>
       barcode
-        ? new Option(`${brand} ${shortenName(name)}: ${barcode}`, barcode)
+        ? createOption(`${brand} ${shortenName(name)}: ${barcode}`, barcode)
         : [],
     ),
-    new Option(`Unknown: ${UNKNOWN_BARCODE}`, UNKNOWN_BARCODE),
-    new Option(selectedBarcode),
+    createOption(`Unknown: ${UNKNOWN_BARCODE}`, UNKNOWN_BARCODE),
+    createOption(selectedBarcode, selectedBarcode),
   ];
   const select = getBarcodeSelect();
   select.append(...uniqBy(options, option => option.value));

@@ -70,6 +70,7 @@ export const PRODUCT_SEQUENCES: Record<string, StateSequence> = {
     await inspectState('editor');
     await pressButtons(page, 'Save', 'Add a supplement', 'Scan barcode');
     await page.getByText('Already in your list').waitFor();
+    await page.getByText('DHA saved').waitFor({ state: 'hidden' });
     await inspectState('owned');
     await pressButtons(page, 'Refill');
     await inspectState('refill');

@@ -21,9 +21,12 @@ export function FramingGuide({
   const styles = useStyles();
   return (
     <LimitedFontScale>
-      <Column fills gap="card" justify="center" style={styles.container}>
+      <Column fills gap="card" style={styles.container}>
         <View
-          style={[styles.frame, aspectRatio ? { aspectRatio } : styles.fill]}
+          style={[
+            styles.frame,
+            aspectRatio ? [styles.anchored, { aspectRatio }] : styles.fill,
+          ]}
         >
           {children}
         </View>
@@ -41,6 +44,8 @@ const useStyles = createStylesHook(colors => ({
     pointerEvents: 'none',
   },
   fill: { flex: 1 },
+  // A centered frame would move when the footer's height changes.
+  anchored: { marginTop: '18%' },
   frame: {
     justifyContent: 'flex-end',
     padding: SPACING.xs,

@@ -231,6 +231,7 @@ describe('getHighlightWords', () => {
     ['magn', 'Magnesium glycinate', ['Magn']],
     ['gly mag', 'Magnesium glycinate', ['Mag', 'gly']],
     ['b-12', 'Vitamin B12', ['B12']],
+    ['d3', 'Vitamin D-3', ['D-3']],
     ['st johns', "St. John's wort", ['St', "John's"]],
     ['vit d', 'Infant vitamin D drops', ['vitamin D']],
     ['co q10', 'Coenzyme Q10', ['Co', 'Q10']],

@@ -12,10 +12,18 @@ export function getHighlightWords(query: string): string[] {
     word => word.length > 1 || words.length === 1,
   );
   const possessives = standaloneWords.map(word => word.replace(/\Bs$/, "'s"));
+  const hyphenatedCodes = standaloneWords.map(word =>
+    word.replace(/^([bdk])(?=\d)/, '$1-'),
+  );
   const wordPairs = words
     .slice(1)
     .flatMap((word, index) =>
       [' ', '-', ''].map(separator => [words[index], word].join(separator)),
     );
-  return uniq([...standaloneWords, ...possessives, ...wordPairs]);
+  return uniq([
+    ...standaloneWords,
+    ...possessives,
+    ...hyphenatedCodes,
+    ...wordPairs,
+  ]);
 }
