@@ -26,6 +26,7 @@
       <a href="?camera=error">Camera error</a>
       <a href="?storage=read-error">Read error</a>
       <a href="?storage=write-error">Write error</a>
+      <a href="?scenario=sample&storage=damaged">Damaged row</a>
       <a href="?products=error">Product list error</a>
       <a href="?products=invented">Invented products</a>
       <a href="?">Nothing</a>

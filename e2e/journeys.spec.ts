@@ -1,5 +1,6 @@
 import {
   downloadFile,
+  fillBackupPassword,
   fillField,
   fillProfileStep,
   getControl,
@@ -11,6 +12,7 @@ import {
   pressButtons,
   selectOption,
   tapControl,
+  unlockBackup,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -69,10 +71,10 @@ test('a sheet closes on a tap outside it', async ({ page }) => {
 test('the timing plan clears the conflict on Today', async ({ page }) => {
   await openApp(page, 'scenario=sample');
 
-  await pressButtons(page, '1 change clears', 'Use this plan');
+  await pressButtons(page, 'Some doses are close together', 'Use this plan');
 
   await expect(getControl(page, 'checkbox', 'Calcium')).toHaveAccessibleName(
-    'Calcium citrate, 2:30 PM, 2 tablets · 500 mg',
+    'Calcium citrate, 9:30 PM, 2 tablets · 500 mg',
   );
 });
 
@@ -98,17 +100,19 @@ test('the report lists the supplements', async ({ page }) => {
   );
 });
 
-test('a backup brings the streak back after all data is deleted', async ({
+test('a protected backup restores the streak after all data is deleted', async ({
   page,
 }) => {
   await openApp(page, 'scenario=sample');
   await pressButtons(page, 'Settings', 'Back up and restore');
-  const backupText = await downloadFile(page, 'Back up now');
+  await fillBackupPassword(page);
+  const backupText = await downloadFile(page, 'Save backup');
   await pressButtons(page, 'Back', 'Delete all data');
   await fillField(page, 'Type DELETE', 'DELETE');
   await pressButtons(page, 'Delete everything');
 
   await pickFile(page, 'Restore from a backup', backupText);
+  await unlockBackup(page);
   await page.getByRole('button', { name: 'Restore', exact: true }).click();
   await pressButtons(page, 'Not now');
 

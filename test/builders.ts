@@ -3,6 +3,7 @@ import { mapValues, omit, pick } from 'es-toolkit/object';
 import { buildMonthIndex } from '../src/domain/adherence/adherenceIndex';
 import { getMonth, listDates } from '../src/domain/common/localDate';
 import { changeSupplementStatus } from '../src/domain/schedule/pauses';
+import { listDoseSlots } from '../src/domain/schedule/phases';
 import { UNCOUNTED_STOCK } from '../src/domain/stock/stockCounts';
 import { getRevisionOnDate } from '../src/domain/supplements/revisions';
 import { EMPTY_STATE } from '../src/storage/emptyState';
@@ -10,8 +11,13 @@ import { BACKUP_SLICE_NAMES } from '../src/storage/rowDescriptors';
 import type { AdherenceSource } from '../src/types/adherence.type';
 import type { DoseLog, History } from '../src/types/history.type';
 import type { ClockReading } from '../src/types/primitive.type';
-import type { Profile } from '../src/types/profile.type';
-import type { DoseSlot, Schedule } from '../src/types/schedule.type';
+import { INITIAL_SAFETY_FIELDS, type Profile } from '../src/types/profile.type';
+import type {
+  DoseSlot,
+  LaterPhase,
+  Phase,
+  Schedule,
+} from '../src/types/schedule.type';
 import { stockSchema, type Stock } from '../src/types/stock.type';
 import type {
   NutrientAmount,
@@ -47,8 +53,10 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     followUpMinutes: null,
     lowStockAlertsOn: true,
     namesInNotificationsOn: false,
-    acceptedTotals: {},
+    ...INITIAL_SAFETY_FIELDS,
     lastBackupDate: null,
+    backupNoticeDismissedOn: null,
+    visitQuestions: '',
     ...overrides,
   };
 }
@@ -80,6 +88,19 @@ export function buildSchedule(overrides: Partial<Schedule> = {}): Schedule {
     doseSlots: [buildDoseSlot()],
     ...overrides,
   } as Schedule;
+}
+
+/** By default: one unit daily at 08:00. */
+export function buildLaterPhase(
+  startsAfterDays: number,
+  overrides: Partial<Phase> = {},
+): LaterPhase {
+  return {
+    type: 'daily',
+    doseSlots: [buildDoseSlot()],
+    startsAfterDays,
+    ...overrides,
+  } as LaterPhase;
 }
 
 /** A supplement with its stock, which `buildUserData` separates. */
@@ -191,8 +212,8 @@ export function changeStatusOn(
 
 export function listSlotIds({ revisions }: Supplement): string[] {
   return uniq(
-    revisions.flatMap(
-      ({ schedule }) => schedule?.doseSlots.map(({ id }) => id) ?? [],
+    revisions.flatMap(({ schedule }) =>
+      listDoseSlots(schedule).map(({ id }) => id),
     ),
   );
 }

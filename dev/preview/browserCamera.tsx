@@ -1,3 +1,4 @@
+import type { Event } from '@notifee/react-native';
 import {
   useEffect,
   useImperativeHandle,

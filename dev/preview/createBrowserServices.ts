@@ -5,15 +5,16 @@ import type {
   KeyValueStorage,
   Services,
 } from '../../src/types/services.type';
-import { GERMAN_LOCALE, US_LOCALE } from '../fakes/createFakeServices';
 import { FakeNotifications } from '../fakes/FakeNotifications';
 import { FakePurchase, PURCHASE_OUTCOMES } from '../fakes/FakePurchase';
 import { BrowserBarcodeScanner } from './BrowserBarcodeScanner';
+import { GERMAN_LOCALE, US_LOCALE } from '../fakes/locales';
 import {
   BrowserCameraView,
   browserPhotos,
   createBrowserCamera,
 } from './browserCamera';
+import { browserCrypto } from './browserCrypto';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import {
   browserFileSystem,
@@ -23,7 +24,7 @@ import {
 import { BrowserPdfViewer } from './BrowserPdfViewer';
 import { createBrowserProductDatabase } from './browserProducts';
 import { browserImageRecognition } from './browserRecognition';
-import { seedStorage } from './seedStorage';
+import { damageStorage, seedStorage } from './seedStorage';
 
 const clock: Clock = {
   getTimestamp: () => Date.now(),
@@ -67,6 +68,9 @@ export async function createBrowserServices(
     scenario: parameters.get('scenario'),
     isLocked: purchaseOutcome !== undefined,
   });
+  if (parameters.get('storage') === 'damaged') {
+    await damageStorage(storage);
+  }
 
   const notifications = new FakeNotifications(clock);
   const notificationFault = parameters.get('notifications');
@@ -84,6 +88,7 @@ export async function createBrowserServices(
       getSettings: () => (usesDecimalComma ? GERMAN_LOCALE : US_LOCALE),
     },
     keyValueStorage: injectFault(storage, parameters.get('storage')),
+    loadCrypto: async () => browserCrypto,
     purchase: new FakePurchase(purchaseOutcome),
     fileSystem: browserFileSystem,
     pdfGenerator: browserPdfGenerator,

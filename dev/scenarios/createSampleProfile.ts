@@ -4,10 +4,14 @@ import { createId } from '../../src/helpers/id.helper';
 import { EMPTY_STATE } from '../../src/storage/emptyState';
 import { BACKUP_SLICE_NAMES } from '../../src/storage/rowDescriptors';
 import type { LocalDate } from '../../src/types/primitive.type';
-import type { Profile } from '../../src/types/profile.type';
+import {
+  INITIAL_SAFETY_FIELDS,
+  type Profile,
+} from '../../src/types/profile.type';
 import type { UserData } from '../../src/types/userData.type';
 
 const AGE_IN_DAYS = Math.round(30.5 * 365.25);
+const BACKUP_AGE_IN_DAYS = 80;
 
 /** Female and 30 years old on `today`. */
 export function createSampleProfile(today: LocalDate): Profile {
@@ -22,8 +26,10 @@ export function createSampleProfile(today: LocalDate): Profile {
     followUpMinutes: null,
     lowStockAlertsOn: true,
     namesInNotificationsOn: false,
-    acceptedTotals: {},
-    lastBackupDate: null,
+    ...INITIAL_SAFETY_FIELDS,
+    lastBackupDate: addDays(today, -BACKUP_AGE_IN_DAYS),
+    backupNoticeDismissedOn: null,
+    visitQuestions: '',
   };
 }
 

@@ -1,6 +1,8 @@
 import { DAILY_SEQUENCES } from './dailyStates';
 import { LABEL_SEQUENCES } from './labelStates';
 import { PRODUCT_SEQUENCES } from './productStates';
+import { PLANNING_SEQUENCES } from './planningStates';
+import { SAFETY_SEQUENCES } from './safetyStates';
 import { SETTINGS_SEQUENCES } from './settingsStates';
 import { START_SEQUENCES } from './startStates';
 import { SUPPLEMENT_SEQUENCES } from './supplementStates';
@@ -9,8 +11,10 @@ import { SUPPLEMENT_SEQUENCES } from './supplementStates';
 export const ALL_SEQUENCES = Object.entries({
   ...START_SEQUENCES,
   ...DAILY_SEQUENCES,
+  ...PLANNING_SEQUENCES,
   ...SUPPLEMENT_SEQUENCES,
   ...LABEL_SEQUENCES,
   ...PRODUCT_SEQUENCES,
+  ...SAFETY_SEQUENCES,
   ...SETTINGS_SEQUENCES,
 });

@@ -1,4 +1,4 @@
-import { GERMAN_LOCALE, US_LOCALE } from '../../dev/fakes/createFakeServices';
+import { GERMAN_LOCALE, US_LOCALE } from '../../dev/fakes/locales';
 import { buildNutrientAmount, buildSupplement } from '../../test/builders';
 import { CATALOG_ITEMS } from '../domain/catalog/catalog';
 import { createEditorSchema } from './editorForm';
@@ -102,13 +102,13 @@ describe('createEditorSchema', () => {
     ],
     [
       '366 days on',
-      { schedule: { type: 'cycle', cycleOnDays: '366' } },
-      'cycleOnDays',
+      { schedule: { type: 'cycle', cycleOnCount: '366' } },
+      'cycleOnCount',
     ],
     [
       '0 days off',
-      { schedule: { type: 'cycle', cycleOffDays: '0' } },
-      'cycleOffDays',
+      { schedule: { type: 'cycle', cycleOffCount: '0' } },
+      'cycleOffCount',
     ],
     [
       'an end before the start',

@@ -8,8 +8,10 @@ import type { LocaleSettings } from '../types/services.type';
 import {
   DOSE_FORMS,
   MAX_NAME_LENGTH,
+  MAX_TEXT_LENGTH,
   SERVING_UNIT_LABELS,
   TINTS,
+  type OtherIngredient,
   type RevisionContent,
   type ServingUnitLabel,
   type SupplementDraft,
@@ -22,11 +24,10 @@ import {
   toFieldText,
 } from './numberFields';
 import { createNutrientRowSchema, parseNutrientRow } from './nutrientForm';
+import { createPackSchema } from './packForm';
 import { DESPITE_OTHER_ERRORS } from './refinement';
 import { createScheduleFormSchema } from './scheduleForm';
 import { createStockCountSchema } from './stockForm';
-
-const MAX_TEXT_LENGTH = 2000;
 
 export type EditorForm = UseFormReturn<EditorValues, unknown, SupplementDraft>;
 export type EditorControl = Control<EditorValues, unknown, SupplementDraft>;
@@ -42,6 +43,22 @@ function createTextSchema(maxLength: number): z.ZodString {
     );
 }
 
+function createIngredientRowSchema(
+  locale: LocaleSettings,
+): z.ZodType<
+  OtherIngredient,
+  EditorValues['content']['otherIngredients'][number]
+> {
+  return z.object({
+    name: createTextSchema(MAX_TEXT_LENGTH).min(
+      1,
+      'Enter a name, or remove this row.',
+    ),
+    amount: allowBlank(createAmountSchema(locale)),
+    unit: createTextSchema(MAX_NAME_LENGTH),
+  });
+}
+
 function createContentSchema(
   locale: LocaleSettings,
 ): z.ZodType<RevisionContent, ContentValues> {
@@ -50,16 +67,7 @@ function createContentSchema(
     servingUnitLabel: z.enum(SERVING_UNIT_LABELS),
     servingSize: createAmountSchema(locale),
     nutrients: z.array(createNutrientRowSchema(locale)),
-    otherIngredients: z.array(
-      z.object({
-        name: createTextSchema(MAX_TEXT_LENGTH).min(
-          1,
-          'Enter a name, or remove this row.',
-        ),
-        amount: allowBlank(createAmountSchema(locale)),
-        unit: createTextSchema(MAX_NAME_LENGTH),
-      }),
-    ),
+    otherIngredients: z.array(createIngredientRowSchema(locale)),
     schedule: createScheduleFormSchema(locale),
   });
 }
@@ -73,7 +81,7 @@ export function hasLabelErrors({
   );
 }
 
-/** The label of an unfinished form, without its incomplete nutrient rows and invalid numbers. */
+/** The label of an unfinished form, without its incomplete label rows and invalid numbers. */
 export function parsePartialLabel(
   content: ContentValues,
   locale: LocaleSettings,
@@ -95,19 +103,22 @@ export function parsePartialLabel(
 }
 
 /**
- * The part of an unfinished form that limit checks need: its schedule and its
- * complete nutrient rows. Undefined while the serving size or schedule is invalid.
+ * The part of an unfinished form that the safety check needs: its schedule and its
+ * complete label rows. Undefined while the serving size or schedule is invalid.
  */
 export function parsePartialDraft(
   values: EditorValues,
   locale: LocaleSettings,
 ): SupplementDraft | undefined {
+  const ingredientSchema = createIngredientRowSchema(locale);
   const content = createContentSchema(locale).safeParse({
     ...values.content,
     nutrients: values.content.nutrients.filter(row =>
       parseNutrientRow(row, locale),
     ),
-    otherIngredients: [],
+    otherIngredients: values.content.otherIngredients.filter(
+      row => ingredientSchema.safeParse(row).success,
+    ),
   }).data;
   return (
     content && {
@@ -115,6 +126,7 @@ export function parsePartialDraft(
       stockUnits: null,
       lowStockDays: 0,
       lowStockServings: 0,
+      pack: null,
       content,
     }
   );
@@ -151,6 +163,7 @@ export function createEditorSchema(
       stockUnits: allowBlank(createStockCountSchema(locale)),
       lowStockDays: createDayCountSchema(locale, 0),
       lowStockServings: createDayCountSchema(locale, 0),
+      pack: createPackSchema(locale),
       content: createContentSchema(locale),
     })
     .superRefine(({ content, stockUnits }, context) => {

@@ -26,6 +26,7 @@ import {
 } from '../types/supplement.type';
 import { toFieldText } from './numberFields';
 import { toNutrientValues, type NutrientValues } from './nutrientForm';
+import { toPackValues, type PackValues } from './packForm';
 import {
   createScheduleValues,
   toScheduleValues,
@@ -47,6 +48,7 @@ export interface EditorValues extends SupplementDetails {
   stockUnits: string;
   lowStockDays: string;
   lowStockServings: string;
+  pack: PackValues;
   content: ContentValues;
 }
 
@@ -88,6 +90,7 @@ function createEditorValues(
     stockUnits: '',
     lowStockDays: String(UNCOUNTED_STOCK.lowStockDays),
     lowStockServings: String(UNCOUNTED_STOCK.lowStockServings),
+    pack: toPackValues(null, locale),
     content: {
       form: label.form,
       servingUnitLabel: label.servingUnitLabel,
@@ -143,6 +146,10 @@ export function getParsedLabelValues(
   return {
     ...values,
     stockUnits: toFieldText(containerUnits, context.locale),
+    pack: {
+      ...values.pack,
+      units: toFieldText(containerUnits, context.locale),
+    },
     // Every total depends on the serving size, so an unread one is left blank.
     content: {
       ...values.content,
@@ -168,6 +175,7 @@ export function getProductValues(
     brand: shortenName(product.brand, MAX_NAME_LENGTH),
     tint: TINTS_BY_FORM[form],
     stockUnits: packSizeText,
+    pack: { ...values.pack, units: packSizeText },
     content: { ...values.content, form },
   };
 }
@@ -184,6 +192,7 @@ export function getSupplementValues(
     stockUnits: toFieldText(stock.stockUnits, context.locale),
     lowStockDays: String(stock.lowStockDays),
     lowStockServings: String(stock.lowStockServings),
+    pack: toPackValues(stock.pack, context.locale),
     content: {
       ...content,
       schedule: toScheduleValues(

@@ -1,4 +1,4 @@
-import { US_LOCALE } from '../../dev/fakes/createFakeServices';
+import { US_LOCALE } from '../../dev/fakes/locales';
 import { describePlan } from './plan.helper';
 
 const TODAY = '2027-01-11';

@@ -14,13 +14,19 @@ import { LabelCheckScreen } from '../screens/Editor/LabelCheckScreen';
 import { LabelPhotoScreen } from '../screens/Editor/LabelPhotoScreen';
 import { PasteLabelScreen } from '../screens/Editor/PasteLabelScreen';
 import { HistoryDayScreen } from '../screens/History/HistoryDayScreen';
+import { MedicineScreen } from '../screens/Medicines/MedicineScreen';
+import { MedicineSearchScreen } from '../screens/Medicines/MedicineSearchScreen';
+import { MedicinesScreen } from '../screens/Medicines/MedicinesScreen';
 import { NutrientDetailScreen } from '../screens/Nutrients/NutrientDetailScreen';
 import { OnboardingDisclaimerScreen } from '../screens/Onboarding/OnboardingDisclaimerScreen';
 import { OnboardingNotificationsScreen } from '../screens/Onboarding/OnboardingNotificationsScreen';
 import { OnboardingProfileScreen } from '../screens/Onboarding/OnboardingProfileScreen';
 import { WelcomeScreen } from '../screens/Onboarding/WelcomeScreen';
+import { OrganizerScreen } from '../screens/Planning/OrganizerScreen';
+import { ShoppingListScreen } from '../screens/Planning/ShoppingListScreen';
 import { ReportPreviewScreen } from '../screens/Report/ReportPreviewScreen';
 import { ReportScreen } from '../screens/Report/ReportScreen';
+import { SafetyCheckScreen } from '../screens/Safety/SafetyCheckScreen';
 import { TimingPlannerScreen } from '../screens/Safety/TimingPlannerScreen';
 import { AboutScreen } from '../screens/Settings/AboutScreen';
 import { BackupScreen } from '../screens/Settings/BackupScreen';
@@ -123,8 +129,14 @@ const ROUTES_BY_PHASE: Record<AppPhase, ReactElement> = {
         options={{ presentation: 'transparentModal', animation: 'none' }}
       />
       <Stack.Screen name="StockHistory" component={StockHistoryScreen} />
+      <Stack.Screen name="Organizer" component={OrganizerScreen} />
+      <Stack.Screen name="ShoppingList" component={ShoppingListScreen} />
       <Stack.Screen name="NutrientDetail" component={NutrientDetailScreen} />
       <Stack.Screen name="TimingPlanner" component={TimingPlannerScreen} />
+      <Stack.Screen name="SafetyCheck" component={SafetyCheckScreen} />
+      <Stack.Screen name="Medicines" component={MedicinesScreen} />
+      <Stack.Screen name="MedicineSearch" component={MedicineSearchScreen} />
+      <Stack.Screen name="Medicine" component={MedicineScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />

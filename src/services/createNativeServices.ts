@@ -9,6 +9,7 @@ import {
 } from './barcodeScanner.service';
 import { camera, CameraView } from './camera.service';
 import { clock } from './clock.service';
+import { loadCrypto } from './crypto.service';
 import {
   DialogDateTimeInput,
   InlineDateTimeInput,
@@ -32,6 +33,7 @@ export function createNativeServices(): Services {
     clock,
     locale,
     keyValueStorage: createKeyValueStorage(),
+    loadCrypto,
     notifications,
     purchase: createPurchaseService(),
     pdfGenerator: createPdfGenerator(),

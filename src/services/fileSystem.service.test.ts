@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { fileSystem } from './fileSystem.service';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({

@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { RecognizedPhoto } from './camera.type';
 import type { CatalogItem } from './catalog.type';
 import type { ParsedLabel } from './label.type';
+import type { Medicine } from './medicine.type';
 import type { IntakeBasis } from './nutrient.type';
 import type { LocalDate } from './primitive.type';
 import type { Gtin, ProductSummary } from './product.type';
@@ -68,8 +69,15 @@ export type StackRoutes = {
   SupplementDetail: { supplementId: string };
   HistoryDay: { date: LocalDate };
   StockHistory: { supplementId: string };
+  Organizer: undefined;
+  ShoppingList: undefined;
   NutrientDetail: { nutrientId: string; basis?: IntakeBasis };
   TimingPlanner: undefined;
+  SafetyCheck: undefined;
+  Medicines: undefined;
+  MedicineSearch: { query: string } | undefined;
+  /** The stored medicine, or a new one that is not yet saved. */
+  Medicine: Medicine;
   Settings: undefined;
   EditProfile: undefined;
   About: undefined;

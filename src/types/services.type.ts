@@ -6,6 +6,7 @@ import type {
   ImageRecognition,
   PhotoService,
 } from './camera.type';
+import type { CryptoService } from './crypto.type';
 import type { LocalDate, LocalTime, Timestamp } from './primitive.type';
 import type { ProductDatabase } from './product.type';
 import type { ThemePreference } from './profile.type';
@@ -27,6 +28,10 @@ export interface LocaleSettings {
   /** 0 is Sunday. */
   firstWeekday: number;
   paperSize: PaperSize;
+  /** BCP 47, such as `en-US`. */
+  languageTag: string;
+  /** ISO 4217, such as `USD`. */
+  currencyCode: string;
 }
 
 export interface LocaleService {
@@ -84,6 +89,7 @@ export interface PdfGenerator {
 export interface ShareSheet {
   /** Also resolves when the user cancels: the OS does not confirm delivery. */
   shareFile(file: ExportFile): Promise<void>;
+  shareText(text: string): Promise<void>;
 }
 
 export interface Haptics {
@@ -123,6 +129,7 @@ export interface DeviceServices {
   clock: Clock;
   locale: LocaleService;
   keyValueStorage: KeyValueStorage;
+  loadCrypto: () => Promise<CryptoService>;
   notifications: NotificationService;
   purchase: PurchaseService;
   pdfGenerator: PdfGenerator;

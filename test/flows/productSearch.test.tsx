@@ -89,6 +89,7 @@ describe('a product', () => {
     await selectOption('250 softgels');
 
     expect(getField('In stock')).toHaveDisplayValue('250');
+    expect(getField('A full pack has')).toHaveDisplayValue('250');
   });
 
   it('asks about an amount that contradicts its percentage', async () => {

@@ -13,7 +13,7 @@ import {
 } from '../../src/store/selectors/adherenceSelectors';
 import { selectToday } from '../../src/store/selectors/baseSelectors';
 import { selectTodayDoses } from '../../src/store/selectors/doseSelectors';
-import { readUserData } from '../../src/store/thunks/exportThunks';
+import { readUserData } from '../../src/store/thunks/snapshotThunks';
 import {
   launchInitialApp,
   listDoseLogs,
@@ -101,6 +101,8 @@ it('lowers an earned streak by no edit, pause or deletion, except by an earlier 
         'addSupplement',
         'editSupplement',
         'setStatus',
+        'pauseDates',
+        'resumeDates',
         'acceptTimingPlan',
       ].includes(action.type);
       if (!isPlanChange || action.draftOptions?.startOffset < 0) {

@@ -1,10 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { isPausedOnDate } from '../../domain/schedule/pauses';
+import { getPhasePosition } from '../../domain/schedule/phases';
 import { getLatestRevision } from '../../domain/supplements/revisions';
 import { formatDateInSentence, formatTime } from '../../helpers/date.helper';
 import { formatUnits } from '../../helpers/number.helper';
-import { formatSchedulePattern } from '../../helpers/schedule.helper';
+import { describePauseStatus } from '../../helpers/pause.helper';
+import {
+  formatPhaseDay,
+  formatSchedulePattern,
+} from '../../helpers/schedule.helper';
 import { formatStockForecast } from '../../helpers/stock.helper';
 import {
   insertNonBreakingSpaces,
@@ -15,9 +19,10 @@ import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
 import { selectStock, selectToday } from '../../store/selectors/baseSelectors';
+import { selectSupplementFindings } from '../../store/selectors/safetySelectors';
 import { selectStockForecast } from '../../store/selectors/stockSelectors';
 import type { LocalDate } from '../../types/primitive.type';
-import type { Schedule } from '../../types/schedule.type';
+import type { Phase, Schedule } from '../../types/schedule.type';
 import type { LocaleSettings } from '../../types/services.type';
 import type { Supplement } from '../../types/supplement.type';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
@@ -25,13 +30,11 @@ import { Caption } from '../Display/AppText';
 import { Badge } from '../Display/Badge';
 import { ListRow } from '../Display/ListRow';
 import { Column, Row } from '../Layout/Flex';
+import { getOpenFindingsBadge } from '../Safety/findingStyles';
 
 const MAX_LISTED_TIME_COUNT = 2;
 
-function describeTimes(
-  { doseSlots }: Schedule,
-  locale: LocaleSettings,
-): string {
+function describeTimes({ doseSlots }: Phase, locale: LocaleSettings): string {
   return doseSlots.length > MAX_LISTED_TIME_COUNT
     ? `${doseSlots.length} times`
     : doseSlots.map(({ time }) => formatTime(time, locale)).join(', ');
@@ -45,12 +48,13 @@ function describeSchedule(
   if (schedule?.endDate && schedule.endDate < today) {
     return `Ended ${formatDateInSentence(schedule.endDate, today)}`;
   }
+  const phase = schedule && getPhasePosition(schedule, today).phase;
   return joinDetails([
     schedule &&
       schedule.startDate > today &&
       `Starts ${formatDateInSentence(schedule.startDate, today)}`,
-    formatSchedulePattern(schedule, locale),
-    schedule && describeTimes(schedule, locale),
+    formatPhaseDay(schedule, today) ?? formatSchedulePattern(phase, locale),
+    phase && describeTimes(phase, locale),
   ]);
 }
 
@@ -69,8 +73,11 @@ export const SupplementRow = memo(function SupplementRow({
   const forecast = useAppSelector(state =>
     selectStockForecast(state, supplement.id),
   );
+  const safetyBadge = getOpenFindingsBadge(
+    useAppSelector(state => selectSupplementFindings(state, supplement.id)),
+  );
   const { form, schedule, servingUnitLabel } = getLatestRevision(supplement);
-  const isPaused = isPausedOnDate(supplement, today);
+  const pauseStatus = describePauseStatus(supplement, today);
   const stockFigures = stockUnits && forecast && (
     <Column style={!isCompact && styles.figures}>
       <Caption
@@ -78,7 +85,7 @@ export const SupplementRow = memo(function SupplementRow({
         align={isCompact ? undefined : 'right'}
         color={forecast.isLow ? 'warning' : 'text'}
       >
-        {formatStockForecast(forecast, today)}
+        {insertNonBreakingSpaces(formatStockForecast(forecast, today))}
       </Caption>
       <Caption align={isCompact ? undefined : 'right'}>
         {formatUnits(stockUnits, servingUnitLabel, locale)}
@@ -98,12 +105,17 @@ export const SupplementRow = memo(function SupplementRow({
       }
     >
       {isCompact && stockFigures}
-      {(isPaused || forecast?.isLow) && (
+      {(safetyBadge || pauseStatus !== null || forecast?.isLow) && (
         <Row wraps gap="xs" style={styles.badges}>
+          {safetyBadge && (
+            <Badge {...safetyBadge} icon="shield-alert-outline" />
+          )}
           {forecast?.isLow && (
             <Badge label="Low stock" tone="warning" icon="package-variant" />
           )}
-          {isPaused && <Badge label="Paused" tone="neutral" icon="pause" />}
+          {pauseStatus !== null && (
+            <Badge label={pauseStatus} tone="neutral" icon="pause" />
+          )}
         </Row>
       )}
     </ListRow>

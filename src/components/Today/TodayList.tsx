@@ -10,14 +10,16 @@ import {
   selectTodaySlots,
 } from '../../store/selectors/todaySelectors';
 import type { Dose } from '../../types/history.type';
+import { BackupNotice } from '../Backup/BackupNotice';
 import { DoseSheet } from '../Dose/DoseSheet';
 import { Column } from '../Layout/Flex';
 import { useScrollContentStyle } from '../Layout/Screen';
+import { PregnancyQuestion } from '../Profile/PregnancyQuestion';
 import { ReminderProblemNotice } from '../Reminders/ReminderProblemNotice';
+import { SafetyBanner } from '../Safety/SafetyBanner';
 import { ClockQuestion } from './ClockQuestion';
 import { DoseGroupSection } from './DoseGroupSection';
 import { EarlierToday } from './EarlierToday';
-import { ExcessBanner } from './ExcessBanner';
 import { NutrientTiles } from './NutrientTiles';
 import {
   DayCompleteNotice,
@@ -56,9 +58,11 @@ export function TodayList(): ReactElement {
             <UnsavedChangesNotice />
             <ClockQuestion />
             <TodaySummary />
-            <ExcessBanner />
+            <SafetyBanner />
+            <PregnancyQuestion />
             <ReminderProblemNotice />
             <YesterdayNotice />
+            <BackupNotice />
             {collapsedIds.length > 0 && (
               <EarlierToday
                 doseIds={collapsedIds}

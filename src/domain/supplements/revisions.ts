@@ -1,16 +1,12 @@
+import type { DoseLog } from '../../types/history.type';
+import type { ClockReading, LocalDate } from '../../types/primitive.type';
 import type {
-  ClockReading,
-  Decimal,
-  LocalDate,
-} from '../../types/primitive.type';
-import type {
-  RevisionContent,
   Supplement,
   SupplementRevision,
 } from '../../types/supplement.type';
 import { getEarlierDate } from '../common/localDate';
 
-export function getRevisionAt(
+function getRevisionAt(
   supplement: Supplement,
   index: number,
 ): SupplementRevision {
@@ -26,6 +22,14 @@ export function getRevisionAt(
 /** The revision that an edit starts from. */
 export function getLatestRevision(supplement: Supplement): SupplementRevision {
   return getRevisionAt(supplement, -1);
+}
+
+/** Falls back to the latest revision, which is all that remains of a damaged supplement. */
+export function getLogRevision(
+  supplement: Supplement,
+  { revisionIndex }: DoseLog,
+): SupplementRevision {
+  return supplement.revisions[revisionIndex] ?? getLatestRevision(supplement);
 }
 
 /** The last revision that covers `date`. Undefined before the supplement's first date. */
@@ -62,14 +66,6 @@ export function isInStockUnit(
   return (
     revision.servingUnitLabel === getLatestRevision(supplement).servingUnitLabel
   );
-}
-
-/** The amount that an extra dose starts with: the first slot's, else one serving. */
-export function getDefaultDoseUnits({
-  schedule,
-  servingSize,
-}: RevisionContent): Decimal {
-  return schedule?.doseSlots[0]?.units ?? servingSize;
 }
 
 /** Appends a copy of the latest revision with `changes`, by default effective from `now.date`. */

@@ -1,4 +1,4 @@
-import { escapeHtml } from '../../helpers/text.helper';
+import { escape } from 'es-toolkit/string';
 
 /** HTML that is safe to embed. Only `renderHtml` creates it. */
 export interface Markup {
@@ -10,7 +10,7 @@ type MarkupValue =
 
 function renderValue(value: MarkupValue | undefined): string {
   if (typeof value === 'string' || typeof value === 'number') {
-    return escapeHtml(String(value));
+    return escape(String(value));
   }
   if (!value) {
     return '';
@@ -28,4 +28,22 @@ export function renderHtml(
       .map((literal, index) => literal + renderValue(values[index]))
       .join(''),
   };
+}
+
+/** A self-contained document. Its policy blocks scripts and every request. */
+export function renderDocument(
+  title: string,
+  styles: Markup,
+  body: Markup,
+): string {
+  return renderHtml`<!DOCTYPE html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8">
+        <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+        <title>${title}</title>
+        ${styles}
+      </head>
+      <body>${body}</body>
+    </html>`.html;
 }

@@ -13,12 +13,14 @@ import { DiscardGuard } from '../../components/Form/DiscardGuard';
 import { Deferred } from '../../components/Layout/Deferred';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
-import { LimitWarningBanner } from '../../components/Nutrients/LimitWarningBanner';
-import { MissingLimitBanner } from '../../components/Nutrients/MissingLimitBanner';
-import { PackSizeChoices } from '../../components/Products/PackSizeChoices';
+import {
+  MedicineOffer,
+  openMedicineSearch,
+} from '../../components/Medicines/MedicineOffer';
+import { FindingList } from '../../components/Safety/FindingList';
 import { ScheduleEditor } from '../../components/Schedule/ScheduleEditor';
 import { DeleteSupplementButton } from '../../components/Supplements/DeleteSupplementButton';
-import { LifeStageCautions } from '../../components/Supplements/LifeStageCautions';
+import { PackSizeChoices } from '../../components/Products/PackSizeChoices';
 import { describeProductLabel } from '../../helpers/product.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppSelector } from '../../hooks/app/useAppStore';
@@ -58,12 +60,14 @@ export function SupplementEditorScreen({
       ? selectSupplement(state, source.supplementId)
       : undefined,
   );
-  const { control } = editor.form;
+  const { control, getValues } = editor.form;
   const { isDirty, submitCount } = useFormState({ control });
   const brand = useWatch({ control, name: 'brand' });
   const checks = useDraftChecks(editor.form, supplement?.id);
-  const [isFinished, setIsFinished] = useState(false);
-  const finishEditing = (): void => setIsFinished(true);
+  const [destination, setDestination] = useState<
+    'list' | 'medicineSearch' | null
+  >(null);
+  const finishEditing = (): void => setDestination('list');
   const { submitDraft, correctionQuestion } = useDraftSaving(
     supplement?.id,
     finishEditing,
@@ -71,10 +75,13 @@ export function SupplementEditorScreen({
 
   // Navigation must follow the render that disables the discard guard.
   useEffect(() => {
-    if (isFinished) {
+    if (destination !== null) {
       navigation.popTo('Tabs', { screen: 'Supplements' });
     }
-  }, [isFinished, navigation]);
+    if (destination === 'medicineSearch') {
+      openMedicineSearch(navigation, getValues('name'));
+    }
+  }, [destination, navigation, getValues]);
 
   return (
     <ScrollScreen
@@ -99,10 +106,12 @@ export function SupplementEditorScreen({
         />
       )}
       <NameField control={control} />
-      <LifeStageCautions
-        cautions={checks.cautions}
-        lifeStage={checks.lifeStage}
-      />
+      {!supplement && (
+        <MedicineOffer
+          name={checks.name}
+          onAccept={() => setDestination('medicineSearch')}
+        />
+      )}
       {source.kind === 'catalog' && (
         <StrengthChoices catalogId={source.item.id} editor={editor} />
       )}
@@ -115,9 +124,8 @@ export function SupplementEditorScreen({
       ) : (
         <LabelFields editor={editor} />
       )}
-      <LimitWarningBanner warnings={checks.warnings} />
-      <MissingLimitBanner references={checks.references} />
-      <ScheduleEditor control={control} supplement={supplement} />
+      <FindingList findings={checks.findings} isPreview />
+      <ScheduleEditor form={editor.form} supplement={supplement} />
       <Deferred>
         <StockFields editor={editor}>
           {source.kind === 'product' && (
@@ -132,7 +140,7 @@ export function SupplementEditorScreen({
           />
         )}
       </Deferred>
-      <DiscardGuard hasUnsavedInput={isDirty && !isFinished} />
+      <DiscardGuard hasUnsavedInput={isDirty && destination === null} />
       {correctionQuestion && <CorrectionSheet {...correctionQuestion} />}
     </ScrollScreen>
   );

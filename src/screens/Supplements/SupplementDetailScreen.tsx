@@ -8,13 +8,16 @@ import { ExtraDoseSheet } from '../../components/Dose/ExtraDoseSheet';
 import { SupplementHeading } from '../../components/Dose/SupplementHeading';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
+import {
+  MedicineOffer,
+  openMedicineSearch,
+} from '../../components/Medicines/MedicineOffer';
 import { ScheduleSection } from '../../components/Schedule/ScheduleSection';
 import { StockSection } from '../../components/Stock/StockSection';
 import { LabelSection } from '../../components/SupplementDetail/LabelSection';
+import { SafetySection } from '../../components/SupplementDetail/SafetySection';
 import { TipsSection } from '../../components/SupplementDetail/TipsSection';
 import { DeleteSupplementButton } from '../../components/Supplements/DeleteSupplementButton';
-import { LifeStageCautions } from '../../components/Supplements/LifeStageCautions';
-import { listLifeStageCautions } from '../../domain/safety/lifeStageCautions';
 import { getLatestRevision } from '../../domain/supplements/revisions';
 import { formatUnits } from '../../helpers/number.helper';
 import { formatStrength } from '../../helpers/supplement.helper';
@@ -24,7 +27,6 @@ import { useLocale } from '../../hooks/app/useLocale';
 import {
   selectStock,
   selectSupplement,
-  selectToday,
 } from '../../store/selectors/baseSelectors';
 import type { ScreenProps } from '../../types/navigation.type';
 
@@ -34,12 +36,10 @@ export function SupplementDetailScreen({
 }: ScreenProps<'SupplementDetail'>): ReactElement | null {
   const { supplementId } = route.params;
   const locale = useLocale();
-  const today = useAppSelector(selectToday);
   const supplement = useAppSelector(state =>
     selectSupplement(state, supplementId),
   );
   const stock = useAppSelector(state => selectStock(state, supplementId));
-  const lifeStage = useAppSelector(state => state.profile?.lifeStage ?? 'none');
   const [isLogging, setIsLogging] = useState(false);
   if (!supplement || !stock) {
     return null;
@@ -73,14 +73,11 @@ export function SupplementDetailScreen({
           strength ? `${strength} in ${serving}` : `${serving} per serving`,
         ])}
       />
-      <LifeStageCautions
-        cautions={listLifeStageCautions(
-          { ...supplement, ...revision },
-          lifeStage,
-        )}
-        lifeStage={lifeStage}
+      <MedicineOffer
+        name={supplement.name}
+        onAccept={() => openMedicineSearch(navigation, supplement.name)}
       />
-
+      <SafetySection supplement={supplement} />
       <StockSection supplement={supplement} stock={stock} />
       <ScheduleSection supplement={supplement} />
       <Button

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { DamagedRow } from '../../types/damage.type';
 import type { Timestamp } from '../../types/primitive.type';
 import type {
   NotificationPermissions,
@@ -7,11 +8,15 @@ import type {
 import { stateHydrated } from '../actions';
 import { unlockStateReceived } from './purchaseSlice';
 
-type ReadFailure = 'unreadable' | 'newerFormat';
+/** `unwritable` means that a migration or repair could not be stored. */
+export type ReadFailure =
+  'unreadable' | 'unwritable' | 'newerFormat' | 'damaged';
 
 /** State that lasts for one run of the app. */
 interface SessionState {
   dataStatus: 'loading' | 'ready' | ReadFailure;
+  /** Non-empty while `dataStatus` is `damaged`. */
+  damagedRows: DamagedRow[];
   /** Failed writes since the last successful one. */
   writeFailureCount: number;
   /** When the app store last reported `pending`. Null after any other state. */
@@ -27,6 +32,7 @@ interface SessionState {
 
 const initialState: SessionState = {
   dataStatus: 'loading',
+  damagedRows: [],
   writeFailureCount: 0,
   purchasePendingAt: null,
   isPermissionStepPending: false,
@@ -39,8 +45,14 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    readFailed(state, action: PayloadAction<ReadFailure>) {
-      state.dataStatus = action.payload;
+    readFailed(
+      state,
+      {
+        payload,
+      }: PayloadAction<{ failure: ReadFailure; damagedRows: DamagedRow[] }>,
+    ) {
+      state.dataStatus = payload.failure;
+      state.damagedRows = payload.damagedRows;
     },
     writeFailed(state) {
       state.writeFailureCount += 1;

@@ -14,6 +14,7 @@ import {
   logFirstSlot,
   relaunchStore,
 } from '../../../test/createTestStore';
+import { CapacityError } from '../../helpers/error.helper';
 import type { RootState } from '../rootReducer';
 import {
   selectCurrentStreak,
@@ -22,6 +23,7 @@ import {
 } from '../selectors/adherenceSelectors';
 import { selectListedSupplements } from '../selectors/baseSelectors';
 import { selectDoses, selectTodayDoses } from '../selectors/doseSelectors';
+import { selectTimingPlan } from '../selectors/timingSelectors';
 import { deleteDoseLog } from './doseThunks';
 import {
   acceptTimingPlan,
@@ -249,13 +251,30 @@ describe('acceptTimingPlan', () => {
     });
 
     await Promise.all([
-      store.dispatch(acceptTimingPlan()),
-      store.dispatch(acceptTimingPlan()),
+      store.dispatch(acceptTimingPlan(selectTimingPlan(store.getState()))),
+      store.dispatch(acceptTimingPlan(selectTimingPlan(store.getState()))),
     ]);
 
     expect(selectTodayDoses(store.getState()).map(({ time }) => time)).toEqual([
       '08:00',
-      '10:00',
+      '10:30',
     ]);
   });
+});
+
+it('refuses a supplement that is too large to store, without adding it to the state', async () => {
+  const { store } = await createTestStore();
+  const otherIngredients = Array(1000).fill({
+    name: 'x'.repeat(2000),
+    amount: null,
+    unit: '',
+  });
+
+  await expect(
+    store.dispatch(
+      addSupplement(buildDraft(buildSupplement({ otherIngredients }))),
+    ),
+  ).rejects.toBeInstanceOf(CapacityError);
+
+  expect(store.getState().supplements).toEqual({});
 });

@@ -1,18 +1,21 @@
 import { difference } from 'es-toolkit/array';
 import { getEarlierDate } from '../../domain/common/localDate';
 import { reconcileWithToday } from '../../domain/doses/sameDayChanges';
-import { applyTimingPlan } from '../../domain/safety/timingPlanRevisions';
+import type { TimingPlan } from '../../domain/safety/timing/timingPlanner';
+import { applyTimingPlan } from '../../domain/safety/timing/timingPlanRevisions';
 import { getFirstChangedDate } from '../../domain/schedule/changedDates';
 import {
   clampDraftDates,
   redateSupplement,
 } from '../../domain/schedule/clockCorrection';
 import { changeSupplementStatus } from '../../domain/schedule/pauses';
+import { includeMovedSuccessors } from '../../domain/schedule/successors';
 import {
   createSupplement,
   editSupplement,
 } from '../../domain/supplements/supplementEdits';
 import { createId } from '../../helpers/id.helper';
+import { assertSupplementsFit } from '../../storage/capacity';
 import type { ClockReading, LocalDate } from '../../types/primitive.type';
 import type {
   Supplement,
@@ -30,9 +33,8 @@ import {
   selectSupplement,
 } from '../selectors/baseSelectors';
 import { selectDoseLogs } from '../selectors/doseSelectors';
-import { selectTimingPlan } from '../selectors/timingSelectors';
 import { clockConfirmed } from '../slices/lastChangeSlice';
-import { lowStockThresholdsChanged } from '../slices/stocksSlice';
+import { lowStockThresholdsChanged, packChanged } from '../slices/stocksSlice';
 import { readChangeClock, refreshClock } from './clockThunks';
 import { loadMonthsFrom } from './historyThunks';
 import { commitCount, resetLowStockAlert } from './stockThunks';
@@ -42,6 +44,18 @@ type SupplementChange = (
   state: RootState,
   reading: ClockReading,
 ) => Supplement[];
+
+function listChangedSupplements(
+  change: SupplementChange,
+  state: RootState,
+  reading: ClockReading,
+): Supplement[] {
+  return includeMovedSuccessors(
+    change(state, reading),
+    state.supplements,
+    reading,
+  );
+}
 
 function getChangeStartDate(
   state: RootState,
@@ -67,7 +81,7 @@ const loadAffectedMonths =
     const state = getState();
     const startDate = getChangeStartDate(
       state,
-      change(state, reading),
+      listChangedSupplements(change, state, reading),
       reading.now.date,
     );
     return dispatch(loadMonthsFrom(startDate));
@@ -83,12 +97,14 @@ const commitChange =
     // All data may have been deleted during the read.
     requireProfile(state);
     const todayLogs = selectDoseLogs(state, now.date);
-    const supplements = change(state, reading).map(changed =>
-      reconcileWithToday(selectSupplement(state, changed.id), changed, {
-        now,
-        todayLogs,
-      }),
+    const supplements = listChangedSupplements(change, state, reading).map(
+      changed =>
+        reconcileWithToday(selectSupplement(state, changed.id), changed, {
+          now,
+          todayLogs,
+        }),
     );
+    assertSupplementsFit(state.supplements, supplements);
     dispatch(
       supplementsChanged({
         supplements,
@@ -114,7 +130,7 @@ const saveDraft =
     change: SupplementChange,
   ): AppThunk<Promise<Supplement>> =>
   async (dispatch, getState) => {
-    const { lowStockDays, lowStockServings, stockUnits } = draft;
+    const { lowStockDays, lowStockServings, stockUnits, pack } = draft;
     await dispatch(loadAffectedMonths(change));
     dispatch(commitChange(change));
     dispatch(
@@ -124,6 +140,9 @@ const saveDraft =
         lowStockServings,
       }),
     );
+    if (pack !== undefined) {
+      dispatch(packChanged({ supplementId, pack }));
+    }
     dispatch(
       stockUnits === undefined
         ? resetLowStockAlert(supplementId)
@@ -196,11 +215,11 @@ export const setSupplementReminders = (
     },
   ]);
 
-export const acceptTimingPlan = (): AppThunk =>
+export const acceptTimingPlan = (timingPlan: TimingPlan): AppThunk =>
   changeSupplements((state, reading) => {
     const supplements = selectActiveSupplements(state);
     return difference(
-      applyTimingPlan(supplements, selectTimingPlan(state), reading),
+      applyTimingPlan(supplements, timingPlan, reading),
       supplements,
     );
   });
