@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { ALL_SEQUENCES } from './states/allSequences';
 import { waitForAnimations } from './support/actions';
-import { test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 /** It asks that a keyboard can scroll a region, which a phone does by touch. */
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];

@@ -10,7 +10,7 @@ import {
   renderTextImage,
   waitForLabelCheck,
 } from './support/actions';
-import { test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 const SAMPLE_LABEL_ROWS = [
   'Vitamin A, 900 mcg',

@@ -6,7 +6,7 @@ import {
   pressButtons,
   selectOption,
 } from './support/actions';
-import { test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 // The narrowest phone, less the height of its keyboard.
 test.use({ viewport: { width: 320, height: 360 } });

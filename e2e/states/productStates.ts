@@ -48,7 +48,7 @@ export const PRODUCT_SEQUENCES: Record<string, StateSequence> = {
     await pressButtons(page, 'Add a supplement');
     await enterQuery(page, 'Quillby d3 2000 iu', 'Brands can’t be searched');
     await inspectState('unavailable');
-    await tapControl(page.getByText('Vitamin D3', { exact: true }));
+    await pressButtons(page, 'Vitamin D3 2,000');
     await inspectState('strengths');
   },
 

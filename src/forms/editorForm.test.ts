@@ -16,7 +16,7 @@ const context = {
 } as const;
 
 function parseValues({ content = {}, schedule = {}, ...overrides }) {
-  const values = getCustomValues('Zinc', context);
+  const values = getCustomValues({ name: 'Zinc' }, context);
   return createEditorSchema(US_LOCALE, null).safeParse({
     ...values,
     ...overrides,

@@ -76,7 +76,11 @@ it.each(['scoop', 'teaspoon'])(
 
 it('keeps the quantities of a new supplement', () => {
   expect(
-    getQuantitiesInUnit(getCustomValues('Drops', context), 'mL', null),
+    getQuantitiesInUnit(
+      getCustomValues({ name: 'Drops' }, context),
+      'mL',
+      null,
+    ),
   ).toEqual({
     servingSize: '1',
     stockUnits: '',

@@ -58,6 +58,8 @@ export function createPlaceholderSupplement(
     ...UNCOUNTED_STOCK,
     catalogId: null,
     name,
+    brand: '',
+    barcode: null,
     notes: '',
     tint: 'slate',
     remindersOn: false,

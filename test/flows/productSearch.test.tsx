@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { FakeProductDatabase } from '../../dev/fakes/FakeProductDatabase';
 import { createTestServices } from '../createTestStore';
 import { advanceTime, launchApp, renderApp } from '../renderApp';
@@ -21,6 +21,12 @@ async function launchAndSearch(query: string) {
   const services = await renderApp();
   await enterQuery(query);
   return services;
+}
+
+/** The first match, because the names of later rows also contain this text. */
+async function pressVitaminD3Item() {
+  fireEvent.press(screen.getAllByRole('button', { name: 'Vitamin D3' })[0]);
+  await advanceTime();
 }
 
 function createFailingDatabase() {
@@ -48,7 +54,7 @@ describe('the product database', () => {
       screen.getByText('Brands can’t be searched right now'),
     ).toBeOnTheScreen();
 
-    await pressButtons(/^Vitamin D3$/);
+    await pressVitaminD3Item();
 
     expect(getField('Name')).toHaveDisplayValue('Fernhill d3');
   });
@@ -142,8 +148,9 @@ describe('a generic item', () => {
   it('is prefilled with the typed strength', async () => {
     await launchAndSearch('vitamin d3 5000 iu');
 
-    await pressButtons(/^Vitamin D3$/);
+    await pressVitaminD3Item();
 
+    expect(getField('Name')).toHaveDisplayValue('Vitamin D3');
     expect(getField('Vitamin D amount')).toHaveDisplayValue('5000');
     expect(
       screen.getByRole('button', { name: /^Vitamin D unit.*IU/ }),
@@ -153,14 +160,14 @@ describe('a generic item', () => {
   it('keeps the typed name of an unknown brand', async () => {
     await launchAndSearch('quillby vitamin d');
 
-    await pressButtons(/^Vitamin D3$/);
+    await pressVitaminD3Item();
 
     expect(getField('Name')).toHaveDisplayValue('Quillby vitamin d');
   });
 
   it('replaces amount and unit with a common strength in one tap', async () => {
     await launchAndSearch('vitamin d3 20 mcg');
-    await pressButtons(/^Vitamin D3$/);
+    await pressVitaminD3Item();
 
     await selectOption('5,000 IU');
 

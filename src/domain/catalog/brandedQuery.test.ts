@@ -37,7 +37,10 @@ describe('searchCatalogFuzzyIgnoringBrand', () => {
     );
   });
 
-  it('finds nothing for "Tums"', () => {
-    expect(searchCatalogFuzzyIgnoringBrand('Tums')).toEqual([]);
-  });
+  it.each(['Tums', 'quillby calm', 'quillby sale'])(
+    'finds nothing for "%s"',
+    query => {
+      expect(searchCatalogFuzzyIgnoringBrand(query)).toEqual([]);
+    },
+  );
 });

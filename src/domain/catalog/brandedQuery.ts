@@ -12,6 +12,8 @@ import { correctSpelling } from './searchSpelling';
 
 const MAX_QUERY_WORD_COUNT = 12;
 const MAX_PHRASE_WORD_COUNT = 4;
+/** A shorter word of a brand often resembles an item by chance. */
+const MIN_CORRECTED_WORD_LENGTH = 6;
 /** These start the names of items, and also those of brands and unrelated products. */
 const UNSPECIFIC_WORD =
   /^(.|american|asian|black|bone|daily|essential|green|liquid|mens?|natural|plant|red|sea|st|vitamins?|white|womens?|\d.*)$/;
@@ -65,5 +67,9 @@ export function searchCatalogIgnoringBrand(query: string): CatalogMatch[] {
 
 /** `searchCatalogIgnoringBrand` after correcting each misspelled word. Too slow for every keystroke. */
 export function searchCatalogFuzzyIgnoringBrand(query: string): CatalogMatch[] {
-  return findPhraseMatches(splitQuery(query).map(correctSpelling));
+  return findPhraseMatches(
+    splitQuery(query).map(word =>
+      word.length < MIN_CORRECTED_WORD_LENGTH ? word : correctSpelling(word),
+    ),
+  );
 }

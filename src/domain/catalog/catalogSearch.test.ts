@@ -210,12 +210,18 @@ describe('searchCatalogFuzzy', () => {
     expect(searchFuzzyIds('vitamn b1')).toEqual(['vitamin-b1', 'benfotiamine']);
   });
 
-  it.each(['', 'asdf', 'qwerty', 'zzzz', 'ibuprofen', 'codeine', 'Tums'])(
-    'finds nothing for "%s"',
-    query => {
-      expect(searchFuzzyIds(query)).toEqual([]);
-    },
-  );
+  it.each([
+    '',
+    'asdf',
+    'qwerty',
+    'zzzz',
+    'ibuprofen',
+    'codeine',
+    'Tums',
+    'calm',
+  ])('finds nothing for "%s"', query => {
+    expect(searchFuzzyIds(query)).toEqual([]);
+  });
 
   it('keeps only the given category', () => {
     expect(searchFuzzyIds('magnesum', 'ergogenic')).toEqual(['zma']);
@@ -231,6 +237,7 @@ describe('getHighlightWords', () => {
     ['magn', 'Magnesium glycinate', ['Magn']],
     ['gly mag', 'Magnesium glycinate', ['Mag', 'gly']],
     ['b-12', 'Vitamin B12', ['B12']],
+    ['d3 400 iu', 'Calcium + D3', ['D3']],
     ['d3', 'Vitamin D-3', ['D-3']],
     ['st johns', "St. John's wort", ['St', "John's"]],
     ['vit d', 'Infant vitamin D drops', ['vitamin D']],

@@ -45,7 +45,10 @@ export function correctSpelling(word: string): string {
   // fuse.js counts a transposition as two errors, and also matches substrings of longer words.
   const [closestWord = word] = findClosestWords(word, [
     ...listTranspositions(word).filter(candidate => words.has(candidate)),
-    ...fuse.search(word).map(({ item }) => item),
+    ...fuse
+      .search(word)
+      .map(({ item }) => item)
+      .filter(candidate => getMaxEditDistance(candidate) > 0),
   ]);
   return closestWord;
 }

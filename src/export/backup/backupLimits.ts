@@ -97,7 +97,7 @@ function hasOutOfRangeValue({
 }
 
 function findSupplementViolation(
-  { name, notes, revisions }: Supplement,
+  { name, brand, notes, revisions }: Supplement,
   stock: Stock | undefined,
 ): string | undefined {
   if (name.trim() === '' || isLongerThan(name, MAX_NAME_LENGTH)) {
@@ -106,7 +106,8 @@ function findSupplementViolation(
   if (isLongerThan(notes, MAX_TEXT_LENGTH)) {
     return `the notes of “${name}” are longer than ${MAX_TEXT_LENGTH} characters`;
   }
-  return revisions.some(hasOutOfRangeValue) ||
+  return isLongerThan(brand, MAX_NAME_LENGTH) ||
+    revisions.some(hasOutOfRangeValue) ||
     isGreaterThan(stock?.stockUnits ?? '0', MAX_RESTORED_STOCK_UNITS)
     ? `“${name}” has a value that the app doesn’t accept`
     : undefined;

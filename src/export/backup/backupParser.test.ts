@@ -171,6 +171,7 @@ describe('an unusable file', () => {
       'notes of “Zinc” are longer',
       ({ supplement }) => (supplement.notes = 'x'.repeat(3_000_000)),
     ],
+    ['doesn’t accept', ({ supplement }) => (supplement.brand = 'x'.repeat(81))],
     ['name is empty', ({ supplement }) => (supplement.name = ' ')],
     [
       'doesn’t accept',
