@@ -129,3 +129,20 @@ test('Save scrolls to the first error', async ({ page }) => {
 
   await expect(page.getByRole('alert')).toBeInViewport();
 });
+
+test('a scanned product is scheduled in four taps', async ({ page }) => {
+  await openApp(page, 'scenario=no-supplements&barcode=499000000064');
+
+  await pressButtons(
+    page,
+    'Add a supplement',
+    'Scan barcode',
+    'Add this',
+    'Save',
+  );
+
+  await openTab(page, 'Today');
+  await expect(
+    getControl(page, 'checkbox', 'Prenatal Multi + DHA'),
+  ).toBeVisible();
+});

@@ -8,6 +8,7 @@ import { createPickedFile } from '../dev/fakes/FakeFileServices';
 import { FakePurchase, type PurchaseOutcome } from '../dev/fakes/FakePurchase';
 import { nodeCrypto } from '../dev/fakes/nodeCrypto';
 import { getLatestRevision } from '../src/domain/supplements/revisions';
+import { getDetails } from '../src/domain/supplements/supplementEdits';
 import { serializeBackup } from '../src/export/backup/backupFile';
 import { readBackup, type Backup } from '../src/export/backup/backupParser';
 import { ErrorLog } from '../src/helpers/errorLog.helper';
@@ -132,15 +133,10 @@ export function buildDraft(
   supplement: Supplement,
   contentChanges: Partial<RevisionContent> = {},
 ): SupplementDraft {
-  const { catalogId, name, notes, tint, remindersOn } = supplement;
   const { effectiveFrom, effectiveUntil, createdAt, ...content } =
     getLatestRevision(supplement);
   return {
-    catalogId,
-    name,
-    notes,
-    tint,
-    remindersOn,
+    ...getDetails(supplement),
     lowStockDays: 7,
     lowStockServings: 5,
     content: { ...content, ...contentChanges },

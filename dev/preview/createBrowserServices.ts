@@ -7,6 +7,7 @@ import type {
 } from '../../src/types/services.type';
 import { FakeNotifications } from '../fakes/FakeNotifications';
 import { FakePurchase, PURCHASE_OUTCOMES } from '../fakes/FakePurchase';
+import { BrowserBarcodeScanner } from './BrowserBarcodeScanner';
 import { GERMAN_LOCALE, US_LOCALE } from '../fakes/locales';
 import {
   BrowserCameraView,
@@ -21,6 +22,7 @@ import {
   browserShareSheet,
 } from './browserFiles';
 import { BrowserPdfViewer } from './BrowserPdfViewer';
+import { createBrowserProductDatabase } from './browserProducts';
 import { browserImageRecognition } from './browserRecognition';
 import { damageStorage, seedStorage } from './seedStorage';
 
@@ -100,5 +102,7 @@ export async function createBrowserServices(
     DateTimeInput: BrowserDateTimeInput,
     PdfViewer: BrowserPdfViewer,
     CameraView: BrowserCameraView,
+    BarcodeScanner: BrowserBarcodeScanner,
+    productDatabase: createBrowserProductDatabase(parameters.get('products')),
   };
 }

@@ -1,8 +1,8 @@
-import { getCatalogItem } from '../../src/domain/catalog/catalog';
 import { createId } from '../../src/helpers/id.helper';
 import type { LocalDate, LocalTime } from '../../src/types/primitive.type';
 import type { DoseSlot, SchedulePattern } from '../../src/types/schedule.type';
 import type { Supplement } from '../../src/types/supplement.type';
+import { getFixtureItem } from './fixtureItems';
 
 export interface SupplementFixtureOptions {
   catalogId: string;
@@ -27,7 +27,7 @@ export function createCatalogSupplement(
   }: SupplementFixtureOptions,
   startDate: LocalDate,
 ): Supplement {
-  const item = getCatalogItem(catalogId);
+  const item = getFixtureItem(catalogId);
   const { servingUnitLabel, servingSize, nutrients, otherIngredients } = item;
   const createDoseSlots = (): DoseSlot[] =>
     times.map(time => ({
@@ -40,6 +40,8 @@ export function createCatalogSupplement(
     id: createId(),
     catalogId,
     name: item.name,
+    brand: '',
+    barcode: null,
     notes,
     tint: item.tint,
     remindersOn: true,

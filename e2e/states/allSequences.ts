@@ -1,5 +1,6 @@
 import { DAILY_SEQUENCES } from './dailyStates';
 import { LABEL_SEQUENCES } from './labelStates';
+import { PRODUCT_SEQUENCES } from './productStates';
 import { PLANNING_SEQUENCES } from './planningStates';
 import { SAFETY_SEQUENCES } from './safetyStates';
 import { SETTINGS_SEQUENCES } from './settingsStates';
@@ -13,6 +14,7 @@ export const ALL_SEQUENCES = Object.entries({
   ...PLANNING_SEQUENCES,
   ...SUPPLEMENT_SEQUENCES,
   ...LABEL_SEQUENCES,
+  ...PRODUCT_SEQUENCES,
   ...SAFETY_SEQUENCES,
   ...SETTINGS_SEQUENCES,
 });

@@ -155,6 +155,8 @@ export function createEditorSchema(
     .object({
       catalogId: z.string().nullable(),
       name: createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter a name.'),
+      brand: createTextSchema(MAX_NAME_LENGTH),
+      barcode: z.string().nullable(),
       notes: createTextSchema(MAX_TEXT_LENGTH),
       tint: z.enum(TINTS),
       remindersOn: z.boolean(),

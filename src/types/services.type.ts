@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type {
+  BarcodeScannerProps,
   CameraService,
   CameraViewProps,
   ImageRecognition,
@@ -7,6 +8,7 @@ import type {
 } from './camera.type';
 import type { CryptoService } from './crypto.type';
 import type { LocalDate, LocalTime, Timestamp } from './primitive.type';
+import type { ProductDatabase } from './product.type';
 import type { ThemePreference } from './profile.type';
 import type { PurchaseService } from './purchase.type';
 import type { NotificationService } from './reminder.type';
@@ -122,7 +124,7 @@ export interface PdfViewerProps {
   onError: (error: unknown) => void;
 }
 
-/** The services without a view, which are all that the store needs. */
+/** The services that the store receives. None has a view. */
 export interface DeviceServices {
   clock: Clock;
   locale: LocaleService;
@@ -151,4 +153,6 @@ export interface Services extends DeviceServices {
   DateTimeInput: ComponentType<DateTimeInputProps>;
   PdfViewer: ComponentType<PdfViewerProps>;
   CameraView: ComponentType<CameraViewProps>;
+  BarcodeScanner: ComponentType<BarcodeScannerProps>;
+  productDatabase: ProductDatabase;
 }

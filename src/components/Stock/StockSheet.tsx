@@ -43,6 +43,8 @@ export type StockSheetMode = keyof typeof MODES;
 
 interface StockSheetProps {
   mode: StockSheetMode;
+  /** Replaces the default amount of a refill. */
+  suggestedUnits?: Decimal | null;
   supplement: Supplement;
   stock: Stock;
   onRefilled?: (refill: Refill) => void;
@@ -51,6 +53,7 @@ interface StockSheetProps {
 
 export function StockSheet({
   mode,
+  suggestedUnits,
   supplement,
   stock,
   onRefilled,
@@ -69,7 +72,9 @@ export function StockSheet({
     resolver: zodResolver(z.object({ units: unitsSchema })),
     defaultValues: {
       units: toFieldText(
-        isRefill ? getDefaultRefillUnits(supplement, stock) : stockUnits,
+        isRefill
+          ? (suggestedUnits ?? getDefaultRefillUnits(supplement, stock))
+          : stockUnits,
         locale,
       ),
     },

@@ -103,6 +103,8 @@ describe('searchCatalog', () => {
     ['b 12', 'vitamin-b12'],
     ['vit d', 'vitamin-d3'],
     ['vit. E', 'vitamin-e'],
+    ['vitamine d', 'vitamin-d3'],
+    ['vitamina b12', 'vitamin-b12'],
     ['vitd3', 'vitamin-d3'],
     ['d3k2', 'vitamin-d3-k2'],
     ['st johns', 'st-johns-wort'],
@@ -171,7 +173,7 @@ describe('searchCatalog', () => {
     expect(searchIds('magn', 'ergogenic')).toEqual(['zma']);
   });
 
-  it.each(['', '  ', '(*', '5000 iu', 'magnesum'])(
+  it.each(['', '  ', '(*', '5000 iu', 'magnesum', 'Tums'])(
     'finds nothing for "%s"',
     query => {
       expect(searchIds(query)).toEqual([]);
@@ -194,6 +196,7 @@ describe('searchCatalogFuzzy', () => {
     ['magnesum', 'magnesium-glycinate'],
     ['ashwaganda', 'ashwagandha'],
     ['tumeric', 'turmeric'],
+    ['tumric', 'turmeric'],
     ['zink', 'zinc-picolinate'],
     ['iorn', 'iron-bisglycinate'],
     ['calcuim', 'calcium-citrate'],
@@ -207,12 +210,18 @@ describe('searchCatalogFuzzy', () => {
     expect(searchFuzzyIds('vitamn b1')).toEqual(['vitamin-b1', 'benfotiamine']);
   });
 
-  it.each(['', 'asdf', 'qwerty', 'zzzz', 'ibuprofen', 'codeine'])(
-    'finds nothing for "%s"',
-    query => {
-      expect(searchFuzzyIds(query)).toEqual([]);
-    },
-  );
+  it.each([
+    '',
+    'asdf',
+    'qwerty',
+    'zzzz',
+    'ibuprofen',
+    'codeine',
+    'Tums',
+    'calm',
+  ])('finds nothing for "%s"', query => {
+    expect(searchFuzzyIds(query)).toEqual([]);
+  });
 
   it('keeps only the given category', () => {
     expect(searchFuzzyIds('magnesum', 'ergogenic')).toEqual(['zma']);
@@ -228,6 +237,8 @@ describe('getHighlightWords', () => {
     ['magn', 'Magnesium glycinate', ['Magn']],
     ['gly mag', 'Magnesium glycinate', ['Mag', 'gly']],
     ['b-12', 'Vitamin B12', ['B12']],
+    ['d3 400 iu', 'Calcium + D3', ['D3']],
+    ['d3', 'Vitamin D-3', ['D-3']],
     ['st johns', "St. John's wort", ['St', "John's"]],
     ['vit d', 'Infant vitamin D drops', ['vitamin D']],
     ['co q10', 'Coenzyme Q10', ['Co', 'Q10']],

@@ -1,4 +1,4 @@
-import { countBy, groupBy, uniqBy } from 'es-toolkit/array';
+import { compact, countBy, groupBy, uniqBy } from 'es-toolkit/array';
 import { getCompletionPercent } from '../../domain/adherence/completion';
 import {
   compareDecimals,
@@ -153,12 +153,13 @@ function renderSupplementRows(
   return periods.map((period, index) => {
     const isWholeRange =
       period.startDate === range.startDate && period.endDate === range.endDate;
-    const details = [
-      ...(isWholeRange ? [] : [formatShortRange(period, format.today)]),
+    const details = compact([
+      supplement.brand,
+      !isWholeRange && formatShortRange(period, format.today),
       ...(period === periods.at(-1)
         ? describePauses(supplement, range, format.today)
         : []),
-    ];
+    ]);
     return renderPeriodRow(
       renderHtml`${supplement.name}${renderDetails(details)}`,
       period,

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
+import { StrengthChoices } from '../../components/Catalog/StrengthChoices';
 import { CollapsedLabel } from '../../components/Editor/CollapsedLabel';
 import { CorrectionSheet } from '../../components/Editor/CorrectionSheet';
 import { EditorFooter } from '../../components/Editor/EditorFooter';
@@ -19,6 +20,8 @@ import {
 import { FindingList } from '../../components/Safety/FindingList';
 import { ScheduleEditor } from '../../components/Schedule/ScheduleEditor';
 import { DeleteSupplementButton } from '../../components/Supplements/DeleteSupplementButton';
+import { PackSizeChoices } from '../../components/Products/PackSizeChoices';
+import { describeProductLabel } from '../../helpers/product.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useDraftChecks } from '../../hooks/editor/useDraftChecks';
@@ -27,10 +30,18 @@ import type { Editor } from '../../hooks/editor/useEditorForm';
 import { selectSupplement } from '../../store/selectors/baseSelectors';
 import type { EditorSource } from '../../types/navigation.type';
 
-const SOURCE_TEXTS: Partial<Record<EditorSource['kind'], string>> = {
-  catalog: 'Typical amounts · check your own label',
-  label: 'From the label you checked',
-};
+function describeSource(source: EditorSource, brand: string): string {
+  switch (source.kind) {
+    case 'catalog':
+      return 'Typical amounts · check your own label';
+    case 'label':
+      return 'From the label you checked';
+    case 'product':
+      return `${describeProductLabel(source.product)} · check it matches`;
+    default:
+      return brand;
+  }
+}
 
 interface SupplementEditorScreenProps {
   source: EditorSource;
@@ -51,6 +62,7 @@ export function SupplementEditorScreen({
   );
   const { control, getValues } = editor.form;
   const { isDirty, submitCount } = useFormState({ control });
+  const brand = useWatch({ control, name: 'brand' });
   const checks = useDraftChecks(editor.form, supplement?.id);
   const [destination, setDestination] = useState<
     'list' | 'medicineSearch' | null
@@ -100,10 +112,13 @@ export function SupplementEditorScreen({
           onAccept={() => setDestination('medicineSearch')}
         />
       )}
+      {source.kind === 'catalog' && (
+        <StrengthChoices catalogId={source.item.id} editor={editor} />
+      )}
       {editor.isLabelCollapsed ? (
         <CollapsedLabel
           control={control}
-          sourceText={SOURCE_TEXTS[source.kind]}
+          sourceText={describeSource(source, brand)}
           onEdit={onEditLabel}
         />
       ) : (
@@ -112,7 +127,11 @@ export function SupplementEditorScreen({
       <FindingList findings={checks.findings} isPreview />
       <ScheduleEditor form={editor.form} supplement={supplement} />
       <Deferred>
-        <StockFields editor={editor} />
+        <StockFields editor={editor}>
+          {source.kind === 'product' && (
+            <PackSizeChoices product={source.product} editor={editor} />
+          )}
+        </StockFields>
         <PreferencesSection control={control} />
         {supplement && (
           <DeleteSupplementButton

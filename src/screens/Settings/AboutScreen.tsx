@@ -25,8 +25,12 @@ export function AboutScreen(): ReactElement {
         text="Totals cover only the supplements you enter. Food, drinks and medicines aren’t counted, so a total below a limit doesn’t show that your whole intake is below it."
       />
       <TextCard
+        title="Products and barcodes"
+        text="Branded products come from the Dietary Supplement Label Database of the NIH Office of Dietary Supplements, which is in the public domain and stored in this app. It holds US labels as they were printed when recorded, so compare them with your bottle. NIH has not tested the products and does not endorse Vitasprig."
+      />
+      <TextCard
         title="The catalog, tips and warnings"
-        text="Catalog amounts are typical ones, so check your own label. Each tip and warning names the body or study behind it. All were written by an AI model and have not been reviewed by a clinician."
+        text="Catalog amounts are typical ones, so check your own label. They are the most common on real labels, where there are enough of those. The other amounts, the tips and the warnings were written by an AI model and have not been reviewed by a clinician. Each tip and warning names the body or study behind it."
       />
       <TextCard
         title="Your privacy"

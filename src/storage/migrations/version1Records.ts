@@ -56,6 +56,8 @@ function convertSupplement(source: Version1Supplement): Supplement {
       'createdAt',
       'updatedAt',
     ]),
+    brand: '',
+    barcode: null,
     revisions: source.revisions.map(({ status, ...revision }) => ({
       ...revision,
       effectiveUntil: null,
