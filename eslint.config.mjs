@@ -20,6 +20,22 @@ const LAYERS = [
   'data',
   'types',
 ];
+/** Directories of `src/domain/`, in the same kind of order. */
+const DOMAIN_LAYERS = [
+  'report',
+  'planning',
+  'products',
+  'catalog',
+  'safety',
+  'label',
+  'adherence',
+  'doses',
+  'stock',
+  'nutrients',
+  'schedule',
+  'supplements',
+  'common',
+];
 /** Native adapters. Only an entry point imports them. */
 const ADAPTER_DIRECTORIES = ['services', 'notifications'];
 const UNSHIPPED_DIRECTORIES = ['dev', 'test', 'e2e', 'benchmarks', 'scripts'];
@@ -89,6 +105,17 @@ export default defineConfig(
       [`src/${layer}/**/*.{ts,tsx}`],
       [
         ...LAYERS.slice(0, index),
+        ...ADAPTER_DIRECTORIES,
+        ...UNSHIPPED_DIRECTORIES,
+      ],
+    ),
+  ),
+  DOMAIN_LAYERS.map((layer, index) =>
+    forbidImports(
+      [`src/domain/${layer}/**/*.ts`],
+      [
+        ...DOMAIN_LAYERS.slice(0, index),
+        ...LAYERS.slice(0, LAYERS.indexOf('domain')),
         ...ADAPTER_DIRECTORIES,
         ...UNSHIPPED_DIRECTORIES,
       ],

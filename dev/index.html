@@ -13,7 +13,9 @@
       <a href="?scenario=first-launch">First launch</a>
       <a href="?scenario=no-supplements">Onboarded and empty</a>
       <a href="?scenario=sample">Sample data</a>
+      <a href="?scenario=sixteen">16 supplements</a>
       <a href="?scenario=large-dataset">Ten years of data</a>
+      <a href="?scenario=version-1">Data of version 1.0</a>
       <b>Simulate</b>
       <a href="?purchase=unlocked">Paywall: success</a>
       <a href="?purchase=cancelled">Paywall: user cancels</a>

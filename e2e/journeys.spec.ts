@@ -146,3 +146,15 @@ test('a scanned product is scheduled in four taps', async ({ page }) => {
     getControl(page, 'checkbox', 'Prenatal Multi + DHA'),
   ).toBeVisible();
 });
+
+test('data of version 1 opens, and keeps a new dose after a reload', async ({
+  page,
+}) => {
+  await openApp(page, 'scenario=version-1', '2027-01-20T09:00:00-05:00');
+  await tapControl(getControl(page, 'checkbox', 'Prenatal'));
+  await openTab(page, 'History');
+
+  await page.reload();
+
+  await expect(getControl(page, 'checkbox', 'Prenatal')).toBeChecked();
+});

@@ -1,5 +1,6 @@
 import { mapValues } from 'es-toolkit/object';
 import { PURCHASE_KEY } from '../../src/storage/rowDescriptors';
+import type { Rows } from '../../src/storage/rows';
 import { serializeUserData } from '../../src/storage/serialization';
 import { readClock } from '../../src/store/thunks/clockThunks';
 import type { Purchase } from '../../src/types/purchase.type';
@@ -8,14 +9,34 @@ import type { UserData } from '../../src/types/userData.type';
 import { createEmptyUserData } from '../scenarios/createSampleProfile';
 import { createLargeScenario } from '../scenarios/largeScenario';
 import { createSampleScenario } from '../scenarios/sampleScenario';
+import { createSixteenScenario } from '../scenarios/sixteenScenario';
 
 /** Null is a fresh install. */
 const SCENARIOS: Record<string, (clock: Clock) => UserData | null> = {
   'first-launch': () => null,
   'no-supplements': clock => createEmptyUserData(readClock(clock).now.date),
   sample: createSampleScenario,
+  sixteen: createSixteenScenario,
   'large-dataset': createLargeScenario,
 };
+
+/** Rows that release 1.0.0 wrote, which the launch migrates. */
+const VERSION_1_SCENARIO = 'version-1';
+
+async function createRows(scenario: string, clock: Clock): Promise<Rows> {
+  if (scenario === VERSION_1_SCENARIO) {
+    return (await import('../../test/fixtures/version1PregnancyStorage.json'))
+      .default;
+  }
+  const createUserData = SCENARIOS[scenario];
+  if (!createUserData) {
+    throw new Error(
+      `Unknown scenario "${scenario}". Expected one of: ${[...Object.keys(SCENARIOS), VERSION_1_SCENARIO].join(', ')}`,
+    );
+  }
+  const userData = createUserData(clock);
+  return userData ? serializeUserData(userData) : {};
+}
 
 /** Sets the cached unlock, and replaces the user data when `scenario` is given. */
 export async function seedStorage(
@@ -24,15 +45,9 @@ export async function seedStorage(
   { scenario, isLocked }: { scenario: string | null; isLocked: boolean },
 ): Promise<void> {
   if (scenario !== null) {
-    const createUserData = SCENARIOS[scenario];
-    if (!createUserData) {
-      throw new Error(
-        `Unknown scenario "${scenario}". Expected one of: ${Object.keys(SCENARIOS).join(', ')}`,
-      );
-    }
-    const userData = createUserData(clock);
+    const rows = await createRows(scenario, clock);
     await storage.removeMany(await storage.getAllKeys());
-    await storage.setMany(userData ? await serializeUserData(userData) : {});
+    await storage.setMany(rows);
   }
   const purchase: Purchase = {
     lifetimeUnlocked: !isLocked,

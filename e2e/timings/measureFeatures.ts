@@ -1,24 +1,37 @@
 import type { Page } from '@playwright/test';
 import {
   downloadFile,
+  fillBackupPassword,
   fillField,
   getControl,
   openTab,
   pickFile,
   pressButtons,
   selectOption,
-  tapControl,
+  unlockBackup,
 } from '../support/actions';
 import {
   measureResponse,
   measureTyping,
   observeOutcome,
+  type Outcome,
 } from './measureResponse';
 
 const CPU_THROTTLING_RATE = 4;
 
-/** The milliseconds that each feature takes, on the data that `page` already holds. */
-export async function measureFeatures(page: Page) {
+const measureButton = (page: Page, name: string, text?: string) =>
+  measureResponse(page, () => pressButtons(page, name), { text });
+const measureTab = (page: Page, name: string, text: string) =>
+  measureResponse(page, () => openTab(page, name), { text });
+const measureText = (page: Page, tappedText: string, outcome: Outcome) =>
+  measureResponse(
+    page,
+    () => page.getByText(tappedText).first().click(),
+    outcome,
+  );
+
+/** Slows the page down, and times each load until Today shows. */
+export async function prepareMeasurement(page: Page) {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setCPUThrottlingRate', {
     rate: CPU_THROTTLING_RATE,
@@ -27,78 +40,110 @@ export async function measureFeatures(page: Page) {
     text: 'Streak',
     startsAtLoad: true,
   });
-  const measureButton = (name: string, text?: string) =>
-    measureResponse(page, () => pressButtons(page, name), { text });
-  const measureTab = (name: string, text: string) =>
-    measureResponse(page, () => openTab(page, name), { text });
-  const durations: Record<string, number> = {};
+}
 
-  durations['Launch'] = await measureResponse(page, () => page.reload());
+// Each function starts on a tab, and returns milliseconds by feature.
+
+export async function measureDailyUse(page: Page) {
   const pendingDose = page.getByRole('checkbox', { checked: false }).first();
-  durations['Log a dose'] = await measureResponse(
-    page,
-    () => pendingDose.click(),
-    { text: 'Undo' },
-  );
-  durations['Undo'] = await measureResponse(
-    page,
-    () => page.getByText('Undo').click(),
-    { text: 'Undo', isPresent: false },
-  );
-  const planNotice = page.getByText('See a better timing plan');
-  durations['Timing planner'] = await measureResponse(
-    page,
-    () => planNotice.click(),
-    { text: 'Use this plan' },
-  );
+  return {
+    Launch: await measureResponse(page, () => page.reload()),
+    'Log a dose': await measureResponse(page, () => pendingDose.click(), {
+      text: 'Undo',
+    }),
+    Undo: await measureText(page, 'Undo', { text: 'Undo', isPresent: false }),
+    'Timing planner': await measureScreen(
+      page,
+      'Some doses are close together',
+      'Keep my times',
+    ),
+    'Nutrients tab': await measureTab(page, 'Nutrients', 'under target'),
+    'Supplements tab': await measureTab(page, 'Supplements', 'Shopping list'),
+    'History tab': await measureTab(page, 'History', 'Upcoming'),
+    'Previous month': await measureButton(page, 'Previous month'),
+  };
+}
+
+async function measureScreen(page: Page, buttonName: string, text: string) {
+  const duration = await measureButton(page, buttonName, text);
   await pressButtons(page, 'Back');
+  return duration;
+}
 
-  durations['Nutrients tab'] = await measureTab('Nutrients', 'under target');
-  durations['Supplements tab'] = await measureTab('Supplements', 'Low stock');
-  durations['History tab'] = await measureTab('History', 'Upcoming');
-  durations['Previous month'] = await measureButton('Previous month');
-
+export async function measureAdding(page: Page) {
+  const durations: Record<string, number> = {};
   await pressButtons(page, 'Add a supplement');
   await getControl(page, 'textbox', 'Brand').focus();
   durations['Search keystroke'] = await measureTyping(page, 'multi');
-  await fillField(page, 'Brand', '');
-  const catalogRow = page.getByText('26 ingredients').first();
-  durations['Open the editor, 26 rows'] = await measureResponse(
+  await fillField(page, 'Brand', 'mossbrook ');
+  durations['Product results'] = await measureResponse(
     page,
-    () => catalogRow.click(),
+    () => page.keyboard.type('i'),
+    { text: 'Daily Probiotic', isPresent: false },
+  );
+  await fillField(page, 'Brand', '');
+  durations['Open the editor, 26 rows'] = await measureText(
+    page,
+    '26 ingredients',
     { text: 'All 26 nutrients' },
   );
-  await pressButtons(page, 'Edit label', 'Add nutrient');
-  for (const nutrientName of ['Choline', 'Boron', 'Sodium', 'Lutein']) {
-    await tapControl(getControl(page, 'checkbox', nutrientName));
-  }
-  await pressButtons(page, 'Add 4 nutrients');
-  await getControl(page, 'textbox', 'Lutein amount').focus();
-  durations['Editor keystroke, 30 rows'] = await measureTyping(page, '12345');
-  await pressButtons(
+  durations['Open the label, 26 rows'] = await measureButton(
     page,
-    'Back',
-    'Back',
-    'Discard',
-    'Back',
-    'Settings',
-    'Report for your doctor',
+    'Edit label',
+    'In each serving',
   );
+  await getControl(page, 'textbox', 'Zinc amount').focus();
+  durations['Editor keystroke'] = await measureTyping(page, '12345');
+  await pressButtons(page, 'Back', 'Back', 'Discard');
+  durations['Scan a barcode'] = await measureScreen(
+    page,
+    'Scan barcode',
+    'Add this',
+  );
+  await pressButtons(page, 'Photo of label');
+  durations['Read a photo'] = await measureScreen(
+    page,
+    'Take photo',
+    'Check the label',
+  );
+  await pressButtons(page, 'Back');
+  return durations;
+}
 
+export async function measureTools(page: Page) {
+  await openTab(page, 'Supplements');
+  return {
+    'Safety check': await measureScreen(page, 'Safety check', 'ask soon'),
+    Organizer: await measureScreen(page, 'Organizer', 'Week starting'),
+    'Shopping list': await measureScreen(page, 'Shopping list', '2 weeks'),
+  };
+}
+
+export async function measureExports(page: Page) {
+  const durations: Record<string, number> = {};
+  await pressButtons(page, 'Settings', 'Report for your doctor');
   await selectOption(page, '90 days');
-  durations['Report, 90 days'] = await measureButton('Preview', 'Your report');
-  await pressButtons(page, 'Back', 'Back', 'Back up and restore');
+  durations['Report, 90 days'] = await measureScreen(
+    page,
+    'Preview',
+    'Your report',
+  );
+  await pressButtons(page, 'Back', 'Back up and restore');
+  await fillBackupPassword(page);
   let backupText = '';
   const saveBackup = async () =>
-    (backupText = await downloadFile(page, 'Back up now'));
-  durations['Backup'] = await measureResponse(page, saveBackup, {
+    (backupText = await downloadFile(page, 'Save backup'));
+  durations['Protected backup'] = await measureResponse(page, saveBackup, {
     text: 'Backup saved',
   });
-  const pickBackup = () => pickFile(page, 'Restore from a backup', backupText);
-  durations['Check a backup'] = await measureResponse(page, pickBackup, {
-    text: 'Replace my data',
-  });
+  await pickFile(page, 'Restore from a backup', backupText);
+  durations['Open a protected backup'] = await measureResponse(
+    page,
+    () => unlockBackup(page),
+    { text: 'Replace my data' },
+  );
   durations['Restore'] = await measureButton(
+    page,
     'Replace my data',
     'Backup restored',
   );

@@ -9,12 +9,12 @@ import {
 } from './catalogSearch';
 import { getHighlightWords } from './searchHighlight';
 
-function searchIds(query, category = null) {
-  return searchCatalog(query, category).map(({ item }) => item.id);
+function searchIds(query) {
+  return searchCatalog(query).map(({ item }) => item.id);
 }
 
-function searchFuzzyIds(query, category = null) {
-  return searchCatalogFuzzy(query, category).map(({ item }) => item.id);
+function searchFuzzyIds(query) {
+  return searchCatalogFuzzy(query).map(({ item }) => item.id);
 }
 
 describe('listCommonItems', () => {
@@ -160,17 +160,11 @@ describe('searchCatalog', () => {
   });
 
   it('reports the alias when only an alias matches', () => {
-    expect(searchCatalog('cholecal', null)[0].matchedAlias).toBe(
-      'Cholecalciferol',
-    );
+    expect(searchCatalog('cholecal')[0].matchedAlias).toBe('Cholecalciferol');
   });
 
   it('reports no alias when the name matches too', () => {
-    expect(searchCatalog('vitamin d', null)[0].matchedAlias).toBeNull();
-  });
-
-  it('keeps only the given category', () => {
-    expect(searchIds('magn', 'ergogenic')).toEqual(['zma']);
+    expect(searchCatalog('vitamin d')[0].matchedAlias).toBeNull();
   });
 
   it.each(['', '  ', '(*', '5000 iu', 'magnesum', 'Tums'])(
@@ -221,10 +215,6 @@ describe('searchCatalogFuzzy', () => {
     'calm',
   ])('finds nothing for "%s"', query => {
     expect(searchFuzzyIds(query)).toEqual([]);
-  });
-
-  it('keeps only the given category', () => {
-    expect(searchFuzzyIds('magnesum', 'ergogenic')).toEqual(['zma']);
   });
 
   it('skips a query of more than 80 characters', () => {

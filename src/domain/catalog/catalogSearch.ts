@@ -12,18 +12,11 @@ import { correctSpelling } from './searchSpelling';
 /** Bounds the work of fuse.js. It equals the longest valid supplement name. */
 const MAX_FUZZY_QUERY_LENGTH = 80;
 
-function searchWords(
-  words: readonly string[],
-  category: CatalogCategory | null,
-): CatalogMatch[] {
+function searchWords(words: readonly string[]): CatalogMatch[] {
   const literalMatches = findMatches(words);
-  const matches =
-    literalMatches.length > 0
-      ? literalMatches
-      : findMatches(removeLabelDetails(words));
-  return matches.filter(
-    ({ item }) => category === null || item.category === category,
-  );
+  return literalMatches.length > 0
+    ? literalMatches
+    : findMatches(removeLabelDetails(words));
 }
 
 /** The common items when `category` is null, else that whole category, common items first. */
@@ -40,19 +33,13 @@ export function listCommonItems(
  * items first. Amounts and forms in `query` are ignored when no item has them.
  * A blank query matches nothing.
  */
-export function searchCatalog(
-  query: string,
-  category: CatalogCategory | null,
-): CatalogMatch[] {
-  return searchWords(splitSearchWords(query), category);
+export function searchCatalog(query: string): CatalogMatch[] {
+  return searchWords(splitSearchWords(query));
 }
 
 /** `searchCatalog` after correcting each misspelled word. Too slow for every keystroke. */
-export function searchCatalogFuzzy(
-  query: string,
-  category: CatalogCategory | null,
-): CatalogMatch[] {
+export function searchCatalogFuzzy(query: string): CatalogMatch[] {
   return query.length > MAX_FUZZY_QUERY_LENGTH
     ? []
-    : searchWords(splitSearchWords(query).map(correctSpelling), category);
+    : searchWords(splitSearchWords(query).map(correctSpelling));
 }

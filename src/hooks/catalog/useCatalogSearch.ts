@@ -23,13 +23,11 @@ function runCatalogSearch(
   query: string,
   correctsSpelling: boolean,
 ): CatalogSearch {
-  const exactMatches = searchCatalog(query, null);
+  const exactMatches = searchCatalog(query);
   if (exactMatches.length > 0) {
     return { kind: 'exact', matches: exactMatches };
   }
-  const correctedMatches = correctsSpelling
-    ? searchCatalogFuzzy(query, null)
-    : [];
+  const correctedMatches = correctsSpelling ? searchCatalogFuzzy(query) : [];
   if (correctedMatches.length > 0) {
     return { kind: 'corrected', matches: correctedMatches };
   }

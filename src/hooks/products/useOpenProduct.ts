@@ -40,6 +40,6 @@ export function useOpenProduct(): ProductOpener {
   };
   return (product, scannedBarcode) =>
     openProduct(product, scannedBarcode).catch(() =>
-      showToast({ message: 'That product couldn’t be opened' }),
+      showToast({ kind: 'error', message: 'That product couldn’t be opened' }),
     );
 }

@@ -80,7 +80,6 @@ export function requireSupplement(
   return supplement;
 }
 
-/** For thunks that are only dispatched after onboarding. */
 /** The undeleted supplement with the earliest of `barcodes` that any has. */
 export function selectSupplementByBarcode(
   state: RootState,
@@ -92,6 +91,7 @@ export function selectSupplementByBarcode(
   )[0];
 }
 
+/** For thunks that are only dispatched after onboarding. */
 export function requireProfile({ profile }: RootState): Profile {
   if (!profile) {
     throw new Error('state.profile is null: onboarding is incomplete');
