@@ -1,13 +1,14 @@
 import { isZero } from '../domain/common/decimal';
 import type { Shortage } from '../domain/planning/plannedDoses';
 import type { TripItem } from '../domain/planning/tripPlan';
+import type { WeekRow } from '../domain/planning/weekPlan';
 import { getLatestRevision } from '../domain/supplements/revisions';
 import type { LocalDate } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
-import { formatDateInSentence } from './date.helper';
+import { formatDateInSentence, formatTime } from './date.helper';
 import { formatNumber } from './number.helper';
 import { formatStockUnits } from './supplement.helper';
-import { joinDetails } from './text.helper';
+import { formatList, joinDetails } from './text.helper';
 
 /** "Needs 14, you have 10", or "Needs 14, 6 left by then" when earlier doses use some of the stock. */
 export function describeWeekShortage(
@@ -48,4 +49,12 @@ export function describePackedAmount(
   return isZero(units)
     ? 'Nothing is due'
     : `Pack ${formatStockUnits(units, supplement, locale)}`;
+}
+
+/** "8:00 AM and 11:00 AM". */
+export function formatRowTimes(
+  { times }: WeekRow,
+  locale: LocaleSettings,
+): string {
+  return formatList(times.map(time => formatTime(time, locale)));
 }

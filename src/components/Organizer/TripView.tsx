@@ -35,7 +35,12 @@ function PackingList({
   const isNonePacked = packedItems.length === 0;
   const toggleAll = {
     label: isNonePacked ? 'Pack all' : 'Pack none',
-    onPress: () => setPacked(items, isNonePacked),
+    // A pause can have another reason than the trip, so only its own row removes it.
+    onPress: () =>
+      setPacked(
+        items.filter(({ isPaused }) => !isPaused),
+        isNonePacked,
+      ),
   };
   const firstDepletion = findFirstDepletion(items);
   return (

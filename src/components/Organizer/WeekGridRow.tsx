@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { SPACING } from '../../constants/dimensions';
 import { isZero } from '../../domain/common/decimal';
 import { listDates } from '../../domain/common/localDate';
-import type { DayPeriod } from '../../domain/common/localTime';
 import type { WeekRow } from '../../domain/planning/weekPlan';
 import { getLatestRevision } from '../../domain/supplements/revisions';
 import { formatWeekday } from '../../helpers/date.helper';
 import { formatNumber } from '../../helpers/number.helper';
-import { describeWeekShortage } from '../../helpers/organizer.helper';
+import {
+  describeWeekShortage,
+  formatRowTimes,
+} from '../../helpers/organizer.helper';
 import { formatStockUnits } from '../../helpers/supplement.helper';
-import { capitalizeText, joinDetails } from '../../helpers/text.helper';
 import { useLocale } from '../../hooks/app/useLocale';
 import { createStylesHook } from '../../hooks/appearance/useTheme';
 import type { DateRange, Decimal } from '../../types/primitive.type';
@@ -61,16 +62,8 @@ function Cell({ units }: { units: Decimal }): ReactElement {
   );
 }
 
-interface WeekGridRowProps {
-  row: WeekRow;
-  /** Named in the row when the heading above it does not. */
-  period?: DayPeriod;
-}
-
-export function WeekGridRow({
-  row: { supplement, cells, units, shortage },
-  period,
-}: WeekGridRowProps): ReactElement {
+export function WeekGridRow({ row }: { row: WeekRow }): ReactElement {
+  const { supplement, cells, units, shortage } = row;
   const styles = useStyles();
   const locale = useLocale();
   const cellTexts = cells
@@ -80,22 +73,20 @@ export function WeekGridRow({
     );
   return (
     <Column gap="xs" style={styles.row}>
-      <SpacedRow>
-        <Row style={styles.name}>
-          <DoseFormArtwork
-            form={getLatestRevision(supplement).form}
-            tint={supplement.tint}
-            size={26}
-          />
+      <Row>
+        <DoseFormArtwork
+          form={getLatestRevision(supplement).form}
+          tint={supplement.tint}
+          size={28}
+        />
+        <Column fills>
           <AppText variant="bodyStrong">{supplement.name}</AppText>
-        </Row>
-        <Caption>
-          {joinDetails([
-            period && capitalizeText(period),
-            formatStockUnits(units, supplement, locale),
-          ])}
-        </Caption>
-      </SpacedRow>
+          <SpacedRow>
+            <Caption>{formatRowTimes(row, locale)}</Caption>
+            <Caption>{formatStockUnits(units, supplement, locale)}</Caption>
+          </SpacedRow>
+        </Column>
+      </Row>
       <LimitedFontScale>
         <Row
           accessible
@@ -120,7 +111,7 @@ export function WeekGridRow({
 const useStyles = createStylesHook(colors => ({
   header: { paddingVertical: SPACING.sm },
   row: { paddingTop: SPACING.sm, paddingBottom: SPACING.card },
-  name: { maxWidth: '100%' },
+
   cells: { columnGap: CELL_GAP },
   cell: {
     minHeight: 32,

@@ -61,11 +61,7 @@ export function WeekView({
             <WeekdayHeader range={range} />
             {bulkGrids.flatMap(({ period, rows }) =>
               rows.map(row => (
-                <WeekGridRow
-                  key={`${period}:${row.supplement.id}`}
-                  row={row}
-                  period={period}
-                />
+                <WeekGridRow key={`${period}:${row.supplement.id}`} row={row} />
               )),
             )}
           </CardList>

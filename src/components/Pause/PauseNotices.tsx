@@ -6,8 +6,7 @@ import {
 import { formatShortRange } from '../../helpers/date.helper';
 import { describeResumption } from '../../helpers/pause.helper';
 import { capitalizeText } from '../../helpers/text.helper';
-import { showChangeFailedToast } from '../../helpers/toast.helper';
-import { useAppDispatch } from '../../hooks/app/useAppStore';
+import { usePauseActions } from '../../hooks/planning/usePauseActions';
 import { cancelPause } from '../../store/thunks/pauseThunks';
 import type { LocalDate } from '../../types/primitive.type';
 import type { Supplement } from '../../types/supplement.type';
@@ -25,7 +24,7 @@ export function PauseNotices({
   supplement: Supplement;
   today: LocalDate;
 }): ReactElement {
-  const dispatch = useAppDispatch();
+  const { changeWithUndo } = usePauseActions();
   const resumeDate = getResumeDate(supplement, today);
   const upcomingPauses = listUpcomingPauses(supplement, today);
   return (
@@ -53,8 +52,9 @@ export function PauseNotices({
                     label="Cancel"
                     accessibilityLabel={`Cancel the pause, ${datesText}`}
                     onPress={() =>
-                      dispatch(cancelPause(supplement.id, pause)).catch(
-                        showChangeFailedToast,
+                      changeWithUndo(
+                        cancelPause(supplement.id, pause),
+                        'Pause removed',
                       )
                     }
                   />

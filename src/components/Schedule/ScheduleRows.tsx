@@ -14,7 +14,10 @@ import {
   formatPhaseDay,
   formatSchedulePattern,
 } from '../../helpers/schedule.helper';
-import { joinDetails } from '../../helpers/text.helper';
+import {
+  insertNonBreakingSpaces,
+  joinDetails,
+} from '../../helpers/text.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import { selectAllSupplements } from '../../store/selectors/baseSelectors';
@@ -88,7 +91,9 @@ export function ScheduleRows({
             ? `In ${periods.length} phases`
             : formatSchedulePattern(schedule, locale)
         }
-        subtitle={describePeriod(schedule, predecessor, today)}
+        subtitle={insertNonBreakingSpaces(
+          describePeriod(schedule, predecessor, today),
+        )}
       />
       {isPhased
         ? periods.map((period, index) => (

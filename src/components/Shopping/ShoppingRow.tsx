@@ -15,11 +15,17 @@ import {
   joinDetails,
 } from '../../helpers/text.helper';
 import { useAnnouncement } from '../../hooks/appearance/useAnnouncement';
-import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
+import {
+  useEffectiveWidth,
+  useIsCompactLayout,
+} from '../../hooks/appearance/useFontScale';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
 import { Button } from '../Controls/Button';
 import { ListRow } from '../Display/ListRow';
 import { Row } from '../Layout/Flex';
+
+/** A narrower row needs the width of the avatar for its text. */
+const MIN_AVATAR_WIDTH = 350;
 
 interface ShoppingRowProps {
   item: ShoppingItem;
@@ -38,6 +44,7 @@ export function ShoppingRow({
   onUndo,
 }: ShoppingRowProps): ReactElement {
   const isCompact = useIsCompactLayout();
+  const hasAvatar = useEffectiveWidth() >= MIN_AVATAR_WIDTH;
   const { supplement, shortage } = item;
   const refillText =
     refill &&
@@ -62,10 +69,12 @@ export function ShoppingRow({
   return (
     <ListRow
       leading={
-        <SupplementAvatar
-          form={getLatestRevision(supplement).form}
-          tint={supplement.tint}
-        />
+        hasAvatar && (
+          <SupplementAvatar
+            form={getLatestRevision(supplement).form}
+            tint={supplement.tint}
+          />
+        )
       }
       title={supplement.name}
       titleColor={refill && 'textSecondary'}

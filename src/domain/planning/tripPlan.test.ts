@@ -3,7 +3,12 @@ import {
   type SupplementOptions,
 } from '../../../test/builders';
 import { buildPause, buildPlanSource } from '../../../test/planningBuilders';
-import { findFirstDepletion, listTripItems } from './tripPlan';
+import {
+  buildTripPlan,
+  findFirstDepletion,
+  listResumeDates,
+  listTripItems,
+} from './tripPlan';
 
 const TRIP = { startDate: '2027-02-06', endDate: '2027-02-19' };
 
@@ -60,4 +65,12 @@ it('finds the supplement that runs out first', () => {
     supplement: { name: 'Zinc' },
     date: '2027-01-21',
   });
+});
+
+it('resumes after a pause that outlasts the trip', () => {
+  const items = listItems({ pauses: [buildPause('2027-02-01', '2027-02-28')] });
+
+  expect(listResumeDates(buildTripPlan(items, TRIP, []))).toEqual([
+    '2027-03-01',
+  ]);
 });

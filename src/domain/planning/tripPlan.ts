@@ -1,7 +1,7 @@
-import { minBy, partition } from 'es-toolkit/array';
+import { minBy, partition, uniq } from 'es-toolkit/array';
 import type { DateRange, LocalDate } from '../../types/primitive.type';
 import type { Supplement } from '../../types/supplement.type';
-import { listDates, toDayNumber } from '../common/localDate';
+import { addDays, listDates, toDayNumber } from '../common/localDate';
 import { getResumeDate } from '../schedule/pauses';
 import { isDueOnDate } from '../schedule/schedule';
 import { getLatestRevision } from '../supplements/revisions';
@@ -64,4 +64,16 @@ export function findFirstDepletion(
 
 export function listItemIds(items: readonly TripItem[]): string[] {
   return items.map(({ supplement }) => supplement.id);
+}
+
+/** The distinct dates on which what stays at home resumes. Another pause can outlast the trip. */
+export function listResumeDates({
+  range,
+  homeItems,
+}: TripPlan): (LocalDate | null)[] {
+  return uniq(
+    homeItems.map(({ supplement }) =>
+      getResumeDate(supplement, addDays(range.endDate, 1)),
+    ),
+  );
 }

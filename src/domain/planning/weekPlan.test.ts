@@ -44,6 +44,19 @@ it('lists a powder separately, and follows its phases', () => {
   ]);
 });
 
+it('names each planned time of a row once', () => {
+  const { bulkGrids } = buildWeekPlan(
+    buildPlanSource([buildLoadingCreatine()]),
+    '2027-01-13',
+  );
+
+  expect(bulkGrids.map(({ rows }) => rows[0]?.times)).toEqual([
+    ['08:00'],
+    ['12:00', '16:00'],
+    ['20:00'],
+  ]);
+});
+
 it('omits paused dates and the doses that are logged today', () => {
   const zinc = buildSupplement({
     pauses: [buildPause('2027-01-14', '2027-01-15')],

@@ -1,5 +1,10 @@
-import { partition } from 'es-toolkit/array';
-import type { DateRange, Decimal, LocalDate } from '../../types/primitive.type';
+import { partition, uniq } from 'es-toolkit/array';
+import type {
+  DateRange,
+  Decimal,
+  LocalDate,
+  LocalTime,
+} from '../../types/primitive.type';
 import type { DoseForm, Supplement } from '../../types/supplement.type';
 import { isZero } from '../common/decimal';
 import {
@@ -27,6 +32,8 @@ const BULK_FORMS: readonly DoseForm[] = ['powder', 'liquid'];
 /** One supplement at one time of day. */
 export interface WeekRow {
   supplement: Supplement;
+  /** Shown because doses of one time of day may be planned hours apart on purpose. */
+  times: LocalTime[];
   /** One amount per date of the week. */
   cells: { date: LocalDate; units: Decimal }[];
   units: Decimal;
@@ -66,7 +73,8 @@ function createRow(
     date,
     units: sumUnits(periodDoses.filter(dose => dose.date === date)),
   }));
-  return { supplement, cells, units: sumUnits(periodDoses), shortage };
+  const times = uniq(periodDoses.map(({ time }) => time)).sort();
+  return { supplement, times, cells, units: sumUnits(periodDoses), shortage };
 }
 
 function listGrids(demands: readonly Demand[], range: DateRange): WeekGrid[] {

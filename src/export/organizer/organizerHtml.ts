@@ -12,6 +12,7 @@ import {
   describePackedAmount,
   describeTripShortage,
   describeWeekShortage,
+  formatRowTimes,
 } from '../../helpers/organizer.helper';
 import { formatStockUnits } from '../../helpers/supplement.helper';
 import { capitalizeText, formatList } from '../../helpers/text.helper';
@@ -58,13 +59,11 @@ function renderPage(
   );
 }
 
-function renderWeekRow(
-  { supplement, cells, units, shortage }: WeekRow,
-  { locale }: OrganizerFormat,
-): Markup {
+function renderWeekRow(row: WeekRow, { locale }: OrganizerFormat): Markup {
+  const { supplement, cells, units, shortage } = row;
   return renderHtml`<tr>
     <th scope="row">${supplement.name}
-      <small>${formatStockUnits(units, supplement, locale)}</small>
+      <small>${formatRowTimes(row, locale)} · ${formatStockUnits(units, supplement, locale)}</small>
       ${shortage && renderHtml`<small><b>${describeWeekShortage(shortage, locale)}</b></small>`}
     </th>
     ${cells.map(cell => renderHtml`<td class="day">${!isZero(cell.units) && formatNumber(cell.units, locale)}</td>`)}

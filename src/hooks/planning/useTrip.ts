@@ -10,10 +10,9 @@ import {
   type TripPlan,
 } from '../../domain/planning/tripPlan';
 import { findEndDateError } from '../../forms/endDate';
-import { showChangeFailedToast } from '../../helpers/toast.helper';
 import { resumeDuringRange } from '../../store/thunks/pauseThunks';
 import type { LocalDate } from '../../types/primitive.type';
-import { useAppDispatch } from '../app/useAppStore';
+import { usePauseActions } from './usePauseActions';
 
 const DEFAULT_TRIP_DAY_COUNT = 14;
 
@@ -31,7 +30,7 @@ export interface Trip {
 }
 
 export function useTrip(source: PlanSource): Trip {
-  const dispatch = useAppDispatch();
+  const { changeWithUndo } = usePauseActions();
   const [chosenStartDate, setChosenStartDate] = useState(
     addDays(source.today, 1),
   );
@@ -62,8 +61,9 @@ export function useTrip(source: PlanSource): Trip {
         isPacked ? difference(current, ids) : uniq([...current, ...ids]),
       );
       if (isPacked && pausedIds.length > 0) {
-        dispatch(resumeDuringRange(pausedIds, plan.range)).catch(
-          showChangeFailedToast,
+        changeWithUndo(
+          resumeDuringRange(pausedIds, plan.range),
+          'Due again on the trip',
         );
       }
     },

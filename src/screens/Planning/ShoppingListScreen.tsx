@@ -100,7 +100,7 @@ export function ShoppingListScreen(): ReactElement {
         <EmptyState
           illustration={<IconTile icon="cart-check" size="hero" />}
           title="Nothing to reorder"
-          message={`Nothing that you count runs out within ${formatDuration(dayCount)}.`}
+          message={`No counted stock runs out within ${formatDuration(dayCount)}.`}
         />
       )}
       <UncountedSection source={source} />

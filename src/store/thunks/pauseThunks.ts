@@ -27,37 +27,56 @@ export interface PauseChange {
   supplements: { before: Supplement; after: Supplement }[];
 }
 
-/** Applies `change` to those of `supplementIds` that are not deleted. */
-const changePauses = (
-  supplementIds: readonly string[],
-  change: (supplement: Supplement, reading: ClockReading) => Supplement,
-): AppThunk =>
-  changeSupplements((state, reading) =>
-    selectListedSupplements(state)
-      .filter(({ id }) => supplementIds.includes(id))
-      .map(supplement => change(supplement, reading)),
-  );
+export type PauseThunk = AppThunk<Promise<PauseChange>>;
 
-export const pauseSupplements =
+/** Applies `change`, which affects no date before `startDate`, to those of `supplementIds` that are not deleted. */
+const changePauses =
   (
     supplementIds: readonly string[],
-    dates: OpenDateRange,
-  ): AppThunk<Promise<PauseChange>> =>
+    startDate: LocalDate,
+    change: (supplement: Supplement, reading: ClockReading) => Supplement,
+  ): PauseThunk =>
   async (dispatch, getState) => {
     const previousState = getState();
     await dispatch(
-      changePauses(supplementIds, (supplement, reading) =>
-        addPause(supplement, dates, reading),
+      changeSupplements((state, reading) =>
+        selectListedSupplements(state)
+          .filter(({ id }) => supplementIds.includes(id))
+          .map(supplement => change(supplement, reading)),
       ),
     );
     return {
-      startDate: dates.startDate,
+      startDate,
       supplements: supplementIds.map(id => ({
         before: requireSupplement(previousState, id),
         after: requireSupplement(getState(), id),
       })),
     };
   };
+
+export const pauseSupplements = (
+  supplementIds: readonly string[],
+  dates: OpenDateRange,
+): PauseThunk =>
+  changePauses(supplementIds, dates.startDate, (supplement, reading) =>
+    addPause(supplement, dates, reading),
+  );
+
+export const cancelPause = (
+  supplementId: string,
+  dates: OpenDateRange,
+): PauseThunk =>
+  changePauses([supplementId], dates.startDate, (supplement, reading) =>
+    removePause(supplement, dates, reading),
+  );
+
+export const resumeDuringRange = (
+  supplementIds: readonly string[],
+  range: DateRange,
+): PauseThunk =>
+  changePauses(supplementIds, range.startDate, (supplement, reading) =>
+    unpauseRange(supplement, range, reading),
+  );
 
 /**
  * Restores each supplement that has not changed since. Unlike a resumption, it
@@ -79,19 +98,3 @@ export const undoPause =
       }),
     );
   };
-
-export const cancelPause = (
-  supplementId: string,
-  dates: OpenDateRange,
-): AppThunk =>
-  changePauses([supplementId], (supplement, reading) =>
-    removePause(supplement, dates, reading),
-  );
-
-export const resumeDuringRange = (
-  supplementIds: readonly string[],
-  range: DateRange,
-): AppThunk =>
-  changePauses(supplementIds, (supplement, reading) =>
-    unpauseRange(supplement, range, reading),
-  );
