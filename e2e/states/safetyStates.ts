@@ -86,6 +86,29 @@ export const SAFETY_SEQUENCES: Record<string, StateSequence> = {
     await inspectState('vitamin-k');
   },
 
+  async safetyEditor(page, inspectState) {
+    await openApp(page, 'scenario=sample');
+    await pressButtons(page, 'Add a supplement', 'Vitamin D3');
+    await fillField(page, 'Vitamin D amount', '50000');
+    await pickDateTime(page, 'Starts', '2027-01-11');
+    await pressButtons(page, 'Save');
+    await openTab(page, 'Nutrients');
+    await pressButtons(page, 'Vitamin D');
+    await scrollToText(page, 'Where it comes from');
+    await inspectState('other-days');
+    await pressButtons(page, 'Back', 'Add a supplement', 'Iron bisglycinate');
+    await scrollToText(page, 'Iron is over your upper limit');
+    await inspectState('findings');
+    await fillField(page, 'Name', 'Metformin 500 mg');
+    await page.getByText('Add it to your medicines?').waitFor();
+    await inspectState('medicine-offer');
+    await pressButtons(page, 'Add it to your medicines?');
+    await inspectState('offered');
+    await fillField(page, 'Generic or brand name', 'drisdol');
+    await pressButtons(page, 'Ergocalciferol');
+    await inspectState('prescribed-nutrient');
+  },
+
   async safetyPregnancy(page, inspectState) {
     await openApp(page, 'scenario=sample');
     await pressButtons(page, 'Settings');

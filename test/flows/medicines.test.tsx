@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { buildSingleNutrientSupplement } from '../builders';
+import { buildSingleNutrientSupplement, buildSupplement } from '../builders';
 import { renderApp } from '../renderApp';
-import { acknowledgeAll, buildMedicine } from '../safetyBuilders';
+import { acknowledgeAll, buildBlend, buildMedicine } from '../safetyBuilders';
 import {
   fillField,
   getControl,
+  openCustomEditor,
+  openSupplement,
   pickDateTime,
   pressButtons,
 } from '../userActions';
@@ -98,4 +100,44 @@ it('restores a removed medicine with its acknowledgment on Undo', async () => {
   await pressButtons('Undo');
 
   expect(getControl('button', 'Levothyroxine')).toHaveTextContent(/Reviewed/);
+});
+
+describe('a supplement with the name of a medicine', () => {
+  it('is added as a medicine from the editor', async () => {
+    await renderApp();
+    await openCustomEditor('Synthroid 50 mcg');
+
+    await pressButtons(
+      'Add it to your medicines?',
+      'Levothyroxine',
+      'Add to my medicines',
+    );
+
+    expect(screen.getByText('Your medicines')).toBeOnTheScreen();
+    expect(getControl('button', 'Levothyroxine')).toHaveTextContent(
+      /Synthroid/,
+    );
+  });
+
+  it('is offered as a medicine on its own screen', async () => {
+    await renderApp({ supplements: [buildSupplement({ name: 'Metformin' })] });
+
+    await openSupplement('Metformin');
+
+    expect(screen.getByText('Add it to your medicines?')).toBeOnTheScreen();
+  });
+});
+
+it('names an interaction of an ingredient in the editor, above Save', async () => {
+  await renderApp({
+    supplements: [buildBlend('Calm', ['Hypericum'])],
+    profile: { medicines: [buildMedicine('warfarin')] },
+  });
+  await openSupplement('Calm');
+
+  await pressButtons('Edit');
+
+  expect(
+    screen.getByText('To review: St. John’s wort and warfarin'),
+  ).toBeOnTheScreen();
 });

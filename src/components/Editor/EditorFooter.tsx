@@ -11,7 +11,7 @@ interface EditorFooterProps {
   onSave: () => void;
 }
 
-/** Repeats each warning in one line, because its banner may be scrolled out of view. */
+/** Summarizes the findings and the plan, which may be scrolled out of view. */
 export function EditorFooter({
   control,
   checks,

@@ -20,6 +20,7 @@ export function MedicineSearchScreen({
           <SearchField
             label="Generic or brand name"
             query={query}
+            autoFocus={route.params === undefined}
             onChange={setQuery}
           />
         </Column>
