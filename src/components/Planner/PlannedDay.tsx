@@ -31,7 +31,7 @@ interface Entry {
 }
 
 function createSlotEntry(
-  { product, doseSlot }: PlannedSlot,
+  { product }: PlannedSlot,
   time: LocalTime,
   status: Entry['status'],
 ): Entry {

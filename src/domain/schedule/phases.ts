@@ -21,7 +21,7 @@ export interface PhasePeriod {
   dayCount: number | null;
 }
 
-export function listPhases(schedule: Schedule): Phase[] {
+function listPhases(schedule: Schedule): Phase[] {
   return [schedule, ...(schedule.laterPhases ?? [])];
 }
 

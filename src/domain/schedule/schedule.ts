@@ -53,6 +53,10 @@ export function listScheduledSlots(
   if (!isWithinSchedule(schedule, date)) {
     return [];
   }
+  // Forecasts call this for every date of a year, and the common case needs no date arithmetic.
+  if (schedule.type === 'daily' && !schedule.laterPhases) {
+    return schedule.doseSlots;
+  }
   const position = getPhasePosition(schedule, date);
   return matchesPattern(position, date) ? position.phase.doseSlots : [];
 }

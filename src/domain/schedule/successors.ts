@@ -7,7 +7,7 @@ import { addRevision, getLatestRevision } from '../supplements/revisions';
 // A successor is a supplement that starts when another, its predecessor, ends.
 
 /** The date after the last date of `supplement`. Null when it has no end or is deleted. */
-export function getDateAfterEnd(supplement: Supplement): LocalDate | null {
+function getDateAfterEnd(supplement: Supplement): LocalDate | null {
   const endDate = getLatestRevision(supplement).schedule?.endDate;
   return endDate && supplement.archivedAt === null ? addDays(endDate, 1) : null;
 }

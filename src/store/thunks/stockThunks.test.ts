@@ -8,12 +8,11 @@ import {
   relaunchStore,
   type DeviceOptions,
 } from '../../../test/createTestStore';
-import { createTestUser } from '../../../test/createTestUser';
 import { selectIsStockLow } from '../selectors/stockSelectors';
 import { profileChanged } from '../slices/profileSlice';
 import { refreshClock } from './clockThunks';
 import { deleteDoseLog } from './doseThunks';
-import { recountStock, refillStock, undoRefill } from './stockThunks';
+import { recountStock, refillStock } from './stockThunks';
 import { addSupplement, updateSupplement } from './supplementThunks';
 
 jest.useFakeTimers();
@@ -231,33 +230,3 @@ it.each([
     expect(services.notifications.displayed).toMatchObject([{ title }]);
   },
 );
-
-describe('undoRefill', () => {
-  async function refillSupplement() {
-    const supplement = buildSupplement({ stockUnits: '10' });
-    const user = await createTestUser({ supplements: [supplement] });
-    return {
-      user,
-      supplement,
-      refill: await user.dispatch(refillStock(supplement.id, '60')),
-    };
-  }
-
-  it('preserves a dose that was logged after the refill', async () => {
-    const { user, supplement, refill } = await refillSupplement();
-    await user.logDose('08:00');
-
-    await user.dispatch(undoRefill(refill));
-
-    expect(user.getStockUnits(supplement)).toBe('9');
-  });
-
-  it('preserves a count that was made after the refill', async () => {
-    const { user, supplement, refill } = await refillSupplement();
-    await user.dispatch(recountStock(supplement.id, '65'));
-
-    await user.dispatch(undoRefill(refill));
-
-    expect(user.getStockUnits(supplement)).toBe('65');
-  });
-});

@@ -1,0 +1,35 @@
+import { buildSupplement } from '../../../test/builders';
+import { createTestUser } from '../../../test/createTestUser';
+import { recountStock, refillStock, undoRefill } from './stockThunks';
+
+jest.useFakeTimers();
+
+describe('undoRefill', () => {
+  async function refillSupplement() {
+    const supplement = buildSupplement({ stockUnits: '10' });
+    const user = await createTestUser({ supplements: [supplement] });
+    return {
+      user,
+      supplement,
+      refill: await user.dispatch(refillStock(supplement.id, '60')),
+    };
+  }
+
+  it('preserves a dose that was logged after the refill', async () => {
+    const { user, supplement, refill } = await refillSupplement();
+    await user.logDose('08:00');
+
+    await user.dispatch(undoRefill(refill));
+
+    expect(user.getStockUnits(supplement)).toBe('9');
+  });
+
+  it('preserves a count that was made after the refill', async () => {
+    const { user, supplement, refill } = await refillSupplement();
+    await user.dispatch(recountStock(supplement.id, '65'));
+
+    await user.dispatch(undoRefill(refill));
+
+    expect(user.getStockUnits(supplement)).toBe('65');
+  });
+});
