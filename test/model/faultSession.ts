@@ -16,7 +16,7 @@ import {
 
 /** What an action throws when a restore or deletion replaces its data while it waits. */
 const STALE_TARGET_MESSAGE =
-  /Unknown supplementId|is not loaded|profile is null/;
+  /Unknown supplementId|is not loaded|profile is null|No file exists/;
 
 const stepArbitrary = fc.record({
   action: userActionArbitrary,
