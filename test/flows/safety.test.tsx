@@ -12,6 +12,7 @@ import {
   openSupplement,
   openTab,
   pressButtons,
+  pressDose,
   selectOption,
 } from '../userActions';
 
@@ -227,4 +228,24 @@ describe('resuming 27 mg of iron beside another 27 mg', () => {
 
     expect(getControl('button', 'Pause')).toBeOnTheScreen();
   });
+});
+
+it('shows no tip when calcium is logged at 08:01 after the timing plan was accepted', async () => {
+  await renderApp({
+    time: '08:01',
+    supplements: [
+      buildSingleNutrientSupplement('calcium', '500', { name: 'Calcium' }),
+      buildSingleNutrientSupplement('iron', '18', {
+        name: 'Iron',
+        times: ['08:30'],
+      }),
+    ],
+  });
+  await pressButtons('Some doses are close together', 'Use this plan');
+
+  await pressDose('Calcium');
+
+  expect(getDoseRow('Iron')).toHaveAccessibleName(
+    'Iron, 10:30 AM, 1 capsule · 18 mg',
+  );
 });

@@ -146,7 +146,7 @@ describe('the timing planner', () => {
     await pressButtons('Some doses are close together', 'Use this plan');
 
     expect(getDoseRow('Iron')).toHaveAccessibleName(
-      'Iron, 10:00 AM, 1 capsule · 18 mg',
+      'Iron, 10:30 AM, 1 capsule · 18 mg',
     );
   });
 
@@ -185,7 +185,7 @@ describe('the timing planner', () => {
       ],
     });
 
-    await pressButtons('See which doses are too close');
+    await pressButtons('Some doses are close together');
 
     expect(screen.getByText('First and Second')).toBeOnTheScreen();
   });
