@@ -41,9 +41,13 @@ export const PLANNING_SEQUENCES: Record<string, StateSequence> = {
     await pressButtons(page, 'Save', 'Creatine');
     await scrollToText(page, 'Schedule');
     await inspectState('detail');
+  },
+
+  async successors(page, inspectState) {
+    await openApp(page, 'scenario=no-supplements');
+    await pressButtons(page, 'Creatine', 'After some weeks', 'Save');
     await pressButtons(
       page,
-      'Back',
       'Add a supplement',
       'Vitamin D3',
       'When another ends',
