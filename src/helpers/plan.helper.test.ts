@@ -26,7 +26,7 @@ it.each([
         buildSlot(time),
       ),
     },
-    '4 doses every day',
+    '1 tablet 4 times every day',
   ],
   [{ type: 'weekdays', weekdays: [1, 5] }, '1 tablet at 8:00 AM on Mon, Fri'],
   [{ type: 'weekdays', weekdays: [1] }, '1 tablet at 8:00 AM every Monday'],
