@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array';
 import { SOURCE_NAMES } from '../../constants/interactionText';
 import type {
   Medicine,
@@ -57,5 +57,9 @@ export function formatSource({ sourceId, labelName }: SourceReference): string {
 }
 
 export function formatProductNames(portions: readonly Portion[]): string {
-  return formatList(uniq(portions.map(({ supplement }) => supplement.name)));
+  return formatList(
+    uniqBy(portions, ({ supplement }) => supplement.id).map(
+      ({ supplement }) => supplement.name,
+    ),
+  );
 }

@@ -109,8 +109,8 @@ export function SupplementEditorScreen({
       ) : (
         <LabelFields editor={editor} />
       )}
-      <FindingList findings={checks.findings} isPreview />
       <ScheduleEditor control={control} supplement={supplement} />
+      <FindingList findings={checks.findings} isPreview />
       <Deferred>
         <StockFields editor={editor} />
         <PreferencesSection control={control} />
