@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { isUnlistedMedicineName } from '../../domain/safety/medicines/medicineSearch';
 import { capitalizeText } from '../../helpers/text.helper';
-import { useAppNavigation } from '../../hooks/app/useAppNavigation';
+import type { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { selectMedicines } from '../../store/selectors/profileSelectors';
 import { Banner } from '../Feedback/Banner';
