@@ -16,7 +16,7 @@ import {
   launchStore,
   relaunchStore,
 } from '../createTestStore';
-import { readFixture } from '../version1Fixtures';
+import { readFixture } from '../releaseFixtures';
 import { INITIAL_USER_DATA, listDoseLogs, MODEL_PARAMETERS } from './modelApp';
 
 const damageArbitrary = fc.record({

@@ -21,7 +21,7 @@ export interface PhasePeriod {
   dayCount: number | null;
 }
 
-function listPhases(schedule: Schedule): Phase[] {
+export function listPhases(schedule: Schedule): Phase[] {
   return [schedule, ...(schedule.laterPhases ?? [])];
 }
 

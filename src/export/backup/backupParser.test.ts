@@ -10,7 +10,7 @@ import {
   createBackupText,
   readBackupText,
 } from '../../../test/createTestStore';
-import { readFixture } from '../../../test/version1Fixtures';
+import { readFixture } from '../../../test/releaseFixtures';
 import { serializeRawRows } from './backupFile';
 import { InvalidBackupError } from './backupFormat';
 import { readBackup } from './backupParser';

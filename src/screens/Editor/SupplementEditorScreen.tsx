@@ -17,10 +17,10 @@ import {
   MedicineOffer,
   openMedicineSearch,
 } from '../../components/Medicines/MedicineOffer';
+import { PackSizeChoices } from '../../components/Products/PackSizeChoices';
 import { FindingList } from '../../components/Safety/FindingList';
 import { ScheduleEditor } from '../../components/Schedule/ScheduleEditor';
 import { DeleteSupplementButton } from '../../components/Supplements/DeleteSupplementButton';
-import { PackSizeChoices } from '../../components/Products/PackSizeChoices';
 import { describeProductLabel } from '../../helpers/product.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppSelector } from '../../hooks/app/useAppStore';
@@ -124,8 +124,8 @@ export function SupplementEditorScreen({
       ) : (
         <LabelFields editor={editor} />
       )}
-      <FindingList findings={checks.findings} isPreview />
       <ScheduleEditor form={editor.form} supplement={supplement} />
+      <FindingList findings={checks.findings} isPreview />
       <Deferred>
         <StockFields editor={editor}>
           {source.kind === 'product' && (

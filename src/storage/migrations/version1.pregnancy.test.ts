@@ -7,7 +7,7 @@ import {
   PREGNANCY_FIXTURE,
   readFixture,
   restoreBackupFile,
-} from '../../../test/version1Fixtures';
+} from '../../../test/releaseFixtures';
 import { buildMonthIndex } from '../../domain/adherence/adherenceIndex';
 import {
   filterDosesByBasis,

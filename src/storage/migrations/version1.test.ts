@@ -6,7 +6,7 @@ import {
   PREGNANCY_FIXTURE,
   readFixture,
   restoreBackupFile,
-} from '../../../test/version1Fixtures';
+} from '../../../test/releaseFixtures';
 import { getSupplementStatus } from '../../domain/schedule/pauses';
 import { getLatestRevision } from '../../domain/supplements/revisions';
 import {

@@ -8,7 +8,7 @@ import {
   createFixtureServices,
   PREGNANCY_FIXTURE,
   readFixture,
-} from '../../../test/version1Fixtures';
+} from '../../../test/releaseFixtures';
 import { selectCurrentStreak } from '../../store/selectors/adherenceSelectors';
 import { selectTodayDoses } from '../../store/selectors/doseSelectors';
 import { logScheduledDoses } from '../../store/thunks/doseThunks';

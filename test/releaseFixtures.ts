@@ -9,7 +9,7 @@ import {
   type DeviceOptions,
 } from './createTestStore';
 
-// Release 1.0.0 wrote these files. Every later release must open them, so never regenerate them.
+// Releases wrote these files. Every later release must open them, so never regenerate them.
 
 export const BASIC_FIXTURE = {
   name: 'version1',
@@ -20,6 +20,13 @@ export const PREGNANCY_FIXTURE = {
   name: 'version1Pregnancy',
   date: '2027-01-08',
   time: '13:01',
+  timeZone: 'America/New_York',
+};
+
+export const VERSION_2_FIXTURE = {
+  name: 'version2',
+  date: '2027-01-12',
+  time: '22:00',
   timeZone: 'America/New_York',
 };
 
