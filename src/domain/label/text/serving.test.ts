@@ -135,3 +135,17 @@ describe('amounts on another basis than the serving', () => {
     ).toMatchObject([{ amount: '10' }]);
   });
 });
+
+describe('a package that holds several servings', () => {
+  it.each([
+    'Servings Per Packet: 2',
+    'Servings Per Packet:',
+    'Protein (10 g per packet) 5 g',
+  ])('does not take "%s" for the basis of the amounts', line => {
+    const label = parseLabelText(`Serving Size 1/2 Packet\n${line}\nZinc 6 mg`);
+
+    expect(label.nutrients).toMatchObject([
+      { nutrientId: 'zinc', amount: '6' },
+    ]);
+  });
+});

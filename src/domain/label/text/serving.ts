@@ -66,13 +66,13 @@ const SERVING_COUNT_STATEMENT = new RegExp(
   `${SERVINGS}\\s${PER}\\s${createWordPattern(WORDING.containers)}${CAPTION_END}(${COUNT})(?: servings)?|(?:about )?(${COUNT}) servings per container`,
   'gi',
 );
-/** `Amount per 2 Gummies`, `Per 100 g`, `Each Tablet Contains` or `2 capsules provide`. */
+/** `Amount per 2 Gummies`, `Per 100 g`, `Each Tablet Contains` or `2 capsules provide`, but not `Servings per packet`. */
 const BASIS_HEADING = new RegExp(
-  `(?:(?:amounts?\\s)?${PER}\\s|\\(?${EACH} |\\b(?=\\w+ \\S+ ${CONTAINS}))(?:${COUNT} *)?${ADJECTIVES}(?:${SERVINGS}|${SERVING_UNIT})\\)?(?:${BRACKETED_TEXT})?(?: ${CONTAINS})?(?: *:)?`,
+  `(?:(?:amounts?\\s)?(?<!servings\\s)${PER}\\s|\\(?${EACH} |\\b(?=\\w+ \\S+ ${CONTAINS}))(?:${COUNT} *)?${ADJECTIVES}(?:${SERVINGS}|${SERVING_UNIT})\\)?(?:${BRACKETED_TEXT})?(?: ${CONTAINS})?(?: *:)?`,
   'gi',
 );
 /** Text that ends with a row's amount in grams, so that a basis after it is that row's. */
-const ENDING_ROW_AMOUNT = new RegExp(`(?<!${PER}) \\d[\\d.,]* *g $`, 'i');
+const ENDING_ROW_AMOUNT = new RegExp(`(?<!${PER})[ (]\\d[\\d.,]* *g $`, 'i');
 /** Column headings that are only measures: `2 Capsules 8 Capsules`. */
 const MEASURE_HEADINGS = /\d+ ([a-zß-ÿ]{4})[a-zß-ÿ]*(?:\s?\d+ \1[a-zß-ÿ]*)+/i;
 /** Volumes that are not serving units. The label's equivalent in mL or spoons is used. */
