@@ -58,13 +58,21 @@ const VITAMIN_CODES: [RegExp, string[]][] = [
 const SIMILAR_CHARACTERS_PER_EDIT = 3.4;
 const CERTAIN_CHARACTERS_PER_EDIT = 4.5;
 
+/** How many characters of `left` do not occur in `right`: a cheap lower bound of their edit distance. */
+function countAbsentCharacters(left: string, right: string): number {
+  return left.split('').filter(character => !right.includes(character)).length;
+}
+
 /** True when at most `maxDistance` insertions, deletions and substitutions turn `left` into `right`. */
 export function isWithinEditDistance(
   left: string,
   right: string,
   maxDistance: number,
 ): boolean {
-  if (Math.abs(left.length - right.length) > maxDistance) {
+  if (
+    Math.abs(left.length - right.length) > maxDistance ||
+    countAbsentCharacters(left, right) > maxDistance
+  ) {
     return false;
   }
   let previousRow: number[] = [];

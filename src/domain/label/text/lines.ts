@@ -47,15 +47,22 @@ const BRACKETED_SUB_ROW = new RegExp(`^_+[ \\t]${QUANTITY}`, 'i');
 /** An amount that ends a masked line, with only a %DV or a bracket after it. */
 const ROW_ENDING = new RegExp(`${QUANTITY}[^a-z]*$`, 'i');
 
+/** Moves cells behind the wrapped bracket that encloses them. The first test avoids compiling a large pattern for a photo's single rows. */
+function moveEnclosedCells(text: string): string {
+  return /\n.*\)/.test(text)
+    ? text.replace(
+        CELLS_INSIDE_BRACKET,
+        (match, cells: string) => match.slice(cells.length) + cells,
+      )
+    : text;
+}
+
 /** Rewrites `text` so that each quantity and bracket pair is on one line, after its name. */
 function unwrapText(text: string): string {
-  const reorderedText = text
+  const joinedText = text
     .replace(BREAK_INSIDE_QUANTITY, '$1$2 ')
-    .replace(BREAK_BEFORE_PERCENT, '$1 ')
-    .replace(
-      CELLS_INSIDE_BRACKET,
-      (match, cells: string) => match.slice(cells.length) + cells,
-    )
+    .replace(BREAK_BEFORE_PERCENT, '$1 ');
+  const reorderedText = moveEnclosedCells(joinedText)
     .replace(EQUIVALENT_CLAUSE, ' ($1)')
     .replace(CALORIES_ROW, '$1 $2 kcal')
     .replace(ADDED_SUGARS_ROW, '$2 $1');
