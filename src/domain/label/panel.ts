@@ -1,11 +1,13 @@
 import { range } from 'es-toolkit/math';
 import type { ParsedLabel } from '../../types/label.type';
 import { classifyRows } from './checks/classifyRows';
+import type { DailyValueTable } from './checks/dailyValues';
 import { createRow, type LabelSource } from './rows/rows';
 import {
   createServing,
   createServingBasisQuestion,
   listBases,
+  listRecognizedBases,
   listServingMeasures,
   selectColumnStatements,
   setServingFactor,
@@ -26,6 +28,8 @@ export interface Panel {
   fragments: Fragment[];
   /** Text outside the table. */
   unparsedLines: string[];
+  /** The daily values that the wording allows. All of them when omitted. */
+  expectedTables?: DailyValueTable[];
 }
 
 /** More rows than a label has. The bound limits the time that checking takes. */
@@ -48,11 +52,15 @@ function readSingleColumn({
   statements,
   fragments,
   unparsedLines,
+  expectedTables,
 }: Panel): ParsedLabel {
   const rows = fragments.map((fragment, index) =>
     createRow(fragment, index, source),
   );
-  const bases = listBases(statements);
+  const bases =
+    source === 'photo'
+      ? listRecognizedBases(statements)
+      : listBases(statements);
   const isBasisAmbiguous = bases.length > 1;
   const basis = isBasisAmbiguous ? undefined : bases[0];
   const servingMeasures = listServingMeasures(
@@ -61,6 +69,7 @@ function readSingleColumn({
   );
   const content = classifyRows(
     rows.map(row => setServingFactor(row, row.basis ?? basis, servingMeasures)),
+    expectedTables,
   );
   const needsBasisQuestion = isBasisAmbiguous && !rows.some(row => row.basis);
   return {

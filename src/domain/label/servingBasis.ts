@@ -10,6 +10,9 @@ import type { Fragment } from './text/fragments';
 import { findRowBasis, isSameMeasure, type Measure } from './text/measures';
 import type { ServingStatements } from './text/serving';
 
+/** The count of `per 100 g` and `per 100 mL`, which is not expected to equal the serving's. */
+const REFERENCE_COUNT = '100';
+
 const NO_STATEMENTS: ServingStatements = {
   sizes: [],
   equivalentSizes: [],
@@ -74,6 +77,18 @@ export function listBases({
         headingBases.flatMap(basis => basis ?? sizes),
         isSameMeasure,
       );
+}
+
+/** Like `listBases`, with the serving size when a heading has another count of its unit: either may be misread. */
+export function listRecognizedBases(statements: ServingStatements): Measure[] {
+  const bases = listBases(statements);
+  const sameUnitSizes = statements.sizes.filter(size =>
+    bases.some(
+      ({ count, unitLabel }) =>
+        unitLabel === size.unitLabel && count !== REFERENCE_COUNT,
+    ),
+  );
+  return uniqWith([...bases, ...sameUnitSizes], isSameMeasure);
 }
 
 /** The serving in each of its units. It is `basis` itself when the stated serving cannot be expressed in its unit. */

@@ -72,6 +72,19 @@ function assumeLikelyAnswer({
     : [];
 }
 
+/**
+ * True when the doubtful `row` of a photo cannot change the confirmed `total`: it is
+ * a form listed under it, or the first line of its name.
+ */
+function isCoveredByTotal(row: NutrientRow, total: ParsedRow): boolean {
+  if (row.source !== 'photo' || row.percents.length > 0 || !total.isConfirmed) {
+    return false;
+  }
+  return total.nameMatch === 'mentioned'
+    ? row.quantities.length === 0 && row.index === total.index - 1
+    : row.isForm && !total.isForm && row.indentWidth > total.indentWidth;
+}
+
 /** Reduces the rows of one nutrient to its amount per serving, or to one question. */
 export function checkNutrient(
   nutrientId: string,
@@ -98,7 +111,9 @@ export function checkNutrient(
     }
   }
 
-  const [doubtfulRow, ...otherDoubtfulRows] = doubtfulRows;
+  const [doubtfulRow, ...otherDoubtfulRows] = doubtfulRows.filter(
+    ({ row }) => !acceptedRows.some(total => isCoveredByTotal(row, total)),
+  );
   if (doubtfulRow) {
     const { row, reason } = doubtfulRow;
     const canBeIngredient =

@@ -8,6 +8,16 @@ import {
   matchesPercent,
   type DailyValueTable,
 } from './dailyValues';
+import {
+  hasFolateCell,
+  isOrphanedSubRow,
+  isWeaklyConfirmed,
+} from './mispairedRows';
+import {
+  findFractionalReading,
+  hasTruncatedPercent,
+  restoreDecimalPoint,
+} from './misreadDigits';
 import { getPlausibility } from './plausibility';
 import {
   convertToServing,
@@ -64,13 +74,23 @@ function isDoubtfulFolicAcid(
   );
 }
 
-/** Checks a row that nothing confirms. */
+/** Checks a row that nothing confirms as it was read. */
 function checkPrintedAmount(
   printed: NutrientAmount,
   row: NutrientRow,
   context: RowContext,
 ): RowCheck {
-  const evidence = getEvidence(printed, row, context.tables);
+  const restored = restoreDecimalPoint(printed, row, context.tables);
+  if (restored) {
+    return { kind: 'accepted', nutrient: restored, isConfirmed: true };
+  }
+  const evidence = getEvidence(
+    printed,
+    hasTruncatedPercent(printed, row, context.tables)
+      ? { ...row, percents: [] }
+      : row,
+    context.tables,
+  );
   if (evidence === 'percentMismatch' || evidence === 'secondUnitMismatch') {
     return { kind: 'question', reason: evidence };
   }
@@ -81,7 +101,13 @@ function checkPrintedAmount(
   ) {
     return { kind: 'question', reason: 'implausibleAmount' };
   }
-  if (row.needsConfirmation || row.nameMatch !== 'exact') {
+  if (
+    row.needsConfirmation ||
+    row.nameMatch !== 'exact' ||
+    isOrphanedSubRow(row, context.isOnlyRow) ||
+    hasFolateCell(row) ||
+    findFractionalReading(printed, row, context.tables)
+  ) {
     return UNCLEAR;
   }
   const dfeReading =
@@ -113,7 +139,9 @@ export function checkRow(row: NutrientRow, context: RowContext): RowCheck {
   const isAmbiguous =
     otherReadings.length > 0 &&
     !(nutrient.unit === 'mcgDFE' && context.statesFolateInDfe);
-  return isAmbiguous || isDoubtfulFolicAcid(nutrient, row)
+  return isAmbiguous ||
+    isDoubtfulFolicAcid(nutrient, row) ||
+    isWeaklyConfirmed(row)
     ? UNCLEAR
     : { kind: 'accepted', nutrient, isConfirmed: true };
 }

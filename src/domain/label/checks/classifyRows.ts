@@ -18,8 +18,9 @@ import {
   createCompoundQuestion,
   identifyCompoundNutrientId,
 } from './compounds';
-import { selectDailyValueTables } from './dailyValues';
+import { selectDailyValueTables, type DailyValueTable } from './dailyValues';
 import { listReadings } from './readings';
+import { addRowsByOrder } from './rowOrder';
 import {
   createUnknownNameQuestion,
   inferNutrientRow,
@@ -62,11 +63,13 @@ function isTraceRow({ quantities: [quantity] }: LabelRow): boolean {
 function createContext(
   rows: readonly LabelRow[],
   nutrientRows: readonly NutrientRow[],
+  expectedTables?: readonly DailyValueTable[],
 ): LabelContext {
   const tables = selectDailyValueTables(
     nutrientRows
       .filter(row => row.percents.length > 0)
       .map(row => ({ readings: listReadings(row), percents: row.percents })),
+    expectedTables,
   );
   const statesFolateInDfe =
     tables.every(({ standard }) => standard === 'us-current') ||
@@ -177,18 +180,23 @@ function classifyOtherRows(
 }
 
 /** Sorts `allRows` into checked nutrients, questions, other ingredients and unparsed lines. */
-export function classifyRows(allRows: readonly LabelRow[]): LabelContent {
+export function classifyRows(
+  allRows: readonly LabelRow[],
+  expectedTables?: readonly DailyValueTable[],
+): LabelContent {
   const rows = allRows.filter(
     row => !isZeroRow(row) && !isOmittedName(row.baseName),
   );
   const namedRows = rows
     .flatMap(listNutrientRows)
     .filter(row => !isTraceRow(row));
-  const context = createContext(rows, namedRows);
+  const context = createContext(rows, namedRows, expectedTables);
   const inferredRows = inferNutrientRows(rows, namedRows, context);
-  const nutrientRows = [...namedRows, ...inferredRows].sort(
-    (left, right) => left.index - right.index,
-  );
+  const nutrientRows = addRowsByOrder(
+    rows,
+    [...namedRows, ...inferredRows],
+    context.tables,
+  ).sort((left, right) => left.index - right.index);
 
   const [accepted, nutrientQuestions] = partition(
     Object.entries(groupBy(nutrientRows, row => row.nutrientId)).map(

@@ -14,6 +14,7 @@ import {
   calculateAmountFromPercent,
   type DailyValueTable,
 } from './dailyValues';
+import { findFractionalReading, isPercentLikelierError } from './misreadDigits';
 import {
   getLabelUnit,
   isPlausibleAmount,
@@ -97,11 +98,23 @@ function listCorrections(
       ...listAmountsFromPercents(row, readings[0], tables),
       ...readings.flatMap(reading => listSecondAmounts(row, reading)),
       ...readings,
+      ...readings.flatMap(
+        reading => findFractionalReading(reading, row, tables) ?? [],
+      ),
     ].filter(isPlausible),
     unitVariants.filter(isPlausible),
   ];
+  const legibleReadings = ownReadings
+    .slice(0, 1)
+    .filter(
+      reading =>
+        isPlausible(reading) && isPercentLikelierError(reading, row, tables),
+    );
   return uniqWith(
-    candidateGroups.find(group => group.length > 0) ?? [],
+    [
+      ...legibleReadings,
+      ...(candidateGroups.find(group => group.length > 0) ?? []),
+    ],
     hasSameAmount,
   );
 }

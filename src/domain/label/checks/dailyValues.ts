@@ -28,6 +28,9 @@ const RELATIVE_PERCENT_TOLERANCE = 0.02;
 /** An amount of one digit would otherwise agree with its neighbor's percentage. */
 const MAX_ROUNDING_ERROR = 0.1;
 
+/** In rows. One misread row often agrees with one of the seven tables by chance. */
+const UNEXPECTED_TABLE_PENALTY = 1.5;
+
 /** A Nutrition Facts panel rounds a percentage to a multiple of its step. */
 const NUTRITION_FACTS_STEPS = [
   { maxPercent: 10, step: 2 },
@@ -35,7 +38,7 @@ const NUTRITION_FACTS_STEPS = [
   { maxPercent: Infinity, step: 10 },
 ];
 
-function listExpectedPercents(
+export function listExpectedPercents(
   nutrient: NutrientAmount,
   table: DailyValueTable,
 ): number[] {
@@ -98,19 +101,24 @@ export function matchesPercent(
   );
 }
 
-/** The tables that explain the most `rows`: all of them when no row has a percentage. */
+/**
+ * The tables that explain the most `rows`: all of `expectedTables` when no row has
+ * a percentage. Any other table must explain at least two rows more than they do.
+ */
 export function selectDailyValueTables(
   rows: readonly RowReadings[],
+  expectedTables: readonly DailyValueTable[] = DAILY_VALUE_TABLES,
 ): DailyValueTable[] {
-  const matchCounts = DAILY_VALUE_TABLES.map(
+  const scores = DAILY_VALUE_TABLES.map(
     table =>
       rows.filter(({ readings, percents }) =>
         readings.some(reading => matchesPercent(reading, percents, [table])),
-      ).length,
+      ).length -
+      (expectedTables.includes(table) ? 0 : UNEXPECTED_TABLE_PENALTY),
   );
-  const maxMatchCount = Math.max(...matchCounts);
+  const maxScore = Math.max(...scores);
   return DAILY_VALUE_TABLES.filter(
-    (_table, index) => matchCounts[index] === maxMatchCount,
+    (_table, index) => scores[index] === maxScore,
   );
 }
 

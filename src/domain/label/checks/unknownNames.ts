@@ -21,7 +21,10 @@ import { hasDailyValue, type DailyValueTable } from './dailyValues';
 import { createAmountQuestion } from './questions';
 import { convertToServing, getEvidence, listReadings } from './readings';
 
-function assignNutrient(
+/** A vitamin's name after a brand or stray letters. */
+const TRAILING_VITAMIN = /vitamin \w{1,3}$/i;
+
+export function assignNutrient(
   row: LabelRow,
   nutrientId: string,
   nameMatch: NutrientRow['nameMatch'],
@@ -35,7 +38,7 @@ function assignNutrient(
   };
 }
 
-function findConfirmedReading(
+export function findConfirmedReading(
   row: LabelRow,
   nutrientId: string,
   tables: readonly DailyValueTable[],
@@ -76,10 +79,17 @@ export function inferRowWithoutAmount(
     (isPhoto && hasPercent
       ? matchTerms(splitLabelWords(row.text)).find(Boolean)
       : null);
+  // In a photo, an indented row without a percentage may be another nutrient's form, misread.
+  const coveringRows =
+    isPhoto && hasPercent
+      ? namedRows.filter(
+          other => other.percents.length > 0 || other.indentWidth === 0,
+        )
+      : namedRows;
   if (
     !term ||
     isSubstance(term.nutrientId) ||
-    namedRows.some(namedRow => includesTerm(namedRow, term, name))
+    coveringRows.some(namedRow => includesTerm(namedRow, term, name))
   ) {
     return null;
   }
@@ -88,11 +98,13 @@ export function inferRowWithoutAmount(
 
 /** The nutrient whose name follows another row's in text without line breaks: `Parsley Boron (as boron citrate)`. */
 function findTrailingNutrientId(
-  { baseName, notes }: LabelRow,
+  { baseName, notes, source }: LabelRow,
   listedIds: ReadonlySet<string>,
 ): string | undefined {
+  const vitaminName =
+    source === 'photo' && TRAILING_VITAMIN.exec(baseName)?.[0];
   const nutrientId = identifyNutrient(
-    baseName.slice(baseName.lastIndexOf(' ') + 1),
+    vitaminName || baseName.slice(baseName.lastIndexOf(' ') + 1),
   )?.nutrientId;
   return notes
     .flatMap(listMentionedNutrientIds)

@@ -16,6 +16,10 @@ export interface TableRow {
   isMacronutrient: boolean;
   /** True when its amount may be a neighboring row's. */
   hasUncertainLink?: boolean;
+  /** True when the start of its name was not recognized, so that it does not begin at the margin. */
+  isPartial?: boolean;
+  /** True for text between a table's names and its cells, which takes no cell. */
+  isStray?: boolean;
 }
 
 /** Rows that share a left margin, from top to bottom. Side-by-side panels are separate blocks. */
@@ -47,7 +51,7 @@ function getLastLine({ lines }: TableRow): Segment {
   return lines[lines.length - 1] ?? lines[0];
 }
 
-function createTableRow(line: Segment): TableRow {
+export function createTableRow(line: Segment): TableRow {
   const { baseName } = parseName(line.nameText);
   return {
     lines: [line],

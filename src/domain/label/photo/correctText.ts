@@ -11,12 +11,13 @@ const REPLACEMENTS: [RegExp, string][] = [
   // Rules and borders.
   [/[~=«»‘`]|(?:^|\s)[-'.,:;!\\]+(?=\s|$)|^[-'’:;!]+/g, ' '],
   // Units, and the bracket that closes a second amount.
+  [/(\d)(?:\.| [)}])(?=m[ce]?g\b)/g, '$1 '],
   [
     /([\dOS]) ?(?:m|rn)(?:[cç]e|e[cç]|[ceoaọçdt¢])[gq9aoọçy](?![a-z])/g,
     '$1 mcg',
   ],
   [/([\dOS]) ?mc[a-z]?9?(?![a-z\d])/g, '$1 mcg'],
-  [/([\dOS]) ?(?:m[q9aoọçei]?|rng|mg[qg])(?![a-zß-ÿL\d])/g, '$1 mg'],
+  [/([\dOS]) ?(?:m[q9aoọçei]?|[rit]ng|mg[qg])(?![a-zß-ÿL\d])/g, '$1 mg'],
   [/(\d) ?[1Il!/[][Il]?[UŲ](?![a-z])/g, '$1 IU'],
   [/(\d) ?[UŲ](?![a-z])/g, '$1 IU'],
   [/(\([\d,]+) [1I][0OUV]\)/g, '$1 IU)'],
@@ -32,19 +33,22 @@ const REPLACEMENTS: [RegExp, string][] = [
   // A dagger.
   [/(g|U|%|\)) ?(?:[+t†f]{1,2}|if|[TI1])$/g, '$1 †'],
   // The bracket before a source.
-  [/(?:^| )[lfijt{[]as /g, ' (as '],
+  [/(?:^| )(?:[lfijt{[]as:?|@[sS]) |\([@248][sS] /g, ' (as '],
   [/\(as(?=[A-Z])/g, '(as '],
+  // The narrow first letter of iron.
+  [/^\s*[\\/{[(1jt]?ron\b/, 'Iron'],
   // A vitamin's name: cut off, or with a misread letter or number.
   [/^(?:i?t)?a?m?in(?= [A-EK]\d{0,2}\b)/, 'Vitamin'],
   [/(amin [CK])[ck]\b/g, '$1'],
   [/(amin)n?k?([A-EK]\d{0,2})\b/g, '$1 $2'],
+  [/\bB[iIl]2\b/g, 'B12'],
   [/(amin) 8-?(12|[12356])\b(?! ?m)/g, '$1 B$2'],
   [/(amin [DK])[^\d\s(-](?=\s|$)/g, '$1'],
 ];
 
 /** A number before a unit or a percent sign, with letters that resemble digits or a space for its point. */
 const MISREAD_NUMBER =
-  /(?<![\w.,-])(?:0 \d{1,2}|[\dOoDSsIlB][\dOoSsIlB.,]{0,6})(?= ?(?:mc?g|IU)\b|%)/g;
+  /(?<![\w.,-])(?:0 \d{1,2}|[\dOoDSsIilBTZz][\dOoSsIilB.,]{0,6})(?= ?(?:mc?g|IU)\b|%)/g;
 const DIGITS_BY_LETTER: Record<string, string> = {
   O: '0',
   o: '0',
@@ -52,10 +56,16 @@ const DIGITS_BY_LETTER: Record<string, string> = {
   S: '5',
   s: '5',
   I: '1',
+  i: '1',
   l: '1',
+  Z: '2',
+  z: '2',
+  T: '7',
   B: '8',
   ' ': '.',
 };
+/** `|U`, whose bar `normalizeText` would take for a table's border. */
+const BAR_IN_UNIT = /\|U\b/g;
 /** The words before a name's bracket or amount. */
 const LEADING_WORDS = /^[^\d([,]*[^\d([,.\s]/;
 /** A rule or a border that was read as a short word. */
@@ -72,7 +82,7 @@ function correctCaptionWord(word: string): string {
 
 function correctLeadingName(text: string): string {
   const name = LEADING_WORDS.exec(text)?.[0] ?? '';
-  if (name.length > 20 || isKnownName(name)) {
+  if (name.length < 3 || name.length > 20 || isKnownName(name)) {
     return text;
   }
   const [firstWord = '', secondWord = ''] = text.split(' ');
@@ -90,7 +100,7 @@ function correctLeadingName(text: string): string {
 export function correctText(text: string): string {
   const correctedText = REPLACEMENTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    normalizeText(text),
+    normalizeText(text.replace(BAR_IN_UNIT, 'IU')),
   );
   return correctLeadingName(
     collapseWhitespace(correctedText).replace(/^S\w+/, correctCaptionWord),

@@ -1,12 +1,13 @@
 import type { NutrientAmount } from '../../../types/supplement.type';
 import { matchesPercent, selectDailyValueTables } from '../checks/dailyValues';
-import { listPercents, type PrintedPercent } from '../text/percents';
+import {
+  isIdentifyingPercent,
+  listPercents,
+  type PrintedPercent,
+} from '../text/percents';
 import { listQuantities } from '../text/quantities';
 import { listAmounts } from './linkScores';
 import type { PhotoRow } from './photoRows';
-
-/** A lower percentage agrees with the daily value of too many nutrients. */
-const MIN_IDENTIFYING_PERCENT = 3;
 
 /** The amount in the cells of `end`, read as the nutrient that `start` names. */
 function listJoinedAmounts(start: PhotoRow, end: PhotoRow): NutrientAmount[] {
@@ -17,9 +18,7 @@ function listJoinedAmounts(start: PhotoRow, end: PhotoRow): NutrientAmount[] {
 }
 
 function listIdentifyingPercents({ cellText }: PhotoRow): PrintedPercent[] {
-  return listPercents(cellText).filter(
-    ({ value }) => Number(value) >= MIN_IDENTIFYING_PERCENT,
-  );
+  return listPercents(cellText).filter(isIdentifyingPercent);
 }
 
 /** Maps each of `starts` to its end. Rows that fit each other's ends, such as two of 100%, pair in order. */

@@ -87,7 +87,11 @@ export function isPercentCell({ cellText }: Segment): boolean {
 /** True when the name of `other` lies between `link`'s row and its cell, as that of a right-hand panel does. */
 function isBlockedBy(link: Link, other: Link): boolean {
   const [name] = other.row.lines;
-  return name.left > link.anchor.right && /^[A-Z][\w -]{3}/.test(name.text);
+  return (
+    !other.row.isPartial &&
+    name.left > link.anchor.right &&
+    /^[A-Z][\w -]{3}/.test(name.text)
+  );
 }
 
 function scoreContent(

@@ -1,40 +1,10 @@
 import fc from 'fast-check';
+import {
+  createLines,
+  formatNutrients,
+  parseRows,
+} from '../../../../test/labelPhotoBuilders';
 import { parseRecognizedLines, parseRecognizedPhotos } from '../labelParser';
-
-const CHARACTER_WIDTH = 10;
-const TEXT_HEIGHT = 20;
-const ROW_HEIGHT = 28;
-
-/** One recognized line for each run of words in the monospaced `rows`, with each point moved by `transform`. */
-function createLines(rows, transform = (x, y) => [x, y]) {
-  const getCorners = (columnIndex, length, rowIndex) => {
-    const [left, top] = [columnIndex * CHARACTER_WIDTH, rowIndex * ROW_HEIGHT];
-    const [right, bottom] = [
-      left + length * CHARACTER_WIDTH,
-      top + TEXT_HEIGHT,
-    ];
-    return [
-      transform(left, top),
-      transform(right, top),
-      transform(right, bottom),
-      transform(left, bottom),
-    ];
-  };
-  const getBox = corners =>
-    [Math.min, Math.max].flatMap(select =>
-      [0, 1].map(axis => select(...corners.map(point => point[axis]))),
-    );
-  return rows.flatMap((row, rowIndex) =>
-    Array.from(row.matchAll(/\S+(?: \S+)*/g), ({ 0: text, index }) => ({
-      text,
-      corners: getCorners(index, text.length, rowIndex).flat(),
-      words: Array.from(text.matchAll(/\S+/g), word => ({
-        text: word[0],
-        box: getBox(getCorners(index + word.index, word[0].length, rowIndex)),
-      })),
-    })),
-  );
-}
 
 function createRotation(degrees) {
   const angle = (degrees * Math.PI) / 180;
@@ -42,16 +12,6 @@ function createRotation(degrees) {
     x * Math.cos(angle) - y * Math.sin(angle),
     x * Math.sin(angle) + y * Math.cos(angle),
   ];
-}
-
-function parseRows(...rows) {
-  return parseRecognizedLines(createLines(rows));
-}
-
-function formatNutrients({ nutrients }) {
-  return nutrients.map(
-    ({ nutrientId, amount, unit }) => `${nutrientId} ${amount} ${unit}`,
-  );
 }
 
 const PANEL = [

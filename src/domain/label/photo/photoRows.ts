@@ -12,8 +12,11 @@ import {
   type Block,
   type TableRow,
 } from './blocks';
+import { markWideCells } from './cellWidths';
 import { straightenLines } from './geometry';
-import { isPercentCell, linkCells } from './linkCells';
+import { linkCells } from './linkCells';
+import { mergeNameEndings } from './nameEndings';
+import { insertNamelessRows } from './namelessRows';
 import { listSegments, type Segment } from './segments';
 
 /** One row of a photographed panel. Either text is empty when the photo does not show it. */
@@ -31,18 +34,23 @@ const MIN_RELIABLE_CHARACTER_WIDTH = 5.25;
 const MIN_INDENT = 0.6;
 const INGREDIENT_LIST = /^\S{0,6} ?\S?ngredients ?:/i;
 
+/** Precedes the table of daily values in a Nutrition Facts footnote: `Sodium 2,400 mg`. */
+const REFERENCE_TABLE_INTRODUCTION = /higher or lower|calorie needs/i;
+
 function isTitle({ text }: Segment): boolean {
   return PANEL_TITLE.test(text) || /^Supplement ?Fa/.test(text);
 }
 
-/** The rows of `block` from the height of the title down to the list of other ingredients. */
+/** The rows of `block` from the height of the title down to the footnote's table or the list of other ingredients. */
 function cropBlock(block: Block, title: Segment | undefined): Block {
   const rows = block.filter(
     ({ lines: [line] }) => !title || line.startY > title.startY - title.height,
   );
   const endIndex = rows.findIndex(
     ({ lines: [{ text }] }) =>
-      text.search(PROSE_CAPTION) === 0 || INGREDIENT_LIST.test(text),
+      text.search(PROSE_CAPTION) === 0 ||
+      INGREDIENT_LIST.test(text) ||
+      REFERENCE_TABLE_INTRODUCTION.test(text),
   );
   const startsWithProse = !rows.slice(0, endIndex).some(getCellText);
   return endIndex < 0 || startsWithProse ? rows : rows.slice(0, endIndex);
@@ -86,7 +94,7 @@ function isPanelBlock(block: Block, titles: readonly Segment[]): boolean {
 
 function createPhotoRow(row: TableRow, isIndented: boolean): PhotoRow {
   const nameText = getNameText(row);
-  const { text, left, right, hasCorrectedDigits } =
+  const { text, left, right, hasDoubtfulDigits } =
     [...row.lines, ...row.cells].find(({ cellText }) => cellText) ??
     row.lines[0];
   return {
@@ -96,7 +104,7 @@ function createPhotoRow(row: TableRow, isIndented: boolean): PhotoRow {
     isIndented,
     needsConfirmation:
       row.hasUncertainLink ||
-      hasCorrectedDigits ||
+      hasDoubtfulDigits ||
       (right - left) / text.length < MIN_RELIABLE_CHARACTER_WIDTH,
   };
 }
@@ -107,8 +115,8 @@ function listBlockRows(block: Block): PhotoRow[] {
   let margin = Infinity;
   for (const row of block) {
     const [{ left, height }] = row.lines;
-    const isIndented = left - margin > MIN_INDENT * height;
-    if (!isIndented) {
+    const isIndented = !row.isPartial && left - margin > MIN_INDENT * height;
+    if (!isIndented && !row.isPartial) {
       margin = row.nutrientId || getCellText(row) ? left : Infinity;
     }
     rows.push(createPhotoRow(row, isIndented));
@@ -116,39 +124,25 @@ function listBlockRows(block: Block): PhotoRow[] {
   return rows;
 }
 
-/** Rows whose name is outside the photo: an amount, with the percentage on its right. */
-function listNamelessRows(cells: readonly Segment[]): PhotoRow[] {
-  const [amountCells, percentCells] = partition(
-    cells,
-    cell => !isPercentCell(cell),
-  );
-  const rows = amountCells.map((cell): TableRow => ({
-    lines: [cell],
-    cells: [],
-    nutrientId: null,
-    isMacronutrient: false,
-  }));
-  linkCells(rows, percentCells);
-  return rows.map(row => createPhotoRow(row, false));
-}
-
 /** Builds the rows of the panel in one photo, in reading order. */
 export function listPhotoRows(lines: readonly RecognizedLine[]): PhotoRow[] {
-  const segments = listSegments(straightenLines(lines));
+  const segments = markWideCells(listSegments(straightenLines(lines)));
   const [cells, names] = partition(
     segments,
     segment => segment.nameText === '' || isSourceCell(segment, segments),
   );
   const titles = names.filter(isTitle);
-  const blocks = groupBlocks(names).filter(
-    block => !isLeftOfPanel(block, titles),
+  const blocks = mergeNameEndings(
+    groupBlocks(names).filter(block => !isLeftOfPanel(block, titles)),
+    segments,
   );
-  const unlinkedCells = linkCells(blocks.flat(), cells);
+  const unlinkedCells = linkCells(
+    blocks.flat().filter(row => !row.isStray),
+    cells,
+  );
   const panelBlocks = blocks
     .map(block => cropBlock(block, titles[0]))
     .filter(block => isPanelBlock(block, titles));
-  return [
-    ...panelBlocks.flatMap(listBlockRows),
-    ...listNamelessRows(unlinkedCells),
-  ];
+  const remainingRows = insertNamelessRows(panelBlocks, unlinkedCells);
+  return [...panelBlocks, remainingRows].flatMap(listBlockRows);
 }

@@ -17,7 +17,8 @@ export interface Segment extends Omit<TextBox, 'centerY'> {
   endY: number;
   nameText: string;
   cellText: string;
-  hasCorrectedDigits: boolean;
+  /** True when a letter was read as a digit, or a character of the number may be missing. */
+  hasDoubtfulDigits: boolean;
 }
 
 /** Gaps and offsets, in text heights. */
@@ -25,10 +26,13 @@ const MIN_COLUMN_GAP = 1.3;
 const MIN_PANEL_GAP = 0.4;
 const MAX_WORD_GAP = 0.8;
 const MAX_LETTER_GAP = 0.2;
+const MIN_CHARACTER_OVERLAP = 0.2;
 const MAX_LINE_OFFSET = 0.5;
 
 /** A word that ends a row: a percentage or a footnote mark. */
-const ROW_END = new RegExp(`^(?:${PERCENTAGE}[*†‡]*|[*†‡]+)$`);
+const ROW_END = new RegExp(`^_*(?:${PERCENTAGE}[*†‡]*|[*†‡]+)_*$`);
+/** A piece of the table's rule that was read as a word. */
+const RULE = /^[_—~=-]+$/;
 const ROW_START = /^(?!DV|NRV|RI\b)[A-Z|]/;
 /** The last character of `mg`, `IU`, `DFE` or a bracketed second amount. */
 const AMOUNT_END = /[gUE)]$/;
@@ -41,11 +45,14 @@ const UNITLESS_CELLS = new RegExp(
 
 /** True where a row of the left panel ends and one of the right panel starts. */
 function isPanelBoundary(run: readonly TextBox[], word: TextBox): boolean {
-  const [previous, beforePrevious] = [run.at(-1), run.at(-2)];
+  if (!ROW_START.test(word.text)) {
+    return false;
+  }
+  const words = run.filter(({ text }) => !RULE.test(text));
+  const [previous, beforePrevious] = [words.at(-1), words.at(-2)];
   const hasGap =
     word.left - (previous?.right ?? 0) > MIN_PANEL_GAP * word.height;
   return (
-    ROW_START.test(word.text) &&
     ROW_END.test(previous?.text ?? '') &&
     (beforePrevious ? AMOUNT_END.test(beforePrevious.text) : hasGap)
   );
@@ -92,6 +99,22 @@ function isNextWord(
   );
 }
 
+/** Pieces that overlap can both contain the character at the cut: `Zi` and `inc`, or `60` and `o`. */
+function joinWordPieces(start: TextBox, end: TextBox): TextBox {
+  const [lastCharacter, firstCharacter] = [
+    start.text.slice(-1),
+    end.text.charAt(0),
+  ].map(character => character.toLowerCase().replace('o', '0'));
+  const isRepeated =
+    start.right - end.left > MIN_CHARACTER_OVERLAP * end.height &&
+    lastCharacter === firstCharacter;
+  return {
+    ...end,
+    text: start.text + end.text.slice(isRepeated ? 1 : 0),
+    left: start.left,
+  };
+}
+
 /** Tesseract cuts a curved line into pieces, even inside a word. */
 function joinAdjacentRuns(runs: readonly TextBox[][]): TextBox[][] {
   const joinedRuns: TextBox[][] = [];
@@ -108,12 +131,7 @@ function joinAdjacentRuns(runs: readonly TextBox[][]): TextBox[][] {
     if (!first || !previousRun || !previous) {
       joinedRuns.push([...run]);
     } else if (first.left - previous.right < MAX_LETTER_GAP * first.height) {
-      previousRun.splice(
-        -1,
-        1,
-        { ...first, text: previous.text + first.text, left: previous.left },
-        ...otherWords,
-      );
+      previousRun.splice(-1, 1, joinWordPieces(previous, first), ...otherWords);
     } else {
       previousRun.push(...run);
     }
@@ -156,7 +174,7 @@ function createSegment(words: readonly TextBox[]): Segment {
     height: median(words.map(word => word.height)),
     nameText: hasContent(nameText) ? nameText : '',
     cellText: cellIndex < 0 ? '' : cellText,
-    hasCorrectedDigits: text !== recognizedText,
+    hasDoubtfulDigits: text !== recognizedText,
   };
 }
 

@@ -17,8 +17,8 @@ import type { LabelLine } from '../text/lines';
 import { findRowBasis, maskBases, type Measure } from '../text/measures';
 import { collapseWhitespace } from '../text/normalizeText';
 import {
-  listPercents,
-  listRecognizedReadings,
+  listCellPercents,
+  listRecognizedPercents,
   type PrintedPercent,
 } from '../text/percents';
 import {
@@ -101,8 +101,6 @@ const DAILY_VALUE_NOTE = new RegExp(
 const UNITLESS_AMOUNT = /^\d[\d.,]*/;
 /** The %DV of a row whose amount is missing. */
 const TRAILING_PERCENT = new RegExp(`\\s${PERCENTAGE}[\\s*†‡]*$`);
-/** A %DV whose sign is only in the column's heading, as on UK labels. */
-const UNSIGNED_PERCENT = /^[\s_]+\d[\d,]{1,6}$/;
 /** Canadian labels list vitamins by their letter: `C (from calcium ascorbate)`. */
 const VITAMIN_LETTER = /^[acdek]$/i;
 
@@ -124,13 +122,6 @@ function listCellQuantities(maskedCells: string): Quantity[] {
   return quantities.length === 0 && numberText
     ? [{ amount: null, numberText, unit: '', equivalent: '' }]
     : quantities;
-}
-
-/** In a photo, a percentage without its sign may have lost digits too. */
-function listRowPercents(text: string, source: LabelSource): PrintedPercent[] {
-  return source === 'photo'
-    ? listPercents(text).flatMap(listRecognizedReadings)
-    : listPercents(text.replace(UNSIGNED_PERCENT, '$&%'));
 }
 
 function cleanName(nameText: string): string {
@@ -219,8 +210,8 @@ export function createRow(
     notes: [...notes, ...cellNotes],
     cellNotes,
     quantities: listCellQuantities(maskedCells),
-    percents: [percentText, ...percentNotes].flatMap(item =>
-      listRowPercents(item, source),
+    percents: [percentText, ...percentNotes].flatMap(
+      source === 'photo' ? listRecognizedPercents : listCellPercents,
     ),
     basis: findRowBasis(cellText),
     servingFactor: '1',

@@ -1,0 +1,76 @@
+import {
+  formatFirstAnswers,
+  formatNutrients,
+  parseRows,
+} from '../../../../test/labelPhotoBuilders';
+import { parseLabelText } from '../labelParser';
+
+describe('a lost decimal point', () => {
+  it('is restored when the percentage gives the same digits', () => {
+    expect(formatNutrients(parseRows('Manganese    23 mg    100%'))).toEqual([
+      'manganese 2.3 mg',
+    ]);
+  });
+
+  it('is not restored in pasted text', () => {
+    expect(parseLabelText('Manganese 23 mg 100%').nutrients).toEqual([]);
+  });
+
+  it('is not restored far above the daily value', () => {
+    expect(parseRows('Riboflavin    65 mg    500%').nutrients).toEqual([]);
+  });
+
+  it('is offered for a high amount without a percentage', () => {
+    expect(formatFirstAnswers(parseRows('Riboflavin    26 mg'))).toEqual([
+      'riboflavin 26 mg',
+      'riboflavin 2.6 mg',
+    ]);
+  });
+
+  it.each([
+    ['Riboflavin    50 mg', 'riboflavin 50 mg'],
+    ['Niacin    14 mg', 'niacin 14 mg'],
+  ])('is not suspected in "%s"', (row, expected) => {
+    expect(formatNutrients(parseRows(row))).toEqual([expected]);
+  });
+});
+
+describe('a damaged percentage', () => {
+  it('neither confirms nor contradicts an amount when its first digit is lost', () => {
+    expect(parseRows('Zinc    7 mg    4%')).toMatchObject({
+      nutrients: [{ nutrientId: 'zinc', amount: '7' }],
+      confirmedNutrientIds: [],
+    });
+  });
+
+  it.each(['64', '649', '6496'])(
+    'confirms an amount when 64%% is read as %s',
+    cell => {
+      expect(parseRows(`Zinc    7 mg    ${cell}`).confirmedNutrientIds).toEqual(
+        ['zinc'],
+      );
+    },
+  );
+
+  it('contradicts an amount without its sign', () => {
+    expect(parseRows('Zinc    2 mg    64').questions).toMatchObject([
+      { reason: 'percentMismatch' },
+    ]);
+  });
+
+  it('leaves the printed amount as the first answer when no misread digit explains it', () => {
+    expect(formatFirstAnswers(parseRows('Magnesium    300 mg    11%'))[0]).toBe(
+      'magnesium 300 mg',
+    );
+  });
+
+  it('gives the first answer when one misread digit explains it', () => {
+    expect(formatFirstAnswers(parseRows('Iron    13 mg    100%'))[0]).toBe(
+      'iron 18 mg',
+    );
+  });
+
+  it('does not confirm corrected digits when it is below 3%', () => {
+    expect(parseRows('Potassium    S0 mg    1%').nutrients).toEqual([]);
+  });
+});
