@@ -3,13 +3,21 @@ const MIN_TWO_ERROR_LENGTH = 6;
 /** Two errors turn one short word into another: `codeine` into `iodine`. */
 const MIN_TWO_ERROR_CANDIDATE_LENGTH = 8;
 
+/** How many characters of `left` do not occur in `right`: a cheap lower bound of their edit distance. */
+function countAbsentCharacters(left: string, right: string): number {
+  return left.split('').filter(character => !right.includes(character)).length;
+}
+
 /** True when at most `maxDistance` insertions, deletions and substitutions turn `left` into `right`. */
 export function isWithinEditDistance(
   left: string,
   right: string,
   maxDistance: number,
 ): boolean {
-  if (Math.abs(left.length - right.length) > maxDistance) {
+  if (
+    Math.abs(left.length - right.length) > maxDistance ||
+    countAbsentCharacters(left, right) > maxDistance
+  ) {
     return false;
   }
   let previousRow: number[] = [];

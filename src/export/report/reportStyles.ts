@@ -10,12 +10,12 @@ export const REPORT_STYLES = renderHtml`<style>
     margin: 14mm;
     @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 7.5pt Roboto, Helvetica, Arial, sans-serif; }
   }
-  body { margin: 0; color: #000; font: 9.5pt/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; font-variant-numeric: tabular-nums; }
+  body { margin: 0; color: #000; font: 9pt/1.25 -apple-system, Roboto, Helvetica, Arial, sans-serif; font-variant-numeric: tabular-nums; }
   h1, h2 { font-family: Georgia, 'Noto Serif', serif; }
   h1 { margin: 0; font-size: 22pt; }
   h2 { margin: 12pt 0 3pt; font-size: 13pt; break-after: avoid; }
   p { margin: 3pt 0 0; }
-  small { display: block; color: #333; font: 8.5pt/1.3 -apple-system, Roboto, Helvetica, Arial, sans-serif; }
+  small { display: block; color: #333; font: 8pt/1.25 -apple-system, Roboto, Helvetica, Arial, sans-serif; }
   tr, section, footer { break-inside: avoid; page-break-inside: avoid; }
 
   header { display: flex; justify-content: space-between; align-items: flex-end; gap: 12pt; padding-bottom: 8pt; border-bottom: 2pt solid #000; }
@@ -41,9 +41,9 @@ export const REPORT_STYLES = renderHtml`<style>
 
   .questions { white-space: pre-wrap; overflow-wrap: break-word; }
 .upcoming tr { grid-template-columns: 60pt 1fr; }
-.findings tr { grid-template-columns: 112pt 1fr; }
+.findings tr { grid-template-columns: 135pt 1fr; }
 
-  .supplements tr { grid-template-columns: 22fr 30fr 29fr 19fr; }
+  .supplements tr { grid-template-columns: 25fr 28fr 28fr 19fr; }
   .supplements tr > :nth-child(4) { text-align: right; }
   .long-label { grid-column: 1 / -1; margin: 3pt 0 1pt; padding-left: 7pt; border-left: 1pt solid #999; font-size: 8.5pt; }
   .item { display: inline-block; max-width: 100%; }
