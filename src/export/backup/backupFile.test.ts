@@ -10,3 +10,14 @@ it('refuses to write a backup that a restore would refuse', async () => {
     'The notes of “Zinc” are longer than 2000 characters. Edit it',
   );
 });
+
+it('refuses to write a backup in which two supplements share a slot', async () => {
+  const supplement = buildSupplement();
+  const userData = buildUserData({
+    supplements: [supplement, { ...supplement, id: 'copy' }],
+  });
+
+  await expect(createBackupText(userData, '2027-01-11')).rejects.toThrow(
+    'appears twice',
+  );
+});

@@ -2,6 +2,7 @@ import { pick } from 'es-toolkit/object';
 import { UserFacingError } from '../../helpers/error.helper';
 import type { ErrorLogEntry } from '../../helpers/errorLog.helper';
 import { capitalizeText } from '../../helpers/text.helper';
+import { findSupplementInconsistency } from '../../storage/consistency';
 import { exceedsByteCount } from '../../storage/guardedStorage';
 import { BACKUP_SLICE_NAMES } from '../../storage/rowDescriptors';
 import type { ReadRows } from '../../storage/rows';
@@ -33,7 +34,8 @@ export async function serializeBackup(
   { exportedOn, password, crypto }: BackupOptions,
   onProgress?: ProgressListener,
 ): Promise<string> {
-  const violation = findLimitViolation(userData);
+  const violation =
+    findLimitViolation(userData) ?? findSupplementInconsistency(userData);
   if (violation) {
     throw new UserFacingError(
       `${capitalizeText(violation)}. Edit it, then back up again.`,
