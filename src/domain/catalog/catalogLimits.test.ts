@@ -34,6 +34,7 @@ describe('one serving of a catalog item', () => {
       );
 
       expect(excesses.sort()).toEqual([
+        'calcium-magnesium-and-zinc: magnesium',
         'ferrous-sulfate: iron',
         'flush-free-niacin: niacin',
         'niacin: niacin',

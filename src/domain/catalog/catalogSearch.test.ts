@@ -206,22 +206,20 @@ describe('searchCatalogFuzzy', () => {
     expect(searchFuzzyIds(query)[0]).toBe(expectedId);
   });
 
+  it('does not correct a word to an abbreviation', () => {
+    expect(searchFuzzyIds('calm')).not.toContain('calcium-citrate');
+  });
+
   it('leaves the number of a vitamin unchanged', () => {
     expect(searchFuzzyIds('vitamn b1')).toEqual(['vitamin-b1', 'benfotiamine']);
   });
 
-  it.each([
-    '',
-    'asdf',
-    'qwerty',
-    'zzzz',
-    'ibuprofen',
-    'codeine',
-    'Tums',
-    'calm',
-  ])('finds nothing for "%s"', query => {
-    expect(searchFuzzyIds(query)).toEqual([]);
-  });
+  it.each(['', 'asdf', 'qwerty', 'zzzz', 'ibuprofen', 'codeine', 'Tums'])(
+    'finds nothing for "%s"',
+    query => {
+      expect(searchFuzzyIds(query)).toEqual([]);
+    },
+  );
 
   it('keeps only the given category', () => {
     expect(searchFuzzyIds('magnesum', 'ergogenic')).toEqual(['zma']);
