@@ -1,4 +1,4 @@
-import { getCatalogItem } from '../src/domain/catalog/catalog';
+import { getFixtureItem } from '../dev/scenarios/fixtureItems';
 import { listDoses } from '../src/domain/doses/doses';
 import { acknowledgeFinding } from '../src/domain/safety/findings/acknowledgments';
 import { previewFindings } from '../src/domain/safety/findings/findingChanges';
@@ -31,7 +31,7 @@ export function buildCatalogSupplement(
   options: SupplementOptions = {},
 ): SupplementWithStock {
   const { name, servingSize, nutrients, otherIngredients } =
-    getCatalogItem(catalogId);
+    getFixtureItem(catalogId);
   return buildSupplement({
     name,
     servingSize,

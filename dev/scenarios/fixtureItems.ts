@@ -22,6 +22,10 @@ const LABELS_BY_CATALOG_ID: Partial<
   melatonin: ['1', '1'],
   'fish-oil': ['1', '180 120 1000'],
   'vitamin-c': ['1', '500'],
+  prenatal: [
+    '1',
+    '770 85 25 15 90 1.4 1.4 18 1.9 1360 5.2 30 6 250 27 150 45 11',
+  ],
 };
 
 export function getFixtureItem(catalogId: string): CatalogItem {
