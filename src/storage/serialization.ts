@@ -53,9 +53,10 @@ export function diffCollection(
   saved: Entries,
   current: Entries,
 ): Rows {
-  const changedIds = Object.keys({ ...saved, ...current }).filter(
-    id => saved[id] !== current[id],
-  );
+  const changedIds = [
+    ...Object.keys(current).filter(id => saved[id] !== current[id]),
+    ...Object.keys(saved).filter(id => !(id in current)),
+  ];
   return Object.fromEntries(
     changedIds.map(id => [
       getEntryKey(descriptor, id),

@@ -15,7 +15,7 @@ export function createPausableStore(store: AppStore): PausableStore {
     subscribe(listener) {
       listeners.add(listener);
       const unsubscribe = store.subscribe(() => {
-        if (!pausedState) {
+        if (pausedState === null) {
           listener();
         }
       });

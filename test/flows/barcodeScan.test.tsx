@@ -126,7 +126,7 @@ describe('scanning a saved supplement', () => {
 
   it('offers no refill after its deletion', async () => {
     const { camera } = await renderApp({
-      supplements: [{ ...buildSupplement({ barcode }), archivedAt: 1 }],
+      supplements: [buildSupplement({ barcode, status: 'deleted' })],
     });
 
     await scanBarcode(camera, SMALL_PACK);

@@ -131,7 +131,11 @@ describe('with data present', () => {
   it('offers a backup', async () => {
     const { fileSystem } = await renderApp({ purchaseOutcome: 'cancelled' });
 
-    await pressButtons('Back up and restore', 'Back up now');
+    await pressButtons(
+      'Back up and restore',
+      'Back up now',
+      'Save without a password',
+    );
 
     expect(fileSystem.savedFiles).toHaveLength(1);
   });

@@ -40,10 +40,34 @@ function createRegimen(
   };
 }
 
+/** True when `supplement` has the same slots on `date` and on every later date. */
+function isConstantFrom(supplement: Supplement, date: LocalDate): boolean {
+  const { effectiveFrom, effectiveUntil, schedule } =
+    getLatestRevision(supplement);
+  return (
+    effectiveFrom <= date &&
+    effectiveUntil === null &&
+    schedule?.type === 'daily' &&
+    schedule.startDate <= date &&
+    schedule.endDate === null &&
+    !schedule.laterPhases &&
+    supplement.pauses.every(({ endDate }) => endDate !== null && endDate < date)
+  );
+}
+
 function listRegimens(
   supplement: Supplement,
   dates: readonly LocalDate[],
 ): Regimen[] {
+  const [today] = dates;
+  if (today && isConstantFrom(supplement, today)) {
+    const regimen = createRegimen(
+      supplement,
+      today,
+      listDueSlots(supplement, today),
+    );
+    return [{ ...regimen, dayIndexes: [...dates.keys()] }];
+  }
   const regimensByFirstSlot = new Map<DoseSlot, Regimen>();
   dates.forEach((date, dayIndex) => {
     const doseSlots = listDueSlots(supplement, date);
