@@ -36,12 +36,17 @@ export function createBrowserCamera(mode: string | null): CameraService {
   };
 }
 
+/** Lets an image that is still loading the URL finish. */
+const REVOCATION_DELAY_MS = 1000;
+
 export const browserPhotos: PhotoService = {
   async pickPhoto() {
     const file = await chooseFile('image/*');
     return file && URL.createObjectURL(file);
   },
-  deletePhoto: async uri => URL.revokeObjectURL(uri),
+  async deletePhoto(uri) {
+    setTimeout(() => URL.revokeObjectURL(uri), REVOCATION_DELAY_MS);
+  },
 };
 
 function captureCanvas(canvas: HTMLCanvasElement): Promise<string> {

@@ -22,7 +22,7 @@ export const SUPPLEMENT_SEQUENCES: Record<string, StateSequence> = {
     await openApp(page, 'scenario=sample');
     await openTab(page, 'Supplements');
     await inspectState('list');
-    await selectOption(page, 'Paused');
+    await fillField(page, 'Search your supplements', 'zzz');
     await inspectState('empty-filter');
     await pressButtons(page, 'Show all', 'Magnesium');
     await inspectState('detail');

@@ -26,7 +26,7 @@ import {
 import { createNutrientRowSchema, parseNutrientRow } from './nutrientForm';
 import { createPackSchema } from './packForm';
 import { DESPITE_OTHER_ERRORS } from './refinement';
-import { createScheduleFormSchema } from './scheduleForm';
+import { getScheduleFormSchema } from './scheduleForm';
 import { createStockCountSchema } from './stockForm';
 
 export type EditorForm = UseFormReturn<EditorValues, unknown, SupplementDraft>;
@@ -68,7 +68,7 @@ function createContentSchema(
     servingSize: createAmountSchema(locale),
     nutrients: z.array(createNutrientRowSchema(locale)),
     otherIngredients: z.array(createIngredientRowSchema(locale)),
-    schedule: createScheduleFormSchema(locale),
+    schedule: getScheduleFormSchema(locale),
   });
 }
 

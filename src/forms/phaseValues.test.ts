@@ -8,10 +8,10 @@ import {
 import { listPhasePeriods } from '../domain/schedule/phases';
 import { sumUnits } from '../domain/schedule/schedule';
 import { removePhase } from './phaseValues';
-import { createScheduleFormSchema } from './scheduleForm';
+import { getScheduleFormSchema } from './scheduleForm';
 import { createScheduleValues, toScheduleValues } from './scheduleValues';
 
-const schema = createScheduleFormSchema(US_LOCALE);
+const schema = getScheduleFormSchema(US_LOCALE);
 const DEFAULT_VALUES = createScheduleValues(DEFAULT_DATE, '1');
 /** 3 units for 5 days, 2 for 2 weeks in a cycle, then 1. */
 const TAPER = buildSchedule({

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { z } from 'zod';
 import { DAYS_PER_UNIT, type DurationUnit } from '../domain/common/duration';
 import { DAYS_PER_WEEK, getRangeStartingOn } from '../domain/common/localDate';
@@ -133,7 +134,7 @@ function createLaterPhaseSchema(locale: LocaleSettings): z.ZodType<LaterPhase> {
 }
 
 /** "As needed" becomes null, without validating the hidden fields. */
-export function createScheduleFormSchema(
+function createScheduleFormSchema(
   locale: LocaleSettings,
 ): z.ZodType<Schedule | null, ScheduleValues> {
   const sharedFields = z
@@ -169,3 +170,6 @@ export function createScheduleFormSchema(
     )
     .pipe(schedule.nullable());
 }
+
+/** Cached, because building the schema takes longer than parsing with it. */
+export const getScheduleFormSchema = memoize(createScheduleFormSchema);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ErrorLog } from '../helpers/errorLog.helper';
+import type { ErrorLog } from '../helpers/errorLog.helper';
 import type { HistoryMonth } from '../types/history.type';
 import type { LocalMonth } from '../types/primitive.type';
 import type { KeyValueStorage } from '../types/services.type';

@@ -2,7 +2,7 @@ import { union, without } from 'es-toolkit/array';
 import { buildMonthIndex } from '../domain/adherence/adherenceIndex';
 import { UNCOUNTED_STOCK } from '../domain/stock/stockCounts';
 import { toMissingRecord } from '../helpers/damage.helper';
-import { ErrorLog } from '../helpers/errorLog.helper';
+import type { ErrorLog } from '../helpers/errorLog.helper';
 import type { DamagedRow } from '../types/damage.type';
 import type { PersistedState } from '../types/persistedState.type';
 import type { ClockReading, LocalMonth } from '../types/primitive.type';

@@ -1,5 +1,5 @@
 import { intersection, partition, union, uniq } from 'es-toolkit/array';
-import { ErrorLog } from '../helpers/errorLog.helper';
+import type { ErrorLog } from '../helpers/errorLog.helper';
 import type { DamagedRow } from '../types/damage.type';
 import type { PersistedState } from '../types/persistedState.type';
 import type { LocalMonth } from '../types/primitive.type';

@@ -1,5 +1,5 @@
 import { createSerialQueue } from '../helpers/async.helper';
-import { ErrorLog } from '../helpers/errorLog.helper';
+import type { ErrorLog } from '../helpers/errorLog.helper';
 import type { HistoryMonth } from '../types/history.type';
 import type { PersistedState } from '../types/persistedState.type';
 import type { LocalMonth, Timestamp } from '../types/primitive.type';

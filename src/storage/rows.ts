@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ErrorLog } from '../helpers/errorLog.helper';
+import type { ErrorLog } from '../helpers/errorLog.helper';
 
 /** The version of the stored rows. A backup file has its own. */
 export const STORAGE_VERSION = 2;

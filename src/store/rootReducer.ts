@@ -5,7 +5,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { SerialQueue } from '../helpers/async.helper';
-import { ErrorLog } from '../helpers/errorLog.helper';
+import type { ErrorLog } from '../helpers/errorLog.helper';
 import { EMPTY_STATE } from '../storage/emptyState';
 import type { Repository } from '../storage/repository';
 import type { DeviceServices } from '../types/services.type';

@@ -23,8 +23,7 @@ export function StrengthChoices({
   const locale = useLocale();
   const item = getCatalogItem(catalogId);
   const content = useWatch({ control: editor.form.control, name: 'content' });
-  const lines = listLabelLines(parsePartialLabel(content, locale), locale);
-  const names = listLabelLines(item, locale).map(({ name }) => name);
+
   const variants = (item.commonAmounts ?? []).map(amounts =>
     setItemAmounts(item, amounts),
   );
@@ -34,6 +33,8 @@ export function StrengthChoices({
   ) {
     return null;
   }
+  const lines = listLabelLines(parsePartialLabel(content, locale), locale);
+  const names = listLabelLines(item, locale).map(({ name }) => name);
   const subject = names.length > 1 ? names.join(' / ') : 'Common strengths';
   const label = `${subject}, in ${formatUnits(item.servingSize, item.servingUnitLabel, locale)}`;
   return (

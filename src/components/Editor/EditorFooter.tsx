@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { EditorControl } from '../../forms/editorForm';
 import type { DraftChecks } from '../../hooks/editor/useDraftChecks';
 import { Button } from '../Controls/Button';
+import { Deferred } from '../Layout/Deferred';
 import { FindingNotes } from '../Safety/FindingNotes';
 import { PlanLine } from './PlanLine';
 
@@ -20,7 +21,9 @@ export function EditorFooter({
   return (
     <>
       <FindingNotes findings={checks.findings} />
-      <PlanLine control={control} />
+      <Deferred>
+        <PlanLine control={control} />
+      </Deferred>
       <Button label="Save" onPress={onSave} />
     </>
   );

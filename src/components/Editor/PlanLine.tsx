@@ -1,9 +1,9 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { EditorControl } from '../../forms/editorForm';
-import { createScheduleFormSchema } from '../../forms/scheduleForm';
+import { getScheduleFormSchema } from '../../forms/scheduleForm';
 import { createStockCountSchema } from '../../forms/stockForm';
 import { formatNumber } from '../../helpers/number.helper';
 import { describePlan } from '../../helpers/plan.helper';
@@ -31,16 +31,13 @@ export function PlanLine({
     control,
     name: ['content.schedule', 'content.servingUnitLabel', 'stockUnits'],
   });
-  const scheduleSchema = useMemo(
-    () => createScheduleFormSchema(locale),
-    [locale],
-  );
+
   const keyboardHeight = useKeyboardState(({ height }) => height);
   if (useWindowDimensions().height - keyboardHeight < MIN_VISIBLE_HEIGHT) {
     return null;
   }
 
-  const schedule = scheduleSchema.safeParse(scheduleValues);
+  const schedule = getScheduleFormSchema(locale).safeParse(scheduleValues);
   const stockUnits = createStockCountSchema(locale).safeParse(stockText).data;
   const text = joinDetails([
     schedule.success

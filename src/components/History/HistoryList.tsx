@@ -4,6 +4,7 @@ import { FlatList } from 'react-native';
 import { getRangeEndingOn } from '../../domain/common/localDate';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useIsAfterFirstFrame } from '../../hooks/appearance/useIsAfterFirstFrame';
 import { useHistoryMonths } from '../../hooks/doses/useHistoryMonths';
 import { selectSupplementCompletions } from '../../store/selectors/adherenceSelectors';
 import { selectToday } from '../../store/selectors/baseSelectors';
@@ -12,6 +13,7 @@ import { IconTile } from '../Display/IconTile';
 import { ListRow } from '../Display/ListRow';
 import { SectionHeader } from '../Display/Section';
 import { HistoryLoadState } from '../Feedback/HistoryLoadState';
+import { Deferred } from '../Layout/Deferred';
 import { Column } from '../Layout/Flex';
 import { useScrollContentStyle } from '../Layout/Screen';
 import { AdherenceCalendar } from './AdherenceCalendar';
@@ -40,9 +42,11 @@ export function HistoryList(): ReactElement {
     getRangeEndingOn(useAppSelector(selectToday), COMPLETION_DAY_COUNT),
   );
   const isLoaded = load.status === 'loaded';
+  // The list starts below the calendar, out of view.
+  const isListed = useIsAfterFirstFrame() && isLoaded;
   const completions = useAppSelector(
     state =>
-      isLoaded ? selectSupplementCompletions(state, COMPLETION_DAY_COUNT) : [],
+      isListed ? selectSupplementCompletions(state, COMPLETION_DAY_COUNT) : [],
     isDeepEqual,
   );
   return (
@@ -56,8 +60,10 @@ export function HistoryList(): ReactElement {
           <Column gap="card">
             <CompletionRings />
             <AdherenceCalendar />
-            <ReportLink />
-            {!isLoaded && <HistoryLoadState load={load} />}
+            <Deferred>
+              <ReportLink />
+              {!isLoaded && <HistoryLoadState load={load} />}
+            </Deferred>
           </Column>
           {completions.length > 0 && (
             <SectionHeader

@@ -1,10 +1,7 @@
-import {
-  useDeferredValue,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useIsAfterFirstFrame } from '../../hooks/appearance/useIsAfterFirstFrame';
 
-/** Renders `children` after the first frame, for content that starts out of view. */
+/** Renders `children` after the first frame, so that the screen appears sooner. */
 export function Deferred({ children }: PropsWithChildren): ReactNode {
-  return useDeferredValue(true, false) && children;
+  return useIsAfterFirstFrame() && children;
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useIsAfterFirstFrame } from '../../hooks/appearance/useIsAfterFirstFrame';
 import {
   selectVisibleSupplements,
   type SupplementListOptions,
@@ -60,13 +61,14 @@ function NoMatches({
 export function SupplementList(): ReactElement {
   const contentStyle = useScrollContentStyle();
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
+  const showsRows = useIsAfterFirstFrame();
   const supplements = useAppSelector(
     state => selectVisibleSupplements(state, options),
     shallowEqual,
   );
   return (
     <FlatList
-      data={supplements}
+      data={showsRows ? supplements : []}
       initialNumToRender={7}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -77,7 +79,11 @@ export function SupplementList(): ReactElement {
           <SupplementListControls options={options} onChange={setOptions} />
         </Column>
       }
-      ListEmptyComponent={<NoMatches options={options} onChange={setOptions} />}
+      ListEmptyComponent={
+        showsRows ? (
+          <NoMatches options={options} onChange={setOptions} />
+        ) : undefined
+      }
       renderItem={({ item, index }) => (
         <CardSegment index={index} rowCount={supplements.length}>
           <SupplementRow supplement={item} />

@@ -18,6 +18,7 @@ import type { BadgeProps } from '../Display/Badge';
 import { findHintBadge, findLogBadge } from '../Dose/doseBadges';
 import { DoseRow } from '../Dose/DoseRow';
 import { describeDoseTip } from '../Dose/tipText';
+import { useUrgentSelector } from './DeferredStoreProvider';
 
 interface TodayDoseRowProps {
   plannedDate: LocalDate;
@@ -50,7 +51,7 @@ export const TodayDoseRow = memo(function TodayDoseRow({
   onOpen,
 }: TodayDoseRowProps): ReactElement | null {
   const locale = useLocale();
-  const dose = useAppSelector(
+  const dose = useUrgentSelector(
     state => selectDose(state, plannedDate, doseId),
     shallowEqual,
   );

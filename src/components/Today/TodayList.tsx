@@ -12,6 +12,7 @@ import {
 import type { Dose } from '../../types/history.type';
 import { BackupNotice } from '../Backup/BackupNotice';
 import { DoseSheet } from '../Dose/DoseSheet';
+import { Deferred } from '../Layout/Deferred';
 import { Column } from '../Layout/Flex';
 import { useScrollContentStyle } from '../Layout/Screen';
 import { PregnancyQuestion } from '../Profile/PregnancyQuestion';
@@ -51,7 +52,7 @@ export function TodayList(): ReactElement {
       <FlatList
         data={groups}
         keyExtractor={({ plannedDate, time }) => `${plannedDate} ${time}`}
-        initialNumToRender={4}
+        initialNumToRender={3}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={
           <Column gap="card">
@@ -82,10 +83,12 @@ export function TodayList(): ReactElement {
         ListFooterComponent={
           // Notices follow the rows, so that one that appears on logging moves no row.
           <Column gap="card" style={styles.footer}>
-            <UnscheduledDoses onOpenDose={setOpenedDose} />
-            <DayCompleteNotice />
-            <TimingPlanNotice />
-            <NutrientTiles />
+            <Deferred>
+              <UnscheduledDoses onOpenDose={setOpenedDose} />
+              <DayCompleteNotice />
+              <TimingPlanNotice />
+              <NutrientTiles />
+            </Deferred>
           </Column>
         }
       />

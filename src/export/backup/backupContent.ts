@@ -1,7 +1,7 @@
 import { without } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 import { isPlainObject } from 'es-toolkit/predicate';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { mapWithProgress } from '../../helpers/async.helper';
 import {
   describeMissingRecord,
@@ -28,7 +28,6 @@ import {
   BACKUP_SLICE_NAMES,
   ROW_DESCRIPTORS,
 } from '../../storage/rowDescriptors';
-import { historyMonthSchema } from '../../types/history.type';
 import {
   localDateSchema,
   localMonthSchema,
@@ -186,7 +185,10 @@ async function parseCurrentData(
   assertConsistent(findSupplementInconsistency(launchData));
   const history = await parseHistory(
     requireRecord(json.history, describeSlice('history')),
-    { monthSchema: historyMonthSchema, supplements: launchData.supplements },
+    {
+      monthSchema: ROW_DESCRIPTORS.history.schema,
+      supplements: launchData.supplements,
+    },
     onProgress,
   );
   return { ...launchData, history };

@@ -6,6 +6,7 @@ import { selectDraftFindings } from '../../store/selectors/editorSelectors';
 import type { SafetyFinding } from '../../types/finding.type';
 import { useAppStore } from '../app/useAppStore';
 import { useLocale } from '../app/useLocale';
+import { useIsAfterFirstFrame } from '../appearance/useIsAfterFirstFrame';
 
 /** The checks cover the whole plan, so they wait for a pause in typing. */
 const CHECK_DELAY_MS = 250;
@@ -33,7 +34,11 @@ export function useDraftChecks(
       name: values.name,
     };
   }, [store, getValues, locale, supplementId]);
-  const [checks, setChecks] = useState(runChecks);
+  const [checks, setChecks] = useState<DraftChecks | null>(null);
+  const isAfterFirstFrame = useIsAfterFirstFrame();
+  if (isAfterFirstFrame && checks === null) {
+    setChecks(runChecks());
+  }
 
   const refreshChecks = useDebouncedCallback(() => {
     const latest = runChecks();
@@ -44,5 +49,5 @@ export function useDraftChecks(
     [subscribe, refreshChecks],
   );
 
-  return checks;
+  return checks ?? { findings: [], name: '' };
 }

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { useForm, type FieldPathByValue } from 'react-hook-form';
+import { z } from 'zod';
 import { createEditorSchema, type EditorForm } from '../../forms/editorForm';
 import {
   getCatalogValues,
@@ -83,8 +84,9 @@ export function useEditorForm(source: EditorSource): Editor {
     getInitialValues(store.getState(), source, locale),
   );
   const savedValues = source.kind === 'existing' ? defaultValues : null;
+  // The schema is built on the first validation, not while the screen opens.
   const resolver = useMemo(
-    () => zodResolver(createEditorSchema(locale, savedValues)),
+    () => zodResolver(z.lazy(() => createEditorSchema(locale, savedValues))),
     [locale, savedValues],
   );
   const form = useForm({ resolver, defaultValues });

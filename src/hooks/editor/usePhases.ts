@@ -1,6 +1,6 @@
 import { difference } from 'es-toolkit/array';
 import isDeepEqual from 'fast-deep-equal';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { countDaysBetween } from '../../domain/common/localDate';
 import {
@@ -14,7 +14,7 @@ import {
   listPhaseValues,
   removePhase,
 } from '../../forms/phaseValues';
-import { createScheduleFormSchema } from '../../forms/scheduleForm';
+import { getScheduleFormSchema } from '../../forms/scheduleForm';
 import type { ScheduleValues } from '../../forms/scheduleValues';
 import type { LocalDate } from '../../types/primitive.type';
 import type { Schedule } from '../../types/schedule.type';
@@ -41,7 +41,7 @@ export function usePhases(
   const locale = useLocale();
   const values = useWatch({ control, name: 'content.schedule' });
   const { errors } = useFormState({ control });
-  const schema = useMemo(() => createScheduleFormSchema(locale), [locale]);
+  const schema = getScheduleFormSchema(locale);
   const schedule = schema.safeParse(values).data;
   const phaseCount = listPhaseValues(values).length;
 

@@ -124,9 +124,9 @@ export function SupplementEditorScreen({
       ) : (
         <LabelFields editor={editor} />
       )}
-      <ScheduleEditor form={editor.form} supplement={supplement} />
-      <FindingList findings={checks.findings} isPreview />
       <Deferred>
+        <ScheduleEditor form={editor.form} supplement={supplement} />
+        <FindingList findings={checks.findings} isPreview />
         <StockFields editor={editor}>
           {source.kind === 'product' && (
             <PackSizeChoices product={source.product} editor={editor} />

@@ -18,6 +18,7 @@ import { formatReferenceGroup } from '../../helpers/profile.helper';
 import { joinDetails } from '../../helpers/text.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useIsAfterFirstFrame } from '../../hooks/appearance/useIsAfterFirstFrame';
 import {
   selectProfile,
   selectToday,
@@ -42,6 +43,7 @@ export function NutrientsScreen({
   const totals = sortTotalsForDisplay(
     useAppSelector(state => selectNutrientTotals(state, basis)),
   );
+  const showsRows = useIsAfterFirstFrame();
   const subtitle = joinDetails([
     profile && formatReferenceGroup(profile, today),
     'supplements only',
@@ -49,7 +51,7 @@ export function NutrientsScreen({
   return (
     <Screen header={<TabHeader title="Nutrients" subtitle={subtitle} />}>
       <FlatList
-        data={totals}
+        data={showsRows ? totals : []}
         keyExtractor={({ nutrient }) => nutrient.id}
         initialNumToRender={8}
         contentContainerStyle={contentStyle}
@@ -86,10 +88,12 @@ export function NutrientsScreen({
           </CardSegment>
         )}
         ListFooterComponent={
-          <Caption align="center" style={styles.footer}>
-            Food isn’t counted, so “under” doesn’t mean that you are short of
-            anything. RDA and AI are daily targets.
-          </Caption>
+          showsRows ? (
+            <Caption align="center" style={styles.footer}>
+              Food isn’t counted, so “under” doesn’t mean that you are short of
+              anything. RDA and AI are daily targets.
+            </Caption>
+          ) : undefined
         }
       />
     </Screen>

@@ -4,6 +4,7 @@ import { TabHeader } from '../../components/Layout/TabHeader';
 import { PregnancyQuestion } from '../../components/Profile/PregnancyQuestion';
 import { NoSupplements } from '../../components/Supplements/NoSupplements';
 import { ClockQuestion } from '../../components/Today/ClockQuestion';
+import { DeferredStoreProvider } from '../../components/Today/DeferredStoreProvider';
 import { TodayList } from '../../components/Today/TodayList';
 import { UnsavedChangesNotice } from '../../components/Today/TodayNotices';
 import { formatDate } from '../../helpers/date.helper';
@@ -42,7 +43,9 @@ export function TodayScreen(): ReactElement {
           }
         />
       ) : (
-        <TodayList />
+        <DeferredStoreProvider>
+          <TodayList />
+        </DeferredStoreProvider>
       )}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { omit } from 'es-toolkit/object';
 import type { z } from 'zod';
 import { addDays, getMonthRange } from '../../domain/common/localDate';
-import { ErrorLog } from '../../helpers/errorLog.helper';
+import type { ErrorLog } from '../../helpers/errorLog.helper';
 import type { History, MonthIndex } from '../../types/history.type';
 import type { LocalDate, LocalMonth } from '../../types/primitive.type';
 import type { KeyValueStorage } from '../../types/services.type';
