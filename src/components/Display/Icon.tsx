@@ -1,12 +1,17 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
+import { createIconSet } from '@react-native-vector-icons/common';
 import type { ReactElement } from 'react';
 import type { ColorName } from '../../constants/colors';
 import { useTheme } from '../../hooks/appearance/useTheme';
+import iconGlyphs from './iconGlyphs.json';
 
-export type IconName = MaterialDesignIconsIconName;
+// The font's full glyph map would add 250 kB of bytecode. To use another icon,
+// copy its entry from the package's `glyphmaps/MaterialDesignIcons.json`.
+const MaterialDesignIcons = createIconSet(iconGlyphs, {
+  postScriptName: 'MaterialDesignIcons',
+  fontFileName: 'MaterialDesignIcons.ttf',
+});
+
+export type IconName = keyof typeof iconGlyphs;
 
 interface IconProps {
   name: IconName;
