@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import type { FakeCamera } from '../../dev/fakes/FakeCamera';
-import { buildSupplement } from '../builders';
+import { buildSupplement, changeStatusOn } from '../builders';
 import { advanceTime, relaunchApp, renderApp } from '../renderApp';
 import {
   fillField,
@@ -126,7 +126,9 @@ describe('scanning a saved supplement', () => {
 
   it('offers no refill after its deletion', async () => {
     const { camera } = await renderApp({
-      supplements: [buildSupplement({ barcode, status: 'deleted' })],
+      supplements: [
+        changeStatusOn(buildSupplement({ barcode }), '2027-01-02', 'deleted'),
+      ],
     });
 
     await scanBarcode(camera, SMALL_PACK);

@@ -52,7 +52,7 @@ export function TodayList(): ReactElement {
       <FlatList
         data={groups}
         keyExtractor={({ plannedDate, time }) => `${plannedDate} ${time}`}
-        initialNumToRender={3}
+        initialNumToRender={4}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={
           <Column gap="card">
