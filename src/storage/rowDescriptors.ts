@@ -9,6 +9,7 @@ import { reminderStateSchema } from '../types/reminder.type';
 import { stockSchema } from '../types/stock.type';
 import { supplementSchema } from '../types/supplement.type';
 import type { UserData } from '../types/userData.type';
+import { serializeHistoryMonth } from './historySerialization';
 
 export type SliceName = keyof PersistedState;
 
@@ -26,8 +27,8 @@ export interface CollectionDescriptor<Entry> {
   schema: z.ZodType<Entry>;
   /** For a collection that is loaded on demand: the ids of all entries, loaded or not. */
   listStoredIds?: (state: PersistedState) => string[];
-  /** Wraps each entry with its format version, so that it can be migrated when it is read. */
-  isVersioned?: boolean;
+  /** Replaces `JSON.stringify`. */
+  serializeEntry?(entry: Entry): string;
 }
 
 export type RowDescriptor<Value = Record<string, unknown>> =
@@ -75,7 +76,7 @@ export const ROW_DESCRIPTORS = {
     // A launch validates up to a thousand records, which a compiled schema does five times faster.
     schema: z.compile(historyMonthSchema),
     listStoredIds: state => Object.keys(state.adherenceIndex),
-    isVersioned: true,
+    serializeEntry: serializeHistoryMonth,
     isBackedUp: true,
   },
   adherenceIndex: {

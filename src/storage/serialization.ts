@@ -40,12 +40,10 @@ export function serializeManifest(state: PersistedState): string {
 }
 
 function serializeEntry(
-  { isVersioned }: CollectionDescriptor<unknown>,
+  descriptor: CollectionDescriptor<unknown>,
   entry: unknown,
 ): string {
-  return JSON.stringify(
-    isVersioned ? { formatVersion: STORAGE_VERSION, value: entry } : entry,
-  );
+  return descriptor.serializeEntry?.(entry) ?? JSON.stringify(entry);
 }
 
 export function diffCollection(

@@ -1,4 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { groupBy } from 'es-toolkit/array';
 import { isTimingConflict } from '../../domain/safety/findings/findingQueries';
 import {
   indexTipSources,
@@ -27,9 +28,13 @@ const selectTipSources = createAppSelector(
   indexTipSources,
 );
 
-const selectNearbyLogs = createAppSelector(
+const selectNearbyLogsBySupplement = createAppSelector(
   [selectDoseLogLookup, (_state, date: LocalDate) => date],
-  (getDoseLogs, date) => listNearbyDates(date).flatMap(getDoseLogs),
+  (getDoseLogs, date) =>
+    groupBy(
+      listNearbyDates(date).flatMap(getDoseLogs),
+      ({ supplementId }) => supplementId,
+    ),
 );
 
 /** Each log is an argument of its own, so that the result is reused until one of them changes. */
@@ -44,16 +49,14 @@ const selectSupplementTips = createAppSelector(
     (state, _date: LocalDate, supplementId: string) =>
       selectTipSources(state).get(supplementId),
     (_state, date: LocalDate) => date,
-    (state, date: LocalDate) => selectNearbyLogs(state, date),
+    (state, date: LocalDate) => selectNearbyLogsBySupplement(state, date),
   ],
-  (sources, date, doseLogs) =>
+  (sources, date, logsBySupplement) =>
     sources &&
     listTipsOnce(
       sources,
       date,
-      ...doseLogs.filter(({ supplementId }) =>
-        sources.supplements.some(({ id }) => id === supplementId),
-      ),
+      ...sources.supplements.flatMap(({ id }) => logsBySupplement[id] ?? []),
     ),
 );
 

@@ -1,0 +1,19 @@
+import type { HistoryDay, HistoryMonth } from '../types/history.type';
+import { STORAGE_VERSION } from './rows';
+
+/** Days are immutable, so a dose serializes only the day that it replaces. */
+const dayJsonCache = new WeakMap<HistoryDay, string>();
+
+function serializeDay(day: HistoryDay): string {
+  const json = dayJsonCache.get(day) ?? JSON.stringify(day);
+  dayJsonCache.set(day, json);
+  return json;
+}
+
+/** The row holds its format version, so that it can be migrated when it is read. */
+export function serializeHistoryMonth(historyMonth: HistoryMonth): string {
+  const members = Object.entries(historyMonth).map(
+    ([date, day]) => `"${date}":${serializeDay(day)}`,
+  );
+  return `{"formatVersion":${STORAGE_VERSION},"value":{${members.join(',')}}}`;
+}
