@@ -43,3 +43,12 @@ describe('splitProgress', () => {
     expect(fractions).toEqual([0.25, 0.5, 0.75, 1]);
   });
 });
+
+it('reports the progress of many items in at most ten steps, ending at 1', async () => {
+  const onProgress = jest.fn();
+
+  await mapWithProgress(Array(121).fill(0), String, onProgress);
+
+  expect(onProgress).toHaveBeenCalledTimes(10);
+  expect(onProgress).toHaveBeenLastCalledWith(1);
+});

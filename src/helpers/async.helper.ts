@@ -18,16 +18,20 @@ export function createSerialQueue(): SerialQueue {
   };
 }
 
-/** Maps `items` in sequence, yielding after each so that progress can render. */
+/** Each step of progress costs a render. */
+const MAX_PROGRESS_STEP_COUNT = 10;
+
+/** Maps `items` in sequence, yielding after each step of progress so that it can render. */
 export async function mapWithProgress<Item, Result>(
   items: readonly Item[],
   mapItem: (item: Item) => Result | Promise<Result>,
   onProgress?: ProgressListener,
 ): Promise<Result[]> {
   const results: Result[] = [];
+  const stepSize = Math.ceil(items.length / MAX_PROGRESS_STEP_COUNT);
   for (const item of items) {
     results.push(await mapItem(item));
-    if (onProgress) {
+    if (onProgress && (items.length - results.length) % stepSize === 0) {
       onProgress(results.length / items.length);
       await new Promise<void>(resolve => setTimeout(resolve, 0));
     }

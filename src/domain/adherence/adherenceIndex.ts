@@ -1,4 +1,3 @@
-import { uniq } from 'es-toolkit/array';
 import type {
   AdherenceIndex,
   HistoryMonth,
@@ -33,19 +32,23 @@ export function updateMonthIndex(
     takenCounts[dayIndex] = takenCount;
     dueCounts[dayIndex] = dueCount;
   }
-  const takenLogs = Object.values(historyMonth)
-    .flatMap(day => day.doseLogs)
-    .filter(({ status }) => status === 'taken');
-  const extraDoseDates = takenLogs
-    .filter(({ doseSlotId }) => doseSlotId === null)
-    .map(({ plannedDate }) => plannedDate);
+  const extraDoseDates = new Set<LocalDate>();
+  const takenSupplementIds = new Set<string>();
+  for (const { doseLogs } of Object.values(historyMonth)) {
+    for (const { status, supplementId, doseSlotId, plannedDate } of doseLogs) {
+      if (status === 'taken') {
+        takenSupplementIds.add(supplementId);
+        if (doseSlotId === null) {
+          extraDoseDates.add(plannedDate);
+        }
+      }
+    }
+  }
   return {
     takenCounts,
     dueCounts,
-    extraDoseDays: uniq(extraDoseDates).sort().map(getDayOfMonth),
-    takenSupplementIds: uniq(
-      takenLogs.map(({ supplementId }) => supplementId),
-    ).sort(),
+    extraDoseDays: [...extraDoseDates].sort().map(getDayOfMonth),
+    takenSupplementIds: [...takenSupplementIds].sort(),
   };
 }
 

@@ -4,12 +4,15 @@ import type {
   LocalDate,
   LocalDateTime,
   LocalTime,
+  Timestamp,
 } from '../../types/primitive.type';
 import type { DoseSlot } from '../../types/schedule.type';
 import type { Supplement } from '../../types/supplement.type';
-import { addDays, countDaysBetween } from '../common/localDate';
+import { addDays, toDayNumber } from '../common/localDate';
 import {
+  fromMinuteOfDay,
   getDayPeriod,
+  MILLISECONDS_PER_MINUTE,
   MINUTES_PER_DAY,
   toLocalDateTime,
   toMinuteOfDay,
@@ -23,20 +26,26 @@ const LATE_DOSE_CUTOFF_TIME = '04:00';
 /** Long enough to hold two doses of a 365-day interval. */
 const LOOKAHEAD_DAY_COUNT = 732;
 
+function getLogTimestamp({ takenAt, createdAt }: DoseLog): Timestamp {
+  return takenAt ?? createdAt;
+}
+
 /** The local time at which the dose was taken, or at which it was skipped. */
 export function getLogDateTime(doseLog: DoseLog): LocalDateTime {
-  return toLocalDateTime(
-    doseLog.takenAt ?? doseLog.createdAt,
-    doseLog.utcOffsetMinutes,
-  );
+  return toLocalDateTime(getLogTimestamp(doseLog), doseLog.utcOffsetMinutes);
 }
 
 function getLogTiming(doseLog: DoseLog): Pick<Dose, 'time' | 'minuteOffset'> {
-  const { date, time } = getLogDateTime(doseLog);
-  const dayOffset = countDaysBetween(doseLog.plannedDate, date);
+  const minuteOffset =
+    Math.floor(
+      getLogTimestamp(doseLog) / MILLISECONDS_PER_MINUTE +
+        doseLog.utcOffsetMinutes,
+    ) -
+    toDayNumber(doseLog.plannedDate) * MINUTES_PER_DAY;
+  const dayOffset = Math.floor(minuteOffset / MINUTES_PER_DAY);
   return {
-    time,
-    minuteOffset: dayOffset * MINUTES_PER_DAY + toMinuteOfDay(time),
+    time: fromMinuteOfDay(minuteOffset - dayOffset * MINUTES_PER_DAY),
+    minuteOffset,
   };
 }
 

@@ -56,10 +56,12 @@ export async function serializeBackup(
     password === null
       ? plainText
       : JSON.stringify(await encryptBackup(plainText, password, crypto));
-  if (
-    hasTooManyValues(plainText) ||
-    exceedsByteCount(text, MAX_BACKUP_BYTE_COUNT)
-  ) {
+  // A protected file is ASCII, so its length is its size in bytes.
+  const isTooLarge =
+    password === null
+      ? exceedsByteCount(text, MAX_BACKUP_BYTE_COUNT)
+      : text.length > MAX_BACKUP_BYTE_COUNT;
+  if (isTooLarge || hasTooManyValues(plainText)) {
     throw new UserFacingError(TOO_LARGE_MESSAGE);
   }
   onProgress?.(1);
