@@ -12,8 +12,11 @@ function serializeDay(day: HistoryDay): string {
 
 /** The row holds its format version, so that it can be migrated when it is read. */
 export function serializeHistoryMonth(historyMonth: HistoryMonth): string {
-  const members = Object.entries(historyMonth).map(
-    ([date, day]) => `"${date}":${serializeDay(day)}`,
-  );
-  return `{"formatVersion":${STORAGE_VERSION},"value":{${members.join(',')}}}`;
+  // Concatenation, because `join` would copy the whole month once more.
+  let members = '';
+  for (const [date, day] of Object.entries(historyMonth)) {
+    const separator = members === '' ? '' : ',';
+    members += `${separator}"${date}":${serializeDay(day)}`;
+  }
+  return `{"formatVersion":${STORAGE_VERSION},"value":{${members}}}`;
 }

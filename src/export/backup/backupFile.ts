@@ -10,7 +10,7 @@ import type { CryptoService } from '../../types/crypto.type';
 import type { LocalDate } from '../../types/primitive.type';
 import type { ProgressListener, UserData } from '../../types/userData.type';
 import { computeChecksum } from './backupChecksum';
-import { encryptBackup } from './backupEncryption';
+import { encryptBackup, type ProtectedBackup } from './backupEncryption';
 import { BACKUP_FORMAT, BACKUP_VERSION, RAW_DATA_FORMAT } from './backupFormat';
 import {
   findLimitViolation,
@@ -27,6 +27,15 @@ interface BackupOptions {
 
 const TOO_LARGE_MESSAGE =
   'Your data is larger than 100 MB, the most that a backup can hold.';
+
+/** Appends the Base64 text as it is: it needs no escaping, and `JSON.stringify` would scan and copy all of it. */
+function serializeProtectedBackup({
+  ciphertext,
+  ...header
+}: ProtectedBackup): string {
+  const headerMembers = JSON.stringify(header).slice(1, -1);
+  return `{${headerMembers},"ciphertext":"${ciphertext}"}`;
+}
 
 /** Rejects with `UserFacingError` rather than produce a file that a restore would refuse. */
 export async function serializeBackup(
@@ -55,7 +64,9 @@ export async function serializeBackup(
   const text =
     password === null
       ? plainText
-      : JSON.stringify(await encryptBackup(plainText, password, crypto));
+      : serializeProtectedBackup(
+          await encryptBackup(plainText, password, crypto),
+        );
   // A protected file is ASCII, so its length is its size in bytes.
   const isTooLarge =
     password === null
