@@ -9,7 +9,8 @@ import type { Decimal, LocalDate } from '../../types/primitive.type';
 
 const HEIGHT = 88;
 const DOT_RADIUS = 4;
-const PLOT_HEIGHT = HEIGHT - 2 * DOT_RADIUS;
+const TOP_PADDING = 14;
+const PLOT_HEIGHT = HEIGHT - TOP_PADDING - DOT_RADIUS;
 const BASELINE_Y = HEIGHT - DOT_RADIUS;
 const LINE = { fill: 'none', strokeWidth: 2, strokeLinejoin: 'round' } as const;
 
