@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { waitForAnimations } from './actions';
+
+const IDLE_DURATION_MS = 1000;
 
 /** Runs in the page before React loads. Counts renders through React DevTools' commit hook. */
 export function installRenderCounter() {
@@ -35,14 +36,21 @@ export function installRenderCounter() {
   };
 }
 
+async function collectRendersUntilIdle(page: Page): Promise<string[]> {
+  await page.waitForTimeout(IDLE_DURATION_MS);
+  const names = await page.evaluate(() => window.renderedNames.splice(0));
+  return names.length === 0
+    ? []
+    : [...names, ...(await collectRendersUntilIdle(page))];
+}
+
 /** The name of each component that renders during `performAction` and its animations. */
 export async function listRenders(
   page: Page,
   performAction: () => Promise<unknown>,
 ): Promise<string[]> {
-  await waitForAnimations(page);
-  await page.evaluate(() => (window.renderedNames = []));
+  // A list that has just opened still renders its remaining rows in batches.
+  await collectRendersUntilIdle(page);
   await performAction();
-  await waitForAnimations(page);
-  return page.evaluate(() => window.renderedNames);
+  return collectRendersUntilIdle(page);
 }
