@@ -113,7 +113,7 @@ export function serializeState(state: PersistedState): Rows {
   return diffUserRows(null, state);
 }
 
-/** Every row that storage needs to hold exactly `userData`. It yields after each month. */
+/** Every row that storage needs to hold exactly `userData`. It yields after each step of `onProgress`. */
 export async function serializeUserData(
   { history, ...launchData }: UserData,
   onProgress?: ProgressListener,

@@ -4,7 +4,7 @@ import type { ColorName } from '../../constants/colors';
 import { useTheme } from '../../hooks/appearance/useTheme';
 import iconGlyphs from './iconGlyphs.json';
 
-// The font's full glyph map would add 250 kB of bytecode. To use another icon,
+// The font's full glyph map would add 180 kB to the bundle. To use another icon,
 // copy its entry from the package's `glyphmaps/MaterialDesignIcons.json`.
 const MaterialDesignIcons = createIconSet(iconGlyphs, {
   postScriptName: 'MaterialDesignIcons',
