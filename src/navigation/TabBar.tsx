@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { PressableArea } from '../components/Controls/PressableArea';
 import { AppText } from '../components/Display/AppText';
@@ -18,43 +18,64 @@ const TAB_ICONS: Record<keyof TabRoutes, [IconName, IconName]> = {
   History: ['calendar-month', 'calendar-month-outline'],
 };
 
+interface TabButtonProps {
+  routeKey: string;
+  name: keyof TabRoutes;
+  isSelected: boolean;
+  navigation: BottomTabBarProps['navigation'];
+}
+
+const TabButton = memo(function TabButton({
+  routeKey,
+  name,
+  isSelected,
+  navigation,
+}: TabButtonProps): ReactElement {
+  const styles = useStyles();
+  const color = isSelected ? 'action' : 'textSecondary';
+  const selectTab = (): void => {
+    navigation.emit({
+      type: 'tabPress',
+      target: routeKey,
+      canPreventDefault: true,
+    });
+    navigation.navigate(name);
+  };
+  return (
+    <PressableArea
+      // iOS has no trait for a tab.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
+      aria-selected={isSelected}
+      onPress={selectTab}
+      style={styles.tab}
+    >
+      <Icon
+        name={TAB_ICONS[name][isSelected ? 0 : 1]}
+        color={color}
+        size={25}
+      />
+      <AppText variant="tab" color={color} maxFontSizeMultiplier={1}>
+        {name}
+      </AppText>
+    </PressableArea>
+  );
+});
+
 export function TabBar({
   state,
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const tabs = state.routes.map(({ key, name }, index) => {
-    const isSelected = index === state.index;
-    const color = isSelected ? 'action' : 'textSecondary';
-    const selectTab = (): void => {
-      navigation.emit({
-        type: 'tabPress',
-        target: key,
-        canPreventDefault: true,
-      });
-      navigation.navigate(name);
-    };
-    return (
-      <PressableArea
-        key={key}
-        // iOS has no trait for a tab.
-        role={Platform.OS === 'ios' ? 'button' : 'tab'}
-        aria-selected={isSelected}
-        onPress={selectTab}
-        style={styles.tab}
-      >
-        <Icon
-          name={TAB_ICONS[name as keyof TabRoutes][isSelected ? 0 : 1]}
-          color={color}
-          size={25}
-        />
-        <AppText variant="tab" color={color} maxFontSizeMultiplier={1}>
-          {name}
-        </AppText>
-      </PressableArea>
-    );
-  });
+  const tabs = state.routes.map(({ key, name }, index) => (
+    <TabButton
+      key={key}
+      routeKey={key}
+      name={name as keyof TabRoutes}
+      isSelected={index === state.index}
+      navigation={navigation}
+    />
+  ));
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>

@@ -1,17 +1,18 @@
+import { mapValues } from 'es-toolkit/object';
 import {
   createContext,
   useContext,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../constants/colors';
 import {
   getMaxFontScale,
   TEXT_VARIANTS,
   type TextVariant,
 } from '../../constants/typography';
-import { useTheme } from '../../hooks/appearance/useTheme';
+import { createStylesHook } from '../../hooks/appearance/useTheme';
 
 const LIMITED_FONT_SCALE = 1.25;
 
@@ -41,7 +42,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const maxFontScale = Math.min(
     useContext(MaxFontScaleContext),
     getMaxFontScale(variant),
@@ -50,8 +51,9 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={maxFontScale}
       style={[
-        TEXT_VARIANTS[variant],
-        { color: colors[color], textAlign: align, flexShrink: 1 },
+        variantStyles[variant],
+        colorStyles[color],
+        align && alignStyles[align],
         style,
       ]}
       {...textProps}
@@ -63,3 +65,14 @@ export function AppText({
 export function Caption(props: AppTextProps): ReactElement {
   return <AppText variant="caption" color="textSecondary" {...props} />;
 }
+
+const variantStyles = StyleSheet.create(
+  mapValues(TEXT_VARIANTS, font => ({ ...font, flexShrink: 1 })),
+);
+const useColorStyles = createStylesHook(colors =>
+  mapValues(colors, color => ({ color })),
+);
+const alignStyles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

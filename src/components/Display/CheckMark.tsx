@@ -16,7 +16,8 @@ export function CheckMark({ isChecked }: { isChecked: boolean }): ReactElement {
   const styles = useStyles();
   const progress = useEasedValue(isChecked ? 1 : 0);
   const fillStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
+    // Opaque within two frames, so that a tap shows at once.
+    opacity: interpolate(progress.get(), [0, 0.2, 1], [0, 1, 1]),
     transform: [
       { scale: interpolate(progress.get(), [0, 0.8, 1], [0.4, 1.15, 1]) },
     ],

@@ -1,5 +1,5 @@
 import { createIconSet } from '@react-native-vector-icons/common';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ColorName } from '../../constants/colors';
 import { useTheme } from '../../hooks/appearance/useTheme';
 import iconGlyphs from './iconGlyphs.json';
@@ -20,7 +20,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   color = 'action',
   size = 22,
@@ -34,4 +34,4 @@ export function Icon({
       size={size}
     />
   );
-}
+});

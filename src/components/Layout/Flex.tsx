@@ -1,5 +1,6 @@
+import { mapValues } from 'es-toolkit/object';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
 import { useFontScale } from '../../hooks/appearance/useFontScale';
 
@@ -7,8 +8,8 @@ interface FlexProps extends ViewProps {
   gap?: keyof typeof SPACING;
   /** Overrides `gap` between the lines of a wrapping row. */
   rowGap?: keyof typeof SPACING;
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   /** Takes the space that its siblings leave. */
   fills?: boolean;
   /**
@@ -43,13 +44,14 @@ export function Column({
   style,
   ...viewProps
 }: FlexProps): ReactElement {
-  const layout = {
-    columnGap: SPACING[gap],
-    rowGap: SPACING[rowGap],
-    alignItems: align,
-    justifyContent: justify,
-  };
-  const fullStyle = [layout, fills && styles.fill, style];
+  const fullStyle = [
+    columnGapStyles[gap],
+    rowGapStyles[rowGap],
+    align && alignStyles[align],
+    justify && justifyStyles[justify],
+    fills && styles.fill,
+    style,
+  ];
   return minWidth === undefined ? (
     <View style={fullStyle} {...viewProps} />
   ) : (
@@ -92,4 +94,20 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
+});
+const columnGapStyles = StyleSheet.create(
+  mapValues(SPACING, columnGap => ({ columnGap })),
+);
+const rowGapStyles = StyleSheet.create(
+  mapValues(SPACING, rowGap => ({ rowGap })),
+);
+const alignStyles = StyleSheet.create({
+  center: { alignItems: 'center' },
+  'flex-start': { alignItems: 'flex-start' },
+  stretch: { alignItems: 'stretch' },
+});
+const justifyStyles = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'space-around': { justifyContent: 'space-around' },
+  'space-between': { justifyContent: 'space-between' },
 });

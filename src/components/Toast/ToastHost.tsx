@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
@@ -27,7 +27,7 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 /** Shows toasts clear of the controls at the bottom, and reports each failed write. */
-export function ToastHost({
+export const ToastHost = memo(function ToastHost({
   isAboveTabBar = false,
 }: {
   isAboveTabBar?: boolean;
@@ -63,7 +63,7 @@ export function ToastHost({
       </LimitedFontScale>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   area: {
