@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import { SPACING } from '../../constants/dimensions';
@@ -7,7 +7,6 @@ import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import type { DayStatus } from '../../types/adherence.type';
-import type { LocalMonth } from '../../types/primitive.type';
 import { Caption, LimitedFontScale } from '../Display/AppText';
 import { Card } from '../Display/Card';
 import { Row } from '../Layout/Flex';
@@ -29,30 +28,21 @@ const CALENDAR_THEME = {
   weekVerticalMargin: 0,
 };
 
-/** `CalendarHeader` replaces the library's header. */
-const EmptyHeader = (): null => null;
-
 export function AdherenceCalendar(): ReactElement {
   const { firstWeekday } = useLocale();
   const currentMonth = getMonth(useAppSelector(selectToday));
-  // Null follows the current month, also when that changes.
-  const [pagedMonth, setPagedMonth] = useState<LocalMonth | null>(null);
-  const month = pagedMonth ?? currentMonth;
+
   return (
     <Card>
       <LimitedFontScale>
-        <CalendarHeader
-          month={month}
-          onChange={nextMonth =>
-            setPagedMonth(nextMonth === currentMonth ? null : nextMonth)
-          }
-        />
         <Calendar
-          initialDate={`${month}-01`}
+          // The library reads `current` only when it mounts.
+          key={currentMonth}
+          current={`${currentMonth}-01`}
           firstDay={firstWeekday}
           hideExtraDays
           theme={CALENDAR_THEME}
-          customHeader={EmptyHeader}
+          customHeader={CalendarHeader}
           dayComponent={CalendarDay}
           style={styles.calendar}
         />

@@ -1,52 +1,63 @@
-import type { ReactElement } from 'react';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { parseISO } from 'date-fns/parseISO';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/dimensions';
-import { addMonths, getMonth } from '../../domain/common/localDate';
 import { formatMonth, listWeekdays } from '../../helpers/date.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import { selectToday } from '../../store/selectors/baseSelectors';
-import type { LocalMonth } from '../../types/primitive.type';
 import { IconButton } from '../Controls/IconButton';
 import { LinkButton } from '../Controls/LinkButton';
 import { AppText, Caption } from '../Display/AppText';
 import { Column, Row } from '../Layout/Flex';
 
+const WeekdayInitials = memo(function WeekdayInitials(): ReactElement {
+  const locale = useLocale();
+  return (
+    <Row aria-hidden gap="none">
+      {listWeekdays(locale).map(({ name }) => (
+        <Caption key={name} align="center" style={styles.weekday}>
+          {name.charAt(0)}
+        </Caption>
+      ))}
+    </Row>
+  );
+});
+
+/** What `Calendar` passes to its `customHeader`. */
 interface CalendarHeaderProps {
-  month: LocalMonth;
-  onChange: (month: LocalMonth) => void;
+  month: { toString: (pattern: string) => string };
+  addMonth: (monthCount: number) => void;
 }
 
 export function CalendarHeader({
   month,
-  onChange,
+  addMonth,
 }: CalendarHeaderProps): ReactElement {
-  const locale = useLocale();
   const today = useAppSelector(selectToday);
-
+  const firstDate = month.toString('yyyy-MM-dd');
+  const monthCountToToday = differenceInCalendarMonths(
+    parseISO(today),
+    parseISO(firstDate),
+  );
   return (
-    <Column style={styles.header}>
+    <Column>
       <Row gap="none">
         <IconButton
           icon="chevron-left"
           accessibilityLabel="Previous month"
           isRepeatable
-          onPress={() => onChange(addMonths(month, -1))}
+          onPress={() => addMonth(-1)}
         />
         <Row fills wraps justify="center">
-          <AppText
-            role="heading"
-            variant="section"
-            align="center"
-            aria-live="polite"
-          >
-            {formatMonth(`${month}-01`)}
+          <AppText role="heading" variant="section" align="center">
+            {formatMonth(firstDate)}
           </AppText>
-          {month !== getMonth(today) && (
+          {monthCountToToday !== 0 && (
             <LinkButton
               label="Today"
               accessibilityLabel="Today, show in the calendar"
-              onPress={() => onChange(getMonth(today))}
+              onPress={() => addMonth(monthCountToToday)}
             />
           )}
         </Row>
@@ -54,21 +65,12 @@ export function CalendarHeader({
           icon="chevron-right"
           accessibilityLabel="Next month"
           isRepeatable
-          onPress={() => onChange(addMonths(month, 1))}
+          onPress={() => addMonth(1)}
         />
       </Row>
-      <Row aria-hidden gap="none">
-        {listWeekdays(locale).map(({ name }) => (
-          <Column key={name} fills>
-            <Caption align="center">{name.charAt(0)}</Caption>
-          </Column>
-        ))}
-      </Row>
+      <WeekdayInitials />
     </Column>
   );
 }
 
-const styles = StyleSheet.create({
-  // As wide as the grid, whose touch targets extend into the card's padding.
-  header: { marginHorizontal: -SPACING.sm, marginTop: -SPACING.sm },
-});
+const styles = StyleSheet.create({ weekday: { flex: 1 } });
