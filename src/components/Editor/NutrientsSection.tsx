@@ -2,6 +2,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { useController, useFieldArray } from 'react-hook-form';
 import type { EditorControl } from '../../forms/editorForm';
 import { createNutrientValues } from '../../forms/nutrientForm';
+import { useDeferredRows } from '../../hooks/appearance/useDeferredRows';
 import { LinkButton } from '../Controls/LinkButton';
 import { Caption } from '../Display/AppText';
 import { Card, CardList } from '../Display/Card';
@@ -50,6 +51,7 @@ export const NutrientsSection = memo(function NutrientsSection({
     control,
     name: 'content.nutrients',
   });
+  const renderedFields = useDeferredRows(fields, VISIBLE_ROW_COUNT);
   const [isPicking, setIsPicking] = useState(false);
   const [firstAddedId, setFirstAddedId] = useState<string>();
   const addNutrients = (nutrientIds: string[]): void => {
@@ -71,7 +73,7 @@ export const NutrientsSection = memo(function NutrientsSection({
         </Card>
       ) : (
         <CardList>
-          {fields.map(({ id, nutrientId }, index) => (
+          {renderedFields.map(({ id, nutrientId }, index) => (
             <ControlledNutrientFields
               key={id}
               control={control}
@@ -80,7 +82,7 @@ export const NutrientsSection = memo(function NutrientsSection({
               onRemove={remove}
             />
           ))}
-          {fields.length > VISIBLE_ROW_COUNT && (
+          {renderedFields.length > VISIBLE_ROW_COUNT && (
             <LinkButton
               label="Add another nutrient"
               onPress={() => setIsPicking(true)}

@@ -3,6 +3,7 @@ import { useFieldArray } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
 import type { EditorControl } from '../../forms/editorForm';
+import { useDeferredRows } from '../../hooks/appearance/useDeferredRows';
 import { Caption } from '../Display/AppText';
 import { Card, CardList } from '../Display/Card';
 import { Section } from '../Display/Section';
@@ -12,6 +13,8 @@ import { Column, Row } from '../Layout/Flex';
 
 /** A longer prefilled name, such as a pasted blend, gets several lines. */
 const MAX_SINGLE_LINE_LENGTH = 36;
+/** The rows that are in view together with the section's header. */
+const VISIBLE_ROW_COUNT = 2;
 const PLACEHOLDERS = { name: 'Name', amount: 'Amount', unit: 'Unit' };
 
 export const OtherIngredientsSection = memo(function OtherIngredientsSection({
@@ -23,6 +26,7 @@ export const OtherIngredientsSection = memo(function OtherIngredientsSection({
     control,
     name: 'content.otherIngredients',
   });
+  const renderedFields = useDeferredRows(fields, VISIBLE_ROW_COUNT);
   const addAction = {
     label: 'Add ingredient',
     onPress: () => append({ name: '', amount: '', unit: 'mg' }),
@@ -55,7 +59,7 @@ export const OtherIngredientsSection = memo(function OtherIngredientsSection({
         </Card>
       ) : (
         <CardList>
-          {fields.map(({ id }, index) => (
+          {renderedFields.map(({ id }, index) => (
             <Row key={id} gap="xs" align="flex-start" style={styles.row}>
               <Column fills gap="xs">
                 {renderField(index, 'name')}

@@ -7,6 +7,7 @@ import {
 } from 'react';
 import type { ViewInstance } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useIsAfterFirstFrame } from '../appearance/useIsAfterFirstFrame';
 
 /** Leaves room above the message for its field and label. */
 const SCROLL_MARGIN = 160;
@@ -34,9 +35,12 @@ export function useScrollToFirstError(submitCount: number): ErrorScrolling {
   const contentRef = useRef<ViewInstance>(null);
   const [errorViews] = useState(() => new Set<ViewInstance>());
 
+  // A screen can open with an error in a row that follows its first frame.
+  const isAfterFirstFrame = useIsAfterFirstFrame();
+
   useEffect(() => {
     const content = contentRef.current;
-    if (!content || errorViews.size === 0) {
+    if (!isAfterFirstFrame || !content || errorViews.size === 0) {
       return;
     }
     void Promise.all(
@@ -46,7 +50,7 @@ export function useScrollToFirstError(submitCount: number): ErrorScrolling {
         y: Math.max(0, Math.min(...tops) - SCROLL_MARGIN),
       }),
     );
-  }, [submitCount, errorViews]);
+  }, [submitCount, errorViews, isAfterFirstFrame]);
 
   return { scrollViewRef, contentRef, errorViews };
 }

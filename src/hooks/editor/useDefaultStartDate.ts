@@ -30,5 +30,8 @@ export function useDefaultStartDate(
   );
   useEffect(() => setDefaultDate(today), [setDefaultDate, today]);
 
-  return () => setDefaultDate(dispatch(refreshClock()).now.date);
+  return useCallback(
+    () => setDefaultDate(dispatch(refreshClock()).now.date),
+    [setDefaultDate, dispatch],
+  );
 }

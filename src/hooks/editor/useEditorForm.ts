@@ -1,7 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
-import { useForm, type FieldPathByValue } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import {
+  createEditorActions,
+  type EditorActions,
+} from '../../forms/editorActions';
 import { createEditorSchema, type EditorForm } from '../../forms/editorForm';
 import {
   getCatalogValues,
@@ -11,10 +15,6 @@ import {
   getSupplementValues,
   type EditorValues,
 } from '../../forms/editorValues';
-import { createAmountSchema, toFieldText } from '../../forms/numberFields';
-import { listSlotFields } from '../../forms/phaseValues';
-import { getQuantitiesInUnit } from '../../forms/unitChange';
-import type { LabelRows } from '../../helpers/label.helper';
 import type { RootState } from '../../store/rootReducer';
 import {
   requireSupplement,
@@ -24,11 +24,7 @@ import {
 } from '../../store/selectors/baseSelectors';
 import type { EditorSource } from '../../types/navigation.type';
 import type { LocaleSettings } from '../../types/services.type';
-import {
-  TINTS,
-  type ServingUnitLabel,
-  type SupplementDraft,
-} from '../../types/supplement.type';
+import { TINTS, type SupplementDraft } from '../../types/supplement.type';
 import { useAppStore } from '../app/useAppStore';
 import { useLocale } from '../app/useLocale';
 import { useDefaultStartDate } from './useDefaultStartDate';
@@ -61,22 +57,17 @@ function getInitialValues(
   }
 }
 
-export interface Editor {
+export interface Editor extends EditorActions {
   form: EditorForm;
   /** The initial values of an existing supplement, or null for a new one. */
   savedValues: EditorValues | null;
   /** True when the label is shown as a card and edited on its own screen. Constant. */
   isLabelCollapsed: boolean;
-  changeUnit: (unit: ServingUnitLabel) => void;
-  /** Copies a valid serving size to each dose that the user has not set. */
-  updateDefaultDoses: (servingSizeText: string) => void;
-  /** Copies the amounts and units of `label`, whose rows are those of the form. */
-  setLabelAmounts: (label: LabelRows) => void;
-  setPackSize: (unitsText: string) => void;
   /** Calls `onValid` with the draft, or shows the errors. */
   submitForm: (onValid: (draft: SupplementDraft) => void) => Promise<void>;
 }
 
+/** The returned object is stable, although `useForm` renders again after it mounts. */
 export function useEditorForm(source: EditorSource): Editor {
   const store = useAppStore();
   const locale = useLocale();
@@ -95,74 +86,23 @@ export function useEditorForm(source: EditorSource): Editor {
     !savedValues || savedValues.content.schedule.type === 'asNeeded',
   );
 
-  /** Revalidates only a field that shows an error, so that a correction clears it. */
-  const setFieldText = (
-    name: FieldPathByValue<EditorValues, string>,
-    text: string,
-  ): void =>
-    form.setValue(name, text, {
-      shouldDirty: true,
-      shouldValidate: form.getFieldState(name).invalid,
-    });
-
-  const changeUnit = (unit: ServingUnitLabel): void => {
-    const values = form.getValues();
-    if (unit === values.content.servingUnitLabel) {
-      return;
-    }
-    const quantities = getQuantitiesInUnit(values, unit, savedValues);
-    setFieldText('content.servingUnitLabel', unit);
-    setFieldText('content.servingSize', quantities.servingSize);
-    setFieldText('stockUnits', quantities.stockUnits);
-    setFieldText('pack.units', quantities.packUnits);
-    listSlotFields(values.content.schedule).forEach(({ unitsName }, index) =>
-      setFieldText(unitsName, quantities.doseUnits[index] ?? ''),
-    );
-  };
-
-  const updateDefaultDoses = (servingSizeText: string): void => {
-    if (!createAmountSchema(locale).safeParse(servingSizeText).success) {
-      return;
-    }
-    for (const { slot, unitsName } of listSlotFields(
-      form.getValues('content.schedule'),
-    )) {
-      if (slot.isDefaultDose) {
-        setFieldText(unitsName, servingSizeText);
-      }
-    }
-  };
-
-  const setLabelAmounts = (label: LabelRows): void => {
-    for (const listName of ['nutrients', 'otherIngredients'] as const) {
-      label[listName].forEach(({ amount, unit }, index) => {
-        form.setValue(`content.${listName}.${index}.unit`, unit);
-        setFieldText(
-          `content.${listName}.${index}.amount`,
-          toFieldText(amount, locale),
-        );
-      });
-    }
-  };
-
   const { nutrients, otherIngredients } = defaultValues.content;
-  return {
-    form,
-    savedValues,
-    isLabelCollapsed:
-      source.kind === 'product' ||
-      defaultValues.brand !== '' ||
-      nutrients.length + otherIngredients.length > MAX_INLINE_ROW_COUNT,
-    changeUnit,
-    updateDefaultDoses,
-    setLabelAmounts,
-    setPackSize: unitsText => {
-      setFieldText('stockUnits', unitsText);
-      setFieldText('pack.units', unitsText);
-    },
-    submitForm: onValid => {
-      refreshStartDate();
-      return form.handleSubmit(onValid)();
-    },
-  };
+  const isLabelCollapsed =
+    source.kind === 'product' ||
+    defaultValues.brand !== '' ||
+    nutrients.length + otherIngredients.length > MAX_INLINE_ROW_COUNT;
+
+  return useMemo(
+    () => ({
+      form,
+      savedValues,
+      isLabelCollapsed,
+      ...createEditorActions(form, savedValues, locale),
+      submitForm: onValid => {
+        refreshStartDate();
+        return form.handleSubmit(onValid)();
+      },
+    }),
+    [form, savedValues, isLabelCollapsed, locale, refreshStartDate],
+  );
 }
