@@ -22,6 +22,8 @@ export interface CatalogItem {
   id: string;
   name: string;
   aliases: string[];
+  /** When present, a typed strength applies only if the query has one of these words. */
+  audienceWords?: string[];
   category: CatalogCategory;
   defaultForm: DoseForm;
   servingUnitLabel: ServingUnitLabel;

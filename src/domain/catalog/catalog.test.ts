@@ -31,6 +31,7 @@ describe('CATALOG_ITEMS', () => {
     const itemSchema = z.strictObject({
       id: z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/),
       name: z.string().min(1).max(80),
+      audienceWords: z.array(z.string()).optional(),
       aliases: z.array(z.string().min(1)),
       category: z.enum(CATALOG_CATEGORIES),
       defaultForm: z.enum(DOSE_FORMS),

@@ -22,8 +22,15 @@ describe('applyTypedStrength', () => {
     ['folate 680 mcg dfe', 'folic-acid', '680 mcgDFE'],
     ['ashwagandha 1.2 g', 'ashwagandha', '1.2 g'],
     ['probiotic 50 billion', 'probiotic', '50 billion CFU'],
+    ['baby d3 600 iu', 'infant-vitamin-d-drops', '600 IU'],
   ])('applies the strength of "%s"', (query, catalogId, expected) => {
     expect(listAmounts(getCatalogItem(catalogId), query)).toEqual([expected]);
+  });
+
+  it('keeps the strength of infant drops when the query does not name infants', () => {
+    expect(
+      listAmounts(getCatalogItem('infant-vitamin-d-drops'), 'd3 2000 iu'),
+    ).toEqual(['400 IU']);
   });
 
   it('applies a measured combination to an item with several rows', () => {

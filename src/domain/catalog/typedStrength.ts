@@ -61,6 +61,17 @@ function listTypedNumbers(query: string, item: CatalogItem): Decimal[] {
     .flatMap(text => parseNumber(text) ?? []);
 }
 
+/** False for `d3 2000 iu` and infant drops, which would otherwise get an adult's strength. */
+function matchesAudience(
+  { audienceWords }: CatalogItem,
+  query: string,
+): boolean {
+  return (
+    !audienceWords ||
+    splitWords(query).some(word => audienceWords.includes(word))
+  );
+}
+
 /**
  * `item` with the strength that `query` states, or `item` itself when it states none.
  * A number without a unit may be a pack size, so it applies only as a common amount.
@@ -74,7 +85,7 @@ export function applyTypedStrength(
   const [quantity] = listQuantities(
     normalizeText(query.replace(SPACED_CODE, '$1$2')),
   );
-  if (rowIndex === null) {
+  if (rowIndex === null || !matchesAudience(item, query)) {
     return item;
   }
   const findCommonAmounts = (
