@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { GERMAN_LOCALE } from '../../dev/fakes/locales';
 import type { DoseLog } from '../../src/types/history.type';
 import { buildDoseLog, buildSupplement } from '../builders';
-import { renderApp } from '../renderApp';
+import { renderApp, resumeAppAt } from '../renderApp';
 import {
   getControl,
   getDoseRow,
@@ -58,13 +58,38 @@ describe('the calendar', () => {
   });
 
   it('starts the week on the first weekday of the device', async () => {
-    await renderApp({ locale: GERMAN_LOCALE });
+    await renderApp({ locale: GERMAN_LOCALE, supplements: [zinc] });
 
     await openTab('History');
 
     expect(
       screen.getAllByText(/^[SMTWF]$/, { includeHiddenElements: true })[0],
     ).toHaveTextContent('M');
+  });
+
+  it('returns to the current month from another year', async () => {
+    await openHistory([]);
+    await pressButtons('Previous month', 'Previous month');
+
+    await pressButtons('Today, show in the calendar');
+
+    expect(getControl('button', /January 11, .*today/)).toBeOnTheScreen();
+  });
+
+  it('shows the new month after the month changes', async () => {
+    const services = await openHistory([]);
+
+    await resumeAppAt(services, '2027-02-01', '07:00');
+
+    expect(screen.getByText('February 2027')).toBeOnTheScreen();
+  });
+
+  it('is replaced by an empty state until a supplement is added', async () => {
+    await renderApp();
+
+    await openTab('History');
+
+    expect(screen.getByText('No history yet')).toBeOnTheScreen();
   });
 });
 
