@@ -40,6 +40,9 @@ export function createNumberSchema(
       context.addIssue({ code: 'custom', message });
       return z.NEVER;
     };
+    if (text.trim() === '') {
+      return rejectText('Enter a number.');
+    }
     const parsed = parseTypedNumber(text, decimalSeparator);
     if (parsed.kind === 'ambiguous') {
       const fraction = formatTypedNumber(parsed.asFraction, decimalSeparator);

@@ -1,5 +1,10 @@
 import { insertNonBreakingSpaces, shortenName } from './text.helper';
+
 describe('insertNonBreakingSpaces', () => {
+  it('keeps a count and its total on one line', () => {
+    expect(insertNonBreakingSpaces('5 of 14')).toBe('5\u00A0of\u00A014');
+  });
+
   it('makes only the space after a number non-breaking', () => {
     expect(insertNonBreakingSpaces('Taken 8:00 AM')).toBe('Taken 8:00\u00A0AM');
   });

@@ -39,7 +39,7 @@ describe('an as-needed supplement', () => {
 
     expect(
       screen.getByText(
-        '500 mg today, with an extra dose. The guidance is 400 mg.',
+        '500 mg today, more than planned. The guidance is 400 mg.',
       ),
     ).toBeOnTheScreen();
   });

@@ -191,6 +191,15 @@ describe('a label of more than four rows', () => {
     expect(screen.getByText('123 mg')).toBeOnTheScreen();
   });
 
+  it('asks for a number when an amount is blank', async () => {
+    await pressButtons('Edit label');
+    await fillField('Zinc amount', '');
+
+    await pressButtons('Done');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter a number.');
+  });
+
   it('keeps its edit screen open while a row is invalid', async () => {
     await pressButtons('Edit label');
     await fillField('Zinc amount', 'some');

@@ -61,6 +61,18 @@ describe('the screen of a nutrient', () => {
     ).toBeOnTheScreen();
   });
 
+  it('omits an average that equals the total of today', async () => {
+    const supplement = buildSupplement({
+      nutrients: [buildNutrientAmount('zinc', '15', 'mg')],
+      schedule: { type: 'weekdays', weekdays: [0, 1, 2, 3, 4, 5, 6] },
+    });
+    await renderApp({ supplements: [supplement] });
+
+    await openNutrient('Zinc');
+
+    expect(screen.queryByText(/a day on average/)).toBeNull();
+  });
+
   it('offers to record advice on a day between weekly doses', async () => {
     const weeklyDose = buildSupplement({
       nutrients: [buildNutrientAmount('vitamin-d', '50000', 'IU')],

@@ -43,6 +43,12 @@ describe('a list of eight supplements', () => {
     expect(listNames()).toEqual(['Açaí']);
   });
 
+  it('offers no sorting for a single match', async () => {
+    await fillField('Search your supplements', 'acai');
+
+    expect(screen.queryByText('Sort by name')).toBeNull();
+  });
+
   it('lists the finished course under Ended', async () => {
     await selectOption('Ended');
 

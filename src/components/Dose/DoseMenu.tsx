@@ -123,7 +123,7 @@ export function DoseMenu({
       </DividedList>
       {doseLog ? (
         <Button
-          variant={isToday ? 'primary' : 'danger'}
+          variant={isToday ? 'primary' : 'dangerText'}
           label={isToday ? 'Undo' : 'Delete this log'}
           onPress={closeAndRun(() => deleteLog(doseLog))}
         />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { insertNonBreakingSpaces } from '../../helpers/text.helper';
 import type { DoseForm, Supplement } from '../../types/supplement.type';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
 import { AppText } from '../Display/AppText';
@@ -33,7 +34,7 @@ export function SupplementHeading({
           {supplement.name}
         </AppText>
         <AppText variant={isLarge ? 'body' : 'caption'} color="textSecondary">
-          {subtitle}
+          {insertNonBreakingSpaces(subtitle)}
         </AppText>
       </Column>
     </Row>

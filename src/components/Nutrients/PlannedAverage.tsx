@@ -10,24 +10,27 @@ import { formatIntakeAsEntered } from '../../helpers/nutrient.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import { selectPlan } from '../../store/selectors/planSelectors';
-import type { NutrientReference } from '../../types/nutrient.type';
+import type { NutrientTotal } from '../../types/nutrient.type';
 import { Banner } from '../Feedback/Banner';
 
-/** Renders nothing when every source of the nutrient is daily. */
+/** Renders nothing when every source of the nutrient is daily, or the average equals `total`. */
 export function PlannedAverage({
-  reference,
+  total,
 }: {
-  reference: NutrientReference;
+  total: NutrientTotal;
 }): ReactElement | null {
   const locale = useLocale();
   const regimens = listNutrientRegimens(
     useAppSelector(selectPlan),
-    reference.nutrient.id,
+    total.nutrient.id,
   );
   if (regimens.every(isDaily)) {
     return null;
   }
-  const average = getLongRunAverage(regimens, reference);
+  const average = getLongRunAverage(regimens, total);
+  if (average.intakeTowardTarget === total.intakeTowardTarget) {
+    return null;
+  }
   const { limit } = average;
   const limitStatusText = limit
     ? ` That is ${isOverLimit(average) ? 'over' : 'within'} ${describeLimit({ limit })}.`

@@ -76,7 +76,11 @@ export function SupplementList(): ReactElement {
       ListHeaderComponent={
         <Column gap="card">
           <SupplementTools />
-          <SupplementListControls options={options} onChange={setOptions} />
+          <SupplementListControls
+            options={options}
+            rowCount={supplements.length}
+            onChange={setOptions}
+          />
         </Column>
       }
       ListEmptyComponent={

@@ -42,23 +42,30 @@ const ORDERS = {
 
 interface SupplementListControlsProps {
   options: SupplementListOptions;
+  /** The rows that match `options`. */
+  rowCount: number;
   onChange: (options: SupplementListOptions) => void;
 }
 
 /** Search, filters and sorting, each only when it can change the list. */
 export function SupplementListControls({
   options,
+  rowCount,
   onChange,
 }: SupplementListControlsProps): ReactElement {
   const isLong =
     useAppSelector(selectListedSupplements).length > MAX_SHORT_LIST_LENGTH;
+  const isSortable = isLong && rowCount > 1;
   const filters = uniq([
     ...useAppSelector(selectAvailableFilters, shallowEqual),
     options.filter,
   ]);
   const { description, switchLabel, otherOrder } = ORDERS[options.order];
   return (
-    <Column gap="xs" style={!isLong && filters.length > 1 && styles.spaced}>
+    <Column
+      gap="xs"
+      style={!isSortable && (isLong || filters.length > 1) && styles.spaced}
+    >
       {isLong && (
         <SearchField
           label="Search your supplements"
@@ -78,7 +85,7 @@ export function SupplementListControls({
           onChange={filter => onChange({ ...options, filter })}
         />
       )}
-      {isLong && (
+      {isSortable && (
         <SpacedRow style={styles.order}>
           <Caption>{description}</Caption>
           <LinkButton

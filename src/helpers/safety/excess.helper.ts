@@ -58,7 +58,7 @@ function describeOccasion(
   }
   const dateText = formatDateInSentence(date, today);
   const dayText = /\d/.test(dateText) ? `on ${dateText}` : dateText;
-  return cause === 'extraDose' ? `${dayText}, with an extra dose` : dayText;
+  return cause === 'extraDose' ? `${dayText}, more than planned` : dayText;
 }
 
 export function describeExcessFinding(

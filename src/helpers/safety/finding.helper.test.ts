@@ -1,6 +1,7 @@
 import { US_LOCALE } from '../../../dev/fakes/locales';
 import {
   buildSingleNutrientSupplement,
+  buildSupplement,
   DEFAULT_DATE,
 } from '../../../test/builders';
 import {
@@ -48,6 +49,16 @@ describe('describeFinding', () => {
     expect(
       listTexts([buildSingleNutrientSupplement(nutrientId, milligrams)]),
     ).toMatchObject([{ title, summary }]);
+  });
+
+  it('shortens a long name in the title of a pregnancy caution', () => {
+    const supplement = buildSupplement({
+      name: `Ashwagandha ${'root '.repeat(12)}`,
+    });
+
+    expect(listTexts([supplement], { lifeStage: 'pregnant' })).toMatchObject([
+      { title: 'Ashwagandha root root root root root ro… in pregnancy' },
+    ]);
   });
 
   it('does not call a safe level an upper limit', () => {

@@ -15,7 +15,12 @@ import type { LocalDate } from '../../types/primitive.type';
 import type { LocaleSettings } from '../../types/services.type';
 import { formatDate } from '../date.helper';
 import { formatNameInSentence } from '../nutrient.helper';
-import { capitalizeText, formatList, joinDetails } from '../text.helper';
+import {
+  capitalizeText,
+  formatList,
+  joinDetails,
+  shortenName,
+} from '../text.helper';
 import { describeExcessFinding } from './excess.helper';
 import { describeMedicineFinding } from './interaction.helper';
 import {
@@ -24,6 +29,9 @@ import {
   formatProductNames,
   formatSource,
 } from './medicine.helper';
+
+/** Leaves the life stage in view in a title of two lines. */
+const MAX_TITLE_NAME_LENGTH = 40;
 
 export const LIFE_STAGE_PHRASES = {
   pregnant: 'in pregnancy',
@@ -38,7 +46,7 @@ function describeLifeStageFinding({
   const details = cautions.map(({ text }) => text);
   const [firstText = ''] = details;
   return {
-    title: `${formatProductNames(portions)} ${LIFE_STAGE_PHRASES[lifeStage]}`,
+    title: `${shortenName(formatProductNames(portions), MAX_TITLE_NAME_LENGTH)} ${LIFE_STAGE_PHRASES[lifeStage]}`,
     summary:
       details.length === 1
         ? firstText

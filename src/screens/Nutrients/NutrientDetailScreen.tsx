@@ -53,7 +53,7 @@ export function NutrientDetailScreen({
         />
       )}
       <FindingList findings={findings} />
-      <PlannedAverage reference={total} />
+      <PlannedAverage total={total} />
       <Section title="Where it comes from">
         <Contributors reference={total} basis={basis} />
       </Section>
