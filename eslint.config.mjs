@@ -55,13 +55,17 @@ function forbidImports(files, directories) {
         'error',
         {
           patterns: [pattern],
-          paths: ['date-fns', 'es-toolkit', 'react-native-calendars'].map(
-            name => ({
-              name,
-              allowTypeImports: true,
-              message: 'Metro does no tree shaking: import by subpath.',
-            }),
-          ),
+          paths: [
+            'date-fns',
+            'es-toolkit',
+            'es-toolkit/predicate',
+            'es-toolkit/string',
+            'react-native-calendars',
+          ].map(name => ({
+            name,
+            allowTypeImports: true,
+            message: 'Metro does no tree shaking: import by subpath.',
+          })),
         },
       ],
     },

@@ -7,7 +7,8 @@ import {
   type IOSNotificationCategory,
   type Notification,
 } from '@notifee/react-native';
-import { escape, unescape } from 'es-toolkit/string';
+import { escape } from 'es-toolkit/string/escape';
+import { unescape } from 'es-toolkit/string/unescape';
 import { Platform } from 'react-native';
 import type {
   DeliveredNotification,

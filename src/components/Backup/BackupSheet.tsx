@@ -1,6 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { createResolver } from '../../forms/formResolver';
 import { newPasswordSchema, PASSWORD_HINT } from '../../forms/passwordForm';
 import type { FileExport } from '../../hooks/backup/useFileExport';
 import { exportBackup } from '../../store/thunks/exportThunks';
@@ -27,7 +27,7 @@ export function BackupSheet({
   onClose,
 }: BackupSheetProps): ReactElement {
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(newPasswordSchema),
+    resolver: createResolver(newPasswordSchema),
     defaultValues: { password: '', repetition: '' },
   });
   const isRunning = fileExport.task.status === 'running';

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { barcodeFormSchema } from '../../forms/barcodeForm';
+import { createResolver } from '../../forms/formResolver';
 import type { Gtin } from '../../types/product.type';
 import { Button } from '../Controls/Button';
 import { ControlledTextField } from '../Form/ControlledTextField';
@@ -17,7 +17,7 @@ export function BarcodeSheet({
   onClose,
 }: BarcodeSheetProps): ReactElement {
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(barcodeFormSchema),
+    resolver: createResolver(barcodeFormSchema),
     defaultValues: { barcode: '' },
   });
   const submitBarcode = handleSubmit(({ barcode }) => {

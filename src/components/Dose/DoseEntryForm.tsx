@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import isDeepEqual from 'fast-deep-equal';
 import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
@@ -9,6 +8,7 @@ import {
   resolveTakenAt,
   type DoseEntryTarget,
 } from '../../forms/doseEntryForm';
+import { createResolver } from '../../forms/formResolver';
 import { createAmountSchema, toFieldText } from '../../forms/numberFields';
 import { formatRelativeDate } from '../../helpers/date.helper';
 import { formatUnitFieldLabel } from '../../helpers/fieldLabel.helper';
@@ -43,7 +43,7 @@ export function DoseEntryForm({
   const locale = useLocale();
   const now = useAppSelector(selectNow);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createDoseEntrySchema(target, now, locale)),
+    resolver: createResolver(createDoseEntrySchema(target, now, locale)),
     defaultValues: {
       ...getInitialTakenAt(target, now),
       units: toFieldText(portion.units, locale),

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { createResolver } from '../../forms/formResolver';
 import {
   changeNutrient,
   createNutrientRowSchema,
@@ -46,7 +46,9 @@ function NutrientForm({
 }: NutrientFormProps): ReactElement {
   const locale = useLocale();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ row: createNutrientRowSchema(locale) })),
+    resolver: createResolver(
+      z.object({ row: createNutrientRowSchema(locale) }),
+    ),
     defaultValues: { row: initialValues },
   });
   const { field, formState } = useController({ control, name: 'row' });

@@ -1,6 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { createResolver } from '../../forms/formResolver';
 import { toFieldText } from '../../forms/numberFields';
 import { createServingSchema } from '../../forms/servingForm';
 import { formatUnitFieldLabel } from '../../helpers/fieldLabel.helper';
@@ -32,7 +32,7 @@ export function ServingSheet({
 }: ServingSheetProps): ReactElement {
   const locale = useLocale();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createServingSchema(locale)),
+    resolver: createResolver(createServingSchema(locale)),
     defaultValues: {
       servingSize: toFieldText(serving.servingSize, locale),
       servingUnitLabel: serving.servingUnitLabel,

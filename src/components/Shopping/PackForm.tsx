@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { getLatestRevision } from '../../domain/supplements/revisions';
+import { createResolver } from '../../forms/formResolver';
 import { createPackSchema, toPackValues } from '../../forms/packForm';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
@@ -28,7 +28,7 @@ export function PackForm({
     state => selectStock(state, supplement.id)?.pack,
   );
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ pack: createPackSchema(locale) })),
+    resolver: createResolver(z.object({ pack: createPackSchema(locale) })),
     defaultValues: { pack: toPackValues(savedPack, locale) },
   });
   const savePack = ({ pack }: { pack: Pack | null }): void => {

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -7,6 +6,7 @@ import {
   type Refill,
 } from '../../domain/stock/stockCounts';
 import { getLatestRevision } from '../../domain/supplements/revisions';
+import { createResolver } from '../../forms/formResolver';
 import { toFieldText } from '../../forms/numberFields';
 import {
   createRefillSchema,
@@ -69,7 +69,7 @@ export function StockSheet({
     ? createRefillSchema(stockUnits ?? '0', locale)
     : createStockCountSchema(locale);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ units: unitsSchema })),
+    resolver: createResolver(z.object({ units: unitsSchema })),
     defaultValues: {
       units: toFieldText(
         isRefill

@@ -1,6 +1,6 @@
 import { without } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
-import { isPlainObject } from 'es-toolkit/predicate';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 import type { z } from 'zod';
 import { mapWithProgress } from '../../helpers/async.helper';
 import {

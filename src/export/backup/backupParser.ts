@@ -1,4 +1,4 @@
-import { isPlainObject } from 'es-toolkit/predicate';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 import { splitProgress } from '../../helpers/async.helper';
 import { versionSchema } from '../../storage/rows';
 import type { CryptoService } from '../../types/crypto.type';

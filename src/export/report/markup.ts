@@ -1,4 +1,4 @@
-import { escape } from 'es-toolkit/string';
+import { escape } from 'es-toolkit/string/escape';
 
 /** HTML that is safe to embed. Only `renderHtml` creates it. */
 export interface Markup {

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -15,6 +14,7 @@ import {
   getSupplementValues,
   type EditorValues,
 } from '../../forms/editorValues';
+import { createResolver } from '../../forms/formResolver';
 import type { RootState } from '../../store/rootReducer';
 import {
   requireSupplement,
@@ -77,7 +77,7 @@ export function useEditorForm(source: EditorSource): Editor {
   const savedValues = source.kind === 'existing' ? defaultValues : null;
   // The schema is built on the first validation, not while the screen opens.
   const resolver = useMemo(
-    () => zodResolver(z.lazy(() => createEditorSchema(locale, savedValues))),
+    () => createResolver(z.lazy(() => createEditorSchema(locale, savedValues))),
     [locale, savedValues],
   );
   const form = useForm({ resolver, defaultValues });

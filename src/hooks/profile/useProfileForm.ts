@@ -1,6 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { createResolver } from '../../forms/formResolver';
 import {
   createProfileFormSchema,
   type ProfileValues,
@@ -24,7 +24,7 @@ export function useProfileForm(): ProfileForm {
     lifeStageStartDate = null,
   } = useAppSelector(selectProfile) ?? {};
   return useForm({
-    resolver: zodResolver(createProfileFormSchema(today)),
+    resolver: createResolver(createProfileFormSchema(today)),
     defaultValues: { birthDate, sex, lifeStage, lifeStageStartDate },
   });
 }

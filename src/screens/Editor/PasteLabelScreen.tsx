@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -10,6 +9,7 @@ import { ControlledTextField } from '../../components/Form/ControlledTextField';
 import { DiscardGuard } from '../../components/Form/DiscardGuard';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { StackHeader } from '../../components/Layout/StackHeader';
+import { createResolver } from '../../forms/formResolver';
 import { createLabelTextSchema } from '../../forms/labelTextForm';
 import { useLocale } from '../../hooks/app/useLocale';
 import type { ScreenProps } from '../../types/navigation.type';
@@ -23,7 +23,7 @@ export function PasteLabelScreen({
 }: ScreenProps<'PasteLabel'>): ReactElement {
   const locale = useLocale();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createLabelTextSchema(locale)),
+    resolver: createResolver(createLabelTextSchema(locale)),
     defaultValues: { label: '' },
   });
   const reviewLabel = handleSubmit(({ label }) =>

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../components/Controls/Button';
@@ -11,6 +10,7 @@ import { StackHeader } from '../../components/Layout/StackHeader';
 import { MedicineFindings } from '../../components/Medicines/MedicineFindings';
 import { MedicineIcon } from '../../components/Medicines/MedicineIcon';
 import { MedicineTimes } from '../../components/Medicines/MedicineTimes';
+import { createResolver } from '../../forms/formResolver';
 import {
   applyMedicineValues,
   medicineFormSchema,
@@ -37,7 +37,7 @@ export function MedicineScreen({
   );
   const [isFinished, setIsFinished] = useState(false);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(medicineFormSchema),
+    resolver: createResolver(medicineFormSchema),
     defaultValues: toMedicineValues(medicine),
   });
   const times = useWatch({ control, name: 'times' });

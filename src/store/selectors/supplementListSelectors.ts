@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit/array';
-import { deburr } from 'es-toolkit/string';
+import { deburr } from 'es-toolkit/string/deburr';
 import { toDayNumber } from '../../domain/common/localDate';
 import { hasEnded } from '../../domain/schedule/dueDays';
 import { isPausedOnDate } from '../../domain/schedule/pauses';

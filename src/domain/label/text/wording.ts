@@ -1,4 +1,4 @@
-import { escapeRegExp } from 'es-toolkit/string';
+import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
 import labelWording from '../../../data/labelWording.json';
 
 /** The spellings of one term, by language code. */
