@@ -58,6 +58,7 @@ function forbidImports(files, directories) {
           paths: [
             'date-fns',
             'es-toolkit',
+            'es-toolkit/object',
             'es-toolkit/predicate',
             'es-toolkit/string',
             'react-native-calendars',

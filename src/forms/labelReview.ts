@@ -1,5 +1,5 @@
 import { keyBy } from 'es-toolkit/array';
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 import isDeepEqual from 'fast-deep-equal';
 import { applyLabelAnswer } from '../domain/label/labelAnswers';
 import type {

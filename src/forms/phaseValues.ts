@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit/math';
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 import type { FieldErrors } from 'react-hook-form';
 import { DAYS_PER_WEEK } from '../domain/common/localDate';
 import { createId } from '../helpers/id.helper';

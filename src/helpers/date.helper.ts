@@ -18,6 +18,7 @@ const DATE_PATTERNS = {
   short: 'MMM d',
   long: 'MMMM d',
   weekday: 'EEEE, MMMM d',
+  shortWeekday: 'EEE, MMM d',
 };
 
 const RELATIVE_DAY_NAMES: Record<number, string> = {
@@ -93,9 +94,12 @@ export function formatWeekday(date: LocalDate): string {
   return WEEKDAY_NAMES[getWeekday(toDayNumber(date))] ?? '';
 }
 
-/** "January 2027", for any date of that month. */
-export function formatMonth(date: LocalDate): string {
-  return format(parseISO(date), 'MMMM yyyy');
+/** "January 2027" or "Jan 2027", for any date of that month. */
+export function formatMonth(
+  date: LocalDate,
+  style: 'long' | 'short' = 'long',
+): string {
+  return format(parseISO(date), style === 'long' ? 'MMMM yyyy' : 'MMM yyyy');
 }
 
 /** "8:00 PM" or "20:00". */

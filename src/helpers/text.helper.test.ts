@@ -1,6 +1,10 @@
 import { insertNonBreakingSpaces, shortenName } from './text.helper';
 
 describe('insertNonBreakingSpaces', () => {
+  it('allows a break after a code such as D3', () => {
+    expect(insertNonBreakingSpaces('D3 will')).toBe('D3 will');
+  });
+
   it('keeps a count and its total on one line', () => {
     expect(insertNonBreakingSpaces('5 of 14')).toBe('5\u00A0of\u00A014');
   });

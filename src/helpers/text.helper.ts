@@ -35,7 +35,7 @@ export function formatPercent(percent: number | null): string {
 
 /** Stops a line from breaking after a number or inside a date: "8:00 AM", "2 capsules", "Jun 17", "5 of 14". */
 export function insertNonBreakingSpaces(text: string): string {
-  return text.replace(/(\d|\b(?:[A-Z][a-z]{2}|of)(?= \d)) /g, '$1\u00A0');
+  return text.replace(/(\b\d+|\b(?:[A-Z][a-z]{2}|of)(?= \d)) /g, '$1\u00A0');
 }
 
 const MAX_SHORT_NAME_LENGTH = 28;

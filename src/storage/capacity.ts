@@ -1,6 +1,6 @@
 import { keyBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
-import { pickBy } from 'es-toolkit/object';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import { CapacityError } from '../helpers/error.helper';
 import type { History } from '../types/history.type';
 import type { Supplement } from '../types/supplement.type';

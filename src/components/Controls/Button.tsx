@@ -75,9 +75,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.full,
   },
-  regular: { minHeight: SIZES.button, paddingHorizontal: SPACING.lg },
-  small: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.md },
+  regular: { minHeight: SIZES.button },
+  small: { minHeight: SIZES.touchTarget },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../constants/colors';
-import { SIZES } from '../../constants/dimensions';
+import { SIZES, SPACING } from '../../constants/dimensions';
 import { AppText } from '../Display/AppText';
 import { PressableArea } from './PressableArea';
 
@@ -46,5 +46,6 @@ const styles = StyleSheet.create({
     minWidth: SIZES.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: SPACING.xs,
   },
 });

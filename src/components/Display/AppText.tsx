@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import {
   createContext,
   useContext,
@@ -14,7 +14,7 @@ import {
 } from '../../constants/typography';
 import { createStylesHook } from '../../hooks/appearance/useTheme';
 
-const LIMITED_FONT_SCALE = 1.25;
+export const LIMITED_FONT_SCALE = 1.25;
 
 const MaxFontScaleContext = createContext(Infinity);
 

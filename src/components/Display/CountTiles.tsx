@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ColorName } from '../../constants/colors';
-import { Row } from '../Layout/Flex';
+import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
+import { Column, Row } from '../Layout/Flex';
 import { AppText } from './AppText';
 import { SummaryTile } from './SummaryTile';
 
@@ -16,16 +17,22 @@ export function CountTiles({
 }: {
   tiles: readonly CountTile[];
 }): ReactElement {
+  const Layout = useIsCompactLayout() ? Row : Column;
   return (
     <Row wraps gap="xs" align="stretch">
       {tiles.map(({ count, label, color }) => (
         <SummaryTile key={label}>
-          <AppText variant="heading" color={color} align="center">
-            {count}
-          </AppText>
-          <AppText variant="tab" color="onSummary" align="center">
-            {label}
-          </AppText>
+          <Layout align="center">
+            <AppText
+              variant="heading"
+              color={count === 0 ? 'onSummarySecondary' : color}
+            >
+              {count}
+            </AppText>
+            <AppText variant="tab" color="onSummary" align="center">
+              {label}
+            </AppText>
+          </Layout>
         </SummaryTile>
       ))}
     </Row>

@@ -2,10 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
+import { capitalizeText } from '../../helpers/text.helper';
 import { useEasedValue } from '../../hooks/appearance/useEasedValue';
-import { useFontScale } from '../../hooks/appearance/useFontScale';
+import {
+  useFontScale,
+  useIsCompactLayout,
+} from '../../hooks/appearance/useFontScale';
 import { useTheme } from '../../hooks/appearance/useTheme';
-import { AppText } from './AppText';
+import { SpacedRow } from '../Layout/Flex';
+import { AppText, Caption } from './AppText';
 
 const DIAMETER = 83;
 const STROKE_WIDTH = 8;
@@ -32,8 +37,8 @@ interface ProgressRingProps {
   accessibilityLabel: string;
 }
 
-/** A ring on a `SummaryCard`. It grows with the text inside it. */
-export function ProgressRing({
+/** It grows with the text inside it. */
+function Ring({
   fraction,
   value,
   caption,
@@ -83,7 +88,28 @@ export function ProgressRing({
   );
 }
 
+/** A ring on a `SummaryCard`, or a line of text where the ring would fill the screen. */
+export function ProgressRing(props: ProgressRingProps): ReactElement {
+  const { value, caption, accessibilityLabel } = props;
+  return useIsCompactLayout() ? (
+    <SpacedRow
+      accessible
+      role="img"
+      aria-label={accessibilityLabel}
+      style={styles.line}
+    >
+      <Caption color="onSummarySecondary">{capitalizeText(caption)}</Caption>
+      <AppText variant="section" color="summaryGreen">
+        {value}
+      </AppText>
+    </SpacedRow>
+  ) : (
+    <Ring {...props} />
+  );
+}
+
 const styles = StyleSheet.create({
+  line: { width: '100%' },
   ring: { alignItems: 'center', justifyContent: 'center' },
   drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

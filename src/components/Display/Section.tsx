@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { SIZES } from '../../constants/dimensions';
+import { SIZES, SPACING } from '../../constants/dimensions';
 import { LinkButton, type LinkAction } from '../Controls/LinkButton';
 import { Column, Row, SpacedRow } from '../Layout/Flex';
 import { AppText } from './AppText';
@@ -56,7 +56,7 @@ export function Section({
 
 const styles = StyleSheet.create({
   header: { minHeight: SIZES.touchTarget, alignContent: 'center' },
-  title: { maxWidth: '100%' },
+  title: { maxWidth: '100%', paddingVertical: SPACING.xs },
   // The header's touch-target height already provides most of the space above it.
   section: { marginTop: -4 },
 });

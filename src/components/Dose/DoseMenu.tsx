@@ -10,7 +10,6 @@ import { usePauseActions } from '../../hooks/planning/usePauseActions';
 import { selectNow } from '../../store/selectors/baseSelectors';
 import { selectDoseTips } from '../../store/selectors/timingSelectors';
 import type { Dose } from '../../types/history.type';
-import { Button } from '../Controls/Button';
 import { DividedList } from '../Display/Card';
 import type { IconName } from '../Display/Icon';
 import { IconTile } from '../Display/IconTile';
@@ -36,14 +35,14 @@ function MenuRow({
   return <ListRow leading={<IconTile icon={icon} />} {...rowProps} />;
 }
 
-/** The tips of a dose in full, and everything that can be done with it. */
+/** The tips of a dose in full, and its secondary actions. */
 export function DoseMenu({
   dose,
   onEdit,
   onClose,
 }: DoseMenuProps): ReactElement {
   const navigation = useAppNavigation();
-  const { saveDose, deleteLog } = useDoseActions();
+  const { saveDose } = useDoseActions();
   const { pauseWithUndo } = usePauseActions();
   const now = useAppSelector(selectNow);
   const isToday = now.date === dose.plannedDate;
@@ -121,18 +120,6 @@ export function DoseMenu({
           />
         )}
       </DividedList>
-      {doseLog ? (
-        <Button
-          variant={isToday ? 'primary' : 'dangerText'}
-          label={isToday ? 'Undo' : 'Delete this log'}
-          onPress={closeAndRun(() => deleteLog(doseLog))}
-        />
-      ) : (
-        <Button
-          label={isToday ? 'Take now' : 'Mark as taken'}
-          onPress={takeDose}
-        />
-      )}
     </>
   );
 }

@@ -10,6 +10,7 @@ import { selectToday } from '../../store/selectors/baseSelectors';
 import { selectDoses } from '../../store/selectors/doseSelectors';
 import type { Dose } from '../../types/history.type';
 import { Sheet } from '../Sheet/Sheet';
+import { DoseButton } from './DoseButton';
 import { DoseEntryForm } from './DoseEntryForm';
 import { DoseMenu } from './DoseMenu';
 import { SupplementHeading } from './SupplementHeading';
@@ -42,7 +43,13 @@ export function DoseSheet({
     formatUnits(dose.units, revision.servingUnitLabel, locale),
   ]);
   return (
-    <Sheet accessibilityLabel={supplement.name} onClose={onClose}>
+    <Sheet
+      accessibilityLabel={supplement.name}
+      footer={
+        isEditing ? undefined : <DoseButton dose={dose} onClose={onClose} />
+      }
+      onClose={onClose}
+    >
       <SupplementHeading
         supplement={supplement}
         form={revision.form}

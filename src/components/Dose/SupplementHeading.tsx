@@ -29,7 +29,7 @@ export function SupplementHeading({
         <AppText
           role="heading"
           variant={isLarge ? 'heading' : 'section'}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.7}
         >
           {supplement.name}
         </AppText>

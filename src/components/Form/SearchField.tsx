@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
 import { IconButton } from '../Controls/IconButton';
+import { LIMITED_FONT_SCALE } from '../Display/AppText';
 import { Icon } from '../Display/Icon';
 import { TextField } from './TextField';
 
@@ -23,6 +24,7 @@ export function SearchField({
       label={label}
       isLabelHidden
       placeholder={label}
+      maxFontSizeMultiplier={LIMITED_FONT_SCALE}
       autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}

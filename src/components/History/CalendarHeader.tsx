@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { formatMonth, listWeekdays } from '../../helpers/date.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
+import { useIsNarrowLayout } from '../../hooks/appearance/useFontScale';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import { IconButton } from '../Controls/IconButton';
 import { LinkButton } from '../Controls/LinkButton';
@@ -34,6 +35,7 @@ export function CalendarHeader({
   month,
   addMonth,
 }: CalendarHeaderProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   const today = useAppSelector(selectToday);
   const firstDate = month.toString('yyyy-MM-dd');
   const monthCountToToday = differenceInCalendarMonths(
@@ -49,9 +51,9 @@ export function CalendarHeader({
           isRepeatable
           onPress={() => addMonth(-1)}
         />
-        <Row fills wraps justify="center">
+        <Row fills justify="center">
           <AppText role="heading" variant="section" align="center">
-            {formatMonth(firstDate)}
+            {formatMonth(firstDate, isNarrow ? 'short' : 'long')}
           </AppText>
           {monthCountToToday !== 0 && (
             <LinkButton

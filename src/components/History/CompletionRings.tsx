@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/dimensions';
 import { formatPercent } from '../../helpers/text.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { selectRecentCompletionPercent } from '../../store/selectors/adherenceSelectors';
@@ -26,7 +28,13 @@ function CompletionRing({ dayCount }: { dayCount: number }): ReactElement {
 export function CompletionRings(): ReactElement {
   return (
     <SummaryCard>
-      <Row wraps gap="none" rowGap="sm" justify="space-around">
+      <Row
+        wraps
+        gap="none"
+        rowGap="sm"
+        justify="space-around"
+        style={styles.row}
+      >
         {DAY_COUNTS.map(dayCount => (
           <CompletionRing key={dayCount} dayCount={dayCount} />
         ))}
@@ -34,3 +42,5 @@ export function CompletionRings(): ReactElement {
     </SummaryCard>
   );
 }
+
+const styles = StyleSheet.create({ row: { marginHorizontal: -SPACING.sm } });

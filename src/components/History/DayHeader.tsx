@@ -4,6 +4,7 @@ import { addDays } from '../../domain/common/localDate';
 import { formatDate } from '../../helpers/date.helper';
 import { joinDetails, NO_VALUE } from '../../helpers/text.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useIsNarrowLayout } from '../../hooks/appearance/useFontScale';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import type { Dose } from '../../types/history.type';
 import type { LocalDate } from '../../types/primitive.type';
@@ -33,6 +34,7 @@ export function DayHeader({
   doses,
   onChange,
 }: DayHeaderProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   const today = useAppSelector(selectToday);
   return (
     <LimitedFontScale>
@@ -46,7 +48,7 @@ export function DayHeader({
         />
         <Column fills aria-live="polite">
           <AppText role="heading" variant="section" align="center">
-            {formatDate(date, 'weekday', date)}
+            {formatDate(date, isNarrow ? 'shortWeekday' : 'weekday', date)}
           </AppText>
           <Caption align="center">
             {joinDetails([

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { SIZES } from '../../constants/dimensions';
+import { SIZES, SPACING } from '../../constants/dimensions';
 import {
   formatServing,
   listLabelLines,
@@ -67,5 +67,9 @@ export function LabelCard({
 }
 
 const styles = StyleSheet.create({
-  link: { minHeight: SIZES.touchTarget, alignContent: 'center' },
+  link: {
+    minHeight: SIZES.touchTarget,
+    alignContent: 'center',
+    paddingVertical: SPACING.xs,
+  },
 });

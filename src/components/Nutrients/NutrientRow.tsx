@@ -23,7 +23,7 @@ const NutrientFigures = memo(function NutrientFigures({
   const isPresent = hasIntake(total);
   return (
     <>
-      <SpacedRow>
+      <SpacedRow rowGap="xs">
         <Row wraps gap="xs" style={styles.title}>
           <AppText variant="bodyStrong">{total.nutrient.name}</AppText>
           {isPresent && badge && <Badge {...badge} />}

@@ -71,9 +71,9 @@ function IntakeCard({
           <Caption>
             {formatDate(range.startDate, 'short', range.startDate)}
           </Caption>
-          <Caption>{description}</Caption>
           <Caption>Today</Caption>
         </SpacedRow>
+        <Caption align="center">{description}</Caption>
       </Column>
     </Card>
   );

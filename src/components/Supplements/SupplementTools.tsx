@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../constants/colors';
+import { SPACING } from '../../constants/dimensions';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
 import { selectReorderCount } from '../../store/selectors/planningSelectors';
 import { selectOpenFindings } from '../../store/selectors/safetySelectors';
 import { AppText, Caption } from '../Display/AppText';
@@ -25,9 +28,10 @@ function ToolTile({
   statusColor = 'onSummarySecondary',
   onPress,
 }: ToolTileProps): ReactElement {
+  const isCompact = useIsCompactLayout();
   return (
     <SummaryTile onPress={onPress}>
-      <Icon name={icon} color="summaryGreen" />
+      {!isCompact && <Icon name={icon} color="summaryGreen" />}
       <AppText variant="captionStrong" color="onSummary">
         {title}
       </AppText>
@@ -79,7 +83,7 @@ function OrganizerTile(): ReactElement {
 export function SupplementTools(): ReactElement {
   return (
     <SummaryCard>
-      <Row wraps gap="xs" align="stretch">
+      <Row wraps gap="xs" align="stretch" style={styles.row}>
         <SafetyTile />
         <ShoppingTile />
         <OrganizerTile />
@@ -87,3 +91,5 @@ export function SupplementTools(): ReactElement {
     </SummaryCard>
   );
 }
+
+const styles = StyleSheet.create({ row: { margin: -SPACING.xs } });

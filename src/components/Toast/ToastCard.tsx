@@ -11,6 +11,7 @@ import {
   TOAST_DURATION_MS,
   type ToastContent,
 } from '../../helpers/toast.helper';
+import { useIsNarrowLayout } from '../../hooks/appearance/useFontScale';
 import { createStylesHook } from '../../hooks/appearance/useTheme';
 import { LinkButton } from '../Controls/LinkButton';
 import { AppText } from '../Display/AppText';
@@ -33,6 +34,7 @@ export function ToastCard({
   onHide,
 }: ToastContent & { onHide: () => void }): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const remainingFraction = useSharedValue(1);
   const countdownStyle = useAnimatedStyle(() => ({
     transform: [{ scaleX: remainingFraction.get() }],
@@ -50,7 +52,7 @@ export function ToastCard({
   return (
     <View style={styles.card}>
       <Row style={styles.content}>
-        <Icon {...ICONS[kind]} />
+        {(kind !== 'success' || !isNarrow) && <Icon {...ICONS[kind]} />}
         <AppText color="onSummary" style={styles.message}>
           {message}
         </AppText>

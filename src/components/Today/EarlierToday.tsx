@@ -17,7 +17,7 @@ import { Icon } from '../Display/Icon';
 import { ListRow } from '../Display/ListRow';
 import { Row } from '../Layout/Flex';
 
-const MAX_ARTWORK_COUNT = 4;
+const MAX_ARTWORK_COUNT = 3;
 
 interface EarlierTodayProps {
   doseIds: readonly string[];

@@ -9,6 +9,7 @@ import {
 } from '../../helpers/text.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
+import { useIsNarrowLayout } from '../../hooks/appearance/useFontScale';
 import {
   selectCurrentStreak,
   selectRecentCompletionPercent,
@@ -83,6 +84,7 @@ export function TodaySummary(): ReactElement {
   );
 
   const nextDoseText = useNextDoseText();
+  const isNarrow = useIsNarrowLayout();
   return (
     <SummaryCard>
       <Row wraps gap="md" justify="center">
@@ -111,7 +113,7 @@ export function TodaySummary(): ReactElement {
           <SummaryMetric
             icon="clock-outline"
             iconColor="summaryBlue"
-            label="Next dose"
+            label={isNarrow ? 'Next' : 'Next dose'}
             value={nextDoseText}
           />
           <SummaryMetric

@@ -30,6 +30,23 @@ it('lists the units of each date by time of day', () => {
   ]);
 });
 
+it('orders the rows of a time of day by their time', () => {
+  const supplements = [
+    buildSupplement({ name: 'Calcium', times: ['13:00'] }),
+    buildSupplement({ name: 'Iron', times: ['12:30'] }),
+  ];
+
+  const { pillGrids } = buildWeekPlan(
+    buildPlanSource(supplements),
+    '2027-01-17',
+  );
+
+  expect(pillGrids[0].rows.map(row => row.supplement.name)).toEqual([
+    'Iron',
+    'Calcium',
+  ]);
+});
+
 it('lists a powder separately, and follows its phases', () => {
   const { pillGrids, bulkGrids } = buildWeekPlan(
     buildPlanSource([buildLoadingCreatine()]),

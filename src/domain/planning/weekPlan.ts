@@ -1,4 +1,4 @@
-import { partition, uniq } from 'es-toolkit/array';
+import { partition, sortBy, uniq } from 'es-toolkit/array';
 import type {
   DateRange,
   Decimal,
@@ -81,9 +81,12 @@ function listGrids(demands: readonly Demand[], range: DateRange): WeekGrid[] {
   const dates = listDates(range);
   return DAY_PERIODS.map(period => ({
     period,
-    rows: demands
-      .map(demand => createRow(demand, period, dates))
-      .filter(({ units }) => !isZero(units)),
+    rows: sortBy(
+      demands
+        .map(demand => createRow(demand, period, dates))
+        .filter(({ units }) => !isZero(units)),
+      [({ times }) => times[0]],
+    ),
   })).filter(({ rows }) => rows.length > 0);
 }
 

@@ -1,5 +1,5 @@
 import { without } from 'es-toolkit/array';
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 import type { z } from 'zod';
 import { mapWithProgress } from '../../helpers/async.helper';

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { UserFacingError } from '../../helpers/error.helper';
 import type { ErrorLogEntry } from '../../helpers/errorLog.helper';
 import { capitalizeText } from '../../helpers/text.helper';

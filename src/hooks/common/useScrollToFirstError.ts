@@ -7,6 +7,7 @@ import {
 } from 'react';
 import type { ViewInstance } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useFontScale } from '../appearance/useFontScale';
 import { useIsAfterFirstFrame } from '../appearance/useIsAfterFirstFrame';
 
 /** Leaves room above the message for its field and label. */
@@ -35,6 +36,7 @@ export function useScrollToFirstError(submitCount: number): ErrorScrolling {
   const contentRef = useRef<ViewInstance>(null);
   const [errorViews] = useState(() => new Set<ViewInstance>());
 
+  const scrollMargin = SCROLL_MARGIN * useFontScale();
   // A screen can open with an error in a row that follows its first frame.
   const isAfterFirstFrame = useIsAfterFirstFrame();
 
@@ -47,10 +49,10 @@ export function useScrollToFirstError(submitCount: number): ErrorScrolling {
       [...errorViews].map(view => measureTop(view, content)),
     ).then(tops =>
       scrollViewRef.current?.scrollTo({
-        y: Math.max(0, Math.min(...tops) - SCROLL_MARGIN),
+        y: Math.max(0, Math.min(...tops) - scrollMargin),
       }),
     );
-  }, [submitCount, errorViews, isAfterFirstFrame]);
+  }, [submitCount, errorViews, isAfterFirstFrame, scrollMargin]);
 
   return { scrollViewRef, contentRef, errorViews };
 }

@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 import { useMemo, useState } from 'react';
 import {
   DEFAULT_SHOPPING_DAY_COUNT,

@@ -18,6 +18,7 @@ import { formatReferenceGroup } from '../../helpers/profile.helper';
 import { joinDetails } from '../../helpers/text.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useIsNarrowLayout } from '../../hooks/appearance/useFontScale';
 import { useIsAfterFirstFrame } from '../../hooks/appearance/useIsAfterFirstFrame';
 import {
   selectProfile,
@@ -43,10 +44,11 @@ export function NutrientsScreen({
   const totals = sortTotalsForDisplay(
     useAppSelector(state => selectNutrientTotals(state, basis)),
   );
+  const isNarrow = useIsNarrowLayout();
   const showsRows = useIsAfterFirstFrame();
   const subtitle = joinDetails([
     profile && formatReferenceGroup(profile, today),
-    'supplements only',
+    isNarrow ? 'no food' : 'supplements only',
   ]);
   return (
     <Screen header={<TabHeader title="Nutrients" subtitle={subtitle} />}>

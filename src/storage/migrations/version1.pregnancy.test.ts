@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { buildClockReading } from '../../../test/builders';
 import { getStockUnits, launchStore } from '../../../test/createTestStore';
 import {

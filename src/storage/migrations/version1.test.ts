@@ -1,4 +1,6 @@
-import { mapValues, omit, pick } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { omit } from 'es-toolkit/object/omit';
+import { pick } from 'es-toolkit/object/pick';
 import { getStockUnits } from '../../../test/createTestStore';
 import {
   BASIC_FIXTURE,

@@ -1,5 +1,5 @@
 import { partition } from 'es-toolkit/array';
-import { mapValues } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import {
   addDays,
   getMonthRange,

@@ -1,5 +1,5 @@
 import { keyBy } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { getHistoryDay } from '../../domain/common/historyDays';
 import { addDays, getLaterDate, getMonth } from '../../domain/common/localDate';
 import { toLocalDateTime, toTimestamp } from '../../domain/common/localTime';

@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit/object';
+import { omit } from 'es-toolkit/object/omit';
 import type { z } from 'zod';
 import { addDays, getMonthRange } from '../../domain/common/localDate';
 import type { ErrorLog } from '../../helpers/errorLog.helper';

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { nodeCrypto } from '../../../dev/fakes/nodeCrypto';
 import { readBackupText } from '../../../test/createTestStore';
 import {

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { shallowEqual } from 'react-redux';
 import { needsPregnancyConfirmation } from '../../domain/nutrients/lifeStages';
 import { createSafetyContext } from '../../domain/safety/findings/safetyFindings';

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { getMonth } from '../../domain/common/localDate';
 import { mapWithProgress } from '../../helpers/async.helper';
 import { createDamageHandler } from '../../storage/historyRow';
