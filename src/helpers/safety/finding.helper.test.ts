@@ -101,6 +101,7 @@ describe('describeFinding', () => {
         details: [
           'Iron can lower how much ciprofloxacin you absorb.',
           'The published gap puts ciprofloxacin at least 2 hours before or 6 hours after this supplement.',
+          'Yours are planned 1.5 hours apart.',
         ],
         sources: ['US drug label for ciprofloxacin'],
       },

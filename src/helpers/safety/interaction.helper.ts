@@ -121,6 +121,18 @@ export function describeGap(
   return `The published gap puts ${finding.medicine.name} at least ${orders.join(' or ')} this supplement.`;
 }
 
+function listGapTexts(
+  finding: MedicineFinding,
+  locale: LocaleSettings,
+): string[] {
+  const { conflictOffsetMinutes: offset } = finding;
+  return compact([
+    describeGap(finding, locale),
+    offset !== null &&
+      `Yours are planned ${formatDistance(offset, locale).toLowerCase()}.`,
+  ]);
+}
+
 function summarizeTiming(
   finding: MedicineFinding,
   locale: LocaleSettings,
@@ -182,7 +194,7 @@ export function describeMedicineFinding(
     mainRows,
     row => !isWeakerRepetition(row, mainRows),
   );
-  const gapTexts = gap ? [describeGap(finding, locale)] : [];
+  const gapTexts = gap ? listGapTexts(finding, locale) : [];
   const isGapMain = mainRows.some(isAboutTiming);
   return {
     title: `${subject} and ${medicine.name}`,
