@@ -34,6 +34,7 @@ export interface Panel {
 
 /** More rows than a label has. The bound limits the time that checking takes. */
 const MAX_AMOUNT_COUNT = 250;
+
 export function createEmptyLabel(): ParsedLabel {
   return {
     servingSize: null,
@@ -44,6 +45,22 @@ export function createEmptyLabel(): ParsedLabel {
     otherIngredients: [],
     questions: [],
     unparsedLines: [],
+  };
+}
+
+/** A label whose only content is the question which of `labels` applies. */
+export function createColumnChoice(
+  labels: readonly ParsedLabel[],
+): ParsedLabel {
+  return {
+    ...createEmptyLabel(),
+    questions: [
+      {
+        kind: 'column',
+        id: 'column',
+        answers: labels.map(label => ({ kind: 'column', label })),
+      },
+    ],
   };
 }
 
@@ -130,14 +147,5 @@ export function readPanel(fullPanel: Panel): ParsedLabel {
       ),
     }),
   );
-  return {
-    ...createEmptyLabel(),
-    questions: [
-      {
-        kind: 'column',
-        id: 'column',
-        answers: labels.map(label => ({ kind: 'column', label })),
-      },
-    ],
-  };
+  return createColumnChoice(labels);
 }

@@ -2,7 +2,7 @@ import { unionBy, uniq } from 'es-toolkit/array';
 import type { AmountQuestion, ParsedLabel } from '../../types/label.type';
 import { createAmountQuestion } from '../label/checks/questions';
 import { identifyNutrient } from '../label/names/nutrientNames';
-import { createEmptyLabel } from '../label/panel';
+import { createColumnChoice, createEmptyLabel } from '../label/panel';
 import { parseName } from '../label/rows/rows';
 import {
   createServing,
@@ -112,17 +112,7 @@ export function checkProductColumns(
   columns: readonly ProductColumn[],
 ): ParsedLabel {
   const labels = columns.map(column => checkColumn(column, columns));
-  if (labels.length <= 1) {
-    return labels[0] ?? createEmptyLabel();
-  }
-  return {
-    ...createEmptyLabel(),
-    questions: [
-      {
-        kind: 'column',
-        id: 'column',
-        answers: labels.map(label => ({ kind: 'column', label })),
-      },
-    ],
-  };
+  return labels.length > 1
+    ? createColumnChoice(labels)
+    : (labels[0] ?? createEmptyLabel());
 }
