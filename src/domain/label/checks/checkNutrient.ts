@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit/array';
 import type {
   AmountQuestion,
   AmountQuestionReason,
@@ -24,6 +25,9 @@ interface DoubtfulRow {
   reason: AmountQuestionReason;
   answers: NutrientAnswer[];
 }
+
+/** With this many questions about a photo's nutrients, its unconfirmed amounts are often misread too. */
+const POOR_PHOTO = { minQuestionCount: 3, minQuestionShare: 0.25 };
 
 function formatLines(rows: readonly NutrientRow[]): string {
   return [...new Set(rows.map(row => row.text.trim()))].join('; ');
@@ -86,7 +90,7 @@ function isCoveredByTotal(row: NutrientRow, total: ParsedRow): boolean {
 }
 
 /** Reduces the rows of one nutrient to its amount per serving, or to one question. */
-export function checkNutrient(
+function checkNutrient(
   nutrientId: string,
   rows: readonly NutrientRow[],
   context: LabelContext,
@@ -152,4 +156,35 @@ export function checkNutrient(
         lineText: formatLines(rows),
         nutrientAnswers: createRankedAnswers(totals),
       });
+}
+
+function isPoorlyRecognized(checks: readonly NutrientCheck[]): boolean {
+  const questionCount = checks.filter(({ kind }) => kind === 'amount').length;
+  return (
+    questionCount >= POOR_PHOTO.minQuestionCount &&
+    questionCount >= POOR_PHOTO.minQuestionShare * checks.length
+  );
+}
+
+/** Checks each nutrient of `rows`. A poorly recognized photo gives only confirmed amounts without a question. */
+export function checkNutrients(
+  rows: readonly NutrientRow[],
+  context: LabelContext,
+): NutrientCheck[] {
+  const checks = Object.entries(groupBy(rows, row => row.nutrientId)).map(
+    ([nutrientId, ownRows]) => checkNutrient(nutrientId, ownRows, context),
+  );
+  if (rows[0]?.source !== 'photo' || !isPoorlyRecognized(checks)) {
+    return checks;
+  }
+  return checks.map(check => {
+    if (check.kind !== 'accepted' || check.isConfirmed) {
+      return check;
+    }
+    const { nutrientId } = check.nutrient;
+    const doubtfulRows = rows
+      .filter(row => row.nutrientId === nutrientId)
+      .map(row => ({ ...row, needsConfirmation: true }));
+    return checkNutrient(nutrientId, doubtfulRows, context);
+  });
 }

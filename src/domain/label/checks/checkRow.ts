@@ -15,6 +15,7 @@ import {
 } from './mispairedRows';
 import {
   findFractionalReading,
+  hasDoubtfulUnit,
   hasTruncatedPercent,
   restoreDecimalPoint,
 } from './misreadDigits';
@@ -106,6 +107,7 @@ function checkPrintedAmount(
     row.nameMatch !== 'exact' ||
     isOrphanedSubRow(row, context.isOnlyRow) ||
     hasFolateCell(row) ||
+    hasDoubtfulUnit(printed, row) ||
     findFractionalReading(printed, row, context.tables)
   ) {
     return UNCLEAR;

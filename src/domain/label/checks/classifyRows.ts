@@ -12,7 +12,7 @@ import {
   parseOtherIngredients,
 } from '../rows/otherIngredients';
 import type { LabelRow } from '../rows/rows';
-import { checkNutrient } from './checkNutrient';
+import { checkNutrients } from './checkNutrient';
 import type { LabelContext } from './checkRow';
 import {
   createCompoundQuestion,
@@ -199,9 +199,7 @@ export function classifyRows(
   ).sort((left, right) => left.index - right.index);
 
   const [accepted, nutrientQuestions] = partition(
-    Object.entries(groupBy(nutrientRows, row => row.nutrientId)).map(
-      ([nutrientId, ownRows]) => checkNutrient(nutrientId, ownRows, context),
-    ),
+    checkNutrients(nutrientRows, context),
     check => check.kind === 'accepted',
   );
   const otherRows = excludeNutrientRows(rows, nutrientRows);

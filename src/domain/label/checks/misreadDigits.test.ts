@@ -35,6 +35,29 @@ describe('a lost decimal point', () => {
   });
 });
 
+describe('a unit that was read as digits', () => {
+  it.each([
+    ['Vitamin D    80010    200%', 'vitamin-d 800 IU'],
+    ['Niacin    81mg    50%', 'niacin 8 mg'],
+    ['Vitamin C    1.89    2,000%', 'vitamin-c 1.8 g'],
+  ])('is restored by the percentage in "%s"', (row, expected) => {
+    expect(formatNutrients(parseRows(row))).toEqual([expected]);
+  });
+
+  it('is not suspected when a space separates the unit', () => {
+    expect(parseRows('Niacin    81 mg    50%').nutrients).toEqual([]);
+  });
+
+  it.each(['Magnesium    301mg', 'Magnesium    1g'])(
+    'makes "%s" a question without a percentage',
+    row => {
+      expect(parseRows(row).questions).toMatchObject([
+        { nutrientId: 'magnesium' },
+      ]);
+    },
+  );
+});
+
 describe('a damaged percentage', () => {
   it('neither confirms nor contradicts an amount when its first digit is lost', () => {
     expect(parseRows('Zinc    7 mg    4%')).toMatchObject({

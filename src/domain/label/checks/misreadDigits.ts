@@ -1,6 +1,7 @@
 import type { NutrientAmount } from '../../../types/supplement.type';
 import { multiplyDecimals } from '../../common/decimal';
 import { isWithinEditDistance } from '../../common/spelling';
+import { isSubstance } from '../names/nutrientNames';
 import type { NutrientRow } from '../rows/nutrientRows';
 import { isIdentifyingPercent } from '../text/percents';
 import {
@@ -9,12 +10,14 @@ import {
   type DailyValueTable,
 } from './dailyValues';
 import { listUnitVariants } from './plausibility';
-import { getEvidence, listReadings } from './readings';
+import { getEvidence, listReadings, listShortenedQuantities } from './readings';
 
 /** A lower percentage has one digit, which does not determine two digits of an amount. */
 const MIN_PRECISE_PERCENT = 10;
 /** Amounts far above the daily value are whole numbers, so there the percentage is the likelier error. */
 const MAX_FRACTIONAL_PERCENT = 250;
+/** A larger amount seldom ends in 1. */
+const MAX_UNROUNDED_AMOUNT = 100;
 
 /** A whole number that could have had one decimal. */
 const POSSIBLE_FRACTION = /^[1-9]\d?[1-9]$/;
@@ -70,6 +73,22 @@ export function findFractionalReading(
   return isHigh || row.needsConfirmation
     ? { ...printed, amount: multiplyDecimals(printed.amount, '0.1') }
     : null;
+}
+
+/** True for a photo's `Calcium 2g` or `Calcium 401mg`, whose `m` may have been lost or read as a further digit. */
+export function hasDoubtfulUnit(
+  printed: NutrientAmount,
+  row: NutrientRow,
+): boolean {
+  const isUnusualGram =
+    row.source === 'photo' &&
+    printed.unit === 'g' &&
+    !isSubstance(row.nutrientId);
+  return (
+    isUnusualGram ||
+    (Number(printed.amount) > MAX_UNROUNDED_AMOUNT &&
+      listShortenedQuantities(row).length > 0)
+  );
 }
 
 /** True for a photo's `Zinc 2 mg 8%`, whose percentage is that of `printed` without its first digit. */

@@ -23,6 +23,37 @@ export function readAsDfe(nutrient: NutrientAmount): NutrientAmount | null {
   return amount ? { ...nutrient, amount, unit: 'mcgDFE' } : null;
 }
 
+/** What recognition makes of a unit that touches its number: `4510` for 45 IU, and `601mg` for 60 mg. */
+const UNITS_READ_AS_DIGITS = [
+  { unit: 'IU', digits: /(?:1[01]?)$/, remainder: '' },
+  { unit: 'g', digits: /9$/, remainder: '' },
+  { unit: 'mg', digits: /1$/, remainder: 'mg' },
+  { unit: 'mcg', digits: /1$/, remainder: 'mcg' },
+];
+
+/** The first quantity of a photo's `row`, without the last digits when they may be a part of its unit. */
+export function listShortenedQuantities({
+  source,
+  text,
+  quantities: [quantity],
+}: LabelRow): Quantity[] {
+  if (
+    source !== 'photo' ||
+    !quantity ||
+    !text.includes(quantity.numberText + quantity.unit)
+  ) {
+    return [];
+  }
+  return UNITS_READ_AS_DIGITS.filter(
+    ({ digits, remainder }) =>
+      remainder === quantity.unit && digits.test(quantity.numberText),
+  ).map(({ unit, digits }) => ({
+    ...quantity,
+    unit,
+    numberText: quantity.numberText.replace(digits, ''),
+  }));
+}
+
 /**
  * Every amount that the characters of `row` can mean: a separator as thousands or
  * decimals, an illegible or impossible unit as each unit, and folate as DFE or folic acid.
@@ -39,8 +70,16 @@ export function listReadings(row: NutrientRow): NutrientAmount[] {
   const legibleQuantities = otherQuantities.filter(
     ({ amount }) => amount !== null,
   );
-  return listNumberReadings(quantity.numberText)
-    .flatMap(amount => units.map(unit => ({ ...quantity, amount, unit })))
+  return [
+    ...units.map(unit => ({ ...quantity, unit })),
+    ...listShortenedQuantities(row),
+  ]
+    .flatMap(reading =>
+      listNumberReadings(reading.numberText).map(amount => ({
+        ...reading,
+        amount,
+      })),
+    )
     .flatMap(
       reading =>
         parseNutrientAmount(

@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit/array';
 import type { AmountQuestion } from '../../../types/label.type';
 import type { NutrientAmount } from '../../../types/supplement.type';
 import { NUTRIENTS } from '../../nutrients/nutrients';
+import { listResemblingNames } from '../names/misreadNames';
 import {
   identifyNutrient,
   isMacronutrientName,
@@ -17,12 +18,15 @@ import { listSimilarNutrientIds } from '../names/similarNames';
 import type { NutrientRow } from '../rows/nutrientRows';
 import { parseMeasuredIngredient } from '../rows/otherIngredients';
 import type { LabelRow } from '../rows/rows';
+import { isIdentifyingPercent } from '../text/percents';
 import { hasDailyValue, type DailyValueTable } from './dailyValues';
 import { createAmountQuestion } from './questions';
 import { convertToServing, getEvidence, listReadings } from './readings';
 
 /** A vitamin's name after a brand or stray letters. */
 const TRAILING_VITAMIN = /vitamin \w{1,3}$/i;
+/** The first word of a row whose brackets are damaged, with a vitamin's letter and number. */
+const LEADING_NAME = /^\S+(?: \w{1,3}\b)?/;
 
 export function assignNutrient(
   row: LabelRow,
@@ -111,6 +115,19 @@ function findTrailingNutrientId(
     .find(id => id === nutrientId && !isSubstance(id) && !listedIds.has(id));
 }
 
+/** The nutrients that the name of a photo's `row` resembles, when its percentage can tell them from other ingredients. */
+function listResemblingIds({
+  source,
+  percents,
+  baseName,
+  text,
+}: LabelRow): string[] {
+  const name = baseName || (LEADING_NAME.exec(text)?.[0] ?? '');
+  return source === 'photo' && percents.some(isIdentifyingPercent)
+    ? listResemblingNames(name).map(({ nutrientId }) => nutrientId)
+    : [];
+}
+
 /**
  * Assigns a row with an unknown name to the nutrient that its name resembles or
  * mentions, preferring one that its percentage confirms. `listedIds` are excluded.
@@ -133,6 +150,7 @@ export function inferNutrientRow(
   const [confirmedId, ...otherConfirmedIds] = uniq([
     ...similarIds,
     ...mentionedIds,
+    ...listResemblingIds(row).filter(id => !listedIds.has(id)),
   ]).filter(id => findConfirmedReading(row, id, tables));
   if (confirmedId && otherConfirmedIds.length === 0) {
     return assignNutrient(

@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit/array';
 import labelNutrientTerms from '../../../data/labelNutrientTerms.json';
 import { NUTRIENTS } from '../../nutrients/nutrients';
 import { removeAccents } from '../text/wording';
@@ -33,6 +34,10 @@ export function splitLabelWords(text: string): string[] {
 }
 
 /** Keys have no separators, so that `B-12`, `B 12` and `B12` are one term. */
+export function toKey(...texts: string[]): string {
+  return splitLabelWords(texts.join(' ')).join('');
+}
+
 function listTermEntries(
   kind: TermKind,
   termsByNutrientId: Record<string, Record<string, string[]>>,
@@ -41,7 +46,7 @@ function listTermEntries(
     ([nutrientId, termsByLanguage]) =>
       Object.values(termsByLanguage)
         .flat()
-        .map(term => splitLabelWords(term).join(''))
+        .map(term => toKey(term))
         .flatMap(key => [
           key,
           key.replace('vitamin', 'vit'),
@@ -66,6 +71,16 @@ const termsByKey = new Map([
   ...listTermEntries('form', labelNutrientTerms.form),
   ...listTermEntries('compound', labelNutrientTerms.compound),
 ]);
+
+const termEntriesByNutrientId = groupBy(
+  [...termsByKey],
+  ([, term]) => term.nutrientId,
+);
+
+/** The keys of the nutrient's names, forms and compounds. */
+export function listTermKeys(nutrientId: string): string[] {
+  return (termEntriesByNutrientId[nutrientId] ?? []).map(([key]) => key);
+}
 
 /** The longest terms in `words` from left to right, with null for each other word. */
 export function matchTerms(words: readonly string[]): (NutrientTerm | null)[] {

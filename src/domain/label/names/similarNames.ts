@@ -1,6 +1,7 @@
+import { uniqBy } from 'es-toolkit/array';
 import { isWithinEditDistance } from '../../common/spelling';
 import { NUTRIENTS } from '../../nutrients/nutrients';
-import { splitLabelWords } from './nutrientTerms';
+import { splitLabelWords, toKey } from './nutrientTerms';
 
 /** Vitamins and minerals, without the names that start with `Vitamin` and so differ by one character. */
 const NAMES = [
@@ -8,10 +9,11 @@ const NAMES = [
     ({ name, category }) => category !== 'other' && !name.startsWith('Vitamin'),
   ),
   { id: 'folate', name: 'Folic acid' },
+  { id: 'thiamin', name: 'Thiamine' },
 ].map(({ id, name }) => ({
   nutrientId: id,
   name,
-  key: splitLabelWords(name).join(''),
+  key: toKey(name),
 }));
 
 /** Ingredients whose correct names resemble a nutrient's, as keys. */
@@ -51,7 +53,7 @@ const VITAMIN_CODES: [RegExp, string[]][] = [
   [/^k.?$/, ['vitamin-k']],
   [
     /^.{0,2}$/,
-    ['vitamin-c', 'vitamin-d', 'vitamin-a', 'vitamin-e', 'vitamin-k'],
+    ['vitamin-c', 'vitamin-d', 'vitamin-a', 'vitamin-e', 'vitamin-k', 'biotin'],
   ],
 ];
 
@@ -59,29 +61,32 @@ const VITAMIN_CODES: [RegExp, string[]][] = [
 const SIMILAR_CHARACTERS_PER_EDIT = 3.4;
 const CERTAIN_CHARACTERS_PER_EDIT = 4.5;
 
+export function isOtherSubstance(key: string): boolean {
+  return OTHER_SUBSTANCE_KEYS.has(key);
+}
+
 function listCloseNames(
   baseName: string,
   charactersPerEdit: number,
 ): typeof NAMES {
-  const nameKey = splitLabelWords(baseName).join('');
-  if (OTHER_SUBSTANCE_KEYS.has(nameKey)) {
+  const nameKey = toKey(baseName);
+  if (isOtherSubstance(nameKey)) {
     return [];
   }
-  return NAMES.filter(({ key }) =>
+  const closeNames = NAMES.filter(({ key }) =>
     isWithinEditDistance(
       nameKey,
       key,
       Math.min(Math.floor(key.length / charactersPerEdit), 3),
     ),
   );
+  return uniqBy(closeNames, ({ nutrientId }) => nutrientId);
 }
 
 /** True for `vitamin` with up to two wrong characters. `thiamin` has three. */
 export function isVitaminWord(word: string): boolean {
   const key = word.toLowerCase();
-  return (
-    !OTHER_SUBSTANCE_KEYS.has(key) && isWithinEditDistance(key, 'vitamin', 2)
-  );
+  return !isOtherSubstance(key) && isWithinEditDistance(key, 'vitamin', 2);
 }
 
 /** The nutrients whose name `baseName` may be a misspelling of, most likely first. */

@@ -51,6 +51,50 @@ describe('the basis of a photographed panel', () => {
   });
 });
 
+describe('a photo with two titles', () => {
+  function parseWithSecondTitle(title) {
+    return parseRows(
+      'Supplement Facts',
+      'Iron     9 mg     50%',
+      title,
+      'Zinc    11 mg    100%',
+    );
+  }
+
+  it('asks about each amount of two panels', () => {
+    expect(parseWithSecondTitle('Supplement Facts')).toMatchObject({
+      nutrients: [],
+      questions: [{ nutrientId: 'iron' }, { nutrientId: 'zinc' }],
+    });
+  });
+
+  it.each(['Supplement Facts (continued)', 'Valeur nutritive'])(
+    'is one panel when the second is "%s"',
+    title => {
+      expect(formatNutrients(parseWithSecondTitle(title))).toEqual([
+        'iron 9 mg',
+        'zinc 11 mg',
+      ]);
+    },
+  );
+});
+
+describe('a photo with illegible rows', () => {
+  const LEGIBLE_ROWS = ['Zinc       11 mg    100%', 'Boron       3 mg'];
+
+  it('gives an unconfirmed amount beside two questions', () => {
+    expect(
+      formatNutrients(parseRows('Niacin', 'Biotin', ...LEGIBLE_ROWS)),
+    ).toEqual(['zinc 11 mg', 'boron 3 mg']);
+  });
+
+  it('gives only confirmed amounts beside three questions', () => {
+    expect(
+      formatNutrients(parseRows('Niacin', 'Biotin', 'Iron', ...LEGIBLE_ROWS)),
+    ).toEqual(['zinc 11 mg']);
+  });
+});
+
 describe('the rows of a photographed panel', () => {
   it("exclude the footnote's table of daily values", () => {
     const label = parseRows(
@@ -68,10 +112,10 @@ describe('the rows of a photographed panel', () => {
     ).toEqual(['selenium 70 mcg']);
   });
 
-  it("offer the vitamin whose name follows a brand's", () => {
+  it('offer the vitamin whose name follows two other words', () => {
     expect(
       formatFirstAnswers(
-        parseRows('Solara Vitamin D (as cholecalciferol)    20 mcg'),
+        parseRows('Solara Gold Vitamin D (as cholecalciferol)    20 mcg'),
       ),
     ).toEqual(['vitamin-d 20 mcg']);
   });
@@ -83,6 +127,15 @@ describe('the rows of a photographed panel', () => {
     );
 
     expect(label.nutrients).toEqual([]);
+  });
+
+  it('are not summed when their sources differ by a misread character', () => {
+    const label = parseRows(
+      'Zinc (as zinc citrate)    10 mg',
+      'Zinc (as zinc cirate)      5 mg',
+    );
+
+    expect(label.questions).toMatchObject([{ reason: 'conflictingRows' }]);
   });
 
   it('give no other nutrient an amount in DFE', () => {

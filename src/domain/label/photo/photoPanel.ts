@@ -15,6 +15,8 @@ import type { PhotoRow } from './photoRows';
 const ROW_SEPARATOR = '\n|\n';
 
 const BARE_NUMBER = /^\d[\d.,]*$/;
+/** The title of a further panel, unlike its translation or `Supplement Facts (continued)`. */
+const SEPARATE_TITLE = /^(?:supplement|nutrition) facts(?!\W*cont)/i;
 const US_WORDING = /(?:supplement|nutrition) facts|daily value|\bDV\b/i;
 const REFERENCE_INTAKE_WORDING = new RegExp(
   createWordPattern(WORDING.referenceIntakes),
@@ -68,10 +70,15 @@ export function createPhotoPanel(rows: readonly PhotoRow[]): Panel {
   const fragments = removeBoilerplate(remainingText)
     .split('|')
     .flatMap((text, index) => splitRow(text, rows[index]));
+  // The photo does not show which of several products or servings is the user's.
+  const hasSeveralPanels =
+    rows.filter(({ nameText }) => SEPARATE_TITLE.test(nameText)).length > 1;
   return {
     source: 'photo',
     statements,
-    fragments,
+    fragments: hasSeveralPanels
+      ? fragments.map(fragment => ({ ...fragment, hasUnknownBasis: true }))
+      : fragments,
     unparsedLines,
     expectedTables: listExpectedTables(panelText),
   };

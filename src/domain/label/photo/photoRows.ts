@@ -12,8 +12,9 @@ import {
   type Block,
   type TableRow,
 } from './blocks';
-import { markWideCells } from './cellWidths';
+import { markDoubtfulWidths } from './cellWidths';
 import { straightenLines } from './geometry';
+import { joinLinearPanel } from './linearPanel';
 import { linkCells } from './linkCells';
 import { mergeNameEndings } from './nameEndings';
 import { insertNamelessRows } from './namelessRows';
@@ -28,8 +29,6 @@ export interface PhotoRow {
   needsConfirmation: boolean;
 }
 
-/** In pixels. In narrower text a decimal point is about one pixel wide, and is often lost. */
-const MIN_RELIABLE_CHARACTER_WIDTH = 5.25;
 /** In text heights. */
 const MIN_INDENT = 0.6;
 const INGREDIENT_LIST = /^\S{0,6} ?\S?ngredients ?:/i;
@@ -94,7 +93,7 @@ function isPanelBlock(block: Block, titles: readonly Segment[]): boolean {
 
 function createPhotoRow(row: TableRow, isIndented: boolean): PhotoRow {
   const nameText = getNameText(row);
-  const { text, left, right, hasDoubtfulDigits } =
+  const { hasDoubtfulDigits } =
     [...row.lines, ...row.cells].find(({ cellText }) => cellText) ??
     row.lines[0];
   return {
@@ -102,10 +101,7 @@ function createPhotoRow(row: TableRow, isIndented: boolean): PhotoRow {
     cellText: getCellText(row),
     nutrientId: row.nutrientId,
     isIndented,
-    needsConfirmation:
-      row.hasUncertainLink ||
-      hasDoubtfulDigits ||
-      (right - left) / text.length < MIN_RELIABLE_CHARACTER_WIDTH,
+    needsConfirmation: row.hasUncertainLink || hasDoubtfulDigits,
   };
 }
 
@@ -126,7 +122,9 @@ function listBlockRows(block: Block): PhotoRow[] {
 
 /** Builds the rows of the panel in one photo, in reading order. */
 export function listPhotoRows(lines: readonly RecognizedLine[]): PhotoRow[] {
-  const segments = markWideCells(listSegments(straightenLines(lines)));
+  const segments = joinLinearPanel(
+    markDoubtfulWidths(listSegments(straightenLines(lines))),
+  );
   const [cells, names] = partition(
     segments,
     segment => segment.nameText === '' || isSourceCell(segment, segments),

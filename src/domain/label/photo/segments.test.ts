@@ -1,5 +1,6 @@
 import {
   createLines,
+  formatFirstAnswers,
   formatNutrients,
   parseRows,
 } from '../../../../test/labelPhotoBuilders';
@@ -21,6 +22,7 @@ describe('misread characters', () => {
     ['Zinc    Tmg    64%', 'zinc 7 mg'],
     ['Zinc    20.mg', 'zinc 20 mg'],
     ['Zinc    20 ing', 'zinc 20 mg'],
+    ['Zinc    20 mġ', 'zinc 20 mg'],
     ['Vitamin D    800 |U', 'vitamin-d 800 IU'],
     ['Zinc @s zinc oxide)    20 mg', 'zinc 20 mg'],
     ['\\ron    9 mg', 'iron 9 mg'],
@@ -30,7 +32,41 @@ describe('misread characters', () => {
   });
 });
 
+describe('an illegible unit', () => {
+  it.each(['800 tv    200%', '800 tv 200%', '800 10    200%'])(
+    'is settled by the percentage in "%s"',
+    cells => {
+      expect(formatNutrients(parseRows(`Vitamin D    ${cells}`))).toEqual([
+        'vitamin-d 800 IU',
+      ]);
+    },
+  );
+
+  it('is a question without a percentage', () => {
+    expect(formatFirstAnswers(parseRows('Zinc    20 xq'))).toEqual([
+      'zinc 20 mg',
+    ]);
+  });
+});
+
 describe('lines that recognition cut or joined', () => {
+  it('join a number with a unit in its own column', () => {
+    expect(formatNutrients(parseRows('Boron      3     mg'))).toEqual([
+      'boron 3 mg',
+    ]);
+  });
+
+  it('start the panel at a title with spaces between its letters', () => {
+    const label = parseRows(
+      'Zinc 50 mg',
+      '',
+      'S upp lem ent Facts',
+      'Zinc      25 mg',
+    );
+
+    expect(formatNutrients(label)).toEqual(['zinc 25 mg']);
+  });
+
   it('count a digit once when two pieces overlap on it', () => {
     const label = parseRecognizedLines([
       createLine('Vitamin C', 0, 0, 90),
@@ -83,6 +119,20 @@ describe('the width of an amount', () => {
     expect(parseWithBoronWidth(55).questions).toMatchObject([
       { nutrientId: 'boron' },
     ]);
+  });
+
+  it('is not compared with smaller type far below it', () => {
+    const label = parseRecognizedLines([
+      ...createLines(['Boron']),
+      createLine('15 mg', 0, 190, 250),
+      ...[12, 13, 14].map(rowIndex => createLine('80 mg', rowIndex, 200, 250)),
+    ]);
+
+    expect(formatNutrients(label)).toEqual(['boron 15 mg']);
+  });
+
+  it('does not count as very small type in a column of larger cells', () => {
+    expect(parseWithBoronWidth(25).questions).toEqual([]);
   });
 
   it("raises no question when it is close to its column's", () => {

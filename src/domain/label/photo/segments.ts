@@ -25,6 +25,7 @@ export interface Segment extends Omit<TextBox, 'centerY'> {
 const MIN_COLUMN_GAP = 1.3;
 const MIN_PANEL_GAP = 0.4;
 const MAX_WORD_GAP = 0.8;
+const MAX_UNIT_GAP = 4;
 const MAX_LETTER_GAP = 0.2;
 const MIN_CHARACTER_OVERLAP = 0.2;
 const MAX_LINE_OFFSET = 0.5;
@@ -34,13 +35,15 @@ const ROW_END = new RegExp(`^_*(?:${PERCENTAGE}[*†‡]*|[*†‡]+)_*$`);
 /** A piece of the table's rule that was read as a word. */
 const RULE = /^[_—~=-]+$/;
 const ROW_START = /^(?!DV|NRV|RI\b)[A-Z|]/;
+/** A unit, which some panels print in a column of its own. */
+const UNIT_WORD = /^(?:m[ceo]?g|g|IU)$/;
 /** The last character of `mg`, `IU`, `DFE` or a bracketed second amount. */
 const AMOUNT_END = /[gUE)]$/;
 /** An amount followed only by numbers and short misread words: `900 mcg RAF`. */
 const NOISY_CELLS = new RegExp(`^${QUANTITY}(?!.*[a-z]{4})`, 'i');
 /** Cells without a unit: percentages, or a number whose unit or sign was not read. */
 const UNITLESS_CELLS = new RegExp(
-  `^(?:(?:${PERCENTAGE}[^\\w<%]*)+|\\d[\\d.,]{0,6})$`,
+  `^(?:(?:${PERCENTAGE}[^\\w<%]*)+|\\d[\\d.,]{0,6}(?: ${PERCENTAGE})?)$`,
 );
 
 /** True where a row of the left panel ends and one of the right panel starts. */
@@ -88,15 +91,16 @@ function splitAtGaps(words: readonly TextBox[]): TextBox[][] {
   return runs;
 }
 
-function isNextWord(
-  previous: TextBox | undefined,
-  word: TextBox,
-): previous is TextBox {
-  return (
-    previous !== undefined &&
-    Math.abs(word.centerY - previous.centerY) < MAX_LINE_OFFSET * word.height &&
-    Math.abs(word.left - previous.right) < MAX_WORD_GAP * word.height
-  );
+function isNextWord(previous: TextBox | undefined, word: TextBox): boolean {
+  if (
+    !previous ||
+    Math.abs(word.centerY - previous.centerY) >= MAX_LINE_OFFSET * word.height
+  ) {
+    return false;
+  }
+  const gap = (word.left - previous.right) / word.height;
+  const isUnit = UNIT_WORD.test(word.text) && /^[\d.,]+$/.test(previous.text);
+  return gap > -MAX_WORD_GAP && gap < (isUnit ? MAX_UNIT_GAP : MAX_WORD_GAP);
 }
 
 /** Pieces that overlap can both contain the character at the cut: `Zi` and `inc`, or `60` and `o`. */

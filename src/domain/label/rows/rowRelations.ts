@@ -1,7 +1,8 @@
 import type { NutrientAmount } from '../../../types/supplement.type';
 import { isGreaterThan } from '../../common/decimal';
+import { isWithinEditDistance } from '../../common/spelling';
 import { isSubstance } from '../names/nutrientNames';
-import { splitLabelWords } from '../names/nutrientTerms';
+import { toKey } from '../names/nutrientTerms';
 import { convertAmount } from '../text/quantities';
 import { hasSameAmount, sumAmounts } from './amountArithmetic';
 import type { NutrientRow } from './nutrientRows';
@@ -17,10 +18,7 @@ export interface ParsedRow extends NutrientRow {
 const FORM_WITH_ACTIVITY_FACTOR = /carot[ei]n|palmitate|acetate|tocopher/i;
 /** Marks a row as the amount of the whole nutrient. */
 const TOTAL_MARKER = /\b(?:total|elemental)\b/i;
-
-function toKey(...texts: string[]): string {
-  return splitLabelWords(texts.join(' ')).join('');
-}
+const MAX_MISREAD_CHARACTER_COUNT = 2;
 
 /** True for `Beta-carotene 6 mg`, which is not 6 mg of vitamin A. */
 export function isFormWeight({
@@ -121,6 +119,20 @@ function hasRepeatedName(rows: readonly NutrientRow[]): boolean {
   );
 }
 
+/** True when two rows of a photo may have one name, of which a character was misread. */
+function hasMisreadRepetition(rows: readonly NutrientRow[]): boolean {
+  const names = rows
+    .filter(row => row.source === 'photo' && !row.isForm)
+    .map(row => row.name);
+  return names.some((name, index) =>
+    names
+      .slice(index + 1)
+      .some(other =>
+        isWithinEditDistance(name, other, MAX_MISREAD_CHARACTER_COUNT),
+      ),
+  );
+}
+
 /** An equal amount in a note or elsewhere on the page restates a row. */
 function hasRestatedAmount(rows: readonly ParsedRow[]): boolean {
   return rows.some((row, index) => {
@@ -151,6 +163,7 @@ export function areSeparateSources(rows: readonly ParsedRow[]): boolean {
     !hasTotal &&
     !rows.some(isFormWeight) &&
     !hasRepeatedName(rows) &&
+    !hasMisreadRepetition(rows) &&
     !hasRestatedAmount(rows) &&
     hasDisjointSources(rows, first.nutrientId)
   );
