@@ -2,13 +2,20 @@ import type { NutrientAmount } from '../../../types/supplement.type';
 import { getNutrient } from '../../nutrients/nutrients';
 import type { LabelRow } from '../rows/rows';
 import { listNumberReadings } from '../text/numbers';
-import { isMassUnit, listQuantities, QUANTITY } from '../text/quantities';
+import {
+  isMassUnit,
+  listQuantities,
+  removeQuantities,
+} from '../text/quantities';
 import { getRoundingError, listRatios } from './amountRatios';
 
-/** A note that holds only an amount. In a longer note, the amount may be one source's. */
-const AMOUNT_NOTE = new RegExp(`^${QUANTITY}[*†‡]*$`, 'i');
 /** Labels round the second amount to a customary figure. */
 const RELATIVE_TOLERANCE = 0.05;
+
+/** True for a note that holds only an amount. In a longer note, the amount may be one source's. */
+function isAmountNote(note: string): boolean {
+  return /^ [*†‡]*$/.test(removeQuantities(note));
+}
 
 /** Each reading of the amount that `row` repeats on the other scale: the IU of `25 mcg (1,000 IU)`. */
 export function listSecondAmounts(
@@ -18,9 +25,7 @@ export function listSecondAmounts(
   if (getNutrient(nutrient.nutrientId).iuFactor === null) {
     return [];
   }
-  const noteQuantities = row.notes
-    .filter(note => AMOUNT_NOTE.test(note))
-    .flatMap(listQuantities);
+  const noteQuantities = row.notes.filter(isAmountNote).flatMap(listQuantities);
   return [...row.quantities.slice(1), ...noteQuantities].flatMap(
     ({ numberText, unit }) => {
       const isOtherScale = (unit === 'IU') !== (nutrient.unit === 'IU');

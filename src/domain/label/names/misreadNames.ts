@@ -31,6 +31,7 @@ const LOOKALIKES_BY_CHARACTER = new Map(
 );
 const LOOKALIKE_WEIGHT = 0.5;
 
+const MAX_ADDED_CHARACTER_COUNT = 1;
 const MIN_NAME_SIMILARITY = 0.6;
 const MIN_SOURCE_SIMILARITY = 0.78;
 /** A name that is this close to the most similar one is as likely. */
@@ -77,10 +78,14 @@ export function listResemblingNames(text: string): PanelName[] {
     return [];
   }
   const candidates = orderBy(
-    PANEL_NAMES.map(name => ({
-      name,
-      similarity: getSimilarity(textKey, name.key),
-    })).filter(({ similarity }) => similarity >= MIN_NAME_SIMILARITY),
+    PANEL_NAMES.filter(
+      ({ key }) => textKey.length <= key.length + MAX_ADDED_CHARACTER_COUNT,
+    )
+      .map(name => ({
+        name,
+        similarity: getSimilarity(textKey, name.key),
+      }))
+      .filter(({ similarity }) => similarity >= MIN_NAME_SIMILARITY),
     ['similarity'],
     ['desc'],
   );

@@ -51,7 +51,7 @@ function splitNumberCell(fragment: Fragment, numberText: string): Fragment {
 
 /** Each row is split alone, so that a name never takes the amount of another row. */
 function splitRow(text: string, row: PhotoRow | undefined): Fragment[] {
-  return splitFragments(splitLines(text)).map(fragment => ({
+  return splitFragments(splitLines(text.trim())).map(fragment => ({
     ...(row?.nameText && BARE_NUMBER.test(row.cellText)
       ? splitNumberCell(fragment, row.cellText)
       : fragment),

@@ -6,7 +6,11 @@ import {
   hasDailyValueCell,
   splitAfterCells,
 } from '../text/fragments';
-import { PERCENTAGE, QUANTITY } from '../text/quantities';
+import {
+  EVERY_QUANTITY,
+  PERCENTAGE,
+  removeQuantities,
+} from '../text/quantities';
 import { correctDigits, correctText } from './correctText';
 import type { TextBox } from './geometry';
 
@@ -39,8 +43,6 @@ const ROW_START = /^(?!DV|NRV|RI\b)[A-Z|]/;
 const UNIT_WORD = /^(?:m[ceo]?g|g|IU)$/;
 /** The last character of `mg`, `IU`, `DFE` or a bracketed second amount. */
 const AMOUNT_END = /[gUE)]$/;
-/** An amount followed only by numbers and short misread words: `900 mcg RAF`. */
-const NOISY_CELLS = new RegExp(`^${QUANTITY}(?!.*[a-z]{4})`, 'i');
 /** Cells without a unit: percentages, or a number whose unit or sign was not read. */
 const UNITLESS_CELLS = new RegExp(
   `^(?:(?:${PERCENTAGE}[^\\w<%]*)+|\\d[\\d.,]{0,6}(?: ${PERCENTAGE})?)$`,
@@ -143,12 +145,20 @@ function joinAdjacentRuns(runs: readonly TextBox[][]): TextBox[][] {
   return joinedRuns;
 }
 
+/** True for an amount followed only by numbers and short misread words: `900 mcg RAF`. */
+function isAmountWithNoise(text: string): boolean {
+  return (
+    text.search(EVERY_QUANTITY) === 0 &&
+    !/[a-z]{4}/i.test(removeQuantities(text))
+  );
+}
+
 /** The cells that end `text`. An amount inside a wrapped bracket belongs to the name unless a %DV follows it. */
 function findTrailingCells(text: string): string {
   if (!/\d/.test(text)) {
     return '';
   }
-  if (UNITLESS_CELLS.test(text) || NOISY_CELLS.test(text)) {
+  if (UNITLESS_CELLS.test(text) || isAmountWithNoise(text)) {
     return text;
   }
   const fragment = splitAfterCells({

@@ -135,7 +135,10 @@ export function parseName(
 ): Pick<LabelRow, 'name' | 'baseName' | 'notes'> {
   const name = cleanName(nameText);
   const unbracketedText = replaceBrackets(name, () => ' ');
-  const [leadingText = ''] = unbracketedText.split(SOURCE_START, 1);
+  const leadingText = unbracketedText.slice(
+    0,
+    SOURCE_START.exec(unbracketedText)?.index,
+  );
   const hasUnbalancedBrackets =
     CLOSING_BRACKET.test(leadingText) || TRAILING_OPENING_BRACKET.test(name);
   if (hasUnbalancedBrackets) {

@@ -42,9 +42,9 @@ const BOILERPLATE = new RegExp(
   `(?:${BOILERPLATE_PHRASES.join('|').replaceAll(' ', '\\s')})[.:]?[*†‡]{0,3}[ \\t]?`,
   'gi',
 );
-/** A line that holds only column headings. */
+/** A line that holds nothing but column headings. A minimum count of 1 would compile the words twice. */
 const COLUMN_HEADING_LINE = new RegExp(
-  `^(?:[ \\t]?(?:${COLUMN_HEADING}|${createWordPattern(WORDING.referenceIntakes)}|per serving)\\*?){1,4}[ \\t:]{0,2}$`,
+  `^(?:[ \\t]?(?:${COLUMN_HEADING}|${createWordPattern(WORDING.referenceIntakes)}|per serving)\\*?){0,4}[ \\t:]{0,2}$`,
   'gim',
 );
 /** A heading inside a line: `Minerals:`. A plain `Ingredients:` starts prose instead. */

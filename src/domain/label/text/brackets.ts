@@ -10,19 +10,32 @@ interface BracketSpan {
 export const AMOUNT_CELL = `\\t${QUANTITY}|${QUANTITY}\\s${DAILY_VALUE}(?![*†‡]? *(?:[)\\],;]|as\\b|from\\b))`;
 /** Any bracket, or an amount cell. */
 const BRACKET_OR_AMOUNT_CELL = new RegExp(`[()[\\]{}]|${AMOUNT_CELL}`, 'gi');
+/** A character of which every amount cell has one. */
+const CELL_CHARACTER = /[\t%*†‡]/;
+const EVERY_BRACKET = /[()[\]{}]/g;
 /** Any opening bracket. */
 const OPENING_BRACKET = /[([{]/;
 /** Any closing bracket. */
 export const CLOSING_BRACKET = /[)\]}]/;
 
-/** The outermost bracket pairs in order. Real labels have unpaired brackets, which are skipped. */
-function listBracketSpans(text: string): BracketSpan[] {
+/** The brackets of `text` and the amount cells between them, whose large pattern most text does not need. */
+function listTokens(text: string): RegExpExecArray[] {
   if (!CLOSING_BRACKET.test(text)) {
     return [];
   }
+  const brackets = [...text.matchAll(EVERY_BRACKET)];
+  return CELL_CHARACTER.test(
+    text.slice(brackets[0]?.index, brackets.at(-1)?.index),
+  )
+    ? [...text.matchAll(BRACKET_OR_AMOUNT_CELL)]
+    : brackets;
+}
+
+/** The outermost bracket pairs in order. Real labels have unpaired brackets, which are skipped. */
+function listBracketSpans(text: string): BracketSpan[] {
   const spans: BracketSpan[] = [];
   let openIndexes: number[] = [];
-  for (const { 0: token, index } of text.matchAll(BRACKET_OR_AMOUNT_CELL)) {
+  for (const { 0: token, index } of listTokens(text)) {
     if (OPENING_BRACKET.test(token)) {
       openIndexes.push(index);
       continue;

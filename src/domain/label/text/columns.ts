@@ -1,11 +1,10 @@
 import { maskBrackets } from './brackets';
 import type { Fragment } from './fragments';
 import { maskBases } from './measures';
-import { getScale, listQuantities, QUANTITY } from './quantities';
+import { EVERY_QUANTITY, getScale, listQuantities } from './quantities';
 
 /** No label has more amount columns. The bound limits how often the rows are read. */
 const MAX_COLUMN_COUNT = 4;
-const EVERY_QUANTITY = new RegExp(QUANTITY, 'gi');
 
 /**
  * Splits a row's cells before each amount on the scale of the first.

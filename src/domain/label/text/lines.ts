@@ -32,9 +32,13 @@ const CALORIES_ROW =
 /** `Includes 2 g Added Sugars`, the only row with its amount inside the name. */
 const ADDED_SUGARS_ROW =
   /\bincl(?:udes|\.)\s(<?[\d.]{1,5} *g)\s(added\ssugars?)/gi;
+const EQUIVALENT_WORD = new RegExp(
+  createWordPattern(WORDING.equivalentTo),
+  'i',
+);
 /** The nutrient that a compound supplies (group 1): `equiv. magnesium 300 mg`. */
 const EQUIVALENT_CLAUSE = new RegExp(
-  `[\\s,]{1,4}(${createWordPattern(WORDING.equivalentTo)} [a-z][^\\n()]{1,40}?${QUANTITY})`,
+  `[\\s,]{1,4}(${EQUIVALENT_WORD.source} [a-z][^\\n()]{1,40}?${QUANTITY})`,
   'gi',
 );
 /** The end of a line that cannot be the end of a name. */
@@ -49,11 +53,17 @@ const ROW_ENDING = new RegExp(`${QUANTITY}[^a-z]*$`, 'i');
 
 /** Moves cells behind the wrapped bracket that encloses them. The first test avoids compiling a large pattern for a photo's single rows. */
 function moveEnclosedCells(text: string): string {
-  return /\n.*\)/.test(text)
+  return /[%*†‡a-z]\n/i.test(text) && /\n.*\)/.test(text)
     ? text.replace(
         CELLS_INSIDE_BRACKET,
         (match, cells: string) => match.slice(cells.length) + cells,
       )
+    : text;
+}
+
+function bracketEquivalentClauses(text: string): string {
+  return EQUIVALENT_WORD.test(text)
+    ? text.replace(EQUIVALENT_CLAUSE, ' ($1)')
     : text;
 }
 
@@ -62,8 +72,7 @@ function unwrapText(text: string): string {
   const joinedText = text
     .replace(BREAK_INSIDE_QUANTITY, '$1$2 ')
     .replace(BREAK_BEFORE_PERCENT, '$1 ');
-  const reorderedText = moveEnclosedCells(joinedText)
-    .replace(EQUIVALENT_CLAUSE, ' ($1)')
+  const reorderedText = bracketEquivalentClauses(moveEnclosedCells(joinedText))
     .replace(CALORIES_ROW, '$1 $2 kcal')
     .replace(ADDED_SUGARS_ROW, '$2 $1');
   return replaceBrackets(

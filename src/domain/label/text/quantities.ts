@@ -60,9 +60,8 @@ export const REFERENCE_INTAKE = `(?:dv|daily value|${createWordPattern(WORDING.r
 /** Pattern source of a %DV cell: a percentage or a footnote mark. */
 export const DAILY_VALUE = `(?:${PERCENTAGE}(?: *${REFERENCE_INTAKE})?|[*†‡])`;
 
-/** `QUANTITY`, compiled for one match and for all matches. */
-const FIRST_QUANTITY = new RegExp(QUANTITY, 'i');
-const EVERY_QUANTITY = new RegExp(QUANTITY, 'gi');
+/** Each pattern that includes `QUANTITY` takes about 1 ms to compile, so prefer this one. */
+export const EVERY_QUANTITY = new RegExp(QUANTITY, 'gi');
 
 /** `1.000`, which is 1 or 1000. */
 const POINT_BEFORE_THREE_DIGITS = /^[1-9]\d{0,2}\.\d{3}$/;
@@ -81,7 +80,7 @@ function normalizeUnit(text: string): string {
 }
 
 export function hasQuantity(text: string): boolean {
-  return FIRST_QUANTITY.test(text);
+  return text.search(EVERY_QUANTITY) >= 0;
 }
 
 export function listQuantities(text: string): Quantity[] {
