@@ -8,7 +8,7 @@ import type {
 import type { NutrientAmount } from '../../types/supplement.type';
 import { getNutrient } from '../nutrients/nutrients';
 import { createAmountQuestion, createRankedAnswers } from './checks/questions';
-import { splitLabelWords } from './names/nutrientTerms';
+import { toKey } from './names/nutrientTerms';
 import { hasSameAmount } from './rows/amountArithmetic';
 import { createServing, createServingBasisQuestion } from './servingBasis';
 import { isSameMeasure, type Measure } from './text/measures';
@@ -146,7 +146,7 @@ export function combineLabels(
     otherIngredients: unionBy(
       first.otherIngredients,
       second.otherIngredients,
-      ({ name, amount }) => `${splitLabelWords(name).join('')} ${amount}`,
+      ({ name, amount }) => `${toKey(name)} ${amount}`,
     ),
     questions,
     unparsedLines: union(first.unparsedLines, second.unparsedLines),

@@ -13,6 +13,7 @@ import { isFormWeight, type ParsedRow } from '../rows/rowRelations';
 import { checkRow, type LabelContext } from './checkRow';
 import { createCompoundQuestion } from './compounds';
 import { listRowAnswers } from './corrections';
+import { hasDailyValue } from './dailyValues';
 import { createAmountQuestion, createRankedAnswers } from './questions';
 import { convertToServing } from './readings';
 
@@ -26,8 +27,9 @@ interface DoubtfulRow {
   answers: NutrientAnswer[];
 }
 
-/** With this many questions about a photo's nutrients, its unconfirmed amounts are often misread too. */
-const POOR_PHOTO = { minQuestionCount: 3, minQuestionShare: 0.25 };
+/** When this many of a photo's nutrients are illegible, its unconfirmed amounts are often misread too. */
+const MIN_ILLEGIBLE_COUNT = 3;
+const MIN_ILLEGIBLE_SHARE = 1 / 3;
 
 function formatLines(rows: readonly NutrientRow[]): string {
   return [...new Set(rows.map(row => row.text.trim()))].join('; ');
@@ -159,14 +161,16 @@ function checkNutrient(
 }
 
 function isPoorlyRecognized(checks: readonly NutrientCheck[]): boolean {
-  const questionCount = checks.filter(({ kind }) => kind === 'amount').length;
+  const illegibleCount = checks.filter(
+    check => check.kind === 'amount' && check.reason === 'unclearLine',
+  ).length;
   return (
-    questionCount >= POOR_PHOTO.minQuestionCount &&
-    questionCount >= POOR_PHOTO.minQuestionShare * checks.length
+    illegibleCount >=
+    Math.max(MIN_ILLEGIBLE_COUNT, MIN_ILLEGIBLE_SHARE * checks.length)
   );
 }
 
-/** Checks each nutrient of `rows`. A poorly recognized photo gives only confirmed amounts without a question. */
+/** Checks each nutrient of `rows`. In a poorly recognized photo, each nutrient with a daily value needs confirmation. */
 export function checkNutrients(
   rows: readonly NutrientRow[],
   context: LabelContext,
@@ -178,7 +182,11 @@ export function checkNutrients(
     return checks;
   }
   return checks.map(check => {
-    if (check.kind !== 'accepted' || check.isConfirmed) {
+    if (
+      check.kind !== 'accepted' ||
+      check.isConfirmed ||
+      !hasDailyValue(check.nutrient.nutrientId, context.tables)
+    ) {
       return check;
     }
     const { nutrientId } = check.nutrient;

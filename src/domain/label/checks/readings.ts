@@ -3,7 +3,7 @@ import { parseNutrientAmount } from '../rows/nutrientAmounts';
 import type { NutrientRow } from '../rows/nutrientRows';
 import { scaleToServing, type LabelRow } from '../rows/rows';
 import { listNumberReadings } from '../text/numbers';
-import { convertAmount } from '../text/quantities';
+import { convertAmount, type Quantity } from '../text/quantities';
 import {
   hasDailyValue,
   matchesPercent,
@@ -16,6 +16,14 @@ import { listSecondAmounts, matchesSecondAmount } from './secondUnit';
 export type Evidence =
   'confirmed' | 'none' | 'percentMismatch' | 'secondUnitMismatch';
 
+/** What recognition makes of a unit that touches its number: `4510` for 45 IU, and `601mg` for 60 mg. */
+const UNITS_READ_AS_DIGITS = [
+  { unit: 'IU', digits: /1[01]?$/, remainder: '' },
+  { unit: 'g', digits: /9$/, remainder: '' },
+  { unit: 'mg', digits: /1$/, remainder: 'mg' },
+  { unit: 'mcg', digits: /1$/, remainder: 'mcg' },
+];
+
 /** The same mass of folate as DFE. Null for any other amount. */
 export function readAsDfe(nutrient: NutrientAmount): NutrientAmount | null {
   const amount =
@@ -23,22 +31,16 @@ export function readAsDfe(nutrient: NutrientAmount): NutrientAmount | null {
   return amount ? { ...nutrient, amount, unit: 'mcgDFE' } : null;
 }
 
-/** What recognition makes of a unit that touches its number: `4510` for 45 IU, and `601mg` for 60 mg. */
-const UNITS_READ_AS_DIGITS = [
-  { unit: 'IU', digits: /(?:1[01]?)$/, remainder: '' },
-  { unit: 'g', digits: /9$/, remainder: '' },
-  { unit: 'mg', digits: /1$/, remainder: 'mg' },
-  { unit: 'mcg', digits: /1$/, remainder: 'mcg' },
-];
-
 /** The first quantity of a photo's `row`, without the last digits when they may be a part of its unit. */
 export function listShortenedQuantities({
   source,
+  nameMatch,
   text,
   quantities: [quantity],
-}: LabelRow): Quantity[] {
+}: NutrientRow): Quantity[] {
   if (
     source !== 'photo' ||
+    nameMatch !== 'exact' ||
     !quantity ||
     !text.includes(quantity.numberText + quantity.unit)
   ) {

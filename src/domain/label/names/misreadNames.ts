@@ -31,6 +31,7 @@ const LOOKALIKES_BY_CHARACTER = new Map(
 );
 const LOOKALIKE_WEIGHT = 0.5;
 
+/** Recognition seldom adds characters. A longer text is a compound or another ingredient. */
 const MAX_ADDED_CHARACTER_COUNT = 1;
 const MIN_NAME_SIMILARITY = 0.6;
 const MIN_SOURCE_SIMILARITY = 0.78;
@@ -98,26 +99,31 @@ export function listResemblingNames(text: string): PanelName[] {
   );
 }
 
+/** Names such as `Vitamin E` do not count, because each resembles all others. */
+function mentionsNutrient(
+  words: readonly string[],
+  nutrientId: string,
+): boolean {
+  return listTermKeys(nutrientId)
+    .filter(key => !key.startsWith('vit'))
+    .some(key =>
+      words.some(word => getSimilarity(word, key) >= MIN_SOURCE_SIMILARITY),
+    );
+}
+
 /**
  * The only name that `nameText` is a misreading of and whose nutrient `sourceText`
- * names again: Copper for `Capcr` and `as cupric oxide`. Otherwise null.
+ * names again: Copper for `Cappr` and `as cupric oxide`. Otherwise null.
  */
 export function findNameBySource(
   nameText: string,
   sourceText: string,
 ): string | null {
   const nameKey = toKey(nameText);
-  const sourceWords = splitLabelWords(sourceText);
   const [match, ...others] = listResemblingNames(nameText).filter(
     ({ nutrientId, key }) =>
       countMatches(nameKey, key) >= MIN_MATCHED_SHARE * nameKey.length &&
-      listTermKeys(nutrientId).some(
-        termKey =>
-          !termKey.startsWith('vit') &&
-          sourceWords.some(
-            word => getSimilarity(word, termKey) >= MIN_SOURCE_SIMILARITY,
-          ),
-      ),
+      mentionsNutrient(splitLabelWords(sourceText), nutrientId),
   );
   return match && others.length === 0 ? match.name : null;
 }

@@ -45,7 +45,7 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/(amin) 8-?(12|[12356])\b(?! ?m)/g, '$1 B$2'],
   [/(amin [DK])[^\d\s(-](?=\s|$)/g, '$1'],
   // `H` is biotin's rare name or a misread letter, which the percentage decides.
-  [/(amin) H$/, '$1'],
+  [/(amin) H\b/, '$1'],
 ];
 
 /** A number before a unit or a percent sign, with letters that resemble digits or a space for its point. */

@@ -21,7 +21,7 @@ export interface Segment extends Omit<TextBox, 'centerY'> {
   endY: number;
   nameText: string;
   cellText: string;
-  /** True when a letter was read as a digit, or a character of the number may be missing. */
+  /** True when the number or its unit was misread, or a character of the number may be missing. */
   hasDoubtfulDigits: boolean;
 }
 

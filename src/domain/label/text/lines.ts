@@ -51,7 +51,7 @@ const BRACKETED_SUB_ROW = new RegExp(`^_+[ \\t]${QUANTITY}`, 'i');
 /** An amount that ends a masked line, with only a %DV or a bracket after it. */
 const ROW_ENDING = new RegExp(`${QUANTITY}[^a-z]*$`, 'i');
 
-/** Moves cells behind the wrapped bracket that encloses them. The first test avoids compiling a large pattern for a photo's single rows. */
+/** Moves cells behind the wrapped bracket that encloses them. The first tests avoid compiling a large pattern for a photo's single rows. */
 function moveEnclosedCells(text: string): string {
   return /[%*†‡a-z]\n/i.test(text) && /\n.*\)/.test(text)
     ? text.replace(
