@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit/array';
 import type {
   AmountQuestion,
   AmountQuestionReason,
@@ -12,6 +13,7 @@ import { isFormWeight, type ParsedRow } from '../rows/rowRelations';
 import { checkRow, type LabelContext } from './checkRow';
 import { createCompoundQuestion } from './compounds';
 import { listRowAnswers } from './corrections';
+import { hasDailyValue } from './dailyValues';
 import { createAmountQuestion, createRankedAnswers } from './questions';
 import { convertToServing } from './readings';
 
@@ -24,6 +26,10 @@ interface DoubtfulRow {
   reason: AmountQuestionReason;
   answers: NutrientAnswer[];
 }
+
+/** When this many of a photo's nutrients are illegible, its unconfirmed amounts are often misread too. */
+const MIN_ILLEGIBLE_COUNT = 3;
+const MIN_ILLEGIBLE_SHARE = 1 / 3;
 
 function formatLines(rows: readonly NutrientRow[]): string {
   return [...new Set(rows.map(row => row.text.trim()))].join('; ');
@@ -86,7 +92,7 @@ function isCoveredByTotal(row: NutrientRow, total: ParsedRow): boolean {
 }
 
 /** Reduces the rows of one nutrient to its amount per serving, or to one question. */
-export function checkNutrient(
+function checkNutrient(
   nutrientId: string,
   rows: readonly NutrientRow[],
   context: LabelContext,
@@ -152,4 +158,41 @@ export function checkNutrient(
         lineText: formatLines(rows),
         nutrientAnswers: createRankedAnswers(totals),
       });
+}
+
+function isPoorlyRecognized(checks: readonly NutrientCheck[]): boolean {
+  const illegibleCount = checks.filter(
+    check => check.kind === 'amount' && check.reason === 'unclearLine',
+  ).length;
+  return (
+    illegibleCount >=
+    Math.max(MIN_ILLEGIBLE_COUNT, MIN_ILLEGIBLE_SHARE * checks.length)
+  );
+}
+
+/** Checks each nutrient of `rows`. In a poorly recognized photo, each nutrient with a daily value needs confirmation. */
+export function checkNutrients(
+  rows: readonly NutrientRow[],
+  context: LabelContext,
+): NutrientCheck[] {
+  const checks = Object.entries(groupBy(rows, row => row.nutrientId)).map(
+    ([nutrientId, ownRows]) => checkNutrient(nutrientId, ownRows, context),
+  );
+  if (rows[0]?.source !== 'photo' || !isPoorlyRecognized(checks)) {
+    return checks;
+  }
+  return checks.map(check => {
+    if (
+      check.kind !== 'accepted' ||
+      check.isConfirmed ||
+      !hasDailyValue(check.nutrient.nutrientId, context.tables)
+    ) {
+      return check;
+    }
+    const { nutrientId } = check.nutrient;
+    const doubtfulRows = rows
+      .filter(row => row.nutrientId === nutrientId)
+      .map(row => ({ ...row, needsConfirmation: true }));
+    return checkNutrient(nutrientId, doubtfulRows, context);
+  });
 }
