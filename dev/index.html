@@ -15,6 +15,7 @@
       <a href="?scenario=sample">Sample data</a>
       <a href="?scenario=sixteen">16 supplements</a>
       <a href="?scenario=large-dataset">Ten years of data</a>
+      <a href="?scenario=random&seed=1">Random data</a>
       <a href="?scenario=version-1">Data of version 1.0</a>
       <b>Simulate</b>
       <a href="?purchase=unlocked">Paywall: success</a>

@@ -66,6 +66,7 @@ export async function createBrowserServices(
   );
   await seedStorage(storage, clock, {
     scenario: parameters.get('scenario'),
+    seed: Number(parameters.get('seed') ?? 1),
     isLocked: purchaseOutcome !== undefined,
   });
   if (parameters.get('storage') === 'damaged') {

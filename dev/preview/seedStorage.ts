@@ -22,8 +22,19 @@ const SCENARIOS: Record<string, (clock: Clock) => UserData | null> = {
 
 /** Rows that release 1.0.0 wrote, which the launch migrates. */
 const VERSION_1_SCENARIO = 'version-1';
+const RANDOM_SCENARIO = 'random';
 
-async function createRows(scenario: string, clock: Clock): Promise<Rows> {
+async function createRows(
+  scenario: string,
+  seed: number,
+  clock: Clock,
+): Promise<Rows> {
+  if (scenario === RANDOM_SCENARIO) {
+    // Imported on demand, so that no other launch loads fast-check.
+    const { createRandomScenario } =
+      await import('../scenarios/randomScenario');
+    return serializeUserData(createRandomScenario(clock, seed));
+  }
   if (scenario === VERSION_1_SCENARIO) {
     return (await import('../../test/fixtures/version1PregnancyStorage.json'))
       .default;
@@ -31,7 +42,7 @@ async function createRows(scenario: string, clock: Clock): Promise<Rows> {
   const createUserData = SCENARIOS[scenario];
   if (!createUserData) {
     throw new Error(
-      `Unknown scenario "${scenario}". Expected one of: ${[...Object.keys(SCENARIOS), VERSION_1_SCENARIO].join(', ')}`,
+      `Unknown scenario "${scenario}". Expected one of: ${[...Object.keys(SCENARIOS), VERSION_1_SCENARIO, RANDOM_SCENARIO].join(', ')}`,
     );
   }
   const userData = createUserData(clock);
@@ -42,10 +53,14 @@ async function createRows(scenario: string, clock: Clock): Promise<Rows> {
 export async function seedStorage(
   storage: KeyValueStorage,
   clock: Clock,
-  { scenario, isLocked }: { scenario: string | null; isLocked: boolean },
+  {
+    scenario,
+    seed,
+    isLocked,
+  }: { scenario: string | null; seed: number; isLocked: boolean },
 ): Promise<void> {
   if (scenario !== null) {
-    const rows = await createRows(scenario, clock);
+    const rows = await createRows(scenario, seed, clock);
     await storage.removeMany(await storage.getAllKeys());
     await storage.setMany(rows);
   }

@@ -8,10 +8,12 @@ import { getHistoryDay } from '../../src/domain/common/historyDays';
 import { getMonth, listDates } from '../../src/domain/common/localDate';
 import {
   MILLISECONDS_PER_MINUTE,
+  toMinuteOfDay,
   toTimestamp,
 } from '../../src/domain/common/localTime';
 import { listScheduledDoses } from '../../src/domain/doses/doses';
 import { applyLogChange } from '../../src/domain/doses/logChanges';
+import { isInUseOnDate } from '../../src/domain/schedule/dueDays';
 import {
   applyCount,
   applyRefill,
@@ -19,6 +21,7 @@ import {
   UNCOUNTED_STOCK,
   type ChangeContext,
 } from '../../src/domain/stock/stockCounts';
+import { getRevisionOnDate } from '../../src/domain/supplements/revisions';
 import { createId } from '../../src/helpers/id.helper';
 import { readClock } from '../../src/store/thunks/clockThunks';
 import type {
@@ -37,14 +40,34 @@ import { createEmptyUserData } from './createSampleProfile';
 const REFILL_THRESHOLD_DOSES = '12';
 const REFILL_SIZE_DOSES = '90';
 const LOG_DELAY_MINUTES = 4;
+const EXTRA_DOSE_TIME = '23:00';
 
 /** How the simulated user behaves. */
-interface UsagePattern {
+export interface UsagePattern {
   /** `pending` leaves the dose unlogged. */
   getStatus: (dose: Dose) => Dose['status'];
   getPack?: (supplement: Supplement) => Pack | undefined;
   /** A count that the user makes at the start of `date`. */
   getRecount?: (supplement: Supplement, date: LocalDate) => Decimal | undefined;
+  /** Called once per date and supplement. Ignored for a supplement that is not in use. */
+  takesExtraDose?: () => boolean;
+}
+
+function createExtraDose(supplement: Supplement, date: LocalDate): Dose {
+  const revision = getRevisionOnDate(supplement, date);
+  return {
+    id: createId(),
+    plannedDate: date,
+    supplement,
+    revision,
+    doseSlot: null,
+    doseLog: null,
+    status: 'taken',
+    isOptional: false,
+    units: revision.servingSize,
+    time: EXTRA_DOSE_TIME,
+    minuteOffset: toMinuteOfDay(EXTRA_DOSE_TIME),
+  };
 }
 
 function refillIfLow(
@@ -71,7 +94,7 @@ function logDose(
   const doseLog = {
     id: createId(),
     supplementId: supplement.id,
-    doseSlotId: dose.id,
+    doseSlotId: dose.doseSlot?.id ?? null,
     revisionIndex: supplement.revisions.indexOf(revision),
     plannedDate,
     ...outcome,
@@ -90,7 +113,7 @@ function logDose(
 export function simulateUsage(
   supplements: Supplement[],
   clock: Clock,
-  { getStatus, getPack, getRecount }: UsagePattern,
+  { getStatus, getPack, getRecount, takesExtraDose }: UsagePattern,
 ): UserData {
   const reading = readClock(clock);
   const history: History = {};
@@ -121,9 +144,17 @@ export function simulateUsage(
         recountedSupplements.add(supplement);
       }
     }
-    for (const dose of listScheduledDoses(supplements, date)) {
+    const extraDoses = supplements
+      .filter(
+        supplement => takesExtraDose?.() && isInUseOnDate(supplement, date),
+      )
+      .map(supplement => createExtraDose(supplement, date));
+    for (const dose of [
+      ...listScheduledDoses(supplements, date),
+      ...extraDoses,
+    ]) {
       const { supplement, minuteOffset } = dose;
-      const status = getStatus(dose);
+      const status = dose.doseSlot ? getStatus(dose) : dose.status;
       const timestamp =
         midnight + (minuteOffset + LOG_DELAY_MINUTES) * MILLISECONDS_PER_MINUTE;
       if (status !== 'pending' && timestamp <= reading.timestamp) {
