@@ -94,7 +94,8 @@ function createLoggedDose(supplement: Supplement, doseLog: DoseLog): Dose {
   };
 }
 
-function listSupplementDoses(
+/** `doseLogs` are the logs of `supplement` on `date`. Its logged doses come first. */
+export function listSupplementDoses(
   supplement: Supplement,
   date: LocalDate,
   doseLogs: readonly DoseLog[] = [],

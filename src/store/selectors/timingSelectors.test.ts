@@ -72,3 +72,32 @@ it.each([
     expect(listConflictingNames(store.getState())).toEqual(expected);
   },
 );
+
+it('gives a logged dose no tip', async () => {
+  const supplements = buildCalciumAndIron('08:00', '08:30');
+  const { store } = await createTestStore({
+    supplements,
+    doseLogs: [buildDoseLog(supplements[0]!, '2027-01-11')],
+  });
+  const state = store.getState();
+
+  expect(selectDoseTips(state, selectTodayDoses(state)[0]!)).toEqual([]);
+});
+
+it('keeps the identity of a tip when another slot of its product is logged', async () => {
+  const calcium = buildSingleNutrientSupplement('calcium', '500', {
+    times: ['06:00', '20:00'],
+  });
+  const iron = buildSingleNutrientSupplement('iron', '18', {
+    times: ['20:30'],
+  });
+  const { store } = await createTestStore({ supplements: [calcium, iron] });
+  const getEveningTip = () =>
+    selectDoseTips(store.getState(), selectTodayDoses(store.getState())[1]!)[0];
+  const tip = getEveningTip();
+
+  await logFirstSlot(store, calcium, '2027-01-11');
+
+  expect(tip).toMatchObject({ kind: 'conflict' });
+  expect(getEveningTip()).toBe(tip);
+});

@@ -1,11 +1,16 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { groupBy } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
+import {
+  listNearbyDates,
+  listNearbyDoses,
+  type NearbyDose,
+} from '../../domain/doses/nearbyDoses';
 import { isTimingConflict } from '../../domain/safety/findings/findingQueries';
 import {
   indexTipSources,
   isTipCurrent,
-  listNearbyDates,
-  listTipsOfDate,
+  listSlotTips,
   type DoseTip,
   type TipSources,
 } from '../../domain/safety/timing/doseTips';
@@ -14,6 +19,7 @@ import {
   type TimingPlan,
 } from '../../domain/safety/timing/timingPlanner';
 import type { Dose, DoseLog } from '../../types/history.type';
+import type { PlannedProduct } from '../../types/plan.type';
 import type { LocalDate } from '../../types/primitive.type';
 import type { RootState } from '../rootReducer';
 import { createAppSelector, selectNow } from './baseSelectors';
@@ -28,48 +34,52 @@ const selectTipSources = createAppSelector(
   indexTipSources,
 );
 
-const selectNearbyLogsBySupplement = createAppSelector(
+/** Each log is an argument of its own, so that the result is reused until one of them changes. */
+const listNearbyDosesOnce = weakMapMemoize(
+  ({ supplement }: PlannedProduct, date: LocalDate, ...doseLogs: DoseLog[]) =>
+    listNearbyDoses(supplement, date, doseLogs),
+);
+
+const selectNearbyDoseLookup = createAppSelector(
   [selectDoseLogLookup, (_state, date: LocalDate) => date],
-  (getDoseLogs, date) =>
-    groupBy(
+  (getDoseLogs, date) => {
+    const logsBySupplementId = groupBy(
       listNearbyDates(date).flatMap(getDoseLogs),
       ({ supplementId }) => supplementId,
-    ),
+    );
+    return memoize((product: PlannedProduct) =>
+      listNearbyDosesOnce(
+        product,
+        date,
+        ...(logsBySupplementId[product.supplement.id] ?? []),
+      ),
+    );
+  },
 );
 
-/** Each log is an argument of its own, so that the result is reused until one of them changes. */
-const listTipsOnce = weakMapMemoize(
-  (sources: TipSources, date: LocalDate, ...doseLogs: DoseLog[]) =>
-    listTipsOfDate(sources, date, doseLogs),
+const listSlotTipsOnce = weakMapMemoize(
+  (sources: TipSources, doseSlot: DoseSlot, ...otherDoses: NearbyDose[][]) =>
+    listSlotTips(sources, doseSlot, otherDoses.flat()),
 );
 
-/** A log changes only the tips of its own product, and of the products that are kept apart from it. */
-const selectSupplementTips = createAppSelector(
-  [
-    (state, _date: LocalDate, supplementId: string) =>
-      selectTipSources(state).get(supplementId),
-    (_state, date: LocalDate) => date,
-    (state, date: LocalDate) => selectNearbyLogsBySupplement(state, date),
-  ],
-  (sources, date, logsBySupplement) =>
-    sources &&
-    listTipsOnce(
-      sources,
-      date,
-      ...sources.supplements.flatMap(({ id }) => logsBySupplement[id] ?? []),
-    ),
-);
-
+/** A log recomputes only the tips of the products that are kept apart from its own. */
 export function selectDoseTips(
   state: RootState,
-  { id, plannedDate, supplement, status }: Dose,
+  { plannedDate, supplement, doseSlot, status }: Dose,
 ): DoseTip[] {
-  if (status !== 'pending') {
+  if (status !== 'pending' || !doseSlot) {
     return NO_TIPS;
   }
-  const tips =
-    selectSupplementTips(state, plannedDate, supplement.id)?.get(id) ?? NO_TIPS;
-  return tips.filter(tip => isTipCurrent(tip, plannedDate, selectNow(state)));
+  const sources = selectTipSources(state).get(supplement.id);
+  if (!sources) {
+    return NO_TIPS;
+  }
+  const otherDoses = sources.otherProducts.map(
+    selectNearbyDoseLookup(state, plannedDate),
+  );
+  return listSlotTipsOnce(sources, doseSlot, ...otherDoses).filter(tip =>
+    isTipCurrent(tip, plannedDate, selectNow(state)),
+  );
 }
 
 export const selectHasTimingConflict = (state: RootState): boolean =>

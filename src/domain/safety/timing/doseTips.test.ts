@@ -7,9 +7,10 @@ import {
 } from '../../../../test/builders';
 import { acknowledgeAll, buildMedicine } from '../../../../test/safetyBuilders';
 import { listDoses } from '../../doses/doses';
+import { listNearbyDoses } from '../../doses/nearbyDoses';
 import { previewFindings } from '../findings/findingChanges';
 import { buildPlan } from '../plan/plan';
-import { indexTipSources, listTipsOfDate } from './doseTips';
+import { indexTipSources, listSlotTips } from './doseTips';
 
 /** The tips of each dose of 11 January, in order of planned time. */
 function listTips(supplements, doseLogs = [], profile = {}) {
@@ -18,11 +19,18 @@ function listTips(supplements, doseLogs = [], profile = {}) {
     plan,
     previewFindings(plan, buildProfile(profile), {}),
   );
+  const nearbyDoses = supplements.flatMap(supplement =>
+    listNearbyDoses(
+      supplement,
+      '2027-01-11',
+      doseLogs.filter(({ supplementId }) => supplementId === supplement.id),
+    ),
+  );
   return listDoses(supplements, '2027-01-11', doseLogs).map(
-    ({ id, supplement }) =>
-      listTipsOfDate(sources.get(supplement.id), '2027-01-11', doseLogs).get(
-        id,
-      ) ?? [],
+    ({ supplement, doseSlot, status }) =>
+      status === 'pending'
+        ? listSlotTips(sources.get(supplement.id), doseSlot, nearbyDoses)
+        : [],
   );
 }
 
@@ -38,7 +46,7 @@ function buildCombination(nutrientIds) {
   });
 }
 
-describe('listTipsOfDate', () => {
+describe('listSlotTips', () => {
   const calcium = buildSingleNutrientSupplement('calcium', '1', {
     times: ['08:00'],
   });

@@ -1,21 +1,21 @@
-import { maxBy, uniq } from 'es-toolkit/array';
+import { groupBy, maxBy, uniq } from 'es-toolkit/array';
 import type {
   MedicineFinding,
   SafetyFinding,
 } from '../../../types/finding.type';
-import type { Dose, DoseLog } from '../../../types/history.type';
 import type { Plan, PlannedProduct } from '../../../types/plan.type';
 import type { LocalDate, LocalDateTime } from '../../../types/primitive.type';
-import type { Supplement } from '../../../types/supplement.type';
+import type { DoseSlot } from '../../../types/schedule.type';
 import type { GapRule, TimingTip } from '../../../types/timing.type';
 import { isGreaterThan } from '../../common/decimal';
-import { addDays, countDaysBetween } from '../../common/localDate';
+import { countDaysBetween } from '../../common/localDate';
 import { MINUTES_PER_DAY, toMinuteOfDay } from '../../common/localTime';
-import { listDoses } from '../../doses/doses';
+import type { NearbyDose } from '../../doses/nearbyDoses';
 import { listConflictOffsets } from '../medicines/medicineGaps';
 import {
   findFoodRule,
   GAP_TOLERANCE_MINUTES,
+  getOtherProduct,
   listGapPairs,
   type GapPair,
 } from './timingRules';
@@ -23,8 +23,8 @@ import {
 /** What the plan says about the timing of one product. It does not depend on any log. */
 export interface TipSources {
   product: PlannedProduct;
-  /** The product's own supplement and those of `pairs`. Only their logs affect its tips. */
-  supplements: Supplement[];
+  /** The other products of `pairs`. Only their logs affect its tips. */
+  otherProducts: PlannedProduct[];
   /** Without those whose conflict is acknowledged. */
   pairs: GapPair[];
   /** Unacknowledged findings whose gap a planned dose does not keep. */
@@ -59,13 +59,11 @@ export function indexTipSources(
       const ownPairs = pairs.filter(
         ({ first, second }) => first === product || second === product,
       );
-      const products = uniq([
-        product,
-        ...ownPairs.flatMap(({ first, second }) => [first, second]),
-      ]);
       const sources = {
         product,
-        supplements: products.map(({ supplement }) => supplement),
+        otherProducts: uniq(
+          ownPairs.map(pair => getOtherProduct(pair, product)),
+        ),
         pairs: ownPairs,
         medicineFindings: medicineFindings.filter(({ portions }) =>
           portions.includes(product),
@@ -76,56 +74,44 @@ export function indexTipSources(
   );
 }
 
-/** A dose of another product that `rule` keeps apart from the dose in question. */
+/** A dose of another product that `rule` keeps apart from the slot in question. */
 interface RelatedDose {
   rule: GapRule;
-  otherDose: Dose;
-  /** Its time, from the start of the date of the dose in question. */
-  minuteOffset: number;
+  otherDose: NearbyDose;
 }
 
 function listRelatedDoses(
-  dose: Dose,
-  nearbyDoses: readonly Dose[],
-  pairs: readonly GapPair[],
+  { product, pairs }: TipSources,
+  doseSlot: DoseSlot,
+  otherDoses: readonly NearbyDose[],
 ): RelatedDose[] {
-  return pairs.flatMap(({ rule, first, second, minUnits }) => {
-    const isFirst = first.supplement.id === dose.supplement.id;
-    const otherId = (isFirst ? second : first).supplement.id;
-    return nearbyDoses
+  const dosesBySupplementId = groupBy(otherDoses, dose => dose.supplement.id);
+  return pairs.flatMap(pair => {
+    const { rule, first, minUnits } = pair;
+    const otherId = getOtherProduct(pair, product).supplement.id;
+    return (dosesBySupplementId[otherId] ?? [])
       .filter(
-        otherDose =>
-          otherDose.supplement.id === otherId &&
-          !isGreaterThan(minUnits, (isFirst ? dose : otherDose).units),
+        ({ units }) =>
+          !isGreaterThan(minUnits, first === product ? doseSlot.units : units),
       )
-      .map(otherDose => ({
-        rule,
-        otherDose,
-        minuteOffset:
-          countDaysBetween(dose.plannedDate, otherDose.plannedDate) *
-            MINUTES_PER_DAY +
-          otherDose.minuteOffset,
-      }));
+      .map(otherDose => ({ rule, otherDose }));
   });
 }
 
-function getGapEnd({ rule, minuteOffset }: RelatedDose): number {
-  return minuteOffset + rule.minGapHours * 60;
+function getGapEnd({ rule, otherDose }: RelatedDose): number {
+  return otherDose.minuteOffset + rule.minGapHours * 60;
 }
 
-/** The taken dose whose gap ends last, if that is after the planned time of `dose`. */
+/** The taken dose whose gap ends last, if that is after `minuteOfDay`. */
 function listWaitTips(
-  dose: Dose,
+  minuteOfDay: number,
   relatedDoses: readonly RelatedDose[],
 ): DoseTip[] {
   const latest = maxBy(
     relatedDoses.filter(({ otherDose }) => otherDose.status === 'taken'),
     getGapEnd,
   );
-  if (
-    !latest ||
-    getGapEnd(latest) - GAP_TOLERANCE_MINUTES <= dose.minuteOffset
-  ) {
+  if (!latest || getGapEnd(latest) - GAP_TOLERANCE_MINUTES <= minuteOfDay) {
     return [];
   }
   const otherNames = [latest.otherDose.supplement.name];
@@ -140,13 +126,13 @@ function listWaitTips(
 }
 
 function listConflictTips(
-  dose: Dose,
+  minuteOfDay: number,
   relatedDoses: readonly RelatedDose[],
 ): DoseTip[] {
   const conflicts = relatedDoses.filter(
-    ({ rule, otherDose, minuteOffset }) =>
+    ({ rule, otherDose }) =>
       otherDose.status === 'pending' &&
-      Math.abs(minuteOffset - dose.minuteOffset) <
+      Math.abs(otherDose.minuteOffset - minuteOfDay) <
         rule.minGapHours * 60 - GAP_TOLERANCE_MINUTES,
   );
   return uniq(conflicts.map(({ rule }) => rule)).map(rule => {
@@ -158,13 +144,10 @@ function listConflictTips(
 }
 
 function listMedicineTips(
-  dose: Dose,
+  { time, withFood }: DoseSlot,
   findings: readonly MedicineFinding[],
 ): DoseTip[] {
-  const timing = {
-    minuteOfDay: dose.minuteOffset,
-    withFood: dose.doseSlot?.withFood ?? false,
-  };
+  const timing = { minuteOfDay: toMinuteOfDay(time), withFood };
   return findings
     .filter(
       ({ medicine, gap }) =>
@@ -173,56 +156,26 @@ function listMedicineTips(
     .map(finding => ({ kind: 'medicine', finding }));
 }
 
-function listDoseTips(
-  dose: Dose,
-  nearbyDoses: readonly Dose[],
+/** The tips of an unlogged slot, most important first. `otherDoses` are the nearby doses of `sources.otherProducts`. */
+export function listSlotTips(
   sources: TipSources,
+  doseSlot: DoseSlot,
+  otherDoses: readonly NearbyDose[],
 ): DoseTip[] {
-  const relatedDoses = listRelatedDoses(dose, nearbyDoses, sources.pairs);
-  const foodRule = dose.doseSlot?.withFood
+  const minuteOfDay = toMinuteOfDay(doseSlot.time);
+  const relatedDoses = listRelatedDoses(sources, doseSlot, otherDoses);
+  const foodRule = doseSlot.withFood
     ? undefined
-    : findFoodRule(sources.product, dose.units);
+    : findFoodRule(sources.product, doseSlot.units);
   const foodTips: DoseTip[] = foodRule
     ? [{ kind: 'food', rule: foodRule, otherNames: [] }]
     : [];
   return [
-    ...listMedicineTips(dose, sources.medicineFindings),
-    ...listWaitTips(dose, relatedDoses),
-    ...listConflictTips(dose, relatedDoses),
+    ...listMedicineTips(doseSlot, sources.medicineFindings),
+    ...listWaitTips(minuteOfDay, relatedDoses),
+    ...listConflictTips(minuteOfDay, relatedDoses),
     ...foodTips,
   ];
-}
-
-/** `date` and its two neighbors, since a gap can span midnight. */
-export function listNearbyDates(date: LocalDate): LocalDate[] {
-  return [addDays(date, -1), date, addDays(date, 1)];
-}
-
-/**
- * By dose id, the tips of one product's pending doses, most important first.
- * A logged dose has none. `doseLogs` are those of the nearby dates.
- */
-export function listTipsOfDate(
-  sources: TipSources,
-  date: LocalDate,
-  doseLogs: readonly DoseLog[],
-): Map<string, DoseTip[]> {
-  const nearbyDoses = listNearbyDates(date).flatMap(nearbyDate =>
-    listDoses(
-      sources.supplements,
-      nearbyDate,
-      doseLogs.filter(({ plannedDate }) => plannedDate === nearbyDate),
-    ),
-  );
-  const ownDoses = nearbyDoses.filter(
-    ({ supplement, plannedDate, status }) =>
-      supplement === sources.product.supplement &&
-      plannedDate === date &&
-      status === 'pending',
-  );
-  return new Map(
-    ownDoses.map(dose => [dose.id, listDoseTips(dose, nearbyDoses, sources)]),
-  );
 }
 
 /** False for a `wait` tip whose time has come. */

@@ -37,6 +37,14 @@ export interface GapPair {
   minUnits: Decimal;
 }
 
+/** `product` is one of the two products of `pair`. */
+export function getOtherProduct(
+  { first, second }: GapPair,
+  product: PlannedProduct,
+): PlannedProduct {
+  return first === product ? second : first;
+}
+
 /** The smallest dose of `product` to which `rule` applies. Null when it applies to none. */
 function findMinUnits(
   product: PlannedProduct,
