@@ -7,7 +7,7 @@ export interface Regimen extends Portion {
   /** The phase that makes those days due, without an end date. */
   schedule: Schedule;
   doseSlots: DoseSlot[];
-  /** Indexes into `Plan.dates`, in ascending order. Never empty. */
+  /** Days from `Plan.today`, in ascending order. Never empty. */
   dayIndexes: number[];
 }
 
@@ -20,7 +20,7 @@ export interface PlannedProduct extends Portion {
 
 /** What the schedules make due, whatever is logged. */
 export interface Plan {
-  /** Consecutive dates, from today. */
-  dates: LocalDate[];
+  /** The date of day index 0. */
+  today: LocalDate;
   products: PlannedProduct[];
 }

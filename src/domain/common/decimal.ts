@@ -59,6 +59,28 @@ export function divideDecimals(dividend: Decimal, divisor: Decimal): Decimal {
   );
 }
 
+/** `value` × `numerator` ÷ `denominator`, truncated like `divideDecimals`. */
+export function multiplyByRatio(
+  value: Decimal,
+  numerator: Decimal,
+  denominator: Decimal,
+): Decimal {
+  return numerator === denominator
+    ? normalizeDecimal(value)
+    : fromScaledInteger(
+        (toScaledInteger(value) * toScaledInteger(numerator)) /
+          toScaledInteger(denominator),
+      );
+}
+
+/** The quotient, rounded down to a whole number. `dividend` is not negative, and `divisor` is positive. */
+export function divideRoundingDown(
+  dividend: Decimal,
+  divisor: Decimal,
+): number {
+  return Number(toScaledInteger(dividend) / toScaledInteger(divisor));
+}
+
 /** The quotient, rounded up to a whole number. Both operands are positive. */
 export function divideRoundingUp(dividend: Decimal, divisor: Decimal): number {
   const scaledDivisor = toScaledInteger(divisor);

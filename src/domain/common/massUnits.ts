@@ -1,6 +1,6 @@
 import type { MassUnit } from '../../types/nutrient.type';
 import type { Decimal } from '../../types/primitive.type';
-import { divideDecimals, multiplyDecimals } from './decimal';
+import { multiplyByRatio } from './decimal';
 
 const MICROGRAMS_PER_UNIT: Record<MassUnit, Decimal> = {
   g: '1000000',
@@ -13,8 +13,9 @@ export function convertMass(
   fromUnit: MassUnit,
   toUnit: MassUnit,
 ): Decimal {
-  return divideDecimals(
-    multiplyDecimals(amount, MICROGRAMS_PER_UNIT[fromUnit]),
+  return multiplyByRatio(
+    amount,
+    MICROGRAMS_PER_UNIT[fromUnit],
     MICROGRAMS_PER_UNIT[toUnit],
   );
 }

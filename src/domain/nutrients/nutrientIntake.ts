@@ -4,6 +4,7 @@ import type { AmountUnit, NutrientAmount } from '../../types/supplement.type';
 import {
   divideDecimals,
   isGreaterThan,
+  multiplyByRatio,
   multiplyDecimals,
   subtractDecimals,
 } from '../common/decimal';
@@ -85,7 +86,7 @@ function getAmountTowardUpperLimit(
   }
   if (row.betaCarotenePercent !== undefined) {
     const preformedPercent = subtractDecimals('100', row.betaCarotenePercent);
-    return divideDecimals(multiplyDecimals(amount, preformedPercent), '100');
+    return multiplyByRatio(amount, preformedPercent, '100');
   }
   return amount;
 }
@@ -113,6 +114,8 @@ export function getDoseIntake(
   units: Decimal,
   servingSize: Decimal,
 ): NutrientIntake {
-  const product = multiplyDecimals(convertToNutrientUnit(row), units);
-  return toIntake(row, divideDecimals(product, servingSize));
+  return toIntake(
+    row,
+    multiplyByRatio(convertToNutrientUnit(row), units, servingSize),
+  );
 }

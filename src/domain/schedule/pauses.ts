@@ -1,4 +1,4 @@
-import { sortBy, uniqBy } from 'es-toolkit/array';
+import { sortBy, takeRightWhile, uniqBy } from 'es-toolkit/array';
 import type {
   ClockReading,
   DateRange,
@@ -42,6 +42,14 @@ export function getResumeDate(
     return date;
   }
   return pause.endDate && getResumeDate(supplement, addDays(pause.endDate, 1));
+}
+
+/** The pauses that end on or after `date`. */
+export function listPausesFrom(
+  { pauses }: Supplement,
+  date: LocalDate,
+): Pause[] {
+  return takeRightWhile(pauses, pause => !hasPauseEnded(pause, date));
 }
 
 /** The pauses that start after `today`, earliest first. */

@@ -3,20 +3,22 @@ import type { Decimal, LocalDate } from '../../types/primitive.type';
 import type { DoseSlot, Phase, Schedule } from '../../types/schedule.type';
 import { sumDecimals } from '../common/decimal';
 import { DAYS_PER_WEEK, getWeekday, toDayNumber } from '../common/localDate';
-import { getPhasePosition, listDoseSlots, type PhasePosition } from './phases';
+import { getPhasePosition, listDoseSlots } from './phases';
 
 /** How many days ahead the average use of stock looks. */
 export const PROJECTION_DAY_COUNT = 28;
 
-function matchesPattern(
-  { phase, dayIndex }: PhasePosition,
-  date: LocalDate,
+/** `dayIndex` is the day of `dayNumber`, counted from the first date of `phase`. */
+export function matchesPattern(
+  phase: Phase,
+  dayIndex: number,
+  dayNumber: number,
 ): boolean {
   switch (phase.type) {
     case 'daily':
       return true;
     case 'weekdays':
-      return phase.weekdays.includes(getWeekday(toDayNumber(date)));
+      return phase.weekdays.includes(getWeekday(dayNumber));
     case 'interval':
       return dayIndex % phase.intervalDays === 0;
     case 'cycle':
@@ -53,12 +55,10 @@ export function listScheduledSlots(
   if (!isWithinSchedule(schedule, date)) {
     return [];
   }
-  // Forecasts call this for every date of a year, and the common case needs no date arithmetic.
-  if (schedule.type === 'daily' && !schedule.laterPhases) {
-    return schedule.doseSlots;
-  }
-  const position = getPhasePosition(schedule, date);
-  return matchesPattern(position, date) ? position.phase.doseSlots : [];
+  const { phase, dayIndex } = getPhasePosition(schedule, date);
+  return matchesPattern(phase, dayIndex, toDayNumber(date))
+    ? phase.doseSlots
+    : [];
 }
 
 export function isDueOnDate(schedule: Schedule, date: LocalDate): boolean {

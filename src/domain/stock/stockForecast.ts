@@ -1,5 +1,4 @@
 import type { Decimal, LocalDate } from '../../types/primitive.type';
-import type { DoseSlot } from '../../types/schedule.type';
 import type {
   LowStockThresholds,
   RunOut,
@@ -7,26 +6,19 @@ import type {
 } from '../../types/stock.type';
 import type { Supplement } from '../../types/supplement.type';
 import {
-  divideDecimals,
+  divideRoundingDown,
   isGreaterThan,
   isZero,
   multiplyDecimals,
   subtractDecimals,
+  sumDecimals,
 } from '../common/decimal';
-import {
-  addDays,
-  countDaysBetween,
-  getRangeStartingOn,
-  listDates,
-} from '../common/localDate';
-import { isOngoing, listDueSlots } from '../schedule/dueDays';
+import { addDays, countDaysBetween } from '../common/localDate';
+import { isOngoing } from '../schedule/dueDays';
+import { listDueSpans, type DueSpan } from '../schedule/dueSpans';
 import { getResumeDate } from '../schedule/pauses';
 import { PROJECTION_DAY_COUNT, sumUnits } from '../schedule/schedule';
-import {
-  getLatestRevision,
-  getRevisionOnDate,
-  isInStockUnit,
-} from '../supplements/revisions';
+import { getLatestRevision, isInStockUnit } from '../supplements/revisions';
 
 const HORIZON_DAY_COUNT = 366;
 /** The days remaining stand for the depletion date while they differ by no more than either. */
@@ -40,11 +32,21 @@ export interface StockForecastInput extends LowStockThresholds {
   pendingUnits: Decimal;
 }
 
-/** The slots of `date` that draw on the stock. */
-function listStockSlots(supplement: Supplement, date: LocalDate): DoseSlot[] {
-  return isInStockUnit(supplement, getRevisionOnDate(supplement, date))
-    ? listDueSlots(supplement, date)
-    : [];
+/** The spans whose slots draw on the stock. */
+function listStockSpans(
+  supplement: Supplement,
+  startDate: LocalDate,
+  dayCount: number,
+): DueSpan[] {
+  return listDueSpans(supplement, startDate, dayCount).filter(
+    ({ revision, doseSlots }) =>
+      isInStockUnit(supplement, revision) &&
+      doseSlots.some(({ units }) => !isZero(units)),
+  );
+}
+
+function sumSpanUnits({ doseSlots, dayIndexes }: DueSpan): Decimal {
+  return multiplyDecimals(sumUnits(doseSlots), String(dayIndexes.length));
 }
 
 /** Stock ÷ average daily units of the next 28 days, rounded down. Null when that average is 0. */
@@ -53,16 +55,14 @@ function getDaysRemaining({
   stockUnits,
   today,
 }: StockForecastInput): number | null {
-  const projectedUnits = sumUnits(
-    listDates(getRangeStartingOn(today, PROJECTION_DAY_COUNT)).flatMap(date =>
-      listStockSlots(supplement, date),
-    ),
+  const projectedUnits = sumDecimals(
+    listStockSpans(supplement, today, PROJECTION_DAY_COUNT).map(sumSpanUnits),
   );
   if (isZero(projectedUnits)) {
     return null;
   }
   const product = multiplyDecimals(stockUnits, String(PROJECTION_DAY_COUNT));
-  return Number.parseInt(divideDecimals(product, projectedUnits), 10);
+  return divideRoundingDown(product, projectedUnits);
 }
 
 interface Depletion {
@@ -79,21 +79,27 @@ export function findDepletion(
   { supplement, stockUnits, today, pendingUnits }: StockForecastInput,
   horizonDayCount: number,
 ): Depletion | null {
-  let remainingUnits = stockUnits;
-  let lastCoveredDate: LocalDate | null = null;
-  for (let dayCount = 0; dayCount <= horizonDayCount; dayCount += 1) {
-    const date = addDays(today, dayCount);
-    const dueUnits =
-      dayCount === 0
-        ? pendingUnits
-        : sumUnits(listStockSlots(supplement, date));
-    if (isGreaterThan(dueUnits, remainingUnits)) {
-      return { date, dayCount, lastCoveredDate };
+  if (isGreaterThan(pendingUnits, stockUnits)) {
+    return { date: today, dayCount: 0, lastCoveredDate: null };
+  }
+  const tomorrow = addDays(today, 1);
+  let remainingUnits = subtractDecimals(stockUnits, pendingUnits);
+  let lastCoveredDate = isZero(pendingUnits) ? null : today;
+  for (const span of listStockSpans(supplement, tomorrow, horizonDayCount)) {
+    const coveredCount = divideRoundingDown(
+      remainingUnits,
+      sumUnits(span.doseSlots),
+    );
+    const lastCoveredIndex = span.dayIndexes.slice(0, coveredCount).at(-1);
+    if (lastCoveredIndex !== undefined) {
+      lastCoveredDate = addDays(tomorrow, lastCoveredIndex);
     }
-    if (!isZero(dueUnits)) {
-      remainingUnits = subtractDecimals(remainingUnits, dueUnits);
-      lastCoveredDate = date;
+    const uncoveredIndex = span.dayIndexes[coveredCount];
+    if (uncoveredIndex !== undefined) {
+      const date = addDays(tomorrow, uncoveredIndex);
+      return { date, dayCount: uncoveredIndex + 1, lastCoveredDate };
     }
+    remainingUnits = subtractDecimals(remainingUnits, sumSpanUnits(span));
   }
   return null;
 }
@@ -165,10 +171,7 @@ export function getStockForecast(input: StockForecastInput): StockForecast {
   const { schedule, servingSize } = getLatestRevision(supplement);
   const isLow = isStockLow(input);
   if (!schedule && isLow) {
-    const servingCount = Number.parseInt(
-      divideDecimals(stockUnits, servingSize),
-      10,
-    );
+    const servingCount = divideRoundingDown(stockUnits, servingSize);
     return {
       runOut: { kind: 'servingsRemaining', servingCount },
       depletionDate: null,

@@ -51,6 +51,18 @@ export function getRevisionOnDate(
   return findRevisionOnDate(supplement, date) ?? getRevisionAt(supplement, 0);
 }
 
+/** The last revision that covers every date from `date` on, and all later ones. */
+export function listRevisionsFrom(
+  { revisions }: Supplement,
+  date: LocalDate,
+): SupplementRevision[] {
+  const index = revisions.findLastIndex(
+    ({ effectiveFrom, effectiveUntil }) =>
+      effectiveFrom <= date && effectiveUntil === null,
+  );
+  return revisions.slice(Math.max(index, 0));
+}
+
 /** The earliest date that a revision covers. */
 export function getFirstDate({ revisions }: Supplement): LocalDate {
   return revisions

@@ -17,6 +17,13 @@ export const createAppSelector = createSelectorCreator({
   memoizeOptions: { maxSize: MAX_CACHED_RESULT_COUNT },
 }).withTypes<RootState>();
 
+/** For the part of a selector's result that can outlive the whole. */
+export function memoizeByIdentity<Arguments extends unknown[], Result>(
+  computeResult: (...values: Arguments) => Result,
+): (...values: Arguments) => Result {
+  return weakMapMemoize(computeResult, { maxSize: MAX_CACHED_RESULT_COUNT });
+}
+
 export const selectNow = (state: RootState): LocalDateTime => state.clock;
 
 export const selectToday = (state: RootState): LocalDate => state.clock.date;

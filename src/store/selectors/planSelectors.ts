@@ -1,26 +1,21 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-import {
-  listPlanDates,
-  projectSupplement,
-} from '../../domain/safety/plan/plan';
+import { projectSupplement } from '../../domain/safety/plan/plan';
 import type { Plan } from '../../types/plan.type';
 import {
   createAppSelector,
+  memoizeByIdentity,
   selectSupplementsByName,
   selectToday,
 } from './baseSelectors';
 
-const selectPlanDates = createAppSelector([selectToday], listPlanDates);
-
 /** An edit projects only the edited supplement again. */
-const projectSupplementOnce = weakMapMemoize(projectSupplement);
+const projectSupplementOnce = memoizeByIdentity(projectSupplement);
 
 export const selectPlan = createAppSelector(
-  [selectSupplementsByName, selectPlanDates],
-  (supplements, dates): Plan => ({
-    dates,
+  [selectSupplementsByName, selectToday],
+  (supplements, today): Plan => ({
+    today,
     products: supplements.flatMap(
-      supplement => projectSupplementOnce(supplement, dates) ?? [],
+      supplement => projectSupplementOnce(supplement, today) ?? [],
     ),
   }),
 );

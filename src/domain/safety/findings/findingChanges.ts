@@ -3,7 +3,7 @@ import type { Plan } from '../../../types/plan.type';
 import type { Profile } from '../../../types/profile.type';
 import type { Supplement } from '../../../types/supplement.type';
 import { isGreaterThan } from '../../common/decimal';
-import { getPlanDate, replaceInPlan } from '../plan/plan';
+import { replaceInPlan } from '../plan/plan';
 import { attachAcknowledgments } from './acknowledgments';
 import { isOpenFinding } from './findingQueries';
 import { createSafetyContext, listSafetyFindings } from './safetyFindings';
@@ -24,7 +24,7 @@ export function previewFindings(
   if (!profile) {
     return [];
   }
-  const today = getPlanDate(plan, 0);
+  const { today } = plan;
   const findings = listSafetyFindings(
     replaceInPlan(plan, change.supplements ?? []),
     createSafetyContext({ ...profile, ...change.profile }, today),

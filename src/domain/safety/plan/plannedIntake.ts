@@ -1,4 +1,5 @@
 import { sortBy, uniq } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
 import type {
   Intake,
   NutrientReference,
@@ -8,14 +9,14 @@ import type { Plan, Regimen } from '../../../types/plan.type';
 import type { Decimal, LocalDate } from '../../../types/primitive.type';
 import type { Schedule } from '../../../types/schedule.type';
 import type { Portion } from '../../../types/timing.type';
-import { getRangeStartingOn, listDates } from '../../common/localDate';
+import { toDayNumber } from '../../common/localDate';
 import {
   containsNutrient,
   getDailyAverage,
   getNutrientIntake,
   getNutrientTotal,
 } from '../../nutrients/nutrientTotals';
-import { getPeriodDayCount, isDueOnDate } from '../../schedule/schedule';
+import { getPeriodDayCount, matchesPattern } from '../../schedule/schedule';
 import { getPlanDate, isAsNeeded, PLAN_DAY_COUNT } from './plan';
 
 /** Far above the rounding error of a floating-point sum, and far below any label amount. */
@@ -95,15 +96,16 @@ function getPeriodAverage(
   regimen: Regimen,
   reference: NutrientReference,
 ): Intake {
-  const schedule = { ...regimen.schedule, endDate: null };
+  const { schedule } = regimen;
   const periodDayCount = getPeriodDayCount(schedule);
   const dayIntake = getNutrientIntake([regimen], reference.nutrient.id);
-  const dueDates = listDates(
-    getRangeStartingOn(schedule.startDate, periodDayCount),
-  ).filter(date => isDueOnDate(schedule, date));
+  const startDayNumber = toDayNumber(schedule.startDate);
+  const dueDayIndexes = range(periodDayCount).filter(dayIndex =>
+    matchesPattern(schedule, dayIndex, startDayNumber + dayIndex),
+  );
   return getDailyAverage(
     reference,
-    dueDates.map(() => dayIntake),
+    dueDayIndexes.map(() => dayIntake),
     periodDayCount,
   );
 }
