@@ -96,10 +96,10 @@ export class Repository {
   /** Writes the changed rows atomically. After a failure, the next call includes them again. */
   saveChanges(getState: () => PersistedState): Promise<void> {
     return this.enqueueTask(async () => {
-      if (this.savedState === null) {
+      const state = getState();
+      if (this.savedState === null || this.savedState === state) {
         return;
       }
-      const state = getState();
       const rows = getChangedRows(this.savedState, state);
       if (Object.keys(rows).length > 0) {
         await this.writeRows(rows);

@@ -3,13 +3,13 @@ import { createSerialQueue } from '../helpers/async.helper';
 import { ErrorLog } from '../helpers/errorLog.helper';
 import { Repository } from '../storage/repository';
 import type { DeviceServices } from '../types/services.type';
-import { createListeners } from './listeners';
 import {
   rootReducer,
   type AppDispatch,
   type RootState,
   type ThunkDependencies,
 } from './rootReducer';
+import { syncMiddleware } from './syncMiddleware';
 import { readClock } from './thunks/clockThunks';
 import { handleForegroundChange } from './thunks/lifecycleThunks';
 import { handleNotificationEvent } from './thunks/notificationEventThunks';
@@ -56,7 +56,7 @@ export function createAppStore(services: DeviceServices): AppStore {
         serializableCheck: false,
       })
         .prepend(createErrorRecorder(errorLog))
-        .concat(createListeners()),
+        .concat(syncMiddleware),
   });
   const { dispatch } = store;
 

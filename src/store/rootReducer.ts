@@ -8,11 +8,11 @@ import type { SerialQueue } from '../helpers/async.helper';
 import type { ErrorLog } from '../helpers/errorLog.helper';
 import { EMPTY_STATE } from '../storage/emptyState';
 import type { Repository } from '../storage/repository';
+import type { AdherenceIndex } from '../types/history.type';
+import type { PersistedState } from '../types/persistedState.type';
 import type { DeviceServices } from '../types/services.type';
-import {
-  hydrateAdherenceIndex,
-  reduceAdherenceIndex,
-} from './slices/adherenceIndexReducer';
+import { stateHydrated } from './actions';
+import { reduceAdherenceIndex } from './slices/adherenceIndexReducer';
 import { clockSlice } from './slices/clockSlice';
 import { reduceHistory } from './slices/historyReducer';
 import { lastChangeSlice } from './slices/lastChangeSlice';
@@ -34,20 +34,34 @@ const reduceSlices = combineSlices(
   missingRecordsSlice,
   remindersSlice,
   purchaseSlice,
-  { history: reduceHistory, adherenceIndex: hydrateAdherenceIndex },
+  {
+    history: reduceHistory,
+    // `rootReducer` derives it from the other slices.
+    adherenceIndex: (state: AdherenceIndex = EMPTY_STATE.adherenceIndex) =>
+      state,
+  },
 );
 
 /**
  * A failed read drops the user data in memory. After a restore or a deletion,
  * that data is no longer what storage holds.
  */
+function findReplacementState(action: UnknownAction): PersistedState | null {
+  if (stateHydrated.match(action)) {
+    return action.payload;
+  }
+  return readFailed.match(action) ? EMPTY_STATE : null;
+}
+
+/** A read replaces every stored slice but `purchase`, which can be newer than its row. */
 export function rootReducer(
   state: Partial<RootState> | undefined,
   action: UnknownAction,
 ): RootState {
+  const replacementState = findReplacementState(action);
   const nextState = reduceSlices(
-    readFailed.match(action)
-      ? { ...state, ...EMPTY_STATE, purchase: state?.purchase }
+    replacementState
+      ? { ...state, ...replacementState, purchase: state?.purchase }
       : state,
     action,
   );

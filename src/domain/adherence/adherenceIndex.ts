@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import type {
   AdherenceIndex,
   HistoryMonth,
@@ -8,6 +9,22 @@ import type { Supplement } from '../../types/supplement.type';
 import { getDayOfMonth, getMonthRange, listDates } from '../common/localDate';
 import { listDoses } from '../doses/doses';
 import { getCompletion } from './completion';
+
+function indexTakenLogs(
+  historyMonth: HistoryMonth,
+): Pick<MonthIndex, 'extraDoseDays' | 'takenSupplementIds'> {
+  const takenLogs = Object.values(historyMonth)
+    .flatMap(({ doseLogs }) => doseLogs)
+    .filter(({ status }) => status === 'taken');
+  const extraDoseDates = takenLogs
+    .filter(({ doseSlotId }) => doseSlotId === null)
+    .map(({ plannedDate }) => plannedDate);
+  const supplementIds = takenLogs.map(({ supplementId }) => supplementId);
+  return {
+    extraDoseDays: uniq(extraDoseDates).sort().map(getDayOfMonth),
+    takenSupplementIds: uniq(supplementIds).sort(),
+  };
+}
 
 /** Recounts `dates` of a month in a copy of `monthIndex`. */
 export function updateMonthIndex(
@@ -32,24 +49,7 @@ export function updateMonthIndex(
     takenCounts[dayIndex] = takenCount;
     dueCounts[dayIndex] = dueCount;
   }
-  const extraDoseDates = new Set<LocalDate>();
-  const takenSupplementIds = new Set<string>();
-  for (const { doseLogs } of Object.values(historyMonth)) {
-    for (const { status, supplementId, doseSlotId, plannedDate } of doseLogs) {
-      if (status === 'taken') {
-        takenSupplementIds.add(supplementId);
-        if (doseSlotId === null) {
-          extraDoseDates.add(plannedDate);
-        }
-      }
-    }
-  }
-  return {
-    takenCounts,
-    dueCounts,
-    extraDoseDays: [...extraDoseDates].sort().map(getDayOfMonth),
-    takenSupplementIds: [...takenSupplementIds].sort(),
-  };
+  return { takenCounts, dueCounts, ...indexTakenLogs(historyMonth) };
 }
 
 export function buildMonthIndex(

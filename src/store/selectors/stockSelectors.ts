@@ -1,4 +1,5 @@
-import { sumDecimals } from '../../domain/common/decimal';
+import { groupBy } from 'es-toolkit/array';
+import { sumUnits } from '../../domain/schedule/schedule';
 import {
   getStockForecast,
   isStockLow,
@@ -15,19 +16,19 @@ import {
 } from './baseSelectors';
 import { selectTodayDoses } from './doseSelectors';
 
-/** The units of the supplement's unlogged slots today that draw on its stock. */
-function selectPendingUnits(state: RootState, supplementId: string): Decimal {
-  return sumDecimals(
-    selectTodayDoses(state)
-      .filter(
-        ({ supplement, revision, status }) =>
-          supplement.id === supplementId &&
-          status === 'pending' &&
-          isInStockUnit(supplement, revision),
-      )
-      .map(({ units }) => units),
-  );
-}
+/** Today's unlogged slots that draw on the stock, by supplement id. */
+const selectPendingStockDoses = createAppSelector([selectTodayDoses], doses =>
+  groupBy(
+    doses.filter(
+      ({ supplement, revision, status }) =>
+        status === 'pending' && isInStockUnit(supplement, revision),
+    ),
+    ({ supplement }) => supplement.id,
+  ),
+);
+
+const selectPendingUnits = (state: RootState, supplementId: string): Decimal =>
+  sumUnits(selectPendingStockDoses(state)[supplementId] ?? []);
 
 /** Null when stock is not counted. */
 export const selectStockForecastInput = createAppSelector(

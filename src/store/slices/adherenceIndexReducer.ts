@@ -6,14 +6,12 @@ import {
   updateMonthIndex,
 } from '../../domain/adherence/adherenceIndex';
 import { getMonth } from '../../domain/common/localDate';
-import { EMPTY_STATE } from '../../storage/emptyState';
 import type { AdherenceIndex, History } from '../../types/history.type';
 import type { PersistedState } from '../../types/persistedState.type';
 import type { LocalDate } from '../../types/primitive.type';
 import {
   damagedMonthReplaced,
   ledgerChanged,
-  stateHydrated,
   supplementsChanged,
 } from '../actions';
 
@@ -81,11 +79,4 @@ export function reduceAdherenceIndex(
   return supplementsChanged.match(action)
     ? rebuildMonthsFrom(state, action.payload.startDate)
     : state.adherenceIndex;
-}
-
-export function hydrateAdherenceIndex(
-  state = EMPTY_STATE.adherenceIndex,
-  action: UnknownAction,
-): AdherenceIndex {
-  return stateHydrated.match(action) ? action.payload.adherenceIndex : state;
 }

@@ -8,10 +8,8 @@ export const clockSlice = createSlice({
   name: 'clock',
   initialState,
   reducers: {
-    clockRefreshed(state, { payload }: PayloadAction<LocalDateTime>) {
-      state.date = payload.date;
-      state.time = payload.time;
-    },
+    clockRefreshed: (_state, { payload }: PayloadAction<LocalDateTime>) =>
+      payload,
   },
 });
 

@@ -2,7 +2,7 @@ import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { EMPTY_STATE } from '../../storage/emptyState';
 import type { History, HistoryMonth } from '../../types/history.type';
 import type { LocalMonth } from '../../types/primitive.type';
-import { damagedMonthReplaced, ledgerChanged, stateHydrated } from '../actions';
+import { damagedMonthReplaced, ledgerChanged } from '../actions';
 
 // A plain reducer: Immer would traverse and freeze every record of a loaded month.
 
@@ -15,9 +15,6 @@ export function reduceHistory(
   state = EMPTY_STATE.history,
   action: UnknownAction,
 ): History {
-  if (stateHydrated.match(action)) {
-    return action.payload.history;
-  }
   if (historyMonthLoaded.match(action)) {
     const { month, historyMonth } = action.payload;
     return { ...state, [month]: historyMonth };

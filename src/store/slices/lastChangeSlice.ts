@@ -1,7 +1,7 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { EMPTY_STATE } from '../../storage/emptyState';
 import type { ClockReading } from '../../types/primitive.type';
-import { ledgerChanged, stateHydrated, supplementsChanged } from '../actions';
+import { ledgerChanged, supplementsChanged } from '../actions';
 
 export const lastChangeSlice = createSlice({
   name: 'lastChange',
@@ -11,13 +11,11 @@ export const lastChangeSlice = createSlice({
       payload,
   },
   extraReducers: builder =>
-    builder
-      .addCase(stateHydrated, (_state, { payload }) => payload.lastChange)
-      .addMatcher(
-        isAnyOf(ledgerChanged, supplementsChanged),
-        (state, { payload: { reading } }) =>
-          state && state.timestamp >= reading.timestamp ? state : reading,
-      ),
+    builder.addMatcher(
+      isAnyOf(ledgerChanged, supplementsChanged),
+      (state, { payload: { reading } }) =>
+        state && state.timestamp >= reading.timestamp ? state : reading,
+    ),
 });
 
 export const { clockConfirmed } = lastChangeSlice.actions;

@@ -1,15 +1,13 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { EMPTY_STATE } from '../../storage/emptyState';
-import { damagedMonthReplaced, stateHydrated } from '../actions';
+import { damagedMonthReplaced } from '../actions';
 
 export const missingRecordsSlice = createSlice({
   name: 'missingRecords',
   initialState: EMPTY_STATE.missingRecords,
   reducers: {},
   extraReducers: builder =>
-    builder
-      .addCase(stateHydrated, (_state, { payload }) => payload.missingRecords)
-      .addCase(damagedMonthReplaced, (state, { payload: month }) => {
-        state.push({ kind: 'month', month });
-      }),
+    builder.addCase(damagedMonthReplaced, (state, { payload: month }) => {
+      state.push({ kind: 'month', month });
+    }),
 });

@@ -1,7 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { EMPTY_STATE } from '../../storage/emptyState';
 import type { Profile } from '../../types/profile.type';
-import { stateHydrated } from '../actions';
 
 export const profileSlice = createSlice({
   name: 'profile',
@@ -11,8 +10,6 @@ export const profileSlice = createSlice({
     profileChanged: (state, { payload }: PayloadAction<Partial<Profile>>) =>
       state && { ...state, ...payload },
   },
-  extraReducers: builder =>
-    builder.addCase(stateHydrated, (_state, { payload }) => payload.profile),
 });
 
 export const { profileCreated, profileChanged } = profileSlice.actions;

@@ -3,7 +3,6 @@ import { isTriggerExpired } from '../../domain/doses/reminderPlan';
 import { EMPTY_STATE } from '../../storage/emptyState';
 import type { Timestamp } from '../../types/primitive.type';
 import type { NotificationProblem, Snooze } from '../../types/reminder.type';
-import { stateHydrated } from '../actions';
 
 function isSameReminder(left: Snooze, right: Snooze): boolean {
   return (
@@ -49,8 +48,6 @@ export const remindersSlice = createSlice({
       state.dismissedProblem = null;
     },
   },
-  extraReducers: builder =>
-    builder.addCase(stateHydrated, (_state, { payload }) => payload.reminders),
 });
 
 export const {

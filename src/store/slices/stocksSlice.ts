@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { UNCOUNTED_STOCK } from '../../domain/stock/stockCounts';
 import { EMPTY_STATE } from '../../storage/emptyState';
 import type { LowStockThresholds, Pack } from '../../types/stock.type';
-import { ledgerChanged, stateHydrated, supplementsChanged } from '../actions';
+import { ledgerChanged, supplementsChanged } from '../actions';
 
 export const stocksSlice = createSlice({
   name: 'stocks',
@@ -24,7 +24,6 @@ export const stocksSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(stateHydrated, (_state, { payload }) => payload.stocks)
       .addCase(ledgerChanged, (_state, { payload }) => payload.stocks)
       .addCase(supplementsChanged, (state, { payload }) => {
         for (const { id } of payload.supplements) {

@@ -1,17 +1,15 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { EMPTY_STATE } from '../../storage/emptyState';
-import { stateHydrated, supplementsChanged } from '../actions';
+import { supplementsChanged } from '../actions';
 
 export const supplementsSlice = createSlice({
   name: 'supplements',
   initialState: EMPTY_STATE.supplements,
   reducers: {},
   extraReducers: builder =>
-    builder
-      .addCase(stateHydrated, (_state, { payload }) => payload.supplements)
-      .addCase(supplementsChanged, (state, { payload }) => {
-        for (const supplement of payload.supplements) {
-          state[supplement.id] = supplement;
-        }
-      }),
+    builder.addCase(supplementsChanged, (state, { payload }) => {
+      for (const supplement of payload.supplements) {
+        state[supplement.id] = supplement;
+      }
+    }),
 });

@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import { addDays, listMonths } from '../../domain/common/localDate';
 import { toLocalDateTime } from '../../domain/common/localTime';
 import { isClockBehind } from '../../domain/schedule/clockCorrection';
@@ -28,9 +29,11 @@ export function listCurrentMonths(today: LocalDate): LocalMonth[] {
 
 export const refreshClock =
   (): AppThunk<ClockReading> =>
-  (dispatch, _getState, { clock }) => {
+  (dispatch, getState, { clock }) => {
     const reading = readClock(clock);
-    dispatch(clockRefreshed(reading.now));
+    if (!isDeepEqual(reading.now, getState().clock)) {
+      dispatch(clockRefreshed(reading.now));
+    }
     return reading;
   };
 
