@@ -102,12 +102,13 @@ function findDayInconsistency(
     doseSlotId,
   }: RecordedDay['doseLogs'][number]): boolean =>
     (ownerIds.get(doseSlotId) ?? supplementId) !== supplementId;
+  const hasUnknownOwner = ({
+    supplementId,
+  }: {
+    supplementId: string;
+  }): boolean => ownerIds.get(supplementId) !== supplementId;
 
-  if (
-    [...doseLogs, ...stockEvents].some(
-      ({ supplementId }) => ownerIds.get(supplementId) !== supplementId,
-    )
-  ) {
+  if (doseLogs.some(hasUnknownOwner) || stockEvents.some(hasUnknownOwner)) {
     return `a record of ${date} belongs to a supplement that is missing`;
   }
   if (doseLogs.some(hasForeignSlot)) {

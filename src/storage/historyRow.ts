@@ -8,11 +8,12 @@ import { findHistoryInconsistency } from './consistency';
 import { convertHistoryMonth } from './migrations/version1History';
 import { version1HistoryRowSchema } from './migrations/version1Schemas';
 import { getEntryKey, ROW_DESCRIPTORS } from './rowDescriptors';
-import { DamagedRowError, parseRow, STORAGE_VERSION } from './rows';
+import { DamagedRowError, decodeRow, STORAGE_VERSION } from './rows';
 
 /** A row of version 1 is the month itself, without a version. */
-const envelopeSchema = z.looseObject({
+const envelopeSchema = z.object({
   formatVersion: z.literal(STORAGE_VERSION).optional(),
+  value: z.unknown().optional(),
 });
 
 /** Reads one month, and converts it if it has an earlier format version. Rejects with `DamagedRowError` for wrong content. */
@@ -23,11 +24,12 @@ export async function readHistoryRow(
 ): Promise<HistoryMonth> {
   const descriptor = ROW_DESCRIPTORS.history;
   const key = getEntryKey(descriptor, month);
-  const rowSchema = envelopeSchema.transform(row => {
+  return decodeRow(await storage.getMany([key]), key, row => {
+    const { formatVersion, value } = envelopeSchema.parse(row);
     const historyMonth =
-      row.formatVersion === undefined
+      formatVersion === undefined
         ? convertHistoryMonth(version1HistoryRowSchema.parse(row), supplements)
-        : descriptor.schema.parse(row.value);
+        : descriptor.schema.parse(value);
     const inconsistency = findHistoryInconsistency(
       month,
       historyMonth,
@@ -38,7 +40,6 @@ export async function readHistoryRow(
     }
     return historyMonth;
   });
-  return parseRow(await storage.getMany([key]), key, rowSchema);
 }
 
 /** A rejection handler that records a `DamagedRowError` and rethrows any other error. */

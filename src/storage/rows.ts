@@ -42,17 +42,27 @@ export class DamagedRowError extends Error {
   }
 }
 
-/** Throws `DamagedRowError` when the row is missing, is not JSON or does not match `schema`. */
+/** Throws `DamagedRowError` when the row is missing, is not JSON or makes `parseValue` throw. */
+export function decodeRow<Value>(
+  rows: ReadRows,
+  key: string,
+  parseValue: (json: unknown) => Value,
+): Value {
+  try {
+    return parseValue(JSON.parse(rows[key] ?? ''));
+  } catch (error) {
+    throw new DamagedRowError(key, error);
+  }
+}
+
+/** Like `decodeRow`, for a row that must match `schema`. */
 export function parseRow<Value>(
   rows: ReadRows,
   key: string,
   schema: z.ZodType<Value>,
 ): Value {
-  try {
-    return schema.parse(JSON.parse(rows[key] ?? ''));
-  } catch (error) {
-    throw new DamagedRowError(key, error);
-  }
+  // Zod's code generation costs more than it saves on the few rows of a launch.
+  return decodeRow(rows, key, json => schema.parse(json, { jitless: true }));
 }
 
 /** Like `parseRow`, but records the error and returns undefined. */
@@ -74,7 +84,8 @@ export function listIdsOfKeys(
   keys: readonly string[],
   keyPrefix: string,
 ): string[] {
+  const prefix = `${keyPrefix}:`;
   return keys
-    .filter(key => key.startsWith(`${keyPrefix}:`))
-    .map(key => key.slice(keyPrefix.length + 1));
+    .filter(key => key.startsWith(prefix))
+    .map(key => key.slice(prefix.length));
 }

@@ -22,53 +22,59 @@ export const MAX_DURATION_DAY_COUNT = 7000;
 
 const doseSlotsSchema = z.array(doseSlotSchema).min(1);
 
-/** Intervals and cycles count from the first date of the phase. */
-const patternSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('daily') }),
-  z.object({
-    type: z.literal('weekdays'),
-    /** 0 is Sunday. */
-    weekdays: z.array(z.int().min(0).max(6)),
-  }),
-  z.object({
-    type: z.literal('interval'),
-    intervalDays: dayCountSchema,
-  }),
-  z.object({
-    type: z.literal('cycle'),
-    cycleOnDays: dayCountSchema,
-    cycleOffDays: dayCountSchema,
-  }),
-]);
+/**
+ * A pattern and `fields`. Intervals and cycles count from the first date of the phase.
+ * An intersection would parse each schedule twice, and then merge the results.
+ */
+function createPatternSchema<Fields extends z.ZodRawShape>(fields: Fields) {
+  return z.discriminatedUnion('type', [
+    z.object({ type: z.literal('daily'), ...fields }),
+    z.object({
+      type: z.literal('weekdays'),
+      /** 0 is Sunday. */
+      weekdays: z.array(z.int().min(0).max(6)),
+      ...fields,
+    }),
+    z.object({
+      type: z.literal('interval'),
+      intervalDays: dayCountSchema,
+      ...fields,
+    }),
+    z.object({
+      type: z.literal('cycle'),
+      cycleOnDays: dayCountSchema,
+      cycleOffDays: dayCountSchema,
+      ...fields,
+    }),
+  ]);
+}
 
-const laterPhaseSchema = patternSchema.and(
-  z.object({
-    doseSlots: doseSlotsSchema,
-    /** The duration of the preceding phase. */
-    startsAfterDays: dayCountSchema.max(MAX_DURATION_DAY_COUNT),
-  }),
-);
+const laterPhaseSchema = createPatternSchema({
+  doseSlots: doseSlotsSchema,
+  /** The duration of the preceding phase. */
+  startsAfterDays: dayCountSchema.max(MAX_DURATION_DAY_COUNT),
+});
 
 /** The first phase, and the fields that apply to all phases. */
-export const scheduleSchema = patternSchema.and(
-  z.object({
-    doseSlots: doseSlotsSchema,
-    /** The first date of the first phase. */
-    startDate: localDateSchema,
-    endDate: localDateSchema.nullable(),
-    /** Absent rather than empty, so that equal schedules are deeply equal. */
-    laterPhases: z
-      .array(laterPhaseSchema)
-      .min(1)
-      .max(MAX_PHASE_COUNT - 1)
-      .optional(),
-    /** The supplement whose end date determines `startDate`, until that date has passed. */
-    predecessorId: idSchema.optional(),
-  }),
-);
+export const scheduleSchema = createPatternSchema({
+  doseSlots: doseSlotsSchema,
+  /** The first date of the first phase. */
+  startDate: localDateSchema,
+  endDate: localDateSchema.nullable(),
+  /** Absent rather than empty, so that equal schedules are deeply equal. */
+  laterPhases: z
+    .array(laterPhaseSchema)
+    .min(1)
+    .max(MAX_PHASE_COUNT - 1)
+    .optional(),
+  /** The supplement whose end date determines `startDate`, until that date has passed. */
+  predecessorId: idSchema.optional(),
+});
 
 export type DoseSlot = z.infer<typeof doseSlotSchema>;
-export type SchedulePattern = z.infer<typeof patternSchema>;
+export type SchedulePattern = z.infer<
+  ReturnType<typeof createPatternSchema<Record<never, never>>>
+>;
 export type Phase = SchedulePattern & { doseSlots: DoseSlot[] };
 export type LaterPhase = z.infer<typeof laterPhaseSchema>;
 export type Schedule = z.infer<typeof scheduleSchema>;
