@@ -3,6 +3,8 @@ import type { Decimal } from '../../types/primitive.type';
 /** Fractional digits that every result keeps. Further digits are truncated. */
 const SCALE = 12;
 const SCALE_FACTOR = BigInt('1'.padEnd(SCALE + 1, '0'));
+/** Decimals of up to this many characters convert to distinct doubles, in the same order. */
+const MAX_DOUBLE_LENGTH = 13;
 
 function toScaledInteger(value: Decimal): bigint {
   const pointIndex = value.indexOf('.');
@@ -65,12 +67,10 @@ export function multiplyByRatio(
   numerator: Decimal,
   denominator: Decimal,
 ): Decimal {
-  return numerator === denominator
-    ? normalizeDecimal(value)
-    : fromScaledInteger(
-        (toScaledInteger(value) * toScaledInteger(numerator)) /
-          toScaledInteger(denominator),
-      );
+  return fromScaledInteger(
+    (toScaledInteger(value) * toScaledInteger(numerator)) /
+      toScaledInteger(denominator),
+  );
 }
 
 /** The quotient, rounded down to a whole number. `dividend` is not negative, and `divisor` is positive. */
@@ -91,6 +91,9 @@ export function divideRoundingUp(dividend: Decimal, divisor: Decimal): number {
 
 /** Returns -1, 0 or 1 as `left` is less than, equal to or greater than `right`. */
 export function compareDecimals(left: Decimal, right: Decimal): number {
+  if (left.length <= MAX_DOUBLE_LENGTH && right.length <= MAX_DOUBLE_LENGTH) {
+    return Math.sign(Number(left) - Number(right));
+  }
   return Math.sign(Number(toScaledInteger(left) - toScaledInteger(right)));
 }
 
@@ -99,7 +102,7 @@ export function isGreaterThan(left: Decimal, right: Decimal): boolean {
 }
 
 export function isZero(value: Decimal): boolean {
-  return toScaledInteger(value) === 0n;
+  return compareDecimals(value, '0') === 0;
 }
 
 export function getMinDecimal(left: Decimal, right: Decimal): Decimal {

@@ -17,9 +17,9 @@ export function toMinuteOfDay(time: LocalTime): number {
 
 /** `minuteOfDay` is from 0 to 1439. */
 export function fromMinuteOfDay(minuteOfDay: number): LocalTime {
-  return [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
-    .map(part => String(part).padStart(2, '0'))
-    .join(':');
+  const hour = String(Math.floor(minuteOfDay / 60));
+  const minute = String(minuteOfDay % 60);
+  return `${hour.padStart(2, '0')}:${minute.padStart(2, '0')}`;
 }
 
 export function getDayPeriod(time: LocalTime): DayPeriod {

@@ -6,6 +6,7 @@ import {
   isGreaterThan,
   multiplyByRatio,
   multiplyDecimals,
+  normalizeDecimal,
   subtractDecimals,
 } from '../common/decimal';
 import { convertMass } from '../common/massUnits';
@@ -57,7 +58,7 @@ function isSyntheticVitaminE({ nutrientId, eForm }: NutrientAmount): boolean {
 
 function convertToNutrientUnit(row: NutrientAmount): Decimal {
   const nutrient = getNutrient(row.nutrientId);
-  if (row.unit === 'mcgDFE') {
+  if (row.unit === 'mcgDFE' || row.unit === nutrient.unit) {
     return row.amount;
   }
   if (row.unit !== 'IU') {
@@ -105,7 +106,7 @@ function toIntake(row: NutrientAmount, amount: Decimal): NutrientIntake {
 
 /** The intake from one serving. */
 export function getServingIntake(row: NutrientAmount): NutrientIntake {
-  return toIntake(row, convertToNutrientUnit(row));
+  return toIntake(row, normalizeDecimal(convertToNutrientUnit(row)));
 }
 
 /** The intake of one label row from `units` physical units of a product. */
@@ -114,8 +115,11 @@ export function getDoseIntake(
   units: Decimal,
   servingSize: Decimal,
 ): NutrientIntake {
+  const amount = convertToNutrientUnit(row);
   return toIntake(
     row,
-    multiplyByRatio(convertToNutrientUnit(row), units, servingSize),
+    units === servingSize
+      ? amount
+      : multiplyByRatio(amount, units, servingSize),
   );
 }

@@ -14,6 +14,7 @@ import type { Portion } from '../../types/timing.type';
 import {
   divideDecimals,
   isGreaterThan,
+  isZero,
   roundDecimal,
   sumDecimals,
 } from '../common/decimal';
@@ -118,7 +119,7 @@ export function listLimitContributors(
 ): Supplement[] {
   const contributingPortions = portions.filter(portion =>
     listNutrientIntakes(portion, nutrientId).some(
-      intake => intake.intakeTowardUpperLimit !== '0',
+      intake => !isZero(intake.intakeTowardUpperLimit),
     ),
   );
   return uniq(contributingPortions.map(({ supplement }) => supplement));

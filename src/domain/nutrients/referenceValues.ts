@@ -83,20 +83,21 @@ function findLowestUpperLimit(
     : null;
 }
 
-function listGroupReferences(
+function groupValuesByNutrient(
   group: Group,
-): Pick<NutrientReference, 'nutrient' | 'target' | 'limit'>[] {
-  const values = groupBy(
-    listApplicableValues(group),
-    value => value.nutrientId,
+): Partial<Record<string, ReferenceValue[]>> {
+  return groupBy(listApplicableValues(group), value => value.nutrientId);
+}
+
+function findDefaultLimit(
+  nutrientId: string,
+  group: Group,
+  values: Partial<Record<string, ReferenceValue[]>>,
+): NutrientLimit | null {
+  return (
+    findLowestUpperLimit(values[nutrientId]) ??
+    findGuidanceLimit(nutrientId, group)
   );
-  return NUTRIENTS.map(nutrient => ({
-    nutrient,
-    target: findTarget(values[nutrient.id]),
-    limit:
-      findLowestUpperLimit(values[nutrient.id]) ??
-      findGuidanceLimit(nutrient.id, group),
-  }));
 }
 
 function chooseLimit(
@@ -129,19 +130,22 @@ export function listNutrientReferences(
     lifeStage: sex === 'female' ? lifeStage : 'none',
     ageMonths: getAgeInMonths(birthDate, date),
   };
-  const adultReferences = listGroupReferences(ADULT_GROUP);
-  return listGroupReferences(group).map((reference, index) => {
-    const europeanLimit = findEuropeanLimit(reference.nutrient.id, group);
-    const limits = chooseLimit(
-      reference.limit,
-      europeanLimit,
+  const values = groupValuesByNutrient(group);
+  const adultValues = groupValuesByNutrient(ADULT_GROUP);
+  return NUTRIENTS.map(nutrient => {
+    const { limit, alternativeLimit } = chooseLimit(
+      findDefaultLimit(nutrient.id, group, values),
+      findEuropeanLimit(nutrient.id, group),
       europeanLimitsOn,
     );
     return {
-      ...reference,
-      ...limits,
+      nutrient,
+      target: findTarget(values[nutrient.id]),
+      limit,
+      alternativeLimit,
       hasLimitForOthers:
-        !limits.limit && Boolean(adultReferences[index]?.limit),
+        !limit &&
+        findDefaultLimit(nutrient.id, ADULT_GROUP, adultValues) !== null,
       needsSteadyIntake: false,
     };
   });

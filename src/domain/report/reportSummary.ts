@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit/array';
 import type {
   AdherenceSource,
   Completion,
@@ -71,6 +72,7 @@ interface ExcessSource {
 
 /** What was due and taken on one date. */
 interface DailyTotals extends DayDoses, DayTotals {
+  doses: Dose[];
   excessSources: ExcessSource[];
 }
 
@@ -150,6 +152,7 @@ export function listDailyTotals(
     return {
       date,
       doses,
+      dosesBySupplementId: groupBy(doses, ({ supplement }) => supplement.id),
       totals,
       excessSources: listExcessSources(takenDoses, totals),
     };
@@ -172,7 +175,7 @@ function summarizeSupplements(
     .filter(({ periods }) => periods.length > 0);
 }
 
-function hasLog({ doses }: DayDoses): boolean {
+function hasLog({ doses }: DailyTotals): boolean {
   return doses.some(({ doseLog }) => doseLog);
 }
 

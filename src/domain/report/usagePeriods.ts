@@ -26,7 +26,7 @@ export interface UsagePeriod extends Usage, DateRange {
 
 export interface DayDoses {
   date: LocalDate;
-  doses: readonly Dose[];
+  dosesBySupplementId: Partial<Record<string, Dose[]>>;
 }
 
 export function getUsage(revision: SupplementRevision, date: LocalDate): Usage {
@@ -89,8 +89,8 @@ export function listUsagePeriods(
     }
   };
 
-  for (const { date, doses } of days) {
-    const ownDoses = doses.filter(dose => dose.supplement === supplement);
+  for (const { date, dosesBySupplementId } of days) {
+    const ownDoses = dosesBySupplementId[supplement.id] ?? [];
     ownDoses.forEach(dose => addUsage(dose.revision, date, [dose]));
     if (ownDoses.length === 0 && isInUseOnDate(supplement, date)) {
       addUsage(getRevisionOnDate(supplement, date), date, []);

@@ -64,10 +64,13 @@ function findDueSpan(
   }
   const { phase, dayIndex } = getPhasePosition(revision.schedule, startDate);
   const dayNumber = toDayNumber(startDate);
-  const dayIndexes = range(startIndex, endIndex).filter(index => {
+  const isDue = (index: number): boolean => {
     const offset = index - startIndex;
     return matchesPattern(phase, dayIndex + offset, dayNumber + offset);
-  });
+  };
+  const allIndexes = range(startIndex, endIndex);
+  const dayIndexes =
+    phase.type === 'daily' ? allIndexes : allIndexes.filter(isDue);
   return dayIndexes.length > 0
     ? { startDate, revision, doseSlots: phase.doseSlots, dayIndexes }
     : null;

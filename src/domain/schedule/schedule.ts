@@ -55,6 +55,10 @@ export function listScheduledSlots(
   if (!isWithinSchedule(schedule, date)) {
     return [];
   }
+  // The common case needs no date arithmetic.
+  if (schedule.type === 'daily' && !schedule.laterPhases) {
+    return schedule.doseSlots;
+  }
   const { phase, dayIndex } = getPhasePosition(schedule, date);
   return matchesPattern(phase, dayIndex, toDayNumber(date))
     ? phase.doseSlots

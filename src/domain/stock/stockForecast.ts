@@ -17,8 +17,13 @@ import { addDays, countDaysBetween } from '../common/localDate';
 import { isOngoing } from '../schedule/dueDays';
 import { listDueSpans, type DueSpan } from '../schedule/dueSpans';
 import { getResumeDate } from '../schedule/pauses';
+import { listDoseSlots } from '../schedule/phases';
 import { PROJECTION_DAY_COUNT, sumUnits } from '../schedule/schedule';
-import { getLatestRevision, isInStockUnit } from '../supplements/revisions';
+import {
+  getLatestRevision,
+  isInStockUnit,
+  listRevisionsFrom,
+} from '../supplements/revisions';
 
 const HORIZON_DAY_COUNT = 366;
 /** The days remaining stand for the depletion date while they differ by no more than either. */
@@ -138,6 +143,24 @@ function getRunOut(
     : { kind: 'date', dayCount, lastCoveredDate };
 }
 
+/** True when stock exceeds `lowStockDays` even if every slot of every phase were due daily. */
+function isStockAmple({
+  supplement,
+  stockUnits,
+  today,
+  lowStockDays,
+}: StockForecastInput): boolean {
+  const maxDailyUnits = sumUnits(
+    listRevisionsFrom(supplement, today).flatMap(({ schedule }) =>
+      listDoseSlots(schedule),
+    ),
+  );
+  return isGreaterThan(
+    stockUnits,
+    multiplyDecimals(maxDailyUnits, String(lowStockDays + 1)),
+  );
+}
+
 /**
  * Scheduled stock is low when it runs out, and either the days remaining or the
  * depletion date is within `lowStockDays`. The average alone would miss a run-out during a cycle.
@@ -154,6 +177,9 @@ export function isStockLow(input: StockForecastInput): boolean {
       stockUnits,
       multiplyDecimals(servingSize, String(lowStockServings)),
     );
+  }
+  if (isStockAmple(input)) {
+    return false;
   }
   const isLowOnAverage = (getDaysRemaining(input) ?? Infinity) <= lowStockDays;
   return (

@@ -1,6 +1,7 @@
 import { listDates } from '../../domain/common/localDate';
 import { listDoses } from '../../domain/doses/doses';
 import {
+  containsNutrient,
   filterDosesByBasis,
   getNutrientTotal,
   listNutrientTotals,
@@ -90,14 +91,18 @@ export const selectDailyTakenTotals = createAppSelector(
     (_state, nutrientId: string) => nutrientId,
     (_state, _nutrientId, range: DateRange) => range,
   ],
-  (supplements, getDoseLogs, getReferences, nutrientId, range) =>
-    listDates(range).flatMap(date => {
+  (supplements, getDoseLogs, getReferences, nutrientId, range) => {
+    const sources = supplements.filter(({ revisions }) =>
+      revisions.some(revision => containsNutrient({ revision }, nutrientId)),
+    );
+    return listDates(range).flatMap(date => {
       const reference = getReferences(date).find(
         ({ nutrient }) => nutrient.id === nutrientId,
       );
-      const doses = listDoses(supplements, date, getDoseLogs(date));
+      const doses = listDoses(sources, date, getDoseLogs(date));
       return reference
         ? getNutrientTotal(filterDosesByBasis(doses, 'taken'), reference)
         : [];
-    }),
+    });
+  },
 );

@@ -21,6 +21,7 @@ import {
 import type { Dose, DoseLog } from '../../types/history.type';
 import type { PlannedProduct } from '../../types/plan.type';
 import type { LocalDate } from '../../types/primitive.type';
+import type { DoseSlot } from '../../types/schedule.type';
 import type { RootState } from '../rootReducer';
 import { createAppSelector, selectNow } from './baseSelectors';
 import { selectDoseLogLookup, selectTodayDoses } from './doseSelectors';

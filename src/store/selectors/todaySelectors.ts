@@ -59,10 +59,12 @@ export const selectLateEveningDoses = createAppSelector(
 export const selectAsNeededSupplements = createAppSelector(
   [selectActiveSupplements, selectToday],
   (supplements, today) =>
-    sortByName(supplements).filter(
-      supplement =>
-        getRevisionOnDate(supplement, today).schedule === null &&
-        !isPausedOnDate(supplement, today),
+    sortByName(
+      supplements.filter(
+        supplement =>
+          getRevisionOnDate(supplement, today).schedule === null &&
+          !isPausedOnDate(supplement, today),
+      ),
     ),
 );
 

@@ -9,17 +9,16 @@ import {
   getNutrientTotal,
   isOverLimit,
   listLimitContributors,
+  listNutrientTotals,
 } from '../../nutrients/nutrientTotals';
 import { getPlanDate, isAsNeeded } from '../plan/plan';
 import {
-  estimateDailyAmounts,
-  findHighestDayIndex,
   findLastDayIndexAbove,
   getLongRunAverage,
   isDaily,
-  listHighestDayRegimens,
-  listNutrientRegimens,
   listRegimensOnDay,
+  projectNutrient,
+  type NutrientProjection,
 } from '../plan/plannedIntake';
 import { fingerprintLifeStage } from './groupFindings';
 
@@ -49,18 +48,11 @@ export function listContributions(
 
 function findPlannedExcess(
   plan: Plan,
+  { regimens, dailyAmounts, dayIndex, dayRegimens }: NutrientProjection,
   reference: NutrientReference,
   fingerprint: string,
 ): ExcessFinding | null {
   const nutrientId = reference.nutrient.id;
-  const regimens = listNutrientRegimens(plan, nutrientId);
-  // Most nutrients stay under their limit even if everything were due on one day.
-  if (!isOverLimit(getNutrientTotal(regimens, reference))) {
-    return null;
-  }
-  const dailyAmounts = estimateDailyAmounts(regimens, nutrientId);
-  const dayIndex = findHighestDayIndex(dailyAmounts);
-  const dayRegimens = listRegimensOnDay(regimens, dayIndex);
   const excess = getNutrientTotal(dayRegimens, reference);
   if (!isOverLimit(excess)) {
     return null;
@@ -93,8 +85,8 @@ function findPlannedExcess(
 
 /** What one serving of an as-needed product would do on the plan's highest day. It warns once it is logged. */
 function findAsNeededExcess(
-  plan: Plan,
   product: PlannedProduct,
+  { dayRegimens }: NutrientProjection,
   reference: NutrientReference,
   fingerprint: string,
 ): ExcessFinding | null {
@@ -102,7 +94,7 @@ function findAsNeededExcess(
   if (listLimitContributors([product], nutrientId).length === 0) {
     return null;
   }
-  const dayPortions = [...listHighestDayRegimens(plan, nutrientId), product];
+  const dayPortions = [...dayRegimens, product];
   const excess = getNutrientTotal(dayPortions, reference);
   if (!isOverLimit(excess)) {
     return null;
@@ -133,13 +125,24 @@ export function listExcessFindings(
 ): ExcessFinding[] {
   const fingerprint = fingerprintLifeStage(context);
   const asNeededProducts = plan.products.filter(isAsNeeded);
-  return context.references
-    .filter(({ limit }) => limit !== null)
-    .flatMap(reference => [
-      findPlannedExcess(plan, reference, fingerprint),
-      ...asNeededProducts.map(product =>
-        findAsNeededExcess(plan, product, reference, fingerprint),
-      ),
-    ])
+  const allPortions = [
+    ...plan.products.flatMap(({ regimens }) => regimens),
+    ...asNeededProducts,
+  ];
+  // Most nutrients stay under their limit even if everything were taken on one day.
+  return listNutrientTotals(
+    allPortions,
+    context.references.filter(({ limit }) => limit !== null),
+  )
+    .filter(isOverLimit)
+    .flatMap(reference => {
+      const projection = projectNutrient(plan, reference.nutrient.id);
+      return [
+        findPlannedExcess(plan, projection, reference, fingerprint),
+        ...asNeededProducts.map(product =>
+          findAsNeededExcess(product, projection, reference, fingerprint),
+        ),
+      ];
+    })
     .filter(finding => finding !== null);
 }

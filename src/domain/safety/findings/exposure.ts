@@ -12,7 +12,7 @@ import {
   getNutrientTotal,
 } from '../../nutrients/nutrientTotals';
 import { listProductSlots } from '../plan/plan';
-import { listHighestDayRegimens } from '../plan/plannedIntake';
+import { projectNutrient } from '../plan/plannedIntake';
 import { findIngredient } from '../substances/substances';
 
 /** The nutrient's amount in a day of `product`, or null when its label states none. */
@@ -38,8 +38,8 @@ export function createTotalLookup(
         Number(getNutrientIntake([product], nutrientId).intakeTowardTarget),
     ),
   );
-  const listHighestDay = memoize((nutrientId: string) =>
-    listHighestDayRegimens(plan, nutrientId),
+  const listHighestDay = memoize(
+    (nutrientId: string) => projectNutrient(plan, nutrientId).dayRegimens,
   );
   return (product, substanceId) => {
     const reference = references.find(

@@ -1,5 +1,6 @@
 import type { Plan, PlannedProduct, Regimen } from '../../../types/plan.type';
 import type { LocalDate } from '../../../types/primitive.type';
+import type { DoseSlot } from '../../../types/schedule.type';
 import type { Supplement } from '../../../types/supplement.type';
 import { getMaxDecimal } from '../../common/decimal';
 import { addDays } from '../../common/localDate';

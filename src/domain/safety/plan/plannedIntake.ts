@@ -140,16 +140,25 @@ export function isDaily({ schedule }: Regimen): boolean {
   return getPeriodDayCount(schedule) === 1;
 }
 
-/** The regimens of the day with the most of the nutrient toward its limit. */
-export function listHighestDayRegimens(
+export interface NutrientProjection {
+  regimens: Regimen[];
+  /** The result of `estimateDailyAmounts`. */
+  dailyAmounts: number[];
+  /** The day with the most of the nutrient toward its limit. */
+  dayIndex: number;
+  /** Those of `regimens` that are due on that day. */
+  dayRegimens: Regimen[];
+}
+
+export function projectNutrient(
   plan: Plan,
   nutrientId: string,
-): Regimen[] {
+): NutrientProjection {
   const regimens = listNutrientRegimens(plan, nutrientId);
-  return listRegimensOnDay(
-    regimens,
-    findHighestDayIndex(estimateDailyAmounts(regimens, nutrientId)),
-  );
+  const dailyAmounts = estimateDailyAmounts(regimens, nutrientId);
+  const dayIndex = findHighestDayIndex(dailyAmounts);
+  const dayRegimens = listRegimensOnDay(regimens, dayIndex);
+  return { regimens, dailyAmounts, dayIndex, dayRegimens };
 }
 
 interface OtherDaySource {

@@ -8,7 +8,7 @@ import {
   type MinuteLookup,
   type PlannedSlot,
 } from './slotConstraints';
-import { findFoodRule, type GapPair } from './timingRules';
+import { findFoodRule, getOtherProduct, type GapPair } from './timingRules';
 
 /** What decides which times suit a slot, apart from its gaps. */
 export interface DayContext {
@@ -77,13 +77,13 @@ function suitsToday(
     .filter(
       ({ first, second }) => first === slot.product || second === slot.product,
     )
-    .some(({ rule, first, second }) => {
-      const otherId = (first === slot.product ? second : first).supplement.id;
+    .some(pair => {
+      const otherId = getOtherProduct(pair, slot.product).supplement.id;
       return todayDoses.some(
         dose =>
           dose.status === 'taken' &&
           dose.supplement.id === otherId &&
-          Math.abs(dose.minuteOffset - minute) < rule.minGapHours * 60,
+          Math.abs(dose.minuteOffset - minute) < pair.rule.minGapHours * 60,
       );
     });
   return !becomesOverdue && !isNearTakenDose;
@@ -119,9 +119,12 @@ export function findBestMinute(
         suitsTimeOfDay(slot, minute) &&
         isConflictFree(minute),
     )
-    .map(minute => ({ minute }));
+    .map(minute => ({
+      minute,
+      isSuitableToday: suitsToday(slot, minute, context),
+    }));
   const [best] = sortBy(candidates, [
-    ({ minute }) => Number(!suitsToday(slot, minute, context)),
+    ({ isSuitableToday }) => Number(!isSuitableToday),
     ({ minute }) => Number(!usedMinutes.includes(minute)),
     ({ minute }) => Number(prefersMeal && !mealMinutes.includes(minute)),
     ({ minute }) => Math.abs(minute - getMinute(slot)),

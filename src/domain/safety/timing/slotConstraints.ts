@@ -55,6 +55,21 @@ export function getDistanceMinutes(constraint: SlotConstraint): number {
   return Math.abs(getNearestOffset(constraint, getPlannedMinute).minuteOffset);
 }
 
+/** True when one of `secondDays` is `dayOffset` days after one of `firstDays`. Both are in ascending order. */
+function hasCommonDay(
+  firstDays: readonly number[],
+  secondDays: readonly number[],
+  dayOffset: number,
+): boolean {
+  let position = 0;
+  return firstDays.some(dayIndex => {
+    while ((secondDays[position] ?? Infinity) < dayIndex + dayOffset) {
+      position += 1;
+    }
+    return secondDays[position] === dayIndex + dayOffset;
+  });
+}
+
 /** True when, on some day, the two slots are less than the rule's gap plus `marginMinutes` apart. */
 export function areSlotsTooClose(
   constraint: SlotConstraint,
@@ -69,9 +84,7 @@ export function areSlotsTooClose(
     return false;
   }
   const [first, second] = constraint.slots;
-  return first.dayIndexes.some(dayIndex =>
-    second.dayIndexes.includes(dayIndex + dayOffset),
-  );
+  return hasCommonDay(first.dayIndexes, second.dayIndexes, dayOffset);
 }
 
 /** The constraints of `pair` that its planned times violate. */
