@@ -1,9 +1,10 @@
+import { sortBy } from 'es-toolkit/array';
 import { projectSupplement } from '../../domain/safety/plan/plan';
 import type { Plan } from '../../types/plan.type';
 import {
   createAppSelector,
   memoizeByIdentity,
-  selectSupplementsByName,
+  selectAllSupplements,
   selectToday,
 } from './baseSelectors';
 
@@ -11,10 +12,11 @@ import {
 const projectSupplementOnce = memoizeByIdentity(projectSupplement);
 
 export const selectPlan = createAppSelector(
-  [selectSupplementsByName, selectToday],
+  [selectAllSupplements, selectToday],
   (supplements, today): Plan => ({
     today,
-    products: supplements.flatMap(
+    // Not `sortByName`, whose collator is slow to create during a launch.
+    products: sortBy(supplements, [({ name }) => name.toLowerCase()]).flatMap(
       supplement => projectSupplementOnce(supplement, today) ?? [],
     ),
   }),
