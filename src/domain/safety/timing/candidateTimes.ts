@@ -99,7 +99,7 @@ export function findBestMinute(
   isConflictFree: (minute: number) => boolean,
 ): number | undefined {
   const { slots, getMinute } = context;
-  const usedMinutes = slots.map(getMinute);
+  const usedMinutes = uniq(slots.map(getMinute));
   // Times are unique within a phase, whose slots share one `dayIndexes` array.
   const ownMinutes = slots
     .filter(({ dayIndexes }) => dayIndexes === slot.dayIndexes)
@@ -114,21 +114,18 @@ export function findBestMinute(
     slot.doseSlot.withFood ? mealMinutes : [...WAKING_MINUTES, ...usedMinutes],
   )
     .filter(
-      minute =>
-        !ownMinutes.includes(minute) &&
-        suitsTimeOfDay(slot, minute) &&
-        isConflictFree(minute),
+      minute => !ownMinutes.includes(minute) && suitsTimeOfDay(slot, minute),
     )
-    .map(minute => ({
-      minute,
-      isSuitableToday: suitsToday(slot, minute, context),
-    }));
-  const [best] = sortBy(candidates, [
-    ({ isSuitableToday }) => Number(!isSuitableToday),
+    .map(minute => ({ minute }));
+  const rankedMinutes = sortBy(candidates, [
     ({ minute }) => Number(!usedMinutes.includes(minute)),
     ({ minute }) => Number(prefersMeal && !mealMinutes.includes(minute)),
     ({ minute }) => Math.abs(minute - getMinute(slot)),
     ({ minute }) => -minute,
-  ]);
-  return best?.minute;
+  ]).map(({ minute }) => minute);
+  return (
+    rankedMinutes.find(
+      minute => isConflictFree(minute) && suitsToday(slot, minute, context),
+    ) ?? rankedMinutes.find(isConflictFree)
+  );
 }
