@@ -1,0 +1,2 @@
+export * from './supplementBuilders';
+export * from './userDataBuilders';
