@@ -1,20 +1,25 @@
 import { omit } from 'es-toolkit/object';
 import {
+  buildNutrientAmount,
   buildProfile,
   buildSingleNutrientSupplement,
+  buildSupplement,
   DEFAULT_DATE,
 } from '../../../test/builders';
 import { INITIAL_SAFETY_FIELDS } from '../../types/profile.type';
 import { convertProfile } from './version1Profile';
 
-function convertAdvice(milligrams) {
+function convertAdvice(milligrams, otherSupplements = []) {
   const source = {
     ...omit(buildProfile(), Object.keys(INITIAL_SAFETY_FIELDS)),
     acceptedTotals: { zinc: '50' },
   };
   return convertProfile(
     source,
-    [buildSingleNutrientSupplement('zinc', milligrams, { id: 'zinc' })],
+    [
+      buildSingleNutrientSupplement('zinc', milligrams, { id: 'zinc' }),
+      ...otherSupplements,
+    ],
     DEFAULT_DATE,
   ).acknowledgments;
 }
@@ -32,6 +37,15 @@ describe('version 1 advice for 50 mg of zinc', () => {
         },
       },
     ]);
+  });
+
+  it.each([
+    ['nutrient', buildNutrientAmount('}inc', '5', 'mg')],
+    ['unit', buildNutrientAmount('zinc', '5', 'IU')],
+  ])('is converted beside a label with a damaged %s', (_name, row) => {
+    const damaged = buildSupplement({ nutrients: [row] });
+
+    expect(convertAdvice('45', [damaged])).toHaveLength(1);
   });
 
   it.each(['51', '30'])('is dropped for a plan of %s mg', milligrams => {

@@ -6,6 +6,7 @@ import { buildPlan } from '../../domain/safety/plan/plan';
 import type { LocalDate } from '../../types/primitive.type';
 import { INITIAL_SAFETY_FIELDS, type Profile } from '../../types/profile.type';
 import type { Supplement } from '../../types/supplement.type';
+import { findRevisionInconsistency } from '../consistency';
 import type { Version1Profile } from './version1Schemas';
 
 /**
@@ -29,10 +30,12 @@ export function convertProfile(
   const references = context.references.filter(
     ({ nutrient }) => nutrient.id in acceptedTotals,
   );
-  const acknowledgments = listExcessFindings(buildPlan(supplements, date), {
-    ...context,
-    references,
-  })
+  // A damaged label cannot be summed. The checks that follow the conversion report it.
+  const plan = buildPlan(
+    supplements.filter(supplement => !findRevisionInconsistency(supplement)),
+    date,
+  );
+  const acknowledgments = listExcessFindings(plan, { ...context, references })
     .filter(
       ({ excess }) =>
         !isGreaterThan(
