@@ -3,6 +3,8 @@ import {
   addDecimals,
   compareDecimals,
   divideDecimals,
+  divideRoundingDown,
+  multiplyByRatio,
   multiplyDecimals,
   normalizeDecimal,
   roundDecimal,
@@ -31,6 +33,28 @@ describe('decimal arithmetic', () => {
 
   it('truncates a quotient at 12 places', () => {
     expect(divideDecimals('350', '3')).toBe('116.666666666666');
+  });
+
+  it('truncates a product with a ratio only once', () => {
+    expect(multiplyByRatio('0.000000000001', '0.5', '0.25')).toBe(
+      '0.000000000002',
+    );
+  });
+
+  it.each([
+    ['0.3', '0.1', 3],
+    ['5.9', '2', 2],
+  ])('rounds %s ÷ %s down to %i', (dividend, divisor, expected) => {
+    expect(divideRoundingDown(dividend, divisor)).toBe(expected);
+  });
+
+  it.each([
+    ['1.50', '01.5', 0],
+    ['9.99999999998', '9.99999999999', -1],
+    ['1000000.000000000001', '1000000', 1],
+    ['0.0000000000001', '0', 0],
+  ])('compares %s with %s as %i', (left, right, expected) => {
+    expect(compareDecimals(left, right)).toBe(expected);
   });
 
   it('throws on division by zero', () => {

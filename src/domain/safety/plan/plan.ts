@@ -8,10 +8,7 @@ import { isOngoing } from '../../schedule/dueDays';
 import { listDueSpans, type DueSpan } from '../../schedule/dueSpans';
 import { getPhaseSchedule } from '../../schedule/phases';
 import { sumUnits } from '../../schedule/schedule';
-import {
-  getLatestRevision,
-  getRevisionOnDate,
-} from '../../supplements/revisions';
+import { getLatestRevision } from '../../supplements/revisions';
 import { listSubstanceIds } from '../substances/substances';
 
 /** Long enough to hold a dose of a 365-day interval. */
