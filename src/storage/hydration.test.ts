@@ -1,6 +1,8 @@
 import { FakeStorage } from '../../dev/fakes/FakeStorage';
 import {
   buildDailyDoseLogs,
+  buildLaterPhase,
+  buildSchedule,
   buildSupplement,
   buildUserData,
 } from '../../test/builders';
@@ -101,4 +103,44 @@ it('does not take one damaged digit of the manifest for a newer format', async (
   expect(Object.keys((await hydrateStorage(storage, [])).supplements)).toEqual([
     'zinc',
   ]);
+});
+
+describe('a supplement with enough revisions for a compiled schema', () => {
+  async function createEditedStorage(lastRevisionOverrides) {
+    const storage = await createStorage();
+    const supplement = JSON.parse(storage.rows.get('supplement:zinc'));
+    const [revision] = supplement.revisions;
+    supplement.revisions = [
+      ...Array(1000).fill(revision),
+      { ...revision, ...lastRevisionOverrides },
+    ];
+    storage.rows.set('supplement:zinc', JSON.stringify(supplement));
+    return { storage, supplement };
+  }
+
+  it('is read unchanged', async () => {
+    const { storage, supplement } = await createEditedStorage({
+      schedule: buildSchedule({ laterPhases: [buildLaterPhase(7)] }),
+    });
+
+    const { supplements } = await hydrateStorage(storage, []);
+
+    expect(supplements.zinc).toEqual(supplement);
+  });
+
+  it.each([
+    ['serving size', { servingSize: '0' }],
+    ['date', { effectiveFrom: '2027-02-30' }],
+    ['pattern', { schedule: buildSchedule({ type: 'interval' }) }],
+    [
+      'phase',
+      { schedule: buildSchedule({ laterPhases: [buildLaterPhase(0)] }) },
+    ],
+  ])('is rejected for one invalid %s', async (_name, overrides) => {
+    const { storage } = await createEditedStorage(overrides);
+
+    await expect(hydrateStorage(storage, [])).rejects.toThrow(
+      'supplement:zinc',
+    );
+  });
 });

@@ -1,4 +1,6 @@
 import { intersection, partition, union, uniq } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
+import { z } from 'zod';
 import type { ErrorLog } from '../helpers/errorLog.helper';
 import type { DamagedRow } from '../types/damage.type';
 import type { PersistedState } from '../types/persistedState.type';
@@ -25,6 +27,9 @@ import {
 
 /** The copies of damaged rows have this key prefix. Only the raw export reads them. */
 export const QUARANTINE_KEY_PREFIX = 'damaged';
+
+/** From this much text, about 150 revisions, compiling a schema costs less than it saves. */
+const MIN_COMPILED_CHARACTER_COUNT = 100_000;
 
 /** What a launch reads: every key, and the rows that are not loaded on demand. */
 export interface LaunchRows {
@@ -109,6 +114,20 @@ function listLaunchIds(
   );
 }
 
+function getEntrySchema(
+  { rows }: LaunchRows,
+  descriptor: CollectionDescriptor<unknown>,
+  ids: readonly string[],
+): z.ZodType {
+  const characterCount = sumBy(
+    ids,
+    id => rows[getEntryKey(descriptor, id)]?.length ?? 0,
+  );
+  return characterCount < MIN_COMPILED_CHARACTER_COUNT
+    ? descriptor.schema
+    : z.compile(descriptor.schema);
+}
+
 /** A damaged entry is omitted from the state, and a damaged single row has its initial value. */
 export function parseLaunchRows(
   launchRows: LaunchRows,
@@ -116,13 +135,8 @@ export function parseLaunchRows(
   errorLog: ErrorLog,
 ): { state: PersistedState; damagedRows: DamagedRow[] } {
   const damagedRows: DamagedRow[] = [];
-  const parseValue = (row: DamagedRow): unknown => {
-    const value = tryParseRow<unknown>(
-      launchRows.rows,
-      row.key,
-      ROW_DESCRIPTORS[row.sliceName].schema,
-      errorLog,
-    );
+  const parseValue = (row: DamagedRow, schema: z.ZodType): unknown => {
+    const value = tryParseRow(launchRows.rows, row.key, schema, errorLog);
     if (value === undefined) {
       damagedRows.push(row);
     }
@@ -132,16 +146,19 @@ export function parseLaunchRows(
     const descriptor = ROW_DESCRIPTORS[sliceName];
     if (descriptor.kind === 'single') {
       return (
-        parseValue({ sliceName, key: descriptor.key }) ?? EMPTY_STATE[sliceName]
+        parseValue({ sliceName, key: descriptor.key }, descriptor.schema) ??
+        EMPTY_STATE[sliceName]
       );
     }
-    const entries = listLaunchIds(
+    const ids = listLaunchIds(
       launchRows,
       descriptor,
       manifest?.entryIds[sliceName],
-    ).map(id => [
+    );
+    const schema = getEntrySchema(launchRows, descriptor, ids);
+    const entries = ids.map(id => [
       id,
-      parseValue({ sliceName, id, key: getEntryKey(descriptor, id) }),
+      parseValue({ sliceName, id, key: getEntryKey(descriptor, id) }, schema),
     ]);
     return Object.fromEntries(
       entries.filter(([, value]) => value !== undefined),

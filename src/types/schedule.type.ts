@@ -22,41 +22,40 @@ export const MAX_DURATION_DAY_COUNT = 7000;
 
 const doseSlotsSchema = z.array(doseSlotSchema).min(1);
 
-/**
- * A pattern and `fields`. Intervals and cycles count from the first date of the phase.
- * An intersection would parse each schedule twice, and then merge the results.
- */
-function createPatternSchema<Fields extends z.ZodRawShape>(fields: Fields) {
-  return z.discriminatedUnion('type', [
-    z.object({ type: z.literal('daily'), ...fields }),
-    z.object({
-      type: z.literal('weekdays'),
-      /** 0 is Sunday. */
-      weekdays: z.array(z.int().min(0).max(6)),
-      ...fields,
-    }),
-    z.object({
-      type: z.literal('interval'),
-      intervalDays: dayCountSchema,
-      ...fields,
-    }),
-    z.object({
-      type: z.literal('cycle'),
-      cycleOnDays: dayCountSchema,
-      cycleOffDays: dayCountSchema,
-      ...fields,
-    }),
-  ]);
-}
-
-const laterPhaseSchema = createPatternSchema({
-  doseSlots: doseSlotsSchema,
-  /** The duration of the preceding phase. */
-  startsAfterDays: dayCountSchema.max(MAX_DURATION_DAY_COUNT),
+const dailySchema = z.object({ type: z.literal('daily') });
+const weekdaysSchema = z.object({
+  type: z.literal('weekdays'),
+  /** 0 is Sunday. */
+  weekdays: z.array(z.int().min(0).max(6)),
+});
+const intervalSchema = z.object({
+  type: z.literal('interval'),
+  intervalDays: dayCountSchema,
+});
+const cycleSchema = z.object({
+  type: z.literal('cycle'),
+  cycleOnDays: dayCountSchema,
+  cycleOffDays: dayCountSchema,
 });
 
-/** The first phase, and the fields that apply to all phases. */
-export const scheduleSchema = createPatternSchema({
+/** Intervals and cycles count from the first date of the phase. */
+const patternSchema = z.discriminatedUnion('type', [
+  dailySchema,
+  weekdaysSchema,
+  intervalSchema,
+  cycleSchema,
+]);
+
+const laterPhaseSchema = patternSchema.and(
+  z.object({
+    doseSlots: doseSlotsSchema,
+    /** The duration of the preceding phase. */
+    startsAfterDays: dayCountSchema.max(MAX_DURATION_DAY_COUNT),
+  }),
+);
+
+/** The slots of the first phase, and the fields that apply to all phases. */
+const scheduleFields = {
   doseSlots: doseSlotsSchema,
   /** The first date of the first phase. */
   startDate: localDateSchema,
@@ -69,12 +68,18 @@ export const scheduleSchema = createPatternSchema({
     .optional(),
   /** The supplement whose end date determines `startDate`, until that date has passed. */
   predecessorId: idSchema.optional(),
-});
+};
+
+/** Not `patternSchema.and`, which would parse every revision's schedule twice at launch. */
+export const scheduleSchema = z.discriminatedUnion('type', [
+  dailySchema.extend(scheduleFields),
+  weekdaysSchema.extend(scheduleFields),
+  intervalSchema.extend(scheduleFields),
+  cycleSchema.extend(scheduleFields),
+]);
 
 export type DoseSlot = z.infer<typeof doseSlotSchema>;
-export type SchedulePattern = z.infer<
-  ReturnType<typeof createPatternSchema<Record<never, never>>>
->;
+export type SchedulePattern = z.infer<typeof patternSchema>;
 export type Phase = SchedulePattern & { doseSlots: DoseSlot[] };
 export type LaterPhase = z.infer<typeof laterPhaseSchema>;
 export type Schedule = z.infer<typeof scheduleSchema>;
