@@ -22,23 +22,28 @@ export const MAX_DURATION_DAY_COUNT = 7000;
 
 const doseSlotsSchema = z.array(doseSlotSchema).min(1);
 
+const dailySchema = z.object({ type: z.literal('daily') });
+const weekdaysSchema = z.object({
+  type: z.literal('weekdays'),
+  /** 0 is Sunday. */
+  weekdays: z.array(z.int().min(0).max(6)),
+});
+const intervalSchema = z.object({
+  type: z.literal('interval'),
+  intervalDays: dayCountSchema,
+});
+const cycleSchema = z.object({
+  type: z.literal('cycle'),
+  cycleOnDays: dayCountSchema,
+  cycleOffDays: dayCountSchema,
+});
+
 /** Intervals and cycles count from the first date of the phase. */
 const patternSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('daily') }),
-  z.object({
-    type: z.literal('weekdays'),
-    /** 0 is Sunday. */
-    weekdays: z.array(z.int().min(0).max(6)),
-  }),
-  z.object({
-    type: z.literal('interval'),
-    intervalDays: dayCountSchema,
-  }),
-  z.object({
-    type: z.literal('cycle'),
-    cycleOnDays: dayCountSchema,
-    cycleOffDays: dayCountSchema,
-  }),
+  dailySchema,
+  weekdaysSchema,
+  intervalSchema,
+  cycleSchema,
 ]);
 
 const laterPhaseSchema = patternSchema.and(
@@ -49,23 +54,29 @@ const laterPhaseSchema = patternSchema.and(
   }),
 );
 
-/** The first phase, and the fields that apply to all phases. */
-export const scheduleSchema = patternSchema.and(
-  z.object({
-    doseSlots: doseSlotsSchema,
-    /** The first date of the first phase. */
-    startDate: localDateSchema,
-    endDate: localDateSchema.nullable(),
-    /** Absent rather than empty, so that equal schedules are deeply equal. */
-    laterPhases: z
-      .array(laterPhaseSchema)
-      .min(1)
-      .max(MAX_PHASE_COUNT - 1)
-      .optional(),
-    /** The supplement whose end date determines `startDate`, until that date has passed. */
-    predecessorId: idSchema.optional(),
-  }),
-);
+/** The slots of the first phase, and the fields that apply to all phases. */
+const scheduleFields = {
+  doseSlots: doseSlotsSchema,
+  /** The first date of the first phase. */
+  startDate: localDateSchema,
+  endDate: localDateSchema.nullable(),
+  /** Absent rather than empty, so that equal schedules are deeply equal. */
+  laterPhases: z
+    .array(laterPhaseSchema)
+    .min(1)
+    .max(MAX_PHASE_COUNT - 1)
+    .optional(),
+  /** The supplement whose end date determines `startDate`, until that date has passed. */
+  predecessorId: idSchema.optional(),
+};
+
+/** Not `patternSchema.and`, which would parse every revision's schedule twice at launch. */
+export const scheduleSchema = z.discriminatedUnion('type', [
+  dailySchema.extend(scheduleFields),
+  weekdaysSchema.extend(scheduleFields),
+  intervalSchema.extend(scheduleFields),
+  cycleSchema.extend(scheduleFields),
+]);
 
 export type DoseSlot = z.infer<typeof doseSlotSchema>;
 export type SchedulePattern = z.infer<typeof patternSchema>;

@@ -3,6 +3,8 @@ import type { Decimal } from '../../types/primitive.type';
 /** Fractional digits that every result keeps. Further digits are truncated. */
 const SCALE = 12;
 const SCALE_FACTOR = BigInt('1'.padEnd(SCALE + 1, '0'));
+/** Decimals of up to this many characters convert to distinct doubles, in the same order. */
+const MAX_DOUBLE_LENGTH = 13;
 
 function toScaledInteger(value: Decimal): bigint {
   const pointIndex = value.indexOf('.');
@@ -59,6 +61,26 @@ export function divideDecimals(dividend: Decimal, divisor: Decimal): Decimal {
   );
 }
 
+/** `value` × `numerator` ÷ `denominator`, truncated like `divideDecimals`. */
+export function multiplyByRatio(
+  value: Decimal,
+  numerator: Decimal,
+  denominator: Decimal,
+): Decimal {
+  return fromScaledInteger(
+    (toScaledInteger(value) * toScaledInteger(numerator)) /
+      toScaledInteger(denominator),
+  );
+}
+
+/** The quotient, rounded down to a whole number. `dividend` is not negative, and `divisor` is positive. */
+export function divideRoundingDown(
+  dividend: Decimal,
+  divisor: Decimal,
+): number {
+  return Number(toScaledInteger(dividend) / toScaledInteger(divisor));
+}
+
 /** The quotient, rounded up to a whole number. Both operands are positive. */
 export function divideRoundingUp(dividend: Decimal, divisor: Decimal): number {
   const scaledDivisor = toScaledInteger(divisor);
@@ -69,6 +91,9 @@ export function divideRoundingUp(dividend: Decimal, divisor: Decimal): number {
 
 /** Returns -1, 0 or 1 as `left` is less than, equal to or greater than `right`. */
 export function compareDecimals(left: Decimal, right: Decimal): number {
+  if (left.length <= MAX_DOUBLE_LENGTH && right.length <= MAX_DOUBLE_LENGTH) {
+    return Math.sign(Number(left) - Number(right));
+  }
   return Math.sign(Number(toScaledInteger(left) - toScaledInteger(right)));
 }
 
@@ -77,7 +102,7 @@ export function isGreaterThan(left: Decimal, right: Decimal): boolean {
 }
 
 export function isZero(value: Decimal): boolean {
-  return toScaledInteger(value) === 0n;
+  return compareDecimals(value, '0') === 0;
 }
 
 export function getMinDecimal(left: Decimal, right: Decimal): Decimal {

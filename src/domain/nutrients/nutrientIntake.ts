@@ -4,7 +4,9 @@ import type { AmountUnit, NutrientAmount } from '../../types/supplement.type';
 import {
   divideDecimals,
   isGreaterThan,
+  multiplyByRatio,
   multiplyDecimals,
+  normalizeDecimal,
   subtractDecimals,
 } from '../common/decimal';
 import { convertMass } from '../common/massUnits';
@@ -56,7 +58,7 @@ function isSyntheticVitaminE({ nutrientId, eForm }: NutrientAmount): boolean {
 
 function convertToNutrientUnit(row: NutrientAmount): Decimal {
   const nutrient = getNutrient(row.nutrientId);
-  if (row.unit === 'mcgDFE') {
+  if (row.unit === 'mcgDFE' || row.unit === nutrient.unit) {
     return row.amount;
   }
   if (row.unit !== 'IU') {
@@ -85,7 +87,7 @@ function getAmountTowardUpperLimit(
   }
   if (row.betaCarotenePercent !== undefined) {
     const preformedPercent = subtractDecimals('100', row.betaCarotenePercent);
-    return divideDecimals(multiplyDecimals(amount, preformedPercent), '100');
+    return multiplyByRatio(amount, preformedPercent, '100');
   }
   return amount;
 }
@@ -104,7 +106,7 @@ function toIntake(row: NutrientAmount, amount: Decimal): NutrientIntake {
 
 /** The intake from one serving. */
 export function getServingIntake(row: NutrientAmount): NutrientIntake {
-  return toIntake(row, convertToNutrientUnit(row));
+  return toIntake(row, normalizeDecimal(convertToNutrientUnit(row)));
 }
 
 /** The intake of one label row from `units` physical units of a product. */
@@ -113,6 +115,11 @@ export function getDoseIntake(
   units: Decimal,
   servingSize: Decimal,
 ): NutrientIntake {
-  const product = multiplyDecimals(convertToNutrientUnit(row), units);
-  return toIntake(row, divideDecimals(product, servingSize));
+  const amount = convertToNutrientUnit(row);
+  return toIntake(
+    row,
+    units === servingSize
+      ? amount
+      : multiplyByRatio(amount, units, servingSize),
+  );
 }

@@ -1,26 +1,23 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-import {
-  listPlanDates,
-  projectSupplement,
-} from '../../domain/safety/plan/plan';
+import { sortBy } from 'es-toolkit/array';
+import { projectSupplement } from '../../domain/safety/plan/plan';
 import type { Plan } from '../../types/plan.type';
 import {
   createAppSelector,
-  selectSupplementsByName,
+  memoizeByIdentity,
+  selectAllSupplements,
   selectToday,
 } from './baseSelectors';
 
-const selectPlanDates = createAppSelector([selectToday], listPlanDates);
-
 /** An edit projects only the edited supplement again. */
-const projectSupplementOnce = weakMapMemoize(projectSupplement);
+const projectSupplementOnce = memoizeByIdentity(projectSupplement);
 
 export const selectPlan = createAppSelector(
-  [selectSupplementsByName, selectPlanDates],
-  (supplements, dates): Plan => ({
-    dates,
-    products: supplements.flatMap(
-      supplement => projectSupplementOnce(supplement, dates) ?? [],
+  [selectAllSupplements, selectToday],
+  (supplements, today): Plan => ({
+    today,
+    // Not `sortByName`, whose collator is slow to create during a launch.
+    products: sortBy(supplements, [({ name }) => name.toLowerCase()]).flatMap(
+      supplement => projectSupplementOnce(supplement, today) ?? [],
     ),
   }),
 );

@@ -8,7 +8,7 @@ import {
   type MinuteLookup,
   type PlannedSlot,
 } from './slotConstraints';
-import { findFoodRule, type GapPair } from './timingRules';
+import { findFoodRule, getOtherProduct, type GapPair } from './timingRules';
 
 /** What decides which times suit a slot, apart from its gaps. */
 export interface DayContext {
@@ -77,13 +77,13 @@ function suitsToday(
     .filter(
       ({ first, second }) => first === slot.product || second === slot.product,
     )
-    .some(({ rule, first, second }) => {
-      const otherId = (first === slot.product ? second : first).supplement.id;
+    .some(pair => {
+      const otherId = getOtherProduct(pair, slot.product).supplement.id;
       return todayDoses.some(
         dose =>
           dose.status === 'taken' &&
           dose.supplement.id === otherId &&
-          Math.abs(dose.minuteOffset - minute) < rule.minGapHours * 60,
+          Math.abs(dose.minuteOffset - minute) < pair.rule.minGapHours * 60,
       );
     });
   return !becomesOverdue && !isNearTakenDose;
@@ -99,7 +99,7 @@ export function findBestMinute(
   isConflictFree: (minute: number) => boolean,
 ): number | undefined {
   const { slots, getMinute } = context;
-  const usedMinutes = slots.map(getMinute);
+  const usedMinutes = uniq(slots.map(getMinute));
   // Times are unique within a phase, whose slots share one `dayIndexes` array.
   const ownMinutes = slots
     .filter(({ dayIndexes }) => dayIndexes === slot.dayIndexes)
@@ -114,18 +114,18 @@ export function findBestMinute(
     slot.doseSlot.withFood ? mealMinutes : [...WAKING_MINUTES, ...usedMinutes],
   )
     .filter(
-      minute =>
-        !ownMinutes.includes(minute) &&
-        suitsTimeOfDay(slot, minute) &&
-        isConflictFree(minute),
+      minute => !ownMinutes.includes(minute) && suitsTimeOfDay(slot, minute),
     )
     .map(minute => ({ minute }));
-  const [best] = sortBy(candidates, [
-    ({ minute }) => Number(!suitsToday(slot, minute, context)),
+  const rankedMinutes = sortBy(candidates, [
     ({ minute }) => Number(!usedMinutes.includes(minute)),
     ({ minute }) => Number(prefersMeal && !mealMinutes.includes(minute)),
     ({ minute }) => Math.abs(minute - getMinute(slot)),
     ({ minute }) => -minute,
-  ]);
-  return best?.minute;
+  ]).map(({ minute }) => minute);
+  return (
+    rankedMinutes.find(
+      minute => isConflictFree(minute) && suitsToday(slot, minute, context),
+    ) ?? rankedMinutes.find(isConflictFree)
+  );
 }
