@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 import {
   fillProfileStep,
   getControl,
@@ -7,19 +7,12 @@ import {
   selectOption,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { emulateFontScale } from './support/fontScale';
 
 // The narrowest phone, less the height of its keyboard.
 test.use({ viewport: { width: 320, height: 360 } });
 
-/** A browser has no system text size, so this doubles every rendered text. */
-function doubleTextSize(page: Page) {
-  return page.locator('[dir=auto]:not([aria-hidden])').evaluateAll(elements => {
-    for (const element of elements) {
-      element.style.fontSize = `${2 * Number.parseFloat(getComputedStyle(element).fontSize)}px`;
-      element.style.lineHeight = '1.3';
-    }
-  });
-}
+test.beforeEach(({ page }) => emulateFontScale(page, 2));
 
 async function expectReachable(controls: Locator[]) {
   expect(controls.length).toBeGreaterThan(1);
@@ -36,8 +29,6 @@ test('every field of the editor and Save are reachable', async ({ page }) => {
   await pressButtons(page, 'Vitamin D3');
   await selectOption(page, 'Cycle');
 
-  await doubleTextSize(page);
-
   await expectReachable([
     ...(await page.getByRole('textbox').all()),
     getControl(page, 'button', 'Save'),
@@ -49,8 +40,6 @@ test('every choice of the profile step and Continue are reachable', async ({
 }) => {
   await openApp(page, 'scenario=first-launch');
   await fillProfileStep(page);
-
-  await doubleTextSize(page);
 
   await expectReachable([
     ...(await page.getByRole('radio').all()),
