@@ -1,13 +1,11 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
-import { AppText } from '../Display/AppText';
 import { CenteredColumn, Column } from '../Layout/Flex';
+import { CenteredMessage, type CenteredMessageProps } from './CenteredMessage';
 
-interface EmptyStateProps extends PropsWithChildren {
+interface EmptyStateProps extends PropsWithChildren<CenteredMessageProps> {
   illustration: ReactNode;
-  title: string;
-  message: string;
 }
 
 /** Centered in the space that the screen leaves. `children` say what to do next. */
@@ -20,13 +18,8 @@ export function EmptyState({
   return (
     <CenteredColumn gap="md" align="center" style={styles.container}>
       {illustration}
-      <Column gap="xs" style={styles.text}>
-        <AppText role="heading" variant="heading" align="center">
-          {title}
-        </AppText>
-        <AppText color="textSecondary" align="center">
-          {message}
-        </AppText>
+      <Column style={styles.text}>
+        <CenteredMessage title={title} message={message} />
       </Column>
       {children}
     </CenteredColumn>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { TripItem } from '../../domain/planning/tripPlan';
-import { getLatestRevision } from '../../domain/supplements/revisions';
 import {
   describePackedAmount,
   describeTripShortage,
@@ -9,10 +8,9 @@ import {
 import { joinDetails } from '../../helpers/text.helper';
 import { useLocale } from '../../hooks/app/useLocale';
 import type { LocalDate } from '../../types/primitive.type';
-import { SupplementAvatar } from '../Artwork/SupplementAvatar';
 import { CheckMark } from '../Display/CheckMark';
-import { ListRow } from '../Display/ListRow';
 import { Row } from '../Layout/Flex';
+import { StockItemRow } from '../Stock/StockItemRow';
 import { ShortageBadge } from './ShortageBadge';
 
 interface TripRowProps {
@@ -36,19 +34,13 @@ export function TripRow({
   const shortageText =
     shortage && describeTripShortage(shortage, today, locale);
   return (
-    <ListRow
+    <StockItemRow
       role="checkbox"
       aria-checked={isPacked}
       aria-label={[supplement.name, subtitle, shortageText]
         .filter(Boolean)
         .join(', ')}
-      leading={
-        <SupplementAvatar
-          form={getLatestRevision(supplement).form}
-          tint={supplement.tint}
-        />
-      }
-      title={supplement.name}
+      supplement={supplement}
       subtitle={subtitle}
       trailing={<CheckMark isChecked={isPacked} />}
       onPress={onToggle}
@@ -58,7 +50,7 @@ export function TripRow({
           <ShortageBadge label={shortageText} />
         </Row>
       )}
-    </ListRow>
+    </StockItemRow>
   );
 }
 

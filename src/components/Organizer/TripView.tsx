@@ -2,10 +2,7 @@ import type { ReactElement } from 'react';
 import { addDays, countDaysBetween } from '../../domain/common/localDate';
 import { MAX_PLANNING_DAY_COUNT } from '../../domain/planning/plannedDoses';
 import { findFirstDepletion } from '../../domain/planning/tripPlan';
-import {
-  formatDateInSentence,
-  formatRelativeDate,
-} from '../../helpers/date.helper';
+import { formatDateInSentence } from '../../helpers/date.helper';
 import { formatCount } from '../../helpers/text.helper';
 import type { Trip } from '../../hooks/planning/useTrip';
 import type { LocalDate } from '../../types/primitive.type';
@@ -14,8 +11,8 @@ import { IconTile } from '../Display/IconTile';
 import { Section } from '../Display/Section';
 import { Banner } from '../Feedback/Banner';
 import { EmptyState } from '../Feedback/EmptyState';
-import { DateTimeField } from '../Form/DateTimeField';
 import { FieldRow } from '../Form/FieldRow';
+import { UpcomingDateField } from '../Pause/UpcomingDateField';
 import { TripRow } from './TripRow';
 
 /** A longer list gets an action that checks or clears every row. */
@@ -78,21 +75,17 @@ export function TripView({ trip, today }: TripViewProps): ReactElement {
   return (
     <>
       <FieldRow>
-        <DateTimeField
-          mode="date"
+        <UpcomingDateField
           label="From"
-          text={formatRelativeDate(startDate, today)}
           value={startDate}
-          minimumDate={today}
+          today={today}
           maximumDate={addDays(today, MAX_PLANNING_DAY_COUNT)}
           onChange={trip.changeStartDate}
         />
-        <DateTimeField
-          mode="date"
+        <UpcomingDateField
           label="To"
-          text={formatRelativeDate(endDate, today)}
           value={endDate}
-          minimumDate={today}
+          today={today}
           maximumDate={addDays(startDate, MAX_PLANNING_DAY_COUNT)}
           error={trip.error}
           onChange={trip.changeEndDate}

@@ -2,7 +2,6 @@ import { without } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
 import { addDays, getLaterDate } from '../../domain/common/localDate';
 import { findEndDateError } from '../../forms/endDate';
-import { formatRelativeDate } from '../../helpers/date.helper';
 import { describeResumption } from '../../helpers/pause.helper';
 import { sortByName } from '../../helpers/supplement.helper';
 import { shortenName } from '../../helpers/text.helper';
@@ -19,12 +18,12 @@ import { Chip } from '../Controls/Chip';
 import { LinkButton } from '../Controls/LinkButton';
 import { Caption } from '../Display/AppText';
 import { Icon } from '../Display/Icon';
-import { DateTimeField } from '../Form/DateTimeField';
 import { EndDateField } from '../Form/EndDateField';
 import { Field } from '../Form/Field';
 import { FieldRow } from '../Form/FieldRow';
 import { Row } from '../Layout/Flex';
 import { TitledSheet } from '../Sheet/TitledSheet';
+import { UpcomingDateField } from './UpcomingDateField';
 
 function OtherSupplementChips({
   supplements,
@@ -106,12 +105,10 @@ export function PauseSheet({
   return (
     <TitledSheet title={`Pause ${supplement.name}`} onClose={onClose}>
       <FieldRow>
-        <DateTimeField
-          mode="date"
+        <UpcomingDateField
           label="From"
-          text={formatRelativeDate(startDate, today)}
           value={startDate}
-          minimumDate={today}
+          today={today}
           onChange={setChosenStartDate}
         />
         <EndDateField

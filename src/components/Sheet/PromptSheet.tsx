@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
 import type { Tone } from '../../constants/colors';
 import { Button } from '../Controls/Button';
-import { AppText } from '../Display/AppText';
 import type { IconName } from '../Display/Icon';
 import { IconTile } from '../Display/IconTile';
+import {
+  CenteredMessage,
+  type CenteredMessageProps,
+} from '../Feedback/CenteredMessage';
 import { Sheet, type SheetProps } from './Sheet';
 
-interface PromptSheetProps extends Omit<SheetProps, 'accessibilityLabel'> {
+interface PromptSheetProps
+  extends Omit<SheetProps, 'accessibilityLabel'>, CenteredMessageProps {
   icon: IconName;
   tone?: Tone;
-  title: string;
-  message: string;
   closeLabel?: string;
 }
 
@@ -27,12 +29,7 @@ export function PromptSheet({
   return (
     <Sheet accessibilityLabel={title} {...sheetProps}>
       <IconTile icon={icon} tone={tone} size="large" />
-      <AppText role="heading" variant="heading" align="center">
-        {title}
-      </AppText>
-      <AppText color="textSecondary" align="center">
-        {message}
-      </AppText>
+      <CenteredMessage title={title} message={message} />
       {children}
       <Button
         variant="text"

@@ -3,16 +3,14 @@ import {
   COST_DAY_COUNT,
   type SupplementCost,
 } from '../../domain/planning/monthlyCost';
-import { getLatestRevision } from '../../domain/supplements/revisions';
 import type { Currency } from '../../helpers/currency.helper';
 import { formatStockUnits } from '../../helpers/supplement.helper';
 import { useLocale } from '../../hooks/app/useLocale';
 import type { Supplement } from '../../types/supplement.type';
-import { SupplementAvatar } from '../Artwork/SupplementAvatar';
 import { Caption } from '../Display/AppText';
 import { DividedList } from '../Display/Card';
-import { ListRow } from '../Display/ListRow';
 import { TitledSheet } from '../Sheet/TitledSheet';
+import { StockItemRow } from '../Stock/StockItemRow';
 import { PackForm } from './PackForm';
 
 interface CostSheetProps {
@@ -49,15 +47,9 @@ export function CostSheet({
           </Caption>
           <DividedList>
             {items.map(({ supplement, units, cost }) => (
-              <ListRow
+              <StockItemRow
                 key={supplement.id}
-                leading={
-                  <SupplementAvatar
-                    form={getLatestRevision(supplement).form}
-                    tint={supplement.tint}
-                  />
-                }
-                title={supplement.name}
+                supplement={supplement}
                 subtitle={formatStockUnits(units, supplement, locale)}
                 value={cost === null ? 'Add price' : currency.formatPrice(cost)}
                 onPress={() => setEditedSupplement(supplement)}

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
 import type { ShoppingItem } from '../../domain/planning/shoppingList';
 import type { Refill } from '../../domain/stock/stockCounts';
-import { getLatestRevision } from '../../domain/supplements/revisions';
 import { formatRelativeDate } from '../../helpers/date.helper';
 import {
   describeOrder,
@@ -19,10 +18,9 @@ import {
   useEffectiveWidth,
   useIsCompactLayout,
 } from '../../hooks/appearance/useFontScale';
-import { SupplementAvatar } from '../Artwork/SupplementAvatar';
 import { Button } from '../Controls/Button';
-import { ListRow } from '../Display/ListRow';
 import { Row } from '../Layout/Flex';
+import { StockItemRow } from '../Stock/StockItemRow';
 
 /** A narrower row needs the width of the avatar for its text. */
 const MIN_AVATAR_WIDTH = 350;
@@ -67,22 +65,15 @@ export function ShoppingRow({
     />
   );
   return (
-    <ListRow
-      leading={
-        hasAvatar && (
-          <SupplementAvatar
-            form={getLatestRevision(supplement).form}
-            tint={supplement.tint}
-          />
-        )
-      }
-      title={supplement.name}
+    <StockItemRow
+      supplement={supplement}
+      hasAvatar={hasAvatar}
       titleColor={refill && 'textSecondary'}
       subtitle={insertNonBreakingSpaces(refillText ?? needText)}
       trailing={!isCompact && button}
     >
       {isCompact && <Row style={styles.button}>{button}</Row>}
-    </ListRow>
+    </StockItemRow>
   );
 }
 

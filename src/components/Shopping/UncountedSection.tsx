@@ -2,12 +2,10 @@ import { useState, type ReactElement } from 'react';
 import type { PlanSource } from '../../domain/planning/plannedDoses';
 import { listUncountedSupplements } from '../../domain/planning/shoppingList';
 import { UNCOUNTED_STOCK } from '../../domain/stock/stockCounts';
-import { getLatestRevision } from '../../domain/supplements/revisions';
 import type { Supplement } from '../../types/supplement.type';
-import { SupplementAvatar } from '../Artwork/SupplementAvatar';
 import { CardList } from '../Display/Card';
-import { ListRow } from '../Display/ListRow';
 import { Section } from '../Display/Section';
+import { StockItemRow } from '../Stock/StockItemRow';
 import { StockSheet } from '../Stock/StockSheet';
 
 /** The supplements that the list cannot cover. A row asks for the count. */
@@ -27,15 +25,9 @@ export function UncountedSection({
     <Section title="Not counted">
       <CardList>
         {supplements.map(supplement => (
-          <ListRow
+          <StockItemRow
             key={supplement.id}
-            leading={
-              <SupplementAvatar
-                form={getLatestRevision(supplement).form}
-                tint={supplement.tint}
-              />
-            }
-            title={supplement.name}
+            supplement={supplement}
             subtitle="Count it to see when it runs out"
             onPress={() => setCountedSupplement(supplement)}
           />
