@@ -7,6 +7,8 @@ import { FindingSheet } from './FindingSheet';
 
 interface FindingListProps {
   findings: readonly SafetyFinding[];
+  /** The supplement whose own screen shows the list. Rows do not name it, and sheets do not link to it. */
+  supplementId?: string;
   /** True for the findings of an unsaved change, which can be read but not answered. */
   isPreview?: boolean;
   /** A longer list shows this many rows until it is expanded. */
@@ -16,6 +18,7 @@ interface FindingListProps {
 /** A card of findings, each of which opens its sheet. Renders nothing when there are none. */
 export function FindingList({
   findings,
+  supplementId,
   isPreview = false,
   collapsedCount = Infinity,
 }: FindingListProps): ReactElement | null {
@@ -35,6 +38,7 @@ export function FindingList({
             <FindingRow
               key={finding.id}
               finding={finding}
+              supplementId={supplementId}
               onPress={() => setSelectedId(finding.id)}
             />
           ))}
@@ -48,6 +52,7 @@ export function FindingList({
       {selectedFinding && (
         <FindingSheet
           finding={selectedFinding}
+          supplementId={supplementId}
           isPreview={isPreview}
           onClose={() => setSelectedId(null)}
         />

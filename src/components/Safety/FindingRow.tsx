@@ -3,6 +3,7 @@ import {
   describeAcknowledgment,
   describeUnnamedProducts,
 } from '../../helpers/safety/finding.helper';
+import { formatProductNames } from '../../helpers/safety/medicine.helper';
 import { insertNonBreakingSpaces } from '../../helpers/text.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useFindingText } from '../../hooks/safety/useFindingText';
@@ -13,16 +14,36 @@ import { IconTile } from '../Display/IconTile';
 import { ListRow } from '../Display/ListRow';
 import { getFindingStyle } from './findingStyles';
 
+/** "With Multivitamin". Null when `finding` concerns no product but `supplementId`. */
+function describeOtherProducts(
+  { portions }: SafetyFinding,
+  supplementId: string,
+): string | null {
+  const otherPortions = portions.filter(
+    ({ supplement }) => supplement.id !== supplementId,
+  );
+  return otherPortions.length > 0
+    ? `With ${formatProductNames(otherPortions)}`
+    : null;
+}
+
+interface FindingRowProps {
+  finding: SafetyFinding;
+  supplementId?: string;
+  onPress: () => void;
+}
+
 export function FindingRow({
   finding,
+  supplementId,
   onPress,
-}: {
-  finding: SafetyFinding;
-  onPress: () => void;
-}): ReactElement {
+}: FindingRowProps): ReactElement {
   const today = useAppSelector(selectToday);
   const { title, summary } = useFindingText(finding);
-  const productsText = describeUnnamedProducts(finding, title);
+  const productsText =
+    supplementId === undefined
+      ? describeUnnamedProducts(finding, title)
+      : describeOtherProducts(finding, supplementId);
   const { acknowledgment } = finding;
   return (
     <ListRow

@@ -22,12 +22,14 @@ import { FindingArtwork } from './FindingArtwork';
 
 interface FindingSheetProps {
   finding: SafetyFinding;
+  supplementId?: string;
   isPreview: boolean;
   onClose: () => void;
 }
 
 function FindingProducts({
   finding,
+  supplementId,
   isPreview,
   onClose,
 }: FindingSheetProps): ReactElement {
@@ -41,7 +43,10 @@ function FindingProducts({
     <CardList>
       {finding.portions.map((portion, index) => {
         const { supplement, revision } = portion;
-        const canOpen = !isPreview && supplement.archivedAt === null;
+        const canOpen =
+          !isPreview &&
+          supplement.archivedAt === null &&
+          supplement.id !== supplementId;
         return (
           <ListRow
             key={index}
@@ -91,7 +96,7 @@ export function FindingSheet(props: FindingSheetProps): ReactElement {
         <Banner
           tone="info"
           title="Also good to know"
-          message={sideNotes.join('\n')}
+          message={sideNotes.join('\n\n')}
         />
       )}
       <Caption align="center">Source: {sources.join('; ')}</Caption>

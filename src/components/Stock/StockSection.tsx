@@ -9,6 +9,7 @@ import type { Supplement } from '../../types/supplement.type';
 import { CardList } from '../Display/Card';
 import { IconTile } from '../Display/IconTile';
 import { ListRow } from '../Display/ListRow';
+import { Section } from '../Display/Section';
 import { StockSheet, type StockSheetMode } from './StockSheet';
 import { StockSummary } from './StockSummary';
 
@@ -27,7 +28,7 @@ export function StockSection({
   );
   const [sheetMode, setSheetMode] = useState<StockSheetMode | null>(null);
   return (
-    <>
+    <Section title="Stock">
       {input && forecast ? (
         <StockSummary
           input={input}
@@ -53,6 +54,6 @@ export function StockSection({
           onClose={() => setSheetMode(null)}
         />
       )}
-    </>
+    </Section>
   );
 }

@@ -50,9 +50,9 @@ export function StockSummary({
       <Column>
         <Row wraps>
           <Column minWidth={140}>
-            <Caption color="onSummarySecondary">
-              {hasForecast ? unitsText : 'Stock'}
-            </Caption>
+            {hasForecast && (
+              <Caption color="onSummarySecondary">{unitsText}</Caption>
+            )}
             <AppText
               variant="heading"
               color={forecast.isLow ? 'summaryAmber' : 'onSummary'}

@@ -23,6 +23,7 @@ export function SafetySection({
     <Section title="Safety check">
       <FindingList
         findings={[...openFindings, ...otherFindings]}
+        supplementId={supplement.id}
         collapsedCount={Math.max(openFindings.length, MIN_COLLAPSED_COUNT)}
       />
     </Section>

@@ -3,7 +3,6 @@ import { listSupplementTips } from '../../domain/safety/timing/productTips';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { selectPlan } from '../../store/selectors/planSelectors';
 import type { Supplement } from '../../types/supplement.type';
-import { Caption } from '../Display/AppText';
 import { Section } from '../Display/Section';
 import { TipBanner } from '../Dose/TipBanner';
 import { describeRuleTip } from '../Dose/tipText';
@@ -14,13 +13,16 @@ export function TipsSection({
   supplement,
 }: {
   supplement: Supplement;
-}): ReactElement {
+}): ReactElement | null {
   const plan = useAppSelector(selectPlan);
   const tips = useMemo(
     () => listSupplementTips(supplement, plan),
     [supplement, plan],
   );
   const [isExpanded, setIsExpanded] = useState(false);
+  if (tips.length === 0) {
+    return null;
+  }
   const toggleAction = {
     label: isExpanded ? 'Show fewer' : `Show all ${tips.length}`,
     onPress: () => setIsExpanded(!isExpanded),
@@ -33,11 +35,6 @@ export function TipsSection({
       {(isExpanded ? tips : tips.slice(0, COLLAPSED_TIP_COUNT)).map(tip => (
         <TipBanner key={tip.rule.id} {...describeRuleTip(tip)} />
       ))}
-      <Caption>
-        {tips.length === 0 && 'There are no timing tips for this one. '}No
-        warning doesn’t mean safe: a pharmacist can check what Vitasprig
-        doesn’t.
-      </Caption>
     </Section>
   );
 }

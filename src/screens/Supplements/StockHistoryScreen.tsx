@@ -3,6 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../components/Controls/Button';
 import { CardSegment } from '../../components/Display/Card';
 import { IconTile } from '../../components/Display/IconTile';
+import { SectionHeader } from '../../components/Display/Section';
 import { EmptyState } from '../../components/Feedback/EmptyState';
 import { HistoryLoadState } from '../../components/Feedback/HistoryLoadState';
 import { Column } from '../../components/Layout/Flex';
@@ -64,6 +65,9 @@ export function StockHistoryScreen({
             <StockEventRow entry={item} today={today} />
           </CardSegment>
         )}
+        ListHeaderComponent={
+          supplement && <SectionHeader title={supplement.name} />
+        }
         ListEmptyComponent={
           isLoaded ? (
             <EmptyState

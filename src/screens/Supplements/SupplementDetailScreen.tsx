@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Controls/Button';
 import { IconButton } from '../../components/Controls/IconButton';
-import { AppText } from '../../components/Display/AppText';
+import { AppText, Caption } from '../../components/Display/AppText';
 import { Card } from '../../components/Display/Card';
 import { Section } from '../../components/Display/Section';
 import { ExtraDoseSheet } from '../../components/Dose/ExtraDoseSheet';
@@ -95,6 +95,10 @@ export function SupplementDetailScreen({
           </Card>
         </Section>
       )}
+      <Caption align="center">
+        No warning doesn’t mean safe: a pharmacist can check what Vitasprig
+        doesn’t.
+      </Caption>
       <DeleteSupplementButton
         supplement={supplement}
         onDeleted={navigation.popToTop}
