@@ -46,3 +46,15 @@ test('every choice of the profile step and Continue are reachable', async ({
     getControl(page, 'button', 'Continue'),
   ]);
 });
+
+test('the checkbox that enables Continue needs no scrolling', async ({
+  page,
+}) => {
+  await openApp(page, 'scenario=first-launch');
+
+  await pressButtons(page, 'Get started');
+
+  await expect(getControl(page, 'checkbox', 'I understand')).toBeInViewport({
+    ratio: 1,
+  });
+});

@@ -40,24 +40,26 @@ export function OnboardingDisclaimerScreen({
       title="Before you start"
       introduction={DISCLAIMER}
       footer={
-        <Button
-          label="Continue"
-          isDisabled={!isAccepted}
-          onPress={() => navigation.navigate('OnboardingProfile')}
-        />
+        <>
+          <CardList>
+            <ListRow
+              role="checkbox"
+              aria-checked={isAccepted}
+              leading={<CheckMark isChecked={isAccepted} />}
+              title="I understand that this is not medical advice"
+              trailing={null}
+              onPress={() => setIsAccepted(!isAccepted)}
+            />
+          </CardList>
+          <Button
+            label="Continue"
+            isDisabled={!isAccepted}
+            onPress={() => navigation.navigate('OnboardingProfile')}
+          />
+        </>
       }
     >
       <FeatureList features={LIMITATIONS} />
-      <CardList>
-        <ListRow
-          role="checkbox"
-          aria-checked={isAccepted}
-          leading={<CheckMark isChecked={isAccepted} />}
-          title="I understand that this is not medical advice"
-          trailing={null}
-          onPress={() => setIsAccepted(!isAccepted)}
-        />
-      </CardList>
     </OnboardingStep>
   );
 }
