@@ -58,3 +58,47 @@ test('the checkbox that enables Continue needs no scrolling', async ({
     ratio: 1,
   });
 });
+
+test('a sheet over the scanner doubles its text', async ({ page }) => {
+  await openApp(page, 'scenario=no-supplements&barcode=');
+
+  await pressButtons(
+    page,
+    'Add a supplement',
+    'Scan barcode',
+    'Type the number instead',
+  );
+
+  await expect(page.getByText('Barcode number')).toHaveCSS('font-size', '26px');
+});
+
+test.describe('on a regular phone', () => {
+  test.use({ viewport: { width: 390, height: 844 } });
+
+  test('an empty Today shows its whole button above the tab bar', async ({
+    page,
+  }) => {
+    await openApp(page, 'scenario=no-supplements');
+
+    const label = (await page
+      .getByText('Add a supplement')
+      .first()
+      .boundingBox())!;
+    const tab = (await getControl(page, 'tab', 'Today').boundingBox())!;
+    expect(label.y + label.height).toBeLessThan(tab.y);
+  });
+
+  test('the report’s two buttons share a line', async ({ page }) => {
+    await openApp(page, 'scenario=no-supplements');
+
+    await pressButtons(page, 'Settings', 'Report for your doctor');
+
+    const preview = (await getControl(
+      page,
+      'button',
+      'Preview',
+    ).boundingBox())!;
+    const share = (await getControl(page, 'button', 'Share').boundingBox())!;
+    expect(share.y).toBe(preview.y);
+  });
+});

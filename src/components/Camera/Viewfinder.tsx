@@ -17,6 +17,8 @@ interface ViewfinderProps {
   footer: ReactNode;
   /** Replaces `footer` while the camera cannot be used. */
   fallbackFooter: ReactNode;
+  /** Sheets, which inside `footer` would inherit its limited text size. */
+  children?: ReactNode;
 }
 
 /** A whole screen: the live preview with its guide and torch, or the reason why there is none. */
@@ -28,6 +30,7 @@ export function Viewfinder({
   notice,
   footer,
   fallbackFooter,
+  children,
 }: ViewfinderProps): ReactElement {
   const { CameraView } = useServices();
   if (status !== 'granted' && status !== 'requesting') {
@@ -36,6 +39,7 @@ export function Viewfinder({
         <CameraAccessState status={status} onRetry={requestAccess}>
           {notice}
         </CameraAccessState>
+        {children}
       </CameraLayout>
     );
   }
@@ -59,6 +63,7 @@ export function Viewfinder({
       footer={footer}
     >
       <FramingGuide {...guide}>{notice}</FramingGuide>
+      {children}
     </CameraLayout>
   );
 }

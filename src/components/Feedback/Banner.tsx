@@ -4,6 +4,7 @@ import { applyOpacity, TONES, type Tone } from '../../constants/colors';
 import { RADII, SPACING } from '../../constants/dimensions';
 import { insertNonBreakingSpaces } from '../../helpers/text.helper';
 import { useAnnouncement } from '../../hooks/appearance/useAnnouncement';
+import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
 import { useTheme } from '../../hooks/appearance/useTheme';
 import { PressableArea } from '../Controls/PressableArea';
 import { AppText } from '../Display/AppText';
@@ -32,6 +33,7 @@ export function Banner({
   children,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   const { foreground, background } = TONES[tone];
   const isAlert = tone === 'danger' && !onPress;
   useAnnouncement(isAlert ? title : undefined);
@@ -45,7 +47,7 @@ export function Banner({
   ];
   const content = (
     <>
-      <Icon name={icon} color={foreground} />
+      {!isCompact && <Icon name={icon} color={foreground} />}
       <Column fills>
         {title !== undefined && (
           <AppText variant="bodyStrong" color={foreground}>

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
+import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
 import { CenteredColumn, Column } from '../Layout/Flex';
 import { CenteredMessage, type CenteredMessageProps } from './CenteredMessage';
 
@@ -15,10 +16,11 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  const isCompact = useIsCompactLayout();
   return (
     <CenteredColumn gap="md" align="center" style={styles.container}>
-      {illustration}
-      <Column style={styles.text}>
+      {!isCompact && illustration}
+      <Column style={[styles.text, !isCompact && styles.inset]}>
         <CenteredMessage title={title} message={message} />
       </Column>
       {children}
@@ -28,5 +30,6 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { paddingVertical: SPACING.md },
-  text: { alignSelf: 'stretch', paddingHorizontal: SPACING.md },
+  text: { alignSelf: 'stretch' },
+  inset: { paddingHorizontal: SPACING.md },
 });

@@ -5,6 +5,7 @@ import { createId } from '../../helpers/id.helper';
 import { formatMedicineName } from '../../helpers/safety/medicine.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
 import { useMedicineSearch } from '../../hooks/safety/useMedicineSearch';
 import { selectMedicines } from '../../store/selectors/profileSelectors';
 import {
@@ -17,13 +18,14 @@ import { CardList } from '../Display/Card';
 import { Icon } from '../Display/Icon';
 import { IconTile } from '../Display/IconTile';
 import { ListRow } from '../Display/ListRow';
-import { Section, SectionHeader } from '../Display/Section';
+import { Section } from '../Display/Section';
 import { MedicineIcon } from './MedicineIcon';
 
 const MAX_RESULT_COUNT = 20;
 
 export function MedicineResults({ query }: { query: string }): ReactElement {
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
   const medicines = useAppSelector(selectMedicines);
   const { kind, matches, isKnownName } = useMedicineSearch(query);
   const highlightWords = splitWords(query);
@@ -40,39 +42,41 @@ export function MedicineResults({ query }: { query: string }): ReactElement {
         times: [],
       },
     );
+  const matchList = matches.length > 0 && (
+    <CardList>
+      {matches.slice(0, MAX_RESULT_COUNT).map(match => (
+        <ListRow
+          key={match.name}
+          leading={<IconTile icon="prescription" />}
+          title={
+            <HighlightedText
+              text={formatMedicineName(match)}
+              words={highlightWords}
+            />
+          }
+          subtitle={
+            match.alias && (
+              <HighlightedText text={match.alias} words={highlightWords} />
+            )
+          }
+          trailing={
+            findMedicineByName(medicines, match) ? (
+              <Badge label="Added" tone="action" icon="check" />
+            ) : (
+              !isCompact && <Icon name="plus-circle-outline" size={26} />
+            )
+          }
+          onPress={() => openMedicine(match)}
+        />
+      ))}
+    </CardList>
+  );
   return (
     <>
-      {kind === 'corrected' && matches.length > 0 && (
-        <SectionHeader title="Did you mean" />
-      )}
-      {matches.length > 0 && (
-        <CardList>
-          {matches.slice(0, MAX_RESULT_COUNT).map(match => (
-            <ListRow
-              key={match.name}
-              leading={<IconTile icon="prescription" />}
-              title={
-                <HighlightedText
-                  text={formatMedicineName(match)}
-                  words={highlightWords}
-                />
-              }
-              subtitle={
-                match.alias && (
-                  <HighlightedText text={match.alias} words={highlightWords} />
-                )
-              }
-              trailing={
-                findMedicineByName(medicines, match) ? (
-                  <Badge label="Added" tone="action" icon="check" />
-                ) : (
-                  <Icon name="plus-circle-outline" size={26} />
-                )
-              }
-              onPress={() => openMedicine(match)}
-            />
-          ))}
-        </CardList>
+      {matchList && kind === 'corrected' ? (
+        <Section title="Did you mean">{matchList}</Section>
+      ) : (
+        matchList
       )}
       {kind !== 'pending' && !isKnownName && (
         <Section title="Not in the list?">

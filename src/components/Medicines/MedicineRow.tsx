@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   concernsMedicine,
   groupFindings,
@@ -74,7 +75,9 @@ export function MedicineRow({
       trailing={badge && !isCompact ? badge : undefined}
       onPress={() => navigation.navigate('Medicine', medicine)}
     >
-      {isCompact && <Row>{badge}</Row>}
+      {isCompact && badge && <Row style={styles.badge}>{badge}</Row>}
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ badge: { marginTop: 4 } });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { formatTime } from '../../helpers/date.helper';
+import { insertNonBreakingSpaces } from '../../helpers/text.helper';
 import { useLocale } from '../../hooks/app/useLocale';
 import { useServices } from '../../hooks/app/useServices';
 import { Button } from '../Controls/Button';
@@ -67,7 +68,8 @@ export function ReminderOfferStep({
               Time for your supplements
             </AppText>
             <Caption color="onSummarySecondary">
-              2 doses planned for {formatTime('08:00', locale)}
+              2 doses planned for{' '}
+              {insertNonBreakingSpaces(formatTime('08:00', locale))}
             </Caption>
           </Column>
         </Row>

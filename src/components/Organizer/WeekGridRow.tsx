@@ -12,6 +12,7 @@ import {
 } from '../../helpers/organizer.helper';
 import { formatStockUnits } from '../../helpers/supplement.helper';
 import { useLocale } from '../../hooks/app/useLocale';
+import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
 import { createStylesHook } from '../../hooks/appearance/useTheme';
 import type { DateRange, Decimal } from '../../types/primitive.type';
 import { DoseFormArtwork } from '../Artwork/DoseFormArtwork';
@@ -66,6 +67,7 @@ export function WeekGridRow({ row }: { row: WeekRow }): ReactElement {
   const { supplement, cells, units, shortage } = row;
   const styles = useStyles();
   const locale = useLocale();
+  const isCompact = useIsCompactLayout();
   const cellTexts = cells
     .filter(cell => !isZero(cell.units))
     .map(
@@ -74,11 +76,13 @@ export function WeekGridRow({ row }: { row: WeekRow }): ReactElement {
   return (
     <Column gap="xs" style={styles.row}>
       <Row>
-        <DoseFormArtwork
-          form={getLatestRevision(supplement).form}
-          tint={supplement.tint}
-          size={28}
-        />
+        {!isCompact && (
+          <DoseFormArtwork
+            form={getLatestRevision(supplement).form}
+            tint={supplement.tint}
+            size={28}
+          />
+        )}
         <Column fills>
           <AppText variant="bodyStrong">{supplement.name}</AppText>
           <SpacedRow>

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppDispatch } from '../../hooks/app/useAppStore';
 import { useServices } from '../../hooks/app/useServices';
@@ -11,8 +12,6 @@ import { Banner } from '../Feedback/Banner';
 import { TaskProgress } from '../Feedback/TaskProgress';
 import { Column, Row } from '../Layout/Flex';
 import { ShareFailedBanner } from './ShareFailedBanner';
-
-const MIN_BUTTON_WIDTH = 150;
 
 type ReportAction = 'preview' | 'share';
 
@@ -65,7 +64,7 @@ export function ReportActions({
       )}
       {sharing.status === 'failed' && <ShareFailedBanner />}
       <Row wraps rowGap="xs">
-        <Column minWidth={MIN_BUTTON_WIDTH}>
+        <Column style={styles.button}>
           <Button
             variant="tonal"
             icon="eye-outline"
@@ -75,7 +74,7 @@ export function ReportActions({
             onPress={() => runAction('preview')}
           />
         </Column>
-        <Column minWidth={MIN_BUTTON_WIDTH}>
+        <Column style={styles.button}>
           <Button
             icon="export-variant"
             label="Share"
@@ -88,3 +87,8 @@ export function ReportActions({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Not `minWidth`, which doubles with the text size: a footer's text grows only to 125%.
+  button: { flexBasis: 150, flexGrow: 1 },
+});

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSheetTransition } from '../../hooks/appearance/useSheetTransition';
+import { LimitedFontScale } from '../Display/AppText';
 import { SheetPanel } from './SheetPanel';
 
 export interface SheetProps extends PropsWithChildren {
@@ -40,7 +41,7 @@ export function Sheet({
         <SheetPanel
           transition={transition}
           height={isFullHeight ? '100%' : undefined}
-          footer={footer}
+          footer={footer && <LimitedFontScale>{footer}</LimitedFontScale>}
         >
           {children}
         </SheetPanel>

@@ -33,15 +33,6 @@ export function BarcodeScanScreen(): ReactElement {
         label="Type the number instead"
         onPress={() => setIsTyping(true)}
       />
-      {isTyping && (
-        <BarcodeSheet
-          onSubmit={setBarcode}
-          onClose={() => setIsTyping(false)}
-        />
-      )}
-      {refill && (
-        <ScanRefillSheet {...refill} onClose={() => setRefill(null)} />
-      )}
     </>
   );
   return (
@@ -57,6 +48,17 @@ export function BarcodeScanScreen(): ReactElement {
       }
       footer={footer}
       fallbackFooter={footer}
-    />
+    >
+      {' '}
+      {isTyping && (
+        <BarcodeSheet
+          onSubmit={setBarcode}
+          onClose={() => setIsTyping(false)}
+        />
+      )}
+      {refill && (
+        <ScanRefillSheet {...refill} onClose={() => setRefill(null)} />
+      )}
+    </Viewfinder>
   );
 }

@@ -6,6 +6,7 @@ import { AppText } from '../../components/Display/AppText';
 import { Badge } from '../../components/Display/Badge';
 import { CenteredColumn, Column, Row } from '../../components/Layout/Flex';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
+import { useFontScale } from '../../hooks/appearance/useFontScale';
 import { useRestore } from '../../hooks/backup/useRestore';
 import type { ScreenProps } from '../../types/navigation.type';
 
@@ -13,6 +14,7 @@ export function WelcomeScreen({
   navigation,
 }: ScreenProps<'Welcome'>): ReactElement {
   const restore = useRestore();
+  const fontScale = useFontScale();
   return (
     <ScrollScreen
       footer={
@@ -30,7 +32,7 @@ export function WelcomeScreen({
       }
     >
       <CenteredColumn gap="lg">
-        <BrandIllustration maxSize={330} />
+        <BrandIllustration maxSize={330 / Math.max(1, fontScale)} />
         <Column gap="xs">
           <AppText role="heading" variant="display" align="center">
             Vitasprig

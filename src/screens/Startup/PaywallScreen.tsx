@@ -13,6 +13,7 @@ import { CenteredColumn, Column } from '../../components/Layout/Flex';
 import { ScrollScreen } from '../../components/Layout/ScrollScreen';
 import { PurchaseControls } from '../../components/Paywall/PurchaseControls';
 import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
 
 const FEATURES: Feature[] = [
   {
@@ -39,10 +40,11 @@ const FEATURES: Feature[] = [
 
 export function PaywallScreen(): ReactElement {
   const hasData = useAppSelector(state => state.profile !== null);
+  const isCompact = useIsCompactLayout();
   return (
     <ScrollScreen footer={<PurchaseControls />}>
       <CenteredColumn gap="card">
-        {!hasData && <BrandIllustration maxSize={210} />}
+        {!hasData && !isCompact && <BrandIllustration maxSize={210} />}
         <Column>
           <AppText variant="button" color="action" align="center">
             Vitasprig
