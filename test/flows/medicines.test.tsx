@@ -54,6 +54,21 @@ describe('adding a medicine', () => {
     expect(getControl('button', 'Heart pill')).toHaveTextContent(/Not checked/);
   });
 
+  it.each([
+    ['Warfarin', 'Warfarin', /whether a supplement comes too close/],
+    ['Heart pill', 'Add “Heart pill”', /^Optional. Times go in your report/],
+  ])(
+    'says what the times of %s are used for',
+    async (query, result, expected) => {
+      await renderApp();
+      await searchMedicine(query);
+
+      await pressButtons(result);
+
+      expect(screen.getByText(expected)).toBeOnTheScreen();
+    },
+  );
+
   it('does not offer a known name as an unknown medicine', async () => {
     await renderApp();
 

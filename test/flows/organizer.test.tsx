@@ -164,6 +164,15 @@ describe('a trip', () => {
     expect(screen.queryByRole('checkbox')).toBeNull();
   });
 
+  it('says so on its button once everything at home is paused', async () => {
+    await openTrip([buildSupplement({ name: 'Zinc' })]);
+    await pressControl('checkbox', 'Zinc');
+
+    await pressButtons('Pause the 1 that stays at home');
+
+    expect(getControl('button', 'Paused for the trip')).toBeDisabled();
+  });
+
   it('removes the pause of a product that is packed after all', async () => {
     await openTrip([buildSupplement({ name: 'Zinc' })]);
     await pressControl('checkbox', 'Zinc');

@@ -5,6 +5,12 @@ import { fillField, getControl, pressButtons } from '../userActions';
 
 const createUnsettledPromise = () => new Promise<never>(() => undefined);
 
+it('lists the medicine check among the features', async () => {
+  await launchApp(await createTestServices({ purchaseOutcome: 'unlocked' }));
+
+  expect(screen.getByText('Limit and medicine checks')).toBeOnTheScreen();
+});
+
 describe('the price', () => {
   it('is announced as loading until the store responds', async () => {
     const services = await createTestServices({ purchaseOutcome: 'unlocked' });

@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { renderApp } from '../renderApp';
 import {
   fillField,
@@ -34,3 +35,11 @@ it.each(['', 'delete', 'DELET'])(
     expect(getControl('button', 'Delete everything')).toBeDisabled();
   },
 );
+
+it('says that deleting all data removes the medicine list', async () => {
+  await renderApp();
+
+  await pressButtons('Settings', 'Delete all data');
+
+  expect(screen.getByText(/^This removes .*medicine list/)).toBeOnTheScreen();
+});

@@ -40,7 +40,7 @@ function DeleteAllSheet({
       icon="trash-can-outline"
       tone="danger"
       title="Delete all data?"
-      message={`This removes your profile, ${supplements} and all history from this phone. It can’t be undone. Your purchase is kept.`}
+      message={`This removes your profile, medicine list, ${supplements} and all history from this phone. It can’t be undone. Your purchase is kept.`}
       isDismissible={task.status !== 'running'}
       onClose={onClose}
     >

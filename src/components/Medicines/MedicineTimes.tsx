@@ -13,8 +13,11 @@ import { TimeField } from '../Form/TimeField';
 
 export function MedicineTimes({
   control,
+  isChecked,
 }: {
   control: Control<MedicineValues>;
+  /** False when the safety check does not cover the medicine. */
+  isChecked: boolean;
 }): ReactElement {
   const { fields, append, remove } = useFieldArray({ control, name: 'times' });
   const rows = useWatch({ control, name: 'times' });
@@ -46,8 +49,11 @@ export function MedicineTimes({
           />
         ))}
         <Caption>
-          Optional. Times show whether a supplement comes too close. Medicines
-          get no reminders and aren’t logged.
+          Optional.{' '}
+          {isChecked
+            ? 'Times show whether a supplement comes too close.'
+            : 'Times go in your report.'}{' '}
+          Medicines get no reminders and aren’t logged.
         </Caption>
       </Card>
     </Section>

@@ -5,6 +5,7 @@ import {
   type TripPlan,
 } from '../../domain/planning/tripPlan';
 import { describeResumption } from '../../helpers/pause.helper';
+import { formatCount } from '../../helpers/text.helper';
 import { usePauseActions } from '../../hooks/planning/usePauseActions';
 import type { LocalDate } from '../../types/primitive.type';
 import { Button } from '../Controls/Button';
@@ -20,6 +21,18 @@ function describeHomeItems(plan: TripPlan, today: LocalDate): string {
     : 'Each resumes when its own pause ends.';
 }
 
+function getButtonLabel(
+  { homeItems }: TripPlan,
+  unpausedCount: number,
+): string {
+  if (unpausedCount > 0) {
+    return `Pause the ${formatCount(unpausedCount, 'that stays', 'that stay')} at home`;
+  }
+  return homeItems.length > 0
+    ? 'Paused for the trip'
+    : 'Pause what stays at home';
+}
+
 /** Pauses what stays at home. It has the same controls in every state, so that the list above keeps its height. */
 export function TripFooter({
   plan,
@@ -30,13 +43,11 @@ export function TripFooter({
 }): ReactElement {
   const { pauseWithUndo } = usePauseActions();
   const ids = listItemIds(plan.homeItems.filter(({ isPaused }) => !isPaused));
-  const subject =
-    ids.length === 1 ? 'the 1 that stays' : `the ${ids.length} that stay`;
   return (
     <>
       <Caption align="center">{describeHomeItems(plan, today)}</Caption>
       <Button
-        label={`Pause ${ids.length === 0 ? 'what stays' : subject} at home`}
+        label={getButtonLabel(plan, ids.length)}
         isDisabled={ids.length === 0}
         onPress={() =>
           pauseWithUndo(ids, plan.range, `${ids.length} paused for the trip`)

@@ -11,6 +11,7 @@ import { StackHeader } from '../../components/Layout/StackHeader';
 import { MedicineFindings } from '../../components/Medicines/MedicineFindings';
 import { MedicineIcon } from '../../components/Medicines/MedicineIcon';
 import { MedicineTimes } from '../../components/Medicines/MedicineTimes';
+import { getMedicineCoverage } from '../../domain/safety/medicines/knownMedicines';
 import {
   applyMedicineValues,
   medicineFormSchema,
@@ -102,7 +103,10 @@ export function MedicineScreen({
           </Column>
         </Row>
       </SummaryCard>
-      <MedicineTimes control={control} />
+      <MedicineTimes
+        control={control}
+        isChecked={getMedicineCoverage(medicine) === 'checked'}
+      />
       <MedicineFindings medicine={draft} isSaved={isSaved} />
       {isListed && !isFinished && (
         <Button

@@ -18,7 +18,7 @@ import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
 const FEATURES: Feature[] = [
   {
     icon: 'shield-check-outline',
-    title: 'Upper-limit checks',
+    title: 'Limit and medicine checks',
     subtitle: 'Across everything you take',
   },
   {
