@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useAnnouncement } from '../../hooks/appearance/useAnnouncement';
-import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
+import { useEffectiveWidth } from '../../hooks/appearance/useFontScale';
 import { useOpenProduct } from '../../hooks/products/useOpenProduct';
 import type { Gtin, ProductSummary } from '../../types/product.type';
 import { Button } from '../Controls/Button';
@@ -13,6 +13,8 @@ import { ProductRow } from '../Products/ProductRow';
 
 /** Of the window's height. It leaves room for the viewfinder. */
 const MAX_LIST_HEIGHT_SHARE = 0.3;
+/** A narrower row needs the width of the badge for the name. */
+const MIN_BADGE_ROW_WIDTH = 350;
 
 export function FoundProduct({
   product,
@@ -22,7 +24,7 @@ export function FoundProduct({
   barcode: Gtin;
 }): ReactElement {
   const openProduct = useOpenProduct();
-  const isCompact = useIsCompactLayout();
+  const hasBadge = useEffectiveWidth() >= MIN_BADGE_ROW_WIDTH;
   useAnnouncement(`Found ${product.brand} ${product.name}`);
   return (
     <>
@@ -30,7 +32,7 @@ export function FoundProduct({
         product={product}
         showsPackSize
         trailing={
-          !isCompact && <Badge tone="action" icon="check" label="Found" />
+          hasBadge && <Badge tone="action" icon="check" label="Found" />
         }
       />
       <Button label="Add this" onPress={() => openProduct(product, barcode)} />

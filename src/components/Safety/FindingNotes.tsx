@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { formatExcessNames } from '../../helpers/limit.helper';
 import { describeFinding } from '../../helpers/safety/finding.helper';
+import { insertNonBreakingSpaces } from '../../helpers/text.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import { selectToday } from '../../store/selectors/baseSelectors';
@@ -26,7 +27,7 @@ function FooterNote({
         size={16}
       />
       <Caption variant="captionStrong" color={color} numberOfLines={2}>
-        {text}
+        {insertNonBreakingSpaces(text)}
       </Caption>
     </Row>
   );

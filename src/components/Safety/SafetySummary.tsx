@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import type { FindingGroups } from '../../domain/safety/findings/findingQueries';
-import { formatCount } from '../../helpers/text.helper';
+import {
+  formatCount,
+  insertNonBreakingSpaces,
+} from '../../helpers/text.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { selectPlan } from '../../store/selectors/planSelectors';
 import { selectMedicines } from '../../store/selectors/profileSelectors';
@@ -40,7 +43,7 @@ export function SafetySummary({
         {formatCount(productCount, 'supplement')} and{' '}
         {medicineCount === 0
           ? 'no medicines'
-          : formatCount(medicineCount, 'medicine')}
+          : insertNonBreakingSpaces(formatCount(medicineCount, 'medicine'))}
       </Caption>
     </SummaryCard>
   );

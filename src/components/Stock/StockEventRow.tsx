@@ -7,6 +7,7 @@ import {
   formatRelativeDate,
 } from '../../helpers/date.helper';
 import { formatNumber, formatUnits } from '../../helpers/number.helper';
+import { insertNonBreakingSpaces } from '../../helpers/text.helper';
 import { useLocale } from '../../hooks/app/useLocale';
 import type { LocalDate } from '../../types/primitive.type';
 import type { LocaleSettings } from '../../types/services.type';
@@ -58,12 +59,12 @@ export function StockEventRow({
   return (
     <ListRow
       leading={<IconTile {...REASON_STYLES[reason]} />}
-      title={describeEntry(entry, locale)}
-      subtitle={
+      title={insertNonBreakingSpaces(describeEntry(entry, locale))}
+      subtitle={insertNonBreakingSpaces(
         startDate === date
           ? startText
-          : `${startText} to ${formatDateInSentence(date, today)}`
-      }
+          : `${startText} to ${formatDateInSentence(date, today)}`,
+      )}
       value={
         reason === 'refill' || reason === 'dose'
           ? `${formatNumber(resultingUnits, locale)} left`

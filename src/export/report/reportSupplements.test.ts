@@ -32,6 +32,12 @@ describe('the supplement table of the report', () => {
     );
   });
 
+  it('keeps an amount on the line of its unit', () => {
+    const supplements = [buildSingleNutrientSupplement('calcium', '500')];
+
+    expect(renderTestReport({ supplements })).toContain('Calcium 500\u00A0mg');
+  });
+
   it('lists every row of a long label', () => {
     const otherIngredients = ['Sage', 'Thyme', 'Basil', 'Mint'].map(name => ({
       name,

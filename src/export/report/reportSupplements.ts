@@ -17,7 +17,11 @@ import {
 import { formatNumber, formatUnits } from '../../helpers/number.helper';
 import { formatSchedulePattern } from '../../helpers/schedule.helper';
 import { describeLabelRows } from '../../helpers/supplement.helper';
-import { formatCount, formatPercent } from '../../helpers/text.helper';
+import {
+  formatCount,
+  formatPercent,
+  insertNonBreakingSpaces,
+} from '../../helpers/text.helper';
 import type { Dose } from '../../types/history.type';
 import type { DateRange, LocalDate } from '../../types/primitive.type';
 import type { Phase } from '../../types/schedule.type';
@@ -127,7 +131,9 @@ function renderPeriodRow(
   const { servingSize, servingUnitLabel } = revision;
   const labelRows = describeLabelRows(revision, format.locale);
   const label =
-    labelRows.length > 0 ? renderItems(labelRows, ';') : 'No amounts entered';
+    labelRows.length > 0
+      ? renderItems(labelRows.map(insertNonBreakingSpaces), ';')
+      : 'No amounts entered';
   const isLongLabel = labelRows.length > MAX_INLINE_LABEL_ROW_COUNT;
   const isRepeatedLabel =
     previousPeriod !== undefined &&
