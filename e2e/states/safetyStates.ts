@@ -32,6 +32,7 @@ export const SAFETY_SEQUENCES: Record<string, StateSequence> = {
     );
     await inspectState('medicine-gap');
     await pressButtons(page, 'Find better times');
+    await scrollToText(page, 'Your day after the change');
     await inspectState('planner');
     await pressButtons(
       page,

@@ -5,6 +5,7 @@ import {
   openApp,
   pickFile,
   pressButtons,
+  scrollToText,
   selectOption,
   unlockBackup,
 } from '../support/actions';
@@ -24,7 +25,7 @@ export const SETTINGS_SEQUENCES: Record<string, StateSequence> = {
     await inspectState('delete-all');
     await openApp(page, 'notifications=denied');
     await pressButtons(page, 'Settings');
-    await page.getByText('Tap to allow them').waitFor();
+    await scrollToText(page, 'Notifications are off');
     await inspectState('permission-denied');
   },
 
@@ -36,6 +37,7 @@ export const SETTINGS_SEQUENCES: Record<string, StateSequence> = {
     await pressButtons(page, 'Settings', 'Remind me again');
     await inspectState('follow-up');
     await selectOption(page, 'After 30 minutes');
+    await scrollToText(page, 'Reminders are blocked');
     await inspectState('channel-blocked');
   },
 
