@@ -1,13 +1,12 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
-import { AppText } from '../Display/AppText';
+import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
 import { CenteredColumn, Column } from '../Layout/Flex';
+import { CenteredMessage, type CenteredMessageProps } from './CenteredMessage';
 
-interface EmptyStateProps extends PropsWithChildren {
+interface EmptyStateProps extends PropsWithChildren<CenteredMessageProps> {
   illustration: ReactNode;
-  title: string;
-  message: string;
 }
 
 /** Centered in the space that the screen leaves. `children` say what to do next. */
@@ -17,16 +16,12 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  const isCompact = useIsCompactLayout();
   return (
     <CenteredColumn gap="md" align="center" style={styles.container}>
-      {illustration}
-      <Column gap="xs" style={styles.text}>
-        <AppText role="heading" variant="heading" align="center">
-          {title}
-        </AppText>
-        <AppText color="textSecondary" align="center">
-          {message}
-        </AppText>
+      {!isCompact && illustration}
+      <Column style={[styles.text, !isCompact && styles.inset]}>
+        <CenteredMessage title={title} message={message} />
       </Column>
       {children}
     </CenteredColumn>
@@ -35,5 +30,6 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { paddingVertical: SPACING.md },
-  text: { alignSelf: 'stretch', paddingHorizontal: SPACING.md },
+  text: { alignSelf: 'stretch' },
+  inset: { paddingHorizontal: SPACING.md },
 });
