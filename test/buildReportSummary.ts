@@ -7,13 +7,13 @@ import {
 } from '../src/domain/report/reportSummary';
 import { createReferenceLookup } from '../src/domain/safety/medicines/personalReferences';
 import type { DateRange } from '../src/types/primitive.type';
+import { DEFAULT_DATE } from './builders/supplementBuilders';
 import {
   buildAdherenceSource,
   buildHistory,
   buildProfile,
-  DEFAULT_DATE,
   type UserDataOptions,
-} from './builders';
+} from './builders/userDataBuilders';
 import { listTestFindings } from './safetyBuilders';
 
 /** Summarizes at noon on `DEFAULT_DATE`. By default the range is that date alone. */

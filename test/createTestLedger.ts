@@ -11,11 +11,10 @@ import {
 import type { DoseLog, Ledger } from '../src/types/history.type';
 import {
   buildClockReading,
-  buildDoseLog,
-  buildUserData,
   DEFAULT_DATE,
   type SupplementWithStock,
-} from './builders';
+} from './builders/supplementBuilders';
+import { buildDoseLog, buildUserData } from './builders/userDataBuilders';
 
 /** Applies the changes of one supplement on one date, and holds the resulting ledger. */
 export function createTestLedger(

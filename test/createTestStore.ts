@@ -35,11 +35,13 @@ import type {
 import type { UserData } from '../src/types/userData.type';
 import {
   buildClockReading,
-  buildUserData,
   DEFAULT_DATE,
   listSlotIds,
+} from './builders/supplementBuilders';
+import {
+  buildUserData,
   type UserDataOptions,
-} from './builders';
+} from './builders/userDataBuilders';
 
 export interface DeviceOptions extends UserDataOptions {
   date?: string;

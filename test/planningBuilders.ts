@@ -4,11 +4,11 @@ import type { Pause } from '../src/types/supplement.type';
 import {
   buildLaterPhase,
   buildSupplement,
-  buildUserData,
   DEFAULT_DATE,
   type SupplementOptions,
   type SupplementWithStock,
-} from './builders';
+} from './builders/supplementBuilders';
+import { buildUserData } from './builders/userDataBuilders';
 
 /** One scoop four times a day for five days, then one at 08:00. */
 export function buildLoadingCreatine(options: SupplementOptions = {}) {

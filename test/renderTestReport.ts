@@ -1,6 +1,6 @@
 import { US_LOCALE } from '../dev/fakes/locales';
 import { renderReportHtml } from '../src/export/report/reportHtml';
-import { buildDoseLog, buildProfile } from './builders';
+import { buildDoseLog, buildProfile } from './builders/userDataBuilders';
 import { buildReportSummary } from './buildReportSummary';
 
 export function renderTestReport(options) {

@@ -13,13 +13,15 @@ import type { Profile } from '../src/types/profile.type';
 import type { Supplement } from '../src/types/supplement.type';
 import {
   buildNutrientAmount,
-  buildProfile,
   buildSupplement,
   DEFAULT_DATE,
   type SupplementOptions,
   type SupplementWithStock,
+} from './builders/supplementBuilders';
+import {
+  buildProfile,
   type UserDataOptions,
-} from './builders';
+} from './builders/userDataBuilders';
 
 export function buildMedicine(name: string, times: string[] = []): Medicine {
   return { id: name, name, alias: null, times };

@@ -6,7 +6,7 @@ const FONT_SCALE_LITERAL = 'fontScale: 1,';
 /** Runs in the page before React loads. Sizes each text as React Native does at `fontScale`. */
 function installTextScaler(fontScale: number) {
   const TEXT_SELECTOR =
-    '[dir=auto], [dir=auto] [style*=font-size], input, textarea';
+    '[dir=auto], [dir=auto] [class*=r-fontSize], input, textarea';
   // Data attributes hold the scaled sizes, so the styles that React sets stay readable.
   const styleSheet = new CSSStyleSheet();
   styleSheet.replaceSync(`[data-font-size] {

@@ -21,7 +21,7 @@ const CPU_THROTTLING_RATE = 4;
 
 const measureButton = (page: Page, name: string, text?: string) =>
   measureResponse(page, () => pressButtons(page, name), { text });
-const measureTab = (page: Page, name: string, text: string) =>
+const measureTab = (page: Page, name: string, text?: string) =>
   measureResponse(page, () => openTab(page, name), { text });
 const measureText = (page: Page, tappedText: string, outcome: Outcome) =>
   measureResponse(
@@ -61,6 +61,8 @@ export async function measureDailyUse(page: Page) {
     'Supplements tab': await measureTab(page, 'Supplements', 'Shopping list'),
     'History tab': await measureTab(page, 'History', 'Upcoming'),
     'Previous month': await measureButton(page, 'Previous month'),
+    'Return to a tab': await measureTab(page, 'Supplements'),
+    'Tap the selected tab': await measureTab(page, 'Supplements'),
   };
 }
 

@@ -8,7 +8,9 @@ import {
 } from './measureFeatures';
 import { measureResponse } from './measureResponse';
 
-for (const scenario of ['sample', 'sixteen', 'large-dataset']) {
+const SCENARIOS = ['sample', 'sixteen', 'large-dataset', 'random&seed=7'];
+
+for (const scenario of SCENARIOS) {
   test(scenario, async ({ page }) => {
     await page.goto(`/?scenario=${scenario}`);
     await page.getByText('Streak').waitFor();

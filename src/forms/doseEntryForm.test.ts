@@ -1,4 +1,4 @@
-import { buildSupplement } from '../../test/builders';
+import { buildSupplement } from '../../test/builders/supplementBuilders';
 import { listScheduledDoses } from '../domain/doses/doses';
 import { resolveTakenAt } from './doseEntryForm';
 

@@ -1,5 +1,8 @@
 import { GERMAN_LOCALE, US_LOCALE } from '../../dev/fakes/locales';
-import { buildNutrientAmount, buildSupplement } from '../../test/builders';
+import {
+  buildNutrientAmount,
+  buildSupplement,
+} from '../../test/builders/supplementBuilders';
 import { CATALOG_ITEMS } from '../domain/catalog/catalog';
 import { createEditorSchema } from './editorForm';
 import {

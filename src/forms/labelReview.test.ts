@@ -1,4 +1,4 @@
-import { buildNutrientAmount } from '../../test/builders';
+import { buildNutrientAmount } from '../../test/builders/supplementBuilders';
 import { addAnswer, NO_LABEL_EDITS, reviewLabel } from './labelReview';
 
 const buildLabel = overrides => ({

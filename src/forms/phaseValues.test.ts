@@ -4,7 +4,7 @@ import {
   buildLaterPhase,
   buildSchedule,
   DEFAULT_DATE,
-} from '../../test/builders';
+} from '../../test/builders/supplementBuilders';
 import { listPhasePeriods } from '../domain/schedule/phases';
 import { sumUnits } from '../domain/schedule/schedule';
 import { removePhase } from './phaseValues';

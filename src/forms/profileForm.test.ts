@@ -1,4 +1,4 @@
-import { DEFAULT_DATE } from '../../test/builders';
+import { DEFAULT_DATE } from '../../test/builders/supplementBuilders';
 import { createProfileFormSchema } from './profileForm';
 
 function listErrorPaths(values) {

@@ -1,5 +1,8 @@
 import { US_LOCALE } from '../../dev/fakes/locales';
-import { buildNutrientAmount, buildSupplement } from '../../test/builders';
+import {
+  buildNutrientAmount,
+  buildSupplement,
+} from '../../test/builders/supplementBuilders';
 import { buildLoadingCreatine } from '../../test/planningBuilders';
 import { getCustomValues, getSupplementValues } from './editorValues';
 import { getQuantitiesInUnit } from './unitChange';

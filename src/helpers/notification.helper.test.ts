@@ -1,5 +1,5 @@
 import { US_LOCALE } from '../../dev/fakes/locales';
-import { buildSupplement } from '../../test/builders';
+import { buildSupplement } from '../../test/builders/supplementBuilders';
 import { listScheduledDoses } from '../domain/doses/doses';
 import {
   createLowStockNotification,

@@ -1,5 +1,5 @@
 import { US_LOCALE } from '../../dev/fakes/locales';
-import { buildProfile } from '../../test/builders';
+import { buildProfile } from '../../test/builders/userDataBuilders';
 import { getNutrient } from '../domain/nutrients/nutrients';
 import { listNutrientReferences } from '../domain/nutrients/referenceValues';
 import {

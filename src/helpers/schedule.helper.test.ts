@@ -1,5 +1,5 @@
 import { US_LOCALE } from '../../dev/fakes/locales';
-import { buildSchedule } from '../../test/builders';
+import { buildSchedule } from '../../test/builders/supplementBuilders';
 import { formatSchedulePattern } from './schedule.helper';
 
 describe('formatSchedulePattern', () => {

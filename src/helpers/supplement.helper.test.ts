@@ -1,5 +1,8 @@
 import { US_LOCALE } from '../../dev/fakes/locales';
-import { buildNutrientAmount, buildSupplement } from '../../test/builders';
+import {
+  buildNutrientAmount,
+  buildSupplement,
+} from '../../test/builders/supplementBuilders';
 import { describeLabelRows, formatPortion } from './supplement.helper';
 
 function buildLabel(options) {

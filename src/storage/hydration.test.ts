@@ -1,11 +1,13 @@
 import { FakeStorage } from '../../dev/fakes/FakeStorage';
 import {
-  buildDailyDoseLogs,
   buildLaterPhase,
   buildSchedule,
   buildSupplement,
+} from '../../test/builders/supplementBuilders';
+import {
+  buildDailyDoseLogs,
   buildUserData,
-} from '../../test/builders';
+} from '../../test/builders/userDataBuilders';
 import { createErrorLog, hydrateStorage } from '../../test/createTestStore';
 import { EMPTY_STATE } from './emptyState';
 import { readState } from './hydration';

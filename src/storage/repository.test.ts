@@ -1,10 +1,12 @@
 import { FakeStorage } from '../../dev/fakes/FakeStorage';
 import {
   buildClockReading,
-  buildProfile,
   buildSupplement,
+} from '../../test/builders/supplementBuilders';
+import {
+  buildProfile,
   buildUserData,
-} from '../../test/builders';
+} from '../../test/builders/userDataBuilders';
 import {
   createErrorLog,
   createTestStore,

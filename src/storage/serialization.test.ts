@@ -1,10 +1,10 @@
 import { FakeStorage } from '../../dev/fakes/FakeStorage';
+import { buildSupplement } from '../../test/builders/supplementBuilders';
 import {
   buildDoseLog,
   buildProfile,
-  buildSupplement,
   buildUserData,
-} from '../../test/builders';
+} from '../../test/builders/userDataBuilders';
 import {
   createTestStore,
   hydrateStorage,

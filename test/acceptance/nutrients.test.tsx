@@ -1,5 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
-import { buildNutrientAmount, buildSupplement } from '../builders';
+import {
+  buildNutrientAmount,
+  buildSupplement,
+} from '../builders/supplementBuilders';
 import { renderApp } from '../renderApp';
 import {
   addNutrientRow,

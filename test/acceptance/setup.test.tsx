@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildDoseLog, buildSupplement } from '../builders';
+import { buildSupplement } from '../builders/supplementBuilders';
+import { buildDoseLog } from '../builders/userDataBuilders';
 import { renderApp } from '../renderApp';
 import {
   fillField,

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import {
-  buildDoseLog,
   buildNutrientAmount,
   buildSupplement,
-} from '../builders';
+} from '../builders/supplementBuilders';
+import { buildDoseLog } from '../builders/userDataBuilders';
 import { renderApp } from '../renderApp';
 import {
   doubleTapButton,

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildSupplement } from '../builders';
+import { buildSupplement } from '../builders/supplementBuilders';
 import { relaunchApp, renderApp } from '../renderApp';
 import { pressButtons } from '../userActions';
 

@@ -1,6 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import type { FakeCamera } from '../../dev/fakes/FakeCamera';
-import { buildSupplement, changeStatusOn } from '../builders';
+import {
+  buildSupplement,
+  changeStatusOn,
+} from '../builders/supplementBuilders';
 import { advanceTime, relaunchApp, renderApp } from '../renderApp';
 import {
   fillField,

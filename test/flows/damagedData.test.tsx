@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import {
-  buildDoseLog,
   buildSingleNutrientSupplement,
   buildSupplement,
-} from '../builders';
+} from '../builders/supplementBuilders';
+import { buildDoseLog } from '../builders/userDataBuilders';
 import { createTestServices, readBackupText } from '../createTestStore';
 import { launchApp, relaunchApp, renderApp } from '../renderApp';
 import {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildDoseLog, buildSupplement, buildUserData } from '../builders';
+import { buildSupplement } from '../builders/supplementBuilders';
+import { buildDoseLog, buildUserData } from '../builders/userDataBuilders';
 import { createBackupText, createTestServices } from '../createTestStore';
 import { launchApp, relaunchApp, renderApp } from '../renderApp';
 import { fillField, getDoseRow, pressButtons, pressDose } from '../userActions';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildSupplement } from '../builders';
+import { buildSupplement } from '../builders/supplementBuilders';
 import { renderApp, resumeAppAt } from '../renderApp';
 import {
   fillField,

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { GERMAN_LOCALE } from '../../dev/fakes/locales';
 import type { DoseLog } from '../../src/types/history.type';
-import { buildDoseLog, buildSupplement } from '../builders';
+import { buildSupplement } from '../builders/supplementBuilders';
+import { buildDoseLog } from '../builders/userDataBuilders';
 import { renderApp, resumeAppAt } from '../renderApp';
 import {
   getControl,

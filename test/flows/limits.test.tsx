@@ -3,7 +3,7 @@ import {
   buildNutrientAmount,
   buildSingleNutrientSupplement,
   buildSupplement,
-} from '../builders';
+} from '../builders/supplementBuilders';
 import { renderApp } from '../renderApp';
 import { acknowledgeAll, buildBlend } from '../safetyBuilders';
 import {

@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { buildSingleNutrientSupplement, buildSupplement } from '../builders';
+import {
+  buildSingleNutrientSupplement,
+  buildSupplement,
+} from '../builders/supplementBuilders';
 import { renderApp } from '../renderApp';
 import { acknowledgeAll, buildBlend, buildMedicine } from '../safetyBuilders';
 import {

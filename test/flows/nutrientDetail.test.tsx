@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import {
-  buildDoseLog,
   buildNutrientAmount,
   buildSingleNutrientSupplement,
   buildSupplement,
-} from '../builders';
+} from '../builders/supplementBuilders';
+import { buildDoseLog } from '../builders/userDataBuilders';
 import { renderApp } from '../renderApp';
 import { buildWeeklyVitaminD } from '../safetyBuilders';
 import {

@@ -6,10 +6,10 @@ import { logScheduledDoses } from '../../src/store/thunks/doseThunks';
 import { saveState } from '../../src/store/thunks/persistenceThunks';
 import type { DateRange } from '../../src/types/primitive.type';
 import {
-  buildDailyDoseLogs,
   buildSupplement,
   type SupplementWithStock,
-} from '../builders';
+} from '../builders/supplementBuilders';
+import { buildDailyDoseLogs } from '../builders/userDataBuilders';
 import { relaunchStore } from '../createTestStore';
 import { launchApp, renderApp } from '../renderApp';
 import {

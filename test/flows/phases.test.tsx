@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildSupplement } from '../builders';
+import { buildSupplement } from '../builders/supplementBuilders';
 import { buildLoadingCreatine } from '../planningBuilders';
 import { renderApp, resumeAppAt } from '../renderApp';
 import {

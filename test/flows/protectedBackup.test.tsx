@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildSupplement, buildUserData } from '../builders';
+import { buildSupplement } from '../builders/supplementBuilders';
+import { buildUserData } from '../builders/userDataBuilders';
 import { createBackupText } from '../createTestStore';
 import { advanceTime, renderApp } from '../renderApp';
 import { fillField, getDoseRow, pressButtons } from '../userActions';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildSingleNutrientSupplement } from '../builders';
+import { buildSingleNutrientSupplement } from '../builders/supplementBuilders';
 import { relaunchApp, renderApp } from '../renderApp';
 import {
   buildBlend,

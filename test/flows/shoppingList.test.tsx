@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { GERMAN_LOCALE } from '../../dev/fakes/locales';
-import { buildSupplement } from '../builders';
+import { buildSupplement } from '../builders/supplementBuilders';
 import { renderApp } from '../renderApp';
 import {
   countTaps,

@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { buildSingleNutrientSupplement, buildSupplement } from '../builders';
+import {
+  buildSingleNutrientSupplement,
+  buildSupplement,
+} from '../builders/supplementBuilders';
 import { renderApp } from '../renderApp';
 import { buildBlend } from '../safetyBuilders';
 import { getControl, openSupplement, pressButtons } from '../userActions';

@@ -1,5 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { buildNutrientAmount, buildSupplement } from '../builders';
+import {
+  buildNutrientAmount,
+  buildSupplement,
+} from '../builders/supplementBuilders';
 import { advanceTime, renderApp, resumeAppAt } from '../renderApp';
 import {
   getControl,

@@ -1,5 +1,5 @@
 import { profileChanged } from '../../src/store/slices/profileSlice';
-import { buildSupplement } from '../builders';
+import { buildSupplement } from '../builders/supplementBuilders';
 import { logFirstSlot } from '../createTestStore';
 import { createDevice } from './SimulatedDevice';
 

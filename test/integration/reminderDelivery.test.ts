@@ -1,5 +1,5 @@
 import { selectReminderProblem } from '../../src/store/selectors/notificationSelectors';
-import { buildSupplement } from '../builders';
+import { buildSupplement } from '../builders/supplementBuilders';
 import { logFirstSlot } from '../createTestStore';
 import { createDevice } from './SimulatedDevice';
 

@@ -11,7 +11,11 @@ import {
   refillStock,
   undoRefill,
 } from '../../src/store/thunks/stockThunks';
-import { buildDoseSlot, buildLaterPhase, buildSupplement } from '../builders';
+import {
+  buildDoseSlot,
+  buildLaterPhase,
+  buildSupplement,
+} from '../builders/supplementBuilders';
 import { createTestUser } from '../createTestUser';
 import { MODEL_PARAMETERS } from './modelApp';
 

@@ -8,7 +8,7 @@ import {
 import { serializeUserData } from '../../src/storage/serialization';
 import { loadData } from '../../src/store/thunks/persistenceThunks';
 import { createProfile } from '../../src/store/thunks/profileThunks';
-import { buildProfile } from '../builders';
+import { buildProfile } from '../builders/userDataBuilders';
 import {
   createTestServices,
   exportAndReadBackup,

@@ -48,7 +48,7 @@ import {
   buildLaterPhase,
   buildSingleNutrientSupplement,
   listSlotIds,
-} from '../builders';
+} from '../builders/supplementBuilders';
 import { buildDraft } from '../createTestStore';
 import { INITIAL_USER_DATA, listDoseLogs, type ModelApp } from './modelApp';
 import type { DraftOptions, UserAction } from './userActions';

@@ -23,7 +23,10 @@ import { acknowledgeFindings } from '../../src/store/thunks/safetyThunks';
 import { refillStock } from '../../src/store/thunks/stockThunks';
 import { acceptTimingPlan } from '../../src/store/thunks/supplementThunks';
 import type { DateRange } from '../../src/types/primitive.type';
-import { buildSingleNutrientSupplement, buildSupplement } from '../builders';
+import {
+  buildSingleNutrientSupplement,
+  buildSupplement,
+} from '../builders/supplementBuilders';
 import { relaunchStore } from '../createTestStore';
 import { createTestUser } from '../createTestUser';
 import { buildCatalogSupplement, buildMedicine } from '../safetyBuilders';

@@ -7,7 +7,7 @@ import {
   buildDoseSlot,
   buildLaterPhase,
   buildSingleNutrientSupplement,
-} from '../builders';
+} from '../builders/supplementBuilders';
 import { buildPause } from '../planningBuilders';
 import { buildTestTimingPlan, listTestFindings } from '../safetyBuilders';
 

@@ -8,9 +8,9 @@ import {
   buildDoseSlot,
   buildLaterPhase,
   buildSupplement,
-  buildUserData,
   listSlotIds,
-} from '../builders';
+} from '../builders/supplementBuilders';
+import { buildUserData } from '../builders/userDataBuilders';
 import { exportAndReadBackup } from '../createTestStore';
 import { createTestUser } from '../createTestUser';
 import { buildLoadingCreatine, buildPause } from '../planningBuilders';

@@ -1,5 +1,9 @@
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
-import { buildDoseSlot, buildLaterPhase, buildSupplement } from '../builders';
+import {
+  buildDoseSlot,
+  buildLaterPhase,
+  buildSupplement,
+} from '../builders/supplementBuilders';
 import { flushPendingWork } from '../createTestStore';
 import { createTestUser } from '../createTestUser';
 

@@ -9,13 +9,12 @@ import { logScheduledDoses } from '../../src/store/thunks/doseThunks';
 import { exportDoseHistory } from '../../src/store/thunks/exportThunks';
 import { addSupplement } from '../../src/store/thunks/supplementThunks';
 import {
-  buildDailyDoseLogs,
-  buildDoseLog,
   buildDoseSlot,
   buildSingleNutrientSupplement,
   buildSupplement,
   listSlotIds,
-} from '../builders';
+} from '../builders/supplementBuilders';
+import { buildDailyDoseLogs, buildDoseLog } from '../builders/userDataBuilders';
 import { buildDraft } from '../createTestStore';
 import { createTestUser } from '../createTestUser';
 

@@ -1,6 +1,6 @@
 import { deleteDoseLog, editDoseLog } from '../../src/store/thunks/doseThunks';
 import { recountStock } from '../../src/store/thunks/stockThunks';
-import { buildSupplement } from '../builders';
+import { buildSupplement } from '../builders/supplementBuilders';
 import { createTestUser } from '../createTestUser';
 
 jest.useFakeTimers();

@@ -3,7 +3,7 @@ import {
   listPredecessorOptions,
 } from '../../src/domain/schedule/successors';
 import { selectAllSupplements } from '../../src/store/selectors/baseSelectors';
-import { buildSupplement } from '../builders';
+import { buildSupplement } from '../builders/supplementBuilders';
 import { createTestUser } from '../createTestUser';
 
 jest.useFakeTimers();

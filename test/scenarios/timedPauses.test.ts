@@ -15,10 +15,10 @@ import {
   undoPause,
 } from '../../src/store/thunks/pauseThunks';
 import {
-  buildDailyDoseLogs,
   buildSupplement,
   type SupplementOptions,
-} from '../builders';
+} from '../builders/supplementBuilders';
+import { buildDailyDoseLogs } from '../builders/userDataBuilders';
 import { createTestUser } from '../createTestUser';
 
 jest.useFakeTimers();

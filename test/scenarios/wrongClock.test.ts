@@ -7,11 +7,11 @@ import {
   confirmClockDate,
 } from '../../src/store/thunks/supplementThunks';
 import {
-  buildDailyDoseLogs,
   buildNutrientAmount,
   buildSingleNutrientSupplement,
   buildSupplement,
-} from '../builders';
+} from '../builders/supplementBuilders';
+import { buildDailyDoseLogs } from '../builders/userDataBuilders';
 import {
   buildDraft,
   flushPendingWork,

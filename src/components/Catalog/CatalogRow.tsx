@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { applyTypedStrength } from '../../domain/catalog/typedStrength';
 import { formatServing } from '../../helpers/label.helper';
 import { formatStrength } from '../../helpers/supplement.helper';
@@ -39,7 +39,7 @@ interface CatalogRowProps {
   highlightWords?: readonly string[];
 }
 
-export function CatalogRow({
+export const CatalogRow = memo(function CatalogRow({
   item,
   matchedAlias = null,
   query = '',
@@ -74,4 +74,4 @@ export function CatalogRow({
       }
     />
   );
-}
+});

@@ -21,7 +21,7 @@ export const CatalogStart = memo(function CatalogStart(): ReactElement {
   return (
     <FlatList
       data={items}
-      initialNumToRender={9}
+      initialNumToRender={5}
       windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -4,6 +4,7 @@ import { MAX_PLANNING_DAY_COUNT } from '../../domain/planning/plannedDoses';
 import { isWeekPlanEmpty, type WeekPlan } from '../../domain/planning/weekPlan';
 import { formatDate } from '../../helpers/date.helper';
 import { capitalizeText } from '../../helpers/text.helper';
+import { useDeferredRows } from '../../hooks/appearance/useDeferredRows';
 import type { LocalDate } from '../../types/primitive.type';
 import { CardList } from '../Display/Card';
 import { IconTile } from '../Display/IconTile';
@@ -24,7 +25,9 @@ export function WeekView({
   today,
   onChangeStartDate,
 }: WeekViewProps): ReactElement {
-  const { range, pillGrids, bulkGrids } = plan;
+  const { range } = plan;
+  const pillGrids = useDeferredRows(plan.pillGrids, 1);
+  const bulkGrids = useDeferredRows(plan.bulkGrids, 0);
   return (
     <>
       <DateTimeField

@@ -1,8 +1,8 @@
+import { buildSupplement } from '../../../test/builders/supplementBuilders';
 import {
   buildDoseLog,
   buildHistory,
-  buildSupplement,
-} from '../../../test/builders';
+} from '../../../test/builders/userDataBuilders';
 import {
   buildMonthIndex,
   hasTakenDoses,

@@ -1,11 +1,13 @@
 import {
   appendRevision,
-  buildDailyDoseLogs,
-  buildDoseLog,
   buildSchedule,
   buildSupplement,
   changeStatusOn,
-} from '../../../test/builders';
+} from '../../../test/builders/supplementBuilders';
+import {
+  buildDailyDoseLogs,
+  buildDoseLog,
+} from '../../../test/builders/userDataBuilders';
 import { listDates } from '../common/localDate';
 import { listDoses } from '../doses/doses';
 import {

@@ -1,8 +1,8 @@
+import { buildSupplement } from '../../../test/builders/supplementBuilders';
 import {
   buildAdherenceSource,
   buildDoseLog,
-  buildSupplement,
-} from '../../../test/builders';
+} from '../../../test/builders/userDataBuilders';
 import { listDoses } from '../doses/doses';
 import { getDayStatus } from './dayStatus';
 

@@ -1,11 +1,13 @@
 import {
   appendRevision,
+  buildSchedule,
+  buildSupplement,
+} from '../../../test/builders/supplementBuilders';
+import {
   buildAdherenceSource,
   buildDailyDoseLogs,
   buildDoseLog,
-  buildSchedule,
-  buildSupplement,
-} from '../../../test/builders';
+} from '../../../test/builders/userDataBuilders';
 import { getCurrentStreak, getLongestStreak, getTrackedRange } from './streaks';
 
 const MONDAY_WEDNESDAY_FRIDAY = { type: 'weekdays', weekdays: [1, 3, 5] };

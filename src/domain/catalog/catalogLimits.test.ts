@@ -1,4 +1,5 @@
-import { buildProfile, buildSupplement } from '../../../test/builders';
+import { buildSupplement } from '../../../test/builders/supplementBuilders';
+import { buildProfile } from '../../../test/builders/userDataBuilders';
 import { listScheduledDoses } from '../doses/doses';
 import { isOverLimit, listNutrientTotals } from '../nutrients/nutrientTotals';
 import { listNutrientReferences } from '../nutrients/referenceValues';

@@ -1,8 +1,8 @@
 import {
-  buildDoseLog,
   buildSupplement,
   changeStatusOn,
-} from '../../../test/builders';
+} from '../../../test/builders/supplementBuilders';
+import { buildDoseLog } from '../../../test/builders/userDataBuilders';
 import {
   findNextScheduledDose,
   isInFollowingNight,

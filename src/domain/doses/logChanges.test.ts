@@ -1,5 +1,8 @@
 import fc from 'fast-check';
-import { appendRevision, buildSupplement } from '../../../test/builders';
+import {
+  appendRevision,
+  buildSupplement,
+} from '../../../test/builders/supplementBuilders';
 import { createTestLedger } from '../../../test/createTestLedger';
 import { divideDecimals, sumDecimals } from '../common/decimal';
 

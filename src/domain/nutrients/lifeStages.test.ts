@@ -1,4 +1,4 @@
-import { buildProfile } from '../../../test/builders';
+import { buildProfile } from '../../../test/builders/userDataBuilders';
 import {
   getLifeStageOnDate,
   needsPregnancyConfirmation,

@@ -1,4 +1,4 @@
-import { buildNutrientAmount } from '../../../test/builders';
+import { buildNutrientAmount } from '../../../test/builders/supplementBuilders';
 import { getServingIntake, isValidNutrientAmount } from './nutrientIntake';
 
 it.each([

@@ -1,11 +1,13 @@
 import {
-  buildDoseLog,
   buildNutrientAmount,
-  buildProfile,
   buildSingleNutrientSupplement,
   buildSupplement,
   listSlotIds,
-} from '../../../test/builders';
+} from '../../../test/builders/supplementBuilders';
+import {
+  buildDoseLog,
+  buildProfile,
+} from '../../../test/builders/userDataBuilders';
 import { listDoses, listScheduledDoses } from '../doses/doses';
 import {
   filterDosesByBasis,

@@ -1,8 +1,8 @@
 import {
-  buildDoseLog,
   buildSupplement,
   DEFAULT_DATE,
-} from '../../../test/builders';
+} from '../../../test/builders/supplementBuilders';
+import { buildDoseLog } from '../../../test/builders/userDataBuilders';
 import {
   buildLoadingCreatine,
   buildPlanSource,

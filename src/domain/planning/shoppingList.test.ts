@@ -1,7 +1,7 @@
 import {
   buildSupplement,
   type SupplementOptions,
-} from '../../../test/builders';
+} from '../../../test/builders/supplementBuilders';
 import { buildPlanSource } from '../../../test/planningBuilders';
 import { listShoppingItems } from './shoppingList';
 

@@ -1,7 +1,7 @@
 import {
   buildSupplement,
   type SupplementOptions,
-} from '../../../test/builders';
+} from '../../../test/builders/supplementBuilders';
 import { buildPause, buildPlanSource } from '../../../test/planningBuilders';
 import {
   buildTripPlan,

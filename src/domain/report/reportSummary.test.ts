@@ -1,10 +1,12 @@
 import {
-  buildDailyDoseLogs,
-  buildDoseLog,
   buildSingleNutrientSupplement,
   buildSupplement,
   changeStatusOn,
-} from '../../../test/builders';
+} from '../../../test/builders/supplementBuilders';
+import {
+  buildDailyDoseLogs,
+  buildDoseLog,
+} from '../../../test/builders/userDataBuilders';
 import { buildReportSummary } from '../../../test/buildReportSummary';
 
 describe('the supplements of a range that ends on 11 January', () => {

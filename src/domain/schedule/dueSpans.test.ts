@@ -3,7 +3,7 @@ import {
   buildDoseSlot,
   buildSchedule,
   buildSupplement,
-} from '../../../test/builders';
+} from '../../../test/builders/supplementBuilders';
 import { schedulePatternArbitrary } from '../../../test/scheduleArbitraries';
 import { addDays, getRangeStartingOn } from '../common/localDate';
 import { findRevisionOnDate } from '../supplements/revisions';

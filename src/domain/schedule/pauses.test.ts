@@ -1,4 +1,7 @@
-import { buildSupplement, changeStatusOn } from '../../../test/builders';
+import {
+  buildSupplement,
+  changeStatusOn,
+} from '../../../test/builders/supplementBuilders';
 import { getDayOfMonth } from '../common/localDate';
 import { listDueDays } from './dueDays';
 

@@ -3,7 +3,7 @@ import {
   buildLaterPhase,
   buildSchedule,
   buildSupplement,
-} from '../../../test/builders';
+} from '../../../test/builders/supplementBuilders';
 import { buildLoadingCreatine } from '../../../test/planningBuilders';
 import type { Schedule } from '../../types/schedule.type';
 import { getRangeStartingOn, listDates } from '../common/localDate';

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import fc from 'fast-check';
-import { buildSchedule } from '../../../test/builders';
+import { buildSchedule } from '../../../test/builders/supplementBuilders';
 import { schedulePatternArbitrary } from '../../../test/scheduleArbitraries';
 import { listDates } from '../common/localDate';
 import { getCyclePosition, isDueOnDate } from './schedule';

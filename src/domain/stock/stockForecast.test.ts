@@ -3,7 +3,7 @@ import {
   buildDoseSlot,
   buildSchedule,
   buildSupplement,
-} from '../../../test/builders';
+} from '../../../test/builders/supplementBuilders';
 import { sumDecimals } from '../common/decimal';
 import { listDueSlots } from '../schedule/dueDays';
 import { getStockForecast } from './stockForecast';

@@ -2,7 +2,7 @@ import {
   appendRevision,
   buildClockReading,
   buildSupplement,
-} from '../../../test/builders';
+} from '../../../test/builders/supplementBuilders';
 import { addRevision, getRevisionOnDate } from './revisions';
 
 describe('with revisions effective from 4 and 11 January', () => {

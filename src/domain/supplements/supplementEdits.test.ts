@@ -4,7 +4,7 @@ import {
   buildNutrientAmount,
   buildSingleNutrientSupplement,
   buildSupplement,
-} from '../../../test/builders';
+} from '../../../test/builders/supplementBuilders';
 import { buildDraft } from '../../../test/createTestStore';
 import { getDayOfMonth } from '../common/localDate';
 import { listDueDays } from '../schedule/dueDays';

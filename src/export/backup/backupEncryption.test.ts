@@ -1,7 +1,8 @@
 import { Buffer } from 'node:buffer';
 import { createDecipheriv, pbkdf2Sync } from 'node:crypto';
 import { nodeCrypto } from '../../../dev/fakes/nodeCrypto';
-import { buildSupplement, buildUserData } from '../../../test/builders';
+import { buildSupplement } from '../../../test/builders/supplementBuilders';
+import { buildUserData } from '../../../test/builders/userDataBuilders';
 import {
   createBackupText,
   readBackupText,

@@ -1,4 +1,5 @@
-import { buildSupplement, buildUserData } from '../../../test/builders';
+import { buildSupplement } from '../../../test/builders/supplementBuilders';
+import { buildUserData } from '../../../test/builders/userDataBuilders';
 import { createBackupText } from '../../../test/createTestStore';
 
 it('refuses to write a backup that a restore would refuse', async () => {

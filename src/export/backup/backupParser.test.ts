@@ -1,11 +1,13 @@
 import { createPickedFile } from '../../../dev/fakes/FakeFileServices';
 import { nodeCrypto } from '../../../dev/fakes/nodeCrypto';
 import {
-  buildDoseLog,
   buildSingleNutrientSupplement,
   buildSupplement,
+} from '../../../test/builders/supplementBuilders';
+import {
+  buildDoseLog,
   buildUserData,
-} from '../../../test/builders';
+} from '../../../test/builders/userDataBuilders';
 import {
   createBackupText,
   readBackupText,

@@ -1,10 +1,10 @@
 import Papa from 'papaparse';
 import { GERMAN_LOCALE, US_LOCALE } from '../../../dev/fakes/locales';
+import { buildSupplement } from '../../../test/builders/supplementBuilders';
 import {
   buildDoseLog,
-  buildSupplement,
   buildUserData,
-} from '../../../test/builders';
+} from '../../../test/builders/userDataBuilders';
 import { serializeDoseHistory } from './doseHistoryCsv';
 
 function serializeLog({ name = 'Zinc', locale = US_LOCALE, ...logOverrides }) {

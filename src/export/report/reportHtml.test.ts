@@ -1,10 +1,12 @@
 import {
-  buildDailyDoseLogs,
-  buildDoseLog,
   buildNutrientAmount,
   buildSingleNutrientSupplement,
   buildSupplement,
-} from '../../../test/builders';
+} from '../../../test/builders/supplementBuilders';
+import {
+  buildDailyDoseLogs,
+  buildDoseLog,
+} from '../../../test/builders/userDataBuilders';
 import {
   buildTakenDay,
   renderReportText,

@@ -1,5 +1,6 @@
 import { US_LOCALE } from '../../../dev/fakes/locales';
-import { buildProfile, DEFAULT_DATE } from '../../../test/builders';
+import { DEFAULT_DATE } from '../../../test/builders/supplementBuilders';
+import { buildProfile } from '../../../test/builders/userDataBuilders';
 import {
   acknowledgeAll,
   buildCatalogSupplement,

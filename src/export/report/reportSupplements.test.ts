@@ -1,14 +1,16 @@
 import {
   appendRevision,
-  buildDailyDoseLogs,
-  buildDoseLog,
   buildDoseSlot,
   buildNutrientAmount,
   buildSchedule,
   buildSingleNutrientSupplement,
   buildSupplement,
   changeStatusOn,
-} from '../../../test/builders';
+} from '../../../test/builders/supplementBuilders';
+import {
+  buildDailyDoseLogs,
+  buildDoseLog,
+} from '../../../test/builders/userDataBuilders';
 import { buildReportSummary } from '../../../test/buildReportSummary';
 import { buildLoadingCreatine } from '../../../test/planningBuilders';
 import {

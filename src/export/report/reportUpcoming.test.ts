@@ -1,11 +1,11 @@
 import {
   appendRevision,
-  buildDoseLog,
   buildLaterPhase,
   buildNutrientAmount,
   buildSingleNutrientSupplement,
   buildSupplement,
-} from '../../../test/builders';
+} from '../../../test/builders/supplementBuilders';
+import { buildDoseLog } from '../../../test/builders/userDataBuilders';
 import { buildPause } from '../../../test/planningBuilders';
 import { renderReportText } from '../../../test/renderTestReport';
 

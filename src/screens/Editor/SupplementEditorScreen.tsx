@@ -28,6 +28,7 @@ import { useDraftChecks } from '../../hooks/editor/useDraftChecks';
 import { useDraftSaving } from '../../hooks/editor/useDraftSaving';
 import type { Editor } from '../../hooks/editor/useEditorForm';
 import { selectSupplement } from '../../store/selectors/baseSelectors';
+import { NEW_DRAFT_ID } from '../../store/selectors/editorSelectors';
 import type { EditorSource } from '../../types/navigation.type';
 
 function describeSource(source: EditorSource, brand: string): string {
@@ -126,7 +127,11 @@ export function SupplementEditorScreen({
       )}
       <Deferred>
         <ScheduleEditor form={editor.form} supplement={supplement} />
-        <FindingList findings={checks.findings} isPreview />
+        <FindingList
+          findings={checks.findings}
+          supplementId={supplement?.id ?? NEW_DRAFT_ID}
+          isPreview
+        />
         <StockFields editor={editor}>
           {source.kind === 'product' && (
             <PackSizeChoices product={source.product} editor={editor} />

@@ -1,5 +1,5 @@
 import { mapValues } from 'es-toolkit/object/mapValues';
-import { buildClockReading } from '../../../test/builders';
+import { buildClockReading } from '../../../test/builders/supplementBuilders';
 import { getStockUnits, launchStore } from '../../../test/createTestStore';
 import {
   createFixtureServices,

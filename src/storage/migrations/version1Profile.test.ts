@@ -1,11 +1,11 @@
 import { omit } from 'es-toolkit/object/omit';
 import {
   buildNutrientAmount,
-  buildProfile,
   buildSingleNutrientSupplement,
   buildSupplement,
   DEFAULT_DATE,
-} from '../../../test/builders';
+} from '../../../test/builders/supplementBuilders';
+import { buildProfile } from '../../../test/builders/userDataBuilders';
 import { INITIAL_SAFETY_FIELDS } from '../../types/profile.type';
 import { convertProfile } from './version1Profile';
 

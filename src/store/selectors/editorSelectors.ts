@@ -16,6 +16,9 @@ import type { RootState } from '../rootReducer';
 import { requireSupplement, selectNow, selectProfile } from './baseSelectors';
 import { selectPlan } from './planSelectors';
 
+/** The supplement id in the findings of a draft that has not been saved yet. */
+export const NEW_DRAFT_ID = 'draft';
+
 /**
  * What the Safety check would warn about for `draft`, and the limits that it
  * would pass as needed. `supplementId` is absent for a new supplement.
@@ -23,7 +26,7 @@ import { selectPlan } from './planSelectors';
 export function selectDraftFindings(
   state: RootState,
   draft: SupplementDraft,
-  supplementId = 'draft',
+  supplementId = NEW_DRAFT_ID,
 ): SafetyFinding[] {
   const name = draft.name.trim() || 'This supplement';
   const candidate = createSupplement(

@@ -1,9 +1,9 @@
 import { shallowEqual } from 'react-redux';
 import {
-  buildDoseLog,
   buildSingleNutrientSupplement,
   buildSupplement,
-} from '../../../test/builders';
+} from '../../../test/builders/supplementBuilders';
+import { buildDoseLog } from '../../../test/builders/userDataBuilders';
 import { createTestStore, logFirstSlot } from '../../../test/createTestStore';
 import { listDates } from '../../domain/common/localDate';
 import { clockRefreshed } from '../slices/clockSlice';

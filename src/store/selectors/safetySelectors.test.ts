@@ -1,7 +1,5 @@
-import {
-  buildDoseLog,
-  buildSingleNutrientSupplement,
-} from '../../../test/builders';
+import { buildSingleNutrientSupplement } from '../../../test/builders/supplementBuilders';
+import { buildDoseLog } from '../../../test/builders/userDataBuilders';
 import { createTestStore, logFirstSlot } from '../../../test/createTestStore';
 import { clockRefreshed } from '../slices/clockSlice';
 import { profileChanged } from '../slices/profileSlice';

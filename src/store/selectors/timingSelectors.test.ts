@@ -1,7 +1,5 @@
-import {
-  buildDoseLog,
-  buildSingleNutrientSupplement,
-} from '../../../test/builders';
+import { buildSingleNutrientSupplement } from '../../../test/builders/supplementBuilders';
+import { buildDoseLog } from '../../../test/builders/userDataBuilders';
 import { createTestStore, logFirstSlot } from '../../../test/createTestStore';
 import type { RootState } from '../rootReducer';
 import { selectTodayDoses } from './doseSelectors';

@@ -1,8 +1,8 @@
+import { buildSupplement } from '../../../test/builders/supplementBuilders';
 import {
   buildDailyDoseLogs,
   buildDoseLog,
-  buildSupplement,
-} from '../../../test/builders';
+} from '../../../test/builders/userDataBuilders';
 import {
   buildDraft,
   createTestStore,

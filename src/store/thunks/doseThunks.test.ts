@@ -1,8 +1,8 @@
 import {
-  buildDoseLog,
   buildSupplement,
   listSlotIds,
-} from '../../../test/builders';
+} from '../../../test/builders/supplementBuilders';
+import { buildDoseLog } from '../../../test/builders/userDataBuilders';
 import {
   createTestStore,
   getStockUnits,

@@ -1,9 +1,9 @@
+import { buildSupplement } from '../../../test/builders/supplementBuilders';
 import {
   buildDailyDoseLogs,
   buildDoseLog,
-  buildSupplement,
   buildUserData,
-} from '../../../test/builders';
+} from '../../../test/builders/userDataBuilders';
 import {
   createTestServices,
   createTestStore,

@@ -2,7 +2,7 @@ import { FakeAppLifecycle } from '../../../dev/fakes/FakeAppLifecycle';
 import {
   buildSupplement,
   type SupplementOptions,
-} from '../../../test/builders';
+} from '../../../test/builders/supplementBuilders';
 import {
   createTestStore,
   delayWrites,

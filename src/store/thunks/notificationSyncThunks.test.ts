@@ -1,4 +1,7 @@
-import { buildSupplement, listSlotIds } from '../../../test/builders';
+import {
+  buildSupplement,
+  listSlotIds,
+} from '../../../test/builders/supplementBuilders';
 import {
   createTestStore,
   flushPendingWork,

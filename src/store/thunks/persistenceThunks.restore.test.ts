@@ -1,9 +1,11 @@
 import {
-  buildDoseLog,
   buildSupplement,
-  buildUserData,
   listSlotIds,
-} from '../../../test/builders';
+} from '../../../test/builders/supplementBuilders';
+import {
+  buildDoseLog,
+  buildUserData,
+} from '../../../test/builders/userDataBuilders';
 import {
   createTestServices,
   createTestStore,

@@ -1,4 +1,5 @@
-import { buildDoseLog, buildSupplement } from '../../../test/builders';
+import { buildSupplement } from '../../../test/builders/supplementBuilders';
+import { buildDoseLog } from '../../../test/builders/userDataBuilders';
 import {
   createTestServices,
   createTestStore,

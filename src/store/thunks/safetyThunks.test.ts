@@ -3,7 +3,7 @@ import {
   buildSchedule,
   buildSingleNutrientSupplement,
   DEFAULT_DATE,
-} from '../../../test/builders';
+} from '../../../test/builders/supplementBuilders';
 import {
   buildDraft,
   createTestStore,

@@ -1,4 +1,4 @@
-import { buildSupplement } from '../../../test/builders';
+import { buildSupplement } from '../../../test/builders/supplementBuilders';
 import { createTestUser } from '../../../test/createTestUser';
 import { recountStock, refillStock, undoRefill } from './stockThunks';
 

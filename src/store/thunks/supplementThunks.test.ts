@@ -1,11 +1,13 @@
 import {
-  buildDailyDoseLogs,
-  buildDoseLog,
   buildNutrientAmount,
   buildSchedule,
   buildSingleNutrientSupplement,
   buildSupplement,
-} from '../../../test/builders';
+} from '../../../test/builders/supplementBuilders';
+import {
+  buildDailyDoseLogs,
+  buildDoseLog,
+} from '../../../test/builders/userDataBuilders';
 import {
   buildDraft,
   createTestStore,

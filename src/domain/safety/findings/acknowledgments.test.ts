@@ -1,7 +1,7 @@
 import {
   buildSingleNutrientSupplement,
   DEFAULT_DATE,
-} from '../../../../test/builders';
+} from '../../../../test/builders/supplementBuilders';
 import {
   acknowledgeAll,
   buildCatalogSupplement,

@@ -2,7 +2,7 @@ import {
   buildNutrientAmount,
   buildSingleNutrientSupplement,
   buildSupplement,
-} from '../../../../test/builders';
+} from '../../../../test/builders/supplementBuilders';
 import {
   buildCatalogSupplement,
   buildMedicine,

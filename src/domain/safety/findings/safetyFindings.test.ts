@@ -3,7 +3,7 @@ import {
   buildSingleNutrientSupplement,
   buildSupplement,
   DEFAULT_DATE,
-} from '../../../../test/builders';
+} from '../../../../test/builders/supplementBuilders';
 import {
   buildCatalogSupplement,
   buildMedicine,

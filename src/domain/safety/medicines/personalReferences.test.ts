@@ -1,4 +1,5 @@
-import { buildProfile, DEFAULT_DATE } from '../../../../test/builders';
+import { DEFAULT_DATE } from '../../../../test/builders/supplementBuilders';
+import { buildProfile } from '../../../../test/builders/userDataBuilders';
 import { buildMedicine } from '../../../../test/safetyBuilders';
 import { getNutrientTotal } from '../../nutrients/nutrientTotals';
 import { listPersonalReferences } from './personalReferences';

@@ -1,4 +1,5 @@
-import { buildProfile, DEFAULT_DATE } from '../../../../test/builders';
+import { DEFAULT_DATE } from '../../../../test/builders/supplementBuilders';
+import { buildProfile } from '../../../../test/builders/userDataBuilders';
 import { buildWeeklyVitaminD } from '../../../../test/safetyBuilders';
 import { roundDecimal } from '../../common/decimal';
 import { listNutrientReferences } from '../../nutrients/referenceValues';

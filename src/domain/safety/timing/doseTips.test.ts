@@ -1,10 +1,12 @@
 import {
-  buildDoseLog,
   buildNutrientAmount,
-  buildProfile,
   buildSingleNutrientSupplement,
   buildSupplement,
-} from '../../../../test/builders';
+} from '../../../../test/builders/supplementBuilders';
+import {
+  buildDoseLog,
+  buildProfile,
+} from '../../../../test/builders/userDataBuilders';
 import { acknowledgeAll, buildMedicine } from '../../../../test/safetyBuilders';
 import { listDoses } from '../../doses/doses';
 import { listNearbyDoses } from '../../doses/nearbyDoses';

@@ -2,7 +2,7 @@ import {
   buildSingleNutrientSupplement,
   buildSupplement,
   DEFAULT_DATE,
-} from '../../../../test/builders';
+} from '../../../../test/builders/supplementBuilders';
 import { buildCatalogSupplement } from '../../../../test/safetyBuilders';
 import { buildPlan } from '../plan/plan';
 import { listSupplementTips } from './productTips';

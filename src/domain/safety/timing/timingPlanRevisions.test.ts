@@ -2,7 +2,7 @@ import {
   buildClockReading,
   buildSingleNutrientSupplement,
   listSlotIds,
-} from '../../../../test/builders';
+} from '../../../../test/builders/supplementBuilders';
 import { buildTestTimingPlan } from '../../../../test/safetyBuilders';
 import { applyTimingPlan } from './timingPlanRevisions';
 

@@ -4,7 +4,7 @@ import {
   buildClockReading,
   buildNutrientAmount,
   buildSupplement,
-} from '../../../../test/builders';
+} from '../../../../test/builders/supplementBuilders';
 import { buildTestTimingPlan } from '../../../../test/safetyBuilders';
 import { schedulePatternArbitrary } from '../../../../test/scheduleArbitraries';
 import { addDays } from '../../common/localDate';

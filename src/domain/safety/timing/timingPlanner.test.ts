@@ -1,9 +1,9 @@
 import {
-  buildDoseLog,
   buildNutrientAmount,
   buildSingleNutrientSupplement,
   buildSupplement,
-} from '../../../../test/builders';
+} from '../../../../test/builders/supplementBuilders';
+import { buildDoseLog } from '../../../../test/builders/userDataBuilders';
 import {
   acknowledgeAll,
   buildMedicine,
