@@ -1,12 +1,11 @@
 import { DAYS_PER_UNIT, getDurationUnit } from '../domain/common/duration';
-import { countDaysBetween } from '../domain/common/localDate';
+import { containsDate, countDaysBetween } from '../domain/common/localDate';
 import {
   getPhasePosition,
   isPhaseReached,
   listPhasePeriods,
   type PhasePeriod,
 } from '../domain/schedule/phases';
-import { isWithinSchedule } from '../domain/schedule/schedule';
 import type { LocalDate } from '../types/primitive.type';
 import type { Phase, Schedule } from '../types/schedule.type';
 import type { LocaleSettings } from '../types/services.type';
@@ -66,7 +65,7 @@ export function formatPhaseDay(
   schedule: Schedule | null,
   date: LocalDate,
 ): string | null {
-  if (!schedule?.laterPhases || !isWithinSchedule(schedule, date)) {
+  if (!schedule?.laterPhases || !containsDate(schedule, date)) {
     return null;
   }
   const { phaseIndex, dayIndex } = getPhasePosition(schedule, date);

@@ -8,9 +8,8 @@ import {
   buildDailyDoseLogs,
   buildUserData,
 } from '../../test/builders/userDataBuilders';
-import { createErrorLog, hydrateStorage } from '../../test/createTestStore';
+import { hydrateStorage } from '../../test/createTestStore';
 import { EMPTY_STATE } from './emptyState';
-import { readState } from './hydration';
 import { serializeUserData } from './serialization';
 
 async function createStorage() {
@@ -24,9 +23,9 @@ async function createStorage() {
 }
 
 it('reads empty storage as a first launch', async () => {
-  expect(
-    await readState(new FakeStorage(), ['2027-01'], createErrorLog()),
-  ).toEqual(EMPTY_STATE);
+  expect(await hydrateStorage(new FakeStorage(), ['2027-01'])).toEqual(
+    EMPTY_STATE,
+  );
 });
 
 it('reads every index but only the requested stored history', async () => {

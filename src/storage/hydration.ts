@@ -47,15 +47,16 @@ export async function listUserDataKeys(
 
 /** The row only caches the app store's answer, so an invalid one must not block launch. */
 function parsePurchase({ rows }: LaunchRows, errorLog: ErrorLog): Purchase {
+  if (!rows[PURCHASE_KEY]) {
+    return EMPTY_STATE.purchase;
+  }
   return (
-    (rows[PURCHASE_KEY] &&
-      tryParseRow(
-        rows,
-        PURCHASE_KEY,
-        ROW_DESCRIPTORS.purchase.schema,
-        errorLog,
-      )) ||
-    EMPTY_STATE.purchase
+    tryParseRow(
+      rows,
+      PURCHASE_KEY,
+      ROW_DESCRIPTORS.purchase.schema,
+      errorLog,
+    ) ?? EMPTY_STATE.purchase
   );
 }
 

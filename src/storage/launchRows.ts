@@ -87,7 +87,7 @@ export function listStoredMonths(
 }
 
 /** A supplement and its stock exist together, so either row reveals that the other is missing. */
-export const SUPPLEMENT_KEY_PREFIXES = [
+const SUPPLEMENT_KEY_PREFIXES = [
   ROW_DESCRIPTORS.supplements.keyPrefix,
   ROW_DESCRIPTORS.stocks.keyPrefix,
 ];

@@ -20,7 +20,7 @@ const AUTOMATIC_SLICE_NAMES: readonly SliceName[] = [
   'missingRecords',
 ];
 
-/** Records that the user entered are damaged. Only her consent lets the launch continue. */
+/** Records that the user entered are damaged. The launch continues only with `acceptsLoss`. */
 export class DamagedDataError extends Error {
   readonly damagedRows: DamagedRow[];
 

@@ -56,7 +56,7 @@ export function decodeRow<Value>(
 }
 
 /** Like `decodeRow`, for a row that must match `schema`. */
-export function parseRow<Value>(
+function parseRow<Value>(
   rows: ReadRows,
   key: string,
   schema: z.ZodType<Value>,

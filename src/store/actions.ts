@@ -18,7 +18,7 @@ export const ledgerChanged = createAction<Ledger & { reading: ClockReading }>(
 
 export const supplementsChanged = createAction<{
   supplements: Supplement[];
-  /** The first date whose due slots may differ. Every stored month from it on must be loaded. */
+  /** The first date whose due slots may differ. Every intact stored month from it on must be loaded. */
   startDate: LocalDate;
   reading: ClockReading;
 }>('supplementsChanged');

@@ -16,7 +16,7 @@ import type { Supplement, SupplementRevision } from './supplement.type';
 const MIN_DAYS_PER_MONTH = 28;
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 
-export const doseLogSchema = z.object({
+const doseLogSchema = z.object({
   id: idSchema,
   supplementId: idSchema,
   /** Null for an extra or as-needed dose. */

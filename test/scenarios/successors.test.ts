@@ -71,11 +71,18 @@ it('preserves the dates of a successor that has started', async () => {
 });
 
 it('preserves the start when the predecessor is deleted', async () => {
-  const { user, first, second } = await createChain();
+  const { user, first } = await createChain();
 
   await user.setStatus(first, 'deleted');
 
   expect(user.describeDoses('2027-01-21')).toEqual(['09:00 pending']);
+});
+
+it('has no predecessor after that is deleted', async () => {
+  const { user, first, second } = await createChain();
+
+  await user.setStatus(first, 'deleted');
+
   expect(
     findPredecessor(
       selectAllSupplements(user.getState()),

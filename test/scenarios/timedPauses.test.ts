@@ -149,13 +149,21 @@ it('reports stock that lasts until a planned pause without an end', async () => 
 });
 
 describe('a pause for the rest of today', () => {
-  it('preserves the streak, and ends by itself', async () => {
+  it('preserves the streak', async () => {
     const { user, supplement } = await createUserWithStreak();
 
     await user.pauseDates(supplement, '2027-01-11', '2027-01-11');
     await user.setClock('2027-01-12', '07:00');
 
     expect(user.getStreak()).toBe(3);
+  });
+
+  it('ends by itself', async () => {
+    const { user, supplement } = await createUserWithStreak();
+
+    await user.pauseDates(supplement, '2027-01-11', '2027-01-11');
+    await user.setClock('2027-01-12', '07:00');
+
     expect(user.describeDoses()).toEqual(['08:00 pending']);
   });
 

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import {
-  getBackdatedRange,
   getTruncatedRange,
   getWithdrawnRange,
+  listAddedRanges,
 } from '../../domain/supplements/pastDateChanges';
 import { formatShortRange } from '../../helpers/date.helper';
+import { formatList } from '../../helpers/text.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import type { Schedule } from '../../types/schedule.type';
@@ -22,7 +23,11 @@ export function PastDatesNotice({
   ...dates
 }: PastDatesNoticeProps): ReactElement | null {
   const today = useAppSelector(selectToday);
-  const addedRange = getBackdatedRange(supplement, dates, today);
+  const addedText = formatList(
+    listAddedRanges(supplement, dates, today).map(range =>
+      formatShortRange(range, today),
+    ),
+  );
   const removedRanges = supplement
     ? [
         getWithdrawnRange(supplement, dates, today),
@@ -30,8 +35,8 @@ export function PastDatesNotice({
       ]
     : [];
   const sentences = [
-    addedRange &&
-      `This adds ${formatShortRange(addedRange, today)} to History. Those doses count as missed until you fill them in.`,
+    addedText &&
+      `This adds ${addedText} to History. Those doses count as missed until you fill them in.`,
     ...removedRanges.map(
       range =>
         range &&

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
+import { containsDate } from '../../domain/common/localDate';
 import {
   getPhasePosition,
   listPhasePeriods,
 } from '../../domain/schedule/phases';
-import {
-  getCyclePosition,
-  isWithinSchedule,
-} from '../../domain/schedule/schedule';
+import { getCyclePosition } from '../../domain/schedule/schedule';
 import { findPredecessor } from '../../domain/schedule/successors';
 import { formatDateInSentence, formatTime } from '../../helpers/date.helper';
 import { formatUnits } from '../../helpers/number.helper';
@@ -80,8 +78,7 @@ export function ScheduleRows({
   const periods = listPhasePeriods(schedule);
   const isPhased = periods.length > 1;
   const currentPhase =
-    isWithinSchedule(schedule, today) &&
-    getPhasePosition(schedule, today).phase;
+    containsDate(schedule, today) && getPhasePosition(schedule, today).phase;
   return (
     <DividedList>
       <ListRow

@@ -12,7 +12,7 @@ import { correctSpelling } from './searchSpelling';
 /** Bounds the work of fuse.js. It equals the longest valid supplement name. */
 const MAX_FUZZY_QUERY_LENGTH = 80;
 
-function searchWords(words: readonly string[]): CatalogMatch[] {
+function searchByWords(words: readonly string[]): CatalogMatch[] {
   const literalMatches = findMatches(words);
   return literalMatches.length > 0
     ? literalMatches
@@ -34,12 +34,12 @@ export function listCommonItems(
  * A blank query matches nothing.
  */
 export function searchCatalog(query: string): CatalogMatch[] {
-  return searchWords(splitSearchWords(query));
+  return searchByWords(splitSearchWords(query));
 }
 
 /** `searchCatalog` after correcting each misspelled word. Too slow for every keystroke. */
 export function searchCatalogFuzzy(query: string): CatalogMatch[] {
   return query.length > MAX_FUZZY_QUERY_LENGTH
     ? []
-    : searchWords(splitSearchWords(query).map(correctSpelling));
+    : searchByWords(splitSearchWords(query).map(correctSpelling));
 }

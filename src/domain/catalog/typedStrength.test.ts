@@ -27,6 +27,22 @@ describe('applyTypedStrength', () => {
     expect(listAmounts(getCatalogItem(catalogId), query)).toEqual([expected]);
   });
 
+  it.each([
+    ['ferrous sulfate 325 mg', 'ferrous-sulfate'],
+    ['potassium gluconate 595 mg', 'potassium-gluconate'],
+    ['magnesium l-threonate 2000 mg', 'magnesium-l-threonate'],
+    ['calcium carbonate 1250 mg', 'calcium-carbonate'],
+    ['creatine 500 g', 'creatine'],
+    ['elderberry 120 ml', 'elderberry'],
+  ])(
+    'ignores the weight of the salt or the pack in "%s"',
+    (query, catalogId) => {
+      const item = getCatalogItem(catalogId);
+
+      expect(applyTypedStrength(item, query)).toBe(item);
+    },
+  );
+
   it('keeps the strength of infant drops when the query does not name infants', () => {
     expect(
       listAmounts(getCatalogItem('infant-vitamin-d-drops'), 'd3 2000 iu'),

@@ -15,6 +15,10 @@ const SEPARATE_NUMBER =
 /** `B 12` and `Q 10`, whose number would be read as the thousands of an amount after it. */
 const SPACED_CODE = /\b([bdkq]) (\d\d?)(?= (?!000)\d)/gi;
 
+const MAX_SERVING_GRAMS = 50;
+/** Relative to the largest known amount of a mineral. */
+const MAX_MINERAL_FACTOR = 2;
+
 /** The row that a strength on the front of a bottle describes: the oil of a fish oil, not its EPA. */
 function getPrincipalRowIndex({
   nutrients,
@@ -29,6 +33,20 @@ function getPrincipalRowIndex({
     category !== 'vitamin' &&
     category !== 'mineral';
   return isNamedForIngredient ? nutrients.length : null;
+}
+
+/** True for the `500 g` of a tub and the `325 mg` of ferrous sulfate. `item` has one row. */
+function isPackOrSaltWeight(item: CatalogItem, strength: Strength): boolean {
+  const [row] = [...item.nutrients, ...item.otherIngredients];
+  const amount = convertAmount(strength, row?.unit ?? '');
+  const knownAmounts = [row?.amount, ...(item.commonAmounts?.flat() ?? [])];
+  const isSaltWeight =
+    item.category === 'mineral' &&
+    Number(amount) > MAX_MINERAL_FACTOR * Math.max(...knownAmounts.map(Number));
+  const isPackWeight =
+    strength.unit === 'g' && Number(strength.amount) > MAX_SERVING_GRAMS;
+  const isPackVolume = strength.unit === 'mL' && row?.unit !== 'mL';
+  return isSaltWeight || isPackWeight || isPackVolume;
 }
 
 function setOnlyRow(
@@ -107,7 +125,9 @@ export function applyTypedStrength(
     unit: isDfe ? `${quantity.unit}DFE` : quantity.unit,
   };
   if (rows.length === 1) {
-    return setOnlyRow(item, strength);
+    return isPackOrSaltWeight(item, strength)
+      ? item
+      : setOnlyRow(item, strength);
   }
   // The other rows depend on the strength, so only a measured combination applies.
   const amounts = findCommonAmounts([

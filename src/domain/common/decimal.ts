@@ -23,7 +23,7 @@ function fromScaledInteger(scaled: bigint): Decimal {
   const digits = String(isNegative ? -scaled : scaled).padStart(SCALE + 1, '0');
   const integerPart = (isNegative ? '-' : '') + digits.slice(0, -SCALE);
   const fractionDigits = digits.slice(-SCALE).replace(/0+$/, '');
-  return fractionDigits ? `${integerPart}.${fractionDigits}` : integerPart;
+  return `${integerPart}.${fractionDigits}`;
 }
 
 /** Removes leading and trailing zeros. Every function here returns this form. */

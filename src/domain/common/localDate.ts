@@ -2,6 +2,7 @@ import type {
   DateRange,
   LocalDate,
   LocalMonth,
+  OpenDateRange,
 } from '../../types/primitive.type';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
@@ -15,7 +16,7 @@ export function toDayNumber(date: LocalDate): number {
   return Date.parse(date) / MILLISECONDS_PER_DAY;
 }
 
-export function fromDayNumber(dayNumber: number): LocalDate {
+function fromDayNumber(dayNumber: number): LocalDate {
   return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
 }
 
@@ -34,6 +35,13 @@ export function countDaysBetween(
   endDate: LocalDate,
 ): number {
   return toDayNumber(endDate) - toDayNumber(startDate);
+}
+
+export function containsDate(
+  { startDate, endDate }: OpenDateRange,
+  date: LocalDate,
+): boolean {
+  return startDate <= date && date <= (endDate ?? date);
 }
 
 export function getEarlierDate(left: LocalDate, right: LocalDate): LocalDate {

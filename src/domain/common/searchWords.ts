@@ -20,7 +20,7 @@ export function splitSearchWords(text: string): string[] {
     .join(' ')
     .replace(/\bvitamin[ae] (?=[a-ek]\b(?! alpha))/g, 'vitamin ')
     .replace(/\bvit(?:amin)?([b-ek]?)\b/g, 'vitamin $1')
-    .replace(/\b(b \d\d?|[dk] \d)(?![\d.,]| 000)/g, code =>
+    .replace(/\b(b \d\d?|[dk] [1-3])(?![\d.,]| 000)/g, code =>
       code.replace(' ', ''),
     )
     .split(' ')

@@ -167,15 +167,15 @@ export function getDefaultTakenAt(
     : now;
 }
 
-/** True when `dose` is an evening slot, and `moment` is before 04:00 of the next date. */
+/** True when `dose` is an evening slot, and `dateTime` is before 04:00 of the next date. */
 export function isInFollowingNight(
   { doseSlot, plannedDate }: Dose,
-  moment: LocalDateTime,
+  dateTime: LocalDateTime,
 ): boolean {
   return (
     doseSlot !== null &&
-    moment.time < LATE_DOSE_CUTOFF_TIME &&
-    plannedDate === addDays(moment.date, -1) &&
+    dateTime.time < LATE_DOSE_CUTOFF_TIME &&
+    plannedDate === addDays(dateTime.date, -1) &&
     getDayPeriod(doseSlot.time) === 'evening'
   );
 }

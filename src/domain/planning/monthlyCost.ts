@@ -2,9 +2,8 @@ import { sortBy } from 'es-toolkit/array';
 import type { Decimal } from '../../types/primitive.type';
 import type { Supplement } from '../../types/supplement.type';
 import {
-  divideDecimals,
   isZero,
-  multiplyDecimals,
+  multiplyByRatio,
   roundDecimal,
   sumDecimals,
 } from '../common/decimal';
@@ -43,7 +42,7 @@ export function getMonthlyCost(
       const pack = stocks[supplement.id]?.pack;
       const cost = pack?.price
         ? roundDecimal(
-            divideDecimals(multiplyDecimals(units, pack.price), pack.units),
+            multiplyByRatio(units, pack.price, pack.units),
             fractionDigitCount,
           )
         : null;

@@ -39,15 +39,15 @@ it.each([
   },
 );
 
-it('omits a course with enough to finish, a paused supplement and uncounted stock', () => {
-  expect(
-    listItems(
-      90,
-      { stockUnits: '5', schedule: { endDate: '2027-01-15' } },
-      { stockUnits: '0', status: 'paused' },
-      {},
-    ),
-  ).toEqual([]);
+it.each([
+  [
+    'a course with enough to finish',
+    { stockUnits: '5', schedule: { endDate: '2027-01-15' } },
+  ],
+  ['a paused supplement', { stockUnits: '0', status: 'paused' }],
+  ['uncounted stock', {}],
+])('omits %s', (_name, options) => {
+  expect(listItems(90, options)).toEqual([]);
 });
 
 it('lists low as-needed stock last, with one pack', () => {

@@ -32,14 +32,12 @@ it('offers an as-needed supplement without an amount', () => {
   ]);
 });
 
-it('omits supplements that have ended, start later or are paused without an end', () => {
-  expect(
-    listItems(
-      { schedule: { endDate: '2027-02-05' } },
-      { schedule: { startDate: '2027-02-20' } },
-      { status: 'paused' },
-    ),
-  ).toEqual([]);
+it.each([
+  ['has ended', { schedule: { endDate: '2027-02-05' } }],
+  ['starts later', { schedule: { startDate: '2027-02-20' } }],
+  ['is paused without an end', { status: 'paused' }],
+])('omits a supplement that %s', (_name, options) => {
+  expect(listItems(options)).toEqual([]);
 });
 
 it('marks a supplement as paused only when the pause covers the whole trip', () => {

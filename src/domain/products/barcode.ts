@@ -7,7 +7,7 @@ export const BARCODE_LENGTHS = [8, 12, 13, 14];
 const UPC_E = /^[01]\d{7}$/;
 
 /** The GS1 check digit of `digits`, whose weights alternate between 3 and 1 from the right. */
-export function calculateCheckDigit(digits: string): string {
+function calculateCheckDigit(digits: string): string {
   const weightedSum = sum(
     [...digits]
       .reverse()

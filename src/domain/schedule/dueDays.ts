@@ -1,13 +1,13 @@
 import type { DateRange, LocalDate } from '../../types/primitive.type';
 import type { DoseSlot } from '../../types/schedule.type';
 import type { Supplement } from '../../types/supplement.type';
-import { listDates } from '../common/localDate';
+import { containsDate, listDates } from '../common/localDate';
 import {
   findRevisionOnDate,
   getLatestRevision,
 } from '../supplements/revisions';
 import { getResumeDate, isPausedOnDate } from './pauses';
-import { isWithinSchedule, listScheduledSlots } from './schedule';
+import { listScheduledSlots } from './schedule';
 
 export interface DueDay {
   date: LocalDate;
@@ -43,7 +43,7 @@ export function isInUseOnDate(
   return (
     revision !== undefined &&
     !isPausedOnDate(supplement, date) &&
-    (revision.schedule === null || isWithinSchedule(revision.schedule, date))
+    (revision.schedule === null || containsDate(revision.schedule, date))
   );
 }
 

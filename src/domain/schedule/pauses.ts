@@ -24,7 +24,7 @@ function hasPauseEnded({ endDate }: Pause, date: LocalDate): boolean {
 }
 
 /** Of the pauses that cover `date`, the one that ends last. It reads at most one past pause. */
-export function findPauseOnDate(
+function findPauseOnDate(
   { pauses }: Supplement,
   date: LocalDate,
 ): Pause | undefined {
@@ -207,12 +207,16 @@ export function changeSupplementStatus(
   reading: ClockReading,
 ): Supplement {
   const today = reading.now.date;
-  const listed = { ...supplement, archivedAt: null };
+  const unarchived = { ...supplement, archivedAt: null };
   switch (status) {
     case 'active':
-      return endPauses(listed, ({ startDate }) => startDate <= today, reading);
+      return endPauses(
+        unarchived,
+        ({ startDate }) => startDate <= today,
+        reading,
+      );
     case 'paused':
-      return addPause(listed, { startDate: today, endDate: null }, reading);
+      return addPause(unarchived, { startDate: today, endDate: null }, reading);
     case 'deleted':
       return deleteSupplement(supplement, reading);
   }

@@ -2,7 +2,12 @@ import { sortBy } from 'es-toolkit/array';
 import type { Decimal, LocalDate } from '../../types/primitive.type';
 import type { DoseSlot, Phase, Schedule } from '../../types/schedule.type';
 import { sumDecimals } from '../common/decimal';
-import { DAYS_PER_WEEK, getWeekday, toDayNumber } from '../common/localDate';
+import {
+  containsDate,
+  DAYS_PER_WEEK,
+  getWeekday,
+  toDayNumber,
+} from '../common/localDate';
 import { getPhasePosition, listDoseSlots } from './phases';
 
 /** How many days ahead the average use of stock looks. */
@@ -40,19 +45,12 @@ export function getPeriodDayCount(phase: Phase): number {
   }
 }
 
-export function isWithinSchedule(
-  { startDate, endDate }: Schedule,
-  date: LocalDate,
-): boolean {
-  return startDate <= date && date <= (endDate ?? date);
-}
-
 /** The slots that `schedule` has on `date`, regardless of pauses. */
 export function listScheduledSlots(
   schedule: Schedule,
   date: LocalDate,
 ): DoseSlot[] {
-  if (!isWithinSchedule(schedule, date)) {
+  if (!containsDate(schedule, date)) {
     return [];
   }
   // The common case needs no date arithmetic.
@@ -99,7 +97,7 @@ export function getCyclePosition(
   date: LocalDate,
 ): CyclePosition | null {
   const { phase, dayIndex } = getPhasePosition(schedule, date);
-  if (phase.type !== 'cycle' || !isWithinSchedule(schedule, date)) {
+  if (phase.type !== 'cycle' || !containsDate(schedule, date)) {
     return null;
   }
   const { cycleOnDays, cycleOffDays } = phase;

@@ -49,6 +49,17 @@ export function hasSameLabelAmounts(
   );
 }
 
+/** True after a change from capsules to gummies, but not from scoops to grams of one powder. */
+function isOtherProduct(
+  left: RevisionContent,
+  right: RevisionContent,
+): boolean {
+  return (
+    left.servingUnitLabel !== right.servingUnitLabel &&
+    areUnitsComparable(left.servingUnitLabel, right.servingUnitLabel)
+  );
+}
+
 /**
  * Gives every revision with the latest revision's amounts the amounts and the
  * serving of `content`. A serving in an incomparable unit is preserved, because
@@ -76,7 +87,8 @@ export function correctLabel(
   return {
     ...supplement,
     revisions: supplement.revisions.map(revision =>
-      hasSameLabelAmounts(revision, mistakenRevision)
+      hasSameLabelAmounts(revision, mistakenRevision) &&
+      !isOtherProduct(revision, mistakenRevision)
         ? correctRevision(revision)
         : revision,
     ),

@@ -1,8 +1,9 @@
+import { compact } from 'es-toolkit/array';
 import type { DateRange, LocalDate } from '../../types/primitive.type';
 import type { Schedule } from '../../types/schedule.type';
 import type { Supplement } from '../../types/supplement.type';
-import { addDays, getEarlierDate } from '../common/localDate';
-import { getLatestRevision } from './revisions';
+import { addDays, getEarlierDate, listDates } from '../common/localDate';
+import { findScheduledRevision, getLatestRevision } from './revisions';
 
 // The edits that change which past dates were due.
 
@@ -17,14 +18,59 @@ function getPastRange(
   return startDate <= endDate ? { startDate, endDate } : null;
 }
 
-/** The past dates that an earlier start adds. `supplement` is undefined for a new one. */
-export function getBackdatedRange(
-  supplement: Supplement | undefined,
-  { startDate }: ScheduleDates,
+/** The runs of dates in `range` on which `supplement` had no running schedule. */
+function listUnscheduledRanges(
+  supplement: Supplement,
+  range: DateRange,
+): DateRange[] {
+  const ranges: DateRange[] = [];
+  for (const date of listDates(range)) {
+    if (findScheduledRevision(supplement, date)) {
+      continue;
+    }
+    const lastRange = ranges.at(-1);
+    if (lastRange?.endDate === addDays(date, -1)) {
+      lastRange.endDate = date;
+    } else {
+      ranges.push({ startDate: date, endDate: date });
+    }
+  }
+  return ranges;
+}
+
+/** The past dates between `startDate` and `endDate` that lie before or after `savedDates`. */
+function listExtendedRanges(
+  savedDates: ScheduleDates | null | undefined,
+  { startDate, endDate }: ScheduleDates,
   today: LocalDate,
-): DateRange | null {
+): DateRange[] {
+  const exclusiveEndDate = addDays(endDate ?? today, 1);
+  if (!savedDates || (savedDates.endDate ?? startDate) < startDate) {
+    return compact([getPastRange(startDate, exclusiveEndDate, today)]);
+  }
+  return compact([
+    getPastRange(
+      startDate,
+      getEarlierDate(savedDates.startDate, exclusiveEndDate),
+      today,
+    ),
+    // An ended course whose new end is not in the past resumes today.
+    savedDates.endDate !== null &&
+      exclusiveEndDate <= today &&
+      getPastRange(addDays(savedDates.endDate, 1), exclusiveEndDate, today),
+  ]);
+}
+
+/** The past dates that `dates` add. `supplement` is undefined for a new one. */
+export function listAddedRanges(
+  supplement: Supplement | undefined,
+  dates: ScheduleDates,
+  today: LocalDate,
+): DateRange[] {
   const savedSchedule = supplement && getLatestRevision(supplement).schedule;
-  return getPastRange(startDate, savedSchedule?.startDate ?? today, today);
+  return listExtendedRanges(savedSchedule, dates, today).flatMap(range =>
+    supplement ? listUnscheduledRanges(supplement, range) : range,
+  );
 }
 
 /**

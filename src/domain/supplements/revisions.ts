@@ -4,7 +4,7 @@ import type {
   Supplement,
   SupplementRevision,
 } from '../../types/supplement.type';
-import { getEarlierDate } from '../common/localDate';
+import { getEarlierDate, containsDate } from '../common/localDate';
 
 function getRevisionAt(
   supplement: Supplement,
@@ -41,6 +41,17 @@ export function findRevisionOnDate(
     ({ effectiveFrom, effectiveUntil }) =>
       effectiveFrom <= date && date <= (effectiveUntil ?? date),
   );
+}
+
+/** The revision of `date`, if its schedule has started and not ended on that date. */
+export function findScheduledRevision(
+  supplement: Supplement,
+  date: LocalDate,
+): SupplementRevision | undefined {
+  const revision = findRevisionOnDate(supplement, date);
+  return revision?.schedule && containsDate(revision.schedule, date)
+    ? revision
+    : undefined;
 }
 
 /** Falls back to the first revision, so that a dose of an earlier date still has a label. */

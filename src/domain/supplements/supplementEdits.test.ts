@@ -1,13 +1,15 @@
 import {
   appendRevision,
   buildClockReading,
+  buildDoseSlot,
   buildNutrientAmount,
+  buildSchedule,
   buildSingleNutrientSupplement,
   buildSupplement,
 } from '../../../test/builders/supplementBuilders';
 import { buildDraft } from '../../../test/createTestStore';
 import { getDayOfMonth } from '../common/localDate';
-import { listDueDays } from '../schedule/dueDays';
+import { listDueDays, listDueSlots } from '../schedule/dueDays';
 import { getLatestRevision } from './revisions';
 import { createSupplement, editSupplement } from './supplementEdits';
 
@@ -100,6 +102,35 @@ describe('editSupplement on 11 January at 20:00', () => {
     ]);
   });
 
+  it('does not correct an earlier product with the same amounts in another unit', () => {
+    const gummies = appendRevision(zinc, '2027-01-10', {
+      servingUnitLabel: 'gummy',
+    });
+
+    const { revisions } = editContent(
+      gummies,
+      { servingSize: '2' },
+      { isCorrection: true },
+    );
+
+    expect(revisions.map(({ servingSize }) => servingSize)).toEqual(['1', '2']);
+  });
+
+  it('keeps the slots of past days when the start moves later and back', () => {
+    const schedule = buildSchedule({
+      doseSlots: ['08:00', '20:00'].map(time => buildDoseSlot({ time })),
+    });
+    const postponed = editContent(zinc, {
+      schedule: { ...schedule, startDate: '2027-01-15' },
+    });
+
+    const restored = editContent(postponed, {
+      schedule: { ...schedule, startDate: '2027-01-01' },
+    });
+
+    expect(listDueSlots(restored, '2027-01-05')).toHaveLength(1);
+  });
+
   it('keeps the earlier schedule when a correction also changes the schedule', () => {
     const edited = editContent(
       zinc,
@@ -161,6 +192,18 @@ describe('the due days up to 12 January after an edit on the 11th', () => {
       { schedule: { endDate: '2027-01-08' } },
       { endDate: null },
       [8, 11, 12],
+    ],
+    [
+      'a later end in the past',
+      { schedule: { endDate: '2027-01-08' } },
+      { endDate: '2027-01-10' },
+      [8, 9, 10],
+    ],
+    [
+      'a restart in the past',
+      { schedule: { endDate: '2027-01-08' } },
+      { startDate: '2027-01-10', endDate: null },
+      [8, 10, 11, 12],
     ],
     [
       'the withdrawal of a backdated start',

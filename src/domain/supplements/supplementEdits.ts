@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import isDeepEqual from 'fast-deep-equal';
 import type { ClockReading } from '../../types/primitive.type';
 import type {
@@ -9,11 +10,15 @@ import type {
 import { addDays, getEarlierDate } from '../common/localDate';
 import { correctLabel, hasSameLabelAmounts } from './labelCorrections';
 import {
-  getBackdatedRange,
   getTruncatedRange,
   getWithdrawnRange,
+  listAddedRanges,
 } from './pastDateChanges';
-import { addRevision, getLatestRevision, getRevisionOnDate } from './revisions';
+import {
+  addRevision,
+  findScheduledRevision,
+  getLatestRevision,
+} from './revisions';
 
 export function getDetails({
   catalogId,
@@ -54,38 +59,42 @@ export function createSupplement(
   };
 }
 
-/** Adds a revision for the past dates between the saved start and that of `content`. */
-function applyStartDate(
+/** Adds a revision for each run of past dates that `content` adds, or that its later start removes. */
+function revisePastDates(
   supplement: Supplement,
   content: RevisionContent,
   reading: ClockReading,
 ): Supplement {
   const today = reading.now.date;
   const { schedule } = content;
-  const range =
-    schedule &&
-    (getBackdatedRange(supplement, schedule, today) ??
-      getWithdrawnRange(supplement, schedule, today));
-  if (!schedule || !range) {
+  if (!schedule) {
     return supplement;
   }
-  // The range continues the date after it backward, with that date's label and slots.
-  const nextDate = addDays(range.endDate, 1);
-  const nextContent =
-    nextDate < today ? getRevisionOnDate(supplement, nextDate) : content;
-  return addRevision(
-    supplement,
-    {
-      ...nextContent,
-      schedule: {
-        ...(nextContent.schedule ?? schedule),
-        startDate: schedule.startDate,
+  const ranges = compact([
+    getWithdrawnRange(supplement, schedule, today),
+    ...listAddedRanges(supplement, schedule, today),
+  ]);
+  return ranges.reduce((revised, { startDate, endDate }) => {
+    // A range continues the date after it backward, with that date's label and slots.
+    const nextDate = addDays(endDate, 1);
+    const nextRevision =
+      nextDate < today
+        ? findScheduledRevision(supplement, nextDate)
+        : undefined;
+    return addRevision(
+      revised,
+      {
+        ...(nextRevision ?? content),
+        schedule: {
+          ...(nextRevision?.schedule ?? schedule),
+          startDate: schedule.startDate,
+        },
+        effectiveFrom: startDate,
+        effectiveUntil: endDate,
       },
-      effectiveFrom: range.startDate,
-      effectiveUntil: range.endDate,
-    },
-    reading,
-  );
+      reading,
+    );
+  }, supplement);
 }
 
 function hasSameContent(
@@ -101,7 +110,7 @@ function hasSameContent(
 }
 
 /** Applies `content` from today, and to the past dates that its start or end adds or removes. */
-export function reviseContent(
+function reviseContent(
   supplement: Supplement,
   content: RevisionContent,
   reading: ClockReading,
@@ -113,7 +122,7 @@ export function reviseContent(
   const truncatedRange =
     content.schedule && getTruncatedRange(supplement, content.schedule, today);
   return addRevision(
-    applyStartDate(supplement, content, reading),
+    revisePastDates(supplement, content, reading),
     { ...content, effectiveFrom: truncatedRange?.startDate ?? today },
     reading,
   );

@@ -79,9 +79,8 @@ export async function serializeDoseHistory(
   );
   const chunks = [
     serializeRows([COLUMN_NAMES]),
-    ...[...monthChunks, serializeRows(missingRecords.map(toMissingRow))].filter(
-      Boolean,
-    ),
-  ];
+    ...monthChunks,
+    serializeRows(missingRecords.map(toMissingRow)),
+  ].filter(Boolean);
   return BYTE_ORDER_MARK + chunks.join(NEWLINE) + NEWLINE;
 }

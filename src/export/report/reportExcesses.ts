@@ -48,7 +48,9 @@ function renderExcess(
     `${formatMass(planned.intakeTowardUpperLimit)} planned for today.`;
   const adviceText = profile.acknowledgments
     .filter(
-      ({ endDate }) => endDate === null || endDate >= summary.range.startDate,
+      ({ startDate, endDate }) =>
+        startDate <= summary.range.endDate &&
+        (endDate === null || endDate >= summary.range.startDate),
     )
     .flatMap(acknowledgment =>
       acknowledgment.excess?.nutrientId === id

@@ -69,6 +69,22 @@ describe('the summary of the report', () => {
     );
   });
 
+  it('omits advice that was given after the period', () => {
+    const iron = buildSingleNutrientSupplement('iron', '65', {
+      startDate: '2027-01-01',
+    });
+
+    expect(
+      renderReportText({
+        supplements: [iron],
+        doseLogs: [buildDoseLog(iron, '2027-01-01')],
+        profile: acknowledgeAll([iron]),
+        startDate: '2027-01-01',
+        endDate: '2027-01-01',
+      }),
+    ).toMatch(/over on 1 of 1 day\. From: /);
+  });
+
   it('compares each day with the limit of that day’s life stage', () => {
     const phosphorus = buildSingleNutrientSupplement('phosphorus', '3800', {
       startDate: '2027-01-09',

@@ -61,6 +61,21 @@ describe('when the write of the migration fails', () => {
   });
 });
 
+it('writes nothing when the read of a month fails', async () => {
+  const services = await createFixtureServices(PREGNANCY_FIXTURE);
+  const { keyValueStorage } = services;
+  const originalRows = getStoredRows(services);
+  const getMany = keyValueStorage.getMany.bind(keyValueStorage);
+  keyValueStorage.getMany = keys =>
+    keys[0].startsWith('history:')
+      ? Promise.reject(new Error('SQLITE_BUSY'))
+      : getMany(keys);
+
+  await launchStore(services);
+
+  expect(getStoredRows(services)).toEqual(originalRows);
+});
+
 it('migrates although an old month is truncated', async () => {
   const services = await createFixtureServices(PREGNANCY_FIXTURE);
   services.keyValueStorage.rows.set('history:2026-11', '{"2026-11-01":');

@@ -7,7 +7,7 @@ import type { LocalDate, LocalMonth } from '../../types/primitive.type';
 import type { KeyValueStorage } from '../../types/services.type';
 import type { Supplement } from '../../types/supplement.type';
 import { EMPTY_STATE } from '../emptyState';
-import { readHistoryRow } from '../historyRow';
+import { createDamageHandler, readHistoryRow } from '../historyRow';
 import { listEntryIds, listStoredMonths, type LaunchRows } from '../launchRows';
 import { tryParseRow } from '../rows';
 import { serializeState } from '../serialization';
@@ -49,7 +49,7 @@ const FALLBACK_STOCK: Version1Stock = {
   lastCountDate: null,
 };
 
-/** Omits a month that cannot be read, so that it does not block the migration. */
+/** Omits a damaged month, so that it does not block the migration. Rejects when a read fails. */
 async function readAvailableMonths(
   storage: KeyValueStorage,
   months: readonly LocalMonth[],
@@ -61,7 +61,7 @@ async function readAvailableMonths(
     try {
       history[month] = await readHistoryRow(storage, month, supplements);
     } catch (error) {
-      errorLog.recordError(error);
+      createDamageHandler(errorLog)(error);
     }
   }
   return history;

@@ -59,7 +59,7 @@ export const selectSupplementsByName = createAppSelector(
   supplements => sortByName(supplements),
 );
 
-/** Active and paused supplements. */
+/** The supplements that are not deleted. */
 export const selectListedSupplements = createAppSelector(
   [selectAllSupplements],
   supplements => supplements.filter(({ archivedAt }) => archivedAt === null),

@@ -25,15 +25,16 @@ export interface NutrientHighlight {
   taken: NutrientTotal;
 }
 
-function hasSameAmounts(
+function hasSamePortions(
   left: readonly DayPortion[],
   right: readonly DayPortion[],
 ): boolean {
   return (
     left.length === right.length &&
     left.every(
-      ({ revision, units, doseSlot }, index) =>
-        revision === right[index]?.revision &&
+      ({ supplement, revision, units, doseSlot }, index) =>
+        supplement === right[index]?.supplement &&
+        revision === right[index].revision &&
         units === right[index].units &&
         doseSlot === right[index].doseSlot,
     )
@@ -44,7 +45,7 @@ function hasSameAmounts(
 export const selectPlannedPortions = createAppSelector(
   [selectTodayDoses],
   (doses): DayPortion[] => filterDosesByBasis(doses, 'planned'),
-  { memoizeOptions: { resultEqualityCheck: hasSameAmounts } },
+  { memoizeOptions: { resultEqualityCheck: hasSamePortions } },
 );
 
 const selectTakenPortions = createAppSelector([selectTodayDoses], doses =>

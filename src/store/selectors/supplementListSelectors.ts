@@ -14,7 +14,7 @@ import {
 } from './baseSelectors';
 import { selectIsStockLow, selectStockForecast } from './stockSelectors';
 
-export const SUPPLEMENT_FILTERS = [
+const SUPPLEMENT_FILTERS = [
   'all',
   'lowStock',
   'asNeeded',

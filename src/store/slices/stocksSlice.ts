@@ -13,13 +13,19 @@ export const stocksSlice = createSlice({
       { payload }: PayloadAction<LowStockThresholds & { supplementId: string }>,
     ) {
       const { supplementId, ...thresholds } = payload;
-      Object.assign(state[supplementId] ?? {}, thresholds);
+      const stock = state[supplementId];
+      if (stock) {
+        Object.assign(stock, thresholds);
+      }
     },
     packChanged(
       state,
       { payload }: PayloadAction<{ supplementId: string; pack: Pack | null }>,
     ) {
-      Object.assign(state[payload.supplementId] ?? {}, { pack: payload.pack });
+      const stock = state[payload.supplementId];
+      if (stock) {
+        stock.pack = payload.pack;
+      }
     },
   },
   extraReducers: builder =>

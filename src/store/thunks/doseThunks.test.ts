@@ -107,7 +107,7 @@ describe('logScheduledDoses', () => {
 });
 
 describe('logExtraDose', () => {
-  it('counts in stock but not in adherence', async () => {
+  it('counts in stock', async () => {
     const supplement = buildSupplement({ stockUnits: '30', times: ['08:00'] });
     const { store } = await createTestStore({
       supplements: [supplement],
@@ -117,6 +117,17 @@ describe('logExtraDose', () => {
     await store.dispatch(logExtraDose(supplement.id, { units: '0.5' }));
 
     expect(getStockUnits(store, supplement)).toBe('29.5');
+  });
+
+  it('does not count in adherence', async () => {
+    const supplement = buildSupplement({ stockUnits: '30', times: ['08:00'] });
+    const { store } = await createTestStore({
+      supplements: [supplement],
+      time: '09:00',
+    });
+
+    await store.dispatch(logExtraDose(supplement.id, { units: '0.5' }));
+
     expect(selectRecentCompletionPercent(store.getState(), 7)).toBe(0);
   });
 });

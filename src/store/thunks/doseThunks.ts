@@ -139,7 +139,8 @@ export const logExtraDose =
 
 /**
  * A change of status returns to the planned amount, and an extra dose moves to
- * the date on which it was taken. Does nothing when the log no longer exists.
+ * the date on which it was taken, and to that date's label. Does nothing when the
+ * log no longer exists.
  */
 export const editDoseLog =
   ({ id, plannedDate }: DoseLog, entry: DoseEntry): LogThunk =>
@@ -159,8 +160,16 @@ export const editDoseLog =
     const hasNewStatus = status !== before.status;
     const units =
       entry.units ?? (hasNewStatus && doseSlot ? doseSlot.units : before.units);
+    const takenRevision = getRevisionOnDate(supplement, takenDate);
+    const usesTakenRevision =
+      !doseSlot &&
+      takenDate !== plannedDate &&
+      takenRevision.servingUnitLabel === dose.revision.servingUnitLabel;
     const after = {
       ...before,
+      ...(usesTakenRevision && {
+        revisionIndex: supplement.revisions.indexOf(takenRevision),
+      }),
       ...((hasNewStatus || entry.takenAt) &&
         createOutcome(status, takenAt, clock)),
       plannedDate: doseSlot ? plannedDate : takenDate,

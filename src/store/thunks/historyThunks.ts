@@ -53,13 +53,11 @@ export const loadMonthsFrom =
 export const replaceDamagedMonth =
   (month: LocalMonth): AppThunk =>
   (dispatch, getState, { repository, clock }) =>
-    repository.quarantineMonth(
-      month,
-      clock.getTimestamp(),
-      () =>
-        selectIsMonthLoaded(getState(), month) ||
-        dispatch(damagedMonthReplaced(month)),
-    );
+    repository.quarantineMonth(month, clock.getTimestamp(), () => {
+      if (!selectIsMonthLoaded(getState(), month)) {
+        dispatch(damagedMonthReplaced(month));
+      }
+    });
 
 /** Loads the months of `dates`, and the month in which stock events are recorded. */
 export const loadLedgerMonths =

@@ -205,7 +205,7 @@ it.each([
 ])('omits a supplement that %s', async (_name, thunk) => {
   const { store, notifications } = await launchAndSync();
 
-  store.dispatch(thunk);
+  await store.dispatch(thunk);
   await flushPendingWork();
 
   expect(notifications.scheduled[0]?.subject).toMatchObject({

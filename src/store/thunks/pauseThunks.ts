@@ -3,6 +3,7 @@ import {
   removePause,
   unpauseRange,
 } from '../../domain/schedule/pauses';
+import type { Acknowledgment } from '../../types/acknowledgment.type';
 import type {
   ClockReading,
   DateRange,
@@ -17,6 +18,8 @@ import {
   selectListedSupplements,
   selectSupplement,
 } from '../selectors/baseSelectors';
+import { selectAcknowledgments } from '../selectors/profileSelectors';
+import { profileChanged } from '../slices/profileSlice';
 import { readChangeClock } from './clockThunks';
 import { loadMonthsFrom } from './historyThunks';
 import { changeSupplements } from './supplementThunks';
@@ -25,6 +28,8 @@ import { changeSupplements } from './supplementThunks';
 export interface PauseChange {
   startDate: LocalDate;
   supplements: { before: Supplement; after: Supplement }[];
+  /** Those before the change. A pause without an end ends or removes some. */
+  acknowledgments: Acknowledgment[];
 }
 
 export type PauseThunk = AppThunk<Promise<PauseChange>>;
@@ -51,6 +56,7 @@ const changePauses =
         before: requireSupplement(previousState, id),
         after: requireSupplement(getState(), id),
       })),
+      acknowledgments: selectAcknowledgments(previousState),
     };
   };
 
@@ -83,7 +89,7 @@ export const resumeDuringRange = (
  * makes no slot optional.
  */
 export const undoPause =
-  ({ startDate, supplements }: PauseChange): AppThunk =>
+  ({ startDate, supplements, acknowledgments }: PauseChange): AppThunk =>
   async (dispatch, getState) => {
     await dispatch(loadMonthsFrom(startDate));
     dispatch(
@@ -97,4 +103,5 @@ export const undoPause =
         reading: dispatch(readChangeClock()),
       }),
     );
+    dispatch(profileChanged({ acknowledgments }));
   };

@@ -14,9 +14,9 @@ import {
 } from '../../../test/createTestStore';
 import { selectIsUnlocked } from '../selectors/baseSelectors';
 import { profileChanged } from '../slices/profileSlice';
-import { exportBackup } from './exportThunks';
 import { startSession } from './lifecycleThunks';
 import { deleteAllData, loadData } from './persistenceThunks';
+import { generateReport } from './reportThunks';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -116,16 +116,32 @@ describe('after the write of a dose has failed', () => {
 });
 
 describe('deleteAllData', () => {
-  it('removes rows, notifications and exported files, and keeps the purchase', async () => {
+  async function deleteAfterReport() {
     const { store, services } = await createTestStore(zincData);
-    await store.dispatch(exportBackup(null));
+    await store.dispatch(
+      generateReport({ startDate: '2027-01-11', endDate: '2027-01-11' }),
+    );
     await flushPendingWork();
-
     await store.dispatch(deleteAllData());
+    return { store, services };
+  }
+
+  it('cancels the notifications', async () => {
+    const { services } = await deleteAfterReport();
+
+    expect(services.notifications.scheduled).toEqual([]);
+  });
+
+  it('removes exported files', async () => {
+    const { services } = await deleteAfterReport();
+
+    expect(services.fileSystem.temporaryFiles.size).toBe(0);
+  });
+
+  it('removes every row but the purchase', async () => {
+    const { store, services } = await deleteAfterReport();
 
     expect(Object.keys(getStoredRows(services))).toEqual(['purchase']);
-    expect(services.notifications.scheduled).toEqual([]);
-    expect(services.fileSystem.temporaryFiles.size).toBe(0);
     expect(store.getState()).toMatchObject({
       profile: null,
       purchase: { lifetimeUnlocked: true },

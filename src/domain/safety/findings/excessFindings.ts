@@ -20,7 +20,7 @@ import {
   projectNutrient,
   type NutrientProjection,
 } from '../plan/plannedIntake';
-import { fingerprintLifeStage } from './groupFindings';
+import { fingerprintLifeStage } from './lifeStageFindings';
 
 /** One portion per product that counts toward the nutrient's limit, the largest part first. */
 export function listContributions(

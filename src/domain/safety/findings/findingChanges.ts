@@ -40,7 +40,7 @@ function isSameWarning(before: SafetyFinding, after: SafetyFinding): boolean {
     ? !isGreaterThan(
         after.excess.intakeTowardUpperLimit,
         before.excess.intakeTowardUpperLimit,
-      )
+      ) && !isGreaterThan(after.averageAmount, before.averageAmount)
     : before.fingerprint === after.fingerprint;
 }
 

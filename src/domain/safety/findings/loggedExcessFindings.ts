@@ -13,7 +13,7 @@ import {
   listLimitContributors,
 } from '../../nutrients/nutrientTotals';
 import { listContributions } from './excessFindings';
-import { fingerprintLifeStage } from './groupFindings';
+import { fingerprintLifeStage } from './lifeStageFindings';
 
 export function exceedsPlannedUnits({ doseSlot, units }: DayPortion): boolean {
   return doseSlot === null || isGreaterThan(units, doseSlot.units);

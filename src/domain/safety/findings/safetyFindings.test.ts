@@ -210,6 +210,17 @@ describe('timing findings', () => {
 });
 
 describe('listAddedFindings', () => {
+  it('includes an excess that becomes more frequent', () => {
+    const daily = buildWeeklyVitaminD('50000', { schedule: { type: 'daily' } });
+
+    expect(
+      listAddedFindings(
+        listTestFindings([buildWeeklyVitaminD()]),
+        listTestFindings([daily]),
+      ),
+    ).toMatchObject([{ kind: 'excess' }]);
+  });
+
   it.each([
     ['60', 1],
     ['50', 0],

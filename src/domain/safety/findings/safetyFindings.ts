@@ -13,11 +13,11 @@ import {
 } from '../medicines/personalReferences';
 import { listExcessFindings } from './excessFindings';
 import { createTotalLookup } from './exposure';
+import { listLabFindings } from './labFindings';
 import {
   listLifeStageFindings,
   listMissingLimitFindings,
-} from './groupFindings';
-import { listLabFindings } from './labFindings';
+} from './lifeStageFindings';
 import { listMedicineFindings } from './medicineFindings';
 import { listTimingFindings } from './timingFindings';
 

@@ -15,6 +15,7 @@ describe('searchMedicines', () => {
     ['SYNTHROID', 'levothyroxine', 'Synthroid'],
     ['Coumadin 5 mg', 'warfarin', 'Coumadin'],
     ['losartan potassium', 'losartan', null],
+    ['doxycycline hyclate', 'doxycycline', null],
     ['metformin', 'metformin', null],
     ['paracetamol', 'acetaminophen', 'paracetamol'],
   ])('ranks first for "%s": %s (%s)', (query, name, alias) => {

@@ -20,7 +20,8 @@ const DETAIL_WORDS = new Set(
   [
     'mg mcg ug g ml iu units tablet tablets tab tabs capsule capsules oral baby',
     'sodium potassium calcium magnesium hcl hydrochloride succinate tartrate',
-    'besylate maleate er xr xl sr dr cr ec extra strength and with',
+    'besylate maleate hyclate oxalate bisulfate fumarate mesylate carbonate',
+    'er xr xl sr dr cr ec extra strength and with',
   ].flatMap(line => line.split(' ')),
 );
 /** Sold both as a medicine and as a supplement. */

@@ -107,9 +107,7 @@ export function replaceInPlan(
       ...products.filter(
         ({ supplement }) => !replacedIds.includes(supplement.id),
       ),
-      ...supplements.flatMap(
-        supplement => projectSupplement(supplement, today) ?? [],
-      ),
+      ...buildPlan(supplements, today).products,
     ],
   };
 }

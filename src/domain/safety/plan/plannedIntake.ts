@@ -44,7 +44,7 @@ export function listRegimensOnDay(
  * Each day's amount toward the limit, in floating point. It only serves to
  * choose a day, whose total is then summed in decimals.
  */
-export function estimateDailyAmounts(
+function estimateDailyAmounts(
   regimens: readonly Regimen[],
   nutrientId: string,
 ): number[] {
@@ -61,7 +61,7 @@ export function estimateDailyAmounts(
 }
 
 /** The first of the days with the largest amount. */
-export function findHighestDayIndex(dailyAmounts: readonly number[]): number {
+function findHighestDayIndex(dailyAmounts: readonly number[]): number {
   const highestAmount = Math.max(...dailyAmounts);
   return dailyAmounts.findIndex(
     amount => amount >= highestAmount - AMOUNT_TOLERANCE,
@@ -69,7 +69,7 @@ export function findHighestDayIndex(dailyAmounts: readonly number[]): number {
 }
 
 /** Infinity when `regimen` is still due in the plan's last period. */
-export function getLastDayIndex({ dayIndexes, schedule }: Regimen): number {
+function getLastDayIndex({ dayIndexes, schedule }: Regimen): number {
   const dayIndex = dayIndexes.at(-1) ?? 0;
   return dayIndex + getPeriodDayCount(schedule) >= PLAN_DAY_COUNT
     ? Infinity

@@ -53,9 +53,20 @@ describe('listSubstanceIds', () => {
     'Magnesium stearate',
     'Multivitamin without iron',
     'Multi, no vitamin K2',
+    'Multi without iron or vitamin K',
+    'Multi without Copper & Iron',
+    'Non-Iron multi',
     'constructor',
   ])('finds nothing in "%s"', name => {
     expect(listIngredientIds(name)).toEqual([]);
+  });
+
+  it('ends a negation at a comma', () => {
+    expect(listIngredientIds('Without caffeine, ginkgo')).toEqual(['ginkgo']);
+  });
+
+  it('reads a one-digit strength after a vitamin as no part of its name', () => {
+    expect(listIngredientIds('Vitamin K 5 mg')).toEqual(['vitamin-k']);
   });
 
   it('finds each member of a blend', () => {

@@ -52,10 +52,13 @@ const PHRASES_BY_FIRST_WORD = new Map(
 
 /** "Without iron", "free from soy". */
 const NEGATING_PREFIX =
-  /\b(no|no added|without|w o|free of|free from)( vitamin)?$/;
+  /\b(no|non|no added|without|w o|free of|free from)( vitamin)?$/;
 /** "Melatonin-free", "ginger flavor", but not "tryptophan, free form". */
 const NEGATING_SUFFIX =
   /^(free(?! from| of| form)|flavou?r(s|ed|ing)?|(for )?colou?r)\b/;
+
+/** Extends a negation to the next item: "without iron or vitamin K". */
+const LIST_CONJUNCTION = /^(or|nor|and) /;
 
 function listLongestPhrases(words: readonly string[], index: number): Phrase[] {
   const phrases = (PHRASES_BY_FIRST_WORD.get(words[index] ?? '') ?? []).filter(
@@ -68,18 +71,24 @@ function listLongestPhrases(words: readonly string[], index: number): Phrase[] {
 
 /** The longest phrase consumes its words, so "Siberian ginseng" is not ginseng. */
 function listMentionedSubstanceIds(name: string): string[] {
-  const words = splitSearchWords(name);
+  const words = splitSearchWords(name.replaceAll('&', ' and '));
   const substanceIds: string[] = [];
+  let negatedItemIndex: number | undefined;
   let index = 0;
   while (index < words.length) {
     const phrases = listLongestPhrases(words, index);
     const endIndex = index + (phrases[0]?.words.length ?? 1);
-    if (
-      phrases.length > 0 &&
-      !NEGATING_PREFIX.test(words.slice(0, index).join(' ')) &&
-      !NEGATING_SUFFIX.test(words.slice(endIndex).join(' '))
-    ) {
-      substanceIds.push(...phrases.flatMap(phrase => phrase.substanceIds));
+    if (phrases.length > 0) {
+      const suffix = words.slice(endIndex).join(' ');
+      const followsNegation =
+        index === negatedItemIndex ||
+        NEGATING_PREFIX.test(words.slice(0, index).join(' '));
+      if (followsNegation && LIST_CONJUNCTION.test(suffix)) {
+        negatedItemIndex = endIndex + 1;
+      }
+      if (!followsNegation && !NEGATING_SUFFIX.test(suffix)) {
+        substanceIds.push(...phrases.flatMap(phrase => phrase.substanceIds));
+      }
     }
     index = endIndex;
   }

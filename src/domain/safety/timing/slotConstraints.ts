@@ -61,12 +61,12 @@ function hasCommonDay(
   secondDays: readonly number[],
   dayOffset: number,
 ): boolean {
-  let position = 0;
+  let secondIndex = 0;
   return firstDays.some(dayIndex => {
-    while ((secondDays[position] ?? Infinity) < dayIndex + dayOffset) {
-      position += 1;
+    while ((secondDays[secondIndex] ?? Infinity) < dayIndex + dayOffset) {
+      secondIndex += 1;
     }
-    return secondDays[position] === dayIndex + dayOffset;
+    return secondDays[secondIndex] === dayIndex + dayOffset;
   });
 }
 

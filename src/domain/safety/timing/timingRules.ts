@@ -2,12 +2,7 @@ import ruleRows from '../../../data/interactionRules.json';
 import type { Plan, PlannedProduct } from '../../../types/plan.type';
 import type { Decimal } from '../../../types/primitive.type';
 import type { GapRule, InteractionRule } from '../../../types/timing.type';
-import {
-  divideDecimals,
-  isGreaterThan,
-  isZero,
-  multiplyDecimals,
-} from '../../common/decimal';
+import { isGreaterThan, isZero, multiplyByRatio } from '../../common/decimal';
 import { getNutrientIntake } from '../../nutrients/nutrientTotals';
 
 /** In order of priority. */
@@ -63,7 +58,7 @@ function findMinUnits(
   ).intakeTowardTarget;
   return isZero(servingAmount)
     ? null
-    : divideDecimals(multiplyDecimals(minAmount, servingSize), servingAmount);
+    : multiplyByRatio(minAmount, servingSize, servingAmount);
 }
 
 /** True when `units` of `product` hold enough of the rule's own substance. */

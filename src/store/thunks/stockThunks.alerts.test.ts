@@ -208,12 +208,20 @@ it('holds the alert until its toggle is turned on', async () => {
   expect(await listAlertBodies()).toEqual(['5 days left']);
 });
 
-it('keeps the badge but sends no alert without permission', async () => {
+it('sends no alert without permission', async () => {
+  const { services, listAlertBodies } = await launchWithStock('5');
+  services.notifications.permissions.canNotify = false;
+
+  expect(await listAlertBodies()).toEqual([]);
+});
+
+it('keeps the badge without permission', async () => {
   const { store, services, supplement, listAlertBodies } =
     await launchWithStock('5');
   services.notifications.permissions.canNotify = false;
 
-  expect(await listAlertBodies()).toEqual([]);
+  await listAlertBodies();
+
   expect(selectIsStockLow(store.getState(), supplement.id)).toBe(true);
 });
 
