@@ -22,6 +22,7 @@ test('a dose renders at most 250 components', async ({ page }) => {
   const renders = await listRenders(page, () => row.dispatchEvent('click'));
 
   await expect(row).toBeChecked();
+  expect(renders).toContain('DoseRow');
   expect(renders.length, renders.join()).toBeLessThanOrEqual(250);
 });
 
@@ -33,5 +34,6 @@ test('the previous month renders at most 700 components', async ({ page }) => {
   );
 
   await expect(page.getByText('December 2026').first()).toBeVisible();
+  expect(renders).toContain('CalendarDay');
   expect(renders.length, renders.join()).toBeLessThanOrEqual(700);
 });

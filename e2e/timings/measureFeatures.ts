@@ -11,6 +11,7 @@ import {
   unlockBackup,
 } from '../support/actions';
 import {
+  IDLE_DURATION_MS,
   measureResponse,
   measureTyping,
   observeOutcome,
@@ -52,11 +53,7 @@ export async function measureDailyUse(page: Page) {
       text: 'Undo',
     }),
     Undo: await measureText(page, 'Undo', { text: 'Undo', isPresent: false }),
-    'Timing planner': await measureScreen(
-      page,
-      'Some doses are close together',
-      'Keep my times',
-    ),
+    'Timing planner': await measurePlanner(page),
     'Nutrients tab': await measureTab(page, 'Nutrients', 'under target'),
     'Supplements tab': await measureTab(page, 'Supplements', 'Shopping list'),
     'History tab': await measureTab(page, 'History', 'Upcoming'),
@@ -70,6 +67,15 @@ async function measureScreen(page: Page, buttonName: string, text: string) {
   const duration = await measureButton(page, buttonName, text);
   await pressButtons(page, 'Back');
   return duration;
+}
+
+/** Undefined when the scenario has no timing conflict. */
+async function measurePlanner(page: Page) {
+  const buttonName = 'Some doses are close together';
+  await page.waitForTimeout(IDLE_DURATION_MS);
+  return (await page.getByText(buttonName).isVisible())
+    ? measureScreen(page, buttonName, 'Keep my times')
+    : undefined;
 }
 
 export async function measureAdding(page: Page) {

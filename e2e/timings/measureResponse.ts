@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 /** Lets the work of the previous step finish. */
-const IDLE_DURATION_MS = 1500;
+export const IDLE_DURATION_MS = 1500;
 
 export interface Outcome {
   /** Without it, the outcome is the next frame. */

@@ -8,7 +8,6 @@ const FIXED_COLORS = {
   scrim: 'rgba(2, 6, 23, 0.55)',
   barUnder: '#3B82F6',
   barOver: '#EF4444',
-  barLowStock: '#F59E0B',
   barNeutral: '#8593A6',
   dayFull: '#047857',
   summarySurface: '#1E293B',

@@ -17,6 +17,7 @@ import {
 } from '../types/primitive.type';
 import type { LocaleSettings } from '../types/services.type';
 import { createAmountSchema } from './numberFields';
+import { DESPITE_OTHER_ERRORS } from './refinement';
 
 /** A time this far ahead of now is more likely last night's than a mistake. */
 const PREVIOUS_NIGHT_LEAD_MINUTES = 12 * 60;
@@ -101,25 +102,20 @@ export function createDoseEntrySchema(
       time: z.string(),
       units: createAmountSchema(locale),
     })
-    .superRefine(
-      (values, context) => {
-        const takenAt = resolveTakenAt(values, target, now);
-        const rejectField = (
-          name: keyof TakenAtValues,
-          message: string,
-        ): void => context.addIssue({ code: 'custom', path: [name], message });
-        // After westward travel, the logged time can be later than the local time.
-        if (isLoggedTime(takenAt, target)) {
-          return;
-        }
-        if (takenAt.date > now.date) {
-          rejectField('date', 'That day hasn’t come yet.');
-        } else if (target.dose?.doseSlot && takenAt.date < target.plannedDate) {
-          rejectField('date', 'This can’t be before the planned day.');
-        } else if (takenAt.date === now.date && takenAt.time > now.time) {
-          rejectField('time', 'That time hasn’t come yet.');
-        }
-      },
-      { when: () => true },
-    );
+    .superRefine((values, context) => {
+      const takenAt = resolveTakenAt(values, target, now);
+      const rejectField = (name: keyof TakenAtValues, message: string): void =>
+        context.addIssue({ code: 'custom', path: [name], message });
+      // After westward travel, the logged time can be later than the local time.
+      if (isLoggedTime(takenAt, target)) {
+        return;
+      }
+      if (takenAt.date > now.date) {
+        rejectField('date', 'That day hasn’t come yet.');
+      } else if (target.dose?.doseSlot && takenAt.date < target.plannedDate) {
+        rejectField('date', 'This can’t be before the planned day.');
+      } else if (takenAt.date === now.date && takenAt.time > now.time) {
+        rejectField('time', 'That time hasn’t come yet.');
+      }
+    }, DESPITE_OTHER_ERRORS);
 }

@@ -1,5 +1,5 @@
 import { getDoseForm } from '../constants/doseForms';
-import { multiplyDecimals } from '../domain/common/decimal';
+import { multiplyDecimals, roundDecimal } from '../domain/common/decimal';
 import { findPackSize } from '../domain/products/packSize';
 import { UNCOUNTED_STOCK } from '../domain/stock/stockCounts';
 import { getLatestRevision } from '../domain/supplements/revisions';
@@ -60,6 +60,9 @@ interface EditorContext {
 }
 
 type Label = Omit<RevisionContent, 'schedule'>;
+
+/** Removes the truncation error of a recurring fraction: 90 servings of ⅓ are 30. */
+const CONTAINER_FRACTION_DIGITS = 6;
 
 const BLANK_LABEL: Label = {
   form: 'capsule',
@@ -141,7 +144,10 @@ export function getParsedLabelValues(
   const containerUnits =
     servingSize &&
     servingsPerContainer &&
-    multiplyDecimals(servingSize, servingsPerContainer);
+    roundDecimal(
+      multiplyDecimals(servingSize, servingsPerContainer),
+      CONTAINER_FRACTION_DIGITS,
+    );
   const values = createEditorValues(identity, label, context);
   return {
     ...values,

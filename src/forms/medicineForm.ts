@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Medicine } from '../types/medicine.type';
 import { localTimeSchema, type LocalTime } from '../types/primitive.type';
+import { rejectDuplicateTimes } from './refinement';
 
 /** The times that "Add a time" offers, in order. */
 const SUGGESTED_TIMES = ['08:00', '20:00', '13:00', '22:00', '17:00', '06:00'];
@@ -8,17 +9,7 @@ const SUGGESTED_TIMES = ['08:00', '20:00', '13:00', '22:00', '17:00', '06:00'];
 export const medicineFormSchema = z.object({
   times: z
     .array(z.object({ time: localTimeSchema }))
-    .superRefine((rows, context) => {
-      rows.forEach(({ time }, index) => {
-        if (rows.findIndex(row => row.time === time) < index) {
-          context.addIssue({
-            code: 'custom',
-            path: [index, 'time'],
-            message: 'This time is already listed.',
-          });
-        }
-      });
-    }),
+    .superRefine(rejectDuplicateTimes('This time is already listed.')),
 });
 
 export type MedicineValues = z.infer<typeof medicineFormSchema>;

@@ -1,4 +1,5 @@
 import type { DateRange, LocalDate } from '../types/primitive.type';
+import { findEndDateError } from './endDate';
 
 /** The message for the end date's field, or undefined when `range` is valid. */
 export function findRangeError(
@@ -8,5 +9,5 @@ export function findRangeError(
   if (endDate > today) {
     return 'This can’t be in the future.';
   }
-  return endDate < startDate ? 'This can’t be before the start.' : undefined;
+  return findEndDateError({ startDate, endDate });
 }

@@ -19,23 +19,8 @@ import {
   createDayCountSchema,
   type TextSchema,
 } from './numberFields';
-import { DESPITE_OTHER_ERRORS } from './refinement';
+import { DESPITE_OTHER_ERRORS, rejectDuplicateTimes } from './refinement';
 import type { DoseSlotValues, ScheduleValues } from './scheduleValues';
-
-function rejectDuplicateTimes(
-  slots: Pick<DoseSlotValues, 'time'>[],
-  context: z.RefinementCtx,
-): void {
-  slots.forEach(({ time }, index) => {
-    if (slots.findIndex(slot => slot.time === time) < index) {
-      context.addIssue({
-        code: 'custom',
-        path: [index, 'time'],
-        message: 'Another dose already has this time.',
-      });
-    }
-  });
-}
 
 function createDoseSlotsSchema(
   locale: LocaleSettings,
@@ -49,7 +34,10 @@ function createDoseSlotsSchema(
   return z
     .array(doseSlot)
     .min(1, 'Add at least one time.')
-    .superRefine(rejectDuplicateTimes, DESPITE_OTHER_ERRORS)
+    .superRefine(
+      rejectDuplicateTimes('Another dose already has this time.'),
+      DESPITE_OTHER_ERRORS,
+    )
     .transform(slots =>
       sortDoseSlots(
         slots.map(({ slotId, ...slot }) => ({ id: slotId, ...slot })),

@@ -40,6 +40,15 @@ it('blanks only the saved count on a change from scoops to packets', () => {
   });
 });
 
+it('blanks the saved dose on a change from scoops through packets to grams', () => {
+  const values = {
+    ...savedValues,
+    content: { ...savedValues.content, servingUnitLabel: 'packet' },
+  };
+
+  expect(getQuantitiesInUnit(values, 'g', savedValues).doseUnits).toEqual(['']);
+});
+
 const buildGramValues = (servingSize, stockUnits) => ({
   ...savedValues,
   stockUnits,

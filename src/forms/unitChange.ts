@@ -63,7 +63,8 @@ export function getQuantitiesInUnit(
       (text, savedText) => text || savedText,
     );
   }
-  if (values.content.servingUnitLabel !== savedUnit) {
+  // The previous change has already blanked every saved quantity.
+  if (!areUnitsComparable(savedUnit, values.content.servingUnitLabel)) {
     return current;
   }
 

@@ -17,11 +17,16 @@ export function formatList(items: readonly string[]): string {
     : items.join('');
 }
 
+type OptionalText = string | null | undefined | false;
+
 /** Joins the non-empty parts with a middle dot. */
-export function joinDetails(
-  parts: readonly (string | null | undefined | false)[],
-): string {
+export function joinDetails(parts: readonly OptionalText[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Joins the non-empty parts with commas, at which a screen reader pauses. */
+export function joinAccessibilityLabel(parts: readonly OptionalText[]): string {
+  return parts.filter(Boolean).join(', ');
 }
 
 export function capitalizeText(text: string): string {

@@ -136,7 +136,12 @@ const ROUTES_BY_PHASE: Record<AppPhase, ReactElement> = {
       <Stack.Screen name="SafetyCheck" component={SafetyCheckScreen} />
       <Stack.Screen name="Medicines" component={MedicinesScreen} />
       <Stack.Screen name="MedicineSearch" component={MedicineSearchScreen} />
-      <Stack.Screen name="Medicine" component={MedicineScreen} />
+      <Stack.Screen
+        name="Medicine"
+        component={MedicineScreen}
+        // Another medicine must not reuse the mounted form.
+        getId={({ params }) => params.id}
+      />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />

@@ -18,6 +18,7 @@ const FORM_ROUTES = [
   'LabelCheck',
   'SupplementEditor',
   'EditProfile',
+  'Medicine',
 ];
 
 /** A tapped low-stock alert opens its supplement. Any other notification opens Today. */
@@ -38,7 +39,7 @@ function useNotificationNavigation(
       return;
     }
     dispatch(openedSubjectShown());
-    // An open form keeps the screen, so that nothing typed is lost.
+    // Skips navigation while a form route is open, to preserve its input.
     if (
       navigation
         .getState()
@@ -47,6 +48,7 @@ function useNotificationNavigation(
       return;
     }
     if (supplementId) {
+      navigation.popTo('Tabs');
       navigation.navigate('SupplementDetail', { supplementId });
     } else {
       navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });

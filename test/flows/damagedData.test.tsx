@@ -146,13 +146,14 @@ it('reports a raw export as failed when no row can be read', async () => {
 });
 
 it('saves no CSV without a logged dose', async () => {
-  await renderApp();
+  const { fileSystem } = await renderApp();
 
   await pressButtons('Settings', 'Back up and restore', 'Export dose history');
 
   expect(
     screen.getByText('There are no logged doses to export.'),
   ).toBeOnTheScreen();
+  expect(fileSystem.savedFiles).toEqual([]);
 });
 
 it('shows unsaved changes on an empty Today', async () => {

@@ -159,3 +159,22 @@ it('names an interaction of an ingredient in the editor, above Save', async () =
     screen.getByText('To review: St. John’s wort and warfarin'),
   ).toBeOnTheScreen();
 });
+
+it('opens a second medicine without the times of the first', async () => {
+  const medicines = [
+    buildMedicine('levothyroxine', ['06:30']),
+    buildMedicine('ciprofloxacin', []),
+  ];
+  await renderApp({ supplements: [iron], profile: { medicines } });
+  await pressButtons(
+    'Settings',
+    'Your medicines',
+    'Levothyroxine',
+    'Iron and levothyroxine',
+    /^Iron(?! and)/,
+  );
+
+  await pressButtons('Iron and ciprofloxacin', 'Add the medicine’s times');
+
+  expect(screen.queryByText('6:30 AM')).not.toBeOnTheScreen();
+});

@@ -104,7 +104,13 @@ describe('"Not now"', () => {
     },
   );
 
-  it('defers the permission request until reminders are turned on', async () => {
+  it('makes no permission request', async () => {
+    const { notifications } = await declineAndOpenSettings();
+
+    expect(notifications.permissionRequestCount).toBe(0);
+  });
+
+  it('requests the permission when reminders are turned on', async () => {
     const { notifications } = await declineAndOpenSettings();
 
     await toggleSwitch('Dose reminders');

@@ -7,6 +7,7 @@ import { advanceTime, renderApp, resumeAppAt } from '../renderApp';
 import {
   getControl,
   getDoseRow,
+  openSupplement,
   openTab,
   pressButtons,
   pressDose,
@@ -220,6 +221,23 @@ describe('a tapped notification', () => {
     );
 
     expect(screen.getByText('New supplement')).toBeOnTheScreen();
+  });
+
+  it('closes the stock sheet of another supplement', async () => {
+    const { notifications } = await renderApp({
+      supplements: [
+        buildSupplement({ name: 'Iron', stockUnits: '50' }),
+        buildSupplement({ name: 'Zinc', stockUnits: '2' }),
+      ],
+    });
+    await openSupplement('Iron');
+    await pressButtons('Recount');
+
+    await act(() =>
+      notifications.emitEvent('open', notifications.displayed[0]),
+    );
+
+    expect(screen.queryByText('Save count')).not.toBeOnTheScreen();
   });
 
   it('opens the supplement when it is a low-stock alert', async () => {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useAnnouncement } from '../../hooks/appearance/useAnnouncement';
-import { useEffectiveWidth } from '../../hooks/appearance/useFontScale';
+import { useIsNarrowLayout } from '../../hooks/appearance/useFontScale';
 import { useOpenProduct } from '../../hooks/products/useOpenProduct';
 import type { Gtin, ProductSummary } from '../../types/product.type';
 import { Button } from '../Controls/Button';
@@ -13,8 +13,6 @@ import { ProductRow } from '../Products/ProductRow';
 
 /** Of the window's height. It leaves room for the viewfinder. */
 const MAX_LIST_HEIGHT_SHARE = 0.3;
-/** A narrower row needs the width of the badge for the name. */
-const MIN_BADGE_ROW_WIDTH = 350;
 
 export function FoundProduct({
   product,
@@ -24,7 +22,7 @@ export function FoundProduct({
   barcode: Gtin;
 }): ReactElement {
   const openProduct = useOpenProduct();
-  const hasBadge = useEffectiveWidth() >= MIN_BADGE_ROW_WIDTH;
+  const hasBadge = !useIsNarrowLayout();
   useAnnouncement(`Found ${product.brand} ${product.name}`);
   return (
     <>

@@ -49,7 +49,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled}
-      onPress={() => isBusy || onPress()}
+      onPress={isBusy ? undefined : onPress}
       style={[
         styles.button,
         styles[size],

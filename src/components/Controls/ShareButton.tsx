@@ -16,11 +16,14 @@ export function ShareButton({
   onShare,
 }: ShareButtonProps): ReactElement {
   const task = useTask();
-  const reportFailure = (): void =>
+  const reportFailure = (error: unknown): never => {
     showToast({
       kind: 'error',
       message: 'That couldn’t be shared. Please try again.',
     });
+    // The task records it.
+    throw error;
+  };
   return (
     <IconButton
       isOutlined

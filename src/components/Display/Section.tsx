@@ -12,8 +12,6 @@ interface SectionHeaderProps {
   icon?: IconName;
   badge?: BadgeProps;
   action?: LinkAction;
-  /** A figure at the end of the line. */
-  value?: string;
 }
 
 export function SectionHeader({
@@ -21,7 +19,6 @@ export function SectionHeader({
   icon,
   badge,
   action,
-  value,
 }: SectionHeaderProps): ReactElement {
   return (
     <SpacedRow style={styles.header}>
@@ -32,11 +29,6 @@ export function SectionHeader({
         </AppText>
         {badge && <Badge {...badge} />}
       </Row>
-      {value !== undefined && (
-        <AppText variant="bodyStrong" color="action">
-          {value}
-        </AppText>
-      )}
       {action && <LinkButton {...action} />}
     </SpacedRow>
   );

@@ -8,8 +8,7 @@ import { PressableArea } from '../Controls/PressableArea';
 interface SummaryTileProps extends PropsWithChildren {
   /** At the default text size. Tiles of one line share it equally. */
   minWidth?: number;
-  /** Gives a tile with more text a larger share. */
-  fitsContent?: boolean;
+
   accessibilityLabel?: string;
   onPress?: () => void;
 }
@@ -17,16 +16,12 @@ interface SummaryTileProps extends PropsWithChildren {
 /** A figure on a `SummaryCard`, inside a wrapping row. */
 export function SummaryTile({
   minWidth = 82,
-  fitsContent = false,
+
   accessibilityLabel,
   onPress,
   children,
 }: SummaryTileProps): ReactElement {
-  const width = minWidth * useFontScale();
-  const style = [
-    useStyles().tile,
-    fitsContent ? { minWidth: width } : { flexBasis: width },
-  ];
+  const style = [useStyles().tile, { flexBasis: minWidth * useFontScale() }];
   return onPress ? (
     <PressableArea
       aria-label={accessibilityLabel}

@@ -9,6 +9,7 @@ import { formatPhaseDay } from '../../helpers/schedule.helper';
 import { formatPortion } from '../../helpers/supplement.helper';
 import {
   insertNonBreakingSpaces,
+  joinAccessibilityLabel,
   joinDetails,
 } from '../../helpers/text.helper';
 import { useLocale } from '../../hooks/app/useLocale';
@@ -71,9 +72,12 @@ export function DoseRow({
   const controlProps: Partial<ListRowProps> | undefined = onOpen && {
     role: 'checkbox',
     'aria-checked': status === 'taken',
-    'aria-label': [supplement.name, timeText, ...details, badge?.label]
-      .filter(Boolean)
-      .join(', '),
+    'aria-label': joinAccessibilityLabel([
+      supplement.name,
+      timeText,
+      ...details,
+      badge?.label,
+    ]),
     accessibilityActions: isPending ? ACCESSIBILITY_ACTIONS : undefined,
     onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
       nativeEvent.actionName === 'skip'

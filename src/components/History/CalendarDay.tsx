@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import { RADII, SIZES } from '../../constants/dimensions';
 import { formatDate } from '../../helpers/date.helper';
+import { joinAccessibilityLabel } from '../../helpers/text.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { createStylesHook } from '../../hooks/appearance/useTheme';
@@ -23,14 +24,14 @@ export function CalendarDay({ date }: { date?: DateData }): ReactElement {
   const { label, textColor } = DAY_STATUS_STYLES[status];
 
   const isToday = localDate === today;
-  const spokenParts = [
+  const accessibilityLabel = joinAccessibilityLabel([
     formatDate(localDate, 'weekday', today),
     label,
     isToday && 'today',
-  ];
+  ]);
   return (
     <PressableArea
-      aria-label={spokenParts.filter(Boolean).join(', ')}
+      aria-label={accessibilityLabel}
       onPress={() => navigation.navigate('HistoryDay', { date: localDate })}
       style={styles.touchTarget}
     >

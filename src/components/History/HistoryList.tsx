@@ -43,10 +43,10 @@ export function HistoryList(): ReactElement {
   );
   const isLoaded = load.status === 'loaded';
   // The list starts below the calendar, out of view.
-  const isListed = useIsAfterFirstFrame() && isLoaded;
+  const showsRows = useIsAfterFirstFrame() && isLoaded;
   const completions = useAppSelector(
     state =>
-      isListed ? selectSupplementCompletions(state, COMPLETION_DAY_COUNT) : [],
+      showsRows ? selectSupplementCompletions(state, COMPLETION_DAY_COUNT) : [],
     isDeepEqual,
   );
   return (

@@ -7,7 +7,10 @@ import {
   type LabelLine,
 } from '../../helpers/label.helper';
 import { describeNutrientForm } from '../../helpers/supplement.helper';
-import { capitalizeText } from '../../helpers/text.helper';
+import {
+  capitalizeText,
+  joinAccessibilityLabel,
+} from '../../helpers/text.helper';
 import { useLocale } from '../../hooks/app/useLocale';
 import type { EditableLabelReview } from '../../hooks/label/useLabelReview';
 import type { NutrientAmount } from '../../types/supplement.type';
@@ -40,9 +43,12 @@ function EditableRow({
 }: EditableRowProps): ReactElement {
   return (
     <PressableArea
-      aria-label={[name, amountText, note, isConfirmed && 'confirmed']
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={joinAccessibilityLabel([
+        name,
+        amountText,
+        note,
+        isConfirmed && 'confirmed',
+      ])}
       onPress={onPress}
       style={styles.row}
     >

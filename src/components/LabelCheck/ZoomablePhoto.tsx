@@ -27,6 +27,8 @@ export function ZoomablePhoto({ uri }: { uri: string }): ReactElement {
   const transform = useSharedValue({ scale: 1, x: 0, y: 0 });
 
   const transformPhoto = (zoomFactor: number, deltaX = 0, deltaY = 0): void => {
+    'worklet';
+    // Off the UI thread `set` is queued, so a pan could overwrite a simultaneous pinch.
     const { scale, x, y } = transform.get();
     const newScale = clamp(scale * zoomFactor, 1, MAX_SCALE);
     const maxX = (width * (newScale - 1)) / 2;
@@ -39,11 +41,9 @@ export function ZoomablePhoto({ uri }: { uri: string }): ReactElement {
   };
   const gesture = useSimultaneousGestures(
     usePinchGesture({
-      disableReanimated: true,
       onUpdate: ({ scaleChange }) => transformPhoto(scaleChange),
     }),
     usePanGesture({
-      disableReanimated: true,
       onUpdate: ({ changeX, changeY }) => transformPhoto(1, changeX, changeY),
     }),
   );

@@ -18,9 +18,11 @@ export function openMedicineSearch(
 /** Renders nothing unless a supplement's `name` is that of a medicine which the user has not listed. */
 export function MedicineOffer({
   name,
+  discardsForm = false,
   onAccept,
 }: {
   name: string;
+  discardsForm?: boolean;
   onAccept: () => void;
 }): ReactElement | null {
   const medicines = useAppSelector(selectMedicines);
@@ -29,7 +31,7 @@ export function MedicineOffer({
       tone="info"
       icon="prescription"
       title="Add it to your medicines?"
-      message={`${capitalizeText(name.trim())} is a medicine. Your supplements are checked against it only once it is in that list.`}
+      message={`${capitalizeText(name.trim())} is a medicine. Your supplements are checked against it only once it is in that list.${discardsForm ? ' This closes the form without saving.' : ''}`}
       onPress={onAccept}
     />
   ) : null;

@@ -13,11 +13,11 @@ import { TimeField } from '../Form/TimeField';
 
 export function MedicineTimes({
   control,
-  isChecked,
+  isCovered,
 }: {
   control: Control<MedicineValues>;
   /** False when the safety check does not cover the medicine. */
-  isChecked: boolean;
+  isCovered: boolean;
 }): ReactElement {
   const { fields, append, remove } = useFieldArray({ control, name: 'times' });
   const rows = useWatch({ control, name: 'times' });
@@ -50,7 +50,7 @@ export function MedicineTimes({
         ))}
         <Caption>
           Optional.{' '}
-          {isChecked
+          {isCovered
             ? 'Times show whether a supplement comes too close.'
             : 'Times go in your report.'}{' '}
           Medicines get no reminders and aren’t logged.

@@ -7,6 +7,7 @@ import {
   formatTarget,
 } from '../../helpers/nutrient.helper';
 import { getBarGeometry } from '../../helpers/nutrientBar.helper';
+import { joinAccessibilityLabel } from '../../helpers/text.helper';
 import { useLocale } from '../../hooks/app/useLocale';
 import type { NutrientTotal } from '../../types/nutrient.type';
 import { Caption } from '../Display/AppText';
@@ -33,13 +34,11 @@ export function NutrientBar({
           {...geometry}
           color={barColor}
           isOnSummary={isOnSummary}
-          accessibilityLabel={[
+          accessibilityLabel={joinAccessibilityLabel([
             total.nutrient.name,
             formatIntake(total, locale),
             badge?.label,
-          ]
-            .filter(Boolean)
-            .join(', ')}
+          ])}
         />
       )}
       <SpacedRow>

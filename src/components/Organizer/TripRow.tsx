@@ -5,7 +5,7 @@ import {
   describePackedAmount,
   describeTripShortage,
 } from '../../helpers/organizer.helper';
-import { joinDetails } from '../../helpers/text.helper';
+import { joinAccessibilityLabel, joinDetails } from '../../helpers/text.helper';
 import { useLocale } from '../../hooks/app/useLocale';
 import type { LocalDate } from '../../types/primitive.type';
 import { CheckMark } from '../Display/CheckMark';
@@ -37,9 +37,11 @@ export function TripRow({
     <StockItemRow
       role="checkbox"
       aria-checked={isPacked}
-      aria-label={[supplement.name, subtitle, shortageText]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={joinAccessibilityLabel([
+        supplement.name,
+        subtitle,
+        shortageText,
+      ])}
       supplement={supplement}
       subtitle={subtitle}
       trailing={<CheckMark isChecked={isPacked} />}

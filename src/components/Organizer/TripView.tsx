@@ -30,20 +30,19 @@ function PackingList({
   const { range, packedItems } = plan;
   const dayCount = countDaysBetween(range.startDate, range.endDate) + 1;
   const isNonePacked = packedItems.length === 0;
+  const unpausedItems = items.filter(({ isPaused }) => !isPaused);
+  const canToggleAll =
+    items.length > MAX_SHORT_LIST_LENGTH && unpausedItems.length > 0;
   const toggleAll = {
     label: isNonePacked ? 'Pack all' : 'Pack none',
     // A pause can have another reason than the trip, so only its own row removes it.
-    onPress: () =>
-      setPacked(
-        items.filter(({ isPaused }) => !isPaused),
-        isNonePacked,
-      ),
+    onPress: () => setPacked(unpausedItems, isNonePacked),
   };
   const firstDepletion = findFirstDepletion(items);
   return (
     <Section
       title={`For ${formatCount(dayCount, 'day')}`}
-      action={items.length > MAX_SHORT_LIST_LENGTH ? toggleAll : undefined}
+      action={canToggleAll ? toggleAll : undefined}
     >
       {firstDepletion && (
         <Banner

@@ -1,7 +1,8 @@
+import { xor } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { SIZES } from '../../constants/dimensions';
+import { SIZES, SPACING } from '../../constants/dimensions';
 import type { EditorControl } from '../../forms/editorForm';
 import type { PhaseName } from '../../forms/phaseValues';
 import { listWeekdays } from '../../helpers/date.helper';
@@ -24,14 +25,10 @@ export function WeekdaysField({
     name: `${phaseName}.weekdays`,
   });
   const toggleWeekday = (weekday: number): void =>
-    field.onChange(
-      field.value.includes(weekday)
-        ? field.value.filter(value => value !== weekday)
-        : [...field.value, weekday].sort(),
-    );
+    field.onChange(xor(field.value, [weekday]).sort());
   return (
     <Field label="On these days" error={fieldState.error?.message}>
-      <Row wraps gap="none">
+      <Row wraps gap="none" style={styles.row}>
         {listWeekdays(locale).map(({ weekday, name }) => (
           <PressableArea
             key={weekday}
@@ -53,6 +50,8 @@ export function WeekdaysField({
 }
 
 const styles = StyleSheet.create({
+  // Seven touch targets then fit a window of 360 points.
+  row: { marginHorizontal: -SPACING.xs },
   touchTarget: {
     width: '14.28%',
     minWidth: SIZES.touchTarget,

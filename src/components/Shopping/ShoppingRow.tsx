@@ -15,15 +15,12 @@ import {
 } from '../../helpers/text.helper';
 import { useAnnouncement } from '../../hooks/appearance/useAnnouncement';
 import {
-  useEffectiveWidth,
   useIsCompactLayout,
+  useIsNarrowLayout,
 } from '../../hooks/appearance/useFontScale';
 import { Button } from '../Controls/Button';
 import { Row } from '../Layout/Flex';
 import { StockItemRow } from '../Stock/StockItemRow';
-
-/** A narrower row needs the width of the avatar for its text. */
-const MIN_AVATAR_WIDTH = 350;
 
 interface ShoppingRowProps {
   item: ShoppingItem;
@@ -42,7 +39,7 @@ export function ShoppingRow({
   onUndo,
 }: ShoppingRowProps): ReactElement {
   const isCompact = useIsCompactLayout();
-  const hasAvatar = useEffectiveWidth() >= MIN_AVATAR_WIDTH;
+  const hasAvatar = !useIsNarrowLayout();
   const { supplement, shortage } = item;
   const refillText =
     refill &&

@@ -53,6 +53,8 @@ export function TodayList(): ReactElement {
         data={groups}
         keyExtractor={({ plannedDate, time }) => `${plannedDate} ${time}`}
         initialNumToRender={4}
+        // The footer's sheet is a descendant, whose first tap would otherwise only close the keyboard.
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={contentStyle}
         ListHeaderComponent={
           <Column gap="card">

@@ -131,7 +131,7 @@ export function describeUnnamedProducts(
   return areAllNamed ? null : `In ${formatProductNames(portions)}`;
 }
 
-/** "Clinician advised · Jan 8 to Mar 5", "Keeping my times · since Jan 8". */
+/** "Clinician advised · Jan 8 to Mar 5", "Times kept · since Jan 8". */
 export function describeAcknowledgment(
   { reason, excess, startDate, endDate }: Acknowledgment,
   today?: LocalDate,

@@ -10,7 +10,7 @@ export function useFontScale(): number {
 }
 
 /** The window width that would fit as much text at the default text size. */
-export function useEffectiveWidth(): number {
+function useEffectiveWidth(): number {
   return useWindowDimensions().width / useFontScale();
 }
 

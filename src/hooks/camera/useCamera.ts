@@ -7,7 +7,7 @@ import type {
 } from '../../types/camera.type';
 import { useServices } from '../app/useServices';
 
-export type CameraStatus = CameraAccess | 'requesting' | 'failed';
+type CameraStatus = CameraAccess | 'requesting' | 'failed';
 
 export interface Camera {
   status: CameraStatus;

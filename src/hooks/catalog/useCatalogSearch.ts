@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useDebounce } from 'use-debounce';
 import {
   searchCatalogFuzzyIgnoringBrand,
   searchCatalogIgnoringBrand,
@@ -9,11 +8,9 @@ import {
   searchCatalogFuzzy,
 } from '../../domain/catalog/catalogSearch';
 import type { CatalogMatch } from '../../types/catalog.type';
+import { useIsQuerySettled } from '../common/useIsQuerySettled';
 
-/** Spelling correction is debounced, so that it never delays a keystroke. */
-const FUZZY_SEARCH_DELAY_MS = 200;
-
-export interface CatalogSearch {
+interface CatalogSearch {
   /** `branded` ignores words of the query. `pending` means no match before the spelling is checked. */
   kind: 'exact' | 'corrected' | 'branded' | 'pending';
   matches: CatalogMatch[];
@@ -41,7 +38,6 @@ function runCatalogSearch(
 }
 
 export function useCatalogSearch(query: string): CatalogSearch {
-  const [debouncedQuery] = useDebounce(query, FUZZY_SEARCH_DELAY_MS);
-  const isSettled = debouncedQuery === query;
+  const isSettled = useIsQuerySettled(query);
   return useMemo(() => runCatalogSearch(query, isSettled), [query, isSettled]);
 }

@@ -4,8 +4,10 @@ import {
   listProductBarcodes,
   loadProductLabel,
 } from '../../storage/products/productQueries';
+import { recordError } from '../../store/thunks/persistenceThunks';
 import type { Gtin, ProductSummary } from '../../types/product.type';
 import { useAppNavigation } from '../app/useAppNavigation';
+import { useAppDispatch } from '../app/useAppStore';
 import { useServices } from '../app/useServices';
 
 type ProductOpener = (
@@ -15,6 +17,7 @@ type ProductOpener = (
 
 /** Opens the editor with a product's label, or first the label check when the label has questions. */
 export function useOpenProduct(): ProductOpener {
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { productDatabase } = useServices();
   const openProduct: ProductOpener = async (product, scannedBarcode) => {
@@ -39,7 +42,8 @@ export function useOpenProduct(): ProductOpener {
     }
   };
   return (product, scannedBarcode) =>
-    openProduct(product, scannedBarcode).catch(() =>
-      showToast({ kind: 'error', message: 'That product couldn’t be opened' }),
-    );
+    openProduct(product, scannedBarcode).catch(error => {
+      dispatch(recordError(error));
+      showToast({ kind: 'error', message: 'That product couldn’t be opened' });
+    });
 }

@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
+import { recordError } from '../../store/thunks/persistenceThunks';
 import type { ProductDatabase } from '../../types/product.type';
+import { useAppDispatch } from '../app/useAppStore';
 import { useServices } from '../app/useServices';
 
 interface ProductQuery<Result> {
@@ -14,6 +16,7 @@ export function useProductQuery<Result>(
   runQuery: (database: ProductDatabase, input: string) => Promise<Result>,
   input: string,
 ): ProductQuery<Result> {
+  const dispatch = useAppDispatch();
   const { productDatabase } = useServices();
   const [response, setResponse] = useState<{
     input: string;
@@ -22,12 +25,15 @@ export function useProductQuery<Result>(
   useEffect(() => {
     let isCurrent = true;
     void runQuery(productDatabase, input)
-      .catch(() => null)
+      .catch(error => {
+        dispatch(recordError(error));
+        return null;
+      })
       .then(result => isCurrent && setResponse({ input, result }));
     return () => {
       isCurrent = false;
     };
-  }, [productDatabase, runQuery, input]);
+  }, [dispatch, productDatabase, runQuery, input]);
   return {
     result: response?.result ?? null,
     isPending: response?.input !== input,

@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { parseBarcode } from '../../domain/products/barcode';
 import type { BarcodeScannerProps } from '../../types/camera.type';
 import type { Gtin } from '../../types/product.type';
@@ -9,11 +9,16 @@ import { useServices } from '../app/useServices';
  * consecutive reads, because a single misread can have a valid check digit.
  */
 export function useScanConfirmation(
+  currentBarcode: Gtin | null,
   onConfirm: (barcode: Gtin) => void,
 ): BarcodeScannerProps['onScan'] {
   const { haptics } = useServices();
   const previousRead = useRef<Gtin[]>([]);
   const confirmedBarcode = useRef<Gtin>('');
+  // A typed number replaces the scanned one, which can then be scanned again.
+  useEffect(() => {
+    confirmedBarcode.current = currentBarcode ?? '';
+  }, [currentBarcode]);
   return useCallback(
     scannedBarcodes => {
       const barcodes = scannedBarcodes.flatMap(

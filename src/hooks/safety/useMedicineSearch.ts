@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useDebounce } from 'use-debounce';
 import {
   listMedicineTerms,
   listNamedMedicines,
@@ -7,9 +6,7 @@ import {
   searchMedicinesFuzzy,
 } from '../../domain/safety/medicines/medicineSearch';
 import type { MedicineName } from '../../types/medicine.type';
-
-/** Spelling correction waits for a pause, so that typing never waits for it. */
-const FUZZY_SEARCH_DELAY_MS = 200;
+import { useIsQuerySettled } from '../common/useIsQuerySettled';
 
 interface MedicineSearch {
   /** `pending` means that nothing matches as typed, and spelling is yet to be checked. */
@@ -21,8 +18,7 @@ interface MedicineSearch {
 
 export function useMedicineSearch(query: string): MedicineSearch {
   const [terms] = useState(() => listMedicineTerms());
-  const [debouncedQuery] = useDebounce(query, FUZZY_SEARCH_DELAY_MS);
-  const isSettled = debouncedQuery === query;
+  const isSettled = useIsQuerySettled(query);
   return useMemo(() => {
     const matches = searchMedicines(terms, query);
     const isKnownName = listNamedMedicines(terms, query).length > 0;

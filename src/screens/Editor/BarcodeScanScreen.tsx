@@ -21,7 +21,7 @@ export function BarcodeScanScreen(): ReactElement {
   const [barcode, setBarcode] = useState<Gtin | null>(null);
   const [isTyping, setIsTyping] = useState(false);
   const [refill, setRefill] = useState<ScanRefill | null>(null);
-  const handleScan = useScanConfirmation(setBarcode);
+  const handleScan = useScanConfirmation(barcode, setBarcode);
 
   const footer = (
     <>
@@ -49,7 +49,6 @@ export function BarcodeScanScreen(): ReactElement {
       footer={footer}
       fallbackFooter={footer}
     >
-      {' '}
       {isTyping && (
         <BarcodeSheet
           onSubmit={setBarcode}

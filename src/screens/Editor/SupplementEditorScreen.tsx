@@ -110,6 +110,7 @@ export function SupplementEditorScreen({
       {!supplement && (
         <MedicineOffer
           name={checks.name}
+          discardsForm
           onAccept={() => setDestination('medicineSearch')}
         />
       )}

@@ -105,7 +105,7 @@ export function MedicineScreen({
       </SummaryCard>
       <MedicineTimes
         control={control}
-        isChecked={getMedicineCoverage(medicine) === 'checked'}
+        isCovered={getMedicineCoverage(medicine) === 'checked'}
       />
       <MedicineFindings medicine={draft} isSaved={isSaved} />
       {isListed && !isFinished && (
