@@ -1,4 +1,3 @@
-import { uniq } from 'es-toolkit/array';
 import type {
   AdherenceIndex,
   HistoryMonth,
@@ -13,16 +12,18 @@ import { getCompletion } from './completion';
 function indexTakenLogs(
   historyMonth: HistoryMonth,
 ): Pick<MonthIndex, 'extraDoseDays' | 'takenSupplementIds'> {
-  const takenLogs = Object.values(historyMonth)
-    .flatMap(({ doseLogs }) => doseLogs)
-    .filter(({ status }) => status === 'taken');
-  const extraDoseDates = takenLogs
-    .filter(({ doseSlotId }) => doseSlotId === null)
-    .map(({ plannedDate }) => plannedDate);
-  const supplementIds = takenLogs.map(({ supplementId }) => supplementId);
+  const extraDoseDates: LocalDate[] = [];
+  const supplementIds = new Set<string>();
+  for (const [date, { doseLogs }] of Object.entries(historyMonth)) {
+    const takenLogs = doseLogs.filter(({ status }) => status === 'taken');
+    takenLogs.forEach(({ supplementId }) => supplementIds.add(supplementId));
+    if (takenLogs.some(({ doseSlotId }) => doseSlotId === null)) {
+      extraDoseDates.push(date);
+    }
+  }
   return {
-    extraDoseDays: uniq(extraDoseDates).sort().map(getDayOfMonth),
-    takenSupplementIds: uniq(supplementIds).sort(),
+    extraDoseDays: extraDoseDates.sort().map(getDayOfMonth),
+    takenSupplementIds: [...supplementIds].sort(),
   };
 }
 

@@ -79,14 +79,15 @@ function sortConflictingSlots(
   const loggedIds = todayDoses
     .filter(({ status }) => status !== 'pending')
     .map(({ id }) => id);
+  const conflictingIds = new Set(conflicts.flatMap(({ slotIds }) => slotIds));
   const entries = slots
+    .filter(({ doseSlot }) => conflictingIds.has(doseSlot.id))
     .map(slot => ({
       slot,
       ownConflicts: conflicts.filter(({ slotIds }) =>
         slotIds.includes(slot.doseSlot.id),
       ),
-    }))
-    .filter(({ ownConflicts }) => ownConflicts.length > 0);
+    }));
   const [medicineEntries, otherEntries] = partition(
     entries,
     ({ ownConflicts }) => ownConflicts.some(({ kind }) => kind === 'medicine'),
