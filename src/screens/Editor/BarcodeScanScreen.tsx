@@ -49,7 +49,6 @@ export function BarcodeScanScreen(): ReactElement {
       footer={footer}
       fallbackFooter={footer}
     >
-      {' '}
       {isTyping && (
         <BarcodeSheet
           onSubmit={setBarcode}
