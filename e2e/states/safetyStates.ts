@@ -8,6 +8,7 @@ import {
   pressButtons,
   scrollToText,
   selectOption,
+  waitForAnimations,
 } from '../support/actions';
 import type { StateSequence } from './stateSequence';
 
@@ -93,6 +94,9 @@ export const SAFETY_SEQUENCES: Record<string, StateSequence> = {
     await fillField(page, 'Vitamin D amount', '50000');
     await pickDateTime(page, 'Starts', '2027-01-11');
     await pressButtons(page, 'Save');
+    // Save selects the Supplements tab, which would override an earlier tap.
+    await page.getByText('Starts Jan 11').waitFor();
+    await waitForAnimations(page);
     await openTab(page, 'Nutrients');
     await pressButtons(page, 'Vitamin D');
     await scrollToText(page, 'Where it comes from');
