@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { ToastHost } from '../components/Toast/ToastHost';
+import { ToastProvider } from '../components/Toast/ToastProvider';
 import { useAppSelector } from '../hooks/app/useAppStore';
 import { useTheme } from '../hooks/appearance/useTheme';
 import { BarcodeScanScreen } from '../screens/Editor/BarcodeScanScreen';
@@ -163,19 +163,13 @@ export function RootNavigator(): ReactElement {
   };
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator
-        layout={({ children, state }) => (
-          <>
-            {children}
-            <ToastHost isAboveTabBar={state.routes.at(-1)?.name === 'Tabs'} />
-          </>
-        )}
-        screenOptions={screenOptions}
-      >
-        <Stack.Group navigationKey={phase}>
-          {ROUTES_BY_PHASE[phase]}
-        </Stack.Group>
-      </Stack.Navigator>
+      <ToastProvider>
+        <Stack.Navigator screenOptions={screenOptions}>
+          <Stack.Group navigationKey={phase}>
+            {ROUTES_BY_PHASE[phase]}
+          </Stack.Group>
+        </Stack.Navigator>
+      </ToastProvider>
     </NavigationContainer>
   );
 }

@@ -85,7 +85,7 @@ const useStyles = createStylesHook(colors => ({
     paddingVertical: 3,
     borderRadius: RADII.sheet,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.fieldBorder,
     backgroundColor: colors.surface,
   },
   selected: {

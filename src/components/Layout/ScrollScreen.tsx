@@ -11,6 +11,7 @@ import {
   ErrorViewsContext,
   useScrollToFirstError,
 } from '../../hooks/common/useScrollToFirstError';
+import { useToastClearance } from '../Toast/ToastProvider';
 import { Screen, ScreenFooter, useScrollContentStyle } from './Screen';
 
 export interface ScrollScreenProps extends PropsWithChildren {
@@ -34,6 +35,7 @@ export function ScrollScreen({
   const { scrollViewRef, contentRef, errorViews } =
     useScrollToFirstError(submitCount);
   const hasFooter = Boolean(footer);
+  useToastClearance(hasFooter ? footerHeight : 0);
   return (
     <Screen header={header}>
       <KeyboardAwareScrollView

@@ -1,4 +1,4 @@
-import { memo, useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
@@ -27,17 +27,17 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 /** Shows toasts clear of the controls at the bottom, and reports each failed write. */
-export const ToastHost = memo(function ToastHost({
-  isAboveTabBar = false,
+export function ToastHost({
+  controlsHeight = 2 * SIZES.button,
 }: {
-  isAboveTabBar?: boolean;
+  /** Above the bottom inset. */
+  controlsHeight?: number;
 }): ReactElement {
   const dispatch = useAppDispatch();
   const { bottom } = useSafeAreaInsets();
   const writeFailureCount = useAppSelector(
     state => state.session.writeFailureCount,
   );
-  const controlsHeight = isAboveTabBar ? SIZES.tabBar : 2 * SIZES.button;
 
   useEffect(() => {
     if (writeFailureCount > 0) {
@@ -63,7 +63,7 @@ export const ToastHost = memo(function ToastHost({
       </LimitedFontScale>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   area: {
