@@ -158,3 +158,17 @@ test('data of version 1 opens, and keeps a new dose after a reload', async ({
 
   await expect(getControl(page, 'checkbox', 'Prenatal')).toBeChecked();
 });
+
+test('the toast area ends above the warning in the editor’s footer', async ({
+  page,
+}) => {
+  await openApp(page, 'scenario=sample');
+
+  await pressButtons(page, 'Add a supplement', 'Iron bisglycinate');
+
+  const warning = (await page.getByText(/^Over the limit/).boundingBox())!;
+  const toastArea = page.getByTestId('toastAnimatedContainer').locator('..');
+  await expect
+    .poll(() => toastArea.evaluate(area => area.getBoundingClientRect().bottom))
+    .toBeLessThan(warning.y);
+});

@@ -72,7 +72,7 @@ const DARK_COLORS: Colors = {
   dangerContainer: '#3A171C',
   warning: '#FCD34D',
   warningContainer: '#382A0E',
-  dayPartial: '#7A4F0C',
+  dayPartial: '#8F5F0A',
   info: '#5EEAD4',
   infoContainer: '#0E2F31',
   underTarget: '#93C5FD',

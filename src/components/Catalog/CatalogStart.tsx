@@ -21,7 +21,7 @@ export const CatalogStart = memo(function CatalogStart(): ReactElement {
   return (
     <FlatList
       data={items}
-      initialNumToRender={5}
+      initialNumToRender={9}
       windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -54,7 +54,7 @@ describe('listSubstanceIds', () => {
     'Multivitamin without iron',
     'Multi, no vitamin K2',
     'Multi without iron or vitamin K',
-    'Multi without Copper & Iron',
+    'Multi without Calcium & Iron',
     'Non-Iron multi',
     'constructor',
   ])('finds nothing in "%s"', name => {
