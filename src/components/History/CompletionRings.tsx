@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
 import { formatPercent } from '../../helpers/text.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
+import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
 import { selectRecentCompletionPercent } from '../../store/selectors/adherenceSelectors';
 import { SummaryCard } from '../Display/Card';
 import { ProgressRing } from '../Display/ProgressRing';
@@ -26,6 +27,7 @@ function CompletionRing({ dayCount }: { dayCount: number }): ReactElement {
 }
 
 export function CompletionRings(): ReactElement {
+  const isCompact = useIsCompactLayout();
   return (
     <SummaryCard>
       <Row
@@ -33,7 +35,7 @@ export function CompletionRings(): ReactElement {
         gap="none"
         rowGap="sm"
         justify="space-around"
-        style={styles.row}
+        style={!isCompact && styles.row}
       >
         {DAY_COUNTS.map(dayCount => (
           <CompletionRing key={dayCount} dayCount={dayCount} />
