@@ -115,7 +115,7 @@ export const supplementSchema = z.object({
   notes: z.string(),
   tint: z.enum(TINTS),
   remindersOn: z.boolean(),
-  /** Append-only, because logs refer to them by index. A later one overrides an earlier one. */
+  /** Never removed or reordered, because logs refer to them by index. A later one overrides an earlier one. */
   revisions: z.array(supplementRevisionSchema).min(1),
   /** In the order of `sortPauses`. They can overlap. */
   pauses: z.array(pauseSchema),

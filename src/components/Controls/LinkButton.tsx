@@ -18,7 +18,7 @@ interface LinkButtonProps extends LinkAction {
   isCancelable?: boolean;
 }
 
-/** An action in running layout: text only, with a full-size touch target. */
+/** An inline text button with a full-size touch target. */
 export function LinkButton({
   label,
   accessibilityLabel,

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/dimensions';
 import type { ShoppingItem } from '../../domain/planning/shoppingList';
-import type { Refill } from '../../domain/stock/stockCounts';
 import { formatRelativeDate } from '../../helpers/date.helper';
 import {
   describeOrder,
@@ -18,6 +17,7 @@ import {
   useIsCompactLayout,
   useIsNarrowLayout,
 } from '../../hooks/appearance/useFontScale';
+import type { RefillChange } from '../../store/thunks/stockThunks';
 import { Button } from '../Controls/Button';
 import { Row } from '../Layout/Flex';
 import { StockItemRow } from '../Stock/StockItemRow';
@@ -25,10 +25,10 @@ import { StockItemRow } from '../Stock/StockItemRow';
 interface ShoppingRowProps {
   item: ShoppingItem;
   /** Set once the item is bought. */
-  refill: Refill | undefined;
+  refill: RefillChange | undefined;
   format: ShoppingFormat;
   onBuy: () => void;
-  onUndo: (refill: Refill) => void;
+  onUndo: (refill: RefillChange) => void;
 }
 
 export function ShoppingRow({

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import {
-  getDefaultRefillUnits,
-  type Refill,
-} from '../../domain/stock/stockCounts';
+import { getDefaultRefillUnits } from '../../domain/stock/stockCounts';
 import { getLatestRevision } from '../../domain/supplements/revisions';
 import { createResolver } from '../../forms/formResolver';
 import { toFieldText } from '../../forms/numberFields';
@@ -17,7 +14,11 @@ import { showChangeFailedToast, showToast } from '../../helpers/toast.helper';
 import { useAppDispatch } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
 import { useRunOnce } from '../../hooks/common/useRunOnce';
-import { recountStock, refillStock } from '../../store/thunks/stockThunks';
+import {
+  recountStock,
+  refillStock,
+  type RefillChange,
+} from '../../store/thunks/stockThunks';
 import type { Decimal } from '../../types/primitive.type';
 import type { Stock } from '../../types/stock.type';
 import type { Supplement } from '../../types/supplement.type';
@@ -47,7 +48,7 @@ interface StockSheetProps {
   suggestedUnits?: Decimal | null;
   supplement: Supplement;
   stock: Stock;
-  onRefilled?: (refill: Refill) => void;
+  onRefilled?: (refill: RefillChange) => void;
   onClose: () => void;
 }
 

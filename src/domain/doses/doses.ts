@@ -71,7 +71,7 @@ function createPendingDose(
   };
 }
 
-/** Depends on the log's own revision only, so no later edit, pause or deletion changes it. */
+/** Depends on the log's own revision only, so only a label correction changes it. */
 function createLoggedDose(supplement: Supplement, doseLog: DoseLog): Dose {
   const revision = getLogRevision(supplement, doseLog);
   const doseSlot = findDoseSlot(revision.schedule, doseLog.doseSlotId) ?? null;

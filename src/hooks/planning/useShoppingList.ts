@@ -7,16 +7,19 @@ import {
   type Order,
   type ShoppingItem,
 } from '../../domain/planning/shoppingList';
-import type { Refill } from '../../domain/stock/stockCounts';
 import { showChangeFailedToast } from '../../helpers/toast.helper';
 import { selectPlanSource } from '../../store/selectors/planningSelectors';
-import { refillStock, undoRefill } from '../../store/thunks/stockThunks';
+import {
+  refillStock,
+  undoRefill,
+  type RefillChange,
+} from '../../store/thunks/stockThunks';
 import { useAppDispatch, useAppSelector } from '../app/useAppStore';
 import { useServices } from '../app/useServices';
 
 interface Purchase {
   item: ShoppingItem;
-  refill: Refill;
+  refill: RefillChange;
 }
 
 export interface ShoppingList {
@@ -24,11 +27,11 @@ export interface ShoppingList {
   /** What is still needed. */
   neededItems: ShoppingItem[];
   /** Also holds the bought items at their former positions, so that no row moves after a tap. */
-  rows: { item: ShoppingItem; refill: Refill | undefined }[];
+  rows: { item: ShoppingItem; refill: RefillChange | undefined }[];
   changeDayCount: (dayCount: number) => void;
-  recordPurchase: (item: ShoppingItem, refill: Refill) => void;
+  recordPurchase: (item: ShoppingItem, refill: RefillChange) => void;
   buyOrder: (item: ShoppingItem, order: Order) => void;
-  undoPurchase: (refill: Refill) => void;
+  undoPurchase: (refill: RefillChange) => void;
 }
 
 export function useShoppingList(): ShoppingList {
@@ -45,7 +48,7 @@ export function useShoppingList(): ShoppingList {
     ...neededItems.filter(({ supplement }) => !purchases[supplement.id]),
     ...Object.values(purchases).map(({ item }) => item),
   ]);
-  const recordPurchase = (item: ShoppingItem, refill: Refill): void =>
+  const recordPurchase = (item: ShoppingItem, refill: RefillChange): void =>
     setPurchases(current => ({
       ...current,
       [refill.supplementId]: { item, refill },

@@ -55,3 +55,9 @@ export const selectIsStockLow = createAppSelector(
   [selectStockForecastInput],
   input => input !== null && isStockLow(input),
 );
+
+/** True when the current crossing has raised its low-stock alert. */
+export const selectIsAlerted = (
+  state: RootState,
+  supplementId: string,
+): boolean => state.reminders.alertedSupplementIds.includes(supplementId);

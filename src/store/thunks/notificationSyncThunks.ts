@@ -21,6 +21,7 @@ import {
   selectReminderProblem,
 } from '../selectors/notificationSelectors';
 import {
+  selectIsAlerted,
   selectIsStockLow,
   selectStockForecast,
 } from '../selectors/stockSelectors';
@@ -88,7 +89,7 @@ const sendAlertIfStockLow =
       !state.profile?.lowStockAlertsOn ||
       !selectCanNotify(state) ||
       !forecast?.isLow ||
-      state.reminders.alertedSupplementIds.includes(supplement.id)
+      selectIsAlerted(state, supplement.id)
     ) {
       return;
     }

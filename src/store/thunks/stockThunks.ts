@@ -7,44 +7,59 @@ import {
 } from '../../domain/stock/stockCounts';
 import type { Decimal } from '../../types/primitive.type';
 import type { AppThunk } from '../rootReducer';
-import { selectIsStockLow } from '../selectors/stockSelectors';
-import { lowStockAlertReset } from '../slices/remindersSlice';
+import { selectIsAlerted, selectIsStockLow } from '../selectors/stockSelectors';
+import { lowStockAlerted, lowStockAlertReset } from '../slices/remindersSlice';
 import { changeLedger, loadLedgerMonths } from './historyThunks';
 
 /** Follows a refill, recount or edit. An undo must not reset the alert. */
 export const resetLowStockAlert =
   (supplementId: string): AppThunk<void> =>
   (dispatch, getState) => {
-    const isAlerted =
-      getState().reminders.alertedSupplementIds.includes(supplementId);
-    if (isAlerted && !selectIsStockLow(getState(), supplementId)) {
+    if (
+      selectIsAlerted(getState(), supplementId) &&
+      !selectIsStockLow(getState(), supplementId)
+    ) {
       dispatch(lowStockAlertReset(supplementId));
     }
   };
 
+export interface RefillChange extends Refill {
+  /** True when the stock before the refill had raised its low-stock alert. */
+  wasAlerted: boolean;
+}
+
 export const refillStock =
-  (supplementId: string, units: Decimal): AppThunk<Promise<Refill>> =>
+  (supplementId: string, units: Decimal): AppThunk<Promise<RefillChange>> =>
   async (dispatch, getState) => {
     await dispatch(loadLedgerMonths([]));
     const previousStock = getStock(getState(), supplementId);
+    const wasAlerted = selectIsAlerted(getState(), supplementId);
     dispatch(
       changeLedger(supplementId, (ledger, context) =>
         applyRefill(ledger, units, context),
       ),
     );
     dispatch(resetLowStockAlert(supplementId));
-    return { supplementId, units, previousStock };
+    return { supplementId, units, previousStock, wasAlerted };
   };
 
 export const undoRefill =
-  (refill: Refill): AppThunk =>
-  async dispatch => {
+  (refill: RefillChange): AppThunk =>
+  async (dispatch, getState) => {
     await dispatch(loadLedgerMonths([]));
     dispatch(
       changeLedger(refill.supplementId, (ledger, context) =>
         revertRefill(ledger, refill, context),
       ),
     );
+    const { supplementId, wasAlerted } = refill;
+    if (
+      wasAlerted &&
+      selectIsStockLow(getState(), supplementId) &&
+      !selectIsAlerted(getState(), supplementId)
+    ) {
+      dispatch(lowStockAlerted(supplementId));
+    }
   };
 
 /** Requires `loadLedgerMonths`. Null stops counting. */

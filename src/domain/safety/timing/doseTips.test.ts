@@ -98,7 +98,7 @@ describe('listSlotTips', () => {
     ['14:00', '10:30', [{ kind: 'wait', minuteOffset: 16 * 60 }]],
     ['08:15', '10:00', []],
   ])(
-    'with calcium taken at %s gives it no tip, and iron at %s %j',
+    'with calcium taken at %s gives iron at %s %j',
     (takenTime, ironTime, expected) => {
       const iron = buildSingleNutrientSupplement('iron', '18', {
         times: [ironTime],
