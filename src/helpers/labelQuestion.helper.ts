@@ -23,6 +23,8 @@ const REASON_MESSAGES: Record<AmountQuestionReason, string> = {
   secondUnitMismatch: 'The two amounts on this line don’t agree.',
   implausibleAmount: 'That is unusual for one serving.',
   unclearLine: 'This line wasn’t clear.',
+  multiplePanels:
+    'Your photo shows more than one panel. Choose the amount from the one you use.',
   conflictingRows: 'It is listed more than once. What is the total?',
   compoundWeight:
     'This may be the weight of the whole compound, of which the nutrient is only a part.',
@@ -138,7 +140,9 @@ export function formatAnswer(
   }
   const namedNutrientId =
     question.kind === 'amount' &&
-    !['unclearLine', 'compoundWeight'].includes(question.reason)
+    !['unclearLine', 'multiplePanels', 'compoundWeight'].includes(
+      question.reason,
+    )
       ? question.nutrientId
       : null;
   return 'nutrient' in answer && answer.nutrient.nutrientId !== namedNutrientId

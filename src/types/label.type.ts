@@ -89,6 +89,8 @@ export type AmountQuestionReason =
   | 'implausibleAmount'
   /** The name, number or unit is illegible or has several readings. */
   | 'unclearLine'
+  /** The photo shows several panels, so the line may describe another product or serving. */
+  | 'multiplePanels'
   /** Several rows, or two photos, give different amounts of the nutrient. */
   | 'conflictingRows'
   /** The amount may be a compound's weight: `Zinc picolinate 50 mg`. */

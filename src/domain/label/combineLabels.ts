@@ -95,7 +95,10 @@ function isAnsweredBy(question: LabelQuestion, label: ParsedLabel): boolean {
       row.nutrientId === question.nutrientId &&
       (readings.length === 0 ||
         label.confirmedNutrientIds.includes(row.nutrientId));
-    return isSettled || (isOffered && question.reason === 'unclearLine');
+    return (
+      isSettled ||
+      (isOffered && ['unclearLine', 'multiplePanels'].includes(question.reason))
+    );
   });
 }
 

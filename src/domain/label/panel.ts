@@ -110,7 +110,7 @@ function selectColumnCells(
   const columns = splitColumns(fragment.cellText);
   return columns.length === columnCount
     ? { ...fragment, cellText: columns[columnIndex] ?? '' }
-    : { ...fragment, hasUnknownBasis: true };
+    : { ...fragment, unknownBasisReason: 'unclearLine' };
 }
 
 /** Leaves the rows beyond `MAX_AMOUNT_COUNT` unparsed. */

@@ -63,7 +63,7 @@ export function setServingFactor(
   const servingFactor = basis ? getServingFactor(servingMeasures, basis) : '1';
   return servingFactor
     ? { ...row, servingFactor }
-    : { ...row, hasUnknownBasis: true };
+    : { ...row, unknownBasisReason: 'unclearLine' };
 }
 
 /** The distinct measures that the amounts may describe. A heading takes precedence over the serving size. */

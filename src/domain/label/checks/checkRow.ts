@@ -123,7 +123,10 @@ function checkPrintedAmount(
 
 /** Checks the amount of `row` against its percentage, its second unit and the range of one serving. */
 export function checkRow(row: NutrientRow, context: RowContext): RowCheck {
-  if (row.hasUnknownBasis || isNameUnclear(row)) {
+  if (row.unknownBasisReason) {
+    return { kind: 'question', reason: row.unknownBasisReason };
+  }
+  if (isNameUnclear(row)) {
     return UNCLEAR;
   }
   const confirmedReadings = listReadings(row).filter(

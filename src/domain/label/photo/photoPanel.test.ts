@@ -64,7 +64,10 @@ describe('a photo with two titles', () => {
   it('asks about each amount of two panels', () => {
     expect(parseWithSecondTitle('Supplement Facts')).toMatchObject({
       nutrients: [],
-      questions: [{ nutrientId: 'iron' }, { nutrientId: 'zinc' }],
+      questions: [
+        { nutrientId: 'iron', reason: 'multiplePanels' },
+        { nutrientId: 'zinc', reason: 'multiplePanels' },
+      ],
     });
   });
 

@@ -77,7 +77,10 @@ export function createPhotoPanel(rows: readonly PhotoRow[]): Panel {
     source: 'photo',
     statements,
     fragments: hasSeveralPanels
-      ? fragments.map(fragment => ({ ...fragment, hasUnknownBasis: true }))
+      ? fragments.map(fragment => ({
+          ...fragment,
+          unknownBasisReason: 'multiplePanels',
+        }))
       : fragments,
     unparsedLines,
     expectedTables: listExpectedTables(panelText),

@@ -1,3 +1,4 @@
+import type { AmountQuestionReason } from '../../../types/label.type';
 import type { Decimal } from '../../../types/primitive.type';
 import { multiplyDecimals, roundDecimal } from '../../common/decimal';
 import {
@@ -57,8 +58,8 @@ export interface LabelRow extends LabelLine {
   servingFactor: Decimal;
   /** True when the row is accepted only if a percentage or a second unit confirms it. */
   needsConfirmation: boolean;
-  /** True when the amount may not be per serving. */
-  hasUnknownBasis: boolean;
+  /** Why the amount may not be per serving. Null when it is. */
+  unknownBasisReason: AmountQuestionReason | null;
   /** True when the row names only a source: `as beta-carotene 450 mcg`. */
   isSourceOnly: boolean;
 }
@@ -219,7 +220,7 @@ export function createRow(
     basis: findRowBasis(cellText),
     servingFactor: '1',
     needsConfirmation: fragment.needsConfirmation ?? false,
-    hasUnknownBasis: fragment.hasUnknownBasis ?? false,
+    unknownBasisReason: fragment.unknownBasisReason ?? null,
     isSourceOnly: LEADING_SOURCE_WORD.test(name),
   };
 }

@@ -1,3 +1,4 @@
+import type { AmountQuestionReason } from '../../../types/label.type';
 import { maskBrackets } from './brackets';
 import type { LabelLine } from './lines';
 import { BASIS } from './measures';
@@ -9,8 +10,8 @@ export interface Fragment extends LabelLine {
   cellText: string;
   /** True when the amount may be misread, so that it is accepted only when confirmed. */
   needsConfirmation?: boolean;
-  /** True when the amount may not be per serving, which no confirmation settles. */
-  hasUnknownBasis?: boolean;
+  /** Why the amount may not be per serving, which no confirmation settles. */
+  unknownBasisReason?: AmountQuestionReason;
 }
 
 /** A percentage that is a share of vitamin A and not a %DV: `50% as beta-carotene`. */
