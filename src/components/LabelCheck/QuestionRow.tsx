@@ -7,7 +7,9 @@ import {
   describeQuestion,
   formatAnswer,
 } from '../../helpers/labelQuestion.helper';
+import { insertNonBreakingSpaces } from '../../helpers/text.helper';
 import { useLocale } from '../../hooks/app/useLocale';
+import { useIsCompactLayout } from '../../hooks/appearance/useFontScale';
 import type { LabelAnswer } from '../../types/label.type';
 import { Chip } from '../Controls/Chip';
 import { AppText, Caption } from '../Display/AppText';
@@ -29,24 +31,29 @@ export function QuestionRow({
   onEnterAnswer,
 }: QuestionRowProps): ReactElement {
   const locale = useLocale();
+  const isCompact = useIsCompactLayout();
   const { title, message } = describeQuestion(question, locale);
   const selectedOption = question.answers.find(option =>
     isDeepEqual(option, answer),
   );
   const enteredAnswer = selectedOption ? null : answer;
+  const formatChipLabel = (option: LabelAnswer): string =>
+    insertNonBreakingSpaces(formatAnswer(question, option, locale));
   return (
     <Row align="flex-start" style={styles.row}>
-      <View>
-        <IconTile
-          icon={answer ? 'check' : 'help-circle-outline'}
-          tone={answer ? 'action' : 'warning'}
-        />
-      </View>
+      {!isCompact && (
+        <View>
+          <IconTile
+            icon={answer ? 'check' : 'help-circle-outline'}
+            tone={answer ? 'action' : 'warning'}
+          />
+        </View>
+      )}
       <Column fills>
         <AppText variant="bodyStrong" numberOfLines={4}>
-          {title}
+          {insertNonBreakingSpaces(title)}
         </AppText>
-        <Caption>{message}</Caption>
+        <Caption>{insertNonBreakingSpaces(message)}</Caption>
         <Field error={error}>
           <Row
             role="radiogroup"
@@ -60,7 +67,7 @@ export function QuestionRow({
               <Chip
                 key={index}
                 role="radio"
-                label={formatAnswer(question, option, locale)}
+                label={formatChipLabel(option)}
                 isSelected={option === selectedOption}
                 onPress={() => onAnswer(option)}
               />
@@ -69,9 +76,7 @@ export function QuestionRow({
               <Chip
                 role="radio"
                 label={
-                  enteredAnswer
-                    ? formatAnswer(question, enteredAnswer, locale)
-                    : 'Other…'
+                  enteredAnswer ? formatChipLabel(enteredAnswer) : 'Other…'
                 }
                 isSelected={enteredAnswer !== null}
                 onPress={onEnterAnswer}
