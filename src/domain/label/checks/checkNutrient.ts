@@ -83,7 +83,11 @@ function assumeLikelyAnswer({
  * a form listed under it, or the first line of its name.
  */
 function isCoveredByTotal(row: NutrientRow, total: ParsedRow): boolean {
-  if (row.source !== 'photo' || row.percents.length > 0 || !total.isConfirmed) {
+  // A dagger is often read as 1.
+  const hasPercent = row.percents.some(
+    ({ isSignMissing, value }) => !isSignMissing || value !== '1',
+  );
+  if (row.source !== 'photo' || hasPercent || !total.isConfirmed) {
     return false;
   }
   return total.nameMatch === 'mentioned'

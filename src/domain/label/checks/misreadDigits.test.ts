@@ -35,6 +35,37 @@ describe('a lost decimal point', () => {
   });
 });
 
+describe.each([
+  ['a 5 that was also read as S', 'Zinc    5S mg', '45%', 'zinc 5 mg'],
+  [
+    'a decimal point that was read as a hyphen',
+    'Zinc    2-2 mg',
+    '20%',
+    'zinc 2.2 mg',
+  ],
+])('%s', (_description, row, percent, expected) => {
+  it('is corrected when the percentage confirms the amount', () => {
+    expect(formatNutrients(parseRows(`${row}    ${percent}`))).toEqual([
+      expected,
+    ]);
+  });
+
+  it('is a question without a percentage', () => {
+    expect(formatFirstAnswers(parseRows(row))).toEqual([expected]);
+  });
+});
+
+describe('a dagger that was read as 1', () => {
+  it('does not contradict the confirmed total above its row', () => {
+    const label = parseRows(
+      'Folate          200 mcg DFE    50%',
+      '  Folic Acid        120 mcg      1',
+    );
+
+    expect(formatNutrients(label)).toEqual(['folate 200 mcgDFE']);
+  });
+});
+
 describe('a unit that was read as digits', () => {
   it.each([
     ['Vitamin D    80010    200%', 'vitamin-d 800 IU'],
@@ -74,6 +105,10 @@ describe('a damaged percentage', () => {
       );
     },
   );
+
+  it('does not confirm a tenfold amount when its sign is read as 96', () => {
+    expect(parseRows('Zinc    55 mg    5096').nutrients).toEqual([]);
+  });
 
   it('contradicts an amount without its sign', () => {
     expect(parseRows('Zinc    2 mg    64').questions).toMatchObject([

@@ -34,6 +34,16 @@ describe('a row with an illegible name', () => {
     expect(formatNutrients(label)).toEqual(NEIGHBORS);
   });
 
+  it('is not suspected in a name of three whole words', () => {
+    const label = parseRows(
+      'Riboflavin            2.6 mg    200%',
+      'Nettle root powder      8 mg     50%',
+      'Vitamin B6            3.4 mg    200%',
+    );
+
+    expect(formatNutrients(label)).toEqual(NEIGHBORS);
+  });
+
   it('is not identified when two nutrients fit', () => {
     const label = parseRows(
       'Molybdenum    45 mcg    100%',

@@ -40,6 +40,9 @@ const PANEL_ORDER = [
 /** How far in `PANEL_ORDER` a row may be from its only confirmed neighbor. */
 const MAX_NEIGHBOR_DISTANCE = 4;
 
+/** Three whole words, which are more than any name of `PANEL_ORDER` has. */
+const LEGIBLE_OTHER_NAME = /^[A-Z][a-z]{2,}(?: [A-Za-z][a-z]{2,}){2,}$/;
+
 /**
  * The only nutrient that `fitsRow` among those that a panel lists between `previousId` and `nextId`.
  * One neighbor is too little evidence to choose among several.
@@ -77,7 +80,8 @@ function hasIdentifyingCells(row: LabelRow): boolean {
     row.source === 'photo' &&
     Boolean(row.quantities[0]?.unit) &&
     row.percents.some(isIdentifyingPercent) &&
-    !isMacronutrientName(row.baseName)
+    !isMacronutrientName(row.baseName) &&
+    !LEGIBLE_OTHER_NAME.test(row.baseName)
   );
 }
 

@@ -45,6 +45,12 @@ describe('a misread name without a source', () => {
     expect(parseRows(row).nutrients).toEqual([]);
   });
 
+  it('is vitamin E when its letter is a pound sign', () => {
+    expect(formatNutrients(parseRows('Vitamin £    20 mg'))).toEqual([
+      'vitamin-e 20 mg',
+    ]);
+  });
+
   it('is not identified in pasted text', () => {
     expect(parseLabelText('Mgnsum 210 mg 50%').nutrients).toEqual([]);
   });

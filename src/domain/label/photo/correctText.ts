@@ -41,6 +41,7 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/^(?:i?t)?a?m?in(?= [A-EK]\d{0,2}\b)/, 'Vitamin'],
   [/(amin [CK])[ck]\b/g, '$1'],
   [/(amin)n?k?([A-EK]\d{0,2})\b/g, '$1 $2'],
+  [/(amin) £/g, '$1 E'],
   [/\bB[iIl]2\b/g, 'B12'],
   [/(amin) 8-?(12|[12356])\b(?! ?m)/g, '$1 B$2'],
   [/(amin [DK])[^\d\s(-](?=\s|$)/g, '$1'],
@@ -51,6 +52,10 @@ const REPLACEMENTS: [RegExp, string][] = [
 /** A number before a unit or a percent sign, with letters that resemble digits or a space for its point. */
 const MISREAD_NUMBER =
   /(?<![\w.,-])(?:0 \d{1,2}|[\dOoDSsIilBTZz][\dOoSsIilB.,]{0,6})(?= ?(?:mc?g|IU)\b|%)/g;
+/** One 5 that was read both as a digit and as a letter. */
+const DOUBLED_FIVE = /5S|S5/gi;
+/** A cell whose decimal point touches a rule: `1-7 mg`. */
+const HYPHEN_AS_POINT = /(?<=^\d)-(?=\d ?mc?g$)/;
 const DIGITS_BY_LETTER: Record<string, string> = {
   O: '0',
   o: '0',
@@ -134,12 +139,14 @@ export function correctText(text: string): string {
 
 /** Replaces the letters in a number (`S00 mg`), and removes an illegible unit. Such a number needs confirmation. */
 export function correctDigits(text: string): string {
-  const correctedText = text.replace(MISREAD_NUMBER, number =>
-    Array.from(
-      number,
-      character => DIGITS_BY_LETTER[character] ?? character,
-    ).join(''),
-  );
+  const correctedText = text
+    .replace(HYPHEN_AS_POINT, '.')
+    .replace(MISREAD_NUMBER, number =>
+      Array.from(
+        number.replace(DOUBLED_FIVE, '5'),
+        character => DIGITS_BY_LETTER[character] ?? character,
+      ).join(''),
+    );
   return correctedText.replace(ILLEGIBLE_UNIT, (cell, number: string) =>
     hasQuantity(cell) ? cell : number,
   );

@@ -43,7 +43,7 @@ export function isIdentifyingPercent({
 function listUnsignedReadings(digits: string): PrintedPercent[] {
   const values = [
     digits,
-    digits.replace(/[05689]$/, ''),
+    digits.replace(/96$|[05689]$/, ''),
     digits.replace(/[039][06]$/, ''),
   ];
   return uniq(values)
