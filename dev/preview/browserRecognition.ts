@@ -1,4 +1,5 @@
-import type { Line } from 'tesseract.js';
+import { range } from 'es-toolkit/math';
+import type { Bbox, Line } from 'tesseract.js';
 import workerPath from 'tesseract.js/dist/worker.min.js?url';
 import corePath from 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js?url';
 import type { ImageRecognition } from '../../src/types/camera.type';
@@ -7,31 +8,85 @@ import type { RecognizedLine } from '../../src/types/label.type';
 /** A local threshold, which tolerates the shading of a curved bottle. */
 const SAUVOLA_THRESHOLDING = '2';
 
-function toRecognizedLine({ text, bbox, words }: Line): RecognizedLine {
-  const { x0: left, y0: top, x1: right, y1: bottom } = bbox;
+/** The values of `TextImage.kt`. */
+const MAX_SHORT_SIDE_PIXELS = 1280;
+const HORIZONTAL_STRETCH = 1.4;
+const SHARPENING_RADIUS = 2;
+const SHARPENING_AMOUNT = 1.5;
+
+const CHANNEL_COUNT = 4;
+
+/** An image as Tesseract reads it best, and the factors by which it was scaled. */
+interface TextImage {
+  canvas: OffscreenCanvas;
+  scaleX: number;
+  scaleY: number;
+}
+
+function toSourceBox(
+  { x0, y0, x1, y1 }: Bbox,
+  { scaleX, scaleY }: TextImage,
+): [number, number, number, number] {
+  return [x0 / scaleX, y0 / scaleY, x1 / scaleX, y1 / scaleY];
+}
+
+function toRecognizedLine(
+  { text, bbox, words }: Line,
+  image: TextImage,
+): RecognizedLine {
+  const [left, top, right, bottom] = toSourceBox(bbox, image);
   return {
     text: text.trim(),
     corners: [left, top, right, top, right, bottom, left, bottom],
     words: words.map(word => ({
       text: word.text,
-      box: [word.bbox.x0, word.bbox.y0, word.bbox.x1, word.bbox.y1],
+      box: toSourceBox(word.bbox, image),
     })),
   };
 }
 
+/** Leptonica's unsharp mask: amplifies each value's difference from the mean of the square around it. */
+function sharpenImage({ data, width }: ImageData): ImageData {
+  const steps = range(-SHARPENING_RADIUS, SHARPENING_RADIUS + 1);
+  const offsets = steps.flatMap(y =>
+    steps.map(x => (y * width + x) * CHANNEL_COUNT),
+  );
+  const sharpenedData = data.map((value, index) => {
+    let sum = 0;
+    for (const offset of offsets) {
+      sum += data[index + offset] ?? value;
+    }
+    return value + SHARPENING_AMOUNT * (value - sum / offsets.length);
+  });
+  return new ImageData(sharpenedData, width);
+}
+
 /** The browser decodes more formats than Tesseract, and applies the EXIF orientation. */
-async function decodeImage(uri: string): Promise<OffscreenCanvas> {
+async function createTextImage(uri: string): Promise<TextImage> {
   const image = Object.assign(document.createElement('img'), { src: uri });
   await image.decode();
-  const canvas = new OffscreenCanvas(image.width, image.height);
-  canvas.getContext('2d')?.drawImage(image, 0, 0);
-  return canvas;
+  const scaleY = Math.min(
+    1,
+    MAX_SHORT_SIDE_PIXELS / Math.min(image.width, image.height),
+  );
+  const scaleX = scaleY * HORIZONTAL_STRETCH;
+  const width = Math.round(image.width * scaleX);
+  const height = Math.round(image.height * scaleY);
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext('2d');
+  context?.drawImage(image, 0, 0, width, height);
+  context?.putImageData(
+    sharpenImage(context.getImageData(0, 0, width, height)),
+    0,
+    0,
+  );
+  return { canvas, scaleX, scaleY };
 }
 
 /** Tesseract as WebAssembly, with the model and the settings of the Android module. */
 export const browserImageRecognition: ImageRecognition = {
   async recognizeText(uri, onProgress) {
-    const image = await decodeImage(uri);
+    const image = await createTextImage(uri);
     const { createWorker, OEM, PSM } = await import('tesseract.js');
     // Each omitted path would default to a CDN. Vite's `publicDir` serves the model.
     const worker = await createWorker('eng', OEM.LSTM_ONLY, {
@@ -50,11 +105,15 @@ export const browserImageRecognition: ImageRecognition = {
         thresholding_method: SAUVOLA_THRESHOLDING,
         debug_file: '/dev/null',
       });
-      const { data } = await worker.recognize(image, {}, { blocks: true });
+      const { data } = await worker.recognize(
+        image.canvas,
+        {},
+        { blocks: true },
+      );
       return (data.blocks ?? [])
         .flatMap(({ paragraphs }) => paragraphs)
         .flatMap(({ lines }) => lines)
-        .map(toRecognizedLine);
+        .map(line => toRecognizedLine(line, image));
     } finally {
       await worker.terminate();
     }
