@@ -120,7 +120,7 @@ export function addRowsByOrder(
       continue;
     }
     confirmedIds[index] = nutrientId;
-    // The percentage cannot vouch for both the name and doubtful digits.
+    // The percentage cannot confirm both the name and doubtful digits.
     const nameMatch = row.needsConfirmation ? 'ambiguous' : 'similar';
     result = [
       ...result.filter(

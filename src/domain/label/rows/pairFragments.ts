@@ -39,7 +39,7 @@ function groupBlocks(fragments: readonly Fragment[]): Block[] {
 /** Returns the fragments unpaired when the counts of names and amounts differ. */
 function pairBlock({ names, cells }: Block): Fragment[] {
   if (cells.length === 0) {
-    return [...names, ...cells];
+    return names;
   }
   // Lines before the first known name are titles or the members of a blend.
   const knownIndex = names.findIndex(hasKnownName);

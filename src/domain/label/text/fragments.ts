@@ -16,7 +16,7 @@ export interface Fragment extends LabelLine {
 
 /** A percentage that is a share of vitamin A and not a %DV: `50% as beta-carotene`. */
 const CAROTENE_SHARE = '\\d{1,3}% (?:as|from) \\D{0,30}carotene$';
-/** Cells with an misread or missing unit, which still end a row: `18 rng 100%`. */
+/** Cells with a misread or missing unit, which still end a row: `18 rng 100%`. */
 const UNREADABLE_CELLS = `(?<=\\s)\\d[\\d.,]{0,8}[a-z. ]{1,9}[ \\t]${DAILY_VALUE}(?![ \\t](?:\\d|as\\b))|(?<=\\s)\\d[\\d.,]{0,8}[ \\t]${PERCENTAGE}$`;
 /** What may follow an amount: another amount, a %DV with or without its sign, or a masked bracket. */
 const FURTHER_CELL = `${QUANTITY}|(?!${CAROTENE_SHARE})${DAILY_VALUE}|_|${BASIS}|\\d{1,2}(?= \\d{3} *%)|(?:\\d[\\d,]{0,6}|[+t-]{1,2}|n/a)(?=\\t|$)`;

@@ -2,7 +2,9 @@ import type { Decimal } from '../../../types/primitive.type';
 import type { ServingUnitLabel } from '../../../types/supplement.type';
 import { isZero } from '../../common/decimal';
 import { parseFraction } from '../../common/typedNumber';
+import { replaceBrackets } from './brackets';
 import { parseNumber } from './numbers';
+import { hasQuantity } from './quantities';
 import {
   createAlternation,
   createWordPattern,
@@ -85,7 +87,11 @@ export function parseBasis(text: string): Measure | null {
 
 /** The measure that a row's `cellText` states: one capsule for `100 mg per capsule`. */
 export function findRowBasis(cellText: string): Measure | null {
-  const basisText = cellText.match(EVERY_BASIS)?.[0];
+  // The basis in `200 mg (100 mg per capsule)` is that of the note's own amount.
+  const ownText = replaceBrackets(cellText, note =>
+    hasQuantity(maskBases(note)) ? ' ' : `(${note})`,
+  );
+  const basisText = ownText.match(EVERY_BASIS)?.[0];
   return basisText ? parseBasis(basisText) : null;
 }
 

@@ -47,9 +47,9 @@ export const EQUIVALENT = 'rae|re|dfe|ne|ate?|[aα]-te|alpha-tocopherol';
  */
 const UNCERTAIN_PREFIX =
   '[<>≤≥] *|(?:less than|up to) |(?<![\\w-])\\d{1,4}(?:[.,]| -| to) |10\\*|\\b[bdkq]-?(?=\\d)';
-/** Digits with any separators, never starting inside another number. `parseNumber` validates them. */
+/** Digits with any separators, never starting inside another number or a ratio. `parseNumber` validates them. */
 const NUMBER =
-  '(?<![\\w.,-])\\d{1,3}(?: \\d{3}){1,3}|(?<![\\w)])\\.\\d{1,12}|(?<!\\d[.,/-]?)\\d[\\d.,/-]{0,18}';
+  '(?<![\\w.,-]|(?<!\\w)\\d{1,3}:)\\d{1,3}(?: \\d{3}){1,3}|(?<![\\w)])\\.\\d{1,12}|(?<!\\d[.,/-]?)\\d[\\d.,/-]{0,18}';
 
 /** Pattern source of a quantity. Its groups are prefix, number, unit and equivalent. */
 export const QUANTITY = `(${UNCERTAIN_PREFIX})?(${NUMBER})[ \\t]*(${UNIT})(?:\\.? *(${EQUIVALENT}))?${WORD_END}`;
