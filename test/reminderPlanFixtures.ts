@@ -2,7 +2,7 @@ import { FakeClock } from '../dev/fakes/FakeClock';
 import { buildReminderPlan } from '../src/domain/doses/reminderPlan';
 
 /** By default: on 11 January at 07:00 in UTC. */
-export function buildPlan(
+export function buildTestReminderPlan(
   supplements,
   {
     date = '2027-01-11',

@@ -77,9 +77,9 @@ function mergePackSizes(labels: readonly CollectedLabel[]): LabelGroup[] {
     [...splitStems(`${brand} ${name}`), statedForm].join(' '),
   );
   return Object.values(labelsByName).flatMap(
-    namesakes =>
+    sameNameLabels =>
       Object.values(
-        groupBy(namesakes, label => label.columnsJson),
+        groupBy(sameNameLabels, label => label.columnsJson),
       ) as LabelGroup[],
   );
 }

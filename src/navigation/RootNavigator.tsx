@@ -48,7 +48,7 @@ import { useStackScreenOptions } from './useStackScreenOptions';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-const PHASE_START = { animation: 'fade' } as const;
+const PHASE_START_OPTIONS = { animation: 'fade' } as const;
 const CAMERA_OPTIONS = { statusBarStyle: 'light' } as const;
 
 /** The routes that exist in each phase. The first is where the phase starts. */
@@ -58,7 +58,7 @@ const ROUTES_BY_PHASE: Record<AppPhase, ReactElement> = {
     <Stack.Screen
       name="Recovery"
       component={RecoveryScreen}
-      options={PHASE_START}
+      options={PHASE_START_OPTIONS}
     />
   ),
   locked: (
@@ -66,7 +66,7 @@ const ROUTES_BY_PHASE: Record<AppPhase, ReactElement> = {
       <Stack.Screen
         name="Paywall"
         component={PaywallScreen}
-        options={PHASE_START}
+        options={PHASE_START_OPTIONS}
       />
       <Stack.Screen name="Backup" component={BackupScreen} />
     </>
@@ -76,7 +76,7 @@ const ROUTES_BY_PHASE: Record<AppPhase, ReactElement> = {
       <Stack.Screen
         name="Welcome"
         component={WelcomeScreen}
-        options={PHASE_START}
+        options={PHASE_START_OPTIONS}
       />
       <Stack.Screen
         name="OnboardingDisclaimer"
@@ -103,7 +103,7 @@ const ROUTES_BY_PHASE: Record<AppPhase, ReactElement> = {
       <Stack.Screen
         name="Tabs"
         component={TabNavigator}
-        options={PHASE_START}
+        options={PHASE_START_OPTIONS}
       />
       <Stack.Screen name="Catalog" component={CatalogScreen} />
       <Stack.Screen

@@ -17,7 +17,7 @@ import type { ProductDatabase } from '../types/product.type';
 // that to the first query, provided that `open` is not read at module level.
 
 const DATABASE_NAME = 'products.sqlite';
-const VERSION_NAME = 'products.sqlite.version';
+const VERSION_FILE_NAME = 'products.sqlite.version';
 
 /** SQLite cannot read inside an APK. The rename ensures that a copy with its final name is complete. */
 async function extractAndroidAsset(): Promise<{
@@ -25,7 +25,7 @@ async function extractAndroidAsset(): Promise<{
   location: string;
 }> {
   const location = `${DocumentDirectoryPath}/products`;
-  const name = `${await readFileAssets(VERSION_NAME)}.sqlite`;
+  const name = `${await readFileAssets(VERSION_FILE_NAME)}.sqlite`;
   if (!(await exists(`${location}/${name}`))) {
     if (await exists(location)) {
       await unlink(location);

@@ -97,7 +97,7 @@ function findDayInconsistency(
   { doseLogs, stockEvents }: RecordedDay,
   ownerIds: Map<string | null, string>,
 ): string | undefined {
-  const hasForeignSlot = ({
+  const hasMismatchedSlot = ({
     supplementId,
     doseSlotId,
   }: RecordedDay['doseLogs'][number]): boolean =>
@@ -111,7 +111,7 @@ function findDayInconsistency(
   if (doseLogs.some(hasUnknownOwner) || stockEvents.some(hasUnknownOwner)) {
     return `a record of ${date} belongs to a supplement that is missing`;
   }
-  if (doseLogs.some(hasForeignSlot)) {
+  if (doseLogs.some(hasMismatchedSlot)) {
     return `a dose of ${date} belongs to two supplements`;
   }
   if (doseLogs.some(({ plannedDate }) => plannedDate !== date)) {

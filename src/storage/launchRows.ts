@@ -22,7 +22,7 @@ import {
   TOMBSTONE,
   tryParseRow,
   type Manifest,
-  type ReadRows,
+  type NullableRows,
 } from './rows';
 
 /** The copies of damaged rows have this key prefix. Only the raw export reads them. */
@@ -34,7 +34,7 @@ const MIN_COMPILED_CHARACTER_COUNT = 100_000;
 /** What a launch reads: every key, and the rows that are not loaded on demand. */
 export interface LaunchRows {
   keys: string[];
-  rows: ReadRows;
+  rows: NullableRows;
 }
 
 export async function readLaunchRows(

@@ -13,7 +13,7 @@ import type { Rows } from './rows';
 const UNKNOWN_NAME = 'Unreadable supplement';
 
 /** Rows that are derived or disposable, and so are repaired without asking. */
-const AUTOMATIC_SLICE_NAMES: readonly SliceName[] = [
+const AUTO_REPAIRED_SLICE_NAMES: readonly SliceName[] = [
   'adherenceIndex',
   'reminders',
   'lastChange',
@@ -33,7 +33,7 @@ export class DamagedDataError extends Error {
 }
 
 export function needsConsent({ sliceName }: DamagedRow): boolean {
-  return !AUTOMATIC_SLICE_NAMES.includes(sliceName);
+  return !AUTO_REPAIRED_SLICE_NAMES.includes(sliceName);
 }
 
 /** A deleted supplement without a label, which keeps the logs of a damaged one readable. */

@@ -10,7 +10,7 @@ import { readHistoryRow } from './historyRow';
 import { listUserDataKeys, readState, type ReadOptions } from './hydration';
 import { readQuarantineRows } from './repair';
 import { getEntryKey, ROW_DESCRIPTORS } from './rowDescriptors';
-import { TOMBSTONE, type ReadRows, type Rows } from './rows';
+import { TOMBSTONE, type NullableRows, type Rows } from './rows';
 import { getChangedRows } from './serialization';
 
 function isUnloadedMonth(state: PersistedState, month: LocalMonth): boolean {
@@ -129,9 +129,9 @@ export class Repository {
   }
 
   /** The user's rows without validation. A row that cannot be read is null. */
-  readRawRows(): Promise<ReadRows> {
+  readRawRows(): Promise<NullableRows> {
     return this.enqueueTask(async () => {
-      const rows: ReadRows = {};
+      const rows: NullableRows = {};
       for (const key of await listUserDataKeys(this.storage)) {
         const row = await this.storage
           .getMany([key])

@@ -11,7 +11,7 @@ export const TOMBSTONE = '';
 
 export type Rows = Record<string, string>;
 /** A missing row has the value null. */
-export type ReadRows = Record<string, string | null>;
+export type NullableRows = Record<string, string | null>;
 
 export const versionSchema = z.object({ formatVersion: z.int().positive() });
 
@@ -44,7 +44,7 @@ export class DamagedRowError extends Error {
 
 /** Throws `DamagedRowError` when the row is missing, is not JSON or makes `parseValue` throw. */
 export function decodeRow<Value>(
-  rows: ReadRows,
+  rows: NullableRows,
   key: string,
   parseValue: (json: unknown) => Value,
 ): Value {
@@ -57,7 +57,7 @@ export function decodeRow<Value>(
 
 /** Like `decodeRow`, for a row that must match `schema`. */
 function parseRow<Value>(
-  rows: ReadRows,
+  rows: NullableRows,
   key: string,
   schema: z.ZodType<Value>,
 ): Value {
@@ -67,7 +67,7 @@ function parseRow<Value>(
 
 /** Like `parseRow`, but records the error and returns undefined. */
 export function tryParseRow<Value>(
-  rows: ReadRows,
+  rows: NullableRows,
   key: string,
   schema: z.ZodType<Value>,
   errorLog: ErrorLog,

@@ -24,7 +24,7 @@ async function launchWithBilling(billing: ScriptedBilling) {
   return launchApp({ ...services, purchase: createPurchaseService() });
 }
 
-async function runStoreStep(step: () => void) {
+async function runBillingStep(step: () => void) {
   await act(async () => step());
   await advanceTime();
 }
@@ -33,7 +33,7 @@ async function launchAndPurchase(storeName, result) {
   const billing = new ScriptedBilling(storeName);
   const services = await launchWithBilling(billing);
   await pressButtons(UNLOCK_LABEL);
-  await runStoreStep(() => billing.resolvePrompt(result));
+  await runBillingStep(() => billing.resolvePrompt(result));
   return { billing, services };
 }
 
@@ -64,7 +64,7 @@ describe.each(['App Store', 'Google Play'] as const)('%s', storeName => {
     await launchWithBilling(billing);
     await pressButtons(UNLOCK_LABEL);
 
-    await runStoreStep(() => billing.rejectPrompt('Card declined.'));
+    await runBillingStep(() => billing.rejectPrompt('Card declined.'));
 
     expect(screen.getByText('Card declined.')).toBeOnTheScreen();
   });
@@ -91,7 +91,7 @@ describe.each(['App Store', 'Google Play'] as const)('%s', storeName => {
   it('unlocks when a pending request is approved', async () => {
     const { billing } = await launchAndPurchase(storeName, 'pending');
 
-    await runStoreStep(() => billing.grantPurchase());
+    await runBillingStep(() => billing.grantPurchase());
 
     expect(screen.getByText(UNLOCKED_TEXT)).toBeOnTheScreen();
   });
@@ -111,7 +111,7 @@ describe('a cancelled App Store sign-in during a restore', () => {
     const billing = new ScriptedBilling('App Store');
     await launchWithBilling(billing);
     await pressButtons('Restore purchase');
-    await runStoreStep(() => billing.resolvePrompt('cancelled'));
+    await runBillingStep(() => billing.resolvePrompt('cancelled'));
   });
 
   it('shows no notice', () => {
@@ -129,7 +129,7 @@ describe('a refund', () => {
   it('locks with an explanation on the App Store', async () => {
     const { billing } = await launchAndPurchase('App Store', 'unlocked');
 
-    await runStoreStep(() => billing.refundPurchase());
+    await runBillingStep(() => billing.refundPurchase());
 
     expect(screen.getByText(REVOKED_TEXT)).toBeOnTheScreen();
   });
@@ -139,7 +139,7 @@ describe('a refund', () => {
       'App Store',
       'unlocked',
     );
-    await runStoreStep(() => billing.refundPurchase());
+    await runBillingStep(() => billing.refundPurchase());
 
     await relaunchApp(services);
 

@@ -10,17 +10,17 @@ jest.useFakeTimers();
 it('restores on a new phone exactly the data that was backed up', () =>
   fc.assert(
     fc.asyncProperty(editSessionsArbitrary, async sessions => {
-      const oldPhone = await runEditSessions(sessions);
-      const userData = await oldPhone.store.dispatch(readUserData());
+      const sourceApp = await runEditSessions(sessions);
+      const userData = await sourceApp.store.dispatch(readUserData());
       const { store } = await createTestStore({ isFirstLaunch: true });
 
       await store.dispatch(
-        restoreUserData(await exportAndReadBackup(oldPhone)),
+        restoreUserData(await exportAndReadBackup(sourceApp)),
       );
 
       expect(await store.dispatch(readUserData())).toEqual(userData);
       expect(store.getState().adherenceIndex).toEqual(
-        oldPhone.store.getState().adherenceIndex,
+        sourceApp.store.getState().adherenceIndex,
       );
     }),
     MODEL_PARAMETERS,

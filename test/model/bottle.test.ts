@@ -27,7 +27,7 @@ const stepArbitrary = fc.record({
   type: fc.constantFrom(
     'takeAndLog',
     'takeAndLog',
-    'takeAndForget',
+    'takeWithDeferredLog',
     'logByMistake',
     'fixRecord',
     'recount',
@@ -87,7 +87,7 @@ it('ends with the stock of a simulated bottle once every record is true', () =>
               bottleUnitCount -= unitCount;
               return logDose(entry);
             },
-            takeAndForget() {
+            takeWithDeferredLog() {
               bottleUnitCount -= unitCount;
               pendingFixes.push(() => logDose(entry));
             },

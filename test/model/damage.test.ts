@@ -61,7 +61,7 @@ function mapRecordsByKey(userData) {
 }
 
 /** Continues without what is damaged, enters a lost profile again, and resolves to the content of a backup. */
-async function openAndBackUp(rows) {
+async function launchAndExportBackup(rows) {
   jest.clearAllTimers();
   const services = await createTestServices({
     isFirstLaunch: true,
@@ -84,12 +84,14 @@ async function openAndBackUp(rows) {
 
 async function assertOnlyDamagedRowIsLost(intactRows, summarizeRecords) {
   const keys = Object.keys(intactRows).sort();
-  const intactRecords = summarizeRecords(await openAndBackUp(intactRows));
+  const intactRecords = summarizeRecords(
+    await launchAndExportBackup(intactRows),
+  );
   await fc.assert(
     fc.asyncProperty(damageArbitrary, async damage => {
       const key = keys[damage.rowIndex % keys.length];
 
-      const backup = await openAndBackUp({
+      const backup = await launchAndExportBackup({
         ...intactRows,
         [key]: damageText(intactRows[key], damage),
       });

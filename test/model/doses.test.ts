@@ -81,12 +81,12 @@ function getStreaks({ store }: ModelApp) {
   const source = selectAdherenceSource(state);
   return {
     current: selectCurrentStreak(state),
-    ofFinishedDays: getCurrentStreak(
+    finishedDayStreak: getCurrentStreak(
       source,
       getTrackedRange(source.supplements, addDays(today, -1)),
       today,
     ),
-    hasDoseToCome: selectTodayDoses(state).some(
+    hasUpcomingDose: selectTodayDoses(state).some(
       ({ status, time }) => status === 'pending' && time >= state.clock.time,
     ),
   };
@@ -111,7 +111,7 @@ it('lowers an earned streak by no edit, pause or deletion, except by an earlier 
 
       // A dose that is added later today reopens today, and only today.
       expect(after.current).toBeGreaterThanOrEqual(
-        after.hasDoseToCome ? before.ofFinishedDays : before.current,
+        after.hasUpcomingDose ? before.finishedDayStreak : before.current,
       );
     },
   ));

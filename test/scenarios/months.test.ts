@@ -37,7 +37,7 @@ afterEach(() => jest.clearAllTimers());
 type TestUser = Awaited<ReturnType<typeof createTestUser>>;
 
 /** Logs every dose of each date: on time, twice, latest first, after an undo, or the next morning. */
-async function logIrregularly(user: TestUser, range: DateRange) {
+async function logDosesIrregularly(user: TestUser, range: DateRange) {
   const { dispatch, getState } = user;
   for (const date of listDates(range)) {
     await user.setClock(date, '23:00');
@@ -64,12 +64,12 @@ describe('two supplements for 90 days, with a missed day and a refill', () => {
 
   beforeAll(async () => {
     user = await createTestUser({ supplements: [vitaminD, magnesium] });
-    await logIrregularly(user, {
+    await logDosesIrregularly(user, {
       startDate: '2027-01-11',
       endDate: '2027-03-09',
     });
     await user.dispatch(refillStock(vitaminD.id, '120'));
-    await logIrregularly(user, {
+    await logDosesIrregularly(user, {
       startDate: '2027-03-11',
       endDate: '2027-04-10',
     });
@@ -108,7 +108,7 @@ describe('a pregnancy with levothyroxine, an accepted timing plan and advised ir
       ({ kind }) => kind === 'excess',
     );
     user.dispatch(acknowledgeFindings(excesses, 'clinician'));
-    await logIrregularly(user, {
+    await logDosesIrregularly(user, {
       startDate: '2027-01-11',
       endDate: '2027-03-31',
     });
@@ -151,7 +151,7 @@ describe('sixteen supplements for 60 days, ten of them paused for a trip of 14',
         endDate: '2027-02-19',
       }),
     );
-    await logIrregularly(user, getRangeStartingOn('2027-01-11', 60));
+    await logDosesIrregularly(user, getRangeStartingOn('2027-01-11', 60));
   });
 
   it('draws on stock only for due days', () => {

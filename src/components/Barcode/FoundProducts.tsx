@@ -12,7 +12,7 @@ import { Column } from '../Layout/Flex';
 import { ProductRow } from '../Products/ProductRow';
 
 /** Of the window's height. It leaves room for the viewfinder. */
-const MAX_LIST_HEIGHT_SHARE = 0.3;
+const MAX_LIST_HEIGHT_FRACTION = 0.3;
 
 export function FoundProduct({
   product,
@@ -55,7 +55,7 @@ export function LabelChoice({
       <Caption>Choose the one that matches your bottle.</Caption>
       <ScrollView
         persistentScrollbar
-        style={{ maxHeight: height * MAX_LIST_HEIGHT_SHARE }}
+        style={{ maxHeight: height * MAX_LIST_HEIGHT_FRACTION }}
       >
         <DividedList>
           {products.map(product => (

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, ScrollView } from 'react-native';
 import { getHighlightWords } from '../../domain/catalog/searchHighlight';
-import { hasNamesake } from '../../domain/products/productRanking';
+import { hasDuplicateName } from '../../domain/products/productRanking';
 import { useTheme } from '../../hooks/appearance/useTheme';
 import { useCatalogSearch } from '../../hooks/catalog/useCatalogSearch';
 import { useOpenProduct } from '../../hooks/products/useOpenProduct';
@@ -75,7 +75,7 @@ export const SearchResults = memo(function SearchResults({
               key={product.id}
               product={product}
               highlightWords={highlightWords}
-              showsYear={hasNamesake(product, products)}
+              showsYear={hasDuplicateName(product, products)}
               onPress={() => openProduct(product)}
             />
           ))}

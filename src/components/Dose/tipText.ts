@@ -3,7 +3,7 @@ import {
   fromMinuteOfDay,
   MINUTES_PER_DAY,
 } from '../../domain/common/localTime';
-import { isAboutTiming } from '../../domain/safety/medicines/interactions';
+import { isTimingInteraction } from '../../domain/safety/medicines/interactions';
 import type { DoseTip } from '../../domain/safety/timing/doseTips';
 import { isGapRule } from '../../domain/safety/timing/timingRules';
 import { formatTime } from '../../helpers/date.helper';
@@ -61,9 +61,9 @@ export function describeDoseTip(tip: DoseTip, locale: LocaleSettings): TipText {
         tone: 'warning',
         icon: 'prescription',
         message: describeGap(tip.finding, locale),
-        source: uniq(interactions.filter(isAboutTiming).map(formatSource)).join(
-          '; ',
-        ),
+        source: uniq(
+          interactions.filter(isTimingInteraction).map(formatSource),
+        ).join('; '),
       };
     }
   }

@@ -13,7 +13,7 @@ import { NutrientPicker } from '../Label/NutrientPicker';
 /** The rows that are in view together with the section's header. */
 const VISIBLE_ROW_COUNT = 3;
 
-interface NutrientRowProps {
+interface ControlledNutrientFieldsProps {
   control: EditorControl;
   index: number;
   autoFocus: boolean;
@@ -26,7 +26,7 @@ const ControlledNutrientFields = memo(function ControlledNutrientFields({
   index,
   autoFocus,
   onRemove,
-}: NutrientRowProps): ReactElement {
+}: ControlledNutrientFieldsProps): ReactElement {
   const { field, formState } = useController({
     control,
     name: `content.nutrients.${index}`,

@@ -15,13 +15,14 @@ function CompletionRing({ dayCount }: { dayCount: number }): ReactElement {
   const percent = useAppSelector(state =>
     selectRecentCompletionPercent(state, dayCount),
   );
-  const spokenValue = percent === null ? 'nothing due' : `${percent}% taken`;
+  const accessibilityValueText =
+    percent === null ? 'nothing due' : `${percent}% taken`;
   return (
     <ProgressRing
       fraction={(percent ?? 0) / 100}
       value={formatPercent(percent)}
       caption={`${dayCount} days`}
-      accessibilityLabel={`Last ${dayCount} days: ${spokenValue}`}
+      accessibilityLabel={`Last ${dayCount} days: ${accessibilityValueText}`}
     />
   );
 }

@@ -12,15 +12,15 @@ interface PhotoSheetProps {
 
 export function PhotoSheet({ photos, onClose }: PhotoSheetProps): ReactElement {
   const [selectedUri, setSelectedUri] = useState(photos[0]?.uri ?? null);
-  const hasSeveral = photos.length > 1;
+  const hasMultiplePhotos = photos.length > 1;
   return (
     <TitledSheet
-      title={hasSeveral ? 'Your photos' : 'Your photo'}
+      title={hasMultiplePhotos ? 'Your photos' : 'Your photo'}
       isFullHeight
       footer={<Button label="Done" onPress={onClose} />}
       onClose={onClose}
     >
-      {hasSeveral && (
+      {hasMultiplePhotos && (
         <SegmentedControl
           label="Photo"
           options={photos.map(({ uri }, index) => ({

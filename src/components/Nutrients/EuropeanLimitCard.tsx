@@ -26,17 +26,17 @@ export function EuropeanLimitCard({
     limit?.authority === 'EFSA'
       ? [limit, alternativeLimit]
       : [alternativeLimit, limit];
-  const formatFigure = ({ amount }: NutrientLimit): string =>
+  const formatLimitAmountText = ({ amount }: NutrientLimit): string =>
     formatAmount(amount, nutrient.unit, locale);
   const usText = usLimit
-    ? `The US limit is ${formatFigure(usLimit)}.`
+    ? `The US limit is ${formatLimitAmountText(usLimit)}.`
     : 'The US has none for your group.';
   return (
     <CardList>
       <ListRow
         title="Europe’s figure is lower"
         subtitle={insertNonBreakingSpaces(
-          `The European Food Safety Authority (EFSA) puts its ${LIMIT_KIND_NAMES[europeanLimit.kind]} at ${formatFigure(europeanLimit)} a day. ${usText}`,
+          `The European Food Safety Authority (EFSA) puts its ${LIMIT_KIND_NAMES[europeanLimit.kind]} at ${formatLimitAmountText(europeanLimit)} a day. ${usText}`,
         )}
       />
       <EuropeanLimitsToggle />

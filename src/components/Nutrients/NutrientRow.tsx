@@ -13,7 +13,7 @@ import { Row, SpacedRow } from '../Layout/Flex';
 import { NutrientBar } from './NutrientBar';
 import { STATUS_STYLES } from './statusStyles';
 
-const NutrientFigures = memo(function NutrientFigures({
+const NutrientRowContent = memo(function NutrientRowContent({
   total,
 }: {
   total: NutrientTotal;
@@ -56,7 +56,7 @@ export function NutrientRow({
 }): ReactElement {
   return (
     <PressableArea onPress={onPress} style={styles.row}>
-      <NutrientFigures total={total} />
+      <NutrientRowContent total={total} />
     </PressableArea>
   );
 }

@@ -33,7 +33,7 @@ function PackingList({
   const unpausedItems = items.filter(({ isPaused }) => !isPaused);
   const canToggleAll =
     items.length > MAX_SHORT_LIST_LENGTH && unpausedItems.length > 0;
-  const toggleAll = {
+  const toggleAllAction = {
     label: isNonePacked ? 'Pack all' : 'Pack none',
     // A pause can have another reason than the trip, so only its own row removes it.
     onPress: () => setPacked(unpausedItems, isNonePacked),
@@ -42,7 +42,7 @@ function PackingList({
   return (
     <Section
       title={`For ${formatCount(dayCount, 'day')}`}
-      action={canToggleAll ? toggleAll : undefined}
+      action={canToggleAll ? toggleAllAction : undefined}
     >
       {firstDepletion && (
         <Banner

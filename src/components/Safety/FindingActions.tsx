@@ -3,7 +3,7 @@ import { isTimingConflict } from '../../domain/safety/findings/findingQueries';
 import { describeAcknowledgment } from '../../helpers/safety/finding.helper';
 import { useAppNavigation } from '../../hooks/app/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/useAppStore';
-import { useAcknowledge } from '../../hooks/safety/useAcknowledge';
+import { useAcknowledgeFindings } from '../../hooks/safety/useAcknowledgeFindings';
 import { selectToday } from '../../store/selectors/baseSelectors';
 import { withdrawAcknowledgment } from '../../store/thunks/safetyThunks';
 import type { SafetyFinding } from '../../types/finding.type';
@@ -23,8 +23,8 @@ export function FindingActions({
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const today = useAppSelector(selectToday);
-  const acknowledge = useAcknowledge();
-  const closeBefore = (action: () => void) => (): void => {
+  const acknowledge = useAcknowledgeFindings();
+  const closeAndRun = (action: () => void) => (): void => {
     onDone();
     action();
   };
@@ -46,7 +46,7 @@ export function FindingActions({
         <Button
           variant="tonal"
           label="Mark as not reviewed"
-          onPress={closeBefore(() =>
+          onPress={closeAndRun(() =>
             dispatch(withdrawAcknowledgment(acknowledgment)),
           )}
         />
@@ -66,13 +66,13 @@ export function FindingActions({
       {isConflict && (
         <Button
           label="Find better times"
-          onPress={closeBefore(() => navigation.navigate('TimingPlanner'))}
+          onPress={closeAndRun(() => navigation.navigate('TimingPlanner'))}
         />
       )}
       {untimedMedicine && (
         <Button
           label="Add the medicine’s times"
-          onPress={closeBefore(() =>
+          onPress={closeAndRun(() =>
             navigation.navigate('Medicine', untimedMedicine, { pop: true }),
           )}
         />
@@ -84,12 +84,12 @@ export function FindingActions({
             ? 'My clinician advised this'
             : 'My clinician knows about this'
         }
-        onPress={closeBefore(() => acknowledge([finding], 'clinician'))}
+        onPress={closeAndRun(() => acknowledge([finding], 'clinician'))}
       />
       <Button
         variant="tonal"
         label={isConflict ? 'Keep my times' : 'I know about this'}
-        onPress={closeBefore(() =>
+        onPress={closeAndRun(() =>
           acknowledge([finding], isConflict ? 'keepTimes' : 'aware'),
         )}
       />

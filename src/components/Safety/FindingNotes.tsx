@@ -44,7 +44,7 @@ export function FindingNotes({
   const excesses = findings.flatMap(finding =>
     finding.kind === 'excess' ? finding.excess : [],
   );
-  const [firstOther, ...remaining] = findings.filter(
+  const [firstOtherFinding, ...remaining] = findings.filter(
     ({ kind }) => kind !== 'excess',
   );
   const excessNames =
@@ -58,10 +58,10 @@ export function FindingNotes({
       {excesses.length > 0 && (
         <FooterNote color="danger" text={`Over the limit: ${excessNames}`} />
       )}
-      {firstOther && (
+      {firstOtherFinding && (
         <FooterNote
-          color={firstOther.level === 'askSoon' ? 'danger' : 'warning'}
-          text={`To review: ${describeFinding(firstOther, today, locale).title}${remainderText}`}
+          color={firstOtherFinding.level === 'askSoon' ? 'danger' : 'warning'}
+          text={`To review: ${describeFinding(firstOtherFinding, today, locale).title}${remainderText}`}
         />
       )}
     </>

@@ -37,7 +37,7 @@ export function ScheduleSection({
   const { schedule, servingUnitLabel } = getLatestRevision(supplement);
   const isPaused = isPausedOnDate(supplement, today);
   const [resumeFindings, setResumeFindings] = useState<SafetyFinding[]>([]);
-  const [isPausing, setIsPausing] = useState(false);
+  const [isPauseSheetOpen, setIsPausing] = useState(false);
   const resumeSupplement = (): void => {
     setResumeFindings([]);
     dispatch(setSupplementStatus(supplement.id, 'active')).catch(
@@ -58,7 +58,7 @@ export function ScheduleSection({
   return (
     <Section title="Schedule" action={statusAction}>
       <PauseNotices supplement={supplement} today={today} />
-      {isPausing && (
+      {isPauseSheetOpen && (
         <PauseSheet
           supplement={supplement}
           onClose={() => setIsPausing(false)}

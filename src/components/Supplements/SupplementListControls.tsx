@@ -53,9 +53,9 @@ export function SupplementListControls({
   rowCount,
   onChange,
 }: SupplementListControlsProps): ReactElement {
-  const isLong =
+  const isLongList =
     useAppSelector(selectListedSupplements).length > MAX_SHORT_LIST_LENGTH;
-  const isSortable = isLong && rowCount > 1;
+  const isSortable = isLongList && rowCount > 1;
   const filters = uniq([
     ...useAppSelector(selectAvailableFilters, shallowEqual),
     options.filter,
@@ -64,9 +64,9 @@ export function SupplementListControls({
   return (
     <Column
       gap="xs"
-      style={!isSortable && (isLong || filters.length > 1) && styles.spaced}
+      style={!isSortable && (isLongList || filters.length > 1) && styles.spaced}
     >
-      {isLong && (
+      {isLongList && (
         <SearchField
           label="Search your supplements"
           query={options.query}

@@ -78,7 +78,7 @@ export const SupplementRow = memo(function SupplementRow({
   );
   const { form, schedule, servingUnitLabel } = getLatestRevision(supplement);
   const pauseStatus = describePauseStatus(supplement, today);
-  const stockFigures = stockUnits && forecast && (
+  const stockColumn = stockUnits && forecast && (
     <Column style={!isCompact && styles.figures}>
       <Caption
         variant="captionStrong"
@@ -99,12 +99,12 @@ export const SupplementRow = memo(function SupplementRow({
       subtitle={insertNonBreakingSpaces(
         describeSchedule(schedule, today, locale),
       )}
-      trailing={isCompact ? null : (stockFigures ?? null)}
+      trailing={isCompact ? null : (stockColumn ?? null)}
       onPress={() =>
         navigation.navigate('SupplementDetail', { supplementId: supplement.id })
       }
     >
-      {isCompact && stockFigures}
+      {isCompact && stockColumn}
       {(safetyBadge || pauseStatus !== null || forecast?.isLow) && (
         <Row wraps gap="xs" style={styles.badges}>
           {safetyBadge && (

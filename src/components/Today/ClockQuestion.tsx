@@ -20,15 +20,15 @@ function ClockPrompt({
 }): ReactElement {
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
-  const [isAsking, setIsAsking] = useState(true);
-  const canBeRight = isPlausibleDate(today);
+  const [isPromptOpen, setIsAsking] = useState(true);
+  const isDatePlausible = isPlausibleDate(today);
   const todayText = formatDate(today, 'long');
   const confirmDate = (): unknown =>
     dispatch(confirmClockDate()).then(
       () => showToast({ message: 'Your latest changes apply from today' }),
       showChangeFailedToast,
     );
-  const advice = canBeRight
+  const advice = isDatePlausible
     ? 'If your phone’s date is right, those changes will apply from today. If not, correct it in your phone’s settings.'
     : 'Your phone’s date can’t be right. Correct it in your phone’s settings. Your records are safe.';
   return (
@@ -40,7 +40,7 @@ function ClockPrompt({
         message={`It says ${todayText}.`}
         onPress={() => setIsAsking(true)}
       />
-      {isAsking && (
+      {isPromptOpen && (
         <PromptSheet
           icon="calendar-alert"
           tone="warning"
@@ -49,7 +49,7 @@ function ClockPrompt({
           closeLabel="No, I’ll correct the date"
           onClose={() => setIsAsking(false)}
         >
-          {canBeRight && (
+          {isDatePlausible && (
             <Button label="Yes, the date is right" onPress={confirmDate} />
           )}
         </PromptSheet>

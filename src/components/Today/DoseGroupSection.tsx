@@ -82,19 +82,19 @@ function GroupHeader({ group }: { group: DoseGroup }): ReactElement {
 interface DoseGroupSectionProps {
   group: DoseGroup;
   /** Fades the group in when it mounts. */
-  isRevealed: boolean;
+  fadesIn: boolean;
   onOpenDose: (dose: Dose) => void;
 }
 
 export function DoseGroupSection({
   group,
-  isRevealed,
+  fadesIn,
   onOpenDose,
 }: DoseGroupSectionProps): ReactElement {
   const isDue = useAppSelector(
     state => selectUrgency(state, group).kind === 'due',
   );
-  const opacity = useEasedValue(1, { initialValue: isRevealed ? 0 : 1 });
+  const opacity = useEasedValue(1, { initialValue: fadesIn ? 0 : 1 });
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View style={[styles.section, fadeStyle]}>

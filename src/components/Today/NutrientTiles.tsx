@@ -74,13 +74,13 @@ export function NutrientTiles(): ReactElement | null {
   if (isEmpty) {
     return null;
   }
-  const seeAll = {
+  const seeAllAction = {
     label: 'See all',
     accessibilityLabel: 'See all nutrients',
     onPress: () => navigation.navigate('Tabs', { screen: 'Nutrients' }),
   };
   return (
-    <Section title="Nutrients so far" action={seeAll}>
+    <Section title="Nutrients so far" action={seeAllAction}>
       <SummaryCard>
         <Caption color="onSummarySecondary">
           What you’ve taken of today’s planned amount

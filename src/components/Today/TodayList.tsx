@@ -78,7 +78,7 @@ export function TodayList(): ReactElement {
         renderItem={({ item }) => (
           <DoseGroupSection
             group={item}
-            isRevealed={isExpanded}
+            fadesIn={isExpanded}
             onOpenDose={setOpenedDose}
           />
         )}

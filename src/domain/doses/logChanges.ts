@@ -157,10 +157,10 @@ export function invertLogChange(
     return currentLog && { before: currentLog, after: before };
   }
   const getKey = ({ id, doseSlotId }: DoseLog): string => doseSlotId ?? id;
-  const isVacant =
+  const isKeyUnused =
     before &&
     getHistoryDay(history, before.plannedDate).doseLogs.every(
       doseLog => getKey(doseLog) !== getKey(before),
     );
-  return isVacant ? { before: null, after: before } : null;
+  return isKeyUnused ? { before: null, after: before } : null;
 }

@@ -4,7 +4,7 @@ import {
 } from '../../../test/builders/supplementBuilders';
 import { buildDoseLog } from '../../../test/builders/userDataBuilders';
 import {
-  buildPlan,
+  buildTestReminderPlan,
   listNames,
   listUtcTimes,
 } from '../../../test/reminderPlanFixtures';
@@ -19,13 +19,16 @@ it.each([
   'adds two follow-ups at %i-minute intervals',
   (followUpMinutes, expected) => {
     expect(
-      listUtcTimes(buildPlan([zinc], { followUpMinutes })).slice(0, 4),
+      listUtcTimes(buildTestReminderPlan([zinc], { followUpMinutes })).slice(
+        0,
+        4,
+      ),
     ).toEqual(['2027-01-11T08:00', ...expected, '2027-01-12T08:00']);
   },
 );
 
 it('adds follow-ups only to the reminders of the next 48 hours', () => {
-  const { reminders } = buildPlan([zinc], { followUpMinutes: 30 });
+  const { reminders } = buildTestReminderPlan([zinc], { followUpMinutes: 30 });
 
   expect(
     reminders
@@ -35,13 +38,15 @@ it('adds follow-ups only to the reminders of the next 48 hours', () => {
 });
 
 it('counts follow-ups towards the limit of 50', () => {
-  expect(buildPlan([zinc], { followUpMinutes: 30 }).reminders).toHaveLength(50);
+  expect(
+    buildTestReminderPlan([zinc], { followUpMinutes: 30 }).reminders,
+  ).toHaveLength(50);
 });
 
 it('omits a logged dose from a follow-up', () => {
   const iron = buildSupplement({ name: 'Iron', times: ['08:00'] });
 
-  const { reminders } = buildPlan([zinc, iron], {
+  const { reminders } = buildTestReminderPlan([zinc, iron], {
     time: '08:05',
     followUpMinutes: 30,
     doseLogs: [buildDoseLog(zinc, '2027-01-11')],
@@ -56,13 +61,16 @@ it('adds no follow-up for a slot that was created after its time', () => {
     optionalSlots: [{ date: '2027-01-11', time: '08:00' }],
   };
 
-  const plan = buildPlan([supplement], { time: '08:10', followUpMinutes: 30 });
+  const plan = buildTestReminderPlan([supplement], {
+    time: '08:10',
+    followUpMinutes: 30,
+  });
 
   expect(listUtcTimes(plan)[0]).toBe('2027-01-12T08:00');
 });
 
 it("preserves the follow-ups of yesterday's reminder after midnight", () => {
-  const plan = buildPlan([buildSupplement({ times: ['23:30'] })], {
+  const plan = buildTestReminderPlan([buildSupplement({ times: ['23:30'] })], {
     date: '2027-01-12',
     time: '00:10',
     followUpMinutes: 60,
@@ -82,7 +90,7 @@ it('replaces the follow-ups of a snoozed reminder with the snooze and one follow
     triggerAt: Date.parse('2027-01-11T08:35Z'),
   };
 
-  const plan = buildPlan([zinc], {
+  const plan = buildTestReminderPlan([zinc], {
     time: '08:05',
     followUpMinutes: 30,
     snoozes: [snooze],

@@ -4,7 +4,7 @@ import {
 } from '../../../test/builders/supplementBuilders';
 import { buildDoseLog } from '../../../test/builders/userDataBuilders';
 import {
-  buildPlan,
+  buildTestReminderPlan,
   listNames,
   listUtcTimes,
 } from '../../../test/reminderPlanFixtures';
@@ -14,10 +14,9 @@ describe('buildReminderPlan', () => {
   const vitaminC = buildSupplement({ name: 'Vitamin C', times: ['08:00'] });
 
   it('groups the slots of one time into one reminder', () => {
-    expect(listNames(buildPlan([zinc, vitaminC]).reminders[0])).toEqual([
-      'Zinc',
-      'Vitamin C',
-    ]);
+    expect(
+      listNames(buildTestReminderPlan([zinc, vitaminC]).reminders[0]),
+    ).toEqual(['Zinc', 'Vitamin C']);
   });
 
   it.each(['taken', 'skipped'])(
@@ -25,7 +24,7 @@ describe('buildReminderPlan', () => {
     status => {
       const doseLogs = [buildDoseLog(zinc, '2027-01-11', { status })];
 
-      const { reminders } = buildPlan([zinc, vitaminC], {
+      const { reminders } = buildTestReminderPlan([zinc, vitaminC], {
         time: '07:50',
         doseLogs,
       });
@@ -38,9 +37,9 @@ describe('buildReminderPlan', () => {
   );
 
   it('omits a due reminder that is no longer scheduled', () => {
-    expect(listUtcTimes(buildPlan([zinc], { time: '08:00' }))[0]).toBe(
-      '2027-01-12T08:00',
-    );
+    expect(
+      listUtcTimes(buildTestReminderPlan([zinc], { time: '08:00' }))[0],
+    ).toBe('2027-01-12T08:00');
   });
 
   it.each([
@@ -50,7 +49,7 @@ describe('buildReminderPlan', () => {
   ])(
     'with the 08:00 reminder still scheduled at %s starts at %s',
     (time, expected) => {
-      const plan = buildPlan([zinc], {
+      const plan = buildTestReminderPlan([zinc], {
         time,
         scheduledIds: ['dose:2027-01-11:08:00'],
       });
@@ -60,11 +59,11 @@ describe('buildReminderPlan', () => {
   );
 
   it('keeps the id of a reminder when the plan is rebuilt later', () => {
-    const [, tomorrowReminder] = buildPlan([zinc], {
+    const [, tomorrowReminder] = buildTestReminderPlan([zinc], {
       date: '2027-01-11',
     }).reminders;
 
-    const [rebuiltReminder] = buildPlan([vitaminC, zinc], {
+    const [rebuiltReminder] = buildTestReminderPlan([vitaminC, zinc], {
       date: '2027-01-12',
     }).reminders;
 
@@ -72,7 +71,7 @@ describe('buildReminderPlan', () => {
   });
 
   it('is not truncated when it reaches the end of every schedule', () => {
-    const plan = buildPlan([
+    const plan = buildTestReminderPlan([
       buildSupplement({ schedule: { endDate: '2027-03-01' } }),
     ]);
 
@@ -86,7 +85,7 @@ describe('buildReminderPlan', () => {
   ])(
     'reaches the next dose of a %i-day interval',
     (intervalDays, startDate, expected) => {
-      const plan = buildPlan([
+      const plan = buildTestReminderPlan([
         buildSupplement({
           startDate,
           schedule: { type: 'interval', intervalDays },
@@ -110,11 +109,13 @@ describe('buildReminderPlan for 16 supplements at 4 times of day', () => {
       times.map(time => `2027-01-${day}T${time}`),
     );
 
-    expect(listUtcTimes(buildPlan(supplements)).slice(0, 28)).toEqual(expected);
+    expect(
+      listUtcTimes(buildTestReminderPlan(supplements)).slice(0, 28),
+    ).toEqual(expected);
   });
 
   it('is truncated at 50 reminders', () => {
-    const { reminders, isTruncated } = buildPlan(supplements);
+    const { reminders, isTruncated } = buildTestReminderPlan(supplements);
 
     expect(reminders).toHaveLength(50);
     expect(isTruncated).toBe(true);
@@ -139,7 +140,7 @@ describe('buildReminderPlan with the 23:50 slot snoozed until 00:05', () => {
   };
 
   it('keeps the snooze after midnight', () => {
-    expect(listUtcTimes(buildPlan([supplement], options))).toEqual([
+    expect(listUtcTimes(buildTestReminderPlan([supplement], options))).toEqual([
       '2027-01-12T00:05',
       '2027-01-12T23:50',
     ]);
@@ -149,7 +150,9 @@ describe('buildReminderPlan with the 23:50 slot snoozed until 00:05', () => {
     const doseLogs = [buildDoseLog(supplement, '2027-01-11')];
 
     expect(
-      listUtcTimes(buildPlan([supplement], { ...options, doseLogs })),
+      listUtcTimes(
+        buildTestReminderPlan([supplement], { ...options, doseLogs }),
+      ),
     ).toEqual(['2027-01-12T23:50']);
   });
 });
@@ -162,7 +165,7 @@ describe('buildReminderPlan across daylight saving in Berlin', () => {
       schedule: { type: 'interval', intervalDays: 2 },
     });
 
-    const plan = buildPlan([supplement], {
+    const plan = buildTestReminderPlan([supplement], {
       date: '2027-03-27',
       timeZone: 'Europe/Berlin',
     });
@@ -182,7 +185,7 @@ describe('buildReminderPlan across daylight saving in Berlin', () => {
       schedule: { endDate: date },
     });
 
-    const plan = buildPlan([supplement], {
+    const plan = buildTestReminderPlan([supplement], {
       date,
       time: '00:00',
       timeZone: 'Europe/Berlin',

@@ -29,16 +29,16 @@ function calculatePenalty(
   product: ProductSummary,
   terms: readonly QueryTerm[],
 ): number {
-  const isSurplus = (stem: string): boolean =>
+  const isUnmatched = (stem: string): boolean =>
     !terms.some(term => matchesTerm(stem, term));
   const brandStems = splitStems(product.brand);
   const nameStems = uniq(splitStems(product.name));
   const stems = [...brandStems, ...nameStems];
   return (
-    (isSurplus(brandStems[0] ?? '')
+    (isUnmatched(brandStems[0] ?? '')
       ? OTHER_BRAND_PENALTY
-      : brandStems.filter(isSurplus).length * BRAND_WORD_PENALTY) +
-    nameStems.filter(stem => !IMPLIED_STEM.test(stem) && isSurplus(stem))
+      : brandStems.filter(isUnmatched).length * BRAND_WORD_PENALTY) +
+    nameStems.filter(stem => !IMPLIED_STEM.test(stem) && isUnmatched(stem))
       .length +
     terms.filter(term => !stems.some(stem => matchesTerm(stem, term))).length
   );
@@ -73,7 +73,7 @@ export function rankProducts(
 }
 
 /** True when another of `products` has the brand and name of `product`. */
-export function hasNamesake(
+export function hasDuplicateName(
   product: ProductSummary,
   products: readonly ProductSummary[],
 ): boolean {

@@ -71,7 +71,7 @@ interface ExcessSource {
 }
 
 /** What was due and taken on one date. */
-interface DailyTotals extends DayDoses, DayTotals {
+interface ReportDay extends DayDoses, DayTotals {
   doses: Dose[];
   excessSources: ExcessSource[];
 }
@@ -138,7 +138,7 @@ export function listDailyTotals(
   month: LocalMonth,
   history: History,
   { source, getReferences, range }: ReportScope,
-): DailyTotals[] {
+): ReportDay[] {
   return listDates(intersectRanges(getMonthRange(month), range)).map(date => {
     const doses = listDoses(
       source.supplements,
@@ -160,7 +160,7 @@ export function listDailyTotals(
 }
 
 function summarizeSupplements(
-  days: readonly DailyTotals[],
+  days: readonly ReportDay[],
   { source, range, now }: ReportContext,
 ): SupplementSummary[] {
   return source.supplements
@@ -175,13 +175,13 @@ function summarizeSupplements(
     .filter(({ periods }) => periods.length > 0);
 }
 
-function hasLog({ doses }: DailyTotals): boolean {
+function hasLog({ doses }: ReportDay): boolean {
   return doses.some(({ doseLog }) => doseLog);
 }
 
 /** `allDays` holds the `listDailyTotals` of every month of the range. */
 export function summarizeRange(
-  allDays: readonly DailyTotals[],
+  allDays: readonly ReportDay[],
   context: ReportContext,
 ): ReportSummary {
   const {

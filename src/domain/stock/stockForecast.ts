@@ -110,7 +110,7 @@ export function findDepletion(
 }
 
 /** The figure for stock that does not run out within the horizon. */
-function getDistantRunOut(input: StockForecastInput): RunOut {
+function getRunOutBeyondHorizon(input: StockForecastInput): RunOut {
   const { supplement, today } = input;
   const { schedule } = getLatestRevision(supplement);
   if (
@@ -144,7 +144,7 @@ function getRunOut(
 }
 
 /** True when stock exceeds `lowStockDays` even if every slot of every phase were due daily. */
-function isStockAmple({
+function exceedsMaxDemand({
   supplement,
   stockUnits,
   today,
@@ -178,7 +178,7 @@ export function isStockLow(input: StockForecastInput): boolean {
       multiplyDecimals(servingSize, String(lowStockServings)),
     );
   }
-  if (isStockAmple(input)) {
+  if (exceedsMaxDemand(input)) {
     return false;
   }
   const isLowOnAverage = (getDaysRemaining(input) ?? Infinity) <= lowStockDays;
@@ -209,7 +209,9 @@ export function getStockForecast(input: StockForecastInput): StockForecast {
   }
   const depletion = findDepletion(input, HORIZON_DAY_COUNT);
   return {
-    runOut: depletion ? getRunOut(input, depletion) : getDistantRunOut(input),
+    runOut: depletion
+      ? getRunOut(input, depletion)
+      : getRunOutBeyondHorizon(input),
     depletionDate: depletion?.date ?? null,
     isLow,
   };

@@ -56,7 +56,7 @@ function createInvalidValueError(
   );
 }
 
-function parsePart<Value>(
+function parseField<Value>(
   schema: z.ZodType<Value>,
   value: unknown,
   description: string,
@@ -101,10 +101,10 @@ function parseSlice(name: keyof UserData, value: unknown): unknown {
   const { kind, schema } = ROW_DESCRIPTORS[name];
   const description = describeSlice(name);
   if (kind === 'single') {
-    return parsePart<unknown>(schema, value, description);
+    return parseField<unknown>(schema, value, description);
   }
   return mapValues(requireRecord(value, description), entry =>
-    parsePart<unknown>(schema, entry, description),
+    parseField<unknown>(schema, entry, description),
   );
 }
 
@@ -124,10 +124,10 @@ async function parseHistory<Day extends RecordedDay>(
     LocalMonth,
     Record<LocalDate, Day>,
   ] => {
-    const month = parsePart(localMonthSchema, key, describeSlice('history'));
+    const month = parseField(localMonthSchema, key, describeSlice('history'));
     const description = describeMissingRecord({ kind: 'month', month });
     const parsedDays = Object.entries(requireRecord(days, description)).map(
-      ([date, day]) => parsePart(monthSchema, { [date]: day }, description),
+      ([date, day]) => parseField(monthSchema, { [date]: day }, description),
     );
     const historyMonth = Object.assign({}, ...parsedDays);
     assertConsistent(
@@ -145,12 +145,12 @@ async function parseVersion1Data(
   exportedOn: LocalDate,
   onProgress?: ProgressListener,
 ): Promise<UserData> {
-  const profile = parsePart(
+  const profile = parseField(
     version1ProfileSchema,
     json.profile,
     describeSlice('profile'),
   );
-  const sources = parsePart(
+  const sources = parseField(
     version1BackupSupplementsSchema,
     json.supplements,
     describeSlice('supplements'),
@@ -199,7 +199,7 @@ export async function parseBackupContent(
   json: Record<string, unknown>,
   onProgress?: ProgressListener,
 ): Promise<BackupContent> {
-  const exportedOn = parsePart(localDateSchema, json.exportedOn, 'its date');
+  const exportedOn = parseField(localDateSchema, json.exportedOn, 'its date');
   const userData =
     json.formatVersion === 1
       ? await parseVersion1Data(json, exportedOn, onProgress)

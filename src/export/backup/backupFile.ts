@@ -5,7 +5,7 @@ import { capitalizeText } from '../../helpers/text.helper';
 import { findSupplementInconsistency } from '../../storage/consistency';
 import { exceedsByteCount } from '../../storage/guardedStorage';
 import { BACKUP_SLICE_NAMES } from '../../storage/rowDescriptors';
-import type { ReadRows } from '../../storage/rows';
+import type { NullableRows } from '../../storage/rows';
 import type { CryptoService } from '../../types/crypto.type';
 import type { LocalDate } from '../../types/primitive.type';
 import type { ProgressListener, UserData } from '../../types/userData.type';
@@ -81,7 +81,7 @@ export async function serializeBackup(
 
 /** The stored rows as they are, and the errors of this process, for manual repair. This is not a backup. */
 export function serializeRawRows(
-  rows: ReadRows,
+  rows: NullableRows,
   errors: readonly ErrorLogEntry[],
 ): string {
   return JSON.stringify({ format: RAW_DATA_FORMAT, errors, rows });

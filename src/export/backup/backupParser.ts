@@ -24,7 +24,7 @@ export interface Backup extends BackupContent {
   isAltered: boolean;
 }
 
-const FOREIGN_FILE_MESSAGE =
+const UNKNOWN_FORMAT_MESSAGE =
   'This file isn’t a Vitasprig backup. Look for one whose name starts with “Vitasprig-backup”.';
 
 function parseJson(text: string): unknown {
@@ -43,7 +43,7 @@ function parseJson(text: string): unknown {
     throw new InvalidBackupError(
       text.includes(BACKUP_FORMAT)
         ? 'This backup is cut short or damaged. Try copying it to this phone again.'
-        : FOREIGN_FILE_MESSAGE,
+        : UNKNOWN_FORMAT_MESSAGE,
       { cause },
     );
   }
@@ -60,7 +60,7 @@ function parseBackupJson(text: string): Record<string, unknown> {
   }
   const formatVersion = versionSchema.safeParse(json).data?.formatVersion;
   if (json.format !== BACKUP_FORMAT || formatVersion === undefined) {
-    throw new InvalidBackupError(FOREIGN_FILE_MESSAGE);
+    throw new InvalidBackupError(UNKNOWN_FORMAT_MESSAGE);
   }
   if (formatVersion > BACKUP_VERSION) {
     throw new InvalidBackupError(

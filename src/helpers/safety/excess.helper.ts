@@ -46,7 +46,7 @@ function formatHighestDay(
     : formatIntakeAsEntered(excess, portions, locale);
 }
 
-function describeOccasion(
+function describeExcessDate(
   { cause, date }: ExcessFinding,
   today: LocalDate,
 ): string {
@@ -68,7 +68,7 @@ export function describeExcessFinding(
 ): FindingText {
   const { excess, cause, portions } = finding;
   const { nutrient, limit } = excess;
-  const summary = `${formatHighestDay(finding, locale)} ${describeOccasion(finding, today)}. ${formatLimitSentence(excess, locale)}`;
+  const summary = `${formatHighestDay(finding, locale)} ${describeExcessDate(finding, today)}. ${formatLimitSentence(excess, locale)}`;
   const explanation = getLimitExplanation(nutrient.id);
   const subject =
     cause === 'asNeeded'

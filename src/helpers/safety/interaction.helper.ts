@@ -4,7 +4,7 @@ import {
   EFFECT_TEMPLATES,
   NOTE_SUFFIXES,
 } from '../../constants/interactionText';
-import { isAboutTiming } from '../../domain/safety/medicines/interactions';
+import { isTimingInteraction } from '../../domain/safety/medicines/interactions';
 import { findSourcedGapHours } from '../../domain/safety/medicines/medicineGaps';
 import { getSubstanceName } from '../../domain/safety/substances/substances';
 import type {
@@ -141,7 +141,7 @@ function summarizeTiming(
   if (interactions[0].noteReason === 'gapKept') {
     return 'Your times already keep them apart';
   }
-  if (offset === null || !isAboutTiming(interactions[0])) {
+  if (offset === null || !isTimingInteraction(interactions[0])) {
     return null;
   }
   const { hoursBefore, hoursAfter } = getSourcedGap(finding);
@@ -153,7 +153,7 @@ function summarizeTiming(
 }
 
 /** True when `row` is about one chemical form, and another of `rows` states the same effect for any form. */
-function isWeakerRepetition(
+function isFormSpecificDuplicate(
   row: RatedInteraction,
   rows: readonly RatedInteraction[],
 ): boolean {
@@ -192,10 +192,10 @@ export function describeMedicineFinding(
   );
   const [detailRows, repeatedRows] = partition(
     mainRows,
-    row => !isWeakerRepetition(row, mainRows),
+    row => !isFormSpecificDuplicate(row, mainRows),
   );
   const gapTexts = gap ? listGapTexts(finding, locale) : [];
-  const isGapMain = mainRows.some(isAboutTiming);
+  const isGapMain = mainRows.some(isTimingInteraction);
   return {
     title: `${subject} and ${medicine.name}`,
     summary:

@@ -13,7 +13,7 @@ const RESULTS_DELAY_MS = 32;
 export function CatalogScreen(): ReactElement {
   const [query, setQuery] = useState('');
   // Not `useDeferredValue`: a virtualized list fails when a scroll interrupts its render.
-  const [listedQuery] = useDebounce(query.trim(), RESULTS_DELAY_MS);
+  const [deferredQuery] = useDebounce(query.trim(), RESULTS_DELAY_MS);
   return (
     <Screen
       header={
@@ -27,10 +27,10 @@ export function CatalogScreen(): ReactElement {
         </Column>
       }
     >
-      {listedQuery === '' ? (
+      {deferredQuery === '' ? (
         <CatalogStart />
       ) : (
-        <SearchResults query={listedQuery} />
+        <SearchResults query={deferredQuery} />
       )}
     </Screen>
   );

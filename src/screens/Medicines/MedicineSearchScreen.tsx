@@ -11,7 +11,7 @@ export function MedicineSearchScreen({
   route,
 }: ScreenProps<'MedicineSearch'>): ReactElement {
   const [query, setQuery] = useState(route.params?.query ?? '');
-  const listedQuery = useDeferredValue(query.trim());
+  const deferredQuery = useDeferredValue(query.trim());
   return (
     <ScrollScreen
       header={
@@ -26,7 +26,7 @@ export function MedicineSearchScreen({
         </Column>
       }
     >
-      {listedQuery === '' ? (
+      {deferredQuery === '' ? (
         <Banner
           tone="neutral"
           icon="magnify"
@@ -34,7 +34,7 @@ export function MedicineSearchScreen({
           message="Such as levothyroxine, Eliquis or ibuprofen. Over 550 medicines are listed, and the search stays on your phone."
         />
       ) : (
-        <MedicineResults query={listedQuery} />
+        <MedicineResults query={deferredQuery} />
       )}
     </ScrollScreen>
   );

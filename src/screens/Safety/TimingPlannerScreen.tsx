@@ -13,7 +13,7 @@ import { isTimingConflict } from '../../domain/safety/findings/findingQueries';
 import { showChangeFailedToast, showToast } from '../../helpers/toast.helper';
 import { useAppStore } from '../../hooks/app/useAppStore';
 import { useRunOnce } from '../../hooks/common/useRunOnce';
-import { useAcknowledge } from '../../hooks/safety/useAcknowledge';
+import { useAcknowledgeFindings } from '../../hooks/safety/useAcknowledgeFindings';
 import { selectTimingPlan } from '../../store/selectors/timingSelectors';
 import { acceptTimingPlan } from '../../store/thunks/supplementThunks';
 import type { ScreenProps } from '../../types/navigation.type';
@@ -22,7 +22,7 @@ export function TimingPlannerScreen({
   navigation,
 }: ScreenProps<'TimingPlanner'>): ReactElement {
   const { dispatch, getState } = useAppStore();
-  const acknowledge = useAcknowledge();
+  const acknowledge = useAcknowledgeFindings();
   // Computed once, so that the plan which is accepted is the one on screen.
   const [plan] = useState(() => selectTimingPlan(getState()));
   const findings = [...plan.resolvedFindings, ...plan.unresolvedFindings];

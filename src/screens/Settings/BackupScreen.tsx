@@ -23,7 +23,7 @@ export function BackupScreen(): ReactElement {
 
   const fileExport = useFileExport();
   const { task, exportFile } = fileExport;
-  const [isBackingUp, setIsBackingUp] = useState(false);
+  const [isBackupSheetOpen, setIsBackingUp] = useState(false);
   return (
     <ScrollScreen
       header={<StackHeader title="Back up and restore" />}
@@ -56,7 +56,7 @@ export function BackupScreen(): ReactElement {
           A backup file is how you move it to a new phone.
         </Caption>
       </SummaryCard>
-      {!isBackingUp && <ExportStatus {...fileExport} />}
+      {!isBackupSheetOpen && <ExportStatus {...fileExport} />}
       <CardList>
         <RestoreRow />
         <ListRow
@@ -71,7 +71,7 @@ export function BackupScreen(): ReactElement {
         A CSV file, or a backup without a password, can be read by anyone who
         gets it.
       </Caption>
-      {isBackingUp && (
+      {isBackupSheetOpen && (
         <BackupSheet
           fileExport={fileExport}
           onClose={() => setIsBackingUp(false)}

@@ -21,7 +21,7 @@ export function CrashScreen({
 }: FallbackProps): ReactElement {
   const hasData = useAppSelector(state => state.profile !== null);
   const fileExport = useFileExport();
-  const [isBackingUp, setIsBackingUp] = useState(false);
+  const [isBackupSheetOpen, setIsBackingUp] = useState(false);
   return (
     <>
       <ScrollScreen
@@ -32,7 +32,7 @@ export function CrashScreen({
           title="Something went wrong"
           message="This screen couldn’t be shown. Everything you saved is still on this phone."
         />
-        {!isBackingUp && <ExportStatus {...fileExport} />}
+        {!isBackupSheetOpen && <ExportStatus {...fileExport} />}
         <CardList>
           {hasData && (
             <ListRow
@@ -46,7 +46,7 @@ export function CrashScreen({
           <DeleteAllRow onDeleted={resetErrorBoundary} />
         </CardList>
       </ScrollScreen>
-      {isBackingUp && (
+      {isBackupSheetOpen && (
         <BackupSheet
           fileExport={fileExport}
           onClose={() => setIsBackingUp(false)}

@@ -26,7 +26,7 @@ import type {
 // supplements, so the result depends only on their migrated revisions and past pauses.
 
 /** `supplement` without the revisions that were added after its migration. */
-function getMigratedPart(supplement: Supplement): Supplement {
+function omitPostMigrationRevisions(supplement: Supplement): Supplement {
   return {
     ...supplement,
     revisions: supplement.revisions.filter(
@@ -76,7 +76,10 @@ export function convertHistoryMonth(
   historyMonth: Version1HistoryMonth,
   supplements: Record<string, Supplement>,
 ): HistoryMonth {
-  const migratedSupplements = mapValues(supplements, getMigratedPart);
+  const migratedSupplements = mapValues(
+    supplements,
+    omitPostMigrationRevisions,
+  );
   const getSupplement = ({
     supplementId,
   }: {

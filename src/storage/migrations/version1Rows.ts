@@ -142,21 +142,25 @@ export async function migrateVersion1Rows(
         ]
       : [];
   });
-  const countMonths = months.filter(month =>
+  const stockCountMonths = months.filter(month =>
     records.supplements.some(({ lastCountDate }) =>
       lastCountDate?.startsWith(month),
     ),
   );
-  const countHistory = await readAvailableMonths(
+  const stockCountHistory = await readAvailableMonths(
     storage,
-    countMonths,
+    stockCountMonths,
     supplements,
     errorLog,
   );
 
   const migratedRows = serializeState({
     ...EMPTY_STATE,
-    ...convertUserData(records, countHistory, listLastTakenDates(indexEntries)),
+    ...convertUserData(
+      records,
+      stockCountHistory,
+      listLastTakenDates(indexEntries),
+    ),
     history: {},
     adherenceIndex: Object.fromEntries(indexEntries),
     reminders: {

@@ -9,7 +9,7 @@ import {
 } from './baseSelectors';
 
 /** An edit projects only the edited supplement again. */
-const projectSupplementOnce = memoizeByIdentity(projectSupplement);
+const projectSupplementMemoized = memoizeByIdentity(projectSupplement);
 
 export const selectPlan = createAppSelector(
   [selectAllSupplements, selectToday],
@@ -17,7 +17,7 @@ export const selectPlan = createAppSelector(
     today,
     // Not `sortByName`, whose collator is slow to create during a launch.
     products: sortBy(supplements, [({ name }) => name.toLowerCase()]).flatMap(
-      supplement => projectSupplementOnce(supplement, today) ?? [],
+      supplement => projectSupplementMemoized(supplement, today) ?? [],
     ),
   }),
 );

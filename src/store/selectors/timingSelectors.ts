@@ -36,7 +36,7 @@ const selectTipSources = createAppSelector(
 );
 
 /** Each log is an argument of its own, so that the result is reused until one of them changes. */
-const listNearbyDosesOnce = weakMapMemoize(
+const listNearbyDosesMemoized = weakMapMemoize(
   ({ supplement }: PlannedProduct, date: LocalDate, ...doseLogs: DoseLog[]) =>
     listNearbyDoses(supplement, date, doseLogs),
 );
@@ -49,7 +49,7 @@ const selectNearbyDoseLookup = createAppSelector(
       ({ supplementId }) => supplementId,
     );
     return memoize((product: PlannedProduct) =>
-      listNearbyDosesOnce(
+      listNearbyDosesMemoized(
         product,
         date,
         ...(logsBySupplementId[product.supplement.id] ?? []),
@@ -58,7 +58,7 @@ const selectNearbyDoseLookup = createAppSelector(
   },
 );
 
-const listSlotTipsOnce = weakMapMemoize(
+const listSlotTipsMemoized = weakMapMemoize(
   (sources: TipSources, doseSlot: DoseSlot, ...otherDoses: NearbyDose[][]) =>
     listSlotTips(sources, doseSlot, otherDoses.flat()),
 );
@@ -78,7 +78,7 @@ export function selectDoseTips(
   const otherDoses = sources.otherProducts.map(
     selectNearbyDoseLookup(state, plannedDate),
   );
-  return listSlotTipsOnce(sources, doseSlot, ...otherDoses).filter(tip =>
+  return listSlotTipsMemoized(sources, doseSlot, ...otherDoses).filter(tip =>
     isTipCurrent(tip, plannedDate, selectNow(state)),
   );
 }

@@ -44,7 +44,7 @@ const applyReminderAction =
   };
 
 /** The sync can record a low-stock alert, which must be persisted too. */
-const syncAndSave = (): AppThunk => async dispatch => {
+const syncNotificationsAndSaveState = (): AppThunk => async dispatch => {
   await dispatch(syncNotifications());
   await dispatch(saveState());
 };
@@ -55,7 +55,7 @@ const handleReminderAction =
     const isSaved = await dispatch(applyReminderAction(event)).catch(
       errorLog.recordError,
     );
-    await dispatch(syncAndSave());
+    await dispatch(syncNotificationsAndSaveState());
     if (!isSaved) {
       await notifications.displayNotification(ACTION_FAILED_NOTIFICATION);
     }
@@ -74,7 +74,7 @@ export const handleNotificationEvent =
         break;
       case 'deliver':
         await dispatch(loadData());
-        await dispatch(syncAndSave());
+        await dispatch(syncNotificationsAndSaveState());
         break;
       case 'take':
       case 'snooze':

@@ -44,12 +44,12 @@ export const readSnapshot =
   > =>
   (_dispatch, getState, { repository, enqueueDataTask, errorLog }) =>
     enqueueDataTask(async () => {
-      const readMonths: Partial<History> = {};
+      const storedMonths: Partial<History> = {};
       await mapWithProgress(
         listMonthsInRange(getState(), range),
         async month => {
           if (!selectIsMonthLoaded(getState(), month)) {
-            readMonths[month] = await repository
+            storedMonths[month] = await repository
               .readHistoryMonth(month, getState().supplements)
               .catch(createDamageHandler(errorLog));
           }
@@ -64,7 +64,7 @@ export const readSnapshot =
           record.kind !== 'month' || isMonthInRange(record.month, range),
       );
       for (const month of listMonthsInRange(state, range)) {
-        const historyMonth = state.history[month] ?? readMonths[month];
+        const historyMonth = state.history[month] ?? storedMonths[month];
         if (historyMonth) {
           history[month] = historyMonth;
         } else {

@@ -151,7 +151,7 @@ const saveDraft =
     return requireSupplement(getState(), supplementId);
   };
 
-function guardDraftDates(
+function clampDatesIfClockBehind(
   state: RootState,
   supplementId: string,
   draft: SupplementDraft,
@@ -170,7 +170,7 @@ export const addSupplement =
       saveDraft(id, draft, (state, reading) => [
         createSupplement(
           id,
-          guardDraftDates(state, id, draft, reading),
+          clampDatesIfClockBehind(state, id, draft, reading),
           reading,
         ),
       ]),
@@ -185,7 +185,7 @@ export const updateSupplement = (
   saveDraft(id, draft, (state, reading) => [
     editSupplement(
       requireSupplement(state, id),
-      guardDraftDates(state, id, draft, reading),
+      clampDatesIfClockBehind(state, id, draft, reading),
       { ...reading, isCorrection },
     ),
   ]);

@@ -1,7 +1,7 @@
 import { orderBy, uniqBy } from 'es-toolkit/array';
 import { NUTRIENTS } from '../../nutrients/nutrients';
 import { listTermKeys, splitLabelWords, toKey } from './nutrientTerms';
-import { isOtherSubstance } from './similarNames';
+import { isLookalikeIngredient } from './similarNames';
 
 interface PanelName {
   nutrientId: string;
@@ -75,7 +75,7 @@ function getSimilarity(left: string, right: string): number {
  */
 export function listResemblingNames(text: string): PanelName[] {
   const textKey = toKey(text);
-  if (isOtherSubstance(textKey)) {
+  if (isLookalikeIngredient(textKey)) {
     return [];
   }
   const candidates = orderBy(

@@ -17,7 +17,7 @@ const NAMES = [
 }));
 
 /** Ingredients whose correct names resemble a nutrient's, as keys. */
-const OTHER_SUBSTANCE_KEYS = new Set([
+const LOOKALIKE_INGREDIENT_KEYS = new Set([
   'biovin',
   'boricacid',
   'cadmium',
@@ -61,8 +61,8 @@ const VITAMIN_CODES: [RegExp, string[]][] = [
 const SIMILAR_CHARACTERS_PER_EDIT = 3.4;
 const CERTAIN_CHARACTERS_PER_EDIT = 4.5;
 
-export function isOtherSubstance(key: string): boolean {
-  return OTHER_SUBSTANCE_KEYS.has(key);
+export function isLookalikeIngredient(key: string): boolean {
+  return LOOKALIKE_INGREDIENT_KEYS.has(key);
 }
 
 function listCloseNames(
@@ -70,7 +70,7 @@ function listCloseNames(
   charactersPerEdit: number,
 ): typeof NAMES {
   const nameKey = toKey(baseName);
-  if (isOtherSubstance(nameKey)) {
+  if (isLookalikeIngredient(nameKey)) {
     return [];
   }
   const closeNames = NAMES.filter(({ key }) =>
@@ -86,7 +86,7 @@ function listCloseNames(
 /** True for `vitamin` with up to two wrong characters. `thiamin` has three. */
 export function isVitaminWord(word: string): boolean {
   const key = word.toLowerCase();
-  return !isOtherSubstance(key) && isWithinEditDistance(key, 'vitamin', 2);
+  return !isLookalikeIngredient(key) && isWithinEditDistance(key, 'vitamin', 2);
 }
 
 /** The nutrients whose name `baseName` may be a misspelling of, most likely first. */

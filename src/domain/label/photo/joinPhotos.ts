@@ -42,11 +42,11 @@ function pairRows(
   }));
   const endsByStart = new Map<PhotoRow, PhotoRow>();
   for (const candidate of candidates) {
-    const rivals = candidates.filter(other =>
+    const overlappingCandidates = candidates.filter(other =>
       other.ends.some(end => candidate.ends.includes(end)),
     );
-    const end = candidate.ends[rivals.indexOf(candidate)];
-    if (end && rivals.length === candidate.ends.length) {
+    const end = candidate.ends[overlappingCandidates.indexOf(candidate)];
+    if (end && overlappingCandidates.length === candidate.ends.length) {
       endsByStart.set(candidate.start, end);
     }
   }

@@ -31,13 +31,13 @@ function coversFinding(
   if (fingerprint !== finding.fingerprint || (endDate ?? today) < today) {
     return false;
   }
-  const isOwn = findingId === finding.id && !isClosed;
+  const isOpenForFinding = findingId === finding.id && !isClosed;
   if (finding.kind !== 'excess') {
-    return isOwn;
+    return isOpenForFinding;
   }
   // A dose that was taken under an acknowledged plan stays covered when that plan ends.
   return (
-    (isOwn || finding.cause === 'earlierDose') &&
+    (isOpenForFinding || finding.cause === 'earlierDose') &&
     isWithinAcknowledgedExcess(finding, acknowledgment)
   );
 }

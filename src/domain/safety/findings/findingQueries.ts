@@ -6,7 +6,7 @@ import type {
 } from '../../../types/finding.type';
 import type { Medicine } from '../../../types/medicine.type';
 import { isGreaterThan } from '../../common/decimal';
-import { isAboutTiming } from '../medicines/interactions';
+import { isTimingInteraction } from '../medicines/interactions';
 import { listClassIds } from '../medicines/knownMedicines';
 
 /** True for a finding that warns: one that is neither reviewed nor only a note. */
@@ -32,7 +32,7 @@ export function isTimingConflict(finding: SafetyFinding): boolean {
   return (
     finding.conflictOffsetMinutes !== null &&
     finding.interactions.every(
-      row => row.level === 'note' || isAboutTiming(row),
+      row => row.level === 'note' || isTimingInteraction(row),
     )
   );
 }

@@ -5,7 +5,7 @@ import type { LabEffect, Medicine } from '../../../types/medicine.type';
 import type { NutrientTotal } from '../../../types/nutrient.type';
 import type { Plan } from '../../../types/plan.type';
 import { isGreaterThan } from '../../common/decimal';
-import { isOrdinaryAmount } from '../medicines/interactionLevels';
+import { isSmallAmount } from '../medicines/interactionLevels';
 import { listClassIds } from '../medicines/knownMedicines';
 import { fingerprintAmounts, type TotalLookup } from './exposure';
 
@@ -30,7 +30,7 @@ function findLabFinding(
   const sources = plan.products
     .filter(({ substanceIds }) => substanceIds.includes(substanceId))
     .map(product => ({ product, total: findTotal(product, substanceId) }))
-    .filter(({ total }) => !isOrdinaryAmount(total));
+    .filter(({ total }) => !isSmallAmount(total));
   if (sources.length === 0) {
     return null;
   }

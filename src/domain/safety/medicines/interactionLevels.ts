@@ -5,7 +5,7 @@ import { isGreaterThan, multiplyDecimals } from '../../common/decimal';
 import { findDailyValue } from '../../nutrients/dailyValue';
 import { convertToIu } from '../../nutrients/internationalUnits';
 import { hasOnlyOtherForms } from '../substances/substances';
-import { hasCondition, isAboutTiming } from './interactions';
+import { hasCondition, isTimingInteraction } from './interactions';
 
 /** What is known about one substance of one product. */
 export interface Exposure {
@@ -19,7 +19,7 @@ const SMALL_POTASSIUM_MG = '100';
 const SMALL_DAILY_VALUE_MULTIPLE = '2';
 
 /** True for a vitamin or mineral at up to twice its US daily value. */
-export function isOrdinaryAmount(total: NutrientTotal | null): boolean {
+export function isSmallAmount(total: NutrientTotal | null): boolean {
   const dailyValue = total && findDailyValue(total.nutrient.id);
   return Boolean(
     total &&
@@ -97,7 +97,7 @@ function findNoteReason(
   if (unmetCondition) {
     return unmetCondition;
   }
-  if (isAboutTiming(interaction)) {
+  if (isTimingInteraction(interaction)) {
     return isGapKept ? 'gapKept' : null;
   }
   if (total?.nutrient.id === 'potassium') {
@@ -115,7 +115,7 @@ function findNoteReason(
   ) {
     return 'weakEvidence';
   }
-  return isOrdinaryAmount(total) ? 'smallAmount' : null;
+  return isSmallAmount(total) ? 'smallAmount' : null;
 }
 
 /** Applies the cutoffs of docs/safety.md, which are ours and not the sources'. */

@@ -1,7 +1,7 @@
 import { difference, uniqBy } from 'es-toolkit/array';
 import labEffects from '../../../data/labEffects.json';
 import substanceTable from '../../../data/substances.json';
-import { isAboutTiming, MEDICINE_INTERACTIONS } from './interactions';
+import { isTimingInteraction, MEDICINE_INTERACTIONS } from './interactions';
 import { getMedicineCoverage, KNOWN_MEDICINES } from './knownMedicines';
 
 describe('the medicine tables', () => {
@@ -42,7 +42,7 @@ describe('the medicine tables', () => {
       row => row.hoursBefore || row.hoursAfter,
     );
 
-    expect(rowsWithHours.filter(row => !isAboutTiming(row))).toEqual([]);
+    expect(rowsWithHours.filter(row => !isTimingInteraction(row))).toEqual([]);
   });
 });
 

@@ -26,6 +26,6 @@ export function hasCondition(
 }
 
 /** True when time between the two avoids the effect. */
-export function isAboutTiming({ effect }: MedicineInteraction): boolean {
+export function isTimingInteraction({ effect }: MedicineInteraction): boolean {
   return effect === 'medicineAbsorption' || effect === 'nutrientAbsorption';
 }

@@ -4,7 +4,7 @@ import type {
 } from '../../../types/medicine.type';
 import type { MedicineGap } from '../../../types/timing.type';
 import { MINUTES_PER_DAY, toMinuteOfDay } from '../../common/localTime';
-import { hasCondition, isAboutTiming } from './interactions';
+import { hasCondition, isTimingInteraction } from './interactions';
 
 /** Our own figure, for an order of the two doses for which no source gives one. */
 const ASSUMED_GAP_HOURS = 4;
@@ -22,7 +22,7 @@ export function findSourcedGapHours(
 export function combineGaps(
   interactions: readonly MedicineInteraction[],
 ): MedicineGap | null {
-  const timingRows = interactions.filter(isAboutTiming);
+  const timingRows = interactions.filter(isTimingInteraction);
   if (timingRows.length === 0) {
     return null;
   }

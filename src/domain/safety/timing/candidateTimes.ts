@@ -45,7 +45,7 @@ export function isSleepAid({ product }: PlannedSlot): boolean {
 }
 
 /** Nothing moves into the night, a sleep aid out of the evening, or caffeine later into the afternoon. */
-function suitsTimeOfDay(slot: PlannedSlot, minute: number): boolean {
+function isAllowedTime(slot: PlannedSlot, minute: number): boolean {
   if (minute < toMinuteOfDay(FIRST_TIME) || minute > toMinuteOfDay(LAST_TIME)) {
     return false;
   }
@@ -59,7 +59,7 @@ function suitsTimeOfDay(slot: PlannedSlot, minute: number): boolean {
 }
 
 /** False when today's unlogged dose of `slot` would become overdue, or come too close to a dose already taken. */
-function suitsToday(
+function isFeasibleToday(
   slot: PlannedSlot,
   minute: number,
   { pairs, todayDoses, currentTime }: DayContext,
@@ -114,7 +114,7 @@ export function findBestMinute(
     slot.doseSlot.withFood ? mealMinutes : [...WAKING_MINUTES, ...usedMinutes],
   )
     .filter(
-      minute => !ownMinutes.includes(minute) && suitsTimeOfDay(slot, minute),
+      minute => !ownMinutes.includes(minute) && isAllowedTime(slot, minute),
     )
     .map(minute => ({ minute }));
   const rankedMinutes = sortBy(candidates, [
@@ -125,7 +125,8 @@ export function findBestMinute(
   ]).map(({ minute }) => minute);
   return (
     rankedMinutes.find(
-      minute => isConflictFree(minute) && suitsToday(slot, minute, context),
+      minute =>
+        isConflictFree(minute) && isFeasibleToday(slot, minute, context),
     ) ?? rankedMinutes.find(isConflictFree)
   );
 }

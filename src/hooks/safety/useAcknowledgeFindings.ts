@@ -6,7 +6,7 @@ import type { SafetyFinding } from '../../types/finding.type';
 import { useAppDispatch } from '../app/useAppStore';
 
 /** Returns a function that marks findings as reviewed, and offers Undo. */
-export function useAcknowledge(): (
+export function useAcknowledgeFindings(): (
   findings: readonly SafetyFinding[],
   reason: AcknowledgmentReason,
 ) => void {
