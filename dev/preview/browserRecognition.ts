@@ -1,4 +1,3 @@
-import { range } from 'es-toolkit/math';
 import type { Bbox, Line } from 'tesseract.js';
 import workerPath from 'tesseract.js/dist/worker.min.js?url';
 import corePath from 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js?url';
@@ -11,10 +10,10 @@ const SAUVOLA_THRESHOLDING = '2';
 /** The values of `TextImage.kt`. */
 const MAX_SHORT_SIDE_PIXELS = 1280;
 const HORIZONTAL_STRETCH = 1.4;
-const SHARPENING_RADIUS = 2;
 const SHARPENING_AMOUNT = 1.5;
 
-const CHANNEL_COUNT = 4;
+/** A Gaussian with the variance of the 5 × 5 mean that Leptonica's mask uses. */
+const MASK_FILTER = 'blur(1.4px)';
 
 /** An image as Tesseract reads it best, and the factors by which it was scaled. */
 interface TextImage {
@@ -45,19 +44,16 @@ function toRecognizedLine(
   };
 }
 
-/** Leptonica's unsharp mask: amplifies each value's difference from the mean of the square around it. */
-function sharpenImage({ data, width }: ImageData): ImageData {
-  const steps = range(-SHARPENING_RADIUS, SHARPENING_RADIUS + 1);
-  const offsets = steps.flatMap(y =>
-    steps.map(x => (y * width + x) * CHANNEL_COUNT),
+/** An unsharp mask: amplifies each value's difference from `blurred`. */
+function sharpenImage(
+  { data, width }: ImageData,
+  blurred: ImageData,
+): ImageData {
+  const blurredData = blurred.data;
+  const sharpenedData = data.map(
+    (value, index) =>
+      value + SHARPENING_AMOUNT * (value - (blurredData[index] ?? value)),
   );
-  const sharpenedData = data.map((value, index) => {
-    let sum = 0;
-    for (const offset of offsets) {
-      sum += data[index + offset] ?? value;
-    }
-    return value + SHARPENING_AMOUNT * (value - sum / offsets.length);
-  });
   return new ImageData(sharpenedData, width);
 }
 
@@ -73,10 +69,17 @@ async function createTextImage(uri: string): Promise<TextImage> {
   const width = Math.round(image.width * scaleX);
   const height = Math.round(image.height * scaleY);
   const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext('2d');
-  context?.drawImage(image, 0, 0, width, height);
-  context?.putImageData(
-    sharpenImage(context.getImageData(0, 0, width, height)),
+  const context = canvas.getContext('2d', { willReadFrequently: true });
+  if (!context) {
+    throw new Error('OffscreenCanvas has no 2d context');
+  }
+  const drawPixels = (filter: string): ImageData => {
+    context.filter = filter;
+    context.drawImage(image, 0, 0, width, height);
+    return context.getImageData(0, 0, width, height);
+  };
+  context.putImageData(
+    sharpenImage(drawPixels('none'), drawPixels(MASK_FILTER)),
     0,
     0,
   );
