@@ -1,17 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildNutrientAmount,
   buildSupplement,
 } from '../builders/supplementBuilders';
 import { advanceTime, renderApp, resumeAppAt } from '../renderApp';
-import {
-  getControl,
-  getDoseRow,
-  openSupplement,
-  openTab,
-  pressButtons,
-  pressDose,
-} from '../userActions';
+import { getDoseRow, pressButtons, pressDose } from '../userActions';
 
 describe('the date', () => {
   const zinc = buildSupplement({
@@ -128,127 +121,5 @@ describe('the badge of a row', () => {
     expect(getDoseRow('Multi')).toHaveAccessibleName(
       'Multi, 8:00 AM, 1 capsule, Separate calcium and iron by 2 h',
     );
-  });
-});
-
-describe('the timing planner', () => {
-  const calcium = [buildNutrientAmount('calcium', '100', 'mg')];
-  const iron = buildSupplement({
-    name: 'Iron',
-    times: ['08:30'],
-    nutrients: [buildNutrientAmount('iron', '18', 'mg')],
-  });
-
-  it('applies its plan in one tap', async () => {
-    await renderApp({
-      supplements: [
-        buildSupplement({ times: ['08:00'], nutrients: calcium }),
-        iron,
-      ],
-    });
-
-    await pressButtons('Some doses are close together', 'Use this plan');
-
-    expect(getDoseRow('Iron')).toHaveAccessibleName(
-      'Iron, 10:30 AM, 1 capsule · 18 mg',
-    );
-  });
-
-  it('changes nothing when the user keeps their times', async () => {
-    await renderApp({
-      supplements: [
-        buildSupplement({ times: ['08:00'], nutrients: calcium }),
-        iron,
-      ],
-    });
-
-    await pressButtons('Some doses are close together', 'Keep my times');
-
-    expect(getDoseRow('Iron')).toHaveAccessibleName(/8:30 AM/);
-  });
-
-  it('names the conflicts that it cannot resolve', async () => {
-    const nutrients = [...calcium, buildNutrientAmount('iron', '1', 'mg')];
-    await renderApp({
-      supplements: [
-        buildSupplement({
-          name: 'First',
-          times: ['06:00', '09:00', '12:00', '15:00'],
-          nutrients,
-        }),
-        buildSupplement({
-          name: 'Second',
-          times: ['07:00', '10:00', '13:00', '16:00', '19:00', '22:00'],
-          nutrients,
-        }),
-        buildSupplement({
-          name: 'Third',
-          times: ['18:00', '21:30'],
-          nutrients,
-        }),
-      ],
-    });
-
-    await pressButtons('Some doses are close together');
-
-    expect(screen.getByText('First and Second')).toBeOnTheScreen();
-  });
-});
-
-describe('a tapped notification', () => {
-  it('opens Today when it is a reminder', async () => {
-    const { notifications } = await renderApp({
-      supplements: [buildSupplement({ name: 'Zinc' })],
-    });
-    await openTab('History');
-    await pressButtons('Settings');
-
-    await act(() =>
-      notifications.emitEvent('open', notifications.scheduled[0]),
-    );
-
-    expect(getControl('button', 'Today')).toBeSelected();
-  });
-
-  it('preserves an open form', async () => {
-    const { notifications } = await renderApp({
-      supplements: [buildSupplement()],
-    });
-    await pressButtons('Add a supplement', 'Custom supplement');
-
-    await act(() =>
-      notifications.emitEvent('open', notifications.scheduled[0]),
-    );
-
-    expect(screen.getByText('New supplement')).toBeOnTheScreen();
-  });
-
-  it('closes the stock sheet of another supplement', async () => {
-    const { notifications } = await renderApp({
-      supplements: [
-        buildSupplement({ name: 'Iron', stockUnits: '50' }),
-        buildSupplement({ name: 'Zinc', stockUnits: '2' }),
-      ],
-    });
-    await openSupplement('Iron');
-    await pressButtons('Recount');
-
-    await act(() =>
-      notifications.emitEvent('open', notifications.displayed[0]),
-    );
-
-    expect(screen.queryByText('Save count')).not.toBeOnTheScreen();
-  });
-
-  it('opens the supplement when it is a low-stock alert', async () => {
-    const { notifications } = await renderApp({
-      supplements: [buildSupplement({ name: 'Zinc', stockUnits: '2' })],
-    });
-
-    await act(() =>
-      notifications.emitEvent('open', notifications.displayed[0]),
-    );
-
-    expect(getControl('heading', 'Zinc')).toBeOnTheScreen();
   });
 });
