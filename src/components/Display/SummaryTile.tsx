@@ -8,7 +8,6 @@ import { PressableArea } from '../Controls/PressableArea';
 interface SummaryTileProps extends PropsWithChildren {
   /** At the default text size. Tiles of one line share it equally. */
   minWidth?: number;
-
   accessibilityLabel?: string;
   onPress?: () => void;
 }
@@ -16,7 +15,6 @@ interface SummaryTileProps extends PropsWithChildren {
 /** A figure on a `SummaryCard`, inside a wrapping row. */
 export function SummaryTile({
   minWidth = 82,
-
   accessibilityLabel,
   onPress,
   children,

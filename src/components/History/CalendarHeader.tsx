@@ -1,7 +1,6 @@
-import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
-import { parseISO } from 'date-fns/parseISO';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { countMonthBoundaries } from '../../domain/common/localDate';
 import { formatMonth, listWeekdays } from '../../helpers/date.helper';
 import { useAppSelector } from '../../hooks/app/useAppStore';
 import { useLocale } from '../../hooks/app/useLocale';
@@ -38,10 +37,10 @@ export function CalendarHeader({
   const isNarrow = useIsNarrowLayout();
   const today = useAppSelector(selectToday);
   const firstDate = month.toString('yyyy-MM-dd');
-  const monthCountToToday = differenceInCalendarMonths(
-    parseISO(today),
-    parseISO(firstDate),
-  );
+  const monthCountToToday = countMonthBoundaries({
+    startDate: firstDate,
+    endDate: today,
+  });
   return (
     <Column>
       <Row gap="none">

@@ -1,10 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { getCompletionPercent } from '../../domain/adherence/completion';
-import { getLatestRevision } from '../../domain/supplements/revisions';
 import { formatPercent, joinDetails } from '../../helpers/text.helper';
 import type { SupplementCompletion } from '../../store/selectors/adherenceSelectors';
-import { SupplementAvatar } from '../Artwork/SupplementAvatar';
-import { ListRow } from '../Display/ListRow';
+import { SupplementItemRow } from '../Supplements/SupplementItemRow';
 
 export const CompletionRow = memo(function CompletionRow({
   supplement,
@@ -12,14 +10,8 @@ export const CompletionRow = memo(function CompletionRow({
   dueCount,
 }: SupplementCompletion): ReactElement {
   return (
-    <ListRow
-      leading={
-        <SupplementAvatar
-          form={getLatestRevision(supplement).form}
-          tint={supplement.tint}
-        />
-      }
-      title={supplement.name}
+    <SupplementItemRow
+      supplement={supplement}
       subtitle={joinDetails([
         `${takenCount} of ${dueCount} taken`,
         supplement.archivedAt !== null && 'Deleted',

@@ -10,7 +10,7 @@ import { useLocale } from '../../hooks/app/useLocale';
 import type { LocalDate } from '../../types/primitive.type';
 import { CheckMark } from '../Display/CheckMark';
 import { Row } from '../Layout/Flex';
-import { StockItemRow } from '../Stock/StockItemRow';
+import { SupplementItemRow } from '../Supplements/SupplementItemRow';
 import { ShortageBadge } from './ShortageBadge';
 
 interface TripRowProps {
@@ -34,7 +34,7 @@ export function TripRow({
   const shortageText =
     shortage && describeTripShortage(shortage, today, locale);
   return (
-    <StockItemRow
+    <SupplementItemRow
       role="checkbox"
       aria-checked={isPacked}
       aria-label={joinAccessibilityLabel([
@@ -52,7 +52,7 @@ export function TripRow({
           <ShortageBadge label={shortageText} />
         </Row>
       )}
-    </StockItemRow>
+    </SupplementItemRow>
   );
 }
 

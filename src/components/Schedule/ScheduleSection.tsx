@@ -37,7 +37,7 @@ export function ScheduleSection({
   const { schedule, servingUnitLabel } = getLatestRevision(supplement);
   const isPaused = isPausedOnDate(supplement, today);
   const [resumeFindings, setResumeFindings] = useState<SafetyFinding[]>([]);
-  const [isPauseSheetOpen, setIsPausing] = useState(false);
+  const [isPauseSheetOpen, setIsPauseSheetOpen] = useState(false);
   const resumeSupplement = (): void => {
     setResumeFindings([]);
     dispatch(setSupplementStatus(supplement.id, 'active')).catch(
@@ -54,14 +54,14 @@ export function ScheduleSection({
   };
   const statusAction = isPaused
     ? { label: 'Resume', onPress: requestResume }
-    : { label: 'Pause', onPress: () => setIsPausing(true) };
+    : { label: 'Pause', onPress: () => setIsPauseSheetOpen(true) };
   return (
     <Section title="Schedule" action={statusAction}>
       <PauseNotices supplement={supplement} today={today} />
       {isPauseSheetOpen && (
         <PauseSheet
           supplement={supplement}
-          onClose={() => setIsPausing(false)}
+          onClose={() => setIsPauseSheetOpen(false)}
         />
       )}
       <CardList>

@@ -10,7 +10,7 @@ import type { Supplement } from '../../types/supplement.type';
 import { Caption } from '../Display/AppText';
 import { DividedList } from '../Display/Card';
 import { TitledSheet } from '../Sheet/TitledSheet';
-import { StockItemRow } from '../Stock/StockItemRow';
+import { SupplementItemRow } from '../Supplements/SupplementItemRow';
 import { PackForm } from './PackForm';
 
 interface CostSheetProps {
@@ -47,7 +47,7 @@ export function CostSheet({
           </Caption>
           <DividedList>
             {items.map(({ supplement, units, cost }) => (
-              <StockItemRow
+              <SupplementItemRow
                 key={supplement.id}
                 supplement={supplement}
                 subtitle={formatStockUnits(units, supplement, locale)}

@@ -20,7 +20,7 @@ import {
 import type { RefillChange } from '../../store/thunks/stockThunks';
 import { Button } from '../Controls/Button';
 import { Row } from '../Layout/Flex';
-import { StockItemRow } from '../Stock/StockItemRow';
+import { SupplementItemRow } from '../Supplements/SupplementItemRow';
 
 interface ShoppingRowProps {
   item: ShoppingItem;
@@ -62,7 +62,7 @@ export function ShoppingRow({
     />
   );
   return (
-    <StockItemRow
+    <SupplementItemRow
       supplement={supplement}
       hasAvatar={hasAvatar}
       titleColor={refill && 'textSecondary'}
@@ -70,7 +70,7 @@ export function ShoppingRow({
       trailing={!isCompact && button}
     >
       {isCompact && <Row style={styles.button}>{button}</Row>}
-    </StockItemRow>
+    </SupplementItemRow>
   );
 }
 

@@ -5,8 +5,8 @@ import { UNCOUNTED_STOCK } from '../../domain/stock/stockCounts';
 import type { Supplement } from '../../types/supplement.type';
 import { CardList } from '../Display/Card';
 import { Section } from '../Display/Section';
-import { StockItemRow } from '../Stock/StockItemRow';
 import { StockSheet } from '../Stock/StockSheet';
+import { SupplementItemRow } from '../Supplements/SupplementItemRow';
 
 /** The supplements that the list cannot cover. A row asks for the count. */
 export function UncountedSection({
@@ -25,7 +25,7 @@ export function UncountedSection({
     <Section title="Not counted">
       <CardList>
         {supplements.map(supplement => (
-          <StockItemRow
+          <SupplementItemRow
             key={supplement.id}
             supplement={supplement}
             subtitle="Count it to see when it runs out"

@@ -20,7 +20,7 @@ function ClockPrompt({
 }): ReactElement {
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
-  const [isPromptOpen, setIsAsking] = useState(true);
+  const [isPromptOpen, setIsPromptOpen] = useState(true);
   const isDatePlausible = isPlausibleDate(today);
   const todayText = formatDate(today, 'long');
   const confirmDate = (): unknown =>
@@ -38,7 +38,7 @@ function ClockPrompt({
         icon="calendar-alert"
         title="Check your phone’s date"
         message={`It says ${todayText}.`}
-        onPress={() => setIsAsking(true)}
+        onPress={() => setIsPromptOpen(true)}
       />
       {isPromptOpen && (
         <PromptSheet
@@ -47,7 +47,7 @@ function ClockPrompt({
           title={`Is today ${todayText}?`}
           message={`Your latest changes are dated ${formatDate(lastChangeDate, 'long')}. ${advice}`}
           closeLabel="No, I’ll correct the date"
-          onClose={() => setIsAsking(false)}
+          onClose={() => setIsPromptOpen(false)}
         >
           {isDatePlausible && (
             <Button label="Yes, the date is right" onPress={confirmDate} />

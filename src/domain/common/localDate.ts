@@ -97,7 +97,11 @@ function toMonthNumber(month: LocalMonth): number {
   );
 }
 
-function countMonthBoundaries({ startDate, endDate }: DateRange): number {
+/** Negative when `endDate` is in an earlier month. */
+export function countMonthBoundaries({
+  startDate,
+  endDate,
+}: DateRange): number {
   return toMonthNumber(getMonth(endDate)) - toMonthNumber(getMonth(startDate));
 }
 

@@ -23,7 +23,7 @@ export function BackupScreen(): ReactElement {
 
   const fileExport = useFileExport();
   const { task, exportFile } = fileExport;
-  const [isBackupSheetOpen, setIsBackingUp] = useState(false);
+  const [isBackupSheetOpen, setIsBackupSheetOpen] = useState(false);
   return (
     <ScrollScreen
       header={<StackHeader title="Back up and restore" />}
@@ -34,7 +34,7 @@ export function BackupScreen(): ReactElement {
           isBusy={task.status === 'running'}
           onPress={() => {
             task.clearFailure();
-            setIsBackingUp(true);
+            setIsBackupSheetOpen(true);
           }}
         />
       }
@@ -74,7 +74,7 @@ export function BackupScreen(): ReactElement {
       {isBackupSheetOpen && (
         <BackupSheet
           fileExport={fileExport}
-          onClose={() => setIsBackingUp(false)}
+          onClose={() => setIsBackupSheetOpen(false)}
         />
       )}
     </ScrollScreen>

@@ -21,7 +21,7 @@ export function CrashScreen({
 }: FallbackProps): ReactElement {
   const hasData = useAppSelector(state => state.profile !== null);
   const fileExport = useFileExport();
-  const [isBackupSheetOpen, setIsBackingUp] = useState(false);
+  const [isBackupSheetOpen, setIsBackupSheetOpen] = useState(false);
   return (
     <>
       <ScrollScreen
@@ -38,7 +38,7 @@ export function CrashScreen({
             <ListRow
               leading={<IconTile icon="tray-arrow-up" />}
               title="Back up my data"
-              onPress={() => setIsBackingUp(true)}
+              onPress={() => setIsBackupSheetOpen(true)}
             />
           )}
           <RawExportRow exportFile={fileExport.exportFile} />
@@ -49,7 +49,7 @@ export function CrashScreen({
       {isBackupSheetOpen && (
         <BackupSheet
           fileExport={fileExport}
-          onClose={() => setIsBackingUp(false)}
+          onClose={() => setIsBackupSheetOpen(false)}
         />
       )}
       <ToastHost />

@@ -4,17 +4,20 @@ import type { Supplement } from '../../types/supplement.type';
 import { SupplementAvatar } from '../Artwork/SupplementAvatar';
 import { ListRow, type ListRowProps } from '../Display/ListRow';
 
-interface StockItemRowProps extends Omit<ListRowProps, 'leading' | 'title'> {
+interface SupplementItemRowProps extends Omit<
+  ListRowProps,
+  'leading' | 'title'
+> {
   supplement: Supplement;
   hasAvatar?: boolean;
 }
 
-/** A row of a packing, shopping or cost list, led by the supplement's current form and its name. */
-export function StockItemRow({
+/** A `ListRow` led by the supplement's current form and its name. */
+export function SupplementItemRow({
   supplement,
   hasAvatar = true,
   ...rowProps
-}: StockItemRowProps): ReactElement {
+}: SupplementItemRowProps): ReactElement {
   const { form } = getLatestRevision(supplement);
   return (
     <ListRow
